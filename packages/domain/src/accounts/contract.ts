@@ -1,0 +1,150 @@
+import { z } from 'zod';
+import { defineErrors } from '../api/errors.ts';
+import { clearable, email, id, line } from '../api/fields.ts';
+import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { cnpj } from '../identifiers.ts';
+import { LANGUAGES } from '../language.ts';
+import { person, personName } from '../people/contract.ts';
+import { timezone } from '../time/zones.ts';
+
+export const codeRequest = z.object({ email, language: z.enum(LANGUAGES).optional() });
+
+export const codeAnswer = codeRequest.extend({
+  code: z
+    .string()
+    .overwrite((text) => text.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'code_shape'),
+  companyId: id.optional(),
+});
+
+const session = z.object({
+  token: z.string(),
+  person: person.pick({ id: true, role: true, companyId: true }),
+});
+export type Session = z.output<typeof session>;
+
+/** What a person's token says. The server trusts `sub` and `epoch`, and reads the rest from the database. */
+export interface TokenClaims {
+  sub: string;
+  role: Session['person']['role'];
+  companyId: string | null;
+  /** Raised to sign a person out everywhere. */
+  epoch: number;
+  iat: number;
+  exp: number;
+}
+
+const company = z.object({
+  id,
+  legalName: z.string(),
+  cnpj: z.string(),
+  timezone: z.string(),
+  allowNoLocation: z.boolean(),
+});
+export type Company = z.output<typeof company>;
+
+const companyChoice = z.object({ companies: z.array(company.pick({ id: true, legalName: true })) });
+export type CompanyChoice = z.output<typeof companyChoice>;
+
+export const companyDetails = z.object({ legalName: line(150), cnpj, timezone });
+export const newCompany = companyDetails.extend({ founderName: clearable(personName) });
+export type NewCompany = z.output<typeof newCompany>;
+
+const companyChanges = companyDetails.extend({ allowNoLocation: z.boolean() }).partial();
+export type CompanyChanges = z.output<typeof companyChanges>;
+
+const account = z.object({ person, company: company.nullable(), serverTime: z.string() });
+export type Account = z.output<typeof account>;
+
+const preferences = person.pick({ notifyEmail: true, language: true }).partial();
+export type Preferences = z.output<typeof preferences>;
+
+export const accountRoutes = defineRoutes({
+  checkHealth: {
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    summary: 'Answers 200 when the database does',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  requestCode: {
+    method: 'POST',
+    path: '/auth/code',
+    access: 'public',
+    summary: 'Mail a one-time code. The answer is the same for every address',
+    body: codeRequest,
+    response: z.object({ expiresInSeconds: z.number() }),
+  },
+  verifyCode: {
+    method: 'POST',
+    path: '/auth/verify',
+    access: 'public',
+    summary:
+      'Exchange a code for a token. Someone in several companies gets their list, and asks again with one',
+    body: codeAnswer,
+    response: z.union([session, companyChoice]),
+  },
+  renewToken: {
+    method: 'POST',
+    path: '/auth/renew',
+    access: 'account',
+    summary: 'Exchange a valid token for a fresh one',
+    response: session,
+  },
+  getAccount: {
+    method: 'GET',
+    path: '/me',
+    access: 'account',
+    summary: 'The caller and their company',
+    response: account,
+  },
+  updatePreferences: {
+    method: 'PUT',
+    path: '/me',
+    access: 'account',
+    summary: "Change the caller's e-mail notifications or language",
+    body: preferences,
+    response: account,
+  },
+  createCompany: {
+    method: 'POST',
+    path: '/company',
+    access: 'account',
+    status: 201,
+    summary: "Found a company. The caller's token stays valid",
+    body: newCompany,
+    response: company,
+  },
+  getCompany: {
+    method: 'GET',
+    path: '/company',
+    access: ROLES,
+    summary: "The caller's company",
+    response: company,
+  },
+  updateCompany: {
+    method: 'PUT',
+    path: '/company',
+    access: HR,
+    summary: "Change the company's details or its no-location setting",
+    body: companyChanges,
+    response: company,
+  },
+});
+
+export const accountErrors = defineErrors({
+  code_shape: { en: 'The code has six digits.', pt: 'O código tem seis dígitos.' },
+  code_wrong: {
+    status: 401,
+    field: 'code',
+    en: 'Wrong or expired code. Check it, or ask for a new one.',
+    pt: 'Código errado ou expirado. Confira ou peça um novo.',
+  },
+  too_many_codes: {
+    status: 429,
+    en: 'Too many codes were asked for this address. Wait 15 minutes.',
+    pt: 'Muitos códigos foram pedidos para este endereço. Aguarde 15 minutos.',
+  },
+  company_exists: { status: 409, en: 'You already have a company.', pt: 'Você já tem uma empresa.' },
+  company_missing: { status: 403, en: 'Set up your company first.', pt: 'Cadastre sua empresa primeiro.' },
+});

@@ -1,0 +1,73 @@
+import { accountErrors, accountRoutes } from '../accounts/contract.ts';
+import { clockInErrors, faceRoutes, punchRoutes } from '../clock-in/contract.ts';
+import { dayErrors, dayRoutes } from '../days/contract.ts';
+import { documentErrors, documentRoutes } from '../documents/contract.ts';
+import type { Language } from '../language.ts';
+import { legalFileErrors, legalFileRoutes } from '../legal-files/contract.ts';
+import { peopleErrors, peopleRoutes } from '../people/contract.ts';
+import { profileErrors, profileRoutes } from '../profiles/contract.ts';
+import { qrErrors, qrRoutes } from '../qr/contract.ts';
+import { reviewRoutes } from '../review/contract.ts';
+import { scheduleErrors, scheduleRoutes } from '../schedules/contract.ts';
+import { siteErrors, siteRoutes } from '../sites/contract.ts';
+import { uploadErrors, uploadRoutes } from '../uploads/contract.ts';
+import { commonErrors } from './errors.ts';
+
+/** Every route of the API. The server, its OpenAPI page and the apps' clients are all built from this. */
+export const routes = {
+  ...accountRoutes,
+  ...peopleRoutes,
+  ...siteRoutes,
+  ...scheduleRoutes,
+  ...faceRoutes,
+  ...punchRoutes,
+  ...qrRoutes,
+  ...reviewRoutes,
+  ...profileRoutes,
+  ...dayRoutes,
+  ...uploadRoutes,
+  ...documentRoutes,
+  ...legalFileRoutes,
+};
+export type RouteName = keyof typeof routes;
+
+export const errors = {
+  ...commonErrors,
+  ...accountErrors,
+  ...peopleErrors,
+  ...siteErrors,
+  ...scheduleErrors,
+  ...clockInErrors,
+  ...qrErrors,
+  ...profileErrors,
+  ...dayErrors,
+  ...uploadErrors,
+  ...documentErrors,
+  ...legalFileErrors,
+};
+export type ErrorCode = keyof typeof errors;
+
+export function isErrorCode(code: unknown): code is ErrorCode {
+  return typeof code === 'string' && Object.hasOwn(errors, code);
+}
+
+export function errorText(code: string, language: Language): string {
+  return errors[isErrorCode(code) ? code : 'invalid'][language];
+}
+
+/** A refusal. The server throws it, and the apps' clients throw it again on their side. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  /** Error codes by the dotted path of the field that they concern. */
+  readonly fields: Record<string, string> | undefined;
+
+  constructor(code: ErrorCode, fields?: Record<string, string>) {
+    const { en, status = 400, field } = errors[code];
+    const causes = Object.entries(fields ?? {}).map(([path, cause]) => `${path}: ${errorText(cause, 'en')}`);
+    super([en, ...causes].join(' '));
+    this.code = code;
+    this.status = status;
+    this.fields = fields ?? (field ? { [field]: code } : undefined);
+  }
+}

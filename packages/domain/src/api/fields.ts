@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+// Every validation message is an error code, which the server and the forms translate alike.
+z.config({
+  jitless: true,
+  customError: (issue) => {
+    if (issue.input == null || issue.input === '') return 'required';
+    return issue.code === 'too_big' && issue.origin !== 'number' ? 'too_long' : 'invalid';
+  },
+});
+
+export const id = z.guid().toLowerCase();
+export const idParams = z.object({ id });
+
+// PostgreSQL stores neither NUL nor half a surrogate pair.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
+
+/** Free text of several lines, possibly empty. */
+export function paragraph(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize()
+    .max(maxLength)
+    .refine((text) => !UNSTORABLE.test(text), 'invalid_text');
+}
+
+/** One required line of text. */
+export function line(maxLength: number): z.ZodString {
+  return paragraph(maxLength)
+    .min(1)
+    .overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
+/** A field that may be left out, or cleared with null or with the empty text of a form. */
+export function clearable<Output>(
+  field: z.ZodType<Output, string>,
+): z.ZodOptional<z.ZodType<Output | null, string | null>> {
+  return z
+    .string()
+    .nullable()
+    .transform((text) => (text?.trim() ? text : null))
+    .pipe(field.nullable())
+    .optional();
+}
+
+export const email = z.string().trim().toLowerCase().max(254).min(1).regex(z.regexes.email, 'invalid_email');
+
+export const isoDate = z.iso
+  .date('invalid_date')
+  .refine((date) => date >= '1900' && date < '2200', 'invalid_date');
+
+export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid_time');
+
+/** A moment. The range is wide because a phone whose clock was reset still makes real punches. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'invalid_date' })
+  .refine((text) => text >= '1970' && text < '2200', 'invalid_date');
+
+export const pageQuery = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(500).default(50),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function page<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** For `.check()` on an object with the inclusive dates `from` and `to`. */
+export const periodInOrder = z.refine<{ from?: string; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  { error: 'invalid_period', path: ['to'] },
+);

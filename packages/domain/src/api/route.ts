@@ -1,0 +1,42 @@
+import type { z } from 'zod';
+
+export const ROLES = ['employee', 'hr', 'candidate'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const HR = ['hr'] as const;
+export const STAFF = ['employee', 'hr'] as const;
+
+/**
+ * Who may call a route.
+ * - `public`: anyone.
+ * - `token`: whoever holds a person's valid token; the service checks the person itself.
+ * - `account`: any active person, even one who has not founded their company yet.
+ * - `companion`: whoever holds a companion's token; the service checks that it is not revoked.
+ * - a list of roles: an active member of a company with one of them.
+ */
+export type Access = 'public' | 'token' | 'account' | 'companion' | readonly Role[];
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  /** `file` is a multipart body with one part named "file". */
+  body?: z.ZodType | 'file';
+  /** `file` is a download. A route with no response answers 204. */
+  response?: z.ZodType | 'file';
+  status?: 201;
+}
+
+export type Routes = Record<string, Route>;
+
+export function defineRoutes<const T extends Routes>(routes: T): T {
+  return routes;
+}
+
+/** The address of a route below `/api`, with its parameters filled in. */
+export function routeUrl(route: Route, params: Record<string, string> = {}): string {
+  return route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name] ?? ''));
+}

@@ -1,0 +1,249 @@
+import { z } from 'zod';
+import { defineErrors } from '../api/errors.ts';
+import { id, idParams, instant, isoDate, line, page, pageQuery, periodInOrder } from '../api/fields.ts';
+import { defineRoutes, HR, STAFF } from '../api/route.ts';
+import { FACE_VECTOR_LENGTH } from '../face/match.ts';
+import { scheduleTerm } from '../schedules/contract.ts';
+import { latitude, longitude, site } from '../sites/contract.ts';
+
+export const PUNCH_METHODS = ['face', 'qr', 'import'] as const;
+
+export const PUNCH_FLAGS = [
+  'offline',
+  'outside_site',
+  'no_location',
+  'imprecise_location',
+  'mock_location',
+  'clock_suspect',
+  'face_blocked',
+] as const;
+export type PunchFlag = (typeof PUNCH_FLAGS)[number];
+
+export const MAX_PUNCHES_PER_SYNC = 500;
+
+/** A punch as the device recorded it. */
+export const devicePunch = z.object({
+  id,
+  at: instant,
+  method: z.enum(PUNCH_METHODS),
+  lat: latitude.nullable().default(null),
+  lng: longitude.nullable().default(null),
+  accuracyM: z.number().min(0).nullable().default(null),
+  livenessPassed: z.boolean().default(false),
+  matchScore: z.number().min(0).max(1).nullable().default(null),
+  offline: z.boolean().default(false),
+  deviceId: line(100),
+  qrCode: line(300).nullish(),
+  mockLocation: z.boolean().optional(),
+  /** The server's clock minus the device's, as last known when the punch was made. */
+  clockOffsetMs: z.int().optional(),
+  /** The device's clock read earlier than a time that the app had already seen. */
+  clockSetBack: z.boolean().optional(),
+  collector: z.enum(['phone', 'browser']).optional(),
+});
+export type DevicePunch = z.output<typeof devicePunch>;
+
+// One malformed punch gets its own error, so that it cannot hold up the rest of a queue.
+const malformedPunch = z.object({ id: line(100) });
+
+const syncRequest = z.object({
+  sentAt: instant,
+  punches: z.array(z.union([devicePunch, malformedPunch])).max(MAX_PUNCHES_PER_SYNC),
+});
+export type SyncRequest = z.output<typeof syncRequest>;
+
+const syncResult = z.union([
+  z.object({ id: z.string(), nsr: z.number() }),
+  z.object({ id: z.string(), error: z.string() }),
+]);
+export type SyncResult = z.output<typeof syncResult>;
+
+const punch = z.object({
+  id,
+  companyId: id,
+  personId: id,
+  personName: z.string(),
+  /** An imported punch keeps its own recorder's NSR, or has none. */
+  nsr: z.number().nullable(),
+  at: z.string(),
+  /** The person's zone when the punch was made. */
+  timezone: z.string(),
+  method: z.enum(PUNCH_METHODS),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  siteId: id.nullable(),
+  /** The site that the punch was judged against, as it was then. */
+  site: site.nullable(),
+  outsideSite: z.boolean(),
+  livenessPassed: z.boolean(),
+  matchScore: z.number().nullable(),
+  offline: z.boolean(),
+  syncedAt: z.string().nullable(),
+  deviceId: z.string(),
+  flags: z.array(z.enum(PUNCH_FLAGS)),
+  seal: z.string().nullable(),
+});
+export type Punch = z.output<typeof punch>;
+
+const receipt = punch.extend({
+  employer: z.object({ legalName: z.string(), cnpj: z.string() }),
+  pis: z.string().nullable(),
+  cpf: z.string().nullable(),
+  recorderNumber: z.string(),
+});
+export type Receipt = z.output<typeof receipt>;
+
+const punchQuery = pageQuery
+  .extend({
+    personId: id.optional(),
+    from: isoDate.optional(),
+    to: isoDate.optional(),
+    flag: z.enum([...PUNCH_FLAGS, 'any']).optional(),
+  })
+  .check(periodInOrder);
+export type PunchQuery = z.output<typeof punchQuery>;
+
+export const faceGate = z.object({ mismatches: z.number(), blockedUntil: z.string().nullable() });
+export type FaceGate = z.output<typeof faceGate>;
+
+export const faceAttempt = z.object({ id, at: instant, matched: z.boolean() });
+export type FaceAttempt = z.output<typeof faceAttempt>;
+
+const attemptReport = z.object({ sentAt: instant, attempts: z.array(faceAttempt).max(MAX_PUNCHES_PER_SYNC) });
+export type AttemptReport = z.output<typeof attemptReport>;
+
+/** All that a device keeps in order to take punches with no network. */
+const clockSetup = z.object({
+  terms: z.array(scheduleTerm),
+  /** The person's holidays in the weeks around today. */
+  holidays: z.array(z.string()),
+  sites: z.array(site),
+  faceGate,
+  recentPunches: z.array(punch),
+});
+export type ClockSetup = z.output<typeof clockSetup>;
+
+const faceVector = z.array(z.number().min(-100).max(100)).length(FACE_VECTOR_LENGTH);
+
+const enrollment = z.object({
+  vector: faceVector,
+  consent: z.literal(true, 'consent_required'),
+  engine: line(100).optional(),
+});
+export type Enrollment = z.output<typeof enrollment>;
+
+const faceTemplate = z.object({ vector: faceVector, engine: z.string().nullable(), enrolledAt: z.string() });
+export type FaceTemplate = z.output<typeof faceTemplate>;
+
+export const punchRoutes = defineRoutes({
+  getClockSetup: {
+    method: 'GET',
+    path: '/me/clock',
+    access: STAFF,
+    summary: "The caller's schedule, sites, face-check state and latest punches",
+    response: clockSetup,
+  },
+  syncPunches: {
+    method: 'POST',
+    path: '/punches/sync',
+    access: 'token',
+    summary: "Store the caller's queue, oldest first. A repeated id gets the same NSR",
+    body: syncRequest,
+    response: z.object({ results: z.array(syncResult) }),
+  },
+  listPunches: {
+    method: 'GET',
+    path: '/punches',
+    access: STAFF,
+    summary: "Punches, latest first: the caller's own, or anyone's for HR",
+    query: punchQuery,
+    response: page(punch),
+  },
+  getReceipt: {
+    method: 'GET',
+    path: '/punches/:id',
+    access: STAFF,
+    summary: 'One punch with all that its receipt shows',
+    params: idParams,
+    response: receipt,
+  },
+});
+
+export const faceRoutes = defineRoutes({
+  enrollFace: {
+    method: 'PUT',
+    path: '/people/:id/face',
+    access: STAFF,
+    summary: 'Store a face template: HR for anyone, or a person once for themselves when HR allowed it',
+    params: idParams,
+    body: enrollment,
+    response: faceTemplate.pick({ enrolledAt: true }),
+  },
+  getFaceTemplate: {
+    method: 'GET',
+    path: '/people/:id/face',
+    access: STAFF,
+    summary: 'A face template, for its owner alone',
+    params: idParams,
+    response: faceTemplate,
+  },
+  eraseFace: {
+    method: 'DELETE',
+    path: '/people/:id/face',
+    access: STAFF,
+    summary: 'Withdraw consent and erase the template',
+    params: idParams,
+  },
+  reportFaceAttempts: {
+    method: 'POST',
+    path: '/me/face-attempts',
+    access: STAFF,
+    summary: 'Report face checks, so that the count of mismatches holds on every device',
+    body: attemptReport,
+    response: faceGate,
+  },
+  unblockFace: {
+    method: 'POST',
+    path: '/people/:id/face/unblock',
+    access: HR,
+    summary: 'Lift the block that three mismatches caused',
+    params: idParams,
+  },
+});
+
+export const clockInErrors = defineErrors({
+  invalid_punch: { en: 'The punch holds data that is not valid.', pt: 'A marcação tem dados inválidos.' },
+  id_conflict: {
+    en: "This punch's id belongs to another punch.",
+    pt: 'O identificador desta marcação pertence a outra.',
+  },
+  method_not_allowed: {
+    en: 'Imported punches come only from files.',
+    pt: 'Marcações importadas só entram por arquivo.',
+  },
+  cannot_clock_in: {
+    status: 409,
+    en: 'Clocking in needs an active employee with a PIS or a CPF.',
+    pt: 'Só bate ponto um funcionário ativo, com PIS ou CPF.',
+  },
+  face_not_enrolled: {
+    en: 'No face is enrolled for this person.',
+    pt: 'Esta pessoa não tem rosto cadastrado.',
+  },
+  face_mismatch: { en: 'The face did not match.', pt: 'O rosto não confere.' },
+  liveness_failed: { en: 'The liveness check did not pass.', pt: 'A prova de vida não foi concluída.' },
+  face_blocked: {
+    en: 'Face clock-in is blocked after three mismatches. Contact HR.',
+    pt: 'O ponto por rosto foi bloqueado após três tentativas. Procure o RH.',
+  },
+  consent_required: {
+    en: "Enrolling a face needs the person's consent.",
+    pt: 'O cadastro do rosto exige o consentimento da pessoa.',
+  },
+  enrollment_not_allowed: {
+    status: 403,
+    en: 'Ask HR to allow an enrollment on your own device.',
+    pt: 'Peça ao RH para liberar o cadastro no seu aparelho.',
+  },
+});

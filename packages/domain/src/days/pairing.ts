@@ -1,0 +1,40 @@
+import type { Span } from './work-calendar.ts';
+
+const REPEAT_WINDOW_MIN = 2;
+const LONGEST_STRETCH_WITHOUT_BREAK_MIN = 360;
+
+export interface Pairing {
+  /** The minutes that count, in time order: entry, exit, entry, exit… */
+  counted: number[];
+  pairs: Span[];
+  /** A break that was not punched and is deducted all the same. */
+  deductedBreakMin: number;
+  workedMin: number;
+  /** An entry has no exit. No time is invented for it. */
+  incomplete: boolean;
+}
+
+/** Pairs one work day's punches, given as minutes in any order. */
+export function pairPunches(minutes: number[], breakMin: number): Pairing {
+  const counted: number[] = [];
+  const pairs: Span[] = [];
+  let presentMin = 0;
+  for (const minute of [...minutes].sort((a, b) => a - b)) {
+    const last = counted.at(-1);
+    if (last !== undefined && minute - last <= REPEAT_WINDOW_MIN) continue;
+    if (last !== undefined && counted.length % 2 === 1) {
+      pairs.push({ start: last, end: minute });
+      presentMin += minute - last;
+    }
+    counted.push(minute);
+  }
+  const skippedBreak = counted.length === 2 && presentMin > LONGEST_STRETCH_WITHOUT_BREAK_MIN;
+  const deductedBreakMin = skippedBreak ? Math.min(breakMin, presentMin) : 0;
+  return {
+    counted,
+    pairs,
+    deductedBreakMin,
+    workedMin: presentMin - deductedBreakMin,
+    incomplete: counted.length % 2 === 1,
+  };
+}

@@ -1,0 +1,5 @@
+export interface SuggestedFields {
+  number: string | null;
+  issuedOn: string | null;
+  expiresOn: string | null;
+}

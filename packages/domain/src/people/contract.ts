@@ -1,0 +1,188 @@
+import { z } from 'zod';
+import { defineErrors } from '../api/errors.ts';
+import { clearable, email, id, idParams, isoDate, line, page, pageQuery, paragraph } from '../api/fields.ts';
+import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { cpf, pis } from '../identifiers.ts';
+import { LANGUAGES } from '../language.ts';
+
+export const personName = line(120);
+
+export const person = z.object({
+  id,
+  companyId: id.nullable(),
+  role: z.enum(ROLES),
+  name: z.string(),
+  /** Null for someone who came from an imported file: they cannot sign in until HR adds one. */
+  email: z.string().nullable(),
+  pis: z.string().nullable(),
+  cpf: z.string().nullable(),
+  scheduleId: id.nullable(),
+  siteIds: z.array(id),
+  hiredOn: z.string().nullable(),
+  active: z.boolean(),
+  notifyEmail: z.boolean(),
+  language: z.enum(LANGUAGES),
+  faceEnrolledAt: z.string().nullable(),
+  selfEnrollmentAllowed: z.boolean(),
+  faceBlockedUntil: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Person = z.output<typeof person>;
+
+/** Punches name their worker by PIS or CPF, so nobody clocks in without one. */
+export function canClockIn(someone: {
+  role: Person['role'];
+  pis?: string | null;
+  cpf?: string | null;
+}): boolean {
+  return someone.role !== 'candidate' && Boolean(someone.pis ?? someone.cpf);
+}
+
+const personFields = z.object({
+  role: z.enum(ROLES),
+  name: personName,
+  email,
+  pis: clearable(pis),
+  cpf: clearable(cpf),
+  scheduleId: clearable(id),
+  /** When a change of schedule starts; today by default. A first schedule also covers all earlier days. */
+  scheduleEffectiveOn: clearable(isoDate),
+  /** Empty allows every site of the company. */
+  siteIds: z.array(id).max(500).optional(),
+  hiredOn: clearable(isoDate),
+  selfEnrollmentAllowed: z.boolean().optional(),
+});
+
+export const newPerson = personFields.refine((fields) => fields.role !== 'employee' || canClockIn(fields), {
+  error: 'pis_or_cpf_required',
+  path: ['pis'],
+});
+export type NewPerson = z.output<typeof newPerson>;
+
+const personChanges = personFields.partial();
+export type PersonChanges = z.output<typeof personChanges>;
+
+const peopleQuery = pageQuery.extend({
+  search: paragraph(120).optional(),
+  /** Employees and HR when absent. */
+  role: z.enum([...ROLES, 'any']).optional(),
+  state: z.enum(['active', 'inactive']).optional(),
+});
+export type PeopleQuery = z.output<typeof peopleQuery>;
+
+export const peopleRoutes = defineRoutes({
+  listPeople: {
+    method: 'GET',
+    path: '/people',
+    access: HR,
+    summary: 'People by name, searched by name, e-mail, PIS or CPF',
+    query: peopleQuery,
+    response: page(person),
+  },
+  getPerson: {
+    method: 'GET',
+    path: '/people/:id',
+    access: HR,
+    summary: 'One person',
+    params: idParams,
+    response: person,
+  },
+  createPerson: {
+    method: 'POST',
+    path: '/people',
+    access: HR,
+    status: 201,
+    summary: 'Add a person and mail their invitation',
+    body: newPerson,
+    response: person,
+  },
+  updatePerson: {
+    method: 'PUT',
+    path: '/people/:id',
+    access: HR,
+    summary: 'Change a person. Fields that are left out keep their value',
+    params: idParams,
+    body: personChanges,
+    response: person,
+  },
+  deactivatePerson: {
+    method: 'DELETE',
+    path: '/people/:id',
+    access: HR,
+    summary: 'Deactivate a person and erase their face template. Their punches stay',
+    params: idParams,
+  },
+  reactivatePerson: {
+    method: 'POST',
+    path: '/people/:id/reactivate',
+    access: HR,
+    summary: 'Let a deactivated person back in',
+    params: idParams,
+  },
+  resendInvitation: {
+    method: 'POST',
+    path: '/people/:id/invite',
+    access: HR,
+    summary: "Mail a person's invitation again",
+    params: idParams,
+  },
+  signOutEverywhere: {
+    method: 'POST',
+    path: '/people/:id/sign-out',
+    access: HR,
+    summary: "End all of a person's sign-ins, as after a lost phone",
+    params: idParams,
+  },
+});
+
+export const peopleErrors = defineErrors({
+  pis_or_cpf_required: {
+    field: 'pis',
+    en: 'An employee needs a PIS or a CPF.',
+    pt: 'O funcionário precisa de PIS ou CPF.',
+  },
+  email_taken: {
+    status: 409,
+    field: 'email',
+    en: 'Someone in the company already has this e-mail.',
+    pt: 'Alguém na empresa já usa este e-mail.',
+  },
+  pis_taken: {
+    status: 409,
+    field: 'pis',
+    en: 'Someone in the company already has this PIS.',
+    pt: 'Alguém na empresa já tem este PIS.',
+  },
+  cpf_taken: {
+    status: 409,
+    field: 'cpf',
+    en: 'Someone in the company already has this CPF.',
+    pt: 'Alguém na empresa já tem este CPF.',
+  },
+  unknown_schedule: {
+    field: 'scheduleId',
+    en: 'This schedule does not exist.',
+    pt: 'Esta escala não existe.',
+  },
+  unknown_site: {
+    field: 'siteIds',
+    en: 'One of these sites does not exist.',
+    pt: 'Um destes locais não existe.',
+  },
+  last_hr: {
+    status: 409,
+    en: 'The company needs at least one active HR manager.',
+    pt: 'A empresa precisa de pelo menos uma pessoa ativa no RH.',
+  },
+  staff_to_candidate: {
+    status: 409,
+    field: 'role',
+    en: 'Someone who was hired cannot become a candidate.',
+    pt: 'Quem já foi contratado não pode virar candidato.',
+  },
+  cannot_invite: {
+    status: 409,
+    en: 'Only an active person with an e-mail can be invited.',
+    pt: 'Só é possível convidar uma pessoa ativa e com e-mail.',
+  },
+});

@@ -1,0 +1,3 @@
+import { defineRoutes } from '../api/route.ts';
+
+export const reviewRoutes = defineRoutes({});

@@ -1,0 +1,44 @@
+/**
+ * Dates and times as whole numbers, which keeps a month of a large company cheap to compute.
+ * A "day" counts from 1970-01-01 and a "minute" from its midnight.
+ */
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+export function dayOfDate(isoDate: string): number {
+  return Date.parse(isoDate) / DAY_MS;
+}
+
+export function dateOfDay(day: number): string {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(isoDate: string, days: number): string {
+  return dateOfDay(dayOfDate(isoDate) + days);
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(day: number): number {
+  return (((day + 4) % 7) + 7) % 7;
+}
+
+/** Seconds are dropped, never rounded up. */
+export function minuteOf(moment: Date | string | number): number {
+  return Math.floor(new Date(moment).getTime() / MINUTE_MS);
+}
+
+export function minutesOfTime(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** "HH:MM" for a number of minutes, which may exceed a day. */
+export function timeOfMinutes(minutes: number): string {
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** "07/12/2026": dates are day-first in both languages. */
+export function formatDate(isoDate: string): string {
+  return isoDate.split('-').reverse().join('/');
+}
