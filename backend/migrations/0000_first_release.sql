@@ -1,0 +1,163 @@
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"legal_name" text NOT NULL,
+	"cnpj" text NOT NULL,
+	"timezone" text NOT NULL,
+	"allow_no_location" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "face_attempts" (
+	"person_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "face_attempts_person_id_id_pk" PRIMARY KEY("person_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "face_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"person_id" uuid NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "face_templates" (
+	"person_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_vector" text NOT NULL,
+	"engine" text,
+	"consented_at" timestamp with time zone NOT NULL,
+	"enrolled_by" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "people" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid,
+	"role" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"pis" text,
+	"cpf" text,
+	"schedule_id" uuid,
+	"site_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"hired_on" date,
+	"active" boolean DEFAULT true NOT NULL,
+	"inactive_periods" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"notify_email" boolean DEFAULT true NOT NULL,
+	"language" text DEFAULT 'pt' NOT NULL,
+	"session_epoch" integer DEFAULT 0 NOT NULL,
+	"face_enrolled_at" timestamp with time zone,
+	"ever_enrolled" boolean DEFAULT false NOT NULL,
+	"self_enrollment_allowed" boolean DEFAULT false NOT NULL,
+	"face_mismatches" integer DEFAULT 0 NOT NULL,
+	"face_blocked_until" timestamp with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sort_name" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g')) || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '')) STORED NOT NULL,
+	CONSTRAINT "email_taken" UNIQUE("email","company_id"),
+	CONSTRAINT "pis_taken" UNIQUE("company_id","pis"),
+	CONSTRAINT "cpf_taken" UNIQUE("company_id","cpf")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_digest" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"tries_left" integer NOT NULL,
+	"requests" integer NOT NULL,
+	"throttle_ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "nsr_counters" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"last_nsr" integer DEFAULT 0 NOT NULL,
+	"last_seal" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "punches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"nsr" integer,
+	"at" timestamp (3) with time zone NOT NULL,
+	"timezone" text NOT NULL,
+	"method" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"site" jsonb,
+	"outside_site" boolean DEFAULT false NOT NULL,
+	"liveness_passed" boolean DEFAULT false NOT NULL,
+	"match_score" double precision,
+	"offline" boolean DEFAULT false NOT NULL,
+	"synced_at" timestamp with time zone,
+	"device_id" text NOT NULL,
+	"flags" text[] DEFAULT '{}' NOT NULL,
+	"sealed_text" text,
+	"seal" text,
+	"recorder" text
+);
+--> statement-breakpoint
+CREATE TABLE "rejected_punches" (
+	"person_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"company_id" uuid NOT NULL,
+	"error" text NOT NULL,
+	"at" timestamp with time zone,
+	"method" text,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rejected_punches_person_id_id_pk" PRIMARY KEY("person_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_assignments" (
+	"person_id" uuid NOT NULL,
+	"effective_on" date NOT NULL,
+	"schedule_id" uuid,
+	CONSTRAINT "schedule_assignments_person_id_effective_on_pk" PRIMARY KEY("person_id","effective_on")
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_versions" (
+	"schedule_id" uuid NOT NULL,
+	"effective_on" date NOT NULL,
+	"hours" jsonb NOT NULL,
+	CONSTRAINT "schedule_versions_schedule_id_effective_on_pk" PRIMARY KEY("schedule_id","effective_on")
+);
+--> statement-breakpoint
+CREATE TABLE "schedules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_m" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "face_attempts" ADD CONSTRAINT "face_attempts_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_blocks" ADD CONSTRAINT "face_blocks_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_enrolled_by_people_id_fk" FOREIGN KEY ("enrolled_by") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "people" ADD CONSTRAINT "people_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "nsr_counters" ADD CONSTRAINT "nsr_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punches" ADD CONSTRAINT "punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_versions" ADD CONSTRAINT "schedule_versions_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint
+CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at");--> statement-breakpoint
+CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
+CREATE INDEX "flagged_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags <> '{}';--> statement-breakpoint
+CREATE INDEX "rejected_punches_by_time" ON "rejected_punches" USING btree ("company_id","received_at");--> statement-breakpoint
+CREATE INDEX "schedules_by_company" ON "schedules" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "sites_by_company" ON "sites" USING btree ("company_id");

@@ -1,0 +1,42 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
+import type { Database } from './db/connection.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { CompanyRow } from './repositories/companies.ts';
+import type { PersonRow } from './repositories/people.ts';
+import type { Tokens } from './security/tokens.ts';
+import type { Vault } from './security/vault.ts';
+import type { Settings } from './settings.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** All that services and jobs work with. */
+export interface Context {
+  db: Database;
+  /** For what Drizzle cannot do: prepared statements and COPY streams. */
+  pool: pg.Pool;
+  clock: Clock;
+  mailer: Mailer;
+  settings: Settings;
+  tokens: Tokens;
+  vault: Vault;
+  log: FastifyBaseLogger;
+}
+
+/** An active person who has signed in, with or without a company. */
+export interface AccountHolder extends PersonRow {
+  company: CompanyRow | null;
+}
+
+/** The active member of a company who is making a request. */
+export interface Actor extends AccountHolder {
+  companyId: string;
+  company: CompanyRow;
+}
+
+/** Runs `work` with a context whose `db` is one transaction. */
+export function inTransaction<T>(context: Context, work: (context: Context) => Promise<T>): Promise<T> {
+  return context.db.transaction((db) => work({ ...context, db }));
+}

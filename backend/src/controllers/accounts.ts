@@ -1,0 +1,22 @@
+import type { accountRoutes } from '@batente/domain';
+import type { Controller } from '../http/controller.ts';
+import {
+  accountOf,
+  changeCompany,
+  changePreferences,
+  checkHealth,
+  foundCompany,
+} from '../services/accounts.ts';
+import { sendCode, sessionFor, signIn } from '../services/sign-in.ts';
+
+export const accountController: Controller<typeof accountRoutes> = {
+  checkHealth: ({ context }) => checkHealth(context),
+  requestCode: ({ context, body }) => sendCode(context, body),
+  verifyCode: ({ context, body }) => signIn(context, body),
+  renewToken: ({ context, actor }) => sessionFor(context, actor),
+  getAccount: ({ context, actor }) => accountOf(context, actor),
+  updatePreferences: ({ context, actor, body }) => changePreferences(context, actor, body),
+  createCompany: ({ context, actor, body }) => foundCompany(context, actor, body),
+  getCompany: ({ actor }) => actor.company,
+  updateCompany: ({ context, actor, body }) => changeCompany(context, actor, body),
+};

@@ -1,0 +1,29 @@
+import type { routes } from '@batente/domain';
+import type { Controller } from '../http/controller.ts';
+import { accountController } from './accounts.ts';
+import { clockInController } from './clock-in.ts';
+import { dayController } from './days.ts';
+import { documentController } from './documents.ts';
+import { legalFileController } from './legal-files.ts';
+import { peopleController } from './people.ts';
+import { profileController } from './profiles.ts';
+import { qrController } from './qr.ts';
+import { reviewController } from './review.ts';
+import { scheduleController } from './schedules.ts';
+import { siteController } from './sites.ts';
+import { uploadController } from './uploads.ts';
+
+export const controllers: Controller<typeof routes> = {
+  ...accountController,
+  ...peopleController,
+  ...siteController,
+  ...scheduleController,
+  ...clockInController,
+  ...qrController,
+  ...reviewController,
+  ...profileController,
+  ...dayController,
+  ...uploadController,
+  ...documentController,
+  ...legalFileController,
+};

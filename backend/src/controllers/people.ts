@@ -1,0 +1,14 @@
+import type { peopleRoutes } from '@batente/domain';
+import type { Controller } from '../http/controller.ts';
+import * as people from '../services/people.ts';
+
+export const peopleController: Controller<typeof peopleRoutes> = {
+  listPeople: ({ context, actor, query }) => people.listPeople(context, actor, query),
+  getPerson: ({ context, actor, params }) => people.readPerson(context, actor, params.id),
+  createPerson: ({ context, actor, body }) => people.addPerson(context, actor, body),
+  updatePerson: ({ context, actor, params, body }) => people.changePerson(context, actor, params.id, body),
+  deactivatePerson: ({ context, actor, params }) => people.deactivatePerson(context, actor, params.id),
+  reactivatePerson: ({ context, actor, params }) => people.reactivatePerson(context, actor, params.id),
+  resendInvitation: ({ context, actor, params }) => people.resendInvitation(context, actor, params.id),
+  signOutEverywhere: ({ context, actor, params }) => people.signOutEverywhere(context, actor, params.id),
+};

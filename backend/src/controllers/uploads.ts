@@ -1,0 +1,4 @@
+import type { uploadRoutes } from '@batente/domain';
+import type { Controller } from '../http/controller.ts';
+
+export const uploadController: Controller<typeof uploadRoutes> = {};

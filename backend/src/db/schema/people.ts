@@ -1,0 +1,74 @@
+import { LANGUAGES, ROLES } from '@batente/domain';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { companies } from './companies.ts';
+
+// What `foldForSearch` does to the words that are searched for.
+const foldedName = sql.raw(
+  String.raw`lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))`,
+);
+
+export const people = pgTable(
+  'people',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null until a founder sets up their company. */
+    companyId: uuid().references(() => companies.id),
+    role: text({ enum: ROLES }).notNull(),
+    name: text().notNull(),
+    email: text(),
+    pis: text(),
+    cpf: text(),
+    /** The schedule given last. `schedule_assignments` says which one held on which date. */
+    scheduleId: uuid(),
+    siteIds: uuid().array().notNull().default([]),
+    hiredOn: date(),
+    active: boolean().notNull().default(true),
+    /** From each deactivation up to, and not including, the day of return. No absences fall in them. */
+    inactivePeriods: jsonb().$type<{ from: string; until: string | null }[]>().notNull().default([]),
+    notifyEmail: boolean().notNull().default(true),
+    language: text({ enum: LANGUAGES }).notNull().default('pt'),
+    sessionEpoch: integer().notNull().default(0),
+    faceEnrolledAt: timestamp({ withTimezone: true }),
+    /** Outlives the template, so that punches queued before it was erased still sync. */
+    everEnrolled: boolean().notNull().default(false),
+    selfEnrollmentAllowed: boolean().notNull().default(false),
+    faceMismatches: integer().notNull().default(0),
+    faceBlockedUntil: timestamp({ withTimezone: true }),
+    createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull().defaultNow(),
+    sortName: text().notNull().generatedAlwaysAs(foldedName),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`${foldedName} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '')`,
+      ),
+  },
+  // A unique constraint that is named after an error code is answered with that error.
+  (table) => [
+    unique('email_taken').on(table.email, table.companyId),
+    unique('pis_taken').on(table.companyId, table.pis),
+    unique('cpf_taken').on(table.companyId, table.cpf),
+    index('people_by_name').on(table.companyId, table.sortName, table.id),
+  ],
+);
+
+/** One row for each address that asked for a code, known or not, so that all are throttled alike. */
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeDigest: text().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+  triesLeft: integer().notNull(),
+  requests: integer().notNull(),
+  throttleEndsAt: timestamp({ withTimezone: true }).notNull(),
+});

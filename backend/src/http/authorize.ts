@@ -1,0 +1,23 @@
+import { type Access, ApiError } from '@batente/domain';
+import type { Context } from '../context.ts';
+import { findAccountHolder } from '../repositories/people.ts';
+import type { CallerFor } from './controller.ts';
+
+/** Decides from the token and the database, never from what the request says about itself. */
+export async function authorize(context: Context, access: Access, header = ''): Promise<CallerFor<Access>> {
+  if (access === 'public') return null;
+  const token = header.replace(/^Bearer /i, '');
+  if (access === 'companion') return { companionId: context.tokens.readCompanion(token) };
+
+  const claims = context.tokens.readPerson(token);
+  if (access === 'token') return claims;
+
+  const holder = await findAccountHolder(context.db, claims.sub);
+  if (holder?.sessionEpoch !== claims.epoch) throw new ApiError('signed_out');
+  if (!holder.active) throw new ApiError('person_inactive');
+  if (access === 'account') return holder;
+
+  if (!access.includes(holder.role)) throw new ApiError('forbidden');
+  if (!holder.company) throw new ApiError('company_missing');
+  return holder;
+}

@@ -1,0 +1,53 @@
+import type { Readable } from 'node:stream';
+import type { Access, Routes, TokenClaims } from '@batente/domain';
+import type { z } from 'zod';
+import type { AccountHolder, Actor, Context } from '../context.ts';
+
+export interface IncomingFile {
+  name: string;
+  /** Throws `too_large` instead of ending early when the file passes the limit. */
+  chunks: AsyncIterable<Buffer>;
+}
+
+/** The body of a `file` route. The service states its own size limit. */
+export type ReceiveFile = (maxBytes: number) => Promise<IncomingFile>;
+
+export interface OutgoingFile {
+  name: string;
+  contentType: string;
+  content: Buffer | Readable;
+}
+
+export type CallerFor<A extends Access> = A extends 'public'
+  ? null
+  : A extends 'token'
+    ? TokenClaims
+    : A extends 'account'
+      ? AccountHolder
+      : A extends 'companion'
+        ? { companionId: string }
+        : Actor;
+
+type Parsed<R, Key extends string> =
+  R extends Record<Key, infer Schema>
+    ? Schema extends z.ZodType
+      ? z.output<Schema>
+      : ReceiveFile
+    : undefined;
+
+type Answer<R> = R extends { response: infer Schema }
+  ? Schema extends z.ZodType
+    ? z.output<Schema>
+    : OutgoingFile
+  : unknown;
+
+/** One handler for each route. It runs once the caller is authorised and the input is valid. */
+export type Controller<T extends Routes> = {
+  [Name in keyof T]: (request: {
+    context: Context;
+    actor: CallerFor<T[Name]['access']>;
+    params: Parsed<T[Name], 'params'>;
+    query: Parsed<T[Name], 'query'>;
+    body: Parsed<T[Name], 'body'>;
+  }) => Answer<T[Name]> | Promise<Answer<T[Name]>>;
+};

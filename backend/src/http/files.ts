@@ -1,0 +1,39 @@
+import { ApiError } from '@batente/domain';
+import { create as contentDisposition } from 'content-disposition';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { OutgoingFile, ReceiveFile } from './controller.ts';
+
+const MULTIPART_FRAMING_BYTES = 16_384;
+
+export function fileReceiver(request: FastifyRequest): ReceiveFile {
+  return async (maxBytes) => {
+    if (Number(request.headers['content-length']) > maxBytes + MULTIPART_FRAMING_BYTES) {
+      throw new ApiError('too_large');
+    }
+    // The parser cuts a file at its limit without an error, so it is allowed one byte more than we are.
+    const part = await request.file({ limits: { fileSize: maxBytes + 1 } }).catch(() => undefined);
+    if (!part) throw new ApiError('invalid_request', { file: 'required' });
+
+    async function* withinLimit(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+      let receivedBytes = 0;
+      try {
+        for await (const chunk of chunks) {
+          receivedBytes += chunk.length;
+          if (receivedBytes <= maxBytes) yield chunk;
+        }
+      } catch {
+        throw new ApiError('invalid_request', { file: 'invalid' });
+      }
+      if (receivedBytes > maxBytes) throw new ApiError('too_large');
+    }
+    const name = part.filename.replace(/\p{C}/gu, '').slice(-200);
+    return { name, chunks: withinLimit(part.file) };
+  };
+}
+
+export function sendFile(reply: FastifyReply, file: OutgoingFile): FastifyReply {
+  return reply
+    .type(file.contentType)
+    .header('content-disposition', contentDisposition(file.name))
+    .send(file.content);
+}

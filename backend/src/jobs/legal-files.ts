@@ -1,0 +1,3 @@
+import type { Jobs } from './job.ts';
+
+export const legalFileJobs = {} satisfies Jobs;

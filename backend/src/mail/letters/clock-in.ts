@@ -1,0 +1,38 @@
+import { type Language, type Receipt, RECEIPT_TITLE, receiptLines } from '@batente/domain';
+import type { Letter } from '../letter.ts';
+
+export function receiptLetter(to: string, language: Language, receipt: Receipt): Letter {
+  return {
+    to,
+    language,
+    subject: `${{ en: 'Punch receipt', pt: 'Comprovante de ponto' }[language]}: NSR ${receipt.nsr}`,
+    heading: RECEIPT_TITLE,
+    facts: receiptLines(receipt, language),
+  };
+}
+
+export function faceBlockLetter(
+  to: string,
+  language: Language,
+  person: { id: string; name: string },
+  publicUrl: string,
+): Letter {
+  const url = `${publicUrl}/employees/${person.id}`;
+  const words = {
+    en: {
+      subject: `Face clock-in blocked for ${person.name}`,
+      paragraphs: [
+        'The face did not match three times in a row. The block lapses in 12 hours, or you can lift it now. QR clock-in stays open.',
+      ],
+      action: { label: 'Review the block', url },
+    },
+    pt: {
+      subject: `Ponto por rosto bloqueado para ${person.name}`,
+      paragraphs: [
+        'O rosto não conferiu três vezes seguidas. O bloqueio termina em 12 horas, ou você pode liberar agora. O ponto por QR code continua valendo.',
+      ],
+      action: { label: 'Ver o bloqueio', url },
+    },
+  };
+  return { to, language, ...words[language] };
+}

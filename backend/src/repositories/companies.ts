@@ -1,0 +1,31 @@
+import type { CompanyChanges } from '@batente/domain';
+import { eq } from 'drizzle-orm';
+import { type Database, onlyRow } from '../db/connection.ts';
+import { companies } from '../db/schema/companies.ts';
+import { nsrCounters } from '../db/schema/punches.ts';
+
+export type CompanyRow = typeof companies.$inferSelect;
+
+export async function insertCompany(
+  db: Database,
+  values: typeof companies.$inferInsert,
+): Promise<CompanyRow> {
+  const company = onlyRow(await db.insert(companies).values(values).returning());
+  await db.insert(nsrCounters).values({ companyId: company.id });
+  return company;
+}
+
+export async function updateCompany(db: Database, id: string, changes: CompanyChanges): Promise<CompanyRow> {
+  return onlyRow(
+    await db
+      .update(companies)
+      .set({ id, ...changes })
+      .where(eq(companies.id, id))
+      .returning(),
+  );
+}
+
+/** Makes changes that must see each other, such as two HR deactivating one another, take turns. */
+export async function lockCompany(db: Database, id: string): Promise<void> {
+  await db.select({ id: companies.id }).from(companies).where(eq(companies.id, id)).for('no key update');
+}

@@ -1,0 +1,51 @@
+import { and, eq, gt } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { faceAttempts, faceBlocks, faceTemplates } from '../db/schema/faces.ts';
+import { updatePerson } from './people.ts';
+
+type TemplateRow = typeof faceTemplates.$inferSelect;
+
+export async function findTemplate(db: Database, personId: string): Promise<TemplateRow | undefined> {
+  const [template] = await db.select().from(faceTemplates).where(eq(faceTemplates.personId, personId));
+  return template;
+}
+
+export async function putTemplate(db: Database, template: TemplateRow): Promise<void> {
+  await db
+    .insert(faceTemplates)
+    .values(template)
+    .onConflictDoUpdate({ target: faceTemplates.personId, set: template });
+  await updatePerson(db, template.personId, {
+    faceEnrolledAt: template.consentedAt,
+    everEnrolled: true,
+    selfEnrollmentAllowed: false,
+  });
+}
+
+export async function deleteTemplate(db: Database, personId: string): Promise<void> {
+  await updatePerson(db, personId, { faceEnrolledAt: null, selfEnrollmentAllowed: false });
+  await db.delete(faceTemplates).where(eq(faceTemplates.personId, personId));
+}
+
+/** Returns the ids that had not been reported before. */
+export async function insertAttempts(db: Database, personId: string, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const rows = await db
+    .insert(faceAttempts)
+    .values(ids.map((id) => ({ personId, id })))
+    .onConflictDoNothing()
+    .returning();
+  return new Set(rows.map((row) => row.id));
+}
+
+export async function insertBlock(db: Database, block: typeof faceBlocks.$inferInsert): Promise<void> {
+  await db.insert(faceBlocks).values(block);
+}
+
+export async function endBlocks(db: Database, personId: string, now: Date): Promise<void> {
+  await updatePerson(db, personId, { faceMismatches: 0, faceBlockedUntil: null });
+  await db
+    .update(faceBlocks)
+    .set({ endsAt: now })
+    .where(and(eq(faceBlocks.personId, personId), gt(faceBlocks.endsAt, now)));
+}

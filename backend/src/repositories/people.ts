@@ -1,0 +1,93 @@
+import { type Page, type PeopleQuery, STAFF } from '@batente/domain';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { AccountHolder } from '../context.ts';
+import { type Database, onlyRow } from '../db/connection.ts';
+import { keyset, matchesSearch } from '../db/paging.ts';
+import { companies } from '../db/schema/companies.ts';
+import { people } from '../db/schema/people.ts';
+
+export type PersonRow = typeof people.$inferSelect;
+type PersonValues = typeof people.$inferInsert;
+
+async function selectAccountHolders(db: Database, condition: SQL | undefined): Promise<AccountHolder[]> {
+  const rows = await db
+    .select()
+    .from(people)
+    .leftJoin(companies, eq(companies.id, people.companyId))
+    .where(condition);
+  return rows.map((row) => ({ ...row.people, company: row.companies }));
+}
+
+export async function findAccountHolder(db: Database, id: string): Promise<AccountHolder | undefined> {
+  return (await selectAccountHolders(db, eq(people.id, id)))[0];
+}
+
+export function findActiveAccountHolders(db: Database, email: string): Promise<AccountHolder[]> {
+  return selectAccountHolders(db, and(eq(people.email, email), eq(people.active, true)));
+}
+
+export async function findPerson(
+  db: Database,
+  companyId: string,
+  id: string,
+): Promise<PersonRow | undefined> {
+  const [person] = await db
+    .select()
+    .from(people)
+    .where(and(eq(people.companyId, companyId), eq(people.id, id)));
+  return person;
+}
+
+/** Reads a person and keeps others from changing them until the transaction ends. */
+export async function lockPerson(db: Database, id: string): Promise<PersonRow> {
+  return onlyRow(await db.select().from(people).where(eq(people.id, id)).for('no key update'));
+}
+
+export function findActiveHr(db: Database, companyId: string): Promise<PersonRow[]> {
+  return db
+    .select()
+    .from(people)
+    .where(and(eq(people.companyId, companyId), eq(people.role, 'hr'), eq(people.active, true)));
+}
+
+export async function pageOfPeople(
+  db: Database,
+  companyId: string,
+  query: PeopleQuery,
+): Promise<Page<PersonRow>> {
+  const paging = keyset([people.sortName, people.id], 'asc', query);
+  const rows = await db
+    .select()
+    .from(people)
+    .where(
+      and(
+        eq(people.companyId, companyId),
+        query.role === 'any' ? undefined : inArray(people.role, query.role ? [query.role] : STAFF),
+        query.state && eq(people.active, query.state === 'active'),
+        matchesSearch(people.searchText, query.search),
+        paging.after,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit);
+  return paging.toPage(rows, (row) => [row.sortName, row.id]);
+}
+
+export async function insertPerson(db: Database, values: PersonValues): Promise<PersonRow> {
+  return onlyRow(await db.insert(people).values(values).returning());
+}
+
+export async function updatePerson(
+  db: Database,
+  id: string,
+  changes: Partial<PersonValues>,
+): Promise<PersonRow> {
+  // Setting the id to itself keeps the statement valid when nothing else changes.
+  return onlyRow(
+    await db
+      .update(people)
+      .set({ ...changes, id })
+      .where(eq(people.id, id))
+      .returning(),
+  );
+}

@@ -1,0 +1,42 @@
+import type { Site, SiteFields } from '@batente/domain';
+import { and, arrayContains, eq, type SQL, sql } from 'drizzle-orm';
+import { type Database, onlyRow } from '../db/connection.ts';
+import { people } from '../db/schema/people.ts';
+import { sites } from '../db/schema/sites.ts';
+
+const inUseBy = (companyId: string): SQL | undefined =>
+  and(eq(sites.companyId, companyId), eq(sites.archived, false));
+
+export function findSites(db: Database, companyId: string): Promise<Site[]> {
+  return db.select().from(sites).where(inUseBy(companyId)).orderBy(sites.name);
+}
+
+export async function insertSite(db: Database, companyId: string, fields: SiteFields): Promise<Site> {
+  return onlyRow(
+    await db
+      .insert(sites)
+      .values({ ...fields, companyId })
+      .returning(),
+  );
+}
+
+export async function updateSite(
+  db: Database,
+  companyId: string,
+  id: string,
+  changes: SiteFields | { archived: true },
+): Promise<Site | undefined> {
+  const [site] = await db
+    .update(sites)
+    .set(changes)
+    .where(and(inUseBy(companyId), eq(sites.id, id)))
+    .returning();
+  return site;
+}
+
+export async function removeSiteFromPeople(db: Database, companyId: string, id: string): Promise<void> {
+  await db
+    .update(people)
+    .set({ siteIds: sql`array_remove(${people.siteIds}, ${id})` })
+    .where(and(eq(people.companyId, companyId), arrayContains(people.siteIds, [id])));
+}

@@ -1,0 +1,53 @@
+import { ApiError, type TokenClaims } from '@batente/domain';
+import { createSigner, createVerifier } from 'fast-jwt';
+import type { Clock } from '../context.ts';
+import type { PersonRow } from '../repositories/people.ts';
+import type { Vault } from './vault.ts';
+
+const LIFETIME_SECONDS = 30 * 24 * 3600;
+
+/** People's and companions' tokens are signed with different keys, so neither passes for the other. */
+export interface Tokens {
+  forPerson(person: Pick<PersonRow, 'id' | 'role' | 'companyId' | 'sessionEpoch'>): string;
+  readPerson(token: string): TokenClaims;
+  forCompanion(companionId: string): string;
+  readCompanion(token: string): string;
+}
+
+export function createTokens(vault: Vault, clock: Clock): Tokens {
+  const nowInSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
+
+  function codec<Claims extends object>(
+    purpose: string,
+  ): { sign(claims: Claims): string; read(token: string): Claims } {
+    const key = vault.keyFor(purpose);
+    // Expiry is judged below, by the clock that the server was handed.
+    const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+    return {
+      sign: createSigner({ key, algorithm: 'HS256' }),
+      read(token) {
+        try {
+          return verify(token) as Claims;
+        } catch {
+          throw new ApiError('signed_out');
+        }
+      },
+    };
+  }
+  const people = codec<TokenClaims>('person tokens');
+  const companions = codec<{ sub: string }>('companion tokens');
+
+  return {
+    forPerson({ id, role, companyId, sessionEpoch }) {
+      const iat = nowInSeconds();
+      return people.sign({ sub: id, role, companyId, epoch: sessionEpoch, iat, exp: iat + LIFETIME_SECONDS });
+    },
+    readPerson(token) {
+      const claims = people.read(token);
+      if (claims.exp <= nowInSeconds()) throw new ApiError('session_expired');
+      return claims;
+    },
+    forCompanion: (sub) => companions.sign({ sub }),
+    readCompanion: (token) => companions.read(token).sub,
+  };
+}

@@ -1,0 +1,121 @@
+import {
+  afterAttempt,
+  ApiError,
+  type AttemptReport,
+  canClockIn,
+  clockCorrection,
+  type Enrollment,
+  type FaceGate,
+  type FaceTemplate,
+  type FaceVector,
+  isBlocked,
+} from '@batente/domain';
+import { type Actor, type Context, inTransaction } from '../context.ts';
+import { faceBlockLetter } from '../mail/letters/clock-in.ts';
+import { queueLetters } from '../mail/outbox.ts';
+import {
+  deleteTemplate,
+  endBlocks,
+  findTemplate,
+  insertAttempts,
+  insertBlock,
+  putTemplate,
+} from '../repositories/faces.ts';
+import { findActiveHr, lockPerson, type PersonRow, updatePerson } from '../repositories/people.ts';
+import { found, visiblePerson } from './access.ts';
+
+export function faceGateOf(person: PersonRow): FaceGate {
+  return { mismatches: person.faceMismatches, blockedUntil: person.faceBlockedUntil?.toISOString() ?? null };
+}
+
+export async function enrollFace(
+  context: Context,
+  actor: Actor,
+  personId: string,
+  { vector, engine }: Enrollment,
+): Promise<{ enrolledAt: string }> {
+  await visiblePerson(context, actor, personId);
+  const now = context.clock.now();
+  await inTransaction(context, async ({ db, vault }) => {
+    const person = await lockPerson(db, personId);
+    if (actor.role !== 'hr' && !person.selfEnrollmentAllowed) throw new ApiError('enrollment_not_allowed');
+    if (!person.active || !canClockIn(person)) throw new ApiError('cannot_clock_in');
+    const encryptedVector = vault.encrypt(vector);
+    await putTemplate(db, {
+      personId,
+      encryptedVector,
+      engine: engine ?? null,
+      consentedAt: now,
+      enrolledBy: actor.id,
+    });
+    // The mismatches were against the template that this one replaces.
+    await endBlocks(db, personId, now);
+  });
+  return { enrolledAt: now.toISOString() };
+}
+
+export async function readFaceTemplate(
+  context: Context,
+  actor: Actor,
+  personId: string,
+): Promise<FaceTemplate> {
+  await visiblePerson(context, actor, personId);
+  if (personId !== actor.id) throw new ApiError('forbidden');
+  const { encryptedVector, engine, consentedAt } = found(await findTemplate(context.db, personId));
+  return {
+    vector: context.vault.decrypt(encryptedVector) as FaceVector,
+    engine,
+    enrolledAt: consentedAt.toISOString(),
+  };
+}
+
+export async function eraseFace(context: Context, actor: Actor, personId: string): Promise<void> {
+  await visiblePerson(context, actor, personId);
+  await inTransaction(context, ({ db }) => deleteTemplate(db, personId));
+}
+
+export async function unblockFace(context: Context, actor: Actor, personId: string): Promise<void> {
+  await visiblePerson(context, actor, personId);
+  await inTransaction(context, ({ db, clock }) => endBlocks(db, personId, clock.now()));
+}
+
+async function tellHrOfBlock(context: Context, actor: Actor): Promise<void> {
+  const managers = await findActiveHr(context.db, actor.companyId);
+  const letters = managers.flatMap(({ email, language, notifyEmail }) =>
+    email && notifyEmail ? [faceBlockLetter(email, language, actor, context.settings.PUBLIC_URL)] : [],
+  );
+  await queueLetters(context, letters);
+}
+
+export function countFaceAttempts(
+  context: Context,
+  actor: Actor,
+  { sentAt, attempts }: AttemptReport,
+): Promise<FaceGate> {
+  const now = context.clock.now().getTime();
+  const correction = clockCorrection(now - Date.parse(sentAt));
+  return inTransaction(context, async (context) => {
+    const before = faceGateOf(await lockPerson(context.db, actor.id));
+    const uncounted = await insertAttempts(
+      context.db,
+      actor.id,
+      attempts.map((attempt) => attempt.id),
+    );
+
+    let gate = before;
+    for (const { id, at, matched } of attempts) {
+      if (!uncounted.delete(id)) continue;
+      const startedAt = new Date(Date.parse(at) + correction);
+      const next = afterAttempt(gate, { at: startedAt.toISOString(), matched });
+      if (next.blockedUntil && next !== gate) {
+        await insertBlock(context.db, { personId: actor.id, startedAt, endsAt: new Date(next.blockedUntil) });
+      }
+      gate = next;
+    }
+
+    const faceBlockedUntil = gate.blockedUntil ? new Date(gate.blockedUntil) : null;
+    await updatePerson(context.db, actor.id, { faceMismatches: gate.mismatches, faceBlockedUntil });
+    if (isBlocked(gate, now) && !isBlocked(before, now)) await tellHrOfBlock(context, actor);
+    return gate;
+  });
+}

@@ -1,0 +1,61 @@
+import { databaseErrorIn } from '../../db/connection.ts';
+
+interface Waiter<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+interface GroupCommitOptions<Item, Result> {
+  /** Commits the items of one key together, and answers in their order. An `Error` refuses one item alone. */
+  commit(key: string, items: Item[]): Promise<(Result | Error)[]>;
+  weightOf(item: Item): number;
+  maxWeight: number;
+}
+
+const causedByData = (error: unknown): boolean => /^2[23]/.test(databaseErrorIn(error)?.code ?? '');
+
+/**
+ * Keeps one commit in flight for each key. Whatever arrives meanwhile forms the next batch,
+ * so a lone request never waits and a rush shares its round trips and its flush to disk.
+ */
+export function createGroupCommit<Item, Result>(
+  options: GroupCommitOptions<Item, Result>,
+): (key: string, item: Item) => Promise<Result> {
+  const queues = new Map<string, Waiter<Item, Result>[]>();
+
+  async function settle(key: string, batch: Waiter<Item, Result>[]): Promise<void> {
+    try {
+      const results = await options.commit(
+        key,
+        batch.map((waiter) => waiter.item),
+      );
+      results.forEach((result, index) =>
+        result instanceof Error ? batch[index]?.reject(result) : batch[index]?.resolve(result),
+      );
+    } catch (error) {
+      if (batch.length === 1 || !causedByData(error)) return batch.forEach((waiter) => waiter.reject(error));
+      // One item's data must not fail the others: halve the batch until that item stands alone.
+      const half = Math.ceil(batch.length / 2);
+      await settle(key, batch.slice(0, half));
+      await settle(key, batch.slice(half));
+    }
+  }
+
+  async function drain(key: string, queue: Waiter<Item, Result>[]): Promise<void> {
+    queues.set(key, queue);
+    while (queue.length > 0) {
+      let weight = 0;
+      const overflow = queue.findIndex(({ item }) => (weight += options.weightOf(item)) > options.maxWeight);
+      await settle(key, queue.splice(0, overflow === -1 ? queue.length : Math.max(overflow, 1)));
+    }
+    queues.delete(key);
+  }
+
+  return (key, item) =>
+    new Promise((resolve, reject) => {
+      const queue = queues.get(key);
+      if (queue) queue.push({ item, resolve, reject });
+      else void drain(key, [{ item, resolve, reject }]);
+    });
+}

@@ -1,0 +1,98 @@
+import {
+  ApiError,
+  type Page,
+  type Schedule,
+  type ScheduleAssignment,
+  type ScheduleFields,
+  type ScheduleTerm,
+  scheduleTerms,
+  SINCE_ALWAYS,
+  type WorkingHours,
+} from '@batente/domain';
+import { type Actor, type Context, inTransaction } from '../context.ts';
+import type { Database } from '../db/connection.ts';
+import type { PersonRow } from '../repositories/people.ts';
+import {
+  findAssignments,
+  findSchedules,
+  findVersions,
+  insertSchedule,
+  putAssignment,
+  putVersion,
+  updateSchedule,
+} from '../repositories/schedules.ts';
+import { found, todayAt } from './access.ts';
+
+function hoursOf({ days, breakMin, toleranceMin, timezone = null }: ScheduleFields): WorkingHours {
+  return { days: days.toSorted((a, b) => a.weekday - b.weekday), breakMin, toleranceMin, timezone };
+}
+
+export async function listSchedules(context: Context, actor: Actor): Promise<Page<Schedule>> {
+  return { items: await findSchedules(context.db, actor.companyId), nextCursor: null };
+}
+
+export function addSchedule(context: Context, actor: Actor, fields: ScheduleFields): Promise<Schedule> {
+  return inTransaction(context, async ({ db }) => {
+    const { id, name } = await insertSchedule(db, actor.companyId, fields.name);
+    await putVersion(db, id, { effectiveOn: SINCE_ALWAYS, hours: hoursOf(fields) });
+    return { id, name, effectiveOn: SINCE_ALWAYS, ...hoursOf(fields) };
+  });
+}
+
+export function changeSchedule(
+  context: Context,
+  actor: Actor,
+  id: string,
+  fields: ScheduleFields,
+): Promise<Schedule> {
+  const effectiveOn = fields.effectiveOn ?? todayAt(context, actor.company);
+  return inTransaction(context, async ({ db }) => {
+    const { name } = found(await updateSchedule(db, actor.companyId, id, { name: fields.name }));
+    await putVersion(db, id, { effectiveOn, hours: hoursOf(fields) });
+    return { id, name, effectiveOn, ...hoursOf(fields) };
+  });
+}
+
+export async function archiveSchedule(context: Context, actor: Actor, id: string): Promise<void> {
+  found(await updateSchedule(context.db, actor.companyId, id, { archived: true }));
+}
+
+/** Records from when a person follows their `scheduleId`. A first schedule also covers all earlier days. */
+export async function assignSchedule(
+  context: Context,
+  actor: Actor,
+  { id, scheduleId }: PersonRow,
+  from?: string | null,
+): Promise<void> {
+  const schedules = await findSchedules(context.db, actor.companyId);
+  if (scheduleId && !schedules.some((schedule) => schedule.id === scheduleId))
+    throw new ApiError('unknown_schedule');
+  const isFirst = (await findAssignments(context.db, actor.companyId, id)).length === 0;
+  const effectiveOn = isFirst ? SINCE_ALWAYS : (from ?? todayAt(context, actor.company));
+  await putAssignment(context.db, id, { effectiveOn, scheduleId });
+}
+
+/**
+ * Looks up the terms of one person, or of anyone in the company.
+ * People with the same history get the same array, so that they can share a work calendar.
+ */
+export async function loadScheduleTerms(
+  db: Database,
+  companyId: string,
+  personId?: string,
+): Promise<(personId: string) => ScheduleTerm[]> {
+  const versions = await findVersions(db, companyId);
+  const histories = new Map<string, ScheduleAssignment[]>();
+  for (const { personId: id, ...assignment } of await findAssignments(db, companyId, personId)) {
+    histories.set(id, [...(histories.get(id) ?? []), assignment]);
+  }
+
+  const termsByHistory = new Map<string, ScheduleTerm[]>();
+  return (id) => {
+    const history = histories.get(id) ?? [];
+    const key = JSON.stringify(history);
+    const terms = termsByHistory.get(key) ?? scheduleTerms(history, versions);
+    termsByHistory.set(key, terms);
+    return terms;
+  };
+}

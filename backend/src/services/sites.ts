@@ -1,0 +1,28 @@
+import type { Page, Site, SiteFields } from '@batente/domain';
+import { type Actor, type Context, inTransaction } from '../context.ts';
+import { findSites, insertSite, removeSiteFromPeople, updateSite } from '../repositories/sites.ts';
+import { found } from './access.ts';
+
+export async function listSites(context: Context, actor: Actor): Promise<Page<Site>> {
+  return { items: await findSites(context.db, actor.companyId), nextCursor: null };
+}
+
+export function addSite(context: Context, actor: Actor, fields: SiteFields): Promise<Site> {
+  return insertSite(context.db, actor.companyId, fields);
+}
+
+export async function changeSite(
+  context: Context,
+  actor: Actor,
+  id: string,
+  fields: SiteFields,
+): Promise<Site> {
+  return found(await updateSite(context.db, actor.companyId, id, fields));
+}
+
+export function archiveSite(context: Context, actor: Actor, id: string): Promise<void> {
+  return inTransaction(context, async ({ db }) => {
+    found(await updateSite(db, actor.companyId, id, { archived: true }));
+    await removeSiteFromPeople(db, actor.companyId, id);
+  });
+}
