@@ -1,0 +1,5 @@
+export { deviceLanguage } from './device-language';
+export { createHttpApi } from './http-api';
+export type { SecretStore } from './secret-store';
+export { secureStore } from './secure-store';
+export { serverUrl } from './server-url';
