@@ -1,0 +1,69 @@
+import type { CompanyChoice } from '@batente/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useLanguage } from '../i18n/formats';
+import { useAppRuntime, usePersonRuntime } from '../runtime/contexts';
+import { type Mutation, type Query, useApiMutation } from './api';
+import { useMessages } from './messages';
+
+interface SignInActions {
+  requestCode(email: string): Promise<unknown>;
+  /** Signs in, or answers with the companies to choose from. */
+  verifyCode(answer: { email: string; code: string; companyId?: string }): Promise<CompanyChoice | null>;
+}
+
+export function useSignIn(): SignInActions {
+  const { services, session } = useAppRuntime();
+  const language = useLanguage();
+  const api = useMemo(() => services.createApi(() => null), [services]);
+  return {
+    requestCode: (email) => api.requestCode({ body: { email, language } }),
+    async verifyCode(answer) {
+      const result = await api.verifyCode({ body: { ...answer, language } });
+      if ('companies' in result) return result;
+      await session.getState().signIn(result.token);
+      return null;
+    },
+  };
+}
+
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { session } = useAppRuntime();
+  const { queue } = usePersonRuntime();
+  const { confirm } = useMessages();
+  return async () => {
+    const count = queue.store.getState().entries.filter((entry) => entry.state === 'pending').length;
+    const question = {
+      title: t('unsentPunches.title'),
+      text: t('unsentPunches.text', { count }),
+      confirmLabel: t('signOut'),
+    };
+    if (count === 0 || (await confirm(question))) await session.getState().signOut();
+  };
+}
+
+export function useAccountQuery(): Query<'getAccount'> {
+  const { clock } = useAppRuntime();
+  const { api } = usePersonRuntime();
+  return useQuery({
+    queryKey: ['getAccount'],
+    async queryFn() {
+      const askedAt = Date.now();
+      const account = await api.getAccount({});
+      clock.compareWithServer(account.serverTime, askedAt);
+      return account;
+    },
+    meta: { keepOffline: true },
+    refetchInterval: 60_000,
+  });
+}
+
+export const useIsOnline = (): boolean =>
+  useStore(usePersonRuntime().connection, (connection) => connection.online);
+
+export const useUpdatePreferences = (): Mutation<'updatePreferences'> => useApiMutation('updatePreferences');
+export const useCreateCompany = (): Mutation<'createCompany'> => useApiMutation('createCompany');
+export const useUpdateCompany = (): Mutation<'updateCompany'> => useApiMutation('updateCompany');

@@ -1,0 +1,149 @@
+import {
+  type Api,
+  ApiError,
+  type CallOptions,
+  type Page,
+  type RouteInput,
+  type RouteName,
+  type RouteOutput,
+  routes,
+} from '@batente/domain';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { usePersonRuntime } from '../runtime/contexts';
+import { useMessages } from './messages';
+
+export type Query<Name extends RouteName> = UseQueryResult<RouteOutput<Name>>;
+export type Mutation<Name extends RouteName> = UseMutationResult<
+  RouteOutput<Name>,
+  Error,
+  RouteInput<Name> & CallOptions
+>;
+
+/** What `QueryView` and `ListPage` need to know about a read. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+export interface List<Item> extends Loadable<Item[]> {
+  /** Present while another page follows. */
+  loadMore?: () => void;
+}
+
+type PagedRoute = { [Name in RouteName]: RouteOutput<Name> extends Page<unknown> ? Name : never }[RouteName];
+type ItemOf<Name extends RouteName> = RouteOutput<Name> extends Page<infer Item> ? Item : never;
+
+interface ReadOptions {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+}
+
+function call<Name extends RouteName>(
+  api: Api,
+  name: Name,
+  input: RouteInput<Name>,
+  options?: CallOptions,
+): Promise<RouteOutput<Name>> {
+  return api[name](input, options);
+}
+
+/** Reads a route. Answers other than files are kept on the device for when the server cannot be reached. */
+export function useApiQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  options?: ReadOptions,
+): Query<Name> {
+  const { api } = usePersonRuntime();
+  const route = routes[name];
+  const isFile = 'response' in route && (route.response as unknown) === 'file';
+  return useQuery({
+    queryKey: [name, input],
+    queryFn: ({ signal }) => call(api, name, input, { signal }),
+    ...(isFile ? { staleTime: 'static', gcTime: 60_000 } : { meta: { keepOffline: true } }),
+    ...options,
+  });
+}
+
+/** Reads a list page by page. While a new search loads, the last one's items stay. */
+export function useApiList<Name extends PagedRoute>(
+  name: Name,
+  input: RouteInput<Name>,
+  options?: ReadOptions,
+): List<ItemOf<Name>> {
+  const { api } = usePersonRuntime();
+  const { data, error, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
+    queryKey: [name, input, 'pages'],
+    initialPageParam: undefined as string | undefined,
+    queryFn({ pageParam: cursor, signal }) {
+      const query = { ...(input as { query?: object }).query, cursor };
+      const page: Promise<unknown> = call(api, name, { ...input, query }, { signal });
+      return page as Promise<Page<ItemOf<Name>>>;
+    },
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    meta: { keepOffline: true },
+    ...options,
+  });
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
+  return { data: items, error, isFetching, refetch, loadMore };
+}
+
+/** One item of a list that is read whole. */
+export function itemOf<Item extends { id: string }>(list: Loadable<Item[]>, id: string): Loadable<Item> {
+  const data = list.data?.find((item) => item.id === id);
+  return { ...list, data, error: list.data && !data ? new ApiError('not_found') : list.error };
+}
+
+/** Holds cached data back until it has been refreshed, so that a form does not save old values over new ones. */
+export function useFreshOnOpening<Data>({
+  data,
+  error,
+  isFetching,
+  refetch,
+}: Loadable<Data>): Loadable<Data> {
+  const [refreshed, setRefreshed] = useState(false);
+  if (!refreshed && !isFetching) setRefreshed(true);
+  return { data: refreshed ? data : undefined, error, isFetching, refetch };
+}
+
+interface WriteOptions {
+  /** The reads that the change outdates. All of them, unless a frequent write names fewer. */
+  refreshes?: RouteName[];
+  /** For a caller that shows every failure itself. */
+  silent?: boolean;
+}
+
+/** Writes through a route. A failure shows a toast, unless it is bad input that a form shows beside its field. */
+export function useApiMutation<Name extends RouteName>(
+  name: Name,
+  { refreshes, silent }: WriteOptions = {},
+): Mutation<Name> {
+  const { api, queries } = usePersonRuntime();
+  const { showError } = useMessages();
+  const refresh = (): void =>
+    void queries.invalidateQueries({
+      predicate: ({ queryKey }) => refreshes?.includes(queryKey[0] as RouteName) ?? true,
+    });
+
+  return useMutation({
+    mutationFn: (input) => call(api, name, input),
+    onSuccess: refresh,
+    onError(error) {
+      const { status, fields } = error instanceof ApiError ? error : { status: 0, fields: undefined };
+      // A conflict means that what is on screen is out of date.
+      if (status === 409) refresh();
+      if (!silent && !(status === 400 && fields)) showError(error);
+    },
+  });
+}

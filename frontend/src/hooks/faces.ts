@@ -1,0 +1,54 @@
+import { type FaceTemplate, isBlocked } from '@batente/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, usePersonRuntime, useServices } from '../runtime/contexts';
+import { carryOn } from '../services/storage';
+import { forgetTemplate, keepTemplate, readTemplate } from '../stores/face-template';
+import { type Mutation, useApiMutation } from './api';
+import { useServerNow } from './time';
+
+export const useEnrollFace = (): Mutation<'enrollFace'> => useApiMutation('enrollFace', { silent: true });
+export const useEraseFace = (): Mutation<'eraseFace'> => useApiMutation('eraseFace');
+export const useUnblockFace = (): Mutation<'unblockFace'> => useApiMutation('unblockFace');
+
+export type FaceReadiness =
+  | { status: 'ready'; template: FaceTemplate }
+  | { status: 'loading' | 'blocked' | 'notEnrolled' | 'otherEngine' | 'templateMissing' };
+
+/** Whether the signed-in person can clock in by face on this device. It keeps the device's template up to date. */
+export function useFaceReadiness(): FaceReadiness {
+  const { secrets, faceEngine } = useServices();
+  const { api, faceGate } = usePersonRuntime();
+  const { id, faceEnrolledAt } = useAccount().person;
+  const gate = useStore(faceGate.store, (state) => state.gate);
+  const now = useServerNow();
+
+  const { data: template, isPending } = useQuery({
+    queryKey: ['faceTemplate', faceEnrolledAt],
+    async queryFn() {
+      const kept = await readTemplate(secrets, id);
+      if (kept?.enrolledAt === faceEnrolledAt) return kept;
+      await forgetTemplate(secrets);
+      if (!faceEnrolledAt) return null;
+      const fetched = await api.getFaceTemplate({ params: { id } });
+      await keepTemplate(secrets, id, fetched);
+      return fetched;
+    },
+  });
+
+  if (isBlocked(gate, now)) return { status: 'blocked' };
+  if (!faceEnrolledAt) return { status: 'notEnrolled' };
+  if (!template) return { status: isPending ? 'loading' : 'templateMissing' };
+  return template.engine && template.engine !== faceEngine.name
+    ? { status: 'otherEngine' }
+    : { status: 'ready', template };
+}
+
+/** Loads the models before they are needed. If that fails, the prompt tries again and says so. */
+export function useWarmFaceEngine(willBeNeeded: boolean): void {
+  const { faceEngine } = useServices();
+  useEffect(() => {
+    if (willBeNeeded) void faceEngine.warmUp().catch(carryOn);
+  }, [faceEngine, willBeNeeded]);
+}

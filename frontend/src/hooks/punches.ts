@@ -1,0 +1,54 @@
+import { type ClockSetup, hoursOn, type Punch, type RouteInput } from '@batente/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, usePersonRuntime } from '../runtime/contexts';
+import type { QueueEntry } from '../stores/punch-storage';
+import { type List, type Query, useApiList, useApiQuery } from './api';
+import { useToday } from './time';
+
+export const usePunches = (query: RouteInput<'listPunches'>['query']): List<Punch> =>
+  useApiList('listPunches', { query });
+
+export const useReceipt = (id: string, enabled = true): Query<'getReceipt'> =>
+  useApiQuery('getReceipt', { params: { id } }, { enabled });
+
+export function useClockSetup(): UseQueryResult<ClockSetup> {
+  const { api, faceGate } = usePersonRuntime();
+  return useQuery({
+    queryKey: ['getClockSetup'],
+    async queryFn() {
+      const countedBefore = faceGate.store.getState();
+      const setup = await api.getClockSetup({});
+      // A face check made while the answer travelled is newer than the answer.
+      if (faceGate.store.getState() === countedBefore) faceGate.adopt(setup.faceGate);
+      return setup;
+    },
+    meta: { keepOffline: true },
+    refetchInterval: 60_000,
+  });
+}
+
+/** The signed-in person's zone: their schedule's, else the company's. */
+export function useOwnZone(): string {
+  const { company } = useAccount();
+  return hoursOn(useClockSetup().data?.terms ?? [], useToday())?.timezone ?? company.timezone;
+}
+
+/** One of the person's own punches, whether the server has it or only this device. */
+export interface OwnPunch
+  extends Pick<Punch, 'id' | 'at' | 'method' | 'nsr'>, Pick<QueueEntry, 'state' | 'error'> {
+  timezone?: string;
+}
+
+/** The punches on this device merged into those that the server listed, latest first. */
+export function useOwnPunches(listed?: Punch[]): OwnPunch[] {
+  const entries = useStore(usePersonRuntime().queue.store, (queue) => queue.entries);
+  return useMemo(() => {
+    const byId = new Map<string, OwnPunch>();
+    for (const { punch, state, nsr = null, error } of entries)
+      byId.set(punch.id, { ...punch, state, nsr, error });
+    for (const punch of listed ?? []) byId.set(punch.id, { ...punch, state: 'synced' });
+    return [...byId.values()].sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+  }, [entries, listed]);
+}

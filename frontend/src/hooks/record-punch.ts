@@ -1,0 +1,75 @@
+import type { DevicePunch } from '@batente/domain';
+import { useEffect, useRef } from 'react';
+import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
+import type { Whereabouts } from '../services/services';
+import { FIX_WAIT_MS, type Position } from '../stores/punch-queue';
+import { useWhereabouts } from './whereabouts';
+
+/** A phone that slept with the screen open may wake somewhere else. */
+const OLDEST_USABLE_FIX_MS = 30_000;
+
+type Proof = { method: 'face'; matchScore: number } | { method: 'qr'; qrCode: string };
+
+export type PunchProblem = 'noFix' | 'notSaved';
+
+interface PunchRecorder {
+  /** The company takes no punch without a location, and the person has turned it off. */
+  locationDenied: boolean;
+  /** `at` is when the face passed or the code was read, by the device's clock. */
+  record(proof: Proof, at?: Date): Promise<{ punchId: string } | { problem: PunchProblem }>;
+}
+
+function positionOf(whereabouts: Whereabouts | undefined): Position | null {
+  return whereabouts?.status === 'found' ? { ...whereabouts.fix, mockLocation: whereabouts.mocked } : null;
+}
+
+/** Looks for the location from the moment it is mounted, so that a fix is usually there when the proof is. */
+export function useRecordPunch(): PunchRecorder {
+  const { services, clock, deviceId } = useAppRuntime();
+  const { queue } = usePersonRuntime();
+  const { allowNoLocation } = useAccount().company;
+  const { data: whereabouts, dataUpdatedAt, refetch } = useWhereabouts();
+  const latest = useRef({ whereabouts, dataUpdatedAt });
+  useEffect(() => void (latest.current = { whereabouts, dataUpdatedAt }));
+
+  function currentPosition(): Position | null {
+    const age = Math.abs(Date.now() - latest.current.dataUpdatedAt);
+    return age < OLDEST_USABLE_FIX_MS ? positionOf(latest.current.whereabouts) : null;
+  }
+
+  const nextPosition = (): Promise<Position | null> =>
+    Promise.race([
+      refetch({ cancelRefetch: false }).then(({ data }) => positionOf(data)),
+      new Promise<null>((resolve) => setTimeout(() => resolve(null), FIX_WAIT_MS)),
+    ]);
+
+  return {
+    locationDenied: !allowNoLocation && whereabouts?.status === 'denied',
+    async record(proof, at = new Date()) {
+      const position = currentPosition() ?? (allowNoLocation ? null : await nextPosition());
+      if (!position && !allowNoLocation) return { problem: 'noFix' };
+
+      const punch: DevicePunch = {
+        id: services.newId(),
+        at: at.toISOString(),
+        lat: null,
+        lng: null,
+        accuracyM: null,
+        ...position,
+        livenessPassed: proof.method === 'face',
+        matchScore: null,
+        ...proof,
+        // The queue sets this when its first try finds no server.
+        offline: false,
+        deviceId,
+        collector: services.collector,
+        clockOffsetMs: clock.store.getState().offsetMs ?? undefined,
+        clockSetBack: clock.observe().setBack,
+      };
+      return queue.add(punch, position ? undefined : nextPosition()).then(
+        () => ({ punchId: punch.id }),
+        () => ({ problem: 'notSaved' }),
+      );
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { account } from './texts/account';
+import { candidates } from './texts/candidates';
+import { checklists } from './texts/checklists';
+import { clock } from './texts/clock';
+import { common } from './texts/common';
+import { dashboard } from './texts/dashboard';
+import { documents } from './texts/documents';
+import { employees } from './texts/employees';
+import { face } from './texts/face';
+import { holidays } from './texts/holidays';
+import { justifications } from './texts/justifications';
+import { legalFiles } from './texts/legal-files';
+import { profile } from './texts/profile';
+import { qr } from './texts/qr';
+import { review } from './texts/review';
+import { schedules } from './texts/schedules';
+import { settings } from './texts/settings';
+import { sites } from './texts/sites';
+import { timeline } from './texts/timeline';
+import { uploads } from './texts/uploads';
+
+export const namespaces = {
+  account,
+  candidates,
+  checklists,
+  clock,
+  common,
+  dashboard,
+  documents,
+  employees,
+  face,
+  holidays,
+  justifications,
+  legalFiles,
+  profile,
+  qr,
+  review,
+  schedules,
+  settings,
+  sites,
+  timeline,
+  uploads,
+};

@@ -1,0 +1,3 @@
+export function announceLanguage(): void {
+  // A phone's screen reader takes its language from the system.
+}

@@ -1,0 +1,41 @@
+import { defineTexts } from '../define-texts';
+
+export const account = defineTexts(
+  {
+    tagline: 'Time clock, documents and hiring in one place.',
+    signIn: 'Sign in',
+    email: 'E-mail',
+    sendCode: 'Send code',
+    emailIntro: 'There is no password. We e-mail you a code.',
+    codeIntro: 'If {{email}} has an account, a six-digit code is on its way. It lasts 10 minutes.',
+    code: 'Code',
+    resend: 'Send a new code',
+    resent: 'A new code was sent',
+    otherEmail: 'Use another e-mail',
+    chooseCompany: 'Choose your company',
+    setupTitle: 'Company Setup',
+    setupIntro: 'The legal name and CNPJ appear on every receipt and legal file.',
+    founderName: 'Your name (optional)',
+    legalName: 'Legal name',
+    createCompany: 'Create company',
+  },
+  {
+    tagline: 'Ponto, documentos e contratação em um só lugar.',
+    signIn: 'Entrar',
+    email: 'E-mail',
+    sendCode: 'Enviar código',
+    emailIntro: 'Não há senha. Enviamos um código por e-mail.',
+    codeIntro:
+      'Se {{email}} tiver uma conta, um código de seis dígitos está a caminho. Ele vale por 10 minutos.',
+    code: 'Código',
+    resend: 'Enviar novo código',
+    resent: 'Um novo código foi enviado',
+    otherEmail: 'Usar outro e-mail',
+    chooseCompany: 'Escolha sua empresa',
+    setupTitle: 'Cadastro da empresa',
+    setupIntro: 'A razão social e o CNPJ aparecem em todos os comprovantes e arquivos legais.',
+    founderName: 'Seu nome (opcional)',
+    legalName: 'Razão social',
+    createCompany: 'Criar empresa',
+  },
+);

@@ -1,0 +1,160 @@
+import { defineTexts } from '../define-texts';
+
+export const face = defineTexts(
+  {
+    checkTitle: 'Face Check',
+    enrollmentTitle: 'Face Enrollment',
+    starting: 'Starting the camera…',
+    checking: 'Checking…',
+    steps: {
+      lookAhead: 'Look straight at the camera',
+      turnHead: 'Turn your head well to one side',
+      lookBack: 'Look at the camera again',
+      closeEyes: 'Close your eyes for a second',
+      openEyes: 'Open your eyes',
+    },
+    turnProgress: 'Head turn',
+    hints: {
+      noFace: 'Put your face inside the oval',
+      moreLight: 'Find more light',
+      comeCloser: 'Come closer',
+      onePerson: 'Only one person at a time',
+      holdStill: 'Hold the phone still',
+    },
+    unfinished: {
+      title: 'The check was not finished',
+      text: 'This does not count as an attempt. Face the light and follow each instruction.',
+    },
+    broken: {
+      title: 'The face check could not run',
+      text: 'This does not count as an attempt. Close other apps that use the camera and try again.',
+    },
+    mismatch: {
+      title: 'The face did not match',
+      text_one: 'One attempt is left. Take off any cap, mask or sunglasses.',
+      text_other: '{{count}} attempts are left. Take off any cap, mask or sunglasses.',
+    },
+    blocked: {
+      title: 'Face clock-in is blocked',
+      text: 'The face did not match three times. Contact HR. You can still clock in with Scan QR.',
+    },
+    notEnrolled: {
+      title: 'Your face is not enrolled',
+      outdatedTitle: 'Your face must be enrolled again',
+      askHr: 'Ask HR to enroll it. Until then, clock in with Scan QR.',
+      allowed: 'HR has allowed you to enroll it on this device. It takes a few seconds.',
+      enroll: 'Enroll my face',
+    },
+    mayEnrollAgain: 'HR has allowed you to enroll your face again.',
+    noTemplate: 'Connect to the internet once, so that this device can recognise you.',
+    camera: {
+      deniedTitle: 'Batente needs the camera',
+      why: 'The camera confirms that it is really you, and reads the site’s QR code. No photo is kept.',
+      phoneSteps: 'Allow it in the settings.',
+      browserSteps: 'Click the icon beside the address bar, allow Camera, and try again.',
+      unavailableTitle: 'No camera was found',
+      unavailable: 'Connect a camera, or use a device that has one.',
+    },
+    consent: {
+      title: 'Before we start',
+      purpose: 'Your face confirms that it is you who clocks in. It is used for nothing else.',
+      stored:
+        'The camera takes 3 photos and turns them into a template of numbers. The photos are discarded, and the template is stored encrypted.',
+      rights:
+        'A template is sensitive data under the LGPD. You can decline and clock in by QR code, or withdraw your consent later in Settings, which erases it.',
+      accept: 'I agree, start',
+      decline: 'No, I will use QR',
+    },
+    differentFaces: {
+      title: 'The photos did not show the same face',
+      text: 'Stay alone in front of the camera, in even light, and try again.',
+    },
+    enrollmentFailed: 'The face was not enrolled',
+    enrolled: 'Face enrolled',
+    erase: {
+      label: 'Withdraw consent',
+      title: 'Erase the face template?',
+      confirm: 'Erase',
+      done: 'Face template erased',
+      text: 'Only QR clock-in will be possible until the face is enrolled again. Past punches are kept.',
+    },
+  },
+  {
+    checkTitle: 'Conferência facial',
+    enrollmentTitle: 'Cadastro do rosto',
+    starting: 'Ligando a câmera…',
+    checking: 'Conferindo…',
+    steps: {
+      lookAhead: 'Olhe de frente para a câmera',
+      turnHead: 'Vire bem a cabeça para um lado',
+      lookBack: 'Olhe de novo para a câmera',
+      closeEyes: 'Feche os olhos por um segundo',
+      openEyes: 'Abra os olhos',
+    },
+    turnProgress: 'Giro da cabeça',
+    hints: {
+      noFace: 'Coloque o rosto dentro do oval',
+      moreLight: 'Procure mais luz',
+      comeCloser: 'Chegue mais perto',
+      onePerson: 'Uma pessoa de cada vez',
+      holdStill: 'Mantenha o celular parado',
+    },
+    unfinished: {
+      title: 'A conferência não foi concluída',
+      text: 'Isso não conta como tentativa. Fique de frente para a luz e siga cada instrução.',
+    },
+    broken: {
+      title: 'Não foi possível fazer a conferência',
+      text: 'Isso não conta como tentativa. Feche outros apps que usam a câmera e tente de novo.',
+    },
+    mismatch: {
+      title: 'O rosto não confere',
+      text_one: 'Resta uma tentativa. Tire boné, máscara ou óculos escuros.',
+      text_other: 'Restam {{count}} tentativas. Tire boné, máscara ou óculos escuros.',
+    },
+    blocked: {
+      title: 'Ponto por rosto bloqueado',
+      text: 'O rosto não conferiu três vezes. Procure o RH. Você ainda pode bater ponto com o QR code.',
+    },
+    notEnrolled: {
+      title: 'Seu rosto não está cadastrado',
+      outdatedTitle: 'Seu rosto precisa ser cadastrado de novo',
+      askHr: 'Peça o cadastro ao RH. Até lá, bata ponto com o QR code.',
+      allowed: 'O RH liberou o cadastro neste aparelho. Leva poucos segundos.',
+      enroll: 'Cadastrar meu rosto',
+    },
+    mayEnrollAgain: 'O RH liberou um novo cadastro do seu rosto.',
+    noTemplate: 'Conecte-se à internet uma vez para que este aparelho reconheça você.',
+    camera: {
+      deniedTitle: 'O Batente precisa da câmera',
+      why: 'A câmera confirma que é mesmo você e lê o QR code do local. Nenhuma foto é guardada.',
+      phoneSteps: 'Permita o acesso nos ajustes.',
+      browserSteps: 'Clique no ícone ao lado da barra de endereço, permita a Câmera e tente de novo.',
+      unavailableTitle: 'Nenhuma câmera encontrada',
+      unavailable: 'Conecte uma câmera ou use um aparelho que tenha uma.',
+    },
+    consent: {
+      title: 'Antes de começar',
+      purpose: 'Seu rosto confirma que é você quem bate o ponto. Ele não é usado para mais nada.',
+      stored:
+        'A câmera tira 3 fotos e as transforma em um modelo numérico. As fotos são descartadas, e o modelo fica guardado com criptografia.',
+      rights:
+        'O modelo é um dado sensível pela LGPD. Você pode recusar e bater ponto por QR code, ou retirar o consentimento depois em Configurações, o que apaga o modelo.',
+      accept: 'Concordo, começar',
+      decline: 'Não, vou usar o QR code',
+    },
+    differentFaces: {
+      title: 'As fotos não mostram o mesmo rosto',
+      text: 'Fique só você diante da câmera, com luz uniforme, e tente de novo.',
+    },
+    enrollmentFailed: 'O rosto não foi cadastrado',
+    enrolled: 'Rosto cadastrado',
+    erase: {
+      label: 'Retirar consentimento',
+      title: 'Apagar o modelo do rosto?',
+      confirm: 'Apagar',
+      done: 'Modelo do rosto apagado',
+      text: 'Só será possível bater ponto por QR code até um novo cadastro. As marcações anteriores ficam guardadas.',
+    },
+  },
+);

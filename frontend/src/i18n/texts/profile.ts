@@ -1,0 +1,3 @@
+import { defineTexts } from '../define-texts';
+
+export const profile = defineTexts({ title: 'My Profile' }, { title: 'Meu perfil' });

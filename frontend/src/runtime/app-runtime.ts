@@ -1,0 +1,52 @@
+import { deviceLanguage } from '@batente/client';
+import { ApiError, errorText, type Language } from '@batente/domain';
+import type { i18n as I18n } from 'i18next';
+import type { StoreApi } from 'zustand/vanilla';
+import { createI18n } from '../i18n';
+import type { Services } from '../services/services';
+import { carryOn } from '../services/storage';
+import { type DeviceClock, loadDeviceClock } from '../stores/device-clock';
+import { createMessagesStore, type MessagesState } from '../stores/messages';
+import { loadPreferences, type Preferences } from '../stores/preferences';
+import { createSessionStore, type SessionStore } from '../stores/session';
+
+/** What lives for as long as the app is open, whoever is signed in. */
+export interface AppRuntime {
+  services: Services;
+  session: SessionStore;
+  preferences: StoreApi<Preferences>;
+  messages: StoreApi<MessagesState>;
+  clock: DeviceClock;
+  deviceId: string;
+  i18n: I18n;
+}
+
+export function describeError(error: unknown, language: Language): string {
+  return errorText(error instanceof ApiError ? error.code : 'unexpected', language);
+}
+
+/** A name for this installation, by which HR can tell that two people use one phone. */
+async function loadDeviceId({ storage, collector, newId }: Services): Promise<string> {
+  const stored = await storage.getItem('device-id').catch(carryOn);
+  if (stored) return stored;
+  const deviceId = `${collector}-${newId().slice(0, 13)}`;
+  await storage.setItem('device-id', deviceId).catch(carryOn);
+  return deviceId;
+}
+
+export async function startApp(services: Services): Promise<AppRuntime> {
+  const session = createSessionStore(services.secrets);
+  const [deviceId, preferences, clock] = await Promise.all([
+    loadDeviceId(services),
+    loadPreferences(services.storage),
+    loadDeviceClock(services.storage),
+    session.getState().restore(),
+  ]);
+
+  const languageOf = ({ language }: Preferences): Language =>
+    language === 'system' ? deviceLanguage() : language;
+  const i18n = await createI18n(languageOf(preferences.getState()));
+  preferences.subscribe((state) => void i18n.changeLanguage(languageOf(state)));
+
+  return { services, session, preferences, messages: createMessagesStore(), clock, deviceId, i18n };
+}

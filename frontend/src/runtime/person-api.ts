@@ -1,0 +1,44 @@
+import { type Api, ApiError, type CallOptions } from '@batente/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { forgetTemplate } from '../stores/face-template';
+import type { AppRuntime } from './app-runtime';
+
+export interface Connection {
+  /** Whether the server answered last time, or the device has since said that the network is gone. */
+  online: boolean;
+  /** Neither closes the app, so that the person can still see the punches that are on the device. */
+  lockedOut: 'session_expired' | 'person_inactive' | null;
+}
+
+/** The API with one person's token. It follows what each answer says about the connection and the sign-in. */
+export function createPersonApi(
+  { services, session }: AppRuntime,
+  personId: string,
+): { api: Api; connection: StoreApi<Connection> } {
+  const connection = createStore<Connection>(() => ({ online: true, lockedOut: null }));
+  // A late retry must never go out with the token of whoever signed in next.
+  const ownToken = (): string | null =>
+    session.getState().claims?.sub === personId ? session.getState().token : null;
+
+  function noteRefusal({ code }: ApiError): void {
+    connection.setState({ online: code !== 'unreachable' });
+    if (code === 'signed_out') void session.getState().signOut();
+    if (code === 'person_inactive') void forgetTemplate(services.secrets);
+    if (code === 'session_expired' || code === 'person_inactive') connection.setState({ lockedOut: code });
+  }
+
+  const methods = Object.entries(services.createApi(ownToken)).map(([name, call]) => [
+    name,
+    async (input: never, options?: CallOptions) => {
+      try {
+        const answer = await call(input, options);
+        connection.setState({ online: true, ...(name === 'getAccount' && { lockedOut: null }) });
+        return answer;
+      } catch (error) {
+        if (error instanceof ApiError && ownToken()) noteRefusal(error);
+        throw error;
+      }
+    },
+  ]);
+  return { api: Object.fromEntries(methods) as Api, connection };
+}

@@ -1,0 +1,101 @@
+import { type Api, DAY_MS, errorText, type Language } from '@batente/domain';
+import { QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { StoreApi } from 'zustand/vanilla';
+import { carryOn } from '../services/storage';
+import { type FaceGateKeeper, loadFaceGate } from '../stores/face-gate';
+import { forgetTemplate } from '../stores/face-template';
+import { createPunchQueue, type PunchQueue } from '../stores/punch-queue';
+import { createPunchStorage, type QueueEntry } from '../stores/punch-storage';
+import { forgetReads, keepReads, restoreReads } from '../stores/read-cache';
+import { createSyncLoop } from '../stores/sync-loop';
+import type { AppRuntime } from './app-runtime';
+import { type Connection, createPersonApi } from './person-api';
+
+/** What lives from one person's sign-in to their sign-out. Nothing in it is shared with the next person. */
+export interface PersonRuntime {
+  personId: string;
+  api: Api;
+  connection: StoreApi<Connection>;
+  queries: QueryClient;
+  queue: PunchQueue;
+  faceGate: FaceGateKeeper;
+  syncNow(): void;
+  stop(): void;
+}
+
+async function renewAgedToken({ session }: AppRuntime, api: Api): Promise<void> {
+  const { claims } = session.getState();
+  if (!claims || Date.now() < claims.iat * 1000 + DAY_MS || Date.now() > claims.exp * 1000) return;
+  const { token } = await api.renewToken({});
+  if (session.getState().claims?.sub === claims.sub) await session.getState().signIn(token);
+}
+
+export async function startPerson(app: AppRuntime, personId: string): Promise<PersonRuntime> {
+  const { services, session, messages, clock, i18n } = app;
+  const { storage, secrets } = services;
+  const { api, connection } = createPersonApi(app, personId);
+
+  // Calls go out whatever the device says about its network, because what it says can stick.
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const refreshReads = (): void => void queries.invalidateQueries();
+
+  function announce(answered: QueueEntry[]): void {
+    refreshReads();
+    const refusal = answered.find((entry) => entry.error)?.error;
+    if (!refusal) return;
+    const reason = errorText(refusal, i18n.language as Language);
+    messages.getState().showToast(i18n.t('punchRefused', { ns: 'clock', reason }), 'error');
+  }
+
+  const [faceGate] = await Promise.all([
+    loadFaceGate({ storage, api, clock, personId }),
+    restoreReads(storage, queries, personId),
+  ]);
+  const queue = createPunchQueue({
+    storage: createPunchStorage(storage, personId),
+    api,
+    makeRoom: () => forgetReads(storage),
+    onReadyToSend: () => loop.runNow(),
+    onAnswered: announce,
+  });
+
+  const loop = createSyncLoop(async () => {
+    clock.observe();
+    await Promise.all([queue.sync(), faceGate.report()]);
+    if (!connection.getState().online) await api.checkHealth({});
+    await renewAgedToken(app, api).catch(carryOn);
+    return { finished: queue.store.getState().entries.every((entry) => entry.state !== 'pending') };
+  });
+
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    void session.getState().restore();
+    loop.runNow();
+    refreshReads();
+  });
+  const stops = [
+    loop.stop,
+    () => foreground.remove(),
+    keepReads(storage, queries, personId),
+    connection.subscribe((now, before) => now.online && !before.online && refreshReads()),
+    services.watchNetwork((connected) => {
+      if (!connected) connection.setState({ online: false });
+      loop.runNow();
+    }),
+    session.subscribe(({ claims }) => {
+      if (claims?.sub === personId) return;
+      stop();
+      void Promise.all([forgetReads(storage), forgetTemplate(secrets)]);
+    }),
+  ];
+  const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());
+
+  loop.runNow();
+  return { personId, api, connection, queries, queue, faceGate, syncNow: loop.runNow, stop };
+}

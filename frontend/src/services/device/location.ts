@@ -1,0 +1,36 @@
+import * as Location from 'expo-location';
+import type { Whereabouts } from '../services';
+
+// On the web the last two reach the browser, which would otherwise answer with an old position.
+const FRESH_FIX = {
+  accuracy: Location.Accuracy.High,
+  mayShowUserSettingsDialog: false,
+  maximumAge: 0,
+  timeout: 30_000,
+};
+const BROWSER_PERMISSION_DENIED = 1;
+
+let hasAsked = false;
+
+export async function locate(): Promise<Whereabouts> {
+  try {
+    // The position is refreshed every few seconds, and someone who said no is not asked each time.
+    const permission = hasAsked
+      ? Location.getForegroundPermissionsAsync()
+      : Location.requestForegroundPermissionsAsync();
+    hasAsked = true;
+    if (
+      (await permission).status === Location.PermissionStatus.DENIED ||
+      !(await Location.hasServicesEnabledAsync())
+    ) {
+      return { status: 'denied' };
+    }
+    const { coords, mocked = false } = await Location.getCurrentPositionAsync(FRESH_FIX);
+    const fix = { lat: coords.latitude, lng: coords.longitude, accuracyM: Math.max(coords.accuracy ?? 0, 0) };
+    return { status: 'found', fix, mocked };
+  } catch (error) {
+    return {
+      status: (error as { code?: unknown }).code === BROWSER_PERMISSION_DENIED ? 'denied' : 'unavailable',
+    };
+  }
+}

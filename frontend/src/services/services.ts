@@ -1,0 +1,56 @@
+import type { SecretStore } from '@batente/client';
+import type { Api, DevicePunch, DownloadedFile, Fix, LocalFile } from '@batente/domain';
+import type { ComponentType, Ref } from 'react';
+import type { FaceEngine, OcrEngine, Photo } from './engines';
+import type { KeyValueStorage } from './storage';
+
+export interface CameraHandle {
+  takePhoto(): Promise<Photo>;
+}
+
+export interface Camera {
+  requestAccess(): Promise<'granted' | 'denied' | 'unavailable'>;
+  /** The front camera's picture. Like the scanner, it fills its parent and is on for as long as it is mounted. */
+  FacePreview: ComponentType<{ ref: Ref<CameraHandle> }>;
+}
+
+export interface QrScannerProps {
+  /** May be called many times for one code. */
+  onCode(code: string): void;
+}
+
+export type Whereabouts =
+  { status: 'found'; fix: Fix; mocked: boolean } | { status: 'denied' | 'unavailable' };
+
+export interface DeviceFiles {
+  /** Null when the person cancels. `document` is a photo or a PDF from the device's files. */
+  pick(source: 'camera' | 'library' | 'document' | 'anyFile'): Promise<LocalFile | null>;
+  /** Re-encodes a photo as a JPEG whose longer side is at most `maxSide` pixels. */
+  shrinkPhoto(photo: LocalFile, maxSide: number): Promise<LocalFile>;
+  /** Opens the share sheet on a phone, and downloads on the web. */
+  share(file: DownloadedFile): Promise<void>;
+}
+
+/** Everything outside the app. An entry point builds these and hands them to `<App>`. */
+export interface Services {
+  createApi(currentToken: () => string | null): Api;
+  storage: KeyValueStorage;
+  secrets: SecretStore;
+  newId(): string;
+  collector: NonNullable<DevicePunch['collector']>;
+  /** Only a hint, since it can stick either way: whether the server answers is what counts. */
+  watchNetwork(onChange: (connected: boolean) => void): () => void;
+  /** Asks for permission if need be. It may take long, and never throws. */
+  locate(): Promise<Whereabouts>;
+  /** Calls back whenever the phone itself is swung round. Silent where there is no sensor. */
+  watchMotion(onSwing: () => void): () => void;
+  /** Absent in browsers, whose settings a page cannot open. */
+  openSettings?: () => void;
+  camera: Camera;
+  QrScanner: ComponentType<QrScannerProps>;
+  files: DeviceFiles;
+  faceEngine: FaceEngine;
+  ocrEngine: OcrEngine;
+  /** Whatever the engines need mounted in order to run. */
+  EngineHost?: ComponentType;
+}

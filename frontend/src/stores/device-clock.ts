@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
+
+const KEY = 'device-clock';
+/** An answer that took longer says too little about when the server read its clock. */
+const SLOWEST_USEFUL_ANSWER_MS = 6000;
+/** Networks nudge a clock back by a few seconds now and then. */
+const HARMLESS_STEP_BACK_MS = 30_000;
+
+const knowledge = z.object({
+  /** The server's clock minus the device's; null until they have been compared. */
+  offsetMs: z.int().nullable(),
+  latestSeen: z.number(),
+});
+
+export interface DeviceClock {
+  store: StoreApi<z.output<typeof knowledge>>;
+  compareWithServer(serverTime: string, askedAt: number): void;
+  /** Notes the time, and tells whether it is earlier than one that was seen before. */
+  observe(): { setBack: boolean };
+}
+
+/** What the app knows about how far the device's clock can be trusted. */
+export async function loadDeviceClock(storage: KeyValueStorage): Promise<DeviceClock> {
+  const stored = parseStored(knowledge, await storage.getItem(KEY).catch(carryOn));
+  const store: DeviceClock['store'] = createStore(() => stored ?? { offsetMs: null, latestSeen: 0 });
+  store.subscribe((state) => void storage.setItem(KEY, JSON.stringify(state)).catch(carryOn));
+
+  return {
+    store,
+    compareWithServer(serverTime, askedAt) {
+      const now = Date.now();
+      if (Math.abs(now - askedAt) > SLOWEST_USEFUL_ANSWER_MS) return;
+      const serverNow = Date.parse(serverTime);
+      // A clock that once ran ahead and was put right must not look set back for ever.
+      const latestSeen = Math.max(now, Math.min(store.getState().latestSeen, serverNow));
+      store.setState({ offsetMs: Math.round(serverNow - (askedAt + now) / 2), latestSeen });
+    },
+    observe() {
+      const { latestSeen } = store.getState();
+      store.setState({ latestSeen: Math.max(latestSeen, Date.now()) });
+      return { setBack: Date.now() < latestSeen - HARMLESS_STEP_BACK_MS };
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  afterAttempt,
+  type Api,
+  clockCorrection,
+  faceAttempt,
+  faceGate,
+  type FaceGate,
+  MAX_PUNCHES_PER_SYNC,
+  OPEN_GATE,
+} from '@batente/domain';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
+import type { DeviceClock } from './device-clock';
+import { createTurns } from './turns';
+
+const gateState = z.object({ gate: faceGate, unreported: z.array(faceAttempt) });
+
+export interface FaceGateKeeper {
+  store: StoreApi<z.output<typeof gateState>>;
+  count(attempt: { id: string; matched: boolean }): void;
+  /** Takes the server's count, which covers other devices and HR's unblocking. */
+  adopt(gate: FaceGate): void;
+  report(): Promise<void>;
+}
+
+interface Options {
+  storage: KeyValueStorage;
+  api: Pick<Api, 'reportFaceAttempts'>;
+  clock: DeviceClock;
+  personId: string;
+}
+
+/** The device's own count of mismatches. Like the queue, it belongs to its person and outlives sign-out. */
+export async function loadFaceGate({ storage, api, clock, personId }: Options): Promise<FaceGateKeeper> {
+  const key = `face-gate:${personId}`;
+  const stored = parseStored(gateState, await storage.getItem(key).catch(carryOn));
+  const store: FaceGateKeeper['store'] = createStore(() => stored ?? { gate: OPEN_GATE, unreported: [] });
+  store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)).catch(carryOn));
+  const inTurn = createTurns();
+
+  function adopt(gate: FaceGate): void {
+    if (store.getState().unreported.length === 0) store.setState({ gate });
+  }
+
+  return {
+    store,
+    adopt,
+    count({ id, matched }) {
+      const { gate, unreported } = store.getState();
+      if (matched && gate.mismatches === 0) return;
+      // The gate is kept in the server's time, and attempts are reported in the device's.
+      const serverTime = new Date(Date.now() + clockCorrection(clock.store.getState().offsetMs ?? 0));
+      store.setState({
+        gate: afterAttempt(gate, { at: serverTime.toISOString(), matched }),
+        unreported: [...unreported, { id, at: new Date().toISOString(), matched }],
+      });
+    },
+    report: () =>
+      inTurn(async () => {
+        const attempts = store.getState().unreported.slice(0, MAX_PUNCHES_PER_SYNC);
+        if (attempts.length === 0) return;
+        const gate = await api.reportFaceAttempts({ body: { sentAt: new Date().toISOString(), attempts } });
+        store.setState(({ unreported }) => ({ unreported: unreported.slice(attempts.length) }));
+        adopt(gate);
+      }),
+  };
+}

@@ -1,0 +1,41 @@
+import type { SecretStore } from '@batente/client';
+import { FACE_VECTOR_LENGTH, type FaceTemplate } from '@batente/domain';
+import { z } from 'zod';
+import { carryOn, parseStored } from '../services/storage';
+
+const KEY = 'face-template';
+
+// As JSON numbers a vector would pass the 2 KB that some iPhones allow a secret.
+const packedVector = z.codec(z.base64(), z.array(z.number()).length(FACE_VECTOR_LENGTH), {
+  decode: (text) => [...new Float32Array(z.util.base64ToUint8Array(text).buffer)],
+  encode: (vector) => z.util.uint8ArrayToBase64(new Uint8Array(new Float32Array(vector).buffer)),
+});
+
+/** Stored on people's phones, so every later version of the app must still read it. */
+const storedTemplate = z.object({
+  format: z.literal(1),
+  personId: z.string(),
+  engine: z.string().nullable(),
+  enrolledAt: z.string(),
+  vector: packedVector,
+});
+
+/** Null when there is none or it cannot be read, in which case the server has another copy. */
+export async function readTemplate(secrets: SecretStore, personId: string): Promise<FaceTemplate | null> {
+  const stored = parseStored(storedTemplate, await secrets.read(KEY).catch(carryOn));
+  return stored?.personId === personId ? stored : null;
+}
+
+export async function keepTemplate(
+  secrets: SecretStore,
+  personId: string,
+  template: FaceTemplate,
+): Promise<void> {
+  await secrets
+    .write(KEY, JSON.stringify(storedTemplate.encode({ format: 1, personId, ...template })))
+    .catch(carryOn);
+}
+
+export async function forgetTemplate(secrets: SecretStore): Promise<void> {
+  await secrets.remove(KEY).catch(carryOn);
+}

@@ -1,0 +1,20 @@
+import { LANGUAGES } from '@batente/domain';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
+
+const KEY = 'preferences';
+
+const preferences = z.object({
+  language: z.enum([...LANGUAGES, 'system']),
+  appearance: z.enum(['system', 'light', 'dark']),
+});
+export type Preferences = z.output<typeof preferences>;
+
+/** What belongs to the device rather than to whoever is signed in. */
+export async function loadPreferences(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {
+  const stored = parseStored(preferences, await storage.getItem(KEY).catch(carryOn));
+  const store = createStore<Preferences>(() => stored ?? { language: 'system', appearance: 'system' });
+  store.subscribe((state) => void storage.setItem(KEY, JSON.stringify(state)).catch(carryOn));
+  return store;
+}

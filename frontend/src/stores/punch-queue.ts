@@ -1,0 +1,157 @@
+import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { carryOn } from '../services/storage';
+import { createTurns } from './turns';
+import type { PunchStorage, QueueEntry } from './punch-storage';
+
+export const FIX_WAIT_MS = 10_000;
+/** Enough for Clock to know the day's punches if the signal drops just after a sync. */
+const SYNCED_KEPT = 10;
+
+export type Position = Pick<DevicePunch, 'lat' | 'lng' | 'accuracyM' | 'mockLocation'>;
+
+export interface PunchQueue {
+  /** A mirror of what is stored, oldest first. */
+  store: StoreApi<{ entries: QueueEntry[] }>;
+  /** Resolves once the punch is on the device or, failing that, on the server. Rejects if it is on neither. */
+  add(punch: DevicePunch, lateFix?: Promise<Position | null>): Promise<void>;
+  /** Sends what is pending, oldest first. Rejects when it should be tried again. */
+  sync(): Promise<void>;
+  retry(punchId: string): Promise<void>;
+}
+
+interface Options {
+  storage: PunchStorage;
+  api: Pick<Api, 'syncPunches'>;
+  /** Frees space on the device for a punch that did not fit. */
+  makeRoom(): Promise<void>;
+  onReadyToSend(): void;
+  onAnswered(entries: QueueEntry[]): void;
+}
+
+const oldestFirst = (a: QueueEntry, b: QueueEntry): number => Date.parse(a.punch.at) - Date.parse(b.punch.at);
+
+function stillAwaitsFix({ awaitingFix, punch }: QueueEntry): boolean {
+  return awaitingFix === true && Math.abs(Date.now() - Date.parse(punch.at)) < FIX_WAIT_MS;
+}
+
+export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnswered }: Options): PunchQueue {
+  const store = createStore<{ entries: QueueEntry[] }>(() => ({ entries: [] }));
+  const known = new Map<string, QueueEntry>();
+  const inTurn = createTurns();
+  const inState = (state: QueueEntry['state']): QueueEntry[] =>
+    store.getState().entries.filter((entry) => entry.state === state);
+
+  function mirror(entries: QueueEntry[]): void {
+    for (const entry of entries) known.set(entry.punch.id, entry);
+    store.setState({ entries: [...known.values()].sort(oldestFirst) });
+  }
+
+  /** If this write fails the older entry stays on the device, and sending a punch twice is harmless. */
+  async function update(entries: QueueEntry[]): Promise<void> {
+    mirror(entries);
+    await Promise.all(entries.map((entry) => storage.write(entry).catch(carryOn)));
+  }
+
+  /** Takes in what an earlier run or another tab stored. */
+  async function reload(): Promise<void> {
+    const stored = await storage.readAll();
+    const isNews = (entry: QueueEntry): boolean => {
+      const own = known.get(entry.punch.id);
+      return !own || (own.state !== 'synced' && (entry.state === 'synced' || own.awaitingFix === true));
+    };
+    mirror(stored.filter(isNews));
+  }
+
+  async function send(batch: QueueEntry[]): Promise<QueueEntry[]> {
+    const body = { sentAt: new Date().toISOString(), punches: batch.map((entry) => entry.punch) };
+    const results = new Map((await api.syncPunches({ body })).results.map((result) => [result.id, result]));
+    return batch.map(({ format, punch }): QueueEntry => {
+      const result = results.get(punch.id);
+      if (!result) throw new ApiError('server_error');
+      return 'nsr' in result
+        ? { format, punch, state: 'synced', nsr: result.nsr }
+        : { format, punch, state: 'failed', error: result.error };
+    });
+  }
+
+  async function sendPending(): Promise<void> {
+    const pending = inState('pending');
+    const firstHeld = pending.findIndex(stillAwaitsFix);
+    const ready = firstHeld === -1 ? pending : pending.slice(0, firstHeld);
+    if (ready.length === 0) return;
+
+    const answered = await send(ready.slice(0, MAX_PUNCHES_PER_SYNC)).catch(async (error: unknown) => {
+      if (error instanceof ApiError && error.code === 'unreachable') {
+        const madeOffline = ready.filter(({ punch }) => !punch.offline);
+        await update(
+          madeOffline.map((entry) => ({
+            ...entry,
+            awaitingFix: false,
+            punch: { ...entry.punch, offline: true },
+          })),
+        );
+      }
+      throw error;
+    });
+    await update(answered);
+    onAnswered(answered);
+    if (ready.length > answered.length) await sendPending();
+  }
+
+  async function dropOldSynced(): Promise<void> {
+    for (const entry of inState('synced').slice(0, -SYNCED_KEPT)) {
+      await storage.remove(entry).then(() => known.delete(entry.punch.id), carryOn);
+    }
+    mirror([]);
+  }
+
+  const sync = (): Promise<void> =>
+    inTurn(async () => {
+      await reload();
+      await sendPending();
+      await dropOldSynced();
+    });
+
+  /** The last resort for a punch that the device cannot store. Older punches still go first. */
+  async function saveOnServerAlone(entry: QueueEntry): Promise<void> {
+    await sync().catch(carryOn);
+    const older = inState('pending').slice(0, MAX_PUNCHES_PER_SYNC - 1);
+    const answered = await send([...older, entry]);
+    const taken = answered.at(-1)?.state === 'synced';
+    await update(taken ? answered : answered.slice(0, -1));
+    onAnswered(answered);
+    if (!taken) throw new Error('Neither the device nor the server took the punch.');
+  }
+
+  async function attachFix(punchId: string, lateFix: Promise<Position | null>): Promise<void> {
+    const position = await lateFix;
+    const entry = known.get(punchId);
+    if (entry?.state !== 'pending') return;
+    const inTime = stillAwaitsFix(entry) ? position : null;
+    await update([{ ...entry, punch: { ...entry.punch, ...inTime }, awaitingFix: false }]);
+    onReadyToSend();
+  }
+
+  return {
+    store,
+    sync,
+    async add(punch, lateFix) {
+      const entry: QueueEntry = { format: 1, punch, state: 'pending', awaitingFix: Boolean(lateFix) };
+      try {
+        await storage.write(entry).catch(() => makeRoom().then(() => storage.write(entry)));
+      } catch {
+        return saveOnServerAlone(entry);
+      }
+      mirror([known.get(punch.id) ?? entry]);
+      if (lateFix) void attachFix(punch.id, lateFix);
+      onReadyToSend();
+    },
+    async retry(punchId) {
+      const entry = known.get(punchId);
+      if (entry?.state !== 'failed') return;
+      await update([{ ...entry, state: 'pending', error: undefined }]);
+      onReadyToSend();
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { dehydrate, type DehydratedState, hydrate, type QueryClient } from '@tanstack/react-query';
+import { carryOn, type KeyValueStorage } from '../services/storage';
+
+const KEY = 'cached-reads';
+/** Raise this when an answer changes shape, so that a new app does not draw an old one. */
+const FORMAT = 1;
+// Storage holds about 5 MB in all, and the queue of punches must always find room.
+const MAX_CHARACTERS = 800_000;
+const WRITE_DELAY_MS = 200;
+const NEEDED_TO_CLOCK_IN: unknown[] = ['getAccount', 'getClockSetup'];
+
+type CachedRead = DehydratedState['queries'][number];
+
+function withinBudget(reads: CachedRead[]): CachedRead[] {
+  const rank = (read: CachedRead): number =>
+    NEEDED_TO_CLOCK_IN.includes(read.queryKey[0]) ? Number.MAX_SAFE_INTEGER : read.state.dataUpdatedAt;
+  let used = 0;
+  return reads
+    .sort((a, b) => rank(b) - rank(a))
+    .filter((read) => (used += JSON.stringify(read).length) <= MAX_CHARACTERS);
+}
+
+export async function restoreReads(
+  storage: KeyValueStorage,
+  queries: QueryClient,
+  personId: string,
+): Promise<void> {
+  try {
+    const stored = JSON.parse((await storage.getItem(KEY)) ?? '{}');
+    if (stored.personId === personId && stored.format === FORMAT) hydrate(queries, { queries: stored.reads });
+  } catch {
+    // The reads are fetched again.
+  }
+}
+
+/** Keeps the latest answers on the device, for when the server cannot be reached. Returns how to stop. */
+export function keepReads(storage: KeyValueStorage, queries: QueryClient, personId: string): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function write(): void {
+    timer = undefined;
+    const { queries: answered } = dehydrate(queries, {
+      shouldDehydrateQuery: (query) => query.meta?.keepOffline === true && query.state.data !== undefined,
+    });
+    const reads = answered.map((read): CachedRead => ({
+      ...read,
+      state: { ...read.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+    }));
+    void storage
+      .setItem(KEY, JSON.stringify({ format: FORMAT, personId, reads: withinBudget(reads) }))
+      .catch(carryOn);
+  }
+
+  const unsubscribe = queries.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success')
+      timer ??= setTimeout(write, WRITE_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+export async function forgetReads(storage: KeyValueStorage): Promise<void> {
+  await storage.removeItem(KEY).catch(carryOn);
+}
