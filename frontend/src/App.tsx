@@ -1,0 +1,41 @@
+import { ThemeProvider } from '@batente/ui';
+import { type ReactNode, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { MessageHost } from './components/modals/MessageHost';
+import { Root } from './navigation/Root';
+import { type AppRuntime, startApp } from './runtime/app-runtime';
+import { AppContext } from './runtime/contexts';
+import type { Services } from './services/services';
+
+interface Props {
+  services: Services;
+  /** Drawn below the screens, inside the app's theme and runtime. */
+  children?: ReactNode;
+}
+
+function StartedApp({ runtime, children }: { runtime: AppRuntime; children: ReactNode }): ReactNode {
+  const appearance = useStore(runtime.preferences, (preferences) => preferences.appearance);
+  const { EngineHost } = runtime.services;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <AppContext value={runtime}>
+        <I18nextProvider i18n={runtime.i18n}>
+          <ThemeProvider appearance={appearance}>
+            {EngineHost && <EngineHost />}
+            <Root />
+            {children}
+            <MessageHost />
+          </ThemeProvider>
+        </I18nextProvider>
+      </AppContext>
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ services, children }: Props): ReactNode {
+  const [runtime, setRuntime] = useState<AppRuntime>();
+  useEffect(() => void startApp(services).then(setRuntime), [services]);
+  return runtime && <StartedApp runtime={runtime}>{children}</StartedApp>;
+}

@@ -1,0 +1,37 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+interface Props {
+  role: 'switch' | 'checkbox' | 'radio';
+  label: string;
+  checked: boolean;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Anything that is on or off, for touch, keyboard and screen reader alike. */
+export function Checkable({ role, label, checked, onPress, style, children }: Props): ReactNode {
+  // React Native for Web answers the space bar only on buttons.
+  const spaceBar = {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <TouchableRipple
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      borderless
+      onPress={() => onPress()}
+      style={style}
+      {...spaceBar}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

@@ -1,0 +1,45 @@
+import { ApiError } from '@batente/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type DefaultValues,
+  type FieldValues,
+  get,
+  type Path,
+  useForm as useHookForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+
+export type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+  submit(): Promise<void>;
+};
+
+/**
+ * A form that is checked by the same schema as the server uses.
+ * What the server refuses appears beside its field, and what was typed stays.
+ */
+export function useForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+  save: (values: Output) => unknown,
+): Form<Input, Output> {
+  const form = useHookForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+
+  function showRefusal(error: unknown): void {
+    const { code, fields = {} } = error instanceof ApiError ? error : new ApiError('unexpected');
+    const ours = Object.entries(fields).filter(([path]) => get(form.getValues(), path) !== undefined);
+    for (const [path, message] of ours)
+      form.setError(path as Path<Input>, { message }, { shouldFocus: true });
+    if (ours.length === 0) form.setError('root', { message: code });
+  }
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await save(values);
+    } catch (error) {
+      showRefusal(error);
+    }
+  });
+  const { isSubmitting } = form.formState;
+  return { ...form, submit: async () => void (isSubmitting || (await submit())) };
+}

@@ -1,0 +1,49 @@
+import { Icon, type IconName, layout, useTheme } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+/** Shows a filter's value, and opens the dialog that changes it. */
+export function FilterButton({
+  icon,
+  name,
+  value,
+  onPress,
+}: {
+  icon: IconName;
+  name: string;
+  value: string;
+  onPress(): void;
+}): ReactNode {
+  const { ink, fill } = useTheme().tones.info;
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={`${name}: ${value}`}
+      borderless
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: fill }]}
+    >
+      <>
+        <Icon name={icon} size={18} color={ink} />
+        <Text variant="labelLarge" numberOfLines={1} style={{ color: ink, flexShrink: 1 }}>
+          {value}
+        </Text>
+        <Icon name="menu-down" color={ink} />
+      </>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: layout.target,
+    paddingLeft: 12,
+    paddingRight: 6,
+    borderRadius: 10,
+  },
+});

@@ -1,0 +1,38 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../hooks/people';
+import { PersonPicker } from '../modals/PersonPicker';
+import { FilterButton } from './FilterButton';
+
+interface Props {
+  personId: string | undefined;
+  onChange(personId: string | undefined): void;
+}
+
+export function PersonFilter({ personId, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const chosen = usePerson(personId).data;
+
+  function choose(id?: string): void {
+    setOpen(false);
+    onChange(id);
+  }
+  return (
+    <>
+      <FilterButton
+        icon="account-outline"
+        name={t('roles.employee')}
+        value={personId ? (chosen?.name ?? '…') : t('personPicker.everyone')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PersonPicker
+          onPick={(person) => choose(person.id)}
+          onClose={() => setOpen(false)}
+          action={{ label: t('personPicker.everyone'), onPress: () => choose() }}
+        />
+      )}
+    </>
+  );
+}

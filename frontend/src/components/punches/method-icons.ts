@@ -1,0 +1,8 @@
+import type { Punch } from '@batente/domain';
+import type { IconName } from '@batente/ui';
+
+export const METHOD_ICONS: Record<Punch['method'], IconName> = {
+  face: 'face-recognition',
+  qr: 'qrcode',
+  import: 'file-import-outline',
+};

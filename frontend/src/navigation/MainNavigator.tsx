@@ -1,0 +1,75 @@
+import { useIsDesktop, useTheme } from '@batente/ui';
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  NavigationContainer,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useState } from 'react';
+import { CrashBoundary } from '../components/layouts/CrashBoundary';
+import { useAccount } from '../runtime/contexts';
+import { DrawerContent } from './DrawerContent';
+import { Header } from './Header';
+import { useNavigationTheme } from './navigation-theme';
+import { HOME_SCREENS, useOpenScreens } from './open-screens';
+import { takeOpeningAddress } from './opening-address';
+import type { ScreenName } from './screen';
+import { type ScreenParams, screens } from './screens';
+
+type DrawerParams = { Main: NavigatorScreenParams<ScreenParams> };
+
+const Drawer = createDrawerNavigator<DrawerParams>();
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+const paths = Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+const linking: LinkingOptions<DrawerParams> = {
+  prefixes: ['batente://'],
+  config: { screens: { Main: { screens: paths } } },
+};
+
+// All screens share one stack, which a drawer item starts afresh: a screen that was left holds no camera or timer.
+function ScreenStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
+  return (
+    <Stack.Navigator
+      initialRouteName={firstScreen}
+      screenOptions={{ header: (props) => <Header {...props} /> }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      {useOpenScreens().map(({ name, title, component }) => (
+        <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): ReactNode {
+  const { colors } = useTheme();
+  const isDesktop = useIsDesktop();
+  const { person } = useAccount();
+  const [openingState] = useState(() => getStateFromPath(takeOpeningAddress() ?? '', linking.config));
+
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={linking}
+      initialState={firstScreen ? undefined : openingState}
+      documentTitle={{ formatter: (options) => [options?.title, 'Batente'].filter(Boolean).join(' · ') }}
+    >
+      <Drawer.Navigator
+        drawerContent={(props) => <DrawerContent {...props} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isDesktop ? 'permanent' : 'front',
+          drawerStyle: { width: 288, backgroundColor: colors.frame, borderRightWidth: 0 },
+          overlayColor: colors.backdrop,
+        }}
+      >
+        <Drawer.Screen name="Main">
+          {() => <ScreenStack firstScreen={firstScreen ?? HOME_SCREENS[person.role]} />}
+        </Drawer.Screen>
+      </Drawer.Navigator>
+    </NavigationContainer>
+  );
+}

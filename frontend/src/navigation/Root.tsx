@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccountQuery } from '../hooks/account';
+import { AccountContext, PersonContext, useAppRuntime } from '../runtime/contexts';
+import { type PersonRuntime, startPerson } from '../runtime/person-runtime';
+import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
+import { CompanySetupScreen } from '../screens/account/CompanySetupScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { LoneScreen } from './LoneScreen';
+import { MainNavigator } from './MainNavigator';
+
+function SignedIn(): ReactNode {
+  const query = useAccountQuery();
+  const { person, company } = query.data ?? {};
+  const account = useMemo(() => (person && company ? { person, company } : null), [person, company]);
+  const [justFounded, setJustFounded] = useState(false);
+
+  if (!person) return <AccountLoadingScreen query={query} />;
+  if (!account) {
+    return (
+      <LoneScreen path="company-setup">
+        {() => <CompanySetupScreen onCreated={() => setJustFounded(true)} />}
+      </LoneScreen>
+    );
+  }
+  return (
+    <AccountContext value={account}>
+      <MainNavigator key={person.role} firstScreen={justFounded ? 'Employees' : undefined} />
+    </AccountContext>
+  );
+}
+
+function PersonScope({ personId }: { personId: string }): ReactNode {
+  const app = useAppRuntime();
+  const [runtime, setRuntime] = useState<PersonRuntime>();
+  useEffect(() => {
+    const started = startPerson(app, personId);
+    void started.then(setRuntime);
+    return () => void started.then(({ stop }) => stop());
+  }, [app, personId]);
+
+  if (!runtime) return null;
+  return (
+    <PersonContext value={runtime}>
+      <QueryClientProvider client={runtime.queries}>
+        <SignedIn />
+      </QueryClientProvider>
+    </PersonContext>
+  );
+}
+
+export function Root(): ReactNode {
+  const personId = useStore(useAppRuntime().session, (session) => session.claims?.sub);
+  if (personId) return <PersonScope key={personId} personId={personId} />;
+  return <LoneScreen path="sign-in">{({ email }) => <SignInScreen invitedEmail={email} />}</LoneScreen>;
+}

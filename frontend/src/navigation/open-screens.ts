@@ -1,0 +1,27 @@
+import type { Role } from '@batente/domain';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../runtime/contexts';
+import type { Screen, ScreenName } from './screen';
+import { screens } from './screens';
+
+export const HOME_SCREENS: Record<Role, ScreenName> = {
+  employee: 'Clock',
+  hr: 'Dashboard',
+  candidate: 'MyProfile',
+};
+
+export interface OpenScreen extends Omit<Screen, 'title'> {
+  name: ScreenName;
+  title: string;
+}
+
+/** The screens that the signed-in person may open, with their titles translated. */
+export function useOpenScreens(): OpenScreen[] {
+  const { t } = useTranslation();
+  const { person } = useAccount();
+  return (Object.entries(screens) as [ScreenName, Screen][])
+    .filter(([, { access }]) =>
+      typeof access === 'function' ? access(person) : access.includes(person.role),
+    )
+    .map(([name, screen]) => ({ ...screen, name, title: t(screen.title as never) }));
+}

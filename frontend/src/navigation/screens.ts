@@ -1,0 +1,35 @@
+import { type ClockParams, clockScreens } from '../screens/clock/screens';
+import { type DayParams, dayScreens } from '../screens/days/screens';
+import { type DocumentParams, documentScreens } from '../screens/documents/screens';
+import { type EmployeeParams, employeeScreens } from '../screens/employees/screens';
+import { type LegalFileParams, legalFileScreens } from '../screens/legal-files/screens';
+import { type ProfileParams, profileScreens } from '../screens/profiles/screens';
+import { type ReviewParams, reviewScreens } from '../screens/review/screens';
+import { type ScheduleParams, scheduleScreens } from '../screens/schedules/screens';
+import { type SettingsParams, settingsScreens } from '../screens/settings/screens';
+import { type SiteParams, siteScreens } from '../screens/sites/screens';
+import type { Screens } from './screen';
+
+export type ScreenParams = ClockParams &
+  DayParams &
+  DocumentParams &
+  EmployeeParams &
+  LegalFileParams &
+  ProfileParams &
+  ReviewParams &
+  ScheduleParams &
+  SettingsParams &
+  SiteParams;
+
+export const screens: Screens<ScreenParams> = {
+  ...clockScreens,
+  ...dayScreens,
+  ...documentScreens,
+  ...employeeScreens,
+  ...legalFileScreens,
+  ...profileScreens,
+  ...reviewScreens,
+  ...scheduleScreens,
+  ...settingsScreens,
+  ...siteScreens,
+};

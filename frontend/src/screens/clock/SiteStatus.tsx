@@ -1,0 +1,48 @@
+import { placeAmong, type Site } from '@batente/domain';
+import { useTheme } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { SitePlan } from '../../components/maps/SitePlan';
+import { useFormats } from '../../i18n/formats';
+import { useAccount } from '../../runtime/contexts';
+import type { Whereabouts } from '../../services/services';
+
+export function SiteStatus({
+  sites,
+  whereabouts,
+}: {
+  sites: Site[];
+  whereabouts: Whereabouts | undefined;
+}): ReactNode {
+  const { t } = useTranslation('clock');
+  const { tones } = useTheme();
+  const formats = useFormats();
+  const { allowNoLocation } = useAccount().company;
+  const fix = whereabouts?.status === 'found' ? whereabouts.fix : null;
+  const placement = fix && placeAmong(sites, fix);
+  const site = placement?.site ?? sites[0];
+
+  function sentence(): string {
+    if (!whereabouts) return t('place.locating');
+    if (!fix) return t(allowNoLocation ? 'place.none' : 'place.missing');
+    if (!placement) return t('place.noSites');
+    return t(placement.outside ? 'place.outside' : 'place.inside', {
+      site: placement.site.name,
+      distance: formats.distance(placement.distanceM),
+    });
+  }
+  const willBeFlagged = placement?.outside ?? (whereabouts && !fix);
+
+  return (
+    <>
+      {site && <SitePlan site={site} fix={fix} style={{ flexGrow: 1, maxHeight: 300 }} />}
+      <Text
+        variant="labelLarge"
+        style={{ textAlign: 'center', color: tones[willBeFlagged ? 'warning' : 'neutral'].ink }}
+      >
+        {sentence()}
+      </Text>
+    </>
+  );
+}

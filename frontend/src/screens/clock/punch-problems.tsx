@@ -1,0 +1,35 @@
+import { Notice } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EmptyStateProps } from '../../components/layouts/EmptyState';
+import type { PunchProblem } from '../../hooks/record-punch';
+import { useServices } from '../../runtime/contexts';
+
+/** What to show when the face or the code was good and there is still no punch. */
+export function usePunchProblems(): Record<PunchProblem, EmptyStateProps> {
+  const { t } = useTranslation('clock');
+  return {
+    noFix: {
+      icon: 'map-marker-off-outline',
+      title: t('needsLocation.title'),
+      text: t('needsLocation.noFix'),
+    },
+    notSaved: { icon: 'content-save-alert-outline', title: t('notSaved.title'), text: t('notSaved.text') },
+  };
+}
+
+/** How to turn location on, for a company that takes no punch without it. */
+export function LocationNotice(): ReactNode {
+  const { t } = useTranslation('clock');
+  const { openSettings } = useServices();
+  return (
+    <Notice
+      tone="error"
+      icon="map-marker-off-outline"
+      title={t('needsLocation.title')}
+      action={openSettings && { label: t('openSettings'), onPress: openSettings }}
+    >
+      {t(openSettings ? 'needsLocation.phone' : 'needsLocation.browser')}
+    </Notice>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/screen';
+
+export type DocumentParams = Record<never, never>;
+
+export const documentScreens: Screens<DocumentParams> = {};

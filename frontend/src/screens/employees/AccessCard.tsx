@@ -1,0 +1,83 @@
+import type { Person } from '@batente/domain';
+import { Button } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/layouts/Card';
+import { Row } from '../../components/layouts/Row';
+import { useMessages } from '../../hooks/messages';
+import {
+  useDeactivatePerson,
+  useReactivatePerson,
+  useResendInvitation,
+  useSignOutEverywhere,
+} from '../../hooks/people';
+
+export function AccessCard({ person: { id, name, email, active } }: { person: Person }): ReactNode {
+  const { t } = useTranslation('employees');
+  const { showToast, confirm } = useMessages();
+  const resend = useResendInvitation();
+  const signOut = useSignOutEverywhere();
+  const deactivate = useDeactivatePerson();
+  const reactivate = useReactivatePerson();
+  const input = { params: { id } };
+  const thenSay = (text: string): { onSuccess(): void } => ({ onSuccess: () => showToast(text) });
+
+  async function askToSignOut(): Promise<void> {
+    const question = {
+      title: t('access.signOut'),
+      text: t('access.signOutQuestion', { name }),
+      confirmLabel: t('access.signOut'),
+    };
+    if (await confirm(question)) signOut.mutate(input, thenSay(t('access.signedOut')));
+  }
+
+  async function askToDeactivate(): Promise<void> {
+    const question = {
+      title: t('access.deactivateTitle', { name }),
+      text: t('access.deactivateQuestion'),
+      confirmLabel: t('access.deactivate'),
+    };
+    if (await confirm({ ...question, destructive: true })) deactivate.mutate(input);
+  }
+
+  return (
+    <Card title={t('access.title')}>
+      <Row>
+        {active && email && (
+          <Button
+            kind="outlined"
+            icon="email-outline"
+            busy={resend.isPending}
+            onPress={() => resend.mutate(input, thenSay(t('invited')))}
+          >
+            {t('access.resend')}
+          </Button>
+        )}
+        {email && (
+          <Button kind="outlined" icon="cellphone-off" busy={signOut.isPending} onPress={askToSignOut}>
+            {t('access.signOut')}
+          </Button>
+        )}
+        {active ? (
+          <Button
+            kind="outlined"
+            tone="error"
+            icon="account-off-outline"
+            busy={deactivate.isPending}
+            onPress={askToDeactivate}
+          >
+            {t('access.deactivate')}
+          </Button>
+        ) : (
+          <Button
+            icon="account-check-outline"
+            busy={reactivate.isPending}
+            onPress={() => reactivate.mutate(input, thenSay(t('access.reactivated')))}
+          >
+            {t('access.reactivate')}
+          </Button>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { canClockIn, isBlocked, type Person } from '@batente/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/layouts/Row';
+import { StatusChip } from '../../components/StatusChip';
+
+function FaceChip({ person, now }: { person: Person; now: number }): ReactNode {
+  const { t } = useTranslation('employees');
+  if (isBlocked({ blockedUntil: person.faceBlockedUntil }, now))
+    return (
+      <StatusChip tone="error" icon="lock-outline">
+        {t('face.blocked')}
+      </StatusChip>
+    );
+  if (person.faceEnrolledAt)
+    return (
+      <StatusChip tone="success" icon="face-recognition">
+        {t('face.enrolled')}
+      </StatusChip>
+    );
+  return (
+    <StatusChip tone="warning" icon="face-recognition">
+      {t('face.missing')}
+    </StatusChip>
+  );
+}
+
+export function EmployeeChips({ person, now }: { person: Person; now: number }): ReactNode {
+  const { t } = useTranslation(['employees', 'common']);
+  return (
+    <Row>
+      {person.role === 'hr' && (
+        <StatusChip tone="info" icon="shield-account-outline">
+          {t('common:roles.hr')}
+        </StatusChip>
+      )}
+      {!person.active && (
+        <StatusChip tone="neutral" icon="account-off-outline">
+          {t('deactivated')}
+        </StatusChip>
+      )}
+      {person.active && !person.email && (
+        <StatusChip tone="warning" icon="email-off-outline">
+          {t('noLogin')}
+        </StatusChip>
+      )}
+      {person.active && canClockIn(person) && <FaceChip person={person} now={now} />}
+    </Row>
+  );
+}

@@ -1,0 +1,62 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { exportApp, projectPath } from './expo.ts';
+import { vendorInto } from './vendor/index.ts';
+
+/** The server sends these as they are, instead of compressing the same file for every phone. */
+async function precompress(folder: string): Promise<void> {
+  const names = (await readdir(folder, { recursive: true })).filter((name) =>
+    /\.(js|css|html|json|wasm|bin|ttf)$/.test(name),
+  );
+  await Promise.all(
+    names.map(async (name) => {
+      const path = join(folder, name);
+      await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path), { level: 9 }));
+    }),
+  );
+}
+
+async function addServiceWorker(folder: string): Promise<void> {
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    swDest: join(folder, 'sw.js'),
+    globPatterns: ['**/*'],
+    // OCR serves an upload, which needs the network anyway.
+    globIgnores: ['metadata.json', 'vendor/ocr/**'],
+    maximumFileSizeToCacheInBytes: 30e6,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|companion)\b/],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    skipWaiting: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+const targets: Record<string, () => Promise<void>> = {
+  async web() {
+    await vendorInto(projectPath('frontend'));
+    const folder = await exportApp(projectPath('frontend'), 'web');
+    await addServiceWorker(folder);
+    await precompress(folder);
+  },
+  async companion() {
+    await precompress(await exportApp(projectPath('companion'), 'web'));
+  },
+  async phones() {
+    for (const project of ['frontend', 'companion']) {
+      for (const platform of ['android', 'ios'] as const) await exportApp(projectPath(project), platform);
+    }
+  },
+};
+
+for (const name of process.argv.slice(2)) {
+  const build = targets[name];
+  if (!build) throw new Error(`"${name}" is not one of ${Object.keys(targets).join(', ')}.`);
+  console.log(`Building ${name}…`);
+  await build();
+}

@@ -1,0 +1,24 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+export const projectPath = (...parts: string[]): string => join(import.meta.dirname, '..', ...parts);
+
+export function runExpo(project: string, args: string[]): ChildProcess {
+  return spawn(process.execPath, [projectPath('node_modules/expo/bin/cli'), ...args], {
+    cwd: project,
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  });
+}
+
+/** Exports a project into its `dist/<platform>`, and returns that folder. */
+export async function exportApp(project: string, platform: 'web' | 'android' | 'ios'): Promise<string> {
+  const folder = join(project, 'dist', platform);
+  const [exitCode] = await once(
+    runExpo(project, ['export', '--platform', platform, '--output-dir', folder]),
+    'exit',
+  );
+  if (exitCode !== 0) throw new Error(`The ${platform} export of ${project} failed.`);
+  return folder;
+}
