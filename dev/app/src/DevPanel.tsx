@@ -1,0 +1,120 @@
+import { serverUrl } from '@batente/client';
+import { ChoiceChips } from '@batente/frontend/src/components/forms/Chips';
+import { Toggle } from '@batente/frontend/src/components/forms/Toggle';
+import { Row } from '@batente/frontend/src/components/layouts/Row';
+import { Dialog } from '@batente/frontend/src/components/modals/Dialog';
+import { Quiet } from '@batente/frontend/src/components/Quiet';
+import { useAppRuntime } from '@batente/frontend/src/runtime/contexts';
+import { Button, useTheme } from '@batente/ui';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { TEST_LOGINS } from '../../standins/world.ts';
+import { useScene } from './scene';
+
+function SentMail(): ReactNode {
+  const [mails, setMails] = useState<{ to: string; subject: string; text: string }[]>([]);
+  useEffect(() => {
+    const load = (): void =>
+      void fetch(`${serverUrl()}/dev/mail`)
+        .then(async (answer) => setMails(await answer.json()))
+        .catch(() => null);
+    const timer = setInterval(load, 2000);
+    load();
+    return () => clearInterval(timer);
+  }, []);
+  return mails.map(({ to, subject, text }, index) => (
+    <View key={index}>
+      <Text variant="titleSmall" selectable>
+        {subject}
+      </Text>
+      <Text variant="bodySmall" selectable>{`To ${to}\n${text.replaceAll('\n\n', '\n')}`}</Text>
+    </View>
+  ));
+}
+
+function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
+  const { session, messages } = useAppRuntime();
+  const scene = useScene();
+
+  async function signInAs(email: string): Promise<void> {
+    const request = {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ email }),
+    };
+    const { token, message } = await (await fetch(`${serverUrl()}/dev/sign-in`, request)).json();
+    if (!token) return messages.getState().showToast(message, 'error');
+    await session.getState().signOut();
+    await session.getState().signIn(token);
+    onClose();
+  }
+
+  return (
+    <Dialog title="Dev panel" onClose={onClose}>
+      <Quiet>Sign in as</Quiet>
+      <Row>
+        {TEST_LOGINS.map(({ role, email }) => (
+          <Button key={email} kind="outlined" onPress={() => signInAs(email)}>
+            {role}
+          </Button>
+        ))}
+      </Row>
+      <Toggle
+        label="Real camera, engines and GPS"
+        hint="The real engine needs its own enrollment: sign in as HR and enroll the employee again."
+        value={scene.real}
+        onChange={(real) => useScene.setState({ real })}
+      />
+      {!scene.real && (
+        <>
+          <ChoiceChips
+            label="At the camera"
+            value={scene.atCamera}
+            onChange={(atCamera) => useScene.setState({ atCamera })}
+            options={[
+              { value: 'employee', label: 'The employee' },
+              { value: 'stranger', label: 'A stranger' },
+              { value: 'nobody', label: 'Nobody' },
+              { value: 'denied', label: 'Camera denied' },
+            ]}
+          />
+          <ChoiceChips
+            label="Location"
+            value={scene.place}
+            onChange={(place) => useScene.setState({ place })}
+            options={[
+              { value: 'onSite', label: 'On site' },
+              { value: 'farAway', label: '2 km away' },
+              { value: 'denied', label: 'Location denied' },
+              { value: 'noAnswer', label: 'No answer' },
+              { value: 'mocked', label: 'Faked' },
+            ]}
+          />
+        </>
+      )}
+      <Quiet>Mail sent, latest first</Quiet>
+      <SentMail />
+    </Dialog>
+  );
+}
+
+export function DevPanel(): ReactNode {
+  const { colors } = useTheme();
+  const [open, setOpen] = useState(false);
+  if (!useScene((scene) => scene.showPanel)) return null;
+  return (
+    <>
+      <TouchableRipple
+        role="button"
+        onPress={() => setOpen(true)}
+        style={{ alignItems: 'center', padding: 6, backgroundColor: colors.inverseSurface }}
+      >
+        <Text variant="labelMedium" style={{ color: colors.inverseOnSurface }}>
+          Dev panel
+        </Text>
+      </TouchableRipple>
+      {open && <PanelDialog onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { QrScanner } from '@batente/frontend/src/services/device/QrScanner';

@@ -1,0 +1,17 @@
+import type { Whereabouts } from '@batente/frontend/src/services/services';
+import { ON_SITE, SITE_CENTRE, TWO_KM_AWAY } from '../../../standins/world.ts';
+import { useScene } from '../scene';
+
+const ANSWERS = {
+  onSite: { status: 'found', fix: ON_SITE, mocked: false },
+  farAway: { status: 'found', fix: TWO_KM_AWAY, mocked: false },
+  mocked: { status: 'found', fix: { ...SITE_CENTRE, accuracyM: 1 }, mocked: true },
+  denied: { status: 'denied' },
+} satisfies Record<string, Whereabouts>;
+
+export async function locate(): Promise<Whereabouts> {
+  const { place } = useScene.getState();
+  if (place !== 'noAnswer') return ANSWERS[place];
+  await new Promise((resolve) => useScene.subscribe(resolve));
+  return locate();
+}

@@ -1,0 +1,6 @@
+import type { Context } from '../../backend/src/context.ts';
+import type { Demo } from './company.ts';
+
+export async function seedHistory(context: Context, demo: Demo): Promise<void> {
+  void [context, demo];
+}
