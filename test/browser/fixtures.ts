@@ -1,0 +1,43 @@
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { type DeviceOptions, openDevice, signIn } from '../support/chromium.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+
+interface Fixtures {
+  /**
+   * Opens the dev app on a fresh device and signs in, unless `who` is null. The device's clock starts at
+   * the server's. The test fails on an uncaught error or a request to another host.
+   */
+  open(
+    who: { email: string } | null,
+    options?: DeviceOptions & { path?: string; deviceTime?: string },
+  ): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({ webApp: 'dev/app' });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async open({ browser, server }, provide) {
+    const devices: { context: BrowserContext; faults: string[] }[] = [];
+    await provide(async (who, { path = '/', deviceTime, ...options } = {}) => {
+      const { page, faults } = await openDevice(browser, server.url, options);
+      devices.push({ context: page.context(), faults });
+      const time = new Date(deviceTime ?? server.clock.now());
+      if (Math.abs(time.getTime() - Date.now()) > 1000) await page.clock.install({ time });
+      await page.goto(path);
+      if (who) await signIn(page, server, who.email);
+      return page;
+    });
+    server.clock.reset();
+    for (const { context } of devices) await context.close();
+    expect(devices.flatMap(({ faults }) => faults)).toEqual([]);
+  },
+});
+
+export { expect };
