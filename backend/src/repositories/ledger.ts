@@ -29,7 +29,8 @@ export interface BatchFacts {
   storedPunches: { id: string; personId: string; nsr: number | null }[];
 }
 
-export type NewPunch = Omit<typeof punches.$inferSelect, 'companyId'> & ChainEnd & { sendReceipt: boolean };
+export type NewPunch = Omit<typeof punches.$inferSelect, 'companyId' | 'recorder'> &
+  ChainEnd & { sendReceipt: boolean };
 export type Rejection = typeof rejectedPunches.$inferInsert;
 
 /** Also makes the commit durable on a server that was tuned not to wait for its disk. */
