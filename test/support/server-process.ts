@@ -1,0 +1,59 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { projectPath } from '../../scripts/expo.ts';
+import { eventually } from './server.ts';
+
+const { scripts } = JSON.parse(readFileSync(projectPath('package.json'), 'utf8'));
+const START_ARGUMENTS: string[] = scripts.start.split(' ').slice(1);
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return String(port);
+}
+
+/** Runs what `npm start` runs, with these settings and no others. */
+export function spawnServer(settings: Record<string, string | undefined>, nodeArguments = START_ARGUMENTS) {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: projectPath(),
+    env: { PATH: process.env.PATH, ...settings },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  const leaveNoOrphan = () => child.kill('SIGKILL');
+  process.once('exit', leaveNoOrphan);
+  let running = true;
+  const exitCode = once(child, 'close').then(([code]) => {
+    running = false;
+    process.off('exit', leaveNoOrphan);
+    return code as number | null;
+  });
+
+  return {
+    url: `http://127.0.0.1:${settings.PORT}`,
+    pid: child.pid!,
+    exitCode,
+    logs: () => output,
+    ready: () =>
+      eventually(
+        () => {
+          if (!running) throw new Error(`The server ended:\n${output}`);
+          return /listening at/.test(output);
+        },
+        'the server to listen',
+        120_000,
+      ),
+    /** Resolves with the exit code. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exitCode;
+    },
+  };
+}
+
+export type ServerProcess = ReturnType<typeof spawnServer>;
