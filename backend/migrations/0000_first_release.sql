@@ -7,6 +7,44 @@ CREATE TABLE "companies" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	"site_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"every_site" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imported_day_totals" (
+	"person_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"first_entry" text,
+	"worked_min" integer NOT NULL,
+	"missing_min" integer NOT NULL,
+	"acjef_columns" text NOT NULL,
+	CONSTRAINT "imported_day_totals_person_id_date_pk" PRIMARY KEY("person_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "justifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"reason" text NOT NULL,
+	"text" text NOT NULL,
+	"attachments" uuid[] DEFAULT '{}' NOT NULL,
+	"added_at" timestamp with time zone,
+	"disregarded_punch_id" uuid,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"reviewer_id" uuid,
+	"comment" text DEFAULT '' NOT NULL,
+	"imported" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"decided_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "face_attempts" (
 	"person_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -138,6 +176,11 @@ CREATE TABLE "sites" (
 	"archived" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "holidays" ADD CONSTRAINT "holidays_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_day_totals" ADD CONSTRAINT "imported_day_totals_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "justifications" ADD CONSTRAINT "justifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "justifications" ADD CONSTRAINT "justifications_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "justifications" ADD CONSTRAINT "justifications_reviewer_id_people_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_attempts" ADD CONSTRAINT "face_attempts_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_blocks" ADD CONSTRAINT "face_blocks_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -152,6 +195,9 @@ ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_schedule
 ALTER TABLE "schedule_versions" ADD CONSTRAINT "schedule_versions_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "justifications_by_person" ON "justifications" USING btree ("person_id","end_date");--> statement-breakpoint
+CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint

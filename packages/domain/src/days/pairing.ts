@@ -16,15 +16,27 @@ export interface Pairing {
 
 /** Pairs one work day's punches, given as minutes in any order. */
 export function pairPunches(minutes: number[], breakMin: number): Pairing {
+  return pairInTimeOrder(
+    [...minutes].sort((a, b) => a - b),
+    breakMin,
+  );
+}
+
+export function pairInTimeOrder(minutes: number[], breakMin: number): Pairing {
   const counted: number[] = [];
   const pairs: Span[] = [];
   let presentMin = 0;
-  for (const minute of [...minutes].sort((a, b) => a - b)) {
-    const last = counted.at(-1);
-    if (last !== undefined && minute - last <= REPEAT_WINDOW_MIN) continue;
-    if (last !== undefined && counted.length % 2 === 1) {
-      pairs.push({ start: last, end: minute });
-      presentMin += minute - last;
+  let previous = -Infinity;
+  let entry = 0;
+  for (const minute of minutes) {
+    const repeats = minute - previous <= REPEAT_WINDOW_MIN;
+    previous = minute;
+    if (repeats) continue;
+    if (counted.length % 2 === 0) {
+      entry = minute;
+    } else {
+      pairs.push({ start: entry, end: minute });
+      presentMin += minute - entry;
     }
     counted.push(minute);
   }

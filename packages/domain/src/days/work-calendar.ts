@@ -10,11 +10,14 @@ export interface Span {
 }
 
 export interface DayPlan {
+  date: string;
   zone: string;
   /** Null on a day off or a holiday, and for someone with no schedule. */
   shift: Span | null;
   breakMin: number;
   toleranceMin: number;
+  /** The minute by which both the date and its shift are over. */
+  endsAt: number;
 }
 
 /** A person's planned days. It remembers its answers, so people with the same terms should share one. */
@@ -62,15 +65,19 @@ export function createWorkCalendar(
     return null;
   }
 
+  const midnightOf = (day: number): number => fromWallMinute(zoneOn(day), day * DAY_MINUTES);
+
   const planOn = rememberByDay<DayPlan>((day) => ({
+    date: dateOfDay(day),
     zone: zoneOn(day),
     shift: holidays.includes(dateOfDay(day)) ? null : shiftOn(day, day),
     breakMin: hoursOf(day)?.breakMin ?? 0,
     toleranceMin: hoursOf(day)?.toleranceMin ?? 0,
+    endsAt: Math.max(midnightOf(day + 1), ownOrBorrowedShift(day)?.end ?? -Infinity),
   }));
 
   const startOf = rememberByDay((day) => {
-    const midnight = fromWallMinute(zoneOn(day), day * DAY_MINUTES);
+    const midnight = midnightOf(day);
     const before = ownOrBorrowedShift(day - 1);
     const own = ownOrBorrowedShift(day) ?? shiftOn(day, day - 1);
     if (!before || !own) return midnight;
@@ -87,4 +94,14 @@ export function createWorkCalendar(
   }
 
   return { planOn, startOf, workDayOf };
+}
+
+/** The moment that "06:00" means on a work day, which after a night shift is on the next date. Null if the day has none. */
+export function momentOnWorkDay(calendar: WorkCalendar, day: number, time: string): number | null {
+  const { zone, shift } = calendar.planOn(day);
+  const distance = (minute: number): number => (shift ? Math.abs(minute - (shift.start + shift.end) / 2) : 0);
+  const moments = [day, day + 1, day - 1]
+    .map((date) => fromWallMinute(zone, date * DAY_MINUTES + minutesOfTime(time)))
+    .filter((minute) => calendar.workDayOf(minute) === day);
+  return moments.sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }

@@ -1,0 +1,79 @@
+import { JUSTIFICATION_REASONS, JUSTIFICATION_STATES } from '@batente/domain';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { companies } from './companies.ts';
+import { people } from './people.ts';
+
+export const justifications = pgTable(
+  'justifications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    date: date().notNull(),
+    /** The same as `date` for one day. */
+    endDate: date().notNull(),
+    reason: text({ enum: JUSTIFICATION_REASONS }).notNull(),
+    text: text().notNull(),
+    attachments: uuid().array().notNull().default([]),
+    /** A forgotten time, which counts like a punch once approved. */
+    addedAt: timestamp({ withTimezone: true }),
+    disregardedPunchId: uuid(),
+    state: text({ enum: JUSTIFICATION_STATES }).notNull().default('pending'),
+    reviewerId: uuid().references(() => people.id),
+    comment: text().notNull().default(''),
+    /** It came from an AFDT, already approved. */
+    imported: boolean().notNull().default(false),
+    createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull().defaultNow(),
+    decidedAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [
+    index('justifications_by_person').on(table.personId, table.endDate),
+    index('justifications_by_state').on(table.companyId, table.state, table.createdAt),
+  ],
+);
+
+/** The company's own. National holidays are computed. */
+export const holidays = pgTable(
+  'holidays',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    date: date().notNull(),
+    name: text().notNull(),
+    siteIds: uuid().array().notNull().default([]),
+    everySite: boolean().notNull().default(true),
+  },
+  (table) => [index('holidays_by_date').on(table.companyId, table.date)],
+);
+
+/** Day totals from an imported ACJEF, shown on days that have no punches. */
+export const importedDayTotals = pgTable(
+  'imported_day_totals',
+  {
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    date: date().notNull(),
+    firstEntry: text(),
+    workedMin: integer().notNull(),
+    missingMin: integer().notNull(),
+    acjefColumns: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.personId, table.date] })],
+);

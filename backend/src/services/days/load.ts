@@ -1,0 +1,138 @@
+import {
+  addDays,
+  type ComputedDay,
+  computeDays,
+  createWorkCalendar,
+  type DayFacts,
+  dayOfDate,
+  type DayPunch,
+  type HolidayRule,
+  holidaysAt,
+  MINUTE_MS,
+  minuteOf,
+  type ScheduleTerm,
+  type WorkCalendar,
+} from '@batente/domain';
+import type { Context } from '../../context.ts';
+import type { CompanyRow } from '../../repositories/companies.ts';
+import {
+  findApprovals,
+  findImportedTotals,
+  findRecordedPunches,
+  findWorkers,
+  type PunchFinder,
+  type RecordedPunch,
+  type Worker,
+} from '../../repositories/day-facts.ts';
+import { loadHolidays } from '../holidays.ts';
+import { loadScheduleTerms } from '../schedules.ts';
+
+/** People are loaded in groups that have about this many days between them, which bounds the memory used. */
+const DAYS_PER_GROUP = 5000;
+
+type Employer = Pick<CompanyRow, 'id' | 'timezone'>;
+
+export interface PersonDays<P extends DayPunch = DayPunch> {
+  person: Worker;
+  /** Every date of the period, in order. */
+  days: ComputedDay<P>[];
+}
+
+function byPerson<Row extends { personId: string }>(rows: Row[]): (personId: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.personId);
+    if (group) group.push(row);
+    else groups.set(row.personId, [row]);
+  }
+  return (personId) => groups.get(personId) ?? [];
+}
+
+/** People with the same terms and sites get the same calendar, so each planned day is worked out once. */
+function sharedCalendars(
+  zone: string,
+  holidays: HolidayRule[],
+): (terms: ScheduleTerm[], siteIds: string[]) => WorkCalendar {
+  const byTerms = new Map<ScheduleTerm[], Map<string, WorkCalendar>>();
+  return (terms, siteIds) => {
+    const bySites = byTerms.get(terms) ?? new Map<string, WorkCalendar>();
+    const sites = siteIds.join();
+    const calendar =
+      bySites.get(sites) ??
+      createWorkCalendar(
+        terms,
+        zone,
+        holidaysAt(holidays, siteIds).map(({ date }) => date),
+      );
+    byTerms.set(terms, bySites.set(sites, calendar));
+    return calendar;
+  };
+}
+
+/**
+ * The computed days of one person or of the whole company, person by person. `findPunches` decides how much of each
+ * punch is read. No connection is held while the caller works.
+ */
+export async function* loadDays<P extends DayPunch>(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  company: Employer,
+  { from, to, person }: { from: string; to: string; person?: Worker },
+  findPunches: PunchFinder<P>,
+): AsyncGenerator<PersonDays<P>> {
+  const [firstDay, lastDay, now] = [dayOfDate(from), dayOfDate(to), minuteOf(clock.now())];
+  const [workers, termsOf, holidays] = await Promise.all([
+    person ? [person] : findWorkers(db, company.id),
+    loadScheduleTerms(db, company.id, person?.id),
+    loadHolidays(db, company.id, from, to),
+  ]);
+
+  async function loadFacts(group: Worker[]): Promise<(DayFacts<P> & { employment: Worker })[]> {
+    if (group.length === 0) return [];
+    const calendarFor = sharedCalendars(company.timezone, holidays);
+    const members = group.map((worker) => ({
+      worker,
+      calendar: calendarFor(termsOf(worker.id), worker.siteIds),
+    }));
+    const startsOf = (day: number): number[] =>
+      members.map(({ calendar }) => calendar.startOf(day) * MINUTE_MS);
+    const ids = group.map(({ id }) => id);
+    const [punches, approvalsOf, totalsOf] = await Promise.all([
+      findPunches(
+        db,
+        ids,
+        new Date(Math.min(...startsOf(firstDay))),
+        new Date(Math.max(...startsOf(lastDay + 1))),
+      ),
+      // A change of schedule can move a mended time to the work date beside its justification's.
+      findApprovals(db, ids, addDays(from, -1), addDays(to, 1)).then(byPerson),
+      findImportedTotals(db, ids, from, to).then(byPerson),
+    ]);
+    return members.map(({ worker, calendar }, index) => ({
+      calendar,
+      employment: worker,
+      punches: punches[index] ?? [],
+      approvals: approvalsOf(worker.id),
+      importedTotals: totalsOf(worker.id),
+    }));
+  }
+
+  const groupSize = Math.ceil(DAYS_PER_GROUP / (lastDay - firstDay + 1));
+  let loading = loadFacts(workers.slice(0, groupSize));
+  for (let start = 0; start < workers.length; start += groupSize) {
+    const group = await loading;
+    // The database reads the next group while this one is computed. If the caller stops early, nobody awaits it.
+    loading = loadFacts(workers.slice(start + groupSize, start + 2 * groupSize));
+    loading.catch(() => undefined);
+    for (const facts of group)
+      yield { person: facts.employment, days: computeDays(facts, firstDay, lastDay, now) };
+  }
+}
+
+/** Everyone's days as the legal files need them: in order of PIS (CPF where there is none), with each punch's recorder. */
+export function streamCompanyDays(
+  context: Pick<Context, 'db' | 'clock'>,
+  company: Employer,
+  period: { from: string; to: string },
+): AsyncGenerator<PersonDays<RecordedPunch>> {
+  return loadDays(context, company, period, findRecordedPunches);
+}
