@@ -176,6 +176,16 @@ CREATE TABLE "sites" (
 	"archived" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"person_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"claimed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imported_day_totals" ADD CONSTRAINT "imported_day_totals_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -195,6 +205,7 @@ ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_schedule
 ALTER TABLE "schedule_versions" ADD CONSTRAINT "schedule_versions_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "justifications_by_person" ON "justifications" USING btree ("person_id","end_date");--> statement-breakpoint
 CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company_id","state","created_at");--> statement-breakpoint
@@ -206,4 +217,6 @@ CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> 
 CREATE INDEX "flagged_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags <> '{}';--> statement-breakpoint
 CREATE INDEX "rejected_punches_by_time" ON "rejected_punches" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE INDEX "schedules_by_company" ON "schedules" USING btree ("company_id");--> statement-breakpoint
-CREATE INDEX "sites_by_company" ON "sites" USING btree ("company_id");
+CREATE INDEX "sites_by_company" ON "sites" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "uploads_by_person" ON "uploads" USING btree ("person_id","created_at");--> statement-breakpoint
+CREATE INDEX "uploads_unclaimed" ON "uploads" USING btree ("created_at") WHERE not "uploads"."claimed";

@@ -1,3 +1,6 @@
+import { purgeUnclaimedUploads } from '../services/uploads.ts';
 import type { Jobs } from './job.ts';
 
-export const uploadJobs = {} satisfies Jobs;
+export const uploadJobs = {
+  purgeUnclaimedUploads: { every: '43 * * * *', run: purgeUnclaimedUploads },
+} satisfies Jobs;

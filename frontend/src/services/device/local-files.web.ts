@@ -7,10 +7,31 @@ export async function localFileAt(uri: string, name: string, mimeType: string): 
   return { uri, name, mimeType, blob, size: blob.size };
 }
 
-export async function share({ name, mimeType, bytes }: DownloadedFile): Promise<void> {
+/** The browser scales the photo itself. Expo's manipulator does so in JavaScript, which freezes the page. */
+export async function saveSmallerJpeg(uri: string, maxSide: number, quality: number): Promise<string> {
+  const photo = await createImageBitmap(await (await fetch(uri)).blob());
+  const scale = Math.min(1, maxSide / Math.max(photo.width, photo.height));
+  const canvas = new OffscreenCanvas(Math.ceil(photo.width * scale), Math.ceil(photo.height * scale));
+  const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, canvas.width, canvas.height);
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(photo, 0, 0, canvas.width, canvas.height);
+  photo.close();
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality }));
+}
+
+/** Gives downloaded bytes an address that an image can show, until it is released. */
+export function lendAddress({ mimeType, bytes }: DownloadedFile): { uri: string; release(): void } {
+  const uri = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
+
+export async function share(file: DownloadedFile): Promise<void> {
+  const { uri, release } = lendAddress(file);
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
-  link.download = name;
+  link.href = uri;
+  link.download = file.name;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), TIME_TO_START_DOWNLOAD_MS);
+  setTimeout(release, TIME_TO_START_DOWNLOAD_MS);
 }

@@ -1,5 +1,1 @@
-export interface SuggestedFields {
-  number: string | null;
-  issuedOn: string | null;
-  expiresOn: string | null;
-}
+export * from './suggest-fields.ts';

@@ -1,0 +1,39 @@
+import { ApiError, isPhoto, MAX_PHOTO_SIDE, type Upload } from '@batente/domain';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+
+const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+// A small file can unpack to gigabytes.
+const MAX_PIXELS = 70_000_000;
+
+function refuseAsDamaged(): never {
+  throw new ApiError('upload_damaged');
+}
+
+/** Only the pixels are carried over, turned upright, so GPS and every other tag are left behind. */
+async function redrawn(bytes: Buffer): Promise<Buffer> {
+  const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await photo.metadata().catch(refuseAsDamaged);
+  if (width * height > MAX_PIXELS) throw new ApiError('upload_too_many_pixels');
+  return photo
+    .autoOrient()
+    .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(refuseAsDamaged);
+}
+
+/** What is stored of a file. Its content decides its type, and its name's ending is made to agree. */
+export async function fitForStorage(
+  name: string,
+  bytes: Buffer,
+): Promise<Pick<Upload, 'name' | 'mimeType'> & { content: Buffer }> {
+  const stem = name.replace(/\.[a-z]\w{1,3}$/i, '').trim() || 'file';
+  const mimeType = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? '';
+  if (mimeType === 'application/pdf') return { name: `${stem}.pdf`, mimeType, content: bytes };
+  if (!isPhoto({ mimeType })) throw new ApiError('upload_wrong_type');
+  if (!PHOTO_TYPES.includes(mimeType)) throw new ApiError('upload_photo_format');
+  return { name: `${stem}.jpg`, mimeType: 'image/jpeg', content: await redrawn(bytes) };
+}

@@ -1,0 +1,60 @@
+import { buffer } from 'node:stream/consumers';
+import { ApiError, DAY_MS, MAX_UPLOAD_BYTES, type Upload } from '@batente/domain';
+import type { Actor, Context } from '../context.ts';
+import type { OutgoingFile, ReceiveFile } from '../http/controller.ts';
+import * as uploads from '../repositories/uploads.ts';
+import { found, requireOwnerOrHr } from './access.ts';
+import { fitForStorage } from './upload-content.ts';
+
+// The oldest gives way, so that abandoned forms never stop someone from sending a file.
+const MAX_UNCLAIMED_PER_PERSON = 12;
+
+interface Owner {
+  id: string;
+}
+
+export async function storeUpload(
+  { db, clock }: Context,
+  owner: Owner,
+  name: string,
+  bytes: Buffer,
+): Promise<Upload> {
+  const file = await fitForStorage(name, bytes);
+  const stored = await uploads.insertUpload(db, { ...file, personId: owner.id, createdAt: clock.now() });
+  await uploads.keepNewestUnclaimed(db, owner.id, MAX_UNCLAIMED_PER_PERSON);
+  return stored;
+}
+
+export async function receiveUpload(context: Context, actor: Actor, receive: ReceiveFile): Promise<Upload> {
+  const { name, chunks } = await receive(MAX_UPLOAD_BYTES);
+  return storeUpload(context, actor, name, await buffer(chunks));
+}
+
+export async function readUpload({ db }: Context, actor: Actor, id: string): Promise<OutgoingFile> {
+  const { personId, name, mimeType, content } = found(await uploads.findUpload(db, actor.companyId, id));
+  requireOwnerOrHr(actor, personId);
+  return { name, contentType: mimeType, content };
+}
+
+/** Keeps a person's own uploads for good, each for one record. Call it in the transaction that saves the record. */
+export async function claimUploads({ db }: Context, owner: Owner, ids: string[]): Promise<void> {
+  if (ids.length > 0 && (await uploads.markClaimed(db, owner.id, ids)) < ids.length) {
+    throw new ApiError('upload_unavailable');
+  }
+}
+
+/** In the order asked for. The caller has already checked who may see the record that holds them. */
+export async function describeUploads({ db }: Context, ids: string[]): Promise<Upload[]> {
+  if (ids.length === 0) return [];
+  const byId = new Map((await uploads.findDescriptions(db, ids)).map((upload) => [upload.id, upload]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** The files that a person's records hold, for their data download. */
+export function ownUploads({ db }: Context, owner: Owner): Promise<uploads.StoredUpload[]> {
+  return uploads.findClaimedUploads(db, owner.id);
+}
+
+export function purgeUnclaimedUploads({ db, clock }: Context): Promise<void> {
+  return uploads.deleteUnclaimedBefore(db, new Date(clock.now().getTime() - DAY_MS));
+}

@@ -1,0 +1,33 @@
+import { randomBytes } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { fileOf } from './client.ts';
+import type { Member } from './company.ts';
+
+export const MB = 1024 * 1024;
+
+const padded = (start: string, size: number) => Buffer.concat([Buffer.from(start)], size);
+
+export const pdfBytes = (size = 2000) => padded('%PDF-1.7\n', size);
+export const executableBytes = () => padded('MZ', 2000);
+
+export const plainPhoto = (width = 640, height = 480) =>
+  sharp({ create: { width, height, channels: 3, background: '#8ab' } });
+
+/** A JPEG of over 15 MB: grain is what a camera's files are made of. */
+export function hugePhotoBytes() {
+  const raw = { width: 4600, height: 3450, channels: 1 } as const;
+  return sharp(randomBytes(raw.width * raw.height), { raw })
+    .jpeg({ quality: 97 })
+    .toBuffer();
+}
+
+export const uploadPdf = (member: Member, name = 'atestado.pdf') =>
+  member.api.createUpload({ body: fileOf(name, pdfBytes()) });
+
+/** Picks a file in the `UploadPicker` that is showing. */
+export async function chooseFile(page: Page, name: string, mimeType: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^(Choose a file|Escolher arquivo)$/ }).click();
+  await (await chooser).setFiles({ name, mimeType, buffer });
+}
