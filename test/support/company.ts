@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import { findAccountHolder, insertPerson } from '../../backend/src/repositories/people.ts';
-import { EMPLOYEE_FACE, ON_SITE, SITE_CENTRE } from '../../dev/standins/world.ts';
+import { EMPLOYEE_FACE, SITE_CENTRE } from '../../dev/standins/world.ts';
 import { apiAt } from './client.ts';
 import type { TestServer } from './server.ts';
+
+export { facePunch } from './punches.ts';
 
 export const uniqueEmail = (name = 'person') => `${name}.${randomUUID().slice(0, 8)}@batente.test`;
 
@@ -79,21 +81,6 @@ export async function createCompany(server: TestServer, details = {}) {
   return { company, hr, site, schedule, addPerson, addEmployee, addCandidate };
 }
 export type TestCompany = Awaited<ReturnType<typeof createCompany>>;
-
-/** A face punch made on site. */
-export function facePunch(at: string | Date, changes = {}) {
-  return {
-    id: randomUUID(),
-    at: new Date(at).toISOString(),
-    method: 'face' as const,
-    ...ON_SITE,
-    livenessPassed: true,
-    matchScore: 0.9,
-    offline: false,
-    deviceId: 'test-phone',
-    ...changes,
-  };
-}
 
 /** Syncs from a phone whose clock is right, unless `sentAt` says otherwise. */
 export async function sync(

@@ -1,22 +1,8 @@
 import { wallClock } from '@batente/domain';
+import { useNow } from '@batente/ui';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useAppRuntime } from '../runtime/contexts';
-
-/** The device's time, renewed on each whole `stepMs`. */
-export function useNow(stepMs: number): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function tick(): void {
-      setNow(Date.now());
-      timer = setTimeout(tick, stepMs - (Date.now() % stepMs));
-    }
-    tick();
-    return () => clearTimeout(timer);
-  }, [stepMs]);
-  return now;
-}
 
 /** The server's clock minus the device's, as last known. */
 export function useClockOffset(): number {

@@ -1,7 +1,7 @@
+import { announceLanguage } from '@batente/client';
 import { type Language, LANGUAGES } from '@batente/domain';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { namespaces } from './namespaces';
-import { announceLanguage } from './page-language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

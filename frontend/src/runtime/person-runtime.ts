@@ -83,7 +83,11 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     loop.stop,
     () => foreground.remove(),
     keepReads(storage, queries, personId),
-    connection.subscribe((now, before) => now.online && !before.online && refreshReads()),
+    connection.subscribe((now, before) => {
+      if (now.online === before.online) return;
+      if (now.online) refreshReads();
+      loop.runSoon();
+    }),
     services.watchNetwork((connected) => {
       if (!connected) connection.setState({ online: false });
       loop.runNow();

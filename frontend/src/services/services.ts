@@ -17,6 +17,8 @@ export interface Camera {
 export interface QrScannerProps {
   /** May be called many times for one code. */
   onCode(code: string): void;
+  /** The camera or the decoder did not start. */
+  onFailure(): void;
 }
 
 export type Whereabouts =

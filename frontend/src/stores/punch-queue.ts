@@ -53,14 +53,19 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     await Promise.all(entries.map((entry) => storage.write(entry).catch(carryOn)));
   }
 
-  /** Takes in what an earlier run or another tab stored. */
-  async function reload(): Promise<void> {
+  /**
+   * Takes in what an earlier run or another tab stored, and returns the ids that may now be sent.
+   * A punch added during the read waits for the next one, which will also find any older punch of another tab.
+   */
+  async function reload(): Promise<Set<string>> {
+    const knownBefore = [...known.keys()];
     const stored = await storage.readAll();
     const isNews = (entry: QueueEntry): boolean => {
       const own = known.get(entry.punch.id);
       return !own || (own.state !== 'synced' && (entry.state === 'synced' || own.awaitingFix === true));
     };
     mirror(stored.filter(isNews));
+    return new Set([...knownBefore, ...stored.map((entry) => entry.punch.id)]);
   }
 
   async function send(batch: QueueEntry[]): Promise<QueueEntry[]> {
@@ -75,8 +80,8 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     });
   }
 
-  async function sendPending(): Promise<void> {
-    const pending = inState('pending');
+  async function sendPending(ids: Set<string>): Promise<void> {
+    const pending = inState('pending').filter((entry) => ids.has(entry.punch.id));
     const firstHeld = pending.findIndex(stillAwaitsFix);
     const ready = firstHeld === -1 ? pending : pending.slice(0, firstHeld);
     if (ready.length === 0) return;
@@ -96,7 +101,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     });
     await update(answered);
     onAnswered(answered);
-    if (ready.length > answered.length) await sendPending();
+    if (ready.length > answered.length) await sendPending(ids);
   }
 
   async function dropOldSynced(): Promise<void> {
@@ -108,16 +113,17 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
 
   const sync = (): Promise<void> =>
     inTurn(async () => {
-      await reload();
-      await sendPending();
+      await sendPending(await reload());
       await dropOldSynced();
     });
 
   /** The last resort for a punch that the device cannot store. Older punches still go first. */
   async function saveOnServerAlone(entry: QueueEntry): Promise<void> {
-    await sync().catch(carryOn);
-    const older = inState('pending').slice(0, MAX_PUNCHES_PER_SYNC - 1);
-    const answered = await send([...older, entry]);
+    const stillHeld = await sync().then(
+      () => inState('pending'),
+      () => [],
+    );
+    const answered = await send([...stillHeld, entry]);
     const taken = answered.at(-1)?.state === 'synced';
     await update(taken ? answered : answered.slice(0, -1));
     onAnswered(answered);

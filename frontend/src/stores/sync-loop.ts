@@ -3,6 +3,8 @@ const LONGEST_WAIT_MS = 30_000;
 
 export interface SyncLoop {
   runNow(): void;
+  /** Cuts a long wait short, without trying at once what has only just failed. */
+  runSoon(): void;
   stop(): void;
 }
 
@@ -14,21 +16,22 @@ export function createSyncLoop(sync: () => Promise<{ finished: boolean }>): Sync
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
 
+  function runAfter(wait: number, waitAfterFailure: number): void {
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(() => void run(waitAfterFailure), wait * (0.5 + Math.random() / 2));
+  }
+
   async function run(wait: number): Promise<void> {
     clearTimeout(timer);
     if (stopped) return;
     const { finished } = await sync().catch(() => ({ finished: false }));
-    clearTimeout(timer);
-    if (stopped) return;
-    const nextWait = finished ? FIRST_WAIT_MS : Math.min(wait * 2, LONGEST_WAIT_MS);
-    timer = setTimeout(
-      () => void run(nextWait),
-      (finished ? LONGEST_WAIT_MS : wait) * (0.5 + Math.random() / 2),
-    );
+    if (finished) runAfter(LONGEST_WAIT_MS, FIRST_WAIT_MS);
+    else runAfter(wait, Math.min(wait * 2, LONGEST_WAIT_MS));
   }
 
   return {
     runNow: () => void run(FIRST_WAIT_MS),
+    runSoon: () => runAfter(FIRST_WAIT_MS, FIRST_WAIT_MS),
     stop() {
       stopped = true;
       clearTimeout(timer);

@@ -6,4 +6,5 @@ export { Notice } from './Notice';
 export { TextInput, type TextInputProps } from './TextInput';
 export { fonts, layout, type Tone, useIsDesktop, useTheme } from './theme';
 export { ThemeProvider } from './ThemeProvider';
+export { useNow } from './use-now';
 export { WelcomeLayout } from './WelcomeLayout';

@@ -17,14 +17,17 @@ export type Period = z.output<typeof periodFields>;
 export const monthUpTo = (date: string): Period => ({ from: `${date.slice(0, 8)}01`, to: date });
 
 interface Props {
-  value: Period;
+  /** Absent for all dates. */
+  value?: Period;
   onChange(period: Period): void;
+  /** Offers all dates as a choice. */
+  onClear?: () => void;
 }
 
-function PeriodDialog({ value, onChange, onClose }: Props & { onClose(): void }): ReactNode {
+function PeriodDialog({ value, onChange, onClear, onClose }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const form = useForm(periodFields, value, onChange);
+  const form = useForm(periodFields, value ?? monthUpTo(today), onChange);
   const shortcuts = [
     ['today', { from: today, to: today }],
     ['lastWeek', { from: addDays(today, -6), to: today }],
@@ -40,6 +43,11 @@ function PeriodDialog({ value, onChange, onClose }: Props & { onClose(): void })
             {t(`period.${name}`)}
           </Button>
         ))}
+        {onClear && (
+          <Button kind="outlined" onPress={onClear} style={{ flexGrow: 1 }}>
+            {t('period.all')}
+          </Button>
+        )}
       </Row>
       <DateField control={form.control} name="from" label={t('period.from')} />
       <DateField control={form.control} name="to" label={t('period.to')} />
@@ -47,14 +55,15 @@ function PeriodDialog({ value, onChange, onClose }: Props & { onClose(): void })
   );
 }
 
-export function PeriodFilter({ value, onChange }: Props): ReactNode {
+export function PeriodFilter({ value, onChange, onClear }: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const dates = [...new Set([value.from, value.to])].map(formatDate).join(' – ');
+  const dates = value ? [...new Set([value.from, value.to])].map(formatDate).join(' – ') : t('period.all');
 
-  function choose(period: Period): void {
+  function choose(period?: Period): void {
     setOpen(false);
-    onChange(period);
+    if (period) onChange(period);
+    else onClear?.();
   }
   return (
     <>
@@ -64,7 +73,14 @@ export function PeriodFilter({ value, onChange }: Props): ReactNode {
         value={dates}
         onPress={() => setOpen(true)}
       />
-      {open && <PeriodDialog value={value} onChange={choose} onClose={() => setOpen(false)} />}
+      {open && (
+        <PeriodDialog
+          value={value}
+          onChange={choose}
+          onClear={onClear && choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

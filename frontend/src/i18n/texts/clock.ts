@@ -31,7 +31,7 @@ export const clock = defineTexts(
       'This device’s clock is {{difference}} off. Turn on automatic time, since offline punches use it.',
     notSaved: {
       title: 'The punch was not saved',
-      text: 'This device has no room and the server did not take it. Free some space or get online, then try again.',
+      text: 'This device has no room and the server did not confirm it. Free some space or get online, then try again.',
     },
     punchRefused: 'A punch was refused. {{reason}}',
     unsent: 'On this device',
@@ -96,7 +96,7 @@ export const clock = defineTexts(
       'O relógio deste aparelho está {{difference}} errado. Ative a hora automática, pois as marcações offline usam esse relógio.',
     notSaved: {
       title: 'A marcação não foi salva',
-      text: 'O aparelho está sem espaço e o servidor não a recebeu. Libere espaço ou conecte-se e tente de novo.',
+      text: 'O aparelho está sem espaço e o servidor não a confirmou. Libere espaço ou conecte-se e tente de novo.',
     },
     punchRefused: 'Uma marcação foi recusada. {{reason}}',
     unsent: 'Neste aparelho',

@@ -48,6 +48,7 @@ export const common = defineTexts(
       lastWeek: 'Last 7 days',
       thisMonth: 'This month',
       lastMonth: 'Last month',
+      all: 'All dates',
     },
     personPicker: {
       title: 'Choose a person',
@@ -119,6 +120,7 @@ export const common = defineTexts(
       lastWeek: 'Últimos 7 dias',
       thisMonth: 'Este mês',
       lastMonth: 'Mês passado',
+      all: 'Todas as datas',
     },
     personPicker: {
       title: 'Escolha uma pessoa',

@@ -7,6 +7,7 @@ import {
   nextEvent,
   wallClock,
 } from '@batente/domain';
+import { useNow } from '@batente/ui';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,6 @@ import { Row } from '../../components/layouts/Row';
 import { SyncChip } from '../../components/punches/SyncChip';
 import { Quiet } from '../../components/Quiet';
 import type { OwnPunch } from '../../hooks/punches';
-import { useNow } from '../../hooks/time';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 

@@ -1,8 +1,8 @@
 import { wallClock } from '@batente/domain';
+import { useNow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useNow } from '../../hooks/time';
 import { useFormats } from '../../i18n/formats';
 
 /** Ticks by itself, so that the rest of the screen is not drawn again each second. */
