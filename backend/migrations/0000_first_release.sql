@@ -145,6 +145,12 @@ CREATE TABLE "rejected_punches" (
 	CONSTRAINT "rejected_punches_person_id_id_pk" PRIMARY KEY("person_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "sealed_worker_ids" (
+	"person_id" uuid NOT NULL,
+	"worker_id" text NOT NULL,
+	CONSTRAINT "sealed_worker_ids_person_id_worker_id_pk" PRIMARY KEY("person_id","worker_id")
+);
+--> statement-breakpoint
 CREATE TABLE "schedule_assignments" (
 	"person_id" uuid NOT NULL,
 	"effective_on" date NOT NULL,
@@ -200,6 +206,7 @@ ALTER TABLE "nsr_counters" ADD CONSTRAINT "nsr_counters_company_id_companies_id_
 ALTER TABLE "punches" ADD CONSTRAINT "punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sealed_worker_ids" ADD CONSTRAINT "sealed_worker_ids_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_versions" ADD CONSTRAINT "schedule_versions_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -212,9 +219,17 @@ CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company
 CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint
+CREATE UNIQUE INDEX "imported_punches_by_nsr" ON "punches" USING btree ("recorder","nsr","company_id") WHERE recorder is not null;--> statement-breakpoint
 CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "flagged_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags <> '{}';--> statement-breakpoint
+CREATE INDEX "offline_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{offline}';--> statement-breakpoint
+CREATE INDEX "outside_site_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{outside_site}';--> statement-breakpoint
+CREATE INDEX "no_location_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{no_location}';--> statement-breakpoint
+CREATE INDEX "imprecise_location_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{imprecise_location}';--> statement-breakpoint
+CREATE INDEX "mock_location_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{mock_location}';--> statement-breakpoint
+CREATE INDEX "clock_suspect_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{clock_suspect}';--> statement-breakpoint
+CREATE INDEX "face_blocked_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{face_blocked}';--> statement-breakpoint
 CREATE INDEX "rejected_punches_by_time" ON "rejected_punches" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE INDEX "schedules_by_company" ON "schedules" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "sites_by_company" ON "sites" USING btree ("company_id");--> statement-breakpoint

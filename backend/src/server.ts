@@ -1,17 +1,33 @@
-import fastify, { type FastifyInstance, LogController } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from './context.ts';
 import { connect } from './db/connection.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { serveApi } from './http/api.ts';
 import { answerError } from './http/errors.ts';
+import { RequestLog } from './http/request-log.ts';
 import { addSecurityHeaders } from './http/security-headers.ts';
 import { startJobs } from './jobs/runner.ts';
+import { findAnyCiphertext } from './repositories/installation.ts';
 import { createTokens } from './security/tokens.ts';
 import { createVault } from './security/vault.ts';
+import { blameSetting } from './settings.ts';
+
+const SILENT_CONNECTION_MS = 300_000;
+const LEDGER_STATEMENT_MS = 10_000;
 
 export interface Server {
   http: FastifyInstance;
   context: Context;
+}
+
+/** With another secret the server would start, and then fail everyone who fetches their face template. */
+async function checkSecret({ db, vault }: Context): Promise<void> {
+  const ciphertext = await findAnyCiphertext(db);
+  try {
+    if (ciphertext) vault.decrypt(ciphertext);
+  } catch {
+    throw new Error('APP_SECRET is not the one that encrypted the face templates in this database.');
+  }
 }
 
 /** Migrates the database, starts the background jobs and returns the API, not yet listening. */
@@ -21,26 +37,37 @@ export async function buildServer({
   clock,
 }: Pick<Context, 'settings' | 'mailer' | 'clock'>): Promise<Server> {
   const http = fastify({
-    logger: { level: settings.LOG_LEVEL },
-    // Addresses carry names and e-mails that were searched for.
-    logController: new LogController({ disableRequestLogging: true }),
+    logger: {
+      level: settings.LOG_LEVEL,
+      formatters: { level: (level) => ({ level }) },
+      timestamp: () => `,"time":"${new Date().toISOString()}"`,
+    },
+    logController: new RequestLog(),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   const { db, pool } = connect(settings.DATABASE_URL, http.log);
   const vault = createVault(settings.APP_SECRET);
   const tokens = createTokens(vault, clock);
   const context: Context = { db, pool, clock, mailer, settings, tokens, vault, log: http.log };
+  // Sync has its own connections, so that slow downloads never make a punch wait for one.
+  // They also give up on a database that went silent, which would hold up a whole company.
+  const ledgerContext: Context = {
+    ...context,
+    ...connect(settings.DATABASE_URL, http.log, { max: 5, query_timeout: LEDGER_STATEMENT_MS }),
+  };
 
-  await migrateDatabase(pool);
-  const jobs = await startJobs(context);
+  await migrateDatabase(pool).catch(blameSetting('DATABASE_URL'));
+  await checkSecret(context);
+  const jobs = startJobs(context);
   http.addHook('onClose', async () => {
-    await jobs.stop();
-    await pool.end();
+    await Promise.all([jobs.stop(), pool.end(), ledgerContext.pool.end()]);
   });
 
   http.setErrorHandler(answerError);
-  await addSecurityHeaders(http, settings);
-  await serveApi(http, context);
+  addSecurityHeaders(http, settings);
+  await serveApi(http, (route) => (route === 'syncPunches' ? ledgerContext : context));
   return { http, context };
 }

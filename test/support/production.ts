@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@batente/domain';
 import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
+import pg from 'pg';
+import { createTokens } from '../../backend/src/security/tokens.ts';
+import { createVault } from '../../backend/src/security/vault.ts';
 import { EMPLOYEE_FACE, SITE_CENTRE } from '../../dev/standins/world.ts';
 import { apiAt } from './client.ts';
 import { COMPANY, uniqueEmail, weekdays } from './company.ts';
@@ -34,6 +37,7 @@ export async function createInstallation(variables: Record<string, string> = {})
   };
   const url = `http://127.0.0.1:${port}`;
   const processes: ServerProcess[] = [];
+  const pool = new pg.Pool({ connectionString: database.url }).on('error', () => {});
   const takeMail = (to: string, subject: RegExp) => takeMailFrom(smtp.received, to, subject);
 
   /** Signs in through the API with the code that the server mailed. */
@@ -68,6 +72,9 @@ export async function createInstallation(variables: Record<string, string> = {})
     url,
     settings,
     smtp,
+    pool,
+    /** For a crowd, whom signing in by mail would take too long. */
+    tokens: createTokens(createVault(settings.APP_SECRET), { now: () => new Date() }),
     /** Addresses that may found a company and have not yet. */
     founders,
     takeMail,
@@ -80,7 +87,8 @@ export async function createInstallation(variables: Record<string, string> = {})
     logs: () => processes.map((server) => server.logs()).join(''),
     async stop() {
       await Promise.all(processes.map((server) => server.stop('SIGKILL')));
-      await Promise.all([smtp.stop(), database.drop()]);
+      await Promise.all([smtp.stop(), pool.end()]);
+      await database.drop();
     },
   };
 }

@@ -2,6 +2,7 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
+import { causeOf } from '../logging.ts';
 
 /** The database, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -10,17 +11,25 @@ export function databaseOn(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
 }
 
-export function connect(url: string, log: FastifyBaseLogger): { db: Database; pool: pg.Pool } {
+export function connect(
+  url: string,
+  log: FastifyBaseLogger,
+  limits?: Pick<pg.PoolConfig, 'max' | 'query_timeout'>,
+): { db: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: url,
     max: 10,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    fallback_application_name: 'batente',
+    ...limits,
   });
   // A connection can break while idle or while lent out. Either would end the process if nobody listened.
-  const reportBreak = (error: Error): void => log.warn(`A database connection broke: ${error.message}`);
-  pool.on('error', reportBreak);
-  pool.on('connect', (client) => client.on('error', reportBreak));
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) =>
+    client.on('error', (error) => log.warn(`A database connection broke: ${error.message}`)),
+  );
   return { db: databaseOn(pool), pool };
 }
 
@@ -46,7 +55,7 @@ export async function inClientTransaction<T>(
 
 /** PostgreSQL's own error, which Drizzle wraps. */
 export function databaseErrorIn(error: unknown): pg.DatabaseError | null {
-  const cause = error instanceof Error && error.cause ? error.cause : error;
+  const cause = causeOf(error);
   return cause instanceof pg.DatabaseError ? cause : null;
 }
 

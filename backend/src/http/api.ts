@@ -1,35 +1,15 @@
-import { type Route, type RouteName, routes } from '@batente/domain';
+import { constants as zlib } from 'node:zlib';
+import { ApiError, type Route, type RouteName, routes } from '@batente/domain';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
-import type { FastifyInstance, FastifySchema } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context.ts';
 import { controllers } from '../controllers/index.ts';
 import { authorize } from './authorize.ts';
 import type { OutgoingFile } from './controller.ts';
 import { fileReceiver, sendFile } from './files.ts';
-
-const errorBody = z.object({
-  code: z.string(),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-});
-
-function schemaOf(name: string, route: Route): FastifySchema {
-  const { access, params, query, body, response } = route;
-  const success = response === 'file' ? z.file() : (response ?? z.null());
-  return {
-    operationId: name,
-    summary: route.summary,
-    description: `Access: ${[access].flat().join(', ')}.${body === 'file' ? ' The body is multipart, with one part named `file`.' : ''}`,
-    security: access === 'public' ? [] : [{ bearer: [] }],
-    ...(params && { params }),
-    ...(query && { querystring: query }),
-    ...(body && body !== 'file' && { body }),
-    response: { [route.status ?? (response ? 200 : 204)]: success, default: errorBody },
-  };
-}
+import { schemaOf, serveOpenApi } from './openapi.ts';
 
 function serveRoute(http: FastifyInstance, context: Context, name: RouteName): void {
   const route: Route = routes[name];
@@ -37,7 +17,7 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
   http.route({
     method: route.method,
     url: `/api${route.path}`,
-    schema: schemaOf(name, route),
+    schema: schemaOf(name),
     // Access comes first: a stranger's body is never read.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
@@ -55,20 +35,27 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
   });
 }
 
-export async function serveApi(http: FastifyInstance, context: Context): Promise<void> {
-  http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
-  http.decorateRequest('actor', null);
-  await http.register(multipart, { limits: { files: 1, fields: 10 } });
-  await http.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Batente', version: '1.0.0' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+async function refuseUnknown(): Promise<never> {
+  throw new ApiError('not_found');
+}
 
-  http.get('/api/openapi.json', { schema: { hide: true } }, () => http.swagger());
-  for (const name of Object.keys(routes) as RouteName[]) serveRoute(http, context, name);
+export async function serveApi(
+  http: FastifyInstance,
+  contextFor: (route: RouteName) => Context,
+): Promise<void> {
+  // A scope of its own keeps compression away from the web apps, whose files are compressed by the build.
+  await http.register(async (api) => {
+    api.setValidatorCompiler(validatorCompiler);
+    api.setSerializerCompiler(serializerCompiler);
+    api.decorateRequest('actor', null);
+    await api.register(multipart, { limits: { files: 1, fields: 10 } });
+    await api.register(compress, {
+      encodings: ['gzip'],
+      zlibOptions: { level: zlib.Z_BEST_SPEED },
+      globalDecompression: false,
+    });
+    await serveOpenApi(api);
+    for (const name of Object.keys(routes) as RouteName[]) serveRoute(api, contextFor(name), name);
+    for (const url of ['/api', '/api/*']) api.all(url, { onRequest: refuseUnknown }, refuseUnknown);
+  });
 }

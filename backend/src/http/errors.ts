@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { databaseErrorIn } from '../db/connection.ts';
 import { logFailure } from '../logging.ts';
+import { routeOf } from './request-log.ts';
 
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -28,11 +29,12 @@ function refusalFor(error: FastifyError): ApiError | null {
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
-  if (!refusal) logFailure(request.log, `${request.method} ${request.routeOptions.url} failed`, error);
+  if (!refusal) logFailure(request.log, `${routeOf(request)} failed`, error);
   const { status, code, message, fields } = refusal ?? new ApiError('server_error');
   reply
     .code(status)
     .type('application/json')
     .removeHeader('content-disposition')
+    .removeHeader('content-encoding')
     .send({ code, message, fields });
 }

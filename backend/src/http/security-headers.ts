@@ -1,10 +1,13 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings.ts';
 
-export async function addSecurityHeaders(http: FastifyInstance, settings: Settings): Promise<void> {
+export function addSecurityHeaders(http: FastifyInstance, settings: Settings): void {
   const tileHost = settings.MAP_TILES_URL?.replace('{s}', '*').match(/^https?:\/\/[^/]+/) ?? [];
-  await http.register(helmet, {
+  const setHeaders = helmet({
+    // Tile servers refuse a request that names no site.
+    referrerPolicy: { policy: 'strict-origin' },
+    xFrameOptions: { action: 'deny' },
     strictTransportSecurity: settings.PUBLIC_URL.startsWith('https:') && { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -24,4 +27,5 @@ export async function addSecurityHeaders(http: FastifyInstance, settings: Settin
       },
     },
   });
+  http.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

@@ -1,25 +1,29 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import type { Context } from '../context.ts';
 import { connect } from '../db/connection.ts';
-import { logFailure } from '../logging.ts';
+import { causeOf, logFailure } from '../logging.ts';
 import { dayJobs } from './days.ts';
 import { documentJobs } from './documents.ts';
 import type { Jobs } from './job.ts';
 import { legalFileJobs } from './legal-files.ts';
-import { mailJobs } from './mail.ts';
+import { hurryMail, mailJobs } from './mail.ts';
 import { uploadJobs } from './uploads.ts';
+
+const REPEAT_MS = 5000;
+const WORKERS_BESIDES_MAIL = 2;
 
 const jobs: Jobs = { ...mailJobs, ...dayJobs, ...uploadJobs, ...documentJobs, ...legalFileJobs };
 
-export async function startJobs(requestContext: Context): Promise<{ stop(): Promise<void> }> {
-  // Jobs have their own connections, so that a backlog of mail never makes a punch wait for one.
-  const context = { ...requestContext, ...connect(requestContext.settings.DATABASE_URL, requestContext.log) };
+/** Works the queue until told to stop, or until the queue gives up because a connection broke under it. */
+async function workQueue(context: Context, stopped: Promise<unknown>): Promise<void> {
   const tasks = Object.entries(jobs).map(([name, job]) => [
     name,
     (payload: unknown) =>
       job.run(context, payload).catch((error: unknown) => {
         logFailure(context.log, `The job ${name} failed`, error);
-        throw error;
+        throw causeOf(error);
       }),
   ]);
   const timetable = Object.entries(jobs).flatMap(([task, { every }]) =>
@@ -28,15 +32,42 @@ export async function startJobs(requestContext: Context): Promise<{ stop(): Prom
 
   const runner = await run({
     pgPool: context.pool,
-    concurrency: 5,
+    concurrency: context.settings.SMTP_CONNECTIONS + WORKERS_BESIDES_MAIL,
     noHandleSignals: true,
-    logger: new Logger(() => (_level, message) => context.log.debug(message.split('\n')[0])),
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') context.log.debug(message.split('\n')[0]);
+    }),
     taskList: Object.fromEntries(tasks),
     parsedCronItems: parseCronItems(timetable),
+    // Unbatched, a connection that breaks while a job is being ticked off ends the whole process.
+    preset: { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } },
   });
+  await Promise.race([runner.promise, stopped.then(() => runner.stop())]);
+}
+
+export function startJobs(requestContext: Context): { stop(): Promise<void> } {
+  // Jobs have their own connections, so that a backlog of mail never makes a request wait for one.
+  const context = { ...requestContext, ...connect(requestContext.settings.DATABASE_URL, requestContext.log) };
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const stopped = once(signal, 'abort');
+
+  async function keepDoing(what: string, work: () => Promise<void>): Promise<void> {
+    while (!signal.aborted) {
+      await work().catch((error: unknown) => logFailure(context.log, `${what} failed`, error));
+      await sleep(REPEAT_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+  const loops = [
+    keepDoing('The job queue', () => workQueue(context, stopped)),
+    // Not a job itself, so that it does not wait behind the mail that it is there to free.
+    keepDoing('Hurrying mail', () => hurryMail(context)),
+  ];
+
   return {
     async stop() {
-      await runner.stop();
+      stopping.abort();
+      await Promise.all(loops);
       await context.pool.end();
     },
   };

@@ -21,7 +21,7 @@ export async function insertJobs(
 
 /**
  * The queue's waits grow to hours, and it leaves a killed process's jobs locked for four.
- * Receipts are due in five minutes, so both are cut short.
+ * Receipts are due in five minutes, so a wait is cut to one minute and a lock to two.
  */
 export async function hurryJobs(db: Database, tasks: string[]): Promise<void> {
   await db.execute(sql`
@@ -32,6 +32,6 @@ export async function hurryJobs(db: Database, tasks: string[]): Promise<void> {
   await db.execute(sql`
     select from graphile_worker.reschedule_jobs(array(
       select id from graphile_worker.jobs
-      where task_identifier in ${tasks} and run_at > now() and attempts < max_attempts
-    ), run_at => now())`);
+      where task_identifier in ${tasks} and run_at > now() + interval '1 minute' and attempts < max_attempts
+    ), run_at => now() + interval '1 minute')`);
 }

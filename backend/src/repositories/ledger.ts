@@ -30,15 +30,19 @@ export interface BatchFacts {
 }
 
 export type NewPunch = Omit<typeof punches.$inferSelect, 'companyId' | 'recorder'> &
-  ChainEnd & { sendReceipt: boolean };
+  ChainEnd & { workerId: string; sendReceipt: boolean };
 export type Rejection = typeof rejectedPunches.$inferInsert;
 
-/** Also makes the commit durable on a server that was tuned not to wait for its disk. */
+/**
+ * Also makes the commit durable on a server that was tuned not to wait for its disk,
+ * and has the database take the lock back from a process that froze or lost its network.
+ */
 export async function lockChainEnd(client: pg.PoolClient, companyId: string): Promise<ChainEnd> {
   const { rows } = await client.query<ChainEnd>({
     name: 'lock-chain-end',
     text: `select last_nsr as nsr, last_seal as seal,
-             case current_setting('synchronous_commit') when 'off' then set_config('synchronous_commit', 'on', true) end
+             case current_setting('synchronous_commit') when 'off' then set_config('synchronous_commit', 'on', true) end,
+             set_config('idle_in_transaction_session_timeout', '5s', true)
            from nsr_counters where company_id = $1 for update`,
     values: [companyId],
   });
@@ -97,27 +101,28 @@ export async function appendPunches(
   await client.query({
     name: 'append-punches',
     text: `
-      with stored as (
-        insert into punches (company_id, id, person_id, nsr, at, timezone, method, lat, lng, accuracy_m, site,
-          outside_site, liveness_passed, match_score, offline, synced_at, device_id, flags, sealed_text, seal)
-        select $1, * from json_to_recordset($2) as punch (id uuid, "personId" uuid, nsr int, at timestamptz,
+      with added as (
+        select * from json_to_recordset($2) as punch (id uuid, "personId" uuid, nsr int, at timestamptz,
           timezone text, method text, lat float8, lng float8, "accuracyM" float8, site jsonb, "outsideSite" bool,
           "livenessPassed" bool, "matchScore" float8, offline bool, "syncedAt" timestamptz, "deviceId" text,
-          flags text[], "sealedText" text, seal text)
+          flags text[], "sealedText" text, seal text, "workerId" text, "sendReceipt" bool)
+      ), stored as (
+        insert into punches (company_id, id, person_id, nsr, at, timezone, method, lat, lng, accuracy_m, site,
+          outside_site, liveness_passed, match_score, offline, synced_at, device_id, flags, sealed_text, seal)
+        select $1, id, "personId", nsr, at, timezone, method, lat, lng, "accuracyM", site,
+          "outsideSite", "livenessPassed", "matchScore", offline, "syncedAt", "deviceId", flags, "sealedText", seal
+        from added
+      ), named as (
+        insert into sealed_worker_ids (person_id, worker_id)
+        select "personId", "workerId" from added on conflict do nothing
       ), counted as (
         update nsr_counters set last_nsr = $3, last_seal = $4 where company_id = $1
       )
       select count(*) from graphile_worker.add_jobs(array(
         select ('sendReceipt', json_build_object('punchId', id), null, null, ${MAIL_ATTEMPTS}, null, 0, null)::graphile_worker.job_spec
-        from unnest($5::uuid[]) as id
+        from added where "sendReceipt"
       ))`,
-    values: [
-      companyId,
-      JSON.stringify(added),
-      last.nsr,
-      last.seal,
-      added.filter((punch) => punch.sendReceipt).map((punch) => punch.id),
-    ],
+    values: [companyId, JSON.stringify(added), last.nsr, last.seal],
   });
 }
 

@@ -1,4 +1,4 @@
-import { PUNCH_METHODS, type PunchFlag, type Site } from '@batente/domain';
+import { PUNCH_FLAGS, PUNCH_METHODS, type PunchFlag, type Site } from '@batente/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -58,12 +58,33 @@ export const punches = pgTable(
     uniqueIndex('punches_by_nsr')
       .on(table.companyId, table.nsr)
       .where(sql`method <> 'import'`),
+    uniqueIndex('imported_punches_by_nsr')
+      .on(table.recorder, table.nsr, table.companyId)
+      .where(sql`recorder is not null`),
     index('punches_by_person').on(table.personId, table.at),
     index('punches_by_time').on(table.companyId, table.at),
     index('flagged_punches_by_time')
       .on(table.companyId, table.at)
       .where(sql`flags <> '{}'`),
+    // A rare flag would otherwise be looked for among all the offline punches.
+    ...PUNCH_FLAGS.map((flag) =>
+      index(`${flag}_punches_by_time`)
+        .on(table.companyId, table.at)
+        .where(sql.raw(`flags @> '{${flag}}'`)),
+    ),
   ],
+);
+
+/** Each CPF or PIS under which a person's punches were sealed, so that correcting one does not look like tampering. */
+export const sealedWorkerIds = pgTable(
+  'sealed_worker_ids',
+  {
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    workerId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.personId, table.workerId] })],
 );
 
 export const rejectedPunches = pgTable(

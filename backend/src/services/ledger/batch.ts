@@ -81,7 +81,6 @@ async function screenQrCodes(
   inBatch: () => Context,
   companyId: string,
   { admitted, refusals }: Screening,
-  facts: BatchFacts,
 ): Promise<void> {
   const scanned = [...admitted.values()].filter(({ punch }) => punch.method === 'qr');
   if (scanned.length === 0) return;
@@ -95,7 +94,7 @@ async function screenQrCodes(
   scanned.forEach((entry, index) => {
     const verdict = verdicts[index] ?? { error: 'invalid_punch' };
     if ('siteId' in verdict) {
-      entry.scannedSite = facts.sites.find((site) => site.id === verdict.siteId);
+      entry.scan = verdict;
     } else {
       admitted.delete(entry.punch.id);
       refusals.set(entry.worker.id + entry.punch.id, verdict.error);
@@ -138,7 +137,7 @@ export function commitBatch(
     const facts = await readBatchFacts(client, companyId, personIds, punchIds);
 
     const screening = screen(submissions, facts);
-    await screenQrCodes(() => ({ ...context, db: databaseOn(client) }), companyId, screening, facts);
+    await screenQrCodes(() => ({ ...context, db: databaseOn(client) }), companyId, screening);
 
     const added: NewPunch[] = [];
     for (const entry of screening.admitted.values())

@@ -6,7 +6,6 @@ import {
   type PunchContext,
   scheduleTerms,
   sealedText,
-  type Site,
   wallClock,
 } from '@batente/domain';
 import type { BatchFacts, ChainEnd, NewPunch, Worker } from '../../repositories/ledger.ts';
@@ -16,8 +15,8 @@ export interface Admitted {
   punch: DevicePunch;
   worker: Worker;
   circumstances: PunchContext;
-  /** Where a QR punch's code was shown. */
-  scannedSite?: Site;
+  /** Where and when a QR punch's code was shown. */
+  scan?: { siteId: string; issuedAt?: number };
 }
 
 export function sealOf(text: string, previousSeal: string): string {
@@ -27,10 +26,10 @@ export function sealOf(text: string, previousSeal: string): string {
 /** Gives a punch the next NSR and seals it to the punch before. */
 export function linkPunch(
   previous: ChainEnd,
-  { punch, worker, circumstances, scannedSite }: Admitted,
+  { punch, worker, circumstances, scan }: Admitted,
   facts: BatchFacts,
 ): NewPunch {
-  const { at, offline, site, outsideSite, flags } = judgePunch(punch, circumstances);
+  const { at, offline, site, outsideSite, flags } = judgePunch(punch, circumstances, scan?.issuedAt);
   const terms = scheduleTerms(worker.assignments, facts.versions);
   const zone = hoursOn(terms, wallClock(facts.companyZone, at).date)?.timezone ?? facts.companyZone;
   const nsr = previous.nsr + 1;
@@ -51,10 +50,11 @@ export function linkPunch(
     offline,
     outsideSite,
     flags,
+    workerId,
     personId: worker.id,
     at: new Date(at),
     timezone: zone,
-    site: site ?? scannedSite ?? null,
+    site: site ?? facts.sites.find(({ id }) => id === scan?.siteId) ?? null,
     syncedAt: new Date(storedAt),
     sealedText: text,
     seal: sealOf(text, previous.seal),

@@ -1,3 +1,4 @@
+import { ApiError } from '@batente/domain';
 import { databaseErrorIn } from '../../db/connection.ts';
 
 interface Waiter<Item, Result> {
@@ -11,9 +12,15 @@ interface GroupCommitOptions<Item, Result> {
   commit(key: string, items: Item[]): Promise<(Result | Error)[]>;
   weightOf(item: Item): number;
   maxWeight: number;
+  /** Past this many waiting items of one key, more are turned away at once. */
+  maxWaiting: number;
 }
 
-const causedByData = (error: unknown): boolean => /^2[23]/.test(databaseErrorIn(error)?.code ?? '');
+/** Values that our code or the database could not take, as opposed to a database that is away. */
+const causedByData = (error: unknown): boolean =>
+  error instanceof RangeError ||
+  error instanceof TypeError ||
+  /^2[23]/.test(databaseErrorIn(error)?.code ?? '');
 
 /**
  * Keeps one commit in flight for each key. Whatever arrives meanwhile forms the next batch,
@@ -55,7 +62,8 @@ export function createGroupCommit<Item, Result>(
   return (key, item) =>
     new Promise((resolve, reject) => {
       const queue = queues.get(key);
-      if (queue) queue.push({ item, resolve, reject });
-      else void drain(key, [{ item, resolve, reject }]);
+      if (!queue) void drain(key, [{ item, resolve, reject }]);
+      else if (queue.length < options.maxWaiting) queue.push({ item, resolve, reject });
+      else reject(new ApiError('unreachable'));
     });
 }

@@ -10,6 +10,8 @@ import { findAccountHolder } from '../../repositories/people.ts';
 import { commitBatch, type Submission } from './batch.ts';
 import { createGroupCommit } from './group-commit.ts';
 
+const MAX_WAITING_CALLS = 10_000;
+
 type Ledger = (companyId: string, submission: Submission) => Promise<SyncResult[]>;
 
 const ledgers = new WeakMap<Context, Ledger>();
@@ -19,8 +21,9 @@ function ledgerOf(context: Context): Ledger {
     ledgers.get(context) ??
     createGroupCommit<Submission, SyncResult[]>({
       commit: (companyId, submissions) => commitBatch(context, companyId, submissions),
-      weightOf: (submission) => submission.punches.length,
+      weightOf: (submission) => Math.max(submission.punches.length, 1),
       maxWeight: MAX_PUNCHES_PER_SYNC,
+      maxWaiting: MAX_WAITING_CALLS,
     });
   ledgers.set(context, ledger);
   return ledger;

@@ -60,8 +60,11 @@ export function refusalOf(punch: DevicePunch, context: PunchContext): ErrorCode 
   return madeDuringBlock(punch, context) ? 'face_blocked' : null;
 }
 
-/** The time, place and flags that are frozen on an accepted punch. */
-export function judgePunch(punch: DevicePunch, context: PunchContext): Judgement {
+/**
+ * The time, place and flags that are frozen on an accepted punch.
+ * `codeIssuedAt` is when the server made the QR code that was scanned, which no phone's clock can change.
+ */
+export function judgePunch(punch: DevicePunch, context: PunchContext, codeIssuedAt?: number): Judgement {
   const deviceTime = Date.parse(punch.at);
   const clockOffset = context.receivedAt - context.sentAt;
   const offline = punch.offline || context.sentAt - deviceTime > LONGEST_ONLINE_WAIT_MS;
@@ -80,6 +83,7 @@ export function judgePunch(punch: DevicePunch, context: PunchContext): Judgement
     clock_suspect:
       Math.abs(clockOffset) > SUSPECT_CLOCK_MS ||
       at > context.receivedAt + CLOCK_TOLERANCE_MS ||
+      Math.abs(at - (codeIssuedAt ?? at)) > SUSPECT_CLOCK_MS ||
       punch.clockSetBack === true,
     face_blocked: madeDuringBlock(punch, context),
   };

@@ -13,6 +13,8 @@ export interface SealedFacts {
   offline: boolean;
 }
 
+const workerField = (workerId: string): string => workerId.padStart(12, '0');
+
 function legalTimestamp(zone: string, moment: number): string {
   const { date, time } = wallClock(zone, moment);
   const offset = zoneOffset(zone, minuteOf(moment));
@@ -28,9 +30,30 @@ export function sealedText(facts: SealedFacts): string {
     String(facts.nsr).padStart(9, '0'),
     '7',
     legalTimestamp(facts.zone, facts.at),
-    facts.workerId.padStart(12, '0'),
+    workerField(facts.workerId),
     legalTimestamp(facts.zone, facts.storedAt),
     facts.collector === 'browser' ? '02' : '01',
     facts.offline ? '1' : '0',
   ].join('');
+}
+
+const SEALED_FIELDS = /^(\d{9})7(.{22})(\d\d)(\d{12})(.{22})(\d\d)\d\d([01])$/;
+
+/**
+ * Whether a stored punch still says what was sealed, given every CPF and PIS that its owner has had.
+ * Times are compared as moments, so a later change to a zone's rules raises no alarm.
+ */
+export function agreesWithSealedText(
+  punch: Pick<SealedFacts, 'nsr' | 'at' | 'storedAt' | 'offline'> & { sealedText: string },
+  workerIds: string[],
+): boolean {
+  const [, nsr, at, atOffsetMinutes, worker, storedAt, storedOffsetMinutes, offline] =
+    SEALED_FIELDS.exec(punch.sealedText) ?? [];
+  return (
+    Number(nsr) === punch.nsr &&
+    minuteOf(`${at}:${atOffsetMinutes}`) === minuteOf(punch.at) &&
+    minuteOf(`${storedAt}:${storedOffsetMinutes}`) === minuteOf(punch.storedAt) &&
+    (offline === '1') === punch.offline &&
+    workerIds.some((workerId) => workerField(workerId) === worker)
+  );
 }

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import type { Api } from '@batente/domain';
+import type pg from 'pg';
+import { inClientTransaction } from '../../backend/src/db/connection.ts';
+
+/** Reports three mismatches, made just now. */
+export function blockFace({ api }: { api: Api }, now: Date) {
+  const attempts = [1, 2, 3].map(() => ({ id: randomUUID(), at: now.toISOString(), matched: false }));
+  return api.reportFaceAttempts({ body: { sentAt: now.toISOString(), attempts } });
+}
+
+export async function verifyWholeLedger({ api }: { api: Api }) {
+  let step = await api.verifyLedger({ query: {} });
+  while (!step.finished) step = await api.verifyLedger({ query: { after: step.soundUpTo } });
+  return step;
+}
+
+/** Changes punches as the database's owner could, by switching its guard off. */
+export function tamper(pool: pg.Pool, statement: string, values: unknown[]) {
+  return inClientTransaction(pool, async (client) => {
+    await client.query('alter table punches disable trigger punches_are_append_only');
+    await client.query(statement, values);
+    await client.query('alter table punches enable trigger punches_are_append_only');
+  });
+}
