@@ -218,6 +218,7 @@ CREATE INDEX "justifications_by_person" ON "justifications" USING btree ("person
 CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "people_by_role_and_date" ON "people" USING btree ("company_id","role","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint
 CREATE UNIQUE INDEX "imported_punches_by_nsr" ON "punches" USING btree ("recorder","nsr","company_id") WHERE recorder is not null;--> statement-breakpoint
 CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at");--> statement-breakpoint

@@ -60,6 +60,7 @@ export const people = pgTable(
     unique('pis_taken').on(table.companyId, table.pis),
     unique('cpf_taken').on(table.companyId, table.cpf),
     index('people_by_name').on(table.companyId, table.sortName, table.id),
+    index('people_by_role_and_date').on(table.companyId, table.role, table.createdAt, table.id),
   ],
 );
 

@@ -1,5 +1,5 @@
-import type { KeyboardEvent, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 interface Props {
@@ -8,11 +8,13 @@ interface Props {
   checked: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+  tabIndex?: 0 | -1;
   children: ReactNode;
 }
 
 /** Anything that is on or off, for touch, keyboard and screen reader alike. */
-export function Checkable({ role, label, checked, onPress, style, children }: Props): ReactNode {
+export function Checkable({ role, label, checked, onPress, children, ...view }: Props): ReactNode {
   // React Native for Web answers the space bar only on buttons.
   const spaceBar = {
     onKeyDown(event: KeyboardEvent): void {
@@ -28,7 +30,7 @@ export function Checkable({ role, label, checked, onPress, style, children }: Pr
       aria-checked={checked}
       borderless
       onPress={() => onPress()}
-      style={style}
+      {...view}
       {...spaceBar}
     >
       <>{children}</>

@@ -1,15 +1,16 @@
+import type { PeopleQuery } from '@batente/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../hooks/people';
 import { PersonPicker } from '../modals/PersonPicker';
 import { FilterButton } from './FilterButton';
 
-interface Props {
+interface Props extends Pick<PeopleQuery, 'role'> {
   personId: string | undefined;
   onChange(personId: string | undefined): void;
 }
 
-export function PersonFilter({ personId, onChange }: Props): ReactNode {
+export function PersonFilter({ personId, onChange, role }: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = usePerson(personId).data;
@@ -22,12 +23,13 @@ export function PersonFilter({ personId, onChange }: Props): ReactNode {
     <>
       <FilterButton
         icon="account-outline"
-        name={t('roles.employee')}
+        name={t('personPicker.person')}
         value={personId ? (chosen?.name ?? '…') : t('personPicker.everyone')}
         onPress={() => setOpen(true)}
       />
       {open && (
         <PersonPicker
+          role={role}
           onPick={(person) => choose(person.id)}
           onClose={() => setOpen(false)}
           action={{ label: t('personPicker.everyone'), onPress: () => choose() }}

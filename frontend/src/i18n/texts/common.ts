@@ -52,6 +52,7 @@ export const common = defineTexts(
     },
     personPicker: {
       title: 'Choose a person',
+      person: 'Person',
       everyone: 'Everyone',
       search: 'Search by name, e-mail, PIS or CPF',
       more: 'Type to find the others.',
@@ -124,6 +125,7 @@ export const common = defineTexts(
     },
     personPicker: {
       title: 'Escolha uma pessoa',
+      person: 'Pessoa',
       everyone: 'Todos',
       search: 'Buscar por nome, e-mail, PIS ou CPF',
       more: 'Digite para encontrar os demais.',

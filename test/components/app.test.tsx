@@ -1,0 +1,66 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { namespaces } from '../../frontend/src/i18n/namespaces';
+import { screens } from '../../frontend/src/navigation/screens';
+import { FAKE_CODE } from '../fakes/api.ts';
+import { startPhone } from './phone';
+
+const press = async (name: string) =>
+  fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+const type = async (label: string, text: string) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+test('an employee signs in, clocks in with no network, and gets the NSR once there is one', async () => {
+  const server = await startPhone(null);
+  await type('E-mail', server.employee.email);
+  await press('Send code');
+  await type('Code', FAKE_CODE);
+  await press('Sign in');
+  await screen.findByText(/You are at Matriz/);
+  await screen.findByRole('button', { name: 'Clock', disabled: false });
+
+  server.line.state = 'down';
+  await press('Clock');
+  await screen.findByText('Saved on this device');
+  await screen.findByText(/^Offline/);
+  server.line.state = 'up';
+  await press('Send now');
+  await screen.findByText('Comprovante de Registro de Ponto do Trabalhador');
+  expect(server.punches).toMatchObject([{ nsr: 1, offline: true, collector: 'phone' }]);
+});
+
+test('a denied camera explains itself and leads to the settings', async () => {
+  const openSettings = jest.fn();
+  await startPhone('employee', {
+    path: 'clock/face',
+    openSettings,
+    camera: { requestAccess: async () => 'denied', FacePreview: () => null },
+  });
+  await screen.findByText('Batente needs the camera');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("HR adds an employee with the phone's own dropdown", async () => {
+  const server = await startPhone('hr', { path: 'employees/new' });
+  await type('Full name', 'José da Conceição');
+  await type('E-mail', 'jose@batente.test');
+  await type('CPF', '111.444.777-35');
+  await fireEventAsync.press(screen.getByLabelText('Schedule'));
+  await fireEventAsync.press(await screen.findByText('Comercial'));
+  await press('Save and send invitation');
+  await screen.findByText('Invitation sent');
+  expect(server.people.at(-1)).toMatchObject({ cpf: '11144477735', scheduleId: server.schedules[0].id });
+});
+
+describe('every screen opens from its link', () => {
+  test.each(Object.entries(screens))('%s', async (_name, { path, title, access }) => {
+    const [namespace, key] = title.split(':');
+    const words = key.split('.').reduce((texts, part) => texts[part], namespaces[namespace].en);
+    await startPhone(typeof access === 'function' || access.includes('employee') ? 'employee' : 'hr', {
+      path,
+    });
+    expect(await screen.findAllByRole('heading', { name: words })).not.toHaveLength(0);
+    expect(screen.queryByText(namespaces.common.en.crashed.title)).toBeNull();
+  });
+});

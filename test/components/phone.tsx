@@ -1,0 +1,43 @@
+import { act, render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { EMPLOYEE_FACE, ON_SITE } from '../../dev/standins/world.ts';
+import { App } from '../../frontend/src/App';
+import type { Services } from '../../frontend/src/services/services';
+import { createFakeServer } from '../fakes/api.ts';
+import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
+
+/** Starts the whole app on the in-memory server, as `role` or signed out, and as if opened by a link to `path`. */
+export async function startPhone(
+  role: 'employee' | 'hr' | null,
+  { path = '', ...overrides }: Partial<Services> & { path?: string } = {},
+) {
+  const server = createFakeServer();
+  const photo = { uri: 'data:,' };
+  const services: Services = {
+    createApi: server.connect,
+    storage: createFakeStorage({ preferences: JSON.stringify({ language: 'en', appearance: 'light' }) }),
+    secrets: createFakeSecrets(role ? { token: server.tokenOf(server[role]) } : {}),
+    newId: () => crypto.randomUUID(),
+    collector: 'phone',
+    watchNetwork: () => () => undefined,
+    watchMotion: () => () => undefined,
+    locate: async () => ({ status: 'found', fix: ON_SITE, mocked: false }),
+    openSettings: () => undefined,
+    camera: { requestAccess: async () => 'granted', FacePreview: () => null },
+    QrScanner: () => null,
+    files: { pick: async () => null, shrinkPhoto: async (file) => file, share: async () => undefined },
+    faceEngine: {
+      name: 'fake',
+      warmUp: async () => undefined,
+      embed: async () => EMPLOYEE_FACE,
+      liveness: async ({ onFrontalPhotos }) => (onFrontalPhotos([photo, photo, photo]), true),
+    },
+    ocrEngine: { read: async () => '' },
+    ...overrides,
+  };
+  Linking.getInitialURL = async () =>
+    `batente://${path.replace(/:\w*id/gi, server.employee.id).replace(':date', '2026-12-07')}`;
+  render(<App services={services} />);
+  await act(async () => undefined);
+  return server;
+}

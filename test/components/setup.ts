@@ -1,0 +1,17 @@
+import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// These draw or measure through native code, which Jest does not have.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Circle: 'Circle',
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
