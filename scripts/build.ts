@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { exportApp, projectPath } from './expo.ts';
+import { packEnginePages } from './vendor/engines.ts';
 import { vendorInto } from './vendor/index.ts';
 
 /** The server sends these as they are, instead of compressing the same file for every phone. */
@@ -47,7 +48,9 @@ const targets: Record<string, () => Promise<void>> = {
   async companion() {
     await precompress(await exportApp(projectPath('companion'), 'web'));
   },
+  engines: packEnginePages,
   async phones() {
+    await packEnginePages();
     for (const project of ['frontend', 'companion']) {
       for (const platform of ['android', 'ios'] as const) await exportApp(projectPath(project), platform);
     }

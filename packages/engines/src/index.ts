@@ -1,8 +1,9 @@
-const unavailable = (): Promise<never> => Promise.reject(new Error('The engines are not built yet.'));
+import type { ComponentType } from 'react';
+import { type Engines, enginesOn } from './engines.ts';
+import { createHost } from './host/platform';
 
-const engines = {
-  faceEngine: { name: 'none', warmUp: unavailable, embed: unavailable, liveness: unavailable },
-  ocrEngine: { read: unavailable },
-};
-
-export const createEngines = (): typeof engines => engines;
+/** The real engines: in Web Workers in a browser, and in hidden WebViews on a phone. */
+export function createEngines(): Engines & { EngineHost?: ComponentType } {
+  const host = createHost();
+  return { ...enginesOn(host), EngineHost: host.EngineHost };
+}
