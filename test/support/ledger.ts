@@ -9,8 +9,8 @@ export function blockFace({ api }: { api: Api }, now: Date) {
   return api.reportFaceAttempts({ body: { sentAt: now.toISOString(), attempts } });
 }
 
-export async function verifyWholeLedger({ api }: { api: Api }) {
-  let step = await api.verifyLedger({ query: {} });
+export async function verifyWholeLedger({ api }: { api: Api }, after = 0) {
+  let step = await api.verifyLedger({ query: { after } });
   while (!step.finished) step = await api.verifyLedger({ query: { after: step.soundUpTo } });
   return step;
 }

@@ -10,6 +10,7 @@ export async function startSmtpServer() {
   /** The SMTP status with which each of these recipients is turned away. */
   const refusals = new Map<string, number>();
   const turnedAway: string[] = [];
+  let keepsMail = true;
 
   async function listen(port: number) {
     const server = new SMTPServer({
@@ -23,6 +24,7 @@ export async function startSmtpServer() {
         answer(Object.assign(new Error(`No mail is taken for ${address}`), { responseCode }));
       },
       onData(stream, { envelope }, answer) {
+        if (!keepsMail) return void stream.on('end', answer).resume();
         const to = envelope.rcptTo[0].address;
         buffer(stream)
           .then((raw) => PostalMime.parse(raw))
@@ -43,6 +45,8 @@ export async function startSmtpServer() {
     received,
     refusals,
     turnedAway,
+    /** From now on mail is accepted and not read. */
+    discardMail: () => void (keepsMail = false),
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
     restart: async () => void (server = await listen(port)),
   };
