@@ -104,6 +104,38 @@ CREATE TABLE "sign_in_codes" (
 	"throttle_ends_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "profile_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"person_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"person_id" uuid PRIMARY KEY NOT NULL,
+	"applied" boolean NOT NULL,
+	"position" text,
+	"started_at" timestamp with time zone,
+	"notice_accepted_at" timestamp with time zone,
+	"social_name" text,
+	"phone" text,
+	"cpf" text,
+	"city" text,
+	"state_code" text,
+	"education_level" text,
+	"education" text,
+	"first_job" boolean DEFAULT false NOT NULL,
+	"experience" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"skills" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"languages" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"traits" jsonb,
+	"questionnaire_version" integer,
+	"completed_at" timestamp with time zone,
+	"search_text" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "nsr_counters" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"last_nsr" integer DEFAULT 0 NOT NULL,
@@ -202,6 +234,9 @@ ALTER TABLE "face_blocks" ADD CONSTRAINT "face_blocks_person_id_people_id_fk" FO
 ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_enrolled_by_people_id_fk" FOREIGN KEY ("enrolled_by") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_notes" ADD CONSTRAINT "profile_notes_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_notes" ADD CONSTRAINT "profile_notes_author_id_people_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "nsr_counters" ADD CONSTRAINT "nsr_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punches" ADD CONSTRAINT "punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +254,7 @@ CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company
 CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "people_by_role_and_date" ON "people" USING btree ("company_id","role","created_at","id");--> statement-breakpoint
+CREATE INDEX "profile_notes_by_person" ON "profile_notes" USING btree ("person_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint
 CREATE UNIQUE INDEX "imported_punches_by_nsr" ON "punches" USING btree ("recorder","nsr","company_id") WHERE recorder is not null;--> statement-breakpoint
 CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at");--> statement-breakpoint

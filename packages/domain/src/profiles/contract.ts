@@ -1,6 +1,297 @@
+import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { defineRoutes } from '../api/route.ts';
+import { id, line, page, pageQuery, paragraph } from '../api/fields.ts';
+import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { LANGUAGES } from '../language.ts';
+import { MAX_ADDRESS_LIST_LENGTH, MAX_INVITATIONS, SKIP_REASONS } from './address-list.ts';
+import { PROFILE_PARTS } from './completion.ts';
+import { profileEdit } from './edits.ts';
+import {
+  EDUCATION_LEVELS,
+  jobEntry,
+  LANGUAGE_LEVELS,
+  PROFILE_LIST_LIMITS,
+  profileFields,
+  skillName,
+  spokenLanguage,
+  statementAnswer,
+} from './fields.ts';
+import { STATEMENTS, TRAITS } from './questionnaire.ts';
 
-export const profileRoutes = defineRoutes({});
+export const CANDIDATE_STATES = ['invited', 'started', 'complete', 'hired', 'archived'] as const;
+export type CandidateState = (typeof CANDIDATE_STATES)[number];
 
-export const profileErrors = defineErrors({});
+const text = z.string().nullable();
+
+const profileContent = z.object({
+  personId: id,
+  role: z.enum(ROLES),
+  /** Null for staff who never were candidates. */
+  state: z.enum(CANDIDATE_STATES).nullable(),
+  position: text,
+  createdAt: z.string(),
+  noticeAccepted: z.boolean(),
+  /** Null until someone who was invited by their address alone gives it. */
+  name: text,
+  socialName: text,
+  email: text,
+  phone: text,
+  cpf: text,
+  city: text,
+  stateCode: text,
+  educationLevel: z.enum(EDUCATION_LEVELS).nullable(),
+  education: text,
+  firstJob: z.boolean(),
+  experience: z.array(
+    z
+      .object({
+        id: z.string(),
+        role: text,
+        company: text,
+        start: text,
+        end: text,
+        current: z.boolean(),
+        description: text,
+      })
+      .partial(),
+  ),
+  skills: z.array(z.string()),
+  languages: z.array(z.object({ name: z.string(), level: z.enum(LANGUAGE_LEVELS) })),
+  answers: z.array(z.number().nullable()),
+  traits: z.record(z.enum(TRAITS), z.number()).nullable(),
+  questionnaireVersion: z.number().nullable(),
+  completedAt: text,
+});
+export type ProfileContent = z.output<typeof profileContent>;
+
+const profile = profileContent.extend({ completion: z.number(), missing: z.array(z.enum(PROFILE_PARTS)) });
+export type Profile = z.output<typeof profile>;
+
+const candidate = profile.pick({
+  personId: true,
+  state: true,
+  position: true,
+  createdAt: true,
+  name: true,
+  socialName: true,
+  email: true,
+  completion: true,
+  traits: true,
+  completedAt: true,
+});
+export type CandidateSummary = z.output<typeof candidate>;
+
+/** A list that is given replaces the stored one. `edits` change single entries instead. */
+const profileChanges = profileFields.extend({
+  experience: z.array(jobEntry).max(PROFILE_LIST_LIMITS.experience).optional(),
+  skills: z.array(skillName).max(PROFILE_LIST_LIMITS.skills).optional(),
+  languages: z.array(spokenLanguage).max(PROFILE_LIST_LIMITS.languages).optional(),
+  answers: z.array(statementAnswer.nullable()).max(STATEMENTS.length).optional(),
+  edits: z.array(profileEdit).max(300).optional(),
+});
+export type ProfileChanges = z.output<typeof profileChanges>;
+
+const candidatesQuery = pageQuery.extend({
+  search: paragraph(120).optional(),
+  position: paragraph(100).optional(),
+  /** Invited, started and complete when absent. */
+  state: z.enum(CANDIDATE_STATES).optional(),
+});
+export type CandidatesQuery = z.output<typeof candidatesQuery>;
+
+export const candidateInvitations = z.object({
+  position: line(100),
+  /** One address or a pasted list, with or without names. */
+  addresses: z.string().trim().min(1).max(MAX_ADDRESS_LIST_LENGTH),
+});
+export type CandidateInvitations = z.output<typeof candidateInvitations>;
+
+const invitationOutcome = z.object({
+  invited: z.array(z.object({ personId: id, email: z.string(), name: text })),
+  skipped: z.array(z.object({ text: z.string(), reason: z.enum(SKIP_REASONS) })),
+});
+export type InvitationOutcome = z.output<typeof invitationOutcome>;
+
+export const newProfileNote = z.object({ text: paragraph(4000).min(1) });
+
+const note = z.object({ id, authorId: id, authorName: z.string(), text: z.string(), createdAt: z.string() });
+export type ProfileNote = z.output<typeof note>;
+
+const params = z.object({ personId: id });
+
+export const profileRoutes = defineRoutes({
+  getMyProfile: {
+    method: 'GET',
+    path: '/profiles/me',
+    access: ROLES,
+    summary: "The caller's profile",
+    response: profile,
+  },
+  saveMyProfile: {
+    method: 'PUT',
+    path: '/profiles/me',
+    access: ROLES,
+    summary: "Save any part of the caller's profile. Fields that are left out keep their value",
+    body: profileChanges,
+    response: profile,
+  },
+  submitMyProfile: {
+    method: 'POST',
+    path: '/profiles/me/submit',
+    access: ROLES,
+    summary: 'Score the 40 saved answers and fix them',
+    response: profile,
+  },
+  downloadMyData: {
+    method: 'GET',
+    path: '/me/data',
+    access: ROLES,
+    summary: "A ZIP of all that is kept about the caller, apart from HR's notes",
+    response: 'file',
+  },
+  listCandidates: {
+    method: 'GET',
+    path: '/profiles',
+    access: HR,
+    summary: 'Candidates, newest first, searched by name, e-mail, CPF, city or skill',
+    query: candidatesQuery,
+    response: page(candidate),
+  },
+  listPositions: {
+    method: 'GET',
+    path: '/profiles/positions',
+    access: HR,
+    summary: 'The positions that candidates were invited for, the latest first',
+    response: page(z.string()),
+  },
+  inviteCandidates: {
+    method: 'POST',
+    path: '/profiles/invitations',
+    access: HR,
+    summary: 'Invite one address or a pasted list, and say what was skipped',
+    body: candidateInvitations,
+    response: invitationOutcome,
+  },
+  getProfile: {
+    method: 'GET',
+    path: '/profiles/:personId',
+    access: ROLES,
+    summary: 'A profile, for its owner and for HR',
+    params,
+    response: profile,
+  },
+  getProfilePdf: {
+    method: 'GET',
+    path: '/profiles/:personId/pdf',
+    access: HR,
+    summary: "A profile with its analysis and interview questions, by default in the caller's language",
+    params,
+    query: z.object({ language: z.enum(LANGUAGES).optional() }),
+    response: 'file',
+  },
+  eraseCandidate: {
+    method: 'DELETE',
+    path: '/profiles/:personId',
+    access: ROLES,
+    summary: 'Erase a candidate and all their data, at their own or at HR’s request',
+    params,
+  },
+  resendCandidateInvitation: {
+    method: 'POST',
+    path: '/profiles/:personId/invitation',
+    access: HR,
+    summary: "Mail a candidate's invitation again",
+    params,
+  },
+  revokeCandidateInvitation: {
+    method: 'DELETE',
+    path: '/profiles/:personId/invitation',
+    access: HR,
+    summary: 'Remove a candidate who has not started',
+    params,
+  },
+  reopenQuestionnaire: {
+    method: 'POST',
+    path: '/profiles/:personId/reopen',
+    access: HR,
+    summary: 'Let a person change their answers and submit again',
+    params,
+  },
+  listProfileNotes: {
+    method: 'GET',
+    path: '/profiles/:personId/notes',
+    access: HR,
+    summary: "HR's notes on someone else, newest first",
+    params,
+    response: page(note),
+  },
+  addProfileNote: {
+    method: 'POST',
+    path: '/profiles/:personId/notes',
+    access: HR,
+    status: 201,
+    summary: 'Add a note that only HR sees',
+    params,
+    body: newProfileNote,
+    response: note,
+  },
+  deleteProfileNote: {
+    method: 'DELETE',
+    path: '/profiles/:personId/notes/:id',
+    access: HR,
+    summary: "Delete one of the caller's own notes",
+    params: params.extend({ id }),
+  },
+});
+
+export const profileErrors = defineErrors({
+  invalid_phone: {
+    en: 'Type the number with its area code, like (11) 98765-4321.',
+    pt: 'Digite o número com DDD, como (11) 98765-4321.',
+  },
+  invalid_year_month: { en: 'Type a month and year, like 03/2021.', pt: 'Digite mês e ano, como 03/2021.' },
+  answer_out_of_scale: {
+    en: 'An answer is a whole number from 1 to 5.',
+    pt: 'A resposta é um número inteiro de 1 a 5.',
+  },
+  answers_missing: {
+    field: 'answers',
+    en: 'Answer all 40 statements before submitting.',
+    pt: 'Responda às 40 frases antes de enviar.',
+  },
+  answers_fixed: {
+    status: 409,
+    en: 'The answers were already submitted. Only HR can reopen them.',
+    pt: 'As respostas já foram enviadas. Só o RH pode reabri-las.',
+  },
+  identity_fixed: {
+    status: 403,
+    en: 'Your name and CPF go into the time records, so only HR can change them.',
+    pt: 'Seu nome e seu CPF constam nos registros de ponto, por isso só o RH pode alterá-los.',
+  },
+  profile_list_full: {
+    status: 409,
+    en: 'This list is full. Remove an entry before adding another.',
+    pt: 'Esta lista está cheia. Remova um item antes de adicionar outro.',
+  },
+  no_addresses: {
+    field: 'addresses',
+    en: 'There is no valid e-mail address here.',
+    pt: 'Não há nenhum endereço de e-mail válido aqui.',
+  },
+  too_many_addresses: {
+    field: 'addresses',
+    en: `Invite up to ${MAX_INVITATIONS} people at a time.`,
+    pt: `Convide até ${MAX_INVITATIONS} pessoas por vez.`,
+  },
+  not_a_candidate: {
+    status: 409,
+    en: 'This is only possible for a candidate. An employee’s records must be kept.',
+    pt: 'Isso só é possível para candidatos. Os registros de funcionários precisam ser mantidos.',
+  },
+  invitation_taken_up: {
+    status: 409,
+    en: 'This candidate has already started. Archive or erase them instead.',
+    pt: 'Esta pessoa já começou o perfil. Arquive ou apague o cadastro.',
+  },
+});

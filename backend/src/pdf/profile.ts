@@ -1,0 +1,102 @@
+import {
+  carelessnessNote,
+  formatDate,
+  interviewGuide,
+  type Language,
+  type Profile,
+  PROFILE_WORDS,
+  profileName,
+  type ProfileSection,
+  profileSections,
+  READING_PARTS,
+  readTraits,
+  summarizeTraits,
+  type Traits,
+} from '@batente/domain';
+import {
+  closeSheet,
+  COLUMN_WIDTH,
+  makeRoom,
+  MARGIN,
+  openSheet,
+  type Sheet,
+  styled,
+  write,
+  writeHeading,
+} from './sheet.ts';
+import { CHART_HEIGHT, drawTraits } from './trait-chart.ts';
+
+const LABEL_WIDTH = 124;
+
+function writeLabelled(sheet: Sheet, label: string, text: string, labelWidth = LABEL_WIDTH): void {
+  const width = COLUMN_WIDTH - labelWidth;
+  makeRoom(sheet, 2, styled(sheet, 'body').heightOfString(text, { width }));
+  const top = sheet.y;
+  styled(sheet, 'quiet').text(label, MARGIN, top, { lineBreak: false });
+  styled(sheet, 'body').text(text, MARGIN + labelWidth, top, { width });
+}
+
+function writeSection(sheet: Sheet, { title, facts, entries }: ProfileSection): void {
+  if (facts.length + entries.length === 0) return;
+  writeHeading(sheet, title);
+  for (const { label, value } of facts) writeLabelled(sheet, label, value);
+  for (const entry of entries) {
+    makeRoom(sheet, 5, 42);
+    write(sheet, 'strong', entry.title);
+    write(sheet, 'quiet', entry.subtitle);
+    write(sheet, 'body', entry.text);
+  }
+}
+
+function writeOverview(sheet: Sheet, traits: Traits, answers: Profile['answers'], language: Language): void {
+  const words = PROFILE_WORDS[language];
+  const careless = carelessnessNote(answers, language);
+  writeHeading(sheet, words.workStyle);
+  write(sheet, 'lead', summarizeTraits(traits, language));
+  if (careless) {
+    makeRoom(sheet, 6, 42);
+    write(sheet, 'warning', careless.title);
+    write(sheet, 'body', careless.text);
+  }
+  makeRoom(sheet, 8, CHART_HEIGHT);
+  drawTraits(sheet, traits, words);
+  write(sheet, 'small', words.disclaimer);
+}
+
+function writeReadings(sheet: Sheet, traits: Traits, language: Language): void {
+  for (const reading of readTraits(traits, language)) {
+    writeHeading(sheet, `${reading.name} ${reading.score.toFixed()} · ${reading.headline}`, 100);
+    write(sheet, 'body', reading.atWork);
+    for (const part of READING_PARTS)
+      writeLabelled(sheet, PROFILE_WORDS[language].reading[part], reading[part]);
+  }
+}
+
+function writeInterview(sheet: Sheet, traits: Traits, language: Language): void {
+  writeHeading(sheet, PROFILE_WORDS[language].interview, 300);
+  for (const { topic, questions } of interviewGuide(traits, language)) {
+    makeRoom(sheet, 8, 72);
+    write(sheet, 'strong', topic);
+    for (const question of questions) writeLabelled(sheet, '•', question, 12);
+  }
+}
+
+/** HR's notes are left out, since a file gets passed on. */
+export function profilePdf(
+  profile: Profile,
+  { language, company, today }: { language: Language; company: string; today: string },
+): Promise<Buffer> {
+  const { traits, answers, position } = profile;
+  const name = profileName(profile);
+  const sheet = openSheet(name, language);
+
+  write(sheet, 'title', name);
+  write(sheet, 'quiet', [position, company].filter(Boolean).join(' · '));
+  if (traits) writeOverview(sheet, traits, answers, language);
+  for (const section of profileSections(profile, language)) writeSection(sheet, section);
+  if (traits) {
+    writeReadings(sheet, traits, language);
+    writeInterview(sheet, traits, language);
+  }
+  return closeSheet(sheet, `Batente · ${formatDate(today)} · ${name}`);
+}

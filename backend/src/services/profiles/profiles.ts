@@ -1,0 +1,157 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  ApiError,
+  applyProfileEdits,
+  foldForSearch,
+  type Profile,
+  PROFILE_LIST_LIMITS,
+  type ProfileChanges,
+  profileCompletion,
+  type ProfileContent,
+  QUESTIONNAIRE_VERSION,
+  scoreTraits,
+} from '@batente/domain';
+import { type Actor, type Context, inTransaction } from '../../context.ts';
+import { reopenedLetter } from '../../mail/letters/profiles.ts';
+import { queueLetters } from '../../mail/outbox.ts';
+import { updatePerson } from '../../repositories/people.ts';
+import {
+  findProfile,
+  lockProfile,
+  type ProfileValues,
+  putProfile,
+  type StoredProfile,
+} from '../../repositories/profiles.ts';
+import { found, requireOwnerOrHr } from '../access.ts';
+
+const NOTHING_SAVED = {
+  position: null,
+  socialName: null,
+  phone: null,
+  city: null,
+  stateCode: null,
+  educationLevel: null,
+  education: null,
+  firstJob: false,
+  experience: [],
+  skills: [],
+  languages: [],
+  answers: [],
+  traits: null,
+  questionnaireVersion: null,
+} satisfies Partial<ProfileContent>;
+
+export function toProfile({ person, saved, state }: StoredProfile): Profile {
+  const content: ProfileContent = {
+    ...(saved ?? NOTHING_SAVED),
+    state,
+    personId: person.id,
+    role: person.role,
+    email: person.email,
+    // Someone invited by their address alone goes by it until they give a name.
+    name: person.name === person.email ? null : person.name,
+    cpf: person.role === 'candidate' ? (saved?.cpf ?? person.cpf) : person.cpf,
+    noticeAccepted: Boolean(saved?.noticeAcceptedAt),
+    createdAt: person.createdAt.toISOString(),
+    completedAt: saved?.completedAt?.toISOString() ?? null,
+  };
+  return { ...content, ...profileCompletion(content) };
+}
+
+function visible(actor: Actor, stored: StoredProfile | undefined): StoredProfile {
+  const profile = found(stored);
+  requireOwnerOrHr(actor, profile.person.id);
+  return profile;
+}
+
+export async function readProfile(context: Context, actor: Actor, personId: string): Promise<Profile> {
+  return toProfile(visible(actor, await findProfile(context.db, actor.companyId, personId)));
+}
+
+/** Changes to one person take turns, so that two devices, a hiring and an erasure each see the one before. */
+export function changingProfile<T>(
+  context: Context,
+  actor: Actor,
+  personId: string,
+  change: (context: Context, stored: StoredProfile) => Promise<T>,
+): Promise<T> {
+  return inTransaction(context, async (context) =>
+    change(context, visible(actor, await lockProfile(context.db, actor.companyId, personId))),
+  );
+}
+
+function store(
+  context: Context,
+  { person, state }: StoredProfile,
+  values: Partial<ProfileValues>,
+): Promise<void> {
+  return putProfile(context.db, { ...values, personId: person.id, applied: state !== null });
+}
+
+function listsAfter(
+  before: Profile,
+  { edits = [], ...changes }: ProfileChanges,
+): ReturnType<typeof applyProfileEdits> {
+  const replaced = { ...before, ...changes };
+  const experience = replaced.experience.map((job) => ({ ...job, id: job.id ?? randomUUID() }));
+  const lists = applyProfileEdits({ ...replaced, experience }, edits);
+
+  if (before.completedAt && !isDeepStrictEqual(lists.answers, before.answers))
+    throw new ApiError('answers_fixed');
+  for (const list of ['experience', 'skills', 'languages'] as const) {
+    if (lists[list].length > PROFILE_LIST_LIMITS[list]) throw new ApiError('profile_list_full');
+  }
+  return lists;
+}
+
+export function saveProfile(context: Context, actor: Actor, changes: ProfileChanges): Promise<Profile> {
+  return changingProfile(context, actor, actor.id, async (context, stored) => {
+    const { name, noticeAccepted, edits, ...fields } = changes;
+    const before = toProfile(stored);
+    const lists = listsAfter(before, changes);
+    const { socialName, cpf, city } = { ...before, ...fields };
+
+    const renamed = name != null && name !== stored.person.name;
+    if (before.role !== 'candidate' && (renamed || cpf !== before.cpf)) throw new ApiError('identity_fixed');
+    if (renamed) await updatePerson(context.db, actor.id, { name });
+
+    const now = context.clock.now();
+    await store(context, stored, {
+      ...fields,
+      ...lists,
+      startedAt: stored.saved?.startedAt ?? now,
+      noticeAcceptedAt: stored.saved?.noticeAcceptedAt ?? (noticeAccepted ? now : null),
+      searchText: foldForSearch([socialName, cpf, city, ...lists.skills].join(' ')),
+    });
+    return readProfile(context, actor, actor.id);
+  });
+}
+
+/** Submitting again answers the same result, since the first answer may have been lost on its way. */
+export function submitProfile(context: Context, actor: Actor): Promise<Profile> {
+  return changingProfile(context, actor, actor.id, async (context, stored) => {
+    if (stored.saved?.completedAt) return toProfile(stored);
+    const traits = scoreTraits(stored.saved?.answers ?? []);
+    if (!traits) throw new ApiError('answers_missing');
+    await store(context, stored, {
+      traits,
+      questionnaireVersion: QUESTIONNAIRE_VERSION,
+      completedAt: context.clock.now(),
+    });
+    return readProfile(context, actor, actor.id);
+  });
+}
+
+/** The answers stay as a draft, and the result goes until they are submitted again. */
+export function reopenQuestionnaire(context: Context, actor: Actor, personId: string): Promise<void> {
+  return changingProfile(context, actor, personId, async (context, stored) => {
+    if (!stored.saved?.completedAt) return;
+    await store(context, stored, { traits: null, questionnaireVersion: null, completedAt: null });
+    const { email, language, active } = stored.person;
+    if (!email || !active) return;
+    await queueLetters(context, [
+      reopenedLetter(email, language, actor.company.legalName, context.settings.PUBLIC_URL),
+    ]);
+  });
+}
