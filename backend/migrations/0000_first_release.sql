@@ -45,6 +45,59 @@ CREATE TABLE "justifications" (
 	"decided_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_assignments" (
+	"checklist_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	CONSTRAINT "checklist_assignments_checklist_id_person_id_pk" PRIMARY KEY("checklist_id","person_id")
+);
+--> statement-breakpoint
+CREATE TABLE "checklist_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"checklist_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"doc_type" text NOT NULL,
+	"search_text" text NOT NULL,
+	"required" boolean NOT NULL,
+	"validity_days" integer,
+	"archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "checklists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"company_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "document_files" (
+	"upload_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "document_files_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_id" uuid NOT NULL,
+	"state" text DEFAULT 'submitted' NOT NULL,
+	"ocr_fields" jsonb NOT NULL,
+	"submitted_at" timestamp with time zone NOT NULL,
+	"expires_on" date,
+	"comment" text,
+	"reviewer_id" uuid,
+	"reviewed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "document_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "document_requests_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"has_files" boolean DEFAULT false NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"upload_id" uuid,
+	"valid_through" date,
+	"comment" text,
+	"reminded_of" date,
+	CONSTRAINT "document_requests_once" UNIQUE("person_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "face_attempts" (
 	"person_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -229,6 +282,14 @@ ALTER TABLE "imported_day_totals" ADD CONSTRAINT "imported_day_totals_person_id_
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_reviewer_id_people_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_assignments" ADD CONSTRAINT "checklist_assignments_checklist_id_checklists_id_fk" FOREIGN KEY ("checklist_id") REFERENCES "public"."checklists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_assignments" ADD CONSTRAINT "checklist_assignments_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_checklist_id_checklists_id_fk" FOREIGN KEY ("checklist_id") REFERENCES "public"."checklists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklists" ADD CONSTRAINT "checklists_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_files" ADD CONSTRAINT "document_files_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_files" ADD CONSTRAINT "document_files_request_id_document_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."document_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_item_id_checklist_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."checklist_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_attempts" ADD CONSTRAINT "face_attempts_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_blocks" ADD CONSTRAINT "face_blocks_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -251,6 +312,10 @@ ALTER TABLE "uploads" ADD CONSTRAINT "uploads_person_id_people_id_fk" FOREIGN KE
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "justifications_by_person" ON "justifications" USING btree ("person_id","end_date");--> statement-breakpoint
 CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company_id","state","created_at");--> statement-breakpoint
+CREATE INDEX "checklist_items_by_checklist" ON "checklist_items" USING btree ("checklist_id");--> statement-breakpoint
+CREATE INDEX "checklists_by_company" ON "checklists" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "document_files_by_request" ON "document_files" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "document_requests_by_state" ON "document_requests" USING btree ("company_id","state","valid_through");--> statement-breakpoint
 CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "people_by_role_and_date" ON "people" USING btree ("company_id","role","created_at","id");--> statement-breakpoint

@@ -1,3 +1,6 @@
+import { remindOfExpiry } from '../services/document-reminders.ts';
 import type { Jobs } from './job.ts';
 
-export const documentJobs = {} satisfies Jobs;
+export const documentJobs = {
+  remindOfExpiry: { every: '23 * * * *', run: remindOfExpiry },
+} satisfies Jobs;

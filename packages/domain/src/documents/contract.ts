@@ -1,6 +1,187 @@
+import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { defineRoutes } from '../api/route.ts';
+import { clearable, id, idParams, isoDate, line, page, pageQuery, paragraph } from '../api/fields.ts';
+import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { upload } from '../uploads/contract.ts';
+import { checklistErrors, checklistItem, checklistRoutes } from './checklist-contract.ts';
 
-export const documentRoutes = defineRoutes({});
+/** `rejected` is a state of the file only, since a rejection asks for the document again. */
+const REQUEST_STATES = ['submitted', 'pending', 'accepted', 'expired'] as const;
 
-export const documentErrors = defineErrors({});
+export const DOCUMENT_FILTERS = [...REQUEST_STATES, 'expiring'] as const;
+export type DocumentFilter = (typeof DOCUMENT_FILTERS)[number];
+
+/** What the person confirms that their document says. */
+export const documentFields = z
+  .object({ number: clearable(line(60)), issuedOn: clearable(isoDate), expiresOn: clearable(isoDate) })
+  .refine(({ issuedOn, expiresOn }) => !issuedOn || !expiresOn || issuedOn <= expiresOn, {
+    error: 'expiry_before_issue',
+    path: ['expiresOn'],
+  })
+  .transform(({ number = null, issuedOn = null, expiresOn = null }) => ({ number, issuedOn, expiresOn }));
+export type DocumentFields = z.output<typeof documentFields>;
+
+const documentSubmission = z.object({ uploadId: id, ocrFields: documentFields.prefault({}) });
+export type DocumentSubmission = z.output<typeof documentSubmission>;
+
+export const documentRejection = z.object({ comment: paragraph(500).min(1) });
+
+const ocrFields = z.object({
+  number: z.string().nullable(),
+  issuedOn: z.string().nullable(),
+  expiresOn: z.string().nullable(),
+});
+
+const documentFile = z.object({
+  upload,
+  state: z.enum(['submitted', 'accepted', 'rejected', 'expired']),
+  ocrFields,
+  submittedAt: z.string(),
+  expiresOn: z.string().nullable(),
+  /** Why it was rejected. */
+  comment: z.string().nullable(),
+});
+export type DocumentFile = z.output<typeof documentFile>;
+
+const documentRequest = checklistItem.extend({
+  itemId: id,
+  checklistName: z.string(),
+  personId: id,
+  personName: z.string(),
+  state: z.enum(REQUEST_STATES),
+  /** It is valid now, and for at most 30 more days. */
+  expiring: z.boolean(),
+  /** No checklist asks for it any longer, and it is kept for its files. */
+  archived: z.boolean(),
+  /** Why the last file was rejected, until another is sent. */
+  comment: z.string().nullable(),
+  /** This and the rest describe the file under review, or else the accepted one. */
+  uploadId: id.nullable(),
+  fileUrl: z.string().nullable(),
+  ocrFields: ocrFields.nullable(),
+  submittedAt: z.string().nullable(),
+  expiresOn: z.string().nullable(),
+});
+export type DocumentRequest = z.output<typeof documentRequest>;
+
+/** With every file ever sent for it, latest first. */
+const documentDetail = documentRequest.extend({ files: z.array(documentFile) });
+export type DocumentDetail = z.output<typeof documentDetail>;
+
+const documentScope = z.object({
+  /** One person's whole file. Without it HR gets the company's documents, and anyone else their own. */
+  personId: id.optional(),
+  search: paragraph(120).optional(),
+});
+export type DocumentScope = z.output<typeof documentScope>;
+
+const documentsQuery = documentScope.extend({
+  ...pageQuery.shape,
+  state: z.enum(DOCUMENT_FILTERS).optional(),
+});
+export type DocumentsQuery = z.output<typeof documentsQuery>;
+
+const documentCounts = z.record(z.enum(['all', ...DOCUMENT_FILTERS]), z.number());
+export type DocumentCounts = z.output<typeof documentCounts>;
+
+/** The file that the reviewer looked at, so that the decision cannot fall on one that came since. */
+const reviewedFile = z.object({ uploadId: id.optional() });
+
+export const documentRoutes = defineRoutes({
+  ...checklistRoutes,
+  listDocuments: {
+    method: 'GET',
+    path: '/documents',
+    access: ROLES,
+    summary: 'Requested documents by person, searched by person and type',
+    query: documentsQuery,
+    response: page(documentRequest),
+  },
+  countDocuments: {
+    method: 'GET',
+    path: '/documents/counts',
+    access: HR,
+    summary: 'How many documents are in each state, and how many expire within 30 days',
+    query: documentScope,
+    response: documentCounts,
+  },
+  getDocument: {
+    method: 'GET',
+    path: '/documents/:id',
+    access: ROLES,
+    summary: 'A requested document with all the files sent for it',
+    params: idParams,
+    response: documentDetail,
+  },
+  submitDocument: {
+    method: 'POST',
+    path: '/documents/:id/submit',
+    access: ROLES,
+    summary: "Send or renew one of the caller's own documents, with a file that they uploaded",
+    params: idParams,
+    body: documentSubmission,
+    response: documentDetail,
+  },
+  acceptDocument: {
+    method: 'POST',
+    path: '/documents/:id/accept',
+    access: HR,
+    summary: 'Accept a submitted document',
+    params: idParams,
+    query: reviewedFile,
+    response: documentDetail,
+  },
+  rejectDocument: {
+    method: 'POST',
+    path: '/documents/:id/reject',
+    access: HR,
+    summary: 'Reject a submitted document and mail the reason to its owner',
+    params: idParams,
+    query: reviewedFile,
+    body: documentRejection,
+    response: documentDetail,
+  },
+});
+
+export const documentErrors = defineErrors({
+  ...checklistErrors,
+  expiry_before_issue: {
+    en: 'The expiry date is before the issue date.',
+    pt: 'A validade é anterior à emissão.',
+  },
+  issued_in_future: {
+    field: 'ocrFields.issuedOn',
+    en: 'The issue date cannot be in the future.',
+    pt: 'A data de emissão não pode estar no futuro.',
+  },
+  document_past_expiry: {
+    field: 'ocrFields.expiresOn',
+    en: 'This document has expired. Check the date, or send a current one.',
+    pt: 'Este documento já venceu. Confira a data ou envie um atual.',
+  },
+  document_too_old: {
+    field: 'ocrFields.issuedOn',
+    en: 'This document is older than HR accepts. Check the date, or send a newer one.',
+    pt: 'Este documento é mais antigo do que o RH aceita. Confira a data ou envie um mais recente.',
+  },
+  document_under_review: {
+    status: 409,
+    en: 'This document was already sent and is waiting for HR.',
+    pt: 'Este documento já foi enviado e aguarda o RH.',
+  },
+  document_archived: {
+    status: 409,
+    en: 'HR no longer asks for this document.',
+    pt: 'O RH não pede mais este documento.',
+  },
+  document_not_submitted: {
+    status: 409,
+    en: 'This file is not waiting for a review.',
+    pt: 'Este arquivo não está aguardando análise.',
+  },
+  renewal_expired: {
+    status: 409,
+    en: 'This file expired while it waited. Reject it to keep the earlier one.',
+    pt: 'Este arquivo venceu enquanto aguardava. Rejeite-o para manter o anterior.',
+  },
+});

@@ -1,1 +1,4 @@
+export * from './checklist-contract.ts';
+export * from './checklists.ts';
 export * from './contract.ts';
+export * from './standing.ts';

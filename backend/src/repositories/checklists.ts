@@ -1,0 +1,156 @@
+import {
+  type Checklist,
+  type ChecklistAssignment,
+  type ChecklistItemFields,
+  type ChecklistPeopleQuery,
+  type ChecklistPerson,
+  foldForSearch,
+  type Page,
+  STAFF,
+} from '@batente/domain';
+import { and, count, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { type Database, onlyRow } from '../db/connection.ts';
+import { keyset, matchesSearch } from '../db/paging.ts';
+import { companies } from '../db/schema/companies.ts';
+import { checklistAssignments, checklistItems, checklists } from '../db/schema/documents.ts';
+import { people } from '../db/schema/people.ts';
+import type { CompanyRow } from './companies.ts';
+
+const inUseBy = (companyId: string, id?: string): SQL | undefined =>
+  and(
+    eq(checklists.companyId, companyId),
+    eq(checklists.archived, false),
+    id ? eq(checklists.id, id) : undefined,
+  );
+
+const activeAssignee = and(eq(people.id, checklistAssignments.personId), eq(people.active, true));
+
+/** All of a company's checklists, or the one with this id. */
+export async function findChecklists(db: Database, companyId: string, id?: string): Promise<Checklist[]> {
+  const lists = await db
+    .select({ id: checklists.id, name: checklists.name, peopleCount: count(people.id) })
+    .from(checklists)
+    .leftJoin(checklistAssignments, eq(checklistAssignments.checklistId, checklists.id))
+    .leftJoin(people, activeAssignee)
+    .where(inUseBy(companyId, id))
+    .groupBy(checklists.id)
+    .orderBy(checklists.name);
+  const items = await findItems(
+    db,
+    lists.map((list) => list.id),
+  );
+  return lists.map((list) => ({
+    ...list,
+    companyId,
+    items: items.filter((item) => item.checklistId === list.id && !item.archived),
+  }));
+}
+
+export function findCompaniesWithChecklists(db: Database): Promise<CompanyRow[]> {
+  const owners = db.select({ id: checklists.companyId }).from(checklists);
+  return db.select().from(companies).where(inArray(companies.id, owners));
+}
+
+/** The removed ones too. */
+export function findItems(
+  db: Database,
+  checklistIds: string[],
+): Promise<(typeof checklistItems.$inferSelect)[]> {
+  return db
+    .select()
+    .from(checklistItems)
+    .where(inArray(checklistItems.checklistId, checklistIds))
+    .orderBy(checklistItems.archived, checklistItems.position);
+}
+
+export async function insertChecklist(db: Database, companyId: string, name: string): Promise<string> {
+  return onlyRow(await db.insert(checklists).values({ companyId, name }).returning()).id;
+}
+
+export async function lockChecklist(
+  db: Database,
+  companyId: string,
+  id: string,
+): Promise<object | undefined> {
+  return (await db.select().from(checklists).where(inUseBy(companyId, id)).for('no key update'))[0];
+}
+
+export async function updateChecklist(
+  db: Database,
+  id: string,
+  changes: { name: string } | { archived: true },
+): Promise<void> {
+  await db.update(checklists).set(changes).where(eq(checklists.id, id));
+}
+
+/** Makes these the checklist's items, in this order, and archives the others. */
+export async function replaceItems(
+  db: Database,
+  checklistId: string,
+  items: ChecklistItemFields[],
+): Promise<void> {
+  await db.update(checklistItems).set({ archived: true }).where(eq(checklistItems.checklistId, checklistId));
+  for (const [position, item] of items.entries()) {
+    const set = { ...item, checklistId, position, searchText: foldForSearch(item.docType), archived: false };
+    await db.insert(checklistItems).values(set).onConflictDoUpdate({ target: checklistItems.id, set });
+  }
+}
+
+/** Those of the chosen people who are active in the company. */
+export async function findAssignable(
+  db: Database,
+  companyId: string,
+  { personIds, allEmployees }: ChecklistAssignment,
+): Promise<string[]> {
+  const chosen = or(inArray(people.id, personIds), allEmployees ? inArray(people.role, STAFF) : undefined);
+  const rows = await db
+    .select({ id: people.id })
+    .from(people)
+    .where(and(eq(people.companyId, companyId), eq(people.active, true), chosen));
+  return rows.map((row) => row.id);
+}
+
+/** Answers with the people who did not have the checklist yet. */
+export async function insertAssignments(
+  db: Database,
+  checklistId: string,
+  personIds: string[],
+): Promise<string[]> {
+  const rows = await db
+    .insert(checklistAssignments)
+    .select(sql`select ${checklistId}::uuid, unnest(${sql.param(personIds)}::uuid[])`)
+    .onConflictDoNothing()
+    .returning();
+  return rows.map((row) => row.personId);
+}
+
+export async function deleteAssignment(db: Database, checklistId: string, personId: string): Promise<void> {
+  await db
+    .delete(checklistAssignments)
+    .where(
+      and(eq(checklistAssignments.checklistId, checklistId), eq(checklistAssignments.personId, personId)),
+    );
+}
+
+export async function pageOfAssignees(
+  db: Database,
+  { id, companyId }: Checklist,
+  query: ChecklistPeopleQuery,
+): Promise<Page<ChecklistPerson>> {
+  const paging = keyset([people.sortName, people.id], 'asc', query);
+  const rows = await db
+    .select({ id: people.id, name: people.name, role: people.role, sortName: people.sortName })
+    .from(checklistAssignments)
+    .innerJoin(people, activeAssignee)
+    .where(
+      and(
+        eq(checklistAssignments.checklistId, id),
+        eq(people.companyId, companyId),
+        matchesSearch(people.searchText, query.search),
+        paging.after,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit);
+  return paging.toPage(rows, (row) => [row.sortName, row.id]);
+}

@@ -1,0 +1,167 @@
+import {
+  addDays,
+  type DocumentCounts,
+  type DocumentFilter,
+  type DocumentRequest,
+  type DocumentScope,
+  type DocumentsQuery,
+  EXPIRY_WARNING_DAYS,
+  type Page,
+} from '@batente/domain';
+import { and, between, count, eq, gte, inArray, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { keyset, matchesSearch } from '../db/paging.ts';
+import {
+  checklistItems,
+  checklists,
+  documentFiles,
+  documentRequests as requests,
+} from '../db/schema/documents.ts';
+import { people } from '../db/schema/people.ts';
+
+/** Expiry is judged as documents are read, so every read says whose they are and what day it is there. */
+export interface CompanyDay {
+  companyId: string;
+  today: string;
+}
+
+export interface RequestRow extends Omit<DocumentRequest, 'fileUrl' | 'submittedAt'> {
+  submittedAt: Date | null;
+  sortName: string;
+  sequence: number;
+}
+
+function filtersOn(today: string): Record<DocumentFilter, SQL | undefined> {
+  const valid = or(isNull(requests.validThrough), gte(requests.validThrough, today));
+  return {
+    pending: eq(requests.state, 'pending'),
+    submitted: and(eq(requests.state, 'submitted'), valid),
+    accepted: and(eq(requests.state, 'accepted'), valid),
+    expired: lt(requests.validThrough, today),
+    expiring: and(
+      not(requests.archived),
+      between(requests.validThrough, today, addDays(today, EXPIRY_WARNING_DAYS)),
+    ),
+  };
+}
+
+function statusOn(today: string): { state: SQL<DocumentRequest['state']>; expiring: SQL<boolean> } {
+  const { expired, expiring } = filtersOn(today);
+  return {
+    state: sql`case when ${expired} then 'expired' else ${requests.state} end`,
+    expiring: sql`${expiring} is true`,
+  };
+}
+
+/** Every word is in the person's name or in the document's type. Types are few, so they are looked up first. */
+async function matchesWords(db: Database, companyId: string, search = ''): Promise<SQL | undefined> {
+  const conditions = [];
+  for (const word of new Set(search.match(/\S+/g))) {
+    const items = await db
+      .select({ id: checklistItems.id })
+      .from(checklistItems)
+      .innerJoin(checklists, eq(checklists.id, checklistItems.checklistId))
+      .where(and(eq(checklists.companyId, companyId), matchesSearch(checklistItems.searchText, word)));
+    const itemIds = items.map((item) => item.id);
+    conditions.push(or(inArray(requests.itemId, itemIds), matchesSearch(people.searchText, word)));
+  }
+  return and(...conditions);
+}
+
+/** A person's file holds everything. The company's list leaves out what there is no reason to chase. */
+async function inScope(
+  db: Database,
+  { companyId, today }: CompanyDay,
+  { personId, search }: DocumentScope,
+): Promise<SQL | undefined> {
+  const { submitted, accepted } = filtersOn(today);
+  return and(
+    eq(requests.companyId, companyId),
+    eq(people.companyId, companyId),
+    personId
+      ? eq(people.id, personId)
+      : and(eq(people.active, true), or(not(requests.archived), submitted, accepted)),
+    await matchesWords(db, companyId, search),
+  );
+}
+
+function selectRequests(
+  db: Database,
+  today: string,
+  condition: SQL | undefined,
+  { order, limit }: { order: SQL[]; limit: number },
+): Promise<RequestRow[]> {
+  return db
+    .select({
+      ...statusOn(today),
+      id: requests.id,
+      sequence: requests.sequence,
+      archived: requests.archived,
+      comment: requests.comment,
+      uploadId: requests.uploadId,
+      personId: requests.personId,
+      personName: people.name,
+      sortName: people.sortName,
+      itemId: requests.itemId,
+      docType: checklistItems.docType,
+      required: checklistItems.required,
+      validityDays: checklistItems.validityDays,
+      checklistName: checklists.name,
+      ocrFields: documentFiles.ocrFields,
+      submittedAt: documentFiles.submittedAt,
+      expiresOn: documentFiles.expiresOn,
+    })
+    .from(requests)
+    .innerJoin(people, eq(people.id, requests.personId))
+    .innerJoin(checklistItems, eq(checklistItems.id, requests.itemId))
+    .innerJoin(checklists, eq(checklists.id, checklistItems.checklistId))
+    .leftJoin(documentFiles, eq(documentFiles.uploadId, requests.uploadId))
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit);
+}
+
+export async function findRequest(
+  db: Database,
+  { companyId, today }: CompanyDay,
+  id: string,
+): Promise<RequestRow | undefined> {
+  const condition = and(eq(requests.companyId, companyId), eq(requests.id, id));
+  return (await selectRequests(db, today, condition, { order: [], limit: 1 }))[0];
+}
+
+export async function pageOfRequests(
+  db: Database,
+  day: CompanyDay,
+  query: DocumentsQuery,
+): Promise<Page<RequestRow>> {
+  const paging = keyset([people.sortName, people.id, requests.sequence], 'asc', query);
+  const condition = and(
+    await inScope(db, day, query),
+    query.state && filtersOn(day.today)[query.state],
+    paging.after,
+  );
+  const rows = await selectRequests(db, day.today, condition, paging);
+  return paging.toPage(rows, (row) => [row.sortName, row.personId, row.sequence]);
+}
+
+export async function countRequests(
+  db: Database,
+  day: CompanyDay,
+  scope: DocumentScope,
+): Promise<DocumentCounts> {
+  const groups = await db
+    .select({ ...statusOn(day.today), size: count() })
+    .from(requests)
+    .innerJoin(people, eq(people.id, requests.personId))
+    .where(await inScope(db, day, scope))
+    .groupBy(sql`1, 2`);
+
+  const counts = { all: 0, pending: 0, submitted: 0, accepted: 0, expired: 0, expiring: 0 };
+  for (const { state, expiring, size } of groups) {
+    counts.all += size;
+    counts[state] += size;
+    if (expiring) counts.expiring += size;
+  }
+  return counts;
+}

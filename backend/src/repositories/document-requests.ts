@@ -1,0 +1,127 @@
+import type { DocumentStanding, Language } from '@batente/domain';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { documentFiles, documentRequests } from '../db/schema/documents.ts';
+
+export type FileRow = typeof documentFiles.$inferSelect;
+
+/** Someone who takes notices by mail, and the documents that a notice to them is about. */
+export type Addressee = {
+  email: string;
+  language: Language;
+  documents: { docType: string; required: boolean; validThrough: string | null }[];
+};
+
+const takesNotices = sql`people.active and people.notify_email and people.email is not null`;
+
+/** Runs a statement that changes requests, and gathers the changed ones by the person to be told. */
+async function changeAndAddress(db: Database, change: SQL): Promise<Addressee[]> {
+  const { rows } = await db.execute<Addressee>(sql`
+    with changed as (${change} returning person_id, item_id, valid_through, sequence)
+    select email, language, json_agg(
+      json_build_object('docType', doc_type, 'required', required, 'validThrough', valid_through) order by sequence
+    ) as documents
+    from changed
+    join people on people.id = person_id and ${takesNotices}
+    join checklist_items on checklist_items.id = item_id
+    group by people.id`);
+  return rows;
+}
+
+const among = (personIds?: string[]): SQL =>
+  personIds ? sql`person_id = any(${sql.param(personIds)}::uuid[])` : sql`true`;
+
+/** The pairs of person and item that a checklist asks for. */
+const askedFor = (checklistId: string, personIds?: string[]): SQL => sql`
+  from checklist_assignments join checklist_items as item using (checklist_id)
+  where checklist_id = ${checklistId} and not item.archived and ${among(personIds)}`;
+
+/** Makes the requests that a checklist asks for and that are missing, and brings archived ones back. */
+export async function openRequests(
+  db: Database,
+  companyId: string,
+  checklistId: string,
+  personIds?: string[],
+): Promise<Addressee[]> {
+  await db.execute(sql`
+    update document_requests set archived = false
+    where company_id = ${companyId} and archived and ${among(personIds)}
+      and (person_id, item_id) in (select person_id, item.id ${askedFor(checklistId, personIds)})`);
+  return changeAndAddress(
+    db,
+    sql`insert into document_requests (company_id, person_id, item_id)
+        select ${companyId}, person_id, item.id ${askedFor(checklistId, personIds)} order by person_id, position
+        on conflict (person_id, item_id) do nothing`,
+  );
+}
+
+/**
+ * Ends the requests for a checklist's removed items, or all those of a person who left it.
+ * Requests with files are archived instead of deleted.
+ */
+export async function closeRequests(
+  db: Database,
+  companyId: string,
+  checklistId: string,
+  leaverId?: string,
+): Promise<void> {
+  const items = sql`select id from checklist_items where checklist_id = ${checklistId}`;
+  const unwanted = leaverId
+    ? sql`person_id = ${leaverId} and item_id in (${items})`
+    : sql`company_id = ${companyId} and item_id in (${items} and archived)`;
+  // In this order, a request whose first file arrives meanwhile escapes the first statement and meets the second.
+  await db.execute(sql`delete from document_requests where ${unwanted} and not has_files`);
+  await db.execute(sql`update document_requests set archived = true where ${unwanted} and not archived`);
+}
+
+/** Marks the accepted documents that expire in a period as reminded. Each is answered to one caller, once. */
+export function claimReminders(
+  db: Database,
+  companyId: string,
+  from: string,
+  to: string,
+): Promise<Addressee[]> {
+  return changeAndAddress(
+    db,
+    sql`update document_requests set reminded_of = valid_through
+        where company_id = ${companyId} and state = 'accepted' and not archived
+          and valid_through between ${from} and ${to} and reminded_of is distinct from valid_through
+          and exists (select from people where people.id = person_id and ${takesNotices})`,
+  );
+}
+
+export async function lockRequest(db: Database, companyId: string, id: string): Promise<void> {
+  await db
+    .select({ id: documentRequests.id })
+    .from(documentRequests)
+    .where(and(eq(documentRequests.companyId, companyId), eq(documentRequests.id, id)))
+    .for('no key update');
+}
+
+export async function saveStanding(db: Database, id: string, standing: DocumentStanding): Promise<void> {
+  await db
+    .update(documentRequests)
+    .set({ ...standing, hasFiles: true })
+    .where(eq(documentRequests.id, id));
+}
+
+/** Latest first. */
+export function findFiles(db: Database, requestId: string): Promise<FileRow[]> {
+  return db
+    .select()
+    .from(documentFiles)
+    .where(eq(documentFiles.requestId, requestId))
+    .orderBy(desc(documentFiles.sequence));
+}
+
+export async function insertFile(db: Database, values: typeof documentFiles.$inferInsert): Promise<void> {
+  await db.insert(documentFiles).values(values);
+}
+
+export async function saveDecision(
+  db: Database,
+  uploadId: string,
+  decision: Pick<FileRow, 'state' | 'comment' | 'reviewerId' | 'reviewedAt'>,
+): Promise<void> {
+  await db.update(documentFiles).set(decision).where(eq(documentFiles.uploadId, uploadId));
+}

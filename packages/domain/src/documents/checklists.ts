@@ -1,0 +1,49 @@
+import { foldForSearch, type Language, type Translated } from '../language.ts';
+import type { ChecklistFields, ChecklistItemFields } from './checklist-contract.ts';
+
+/**
+ * Gives each edited item the id of the stored one that it continues: its own, or else that of an item of the
+ * same type. So removing a document and typing it again does not ask everyone for it a second time.
+ */
+export function matchChecklistItems(
+  edited: ChecklistItemFields[],
+  stored: { id: string; docType: string }[],
+): ChecklistItemFields[] {
+  const unclaimed = new Map(stored.map(({ id, docType }) => [id, foldForSearch(docType)]));
+  const claim = (id: string | undefined): string | undefined => (id && unclaimed.delete(id) ? id : undefined);
+  const ofSameType = (docType: string): string | undefined =>
+    [...unclaimed].find(([, type]) => type === foldForSearch(docType))?.[0];
+
+  return edited
+    .map((item) => ({ ...item, id: claim(item.id) }))
+    .map((item) => ({ ...item, id: item.id ?? claim(ofSameType(item.docType)) }));
+}
+
+const HIRING_ITEMS: (Translated & { required: boolean; validityDays?: number })[] = [
+  { en: 'Identity card (RG or CIN)', pt: 'Documento de identidade (RG ou CIN)', required: true },
+  { en: 'CPF', pt: 'CPF', required: true },
+  { en: 'Work card (CTPS)', pt: 'Carteira de trabalho (CTPS)', required: true },
+  { en: 'Proof of address', pt: 'Comprovante de residência', required: true },
+  {
+    en: 'Occupational health certificate (ASO)',
+    pt: 'Atestado de saúde ocupacional (ASO)',
+    required: true,
+    validityDays: 365,
+  },
+  { en: 'Birth or marriage certificate', pt: 'Certidão de nascimento ou casamento', required: true },
+  { en: 'Voter card', pt: 'Título de eleitor', required: false },
+  { en: 'Military service certificate', pt: 'Certificado de reservista', required: false },
+  { en: 'Proof of education', pt: 'Comprovante de escolaridade', required: false },
+];
+
+/** What a Brazilian company usually asks of someone that it hires. */
+export function hiringChecklist(language: Language): ChecklistFields {
+  return {
+    name: { en: 'Hiring', pt: 'Admissão' }[language],
+    items: HIRING_ITEMS.map((item) => ({
+      docType: item[language],
+      required: item.required,
+      validityDays: item.validityDays ?? null,
+    })),
+  };
+}

@@ -1,0 +1,123 @@
+import { expect, test } from 'vitest';
+import { createCompany } from '../support/company.ts';
+import { askFor, documentsOf, sendDocument } from '../support/documents.ts';
+import { useServer } from './use-server.ts';
+
+const server = await useServer();
+const ITEMS = [{ docType: 'RG' }, { docType: 'CPF', required: false }];
+
+async function setUp() {
+  const company = await createCompany(server);
+  const ana = await company.addEmployee();
+  const { checklist, requests } = await askFor(company.hr, ana, ITEMS);
+  const params = { id: checklist.id };
+  const saveItems = (items) => company.hr.api.updateChecklist({ params, body: { name: 'Admissão', items } });
+  const assign = (body) => company.hr.api.assignChecklist({ params, body });
+  return { ...company, ana, checklist, requests, params, saveItems, assign };
+}
+
+const typesOf = async (member) => (await documentsOf(member)).map(({ docType }) => docType);
+
+async function requestMails({ email }) {
+  await server.mailSettled();
+  return server.mailbox.sent.filter(({ to, subject }) => to === email && /asks you/.test(subject));
+}
+
+test('assigning twice adds nothing and mails once', async () => {
+  const { ana, assign, requests } = await setUp();
+  expect(requests).toMatchObject([
+    { docType: 'RG', required: true, validityDays: null, state: 'pending', fileUrl: null },
+    { docType: 'CPF', required: false },
+  ]);
+  expect(await assign({ personIds: [ana.id, ana.id] })).toEqual({ added: 0 });
+  expect(await documentsOf(ana)).toEqual(requests);
+  expect(await requestMails(ana)).toMatchObject([
+    { text: expect.stringContaining('• RG\n• CPF (optional)') },
+  ]);
+});
+
+test('"all employees" leaves out candidates and the deactivated, and mails only those who want mail', async () => {
+  const { hr, addEmployee, addCandidate, assign, params } = await setUp();
+  const [bruno, gone, caio] = await Promise.all([
+    addEmployee({ name: 'Bruno' }),
+    addEmployee(),
+    addCandidate(),
+  ]);
+  await hr.api.deactivatePerson({ params: { id: gone.id } });
+  await bruno.api.updatePreferences({ body: { notifyEmail: false } });
+
+  expect(await assign({ allEmployees: true })).toEqual({ added: 2 });
+  const { items } = await hr.api.listChecklistPeople({ params, query: {} });
+  expect(items.map(({ name }) => name)).toEqual(['Ana Souza', 'Bruno', 'Helena Prado']);
+  expect((await hr.api.listChecklists({})).items).toMatchObject([{ peopleCount: 3 }]);
+  expect(await typesOf(caio)).toEqual([]);
+  expect(await requestMails(bruno)).toEqual([]);
+});
+
+test("another company's person cannot be assigned", async () => {
+  const { hr, assign } = await setUp();
+  const stranger = (await createCompany(server)).hr;
+  await expect(assign({ personIds: [hr.id, stranger.id] })).rejects.toMatchObject({
+    code: 'unknown_assignee',
+  });
+  expect(await typesOf(hr)).toEqual([]);
+});
+
+test('a new item reaches those already assigned, and someone assigned at the same moment', async () => {
+  const { ana, addCandidate, assign, saveItems } = await setUp();
+  const caio = await addCandidate();
+  await Promise.all([saveItems([...ITEMS, { docType: 'CNH' }]), assign({ personIds: [caio.id] })]);
+  expect(await typesOf(ana)).toEqual(['RG', 'CPF', 'CNH']);
+  expect(await typesOf(caio)).toEqual(['RG', 'CPF', 'CNH']);
+  expect((await requestMails(ana)).map(({ text }) => text.match(/• .*/g))).toContainEqual(['• CNH']);
+});
+
+test.each([
+  ['removing its item', ({ saveItems }) => saveItems([{ docType: 'CNH' }])],
+  [
+    'unassigning',
+    ({ hr, ana, params }) => hr.api.unassignChecklist({ params: { ...params, personId: ana.id } }),
+  ],
+  ['deleting the checklist', ({ hr, params }) => hr.api.deleteChecklist({ params })],
+])('%s keeps a submitted file and drops what was never sent', async (_name, change) => {
+  const world = await setUp();
+  const { hr, ana, requests } = world;
+  const { id, uploadId } = await sendDocument(ana, requests[0]);
+  await change(world);
+
+  expect(await typesOf(ana)).not.toContain('CPF');
+  const { items } = await hr.api.listDocuments({ query: { state: 'submitted' } });
+  expect(items).toMatchObject([{ id, docType: 'RG', archived: true, uploadId }]);
+  expect((await hr.api.getUpload({ params: { id: uploadId } })).bytes).toHaveLength(2000);
+
+  await hr.api.rejectDocument({ params: { id }, query: {}, body: { comment: 'Not needed' } });
+  expect((await hr.api.countDocuments({ query: { search: 'RG' } })).all).toBe(0);
+  expect((await ana.api.getDocument({ params: { id } })).files).toHaveLength(1);
+  await expect(sendDocument(ana, { id })).rejects.toMatchObject({ status: 409, code: 'document_archived' });
+});
+
+test('an item or a person that comes back keeps what was sent', async () => {
+  const { hr, ana, requests, params, saveItems, assign } = await setUp();
+  const { id } = await sendDocument(ana, requests[0]);
+  const restored = [{ id, state: 'submitted', archived: false }, { docType: 'CPF' }];
+
+  await saveItems(ITEMS.slice(1));
+  await saveItems(ITEMS);
+  expect(await documentsOf(ana)).toMatchObject(restored);
+
+  await hr.api.unassignChecklist({ params: { ...params, personId: ana.id } });
+  await saveItems(ITEMS);
+  expect(await documentsOf(ana)).toMatchObject([{ id, archived: true }]);
+  await assign({ personIds: [ana.id] });
+  expect(await documentsOf(ana)).toMatchObject(restored);
+});
+
+test.each([
+  [[], { items: 'checklist_size' }],
+  [[{ docType: 'Título' }, { docType: ' titulo ' }], { 'items.1.docType': 'repeated_doc_type' }],
+  [[{ docType: 'RG', validityDays: 0 }], { 'items.0.validityDays': 'invalid_validity_days' }],
+])('the items %j are refused by field', async (items, fields) => {
+  const { hr } = await createCompany(server);
+  const saving = hr.api.createChecklist({ body: { name: 'Admissão', items } });
+  await expect(saving).rejects.toMatchObject({ status: 400, fields });
+});
