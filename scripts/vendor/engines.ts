@@ -4,9 +4,13 @@ import { extname, join } from 'node:path';
 import { build } from 'esbuild';
 import { FACE_FILES } from '../../packages/engines/src/face/files.ts';
 import type { EngineFiles } from '../../packages/engines/src/host/engine-files.ts';
+import { OCR_FILES } from '../../packages/engines/src/ocr/files.ts';
 import { projectPath } from '../expo.ts';
 
-const ENGINES: [name: string, files: EngineFiles][] = [['face', FACE_FILES]];
+const ENGINES: [name: string, files: EngineFiles][] = [
+  ['face', FACE_FILES],
+  ['ocr', OCR_FILES],
+];
 
 /** Browsers run a script or WebAssembly only under its own type. */
 const MEDIA_TYPES: Record<string, string> = { '.js': 'text/javascript', '.wasm': 'application/wasm' };

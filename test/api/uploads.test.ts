@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { DAY_MS, MAX_PHOTO_SIDE, routes } from '@batente/domain';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -15,7 +16,7 @@ const company = await createCompany(server);
 const ana = await company.addEmployee();
 
 const upload = (name, bytes, mimeType) => ana.api.createUpload({ body: fileOf(name, bytes, mimeType) });
-const download = ({ id }, member = ana) => member.api.getUpload({ params: { id } });
+const download = ({ id }) => ana.api.getUpload({ params: { id } });
 const claim = (member, ...uploads) =>
   inTransaction(server.context, (context) =>
     claimUploads(
@@ -138,9 +139,18 @@ describe('claiming', () => {
     for (const other of [anas, used, own, { id: randomUUID() }]) {
       await expect(claim(rui, own, other)).rejects.toMatchObject({ code: 'upload_unavailable' });
     }
-    expect(await ownUploads(server.context, rui)).toMatchObject([{ ...used, content: pdfBytes() }]);
+    expect(await Readable.from(ownUploads(server.context, rui)).toArray()).toMatchObject([
+      { ...used, content: pdfBytes() },
+    ]);
     await claim(rui, own);
     expect(await remaining([used, own])).toEqual([used, own]);
+  });
+
+  test('hands a file that HR sent for someone over to them', async () => {
+    const sent = await uploadPdf(company.hr);
+    await expect(download(sent)).rejects.toMatchObject({ status: 403 });
+    await claimUploads(server.context, company.hr, [sent.id], ana);
+    expect((await download(sent)).name).toBe('atestado.pdf');
   });
 
   test('only the newest 12 unclaimed files of a person are kept', async () => {

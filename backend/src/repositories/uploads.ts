@@ -40,20 +40,27 @@ export function findDescriptions(db: Database, ids: string[]): Promise<Upload[]>
   return db.select(description).from(uploads).where(inArray(uploads.id, ids));
 }
 
-export function findClaimedUploads(db: Database, personId: string): Promise<StoredUpload[]> {
-  return db
-    .select(whole)
+/** One at a time, since years of them would not fit in memory. */
+export async function* eachClaimedUpload(db: Database, personId: string): AsyncIterable<StoredUpload> {
+  const claimed = await db
+    .select({ id: uploads.id })
     .from(uploads)
     .where(and(eq(uploads.personId, personId), uploads.claimed))
     .orderBy(uploads.createdAt);
+  for (const { id } of claimed) yield* await db.select(whole).from(uploads).where(eq(uploads.id, id));
 }
 
-/** Returns how many of them were the person's and still free. */
-export async function markClaimed(db: Database, personId: string, ids: string[]): Promise<number> {
+/** Returns how many of them were the uploader's and still free. */
+export async function markClaimed(
+  db: Database,
+  uploaderId: string,
+  ids: string[],
+  ownerId: string,
+): Promise<number> {
   const rows = await db
     .update(uploads)
-    .set({ claimed: true })
-    .where(and(inArray(uploads.id, ids), eq(uploads.personId, personId), unclaimed))
+    .set({ claimed: true, personId: ownerId })
+    .where(and(inArray(uploads.id, ids), eq(uploads.personId, uploaderId), unclaimed))
     .returning({ id: uploads.id });
   return rows.length;
 }

@@ -36,9 +36,17 @@ export async function readUpload({ db }: Context, actor: Actor, id: string): Pro
   return { name, contentType: mimeType, content };
 }
 
-/** Keeps a person's own uploads for good, each for one record. Call it in the transaction that saves the record. */
-export async function claimUploads({ db }: Context, owner: Owner, ids: string[]): Promise<void> {
-  if (ids.length > 0 && (await uploads.markClaimed(db, owner.id, ids)) < ids.length) {
+/**
+ * Keeps a person's own uploads for good, each for one record. Call it in the transaction that saves the record.
+ * When HR files a record for someone else, its files pass to that `owner`.
+ */
+export async function claimUploads(
+  { db }: Context,
+  uploader: Owner,
+  ids: string[],
+  owner: Owner = uploader,
+): Promise<void> {
+  if (ids.length > 0 && (await uploads.markClaimed(db, uploader.id, ids, owner.id)) < ids.length) {
     throw new ApiError('upload_unavailable');
   }
 }
@@ -51,8 +59,8 @@ export async function describeUploads({ db }: Context, ids: string[]): Promise<U
 }
 
 /** The files that a person's records hold, for their data download. */
-export function ownUploads({ db }: Context, owner: Owner): Promise<uploads.StoredUpload[]> {
-  return uploads.findClaimedUploads(db, owner.id);
+export function ownUploads({ db }: Context, owner: Owner): AsyncIterable<uploads.StoredUpload> {
+  return uploads.eachClaimedUpload(db, owner.id);
 }
 
 export function purgeUnclaimedUploads({ db, clock }: Context): Promise<void> {

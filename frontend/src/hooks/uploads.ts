@@ -21,7 +21,6 @@ function useAddressOf(file: DownloadedFile | undefined): string | undefined {
   useEffect(() => {
     if (!file) return;
     const { uri, release } = lendAddress(file);
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- the address lives exactly as long as this effect
     setLent({ file, uri });
     return release;
   }, [file]);

@@ -1,5 +1,8 @@
-import { isoDate } from '../api/fields.ts';
-import { foldForSearch } from '../language.ts';
+import { documentDates } from './document-dates.ts';
+import { documentKind } from './document-kinds.ts';
+import { documentNumber } from './document-number.ts';
+import { textPage } from './page.ts';
+import { printedDates } from './printed-dates.ts';
 
 export interface SuggestedFields {
   number: string | null;
@@ -7,18 +10,12 @@ export interface SuggestedFields {
   expiresOn: string | null;
 }
 
-function dateAfter(label: string, text: string): string | null {
-  const [, day, month, year] = new RegExp(`${label}\\W*(\\d\\d)/(\\d\\d)/(\\d{4})`).exec(text) ?? [];
-  return isoDate.safeParse(`${year}-${month}-${day}`).data ?? null;
-}
-
 /** Picks a document's number and dates out of its text. Whatever is in doubt stays blank. */
 export function suggestFields(text: string, today: string): SuggestedFields {
-  const folded = foldForSearch(text);
-  const issuedOn = dateAfter('emissao', folded);
+  const page = textPage(text);
+  const { numbers, expires = false } = documentKind(page);
   return {
-    number: /nº\s*(\d[\d.-]+\d)/.exec(folded)?.[1] ?? null,
-    issuedOn: issuedOn && issuedOn <= today ? issuedOn : null,
-    expiresOn: dateAfter('validade', folded),
+    number: documentNumber(page, numbers, printedDates(page, today)),
+    ...documentDates(page, today, expires),
   };
 }

@@ -1,0 +1,67 @@
+import { isoDate } from '../api/fields.ts';
+import { asDigits, countDigits, DIGIT } from './digits.ts';
+import { type Span, type TextPage, withoutOverlaps } from './page.ts';
+
+/** No document is valid for longer than this. */
+export const MAX_YEARS_AHEAD = 20;
+
+const MONTHS = [
+  'jan(?:eiro|uary)?',
+  'fev(?:ereiro)?|feb(?:ruary)?',
+  'mar(?:[cg]o|ch)?',
+  'a[bp]r(?:il)?',
+  'maio?|may',
+  'jun(?:ho|e)?',
+  'jul(?:ho|y)?',
+  'ago(?:sto)?|aug(?:ust)?',
+  'set(?:embro)?|sep(?:tember)?',
+  'out(?:ubro)?|oct(?:ober)?',
+  'nov(?:embro|ember)?',
+  'dez(?:embro)?|dec(?:ember)?',
+].map((names) => names.replace(/o/g, '[o0]').replace(/[il]/g, '[il1]').replace(/s/g, '[s5]'));
+
+const MONTH_NAME = MONTHS.join('|');
+const SHORT = `(${DIGIT}{1,2})`;
+const YEAR = `(${DIGIT}{4}|${DIGIT}{2})`;
+const MARK = ' ?[/.,|-] ?';
+// A date in a sentence may run over the end of a line.
+const JOINT = String.raw`(?:\s*de\s*|\.? ?[/.-]? ?)`;
+
+// Each gives the day, the month and the year.
+const DAY_FIRST = [
+  `${SHORT}${MARK}${SHORT}${MARK}${YEAR}`,
+  `${SHORT}[º°]?${JOINT}(${MONTH_NAME})(?: ?[/|il17]? ?(?:${MONTH_NAME})| ?/ ?[a-z]{2,4})?${JOINT}${YEAR}`,
+  String.raw`(\d\d) (\d\d) ((?:19|20)\d\d)`,
+  // One of the two strokes read as a character.
+  String.raw`(?=\w{2}/|\w{5}/)(\d\d)[/17il](\d\d)[/17il]((?:19|20)\d\d)`,
+];
+const YEAR_FIRST = String.raw`(\d{4})-(\d\d)-(\d\d)`;
+
+/** Keeps a pattern from matching a part of a longer number, such as an RG. */
+const standingAlone = (pattern: string): string =>
+  String.raw`(?<!\d|\d[/.-])(?:(?=\d)|\b)${pattern}(?!\w|[/.-]\d| \d{1,2}(?![\w/.:-]| de))`;
+
+export interface PrintedDate extends Span {
+  date: string;
+}
+
+function dateOf([day = '', month = '', year = '']: string[], today: string): string | undefined {
+  const named = MONTHS.findIndex((names) => new RegExp(`^(?:${names})$`).test(month)) + 1;
+  let fullYear = Number(asDigits(year));
+  if (year.length === 2) fullYear += 2000 + fullYear > parseInt(today) + MAX_YEARS_AHEAD ? 1900 : 2000;
+  const parts = [String(fullYear), named ? String(named) : asDigits(month), asDigits(day)];
+  return isoDate.safeParse(parts.map((part) => part.padStart(2, '0')).join('-')).data;
+}
+
+export function printedDates(page: TextPage, today: string): PrintedDate[] {
+  const matches = [
+    ...page.find(standingAlone(YEAR_FIRST)).map((match) => ({ ...match, groups: match.groups.reverse() })),
+    ...DAY_FIRST.flatMap((pattern) => page.find(standingAlone(pattern))),
+  ];
+  return withoutOverlaps(
+    matches.flatMap(({ groups, ...span }) => {
+      const date = countDigits(span.text) >= 3 && dateOf(groups, today);
+      return date ? { ...span, date } : [];
+    }),
+  );
+}

@@ -1,0 +1,80 @@
+import { type Box, boxAround, findMarks, type Point } from './marks.ts';
+import type { Picture, View } from './picture.ts';
+
+const DEGREE = Math.PI / 180;
+const SAMPLED_POINTS = 12_000;
+const BAND_HEIGHT = 3;
+const MIN_LETTERS = 6;
+
+// Tesseract reads best at about this height of letter, and the longest side bounds its memory.
+const LETTER_HEIGHT = 22;
+const MAX_SIDE = 2400;
+
+const heightOf = ({ top, bottom }: Box): number => bottom - top;
+
+/** How sharply the ink falls into bands that run at this angle, as lines of text make it do. */
+function banding(points: Point[], angle: number, reach: number): number {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const bands = new Int32Array(Math.ceil((2 * reach) / BAND_HEIGHT));
+  for (const { x, y } of points) {
+    const band = Math.floor((y * cos - x * sin + reach) / BAND_HEIGHT);
+    bands[band] = (bands[band] ?? 0) + 1;
+  }
+  return bands.reduce((sum, ink, band) => (band < 2 ? sum : sum + (ink - (bands[band - 2] ?? 0)) ** 2), 0);
+}
+
+function angleOfLines(marks: Point[][], reach: number): number {
+  const ink = marks.flat();
+  const stride = Math.ceil(ink.length / SAMPLED_POINTS);
+  const points = ink.filter((_point, index) => index % stride === 0);
+  const bestOf = (first: number, step: number, count: number): number =>
+    Array.from({ length: count }, (_unset, index) => first + index * step)
+      .map((angle) => ({ angle, score: banding(points, angle, reach) }))
+      .reduce((best, next) => (next.score > best.score ? next : best)).angle;
+
+  const rough = bestOf(-45 * DEGREE, DEGREE, 180);
+  return bestOf(rough - 0.8 * DEGREE, 0.2 * DEGREE, 9);
+}
+
+/** The boxes that stand in a run of others like them, as the letters of a word do and specks do not. */
+function inWords(boxes: Box[]): Box[] {
+  const runs: Box[][] = [];
+  let open: { run: Box[]; last: Box }[] = [];
+  for (const box of boxes.sort((a, b) => a.left - b.left)) {
+    open = open.filter(({ last }) => box.left - last.right < heightOf(last));
+    const slack = heightOf(box) * 0.45;
+    const word = open.find(
+      ({ last }) => Math.abs(last.top - box.top) < slack && Math.abs(last.bottom - box.bottom) < slack,
+    );
+    if (word) {
+      word.run.push(box);
+      word.last = box;
+    } else {
+      const run = [box];
+      runs.push(run);
+      open.push({ run, last: box });
+    }
+  }
+  return runs.filter((run) => run.length >= 4).flat();
+}
+
+/**
+ * The view of a photo that shows only its text, level and at the size that reads best, though perhaps
+ * upside down. `flat` is the whole photo, drawn at `scale`. Null if nothing on it looks like text.
+ */
+export function findText(flat: Picture, scale: number): View | null {
+  const marks = findMarks(flat);
+  const angle = angleOfLines(marks, Math.hypot(flat.width, flat.height));
+  const letters = inWords(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5));
+  if (letters.length < MIN_LETTERS) return null;
+
+  const letterHeight = letters.map(heightOf).sort((a, b) => a - b)[letters.length >> 1] ?? LETTER_HEIGHT;
+  const margin = 4 * letterHeight;
+  const corners = letters.flatMap(({ left, top, right, bottom }) => [
+    { x: (left - margin) / scale, y: (top - margin) / scale },
+    { x: (right + margin) / scale, y: (bottom + margin) / scale },
+  ]);
+  const box = boxAround(corners, 0);
+  const longSide = Math.max(box.right - box.left, heightOf(box));
+  return { ...box, angle, scale: Math.min((scale * LETTER_HEIGHT) / letterHeight, MAX_SIDE / longSide) };
+}
