@@ -5,11 +5,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import { carryOn } from '../services/storage';
 import { type FaceGateKeeper, loadFaceGate } from '../stores/face-gate';
 import { forgetTemplate } from '../stores/face-template';
+import { loadProfileDraft, type ProfileDraft } from '../stores/profile-draft';
 import { createPunchQueue, type PunchQueue } from '../stores/punch-queue';
 import { createPunchStorage, type QueueEntry } from '../stores/punch-storage';
 import { forgetReads, keepReads, restoreReads } from '../stores/read-cache';
 import { createSyncLoop } from '../stores/sync-loop';
-import type { AppRuntime } from './app-runtime';
+import { type AppRuntime, describeError } from './app-runtime';
 import { type Connection, createPersonApi } from './person-api';
 
 /** What lives from one person's sign-in to their sign-out. Nothing in it is shared with the next person. */
@@ -20,6 +21,7 @@ export interface PersonRuntime {
   queries: QueryClient;
   queue: PunchQueue;
   faceGate: FaceGateKeeper;
+  profileDraft: ProfileDraft;
   syncNow(): void;
   stop(): void;
 }
@@ -53,22 +55,30 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     messages.getState().showToast(i18n.t('punchRefused', { ns: 'clock', reason }), 'error');
   }
 
-  const [faceGate] = await Promise.all([
+  const onReadyToSend = (): void => loop.runNow();
+  const onRefused = (error: unknown): void =>
+    messages.getState().showToast(describeError(error, i18n.language as Language), 'error');
+  const [faceGate, profileDraft] = await Promise.all([
     loadFaceGate({ storage, api, clock, personId }),
+    loadProfileDraft({ storage, api, queries, personId, onReadyToSend, onRefused }),
     restoreReads(storage, queries, personId),
   ]);
   const queue = createPunchQueue({
     storage: createPunchStorage(storage, personId),
     api,
     makeRoom: () => forgetReads(storage),
-    onReadyToSend: () => loop.runNow(),
+    onReadyToSend,
     onAnswered: announce,
   });
 
+  // Refreshed by the loop and not on each answer, or one route that keeps failing would start a storm.
+  let missedReads = false;
   const loop = createSyncLoop(async () => {
     clock.observe();
-    await Promise.all([queue.sync(), faceGate.report()]);
+    await Promise.all([queue.sync(), faceGate.report(), profileDraft.send()]);
     if (!connection.getState().online) await api.checkHealth({});
+    if (missedReads) refreshReads();
+    missedReads = false;
     await renewAgedToken(app, api).catch(carryOn);
     return { finished: queue.store.getState().entries.every((entry) => entry.state !== 'pending') };
   });
@@ -85,7 +95,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     keepReads(storage, queries, personId),
     connection.subscribe((now, before) => {
       if (now.online === before.online) return;
-      if (now.online) refreshReads();
+      if (!now.online) missedReads = true;
       loop.runSoon();
     }),
     services.watchNetwork((connected) => {
@@ -101,5 +111,5 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
   const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());
 
   loop.runNow();
-  return { personId, api, connection, queries, queue, faceGate, syncNow: loop.runNow, stop };
+  return { personId, api, connection, queries, queue, faceGate, profileDraft, syncNow: loop.runNow, stop };
 }

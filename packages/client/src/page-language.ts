@@ -1,3 +1,2 @@
-export function announceLanguage(): void {
-  // A phone's screen reader takes its language from the system.
-}
+/** A phone's screen reader takes its language from the system. */
+export const announceLanguage: (language: string) => void = () => undefined;
