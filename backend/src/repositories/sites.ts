@@ -11,6 +11,16 @@ export function findSites(db: Database, companyId: string): Promise<Site[]> {
   return db.select().from(sites).where(inUseBy(companyId)).orderBy(sites.name);
 }
 
+/** The site cannot be archived until the transaction ends. */
+export async function holdSite(db: Database, companyId: string, id: string): Promise<Site | undefined> {
+  const [site] = await db
+    .select()
+    .from(sites)
+    .where(and(inUseBy(companyId), eq(sites.id, id)))
+    .for('share');
+  return site;
+}
+
 export async function insertSite(db: Database, companyId: string, fields: SiteFields): Promise<Site> {
   return onlyRow(
     await db

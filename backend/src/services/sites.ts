@@ -1,7 +1,12 @@
-import type { Page, Site, SiteFields } from '@batente/domain';
+import type { MapTiles, Page, Site, SiteFields } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../context.ts';
 import { findSites, insertSite, removeSiteFromPeople, updateSite } from '../repositories/sites.ts';
 import { found } from './access.ts';
+import { endCompanionsOfSite } from './qr-companions.ts';
+
+export function mapTiles({ settings }: Context): MapTiles {
+  return { url: settings.MAP_TILES_URL ?? null, credit: settings.MAP_TILES_CREDIT ?? null };
+}
 
 export async function listSites(context: Context, actor: Actor): Promise<Page<Site>> {
   return { items: await findSites(context.db, actor.companyId), nextCursor: null };
@@ -21,8 +26,9 @@ export async function changeSite(
 }
 
 export function archiveSite(context: Context, actor: Actor, id: string): Promise<void> {
-  return inTransaction(context, async ({ db }) => {
-    found(await updateSite(db, actor.companyId, id, { archived: true }));
-    await removeSiteFromPeople(db, actor.companyId, id);
+  return inTransaction(context, async (context) => {
+    found(await updateSite(context.db, actor.companyId, id, { archived: true }));
+    await removeSiteFromPeople(context.db, actor.companyId, id);
+    await endCompanionsOfSite(context, actor, id);
   });
 }

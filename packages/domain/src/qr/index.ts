@@ -1,1 +1,3 @@
+export * from './code.ts';
 export * from './contract.ts';
+export * from './pairing-code.ts';

@@ -1,2 +1,3 @@
 export * from './contract.ts';
+export * from './coordinates.ts';
 export * from './geofence.ts';

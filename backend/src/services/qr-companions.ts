@@ -1,0 +1,79 @@
+import { randomInt } from 'node:crypto';
+import {
+  ApiError,
+  type Companion,
+  MINUTE_MS,
+  newPairingCode,
+  type Page,
+  PAIRING_MINUTES,
+  type PairingOffer,
+  type PairingRequest,
+  QR_LIFETIME_MS,
+} from '@batente/domain';
+import { type Actor, type Context, inTransaction } from '../context.ts';
+import {
+  deleteExpiredOffers,
+  deleteOffersOfSite,
+  findPairedCompanions,
+  insertCompanion,
+  insertOffer,
+  revokeCompanions,
+  takeOffer,
+} from '../repositories/qr-companions.ts';
+import { holdSite } from '../repositories/sites.ts';
+import { found } from './access.ts';
+
+export async function offerPairing(
+  context: Context,
+  { companyId }: Actor,
+  siteId: string,
+): Promise<PairingOffer> {
+  const now = context.clock.now();
+  const code = newPairingCode((limit) => randomInt(limit));
+  const expiresAt = new Date(now.getTime() + PAIRING_MINUTES * MINUTE_MS);
+  await deleteExpiredOffers(context.db, now);
+  const offer = await inTransaction(context, async ({ db, vault }) => {
+    found(await holdSite(db, companyId, siteId));
+    return insertOffer(db, { companyId, siteId, codeDigest: vault.digest(code), expiresAt });
+  });
+  return {
+    code,
+    expiresAt: expiresAt.toISOString(),
+    companionId: offer.id,
+    companionUrl: `${context.settings.PUBLIC_URL}/companion`,
+  };
+}
+
+export function pairCompanion(context: Context, { code, name }: PairingRequest): Promise<{ token: string }> {
+  return inTransaction(context, async ({ db, vault, clock, tokens }) => {
+    const offer = await takeOffer(db, vault.digest(code), clock.now());
+    if (!offer) throw new ApiError('pairing_code_wrong');
+    const { id, companyId, siteId } = offer;
+    await insertCompanion(db, { id, companyId, siteId, name, lastSeenAt: clock.now() });
+    return { token: tokens.forCompanion(id) };
+  });
+}
+
+export async function listCompanions({ db, clock }: Context, actor: Actor): Promise<Page<Companion>> {
+  const items = (await findPairedCompanions(db, actor.companyId)).map(({ lastSeenAt, ...companion }) => ({
+    ...companion,
+    lastSeenAt: lastSeenAt.toISOString(),
+    online: clock.now().getTime() - lastSeenAt.getTime() <= QR_LIFETIME_MS,
+  }));
+  return { items, nextCursor: null };
+}
+
+export async function revokeCompanion({ db, clock }: Context, actor: Actor, id: string): Promise<void> {
+  const [revoked] = await revokeCompanions(db, actor.companyId, { id }, clock.now());
+  found(revoked);
+}
+
+export async function endCompanionsOfSite(
+  { db, clock }: Context,
+  actor: Actor,
+  siteId: string,
+): Promise<void> {
+  // In this order, a device that is pairing at this moment either finds no offer or is revoked with the others.
+  await deleteOffersOfSite(db, siteId);
+  await revokeCompanions(db, actor.companyId, { siteId }, clock.now());
+}
