@@ -1,0 +1,33 @@
+import type { ExpoConfig } from 'expo/config';
+
+const backgroundColor = '#0B4F78';
+const icon = './assets/icon.png';
+const mark = './assets/mark.png';
+
+const appId = process.env.COMPANION_APP_ID ?? 'br.com.batente.companion';
+
+const config: ExpoConfig = {
+  name: 'Batente QR',
+  slug: 'batente-companion',
+  version: '1.0.0',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon,
+  ios: { bundleIdentifier: appId, supportsTablet: true, requireFullScreen: true },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: mark, monochromeImage: mark, backgroundColor },
+  },
+  web: { output: 'single', favicon: icon, themeColor: backgroundColor },
+  // The server that serves the app at its root serves the companion here.
+  experiments: { baseUrl: '/companion' },
+  plugins: [
+    ['expo-splash-screen', { image: mark, imageWidth: 200, backgroundColor }],
+    ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-system-ui',
+  ],
+};
+
+export default config;

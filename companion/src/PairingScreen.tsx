@@ -1,0 +1,65 @@
+import { ApiError, errorText, pairingRequest } from '@batente/domain';
+import { Button, Notice, TextInput, type TextInputProps, WelcomeLayout } from '@batente/ui';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, use, useState } from 'react';
+import { Text } from 'react-native-paper';
+import type { Services } from './services';
+import { LanguageContext, useTexts } from './texts';
+
+interface Props {
+  services: Services;
+  wasRevoked: boolean;
+  onPaired(token: string): void;
+  children: ReactNode;
+}
+
+export function PairingScreen({ services, wasRevoked, onPaired, children }: Props): ReactNode {
+  const language = use(LanguageContext);
+  const words = useTexts();
+  const [typed, setTyped] = useState({});
+  const values = { code: '', name: words.suggestedName, ...typed };
+
+  const pairing = useMutation({
+    async mutationFn() {
+      const { data: body, error } = pairingRequest.safeParse(values);
+      if (body) return services.createApi(null).pairCompanion({ body });
+      // Reversed, so that a field's first fault is the one that stays.
+      const faults = error.issues.map(({ path, message }) => [path[0], message]).reverse();
+      throw new ApiError('invalid_request', Object.fromEntries(faults));
+    },
+    onSuccess: ({ token }) => onPaired(token),
+  });
+  const refusal =
+    pairing.error && (pairing.error instanceof ApiError ? pairing.error : new ApiError('unexpected'));
+  const submit = (): void => void (pairing.isPending || pairing.mutate());
+
+  function field(name: keyof typeof values): TextInputProps {
+    const fault = refusal?.fields?.[name];
+    return {
+      label: words[name],
+      value: values[name],
+      error: fault && errorText(fault, language),
+      onSubmitEditing: submit,
+      onChangeText(text) {
+        setTyped({ ...typed, [name]: text });
+        if (fault) pairing.reset();
+      },
+    };
+  }
+
+  return (
+    <WelcomeLayout tagline={words.tagline} icon="qrcode" title={words.pairTitle}>
+      {wasRevoked && <Notice tone="warning">{errorText('companion_revoked', language)}</Notice>}
+      <Text variant="bodyMedium" style={{ textAlign: 'center' }}>
+        {words.pairIntro}
+      </Text>
+      <TextInput {...field('code')} autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
+      <TextInput {...field('name')} hint={words.nameHint} />
+      {refusal && !refusal.fields && <Notice tone="error">{errorText(refusal.code, language)}</Notice>}
+      <Button busy={pairing.isPending} onPress={submit}>
+        {words.pair}
+      </Button>
+      {children}
+    </WelcomeLayout>
+  );
+}

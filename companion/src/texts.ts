@@ -1,0 +1,50 @@
+import type { Language, Translated } from '@batente/domain';
+import { createContext, use } from 'react';
+
+const en = {
+  locale: 'en-GB',
+  languageName: 'English',
+  tagline: 'This device shows the QR code that your team scans to clock in.',
+  pairTitle: 'Pair this device',
+  pairIntro: 'In Batente, HR opens Sites, chooses this site and taps “Pair a device”.',
+  code: 'Pairing code',
+  name: 'Name of this device',
+  nameHint: 'HR sees it in the site’s list of devices.',
+  suggestedName: 'Entrance',
+  pair: 'Pair',
+  qrCode: 'QR code for clocking in',
+  howTo: 'To clock in, open Batente and tap “Scan QR”.',
+  countdown: (seconds: number) => `New code in ${seconds} s`,
+  fetching: 'Getting a new code…',
+  offlineTitle: 'No connection',
+  offline: 'The code comes back by itself when the server can be reached.',
+  meanwhile: 'Meanwhile, clock in with your face or contact HR.',
+  notKept: 'This device could not store its pairing, and will need a new one if it restarts.',
+};
+
+const pt: typeof en = {
+  locale: 'pt-BR',
+  languageName: 'Português',
+  tagline: 'Este aparelho mostra o QR code que sua equipe lê para bater o ponto.',
+  pairTitle: 'Parear este aparelho',
+  pairIntro: 'No Batente, o RH abre Locais, escolhe este local e toca em “Parear aparelho”.',
+  code: 'Código de pareamento',
+  name: 'Nome deste aparelho',
+  nameHint: 'O RH vê este nome na lista de aparelhos do local.',
+  suggestedName: 'Entrada',
+  pair: 'Parear',
+  qrCode: 'QR code para bater o ponto',
+  howTo: 'Para bater o ponto, abra o Batente e toque em “Ler QR code”.',
+  countdown: (seconds) => `Novo código em ${seconds} s`,
+  fetching: 'Buscando um novo código…',
+  offlineTitle: 'Sem conexão',
+  offline: 'O código volta sozinho assim que o servidor responder.',
+  meanwhile: 'Enquanto isso, bata o ponto com o rosto ou procure o RH.',
+  notKept: 'Este aparelho não conseguiu guardar o pareamento e vai precisar de outro se reiniciar.',
+};
+
+export const texts: Translated<typeof en> = { en, pt };
+
+export const LanguageContext = createContext<Language>('pt');
+
+export const useTexts = (): typeof en => texts[use(LanguageContext)];

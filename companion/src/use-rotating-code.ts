@@ -1,0 +1,50 @@
+import { ApiError, QR_LIFETIME_MS, QR_ROTATION_MS } from '@batente/domain';
+import { useNow } from '@batente/ui';
+import { useQuery } from '@tanstack/react-query';
+import type { Services } from './services';
+
+const RETRY_MS = 2000;
+/** While its successor is late, a code stays up only as long as there is ample time left to scan it. */
+const LONGEST_SHOWN_MS = QR_LIFETIME_MS - QR_ROTATION_MS;
+
+export type CodeState =
+  { status: 'loading' | 'offline' | 'revoked' } | { status: 'showing'; code: string; secondsLeft: number };
+
+export interface Place {
+  siteName: string;
+  timezone: string;
+  /** The server's clock minus the device's. */
+  clockOffsetMs: number;
+}
+
+/** `place` is there from the first answer on, and stays when the connection goes. */
+export function useRotatingCode({ createApi }: Services, token: string): { state: CodeState; place?: Place } {
+  const { data, error } = useQuery({
+    queryKey: ['code', token],
+    async queryFn() {
+      const askedAt = Date.now();
+      const { code, siteName, timezone, serverTime } = await createApi(token).issueQrCode({});
+      const tookMs = Date.now() - askedAt;
+      const clockOffsetMs = Date.parse(serverTime) - (askedAt + tookMs / 2);
+      return { code, askedAt, tookMs, place: { siteName, timezone, clockOffsetMs } };
+    },
+    refetchInterval: ({ state }) =>
+      state.error || !state.data
+        ? RETRY_MS
+        : Math.max(QR_ROTATION_MS - Math.abs(state.data.tookMs), RETRY_MS),
+  });
+  const now = useNow(250);
+
+  function currentState(): CodeState {
+    if (error) return { status: error instanceof ApiError && error.status === 401 ? 'revoked' : 'offline' };
+    if (!data) return { status: 'loading' };
+    const ageMs = Math.abs(now - data.askedAt);
+    if (ageMs > LONGEST_SHOWN_MS) return { status: 'offline' };
+    return {
+      status: 'showing',
+      code: data.code,
+      secondsLeft: Math.max(Math.ceil((QR_ROTATION_MS - ageMs) / 1000), 0),
+    };
+  }
+  return { state: currentState(), place: data?.place };
+}
