@@ -1,0 +1,14 @@
+import type { Coordinates, MapTiles } from '@batente/domain';
+
+export interface Circle extends Coordinates {
+  radiusM: number;
+}
+
+export interface MapCanvasProps {
+  /** The site's pin and radius, once it has a centre. */
+  fence: Circle | null;
+  /** What to bring into view. The map moves only when this changes. */
+  view: Circle;
+  tiles: MapTiles | undefined;
+  onPick(point: Coordinates): void;
+}

@@ -1,0 +1,96 @@
+import { type Companion, formatDate, wallClock } from '@batente/domain';
+import { Button } from '@batente/ui';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { Card } from '../../components/layouts/Card';
+import { QueryView } from '../../components/layouts/QueryView';
+import { Row } from '../../components/layouts/Row';
+import { ItemHeading } from '../../components/lists/ItemHeading';
+import { Quiet } from '../../components/Quiet';
+import { StatusChip } from '../../components/StatusChip';
+import { useMessages } from '../../hooks/messages';
+import { useCompanions, useOfferPairing, useRevokeCompanion } from '../../hooks/sites';
+import { useAccount } from '../../runtime/contexts';
+import { PairingDialog } from './PairingDialog';
+
+const WHILE_PAIRING_MS = 2000;
+
+function PairedDevice({ companion: { id, name, lastSeenAt, online } }: { companion: Companion }): ReactNode {
+  const { t } = useTranslation('qr');
+  const { showToast, confirm } = useMessages();
+  const revoke = useRevokeCompanion();
+  const { date, time } = wallClock(useAccount().company.timezone, lastSeenAt);
+
+  async function askToRevoke(): Promise<void> {
+    const question = {
+      title: t('revoke.title', { name }),
+      text: t('revoke.question'),
+      confirmLabel: t('revoke.button'),
+    };
+    if (await confirm({ ...question, destructive: true }))
+      revoke.mutate({ params: { id } }, { onSuccess: () => showToast(t('revoke.done')) });
+  }
+
+  return (
+    <>
+      <ItemHeading
+        icon="tablet"
+        title={name}
+        subtitle={t('devices.lastSeen', { date: formatDate(date), time })}
+      />
+      <Row style={{ justifyContent: 'space-between' }}>
+        <StatusChip tone={online ? 'success' : 'warning'} icon={online ? 'qrcode' : 'cloud-off-outline'}>
+          {t(online ? 'devices.online' : 'devices.offline')}
+        </StatusChip>
+        <Button
+          kind="text"
+          tone="error"
+          icon="link-off"
+          label={`${t('revoke.button')} ${name}`}
+          busy={revoke.isPending}
+          onPress={askToRevoke}
+        >
+          {t('revoke.button')}
+        </Button>
+      </Row>
+      <Divider />
+    </>
+  );
+}
+
+export function CompanionsCard({ siteId }: { siteId: string }): ReactNode {
+  const { t } = useTranslation('qr');
+  const { showToast } = useMessages();
+  const { data: offer, isPending, mutate, reset } = useOfferPairing();
+  const askForCode = (): void => mutate({ params: { id: siteId } });
+  const all = useCompanions(offer && WHILE_PAIRING_MS);
+  const companions = { ...all, data: all.data?.filter((companion) => companion.siteId === siteId) };
+
+  const hasPaired = companions.data?.some(({ id }) => id === offer?.companionId);
+  useEffect(() => {
+    if (!hasPaired) return;
+    reset();
+    showToast(t('pairing.done'));
+  }, [hasPaired, reset, showToast, t]);
+
+  return (
+    <Card title={t('devices.title')}>
+      <QueryView query={companions}>
+        {(paired) =>
+          paired.length === 0 ? (
+            <Quiet>{t('devices.none')}</Quiet>
+          ) : (
+            paired.map((companion) => <PairedDevice key={companion.id} companion={companion} />)
+          )
+        }
+      </QueryView>
+      <Row>
+        <Button icon="qrcode-plus" busy={isPending} onPress={askForCode}>
+          {t('pairing.title')}
+        </Button>
+      </Row>
+      {offer && <PairingDialog offer={offer} onRenew={askForCode} onClose={reset} />}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Coordinates } from '@batente/domain';
+import { Button, FieldNote } from '@batente/ui';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormats } from '../../i18n/formats';
+import { useServices } from '../../runtime/contexts';
+import type { Whereabouts } from '../../services/services';
+
+/** A fix that came much later would overwrite whatever was typed meanwhile. */
+const PATIENCE_MS = 20_000;
+
+export function LocateButton({ onFound }: { onFound(point: Coordinates): void }): ReactNode {
+  const { t } = useTranslation('sites');
+  const { distance } = useFormats();
+  const { locate } = useServices();
+  const { data, isPending, mutate } = useMutation({
+    mutationFn: () =>
+      Promise.race([
+        locate(),
+        new Promise<Whereabouts>((resolve) =>
+          setTimeout(() => resolve({ status: 'unavailable' }), PATIENCE_MS),
+        ),
+      ]),
+    onSuccess: (whereabouts) => whereabouts.status === 'found' && onFound(whereabouts.fix),
+  });
+
+  return (
+    <View>
+      <Button kind="outlined" icon="crosshairs-gps" busy={isPending} onPress={mutate}>
+        {t('locate.button')}
+      </Button>
+      {data?.status === 'found' ? (
+        <FieldNote hint={t('locate.accuracy', { distance: distance(data.fix.accuracyM) })} />
+      ) : (
+        <FieldNote error={data && t(`locate.${data.status}`)} />
+      )}
+    </View>
+  );
+}
