@@ -5,6 +5,7 @@ import proxy from '@fastify/http-proxy';
 import { buildServer } from '../backend/src/server.ts';
 import { runExpo } from '../scripts/expo.ts';
 import { seedDemoCompany } from './seed/index.ts';
+import { serveCompanionPage } from './server/companion-page.ts';
 import { DATABASE_URL, ensureDevDatabase } from './server/database.ts';
 import { DEV_APP, prepareDevApp } from './server/dev-app.ts';
 import { servePanelRoutes } from './server/panel-routes.ts';
@@ -54,16 +55,17 @@ const server = await buildServer({ settings, mailer: mailbox, clock: { now: () =
 await seedDemoCompany(server.context);
 servePanelRoutes(server, mailbox);
 
-// The app and its API share one address, as they do in production.
-await server.http.register(proxy, {
-  upstream: await metroStarted,
-  websocket: true,
-  // Metro's live reload runs code that the production content policy forbids.
-  preHandler: async (_request, reply) => reply.raw.removeHeader('content-security-policy'),
-});
+// Metro's live reload runs code that the production content policy forbids.
+server.http.addHook('preHandler', async (_request, reply) =>
+  reply.raw.removeHeader('content-security-policy'),
+);
+// The apps and their API share one address, as they do in production.
+serveCompanionPage(server.http);
+await server.http.register(proxy, { upstream: await metroStarted, websocket: true });
 await server.http.listen({ host: settings.HOST, port: settings.PORT });
 
 console.log(`\nBatente is at ${settings.PUBLIC_URL} (the first page takes a moment to bundle).`);
+console.log(`Its QR companion is at ${settings.PUBLIC_URL}/companion (HR pairs it under Sites).`);
 console.log(
   'The dev panel at the foot of the page signs in with one tap and shows the mail that was sent.\n',
 );

@@ -236,6 +236,32 @@ CREATE TABLE "sealed_worker_ids" (
 	CONSTRAINT "sealed_worker_ids_person_id_worker_id_pk" PRIMARY KEY("person_id","worker_id")
 );
 --> statement-breakpoint
+CREATE TABLE "companions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL,
+	"revoked_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "pairing_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"code_digest" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pairing_offers_by_code" UNIQUE("code_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "spent_qr_codes" (
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"companion_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"punch_id" uuid NOT NULL,
+	CONSTRAINT "spent_qr_codes_expires_at_companion_id_person_id_pk" PRIMARY KEY("expires_at","companion_id","person_id")
+);
+--> statement-breakpoint
 CREATE TABLE "schedule_assignments" (
 	"person_id" uuid NOT NULL,
 	"effective_on" date NOT NULL,
@@ -303,6 +329,10 @@ ALTER TABLE "punches" ADD CONSTRAINT "punches_person_id_people_id_fk" FOREIGN KE
 ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rejected_punches" ADD CONSTRAINT "rejected_punches_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sealed_worker_ids" ADD CONSTRAINT "sealed_worker_ids_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companions" ADD CONSTRAINT "companions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companions" ADD CONSTRAINT "companions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_offers" ADD CONSTRAINT "pairing_offers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_offers" ADD CONSTRAINT "pairing_offers_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_assignments" ADD CONSTRAINT "schedule_assignments_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_versions" ADD CONSTRAINT "schedule_versions_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +363,7 @@ CREATE INDEX "mock_location_punches_by_time" ON "punches" USING btree ("company_
 CREATE INDEX "clock_suspect_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{clock_suspect}';--> statement-breakpoint
 CREATE INDEX "face_blocked_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{face_blocked}';--> statement-breakpoint
 CREATE INDEX "rejected_punches_by_time" ON "rejected_punches" USING btree ("company_id","received_at");--> statement-breakpoint
+CREATE INDEX "companions_by_company" ON "companions" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "schedules_by_company" ON "schedules" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "sites_by_company" ON "sites" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "uploads_by_person" ON "uploads" USING btree ("person_id","created_at");--> statement-breakpoint

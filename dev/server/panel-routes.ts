@@ -3,10 +3,15 @@ import { findActiveAccountHolders, insertPerson } from '../../backend/src/reposi
 import type { Server } from '../../backend/src/server.ts';
 import type { Mailbox } from '../standins/mailbox.ts';
 import { TEST_LOGINS } from '../standins/world.ts';
+import { demoQrCode } from './demo-qr-code.ts';
 
-/** What the dev panel asks the server for. */
+/** What the dev panel and the stand-in scanner ask the server for. */
 export function servePanelRoutes({ http, context }: Server, mailbox: Mailbox): void {
   http.get('/dev/mail', () => mailbox.sent.slice(-15).reverse());
+
+  http.post<{ Body: { personId: string; expired: boolean } }>('/dev/qr-code', ({ body }) =>
+    demoQrCode(context, body.personId, body.expired),
+  );
 
   http.post<{ Body: { email: string } }>('/dev/sign-in', async ({ body: { email } }) => {
     const login = TEST_LOGINS.find((each) => each.email === email);

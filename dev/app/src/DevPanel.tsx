@@ -4,21 +4,20 @@ import { Toggle } from '@batente/frontend/src/components/forms/Toggle';
 import { Row } from '@batente/frontend/src/components/layouts/Row';
 import { Dialog } from '@batente/frontend/src/components/modals/Dialog';
 import { Quiet } from '@batente/frontend/src/components/Quiet';
+import { useMessages } from '@batente/frontend/src/hooks/messages';
 import { useAppRuntime } from '@batente/frontend/src/runtime/contexts';
 import { Button, useTheme } from '@batente/ui';
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { TEST_LOGINS } from '../../standins/world.ts';
+import { askDevServer } from './dev-server';
 import { useScene } from './scene';
 
 function SentMail(): ReactNode {
   const [mails, setMails] = useState<{ to: string; subject: string; text: string }[]>([]);
   useEffect(() => {
-    const load = (): void =>
-      void fetch(`${serverUrl()}/dev/mail`)
-        .then(async (answer) => setMails(await answer.json()))
-        .catch(() => null);
+    const load = (): void => void askDevServer<typeof mails>('mail').then(setMails, () => null);
     const timer = setInterval(load, 2000);
     load();
     return () => clearInterval(timer);
@@ -34,17 +33,12 @@ function SentMail(): ReactNode {
 }
 
 function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { session, messages } = useAppRuntime();
+  const { session } = useAppRuntime();
+  const { showError } = useMessages();
   const scene = useScene();
 
   async function signInAs(email: string): Promise<void> {
-    const request = {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ email }),
-    };
-    const { token, message } = await (await fetch(`${serverUrl()}/dev/sign-in`, request)).json();
-    if (!token) return messages.getState().showToast(message, 'error');
+    const { token } = await askDevServer<{ token: string }>('sign-in', { email });
     await session.getState().signOut();
     await session.getState().signIn(token);
     onClose();
@@ -55,7 +49,7 @@ function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
       <Quiet>Sign in as</Quiet>
       <Row>
         {TEST_LOGINS.map(({ role, email }) => (
-          <Button key={email} kind="outlined" onPress={() => signInAs(email)}>
+          <Button key={email} kind="outlined" onPress={() => signInAs(email).catch(showError)}>
             {role}
           </Button>
         ))}
@@ -93,6 +87,9 @@ function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
           />
         </>
       )}
+      <Button kind="outlined" icon="qrcode" onPress={() => Linking.openURL(`${serverUrl()}/companion`)}>
+        Open the QR companion
+      </Button>
       <Quiet>Mail sent, latest first</Quiet>
       <SentMail />
     </Dialog>

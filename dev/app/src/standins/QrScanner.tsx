@@ -1,1 +1,45 @@
-export { QrScanner } from '@batente/frontend/src/services/device/QrScanner';
+import { useMessages } from '@batente/frontend/src/hooks/messages';
+import { usePersonRuntime } from '@batente/frontend/src/runtime/contexts';
+import type { QrScannerProps } from '@batente/frontend/src/services/services';
+import { Button, useTheme } from '@batente/ui';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { askDevServer } from '../dev-server';
+
+/** In place of a camera, buttons that hold a code up to it. */
+export function QrScanner({ onCode }: QrScannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { showError } = useMessages();
+  const { personId, queue } = usePersonRuntime();
+  const usedCode = queue.store.getState().entries.findLast(({ punch }) => punch.qrCode)?.punch.qrCode;
+
+  // Browser tests hold their own codes up through this.
+  useEffect(() => {
+    Object.assign(globalThis, { scanQrCode: onCode });
+    return () => void Object.assign(globalThis, { scanQrCode: undefined });
+  });
+
+  const scanSiteCode = (expired: boolean): void =>
+    void askDevServer<{ code: string }>('qr-code', { personId, expired }).then(
+      ({ code }) => onCode(code),
+      showError,
+    );
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.choices, { backgroundColor: colors.surfaceVariant }]}>
+      <Text variant="labelMedium">Dev: show the scanner</Text>
+      <Button onPress={() => scanSiteCode(false)}>The site’s code</Button>
+      <Button kind="text" onPress={() => scanSiteCode(true)}>
+        An old one
+      </Button>
+      {usedCode ? (
+        <Button kind="text" onPress={() => onCode(usedCode)}>
+          The last one again
+        </Button>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { alignItems: 'center', justifyContent: 'center', gap: 6 } });
