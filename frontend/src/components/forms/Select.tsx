@@ -23,6 +23,7 @@ export function Select({ value, onChange, options, ...outline }: SelectProps): R
         translation={{ NOTHING_TO_SHOW: t('noResults') }}
         // A list that drops down inside a scrolling form would be clipped by it.
         listMode="MODAL"
+        dropDownDirection="BOTTOM"
         modalTitle={outline.label}
         modalContentContainerStyle={{
           backgroundColor: colors.surface,

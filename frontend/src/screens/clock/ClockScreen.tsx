@@ -61,6 +61,14 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
       >
         {t('clock')}
       </Button>
+      <Button
+        kind="outlined"
+        icon="qrcode-scan"
+        disabled={locationDenied}
+        onPress={() => navigation.navigate('ScanQr')}
+      >
+        {t('scanQr')}
+      </Button>
       {otherUnsent.length > 0 && <Text variant="titleMedium">{t('unsent')}</Text>}
       {otherUnsent.map((punch) => (
         <OwnPunchCard key={punch.id} punch={punch} zone={zone} showDate />
