@@ -14,7 +14,7 @@ export function databaseOn(client: pg.Pool | pg.PoolClient): Database {
 export function connect(
   url: string,
   log: FastifyBaseLogger,
-  limits?: Pick<pg.PoolConfig, 'max' | 'query_timeout'>,
+  options?: Pick<pg.PoolConfig, 'max' | 'query_timeout' | 'onConnect'>,
 ): { db: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: url,
@@ -23,7 +23,7 @@ export function connect(
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     fallback_application_name: 'batente',
-    ...limits,
+    ...options,
   });
   // A connection can break while idle or while lent out. Either would end the process if nobody listened.
   pool.on('error', () => undefined);

@@ -8,6 +8,7 @@ import { recipientRefusal } from '../mail/smtp.ts';
 import { hurryJobs } from '../repositories/jobs.ts';
 import { findReceipt } from '../repositories/punches.ts';
 import { deleteSpentCodes } from '../repositories/sign-in-codes.ts';
+import { giveWayToSyncs } from '../services/ledger/right-of-way.ts';
 import type { Jobs } from './job.ts';
 
 const PAUSE_IN_OUTAGE_MS = 1000;
@@ -39,6 +40,7 @@ export const mailJobs = {
   sendReceipt: {
     async run(context, payload): Promise<void> {
       const { punchId } = receiptPayload.parse(payload);
+      await giveWayToSyncs();
       const found = await findReceipt(context.db, punchId, context.settings.RECORDER_NUMBER);
       if (found?.email) await deliver(context, receiptLetter(found.email, found.language, found.receipt));
     },

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
+import type pg from 'pg';
 import type { Context } from '../context.ts';
 import { connect } from '../db/connection.ts';
 import { causeOf, logFailure } from '../logging.ts';
+import { planForBacklog } from '../repositories/jobs.ts';
 import { dayJobs } from './days.ts';
 import { documentJobs } from './documents.ts';
 import type { Jobs } from './job.ts';
@@ -17,7 +19,7 @@ const WORKERS_BESIDES_MAIL = 2;
 const jobs: Jobs = { ...mailJobs, ...dayJobs, ...uploadJobs, ...documentJobs, ...legalFileJobs };
 
 /** Works the queue until told to stop, or until the queue gives up because a connection broke under it. */
-async function workQueue(context: Context, stopped: Promise<unknown>): Promise<void> {
+async function workQueue(context: Context, queuePool: pg.Pool, stopped: Promise<unknown>): Promise<void> {
   const tasks = Object.entries(jobs).map(([name, job]) => [
     name,
     (payload: unknown) =>
@@ -31,7 +33,7 @@ async function workQueue(context: Context, stopped: Promise<unknown>): Promise<v
   );
 
   const runner = await run({
-    pgPool: context.pool,
+    pgPool: queuePool,
     concurrency: context.settings.SMTP_CONNECTIONS + WORKERS_BESIDES_MAIL,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
@@ -47,7 +49,9 @@ async function workQueue(context: Context, stopped: Promise<unknown>): Promise<v
 
 export function startJobs(requestContext: Context): { stop(): Promise<void> } {
   // Jobs have their own connections, so that a backlog of mail never makes a request wait for one.
-  const context = { ...requestContext, ...connect(requestContext.settings.DATABASE_URL, requestContext.log) };
+  const { settings, log } = requestContext;
+  const context = { ...requestContext, ...connect(settings.DATABASE_URL, log, { max: 6 }) };
+  const { pool: queuePool } = connect(settings.DATABASE_URL, log, { max: 4, onConnect: planForBacklog });
   const stopping = new AbortController();
   const { signal } = stopping;
   const stopped = once(signal, 'abort');
@@ -59,7 +63,7 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
     }
   }
   const loops = [
-    keepDoing('The job queue', () => workQueue(context, stopped)),
+    keepDoing('The job queue', () => workQueue(context, queuePool, stopped)),
     // Not a job itself, so that it does not wait behind the mail that it is there to free.
     keepDoing('Hurrying mail', () => hurryMail(context)),
   ];
@@ -68,7 +72,7 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
     async stop() {
       stopping.abort();
       await Promise.all(loops);
-      await context.pool.end();
+      await Promise.all([context.pool.end(), queuePool.end()]);
     },
   };
 }

@@ -9,6 +9,7 @@ import type { Context } from '../../context.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
 import { commitBatch, type Submission } from './batch.ts';
 import { createGroupCommit } from './group-commit.ts';
+import { withRightOfWay } from './right-of-way.ts';
 
 const MAX_WAITING_CALLS = 10_000;
 
@@ -39,5 +40,5 @@ export async function syncPunches(
   const companyId = claims.companyId ?? (await findAccountHolder(context.db, claims.sub))?.companyId;
   if (!companyId) throw new ApiError('company_missing');
   const submission = { claims, punches: request.punches, sentAt: Date.parse(request.sentAt), receivedAt };
-  return { results: await ledgerOf(context)(companyId, submission) };
+  return { results: await withRightOfWay(ledgerOf(context)(companyId, submission)) };
 }
