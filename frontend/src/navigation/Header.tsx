@@ -1,5 +1,5 @@
 import { useIsDesktop, useTheme } from '@batente/ui';
-import { DrawerActions } from '@react-navigation/native';
+import { DrawerActions, StackActions } from '@react-navigation/native';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
 
   function goBack(): void {
     if (back) navigation.goBack();
-    else navigation.replace(screens.find(({ name }) => name === parent)?.name ?? home);
+    else navigation.dispatch(StackActions.replace(screens.find(({ name }) => name === parent)?.name ?? home));
   }
 
   return (
