@@ -7,13 +7,21 @@ CREATE TABLE "companies" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "day_notices" (
+	"person_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "day_notices_date_person_id_kind_pk" PRIMARY KEY("date","person_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "holidays" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"name" text NOT NULL,
 	"site_ids" uuid[] DEFAULT '{}' NOT NULL,
-	"every_site" boolean DEFAULT true NOT NULL
+	"every_site" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "holiday_exists" UNIQUE("company_id","date","name")
 );
 --> statement-breakpoint
 CREATE TABLE "imported_day_totals" (
@@ -30,6 +38,7 @@ CREATE TABLE "justifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
+	"author_id" uuid,
 	"date" date NOT NULL,
 	"end_date" date NOT NULL,
 	"reason" text NOT NULL,
@@ -303,10 +312,12 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "day_notices" ADD CONSTRAINT "day_notices_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imported_day_totals" ADD CONSTRAINT "imported_day_totals_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "justifications" ADD CONSTRAINT "justifications_author_id_people_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "justifications" ADD CONSTRAINT "justifications_reviewer_id_people_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_assignments" ADD CONSTRAINT "checklist_assignments_checklist_id_checklists_id_fk" FOREIGN KEY ("checklist_id") REFERENCES "public"."checklists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_assignments" ADD CONSTRAINT "checklist_assignments_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -339,7 +350,6 @@ ALTER TABLE "schedule_versions" ADD CONSTRAINT "schedule_versions_schedule_id_sc
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "justifications_by_person" ON "justifications" USING btree ("person_id","end_date");--> statement-breakpoint
 CREATE INDEX "justifications_by_state" ON "justifications" USING btree ("company_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "checklist_items_by_checklist" ON "checklist_items" USING btree ("checklist_id");--> statement-breakpoint

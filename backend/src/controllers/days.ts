@@ -1,4 +1,28 @@
 import type { dayRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
+import { listAttendance, readRecentAttendance, readTodaysAttendance } from '../services/days/dashboard.ts';
+import { listDays } from '../services/days/records.ts';
+import { addHoliday, listHolidays, removeHoliday } from '../services/holidays.ts';
+import { decideJustification } from '../services/justifications/decide.ts';
+import { countPending, listJustifications } from '../services/justifications/read.ts';
+import { submitJustification } from '../services/justifications/submit.ts';
 
-export const dayController: Controller<typeof dayRoutes> = {};
+export const dayController: Controller<typeof dayRoutes> = {
+  listDays: ({ context, actor, query }) => listDays(context, actor, query),
+
+  listJustifications: ({ context, actor, query }) => listJustifications(context, actor, query),
+  countPendingJustifications: ({ context, actor }) => countPending(context, actor),
+  createJustification: ({ context, actor, body }) => submitJustification(context, actor, body),
+  approveJustification: ({ context, actor, params, body }) =>
+    decideJustification(context, actor, params.id, { ...body, state: 'approved' }),
+  rejectJustification: ({ context, actor, params, body }) =>
+    decideJustification(context, actor, params.id, { ...body, state: 'rejected' }),
+
+  getTodaysAttendance: ({ context, actor }) => readTodaysAttendance(context, actor),
+  getRecentAttendance: ({ context, actor }) => readRecentAttendance(context, actor),
+  listAttendance: ({ context, actor, query }) => listAttendance(context, actor, query),
+
+  listHolidays: ({ context, actor, query }) => listHolidays(context, actor, query.year),
+  createHoliday: ({ context, actor, body }) => addHoliday(context, actor, body),
+  deleteHoliday: ({ context, actor, params }) => removeHoliday(context, actor, params.id),
+};

@@ -1,3 +1,6 @@
+import { sendDayNotices } from '../services/days/notices.ts';
 import type { Jobs } from './job.ts';
 
-export const dayJobs = {} satisfies Jobs;
+export const dayJobs = {
+  noticeAttendance: { every: '*/15 * * * *', run: sendDayNotices },
+} satisfies Jobs;

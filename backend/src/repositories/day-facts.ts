@@ -1,4 +1,4 @@
-import { type Approval, type DayPunch, type ImportedTotals, STAFF } from '@batente/domain';
+import { type Approval, type DayPunch, type ImportedTotals, type MarkedPunch, STAFF } from '@batente/domain';
 import { and, between, eq, gte, inArray, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { importedDayTotals, justifications } from '../db/schema/days.ts';
@@ -25,19 +25,24 @@ export interface RecordedPunch extends DayPunch {
 }
 
 // date_part works in floating point, several times faster than extract's exact numbers.
-const minuteAt = (moment: SQLWrapper): SQL<number | null> =>
+export const minuteAt = (moment: SQLWrapper): SQL<number | null> =>
   sql`floor(date_part('epoch', ${moment}) / 60)::int`;
-const idArray = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
+export const idArray = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
 
-/** Everyone who can have punches, deactivated or not, by PIS or, where there is none, CPF. */
+/** Everyone who can have punches, deactivated or not, by PIS. Those who have none come last, by CPF. */
 export function findWorkers(db: Database, companyId: string): Promise<Worker[]> {
   const { id, name, pis, cpf, siteIds, hiredOn, inactivePeriods } = people;
-  const number = sql`coalesce(${pis}, ${cpf})`;
   return db
     .select({ id, name, pis, cpf, siteIds, hiredOn, inactivePeriods })
     .from(people)
-    .where(and(eq(people.companyId, companyId), inArray(people.role, STAFF), sql`${number} is not null`))
-    .orderBy(sql`${number} collate "C"`, id);
+    .where(
+      and(
+        eq(people.companyId, companyId),
+        inArray(people.role, STAFF),
+        sql`coalesce(${pis}, ${cpf}) is not null`,
+      ),
+    )
+    .orderBy(sql`${pis} collate "C" nulls last`, sql`${cpf} collate "C"`);
 }
 
 /** One row for each person rather than each punch, which spares the driver most of its work. */
@@ -67,6 +72,24 @@ export const findRecordedPunches: PunchFinder<RecordedPunch> = async (db, ...sco
   return rows.map(
     ({ minutes, recorders }) =>
       minutes?.map((minute, index) => ({ minute, recorder: recorders?.[index] ?? null })) ?? [],
+  );
+};
+
+export const findDetailedPunches: PunchFinder<DayPunch & MarkedPunch> = async (db, ...scope) => {
+  const details = sql`json_agg(json_build_object(
+    'minute', ${minuteAt(punches.at)}, 'id', id, 'nsr', nsr, 'at', at, 'syncedAt', synced_at,
+    'method', method, 'siteId', site -> 'id', 'flags', flags
+  )) as details`;
+  const { rows } = await db.execute<{ details: (DayPunch & MarkedPunch)[] | null }>(
+    aggregatePunches(details, ...scope),
+  );
+  const inUtc = (moment: string): string => new Date(moment).toISOString();
+  return rows.map(({ details }) =>
+    (details ?? []).map((punch) => ({
+      ...punch,
+      at: inUtc(punch.at),
+      syncedAt: punch.syncedAt && inUtc(punch.syncedAt),
+    })),
   );
 };
 

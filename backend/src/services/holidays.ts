@@ -1,6 +1,17 @@
-import { type HolidayRule, holidaysAt, nationalHolidays } from '@batente/domain';
+import {
+  ApiError,
+  type Holiday,
+  type HolidayRule,
+  holidaysAt,
+  nationalHolidays,
+  type NewHoliday,
+  type Page,
+} from '@batente/domain';
+import type { Actor, Context } from '../context.ts';
 import type { Database } from '../db/connection.ts';
-import { findHolidays } from '../repositories/holidays.ts';
+import { deleteHoliday, findHolidays, insertHoliday } from '../repositories/holidays.ts';
+import { findSites } from '../repositories/sites.ts';
+import { found, todayAt } from './access.ts';
 
 /** The national holidays of a period, then the company's own, which have an id. */
 export async function loadHolidays(
@@ -22,4 +33,33 @@ export async function holidayDates(
   return holidaysAt(await loadHolidays(db, person.companyId, from, to), person.siteIds).map(
     ({ date }) => date,
   );
+}
+
+export async function listHolidays(
+  context: Context,
+  actor: Actor,
+  askedYear?: number,
+): Promise<Page<Holiday>> {
+  const year = askedYear ?? todayAt(context, actor.company).slice(0, 4);
+  const holidays = await loadHolidays(context.db, actor.companyId, `${year}-01-01`, `${year}-12-31`);
+  const items = holidays
+    .map((holiday) => ({ id: null, ...holiday }))
+    .sort((a, b) => a.date.localeCompare(b.date));
+  return { items, nextCursor: null };
+}
+
+export async function addHoliday(
+  { db }: Context,
+  { companyId }: Actor,
+  fields: NewHoliday,
+): Promise<Holiday> {
+  const sites = await findSites(db, companyId);
+  const siteIds = sites.map(({ id }) => id).filter((id) => fields.siteIds.includes(id));
+  if (siteIds.length < new Set(fields.siteIds).size) throw new ApiError('unknown_site');
+  const everySite = siteIds.length === 0 || siteIds.length === sites.length;
+  return insertHoliday(db, { ...fields, companyId, siteIds, everySite });
+}
+
+export async function removeHoliday({ db }: Context, actor: Actor, id: string): Promise<void> {
+  found(await deleteHoliday(db, actor.companyId, id));
 }

@@ -1,4 +1,4 @@
-import { JUSTIFICATION_REASONS, JUSTIFICATION_STATES } from '@batente/domain';
+import { type DayNotice, JUSTIFICATION_REASONS, JUSTIFICATION_STATES } from '@batente/domain';
 import {
   boolean,
   date,
@@ -8,6 +8,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
@@ -23,6 +24,8 @@ export const justifications = pgTable(
     personId: uuid()
       .notNull()
       .references(() => people.id),
+    /** The person themselves, or HR on their behalf. Null when imported. */
+    authorId: uuid().references(() => people.id),
     date: date().notNull(),
     /** The same as `date` for one day. */
     endDate: date().notNull(),
@@ -59,7 +62,7 @@ export const holidays = pgTable(
     siteIds: uuid().array().notNull().default([]),
     everySite: boolean().notNull().default(true),
   },
-  (table) => [index('holidays_by_date').on(table.companyId, table.date)],
+  (table) => [unique('holiday_exists').on(table.companyId, table.date, table.name)],
 );
 
 /** Day totals from an imported ACJEF, shown on days that have no punches. */
@@ -76,4 +79,17 @@ export const importedDayTotals = pgTable(
     acjefColumns: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.personId, table.date] })],
+);
+
+/** The notices already dealt with. Whichever process inserts a row sends its mail. */
+export const dayNotices = pgTable(
+  'day_notices',
+  {
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    date: date().notNull(),
+    kind: text().$type<DayNotice | 'summary'>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.date, table.personId, table.kind] })],
 );

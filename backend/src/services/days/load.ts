@@ -34,11 +34,12 @@ type Employer = Pick<CompanyRow, 'id' | 'timezone'>;
 
 export interface PersonDays<P extends DayPunch = DayPunch> {
   person: Worker;
+  calendar: WorkCalendar;
   /** Every date of the period, in order. */
   days: ComputedDay<P>[];
 }
 
-function byPerson<Row extends { personId: string }>(rows: Row[]): (personId: string) => Row[] {
+export function byPerson<Row extends { personId: string }>(rows: Row[]): (personId: string) => Row[] {
   const groups = new Map<string, Row[]>();
   for (const row of rows) {
     const group = groups.get(row.personId);
@@ -70,19 +71,19 @@ function sharedCalendars(
 }
 
 /**
- * The computed days of one person or of the whole company, person by person. `findPunches` decides how much of each
+ * The computed days of some people or of the whole company, person by person. `findPunches` decides how much of each
  * punch is read. No connection is held while the caller works.
  */
 export async function* loadDays<P extends DayPunch>(
   { db, clock }: Pick<Context, 'db' | 'clock'>,
   company: Employer,
-  { from, to, person }: { from: string; to: string; person?: Worker },
+  { from, to, people }: { from: string; to: string; people?: Worker[] },
   findPunches: PunchFinder<P>,
-): AsyncGenerator<PersonDays<P>> {
+): AsyncGenerator<PersonDays<P>, undefined> {
   const [firstDay, lastDay, now] = [dayOfDate(from), dayOfDate(to), minuteOf(clock.now())];
   const [workers, termsOf, holidays] = await Promise.all([
-    person ? [person] : findWorkers(db, company.id),
-    loadScheduleTerms(db, company.id, person?.id),
+    people ?? findWorkers(db, company.id),
+    loadScheduleTerms(db, company.id, people?.length === 1 ? people[0]?.id : undefined),
     loadHolidays(db, company.id, from, to),
   ]);
 
@@ -124,7 +125,11 @@ export async function* loadDays<P extends DayPunch>(
     loading = loadFacts(workers.slice(start + groupSize, start + 2 * groupSize));
     loading.catch(() => undefined);
     for (const facts of group)
-      yield { person: facts.employment, days: computeDays(facts, firstDay, lastDay, now) };
+      yield {
+        person: facts.employment,
+        calendar: facts.calendar,
+        days: computeDays(facts, firstDay, lastDay, now),
+      };
   }
 }
 

@@ -5,6 +5,8 @@ import { type DayPlan, momentOnWorkDay, type WorkCalendar } from './work-calenda
 export const DAY_STATUSES = ['ok', 'late', 'absent', 'justified', 'off'] as const;
 export type DayStatus = (typeof DAY_STATUSES)[number];
 
+export const MARK_KINDS = ['entry', 'exit', 'repeat', 'disregarded'] as const;
+
 /** All that the computation needs of a punch. The id only tells apart two punches of one minute. */
 export interface DayPunch {
   minute: number;
@@ -15,7 +17,7 @@ export interface DayPunch {
 export interface Mark<P extends DayPunch = DayPunch> {
   minute: number;
   /** Only entries and exits are counted. */
-  kind: 'entry' | 'exit' | 'repeat' | 'disregarded';
+  kind: (typeof MARK_KINDS)[number];
   /** Null for an added time. */
   punch: P | null;
   /** What added or disregarded it. */

@@ -1,6 +1,8 @@
-import { defineErrors } from '../api/errors.ts';
-import { defineRoutes } from '../api/route.ts';
+import { dashboardRoutes } from './contracts/dashboard.ts';
+import { dayRecordErrors, dayRecordRoutes } from './contracts/day-records.ts';
+import { holidayErrors, holidayRoutes } from './contracts/holidays.ts';
+import { justificationErrors, justificationRoutes } from './contracts/justifications.ts';
 
-export const dayRoutes = defineRoutes({});
+export const dayRoutes = { ...dayRecordRoutes, ...justificationRoutes, ...dashboardRoutes, ...holidayRoutes };
 
-export const dayErrors = defineErrors({});
+export const dayErrors = { ...dayRecordErrors, ...justificationErrors, ...holidayErrors };

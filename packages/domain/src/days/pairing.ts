@@ -1,6 +1,6 @@
 import type { Span } from './work-calendar.ts';
 
-const REPEAT_WINDOW_MIN = 2;
+export const REPEAT_WINDOW_MIN = 2;
 const LONGEST_STRETCH_WITHOUT_BREAK_MIN = 360;
 
 export interface Pairing {

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { defineErrors } from '../../api/errors.ts';
+import { id, isoDate, page, periodInOrder } from '../../api/fields.ts';
+import { defineRoutes, STAFF } from '../../api/route.ts';
+import { PUNCH_FLAGS, PUNCH_METHODS } from '../../clock-in/contract.ts';
+import { DAY_STATUSES, MARK_KINDS } from '../compute-days.ts';
+import { justification } from './justifications.ts';
+
+export const MAX_TIMELINE_DAYS = 366;
+
+const markedPunch = z.object({
+  id,
+  nsr: z.number().nullable(),
+  at: z.string(),
+  syncedAt: z.string().nullable(),
+  method: z.enum(PUNCH_METHODS),
+  siteId: id.nullable(),
+  flags: z.array(z.enum(PUNCH_FLAGS)),
+});
+export type MarkedPunch = z.output<typeof markedPunch>;
+
+const dayMark = z.object({
+  /** "08:25", in the day's zone. */
+  time: z.string(),
+  kind: z.enum(MARK_KINDS),
+  /** Null for a time that a justification added. */
+  punch: markedPunch.nullable(),
+});
+export type DayMark = z.output<typeof dayMark>;
+
+export const dayRecord = z.object({
+  personId: id,
+  personName: z.string(),
+  date: z.string(),
+  /** Null while a scheduled day has no punch and has not ended. */
+  status: z.enum(DAY_STATUSES).nullable(),
+  lateMin: z.number(),
+  workedMin: z.number(),
+  deductedBreakMin: z.number(),
+  /** An entry has no exit. Until the day has `ended`, the person may simply be at work. */
+  incomplete: z.boolean(),
+  ended: z.boolean(),
+  employed: z.boolean(),
+  excused: z.boolean(),
+  /** The minutes are an imported ACJEF's totals. */
+  imported: z.boolean(),
+  timezone: z.string(),
+  shift: z.object({ start: z.string(), end: z.string() }).nullable(),
+  holiday: z.string().nullable(),
+  marks: z.array(dayMark),
+  justifications: z.array(justification),
+});
+export type DayRecord = z.output<typeof dayRecord>;
+
+const dayQuery = z
+  .object({
+    personId: id.optional(),
+    from: isoDate.optional(),
+    to: isoDate.optional(),
+    cursor: id.optional(),
+  })
+  .check(periodInOrder);
+export type DayQuery = z.output<typeof dayQuery>;
+
+export const dayRecordRoutes = defineRoutes({
+  listDays: {
+    method: 'GET',
+    path: '/days',
+    access: STAFF,
+    summary: `Day records in date order, for up to ${MAX_TIMELINE_DAYS} days (this month by default): the caller's own, or anyone's for HR`,
+    query: dayQuery,
+    response: page(dayRecord),
+  },
+});
+
+export const dayRecordErrors = defineErrors({
+  too_many_days: {
+    en: `Choose a period of at most ${MAX_TIMELINE_DAYS} days.`,
+    pt: `Escolha um período de até ${MAX_TIMELINE_DAYS} dias.`,
+  },
+});
