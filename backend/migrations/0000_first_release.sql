@@ -128,6 +128,28 @@ CREATE TABLE "face_templates" (
 	"enrolled_by" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_pieces" (
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "import_pieces_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"piece_count" integer NOT NULL,
+	"moving_in" boolean NOT NULL,
+	"state" text NOT NULL,
+	"failure" text,
+	"totals" jsonb NOT NULL,
+	"lists" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "people" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid,
@@ -331,6 +353,8 @@ ALTER TABLE "face_attempts" ADD CONSTRAINT "face_attempts_person_id_people_id_fk
 ALTER TABLE "face_blocks" ADD CONSTRAINT "face_blocks_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_templates" ADD CONSTRAINT "face_templates_enrolled_by_people_id_fk" FOREIGN KEY ("enrolled_by") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_sender_id_people_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_notes" ADD CONSTRAINT "profile_notes_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_notes" ADD CONSTRAINT "profile_notes_author_id_people_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +381,7 @@ CREATE INDEX "checklists_by_company" ON "checklists" USING btree ("company_id");
 CREATE INDEX "document_files_by_request" ON "document_files" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "document_requests_by_state" ON "document_requests" USING btree ("company_id","state","valid_through");--> statement-breakpoint
 CREATE INDEX "face_blocks_by_person" ON "face_blocks" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "imports_by_time" ON "imports" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "people_by_role_and_date" ON "people" USING btree ("company_id","role","created_at","id");--> statement-breakpoint
 CREATE INDEX "profile_notes_by_person" ON "profile_notes" USING btree ("person_id");--> statement-breakpoint

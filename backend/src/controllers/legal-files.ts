@@ -1,4 +1,15 @@
 import type { legalFileRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
+import { exportFile, summarizeExport } from '../services/legal-files/exports.ts';
+import * as imports from '../services/legal-files/imports.ts';
 
-export const legalFileController: Controller<typeof legalFileRoutes> = {};
+export const legalFileController: Controller<typeof legalFileRoutes> = {
+  exportAfd: ({ context, actor, query }) => exportFile(context, actor, 'afd', query),
+  exportAfdt: ({ context, actor, query }) => exportFile(context, actor, 'afdt', query),
+  exportAcjef: ({ context, actor, query }) => exportFile(context, actor, 'acjef', query),
+  summarizeExport: ({ context, actor, query }) => summarizeExport(context, actor, query),
+  previewImport: ({ context, actor, body }) => imports.previewImport(context, actor, body),
+  commitImport: ({ context, actor, params }) => imports.commitImport(context, actor, params.id),
+  getImport: ({ context, actor, params }) => imports.readImport(context, actor, params.id),
+  listImports: ({ context, actor, query }) => imports.listImports(context, actor, query),
+};

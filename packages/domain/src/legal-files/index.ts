@@ -1,1 +1,2 @@
 export * from './contract.ts';
+export { describeWorkerNumber } from './worker-number.ts';

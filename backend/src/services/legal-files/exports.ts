@@ -1,0 +1,133 @@
+import { Readable } from 'node:stream';
+import {
+  addDays,
+  ApiError,
+  type ExportPeriod,
+  type ExportSummary,
+  type ExportSummaryQuery,
+  type LegalFileKind,
+  type Page,
+} from '@batente/domain';
+import {
+  type Heading,
+  legalFileName,
+  type RawPunch,
+  workerColumn,
+  writeAcjef,
+  writeAfd,
+  writeAfdt,
+} from '@batente/domain/legal-files';
+import type { Actor, Context } from '../../context.ts';
+import type { OutgoingFile } from '../../http/controller.ts';
+import type { CompanyRow } from '../../repositories/companies.ts';
+import { findPunchMinutes } from '../../repositories/day-facts.ts';
+import {
+  findNumberedPeople,
+  type PunchColumns,
+  readOwnPunches,
+  surveyOwnPunches,
+} from '../../repositories/legal-files.ts';
+import { loadDays, streamCompanyDays } from '../days/load.ts';
+import { loadScheduleTerms } from '../schedules.ts';
+
+const NSRS_PER_BATCH = 10_000;
+const DAYS_PER_SUMMARY = 31;
+const MOST_INCOMPLETE_DAYS_LISTED = 200;
+
+/** Punches are only ever appended, so short reads up to a fixed NSR agree with each other, and none holds a connection. */
+async function* ownPunches(
+  { db }: Context,
+  companyId: string,
+  period: ExportPeriod,
+): AsyncGenerator<RawPunch[]> {
+  const { firstNsr, lastNsr } = await surveyOwnPunches(db, companyId, period);
+  function startReading(start: number): Promise<PunchColumns | undefined> {
+    const reading = readOwnPunches(
+      db,
+      companyId,
+      period,
+      start,
+      Math.min(start + NSRS_PER_BATCH - 1, lastNsr),
+    );
+    // If the download is abandoned, nobody awaits it.
+    reading.catch(() => undefined);
+    return reading;
+  }
+
+  let next = startReading(firstNsr);
+  const people = await findNumberedPeople(db, companyId);
+  const workers = new Map(people.map((person) => [person.id, workerColumn(person)]));
+  for (let start = firstNsr; start <= lastNsr; start += NSRS_PER_BATCH) {
+    const batch = await next;
+    next = startReading(start + NSRS_PER_BATCH);
+    yield (
+      batch?.nsrs.map((nsr, index) => ({
+        nsr,
+        minute: batch.minutes[index] as number,
+        zone: batch.zones[index] as string,
+        worker: workers.get(batch.personIds[index] as string) as string,
+      })) ?? []
+    );
+  }
+}
+
+type Writer = (context: Context, heading: Heading & { company: CompanyRow }) => AsyncIterable<Uint8Array>;
+
+const WRITERS: Record<LegalFileKind, Writer> = {
+  afd: (context, heading) => writeAfd(heading, ownPunches(context, heading.company.id, heading)),
+  afdt: (context, heading) => writeAfdt(heading, streamCompanyDays(context, heading.company, heading)),
+  async *acjef(context, heading) {
+    const [people, termsOf] = await Promise.all([
+      findNumberedPeople(context.db, heading.company.id),
+      loadScheduleTerms(context.db, heading.company.id),
+    ]);
+    const allTerms = new Set(people.map((person) => termsOf(person.id)));
+    yield* writeAcjef(heading, allTerms, streamCompanyDays(context, heading.company, heading));
+  },
+};
+
+export function exportFile(
+  context: Context,
+  { company }: Actor,
+  kind: LegalFileKind,
+  period: ExportPeriod,
+): OutgoingFile {
+  const recorderNumber = context.settings.RECORDER_NUMBER;
+  const heading = { ...period, company, recorderNumber, now: context.clock.now() };
+  return {
+    name: legalFileName(kind, heading),
+    contentType: 'text/plain; charset=iso-8859-1',
+    content: Readable.from(WRITERS[kind](context, heading), { objectMode: false }),
+  };
+}
+
+async function summarizeDays(
+  context: Context,
+  company: CompanyRow,
+  period: ExportPeriod,
+): Promise<ExportSummary> {
+  const summary: ExportSummary = { punches: 0, incompleteCount: 0, incompleteDays: [] };
+  for await (const { person, days } of loadDays(context, company, period, findPunchMinutes)) {
+    for (const { date, marks, incomplete, ended } of days) {
+      for (const mark of marks) if (mark.punch) summary.punches++;
+      if (incomplete && ended && summary.incompleteCount++ < MOST_INCOMPLETE_DAYS_LISTED)
+        summary.incompleteDays.push({ personId: person.id, name: person.name, date });
+    }
+  }
+  return summary;
+}
+
+/** A long period comes month by month, so that no answer takes long however large the company is. */
+export async function summarizeExport(
+  context: Context,
+  { company }: Actor,
+  { kind, from: first, to: last, cursor: from = first }: ExportSummaryQuery,
+): Promise<Page<ExportSummary>> {
+  if (from < first || from > last) throw new ApiError('invalid_request', { cursor: 'invalid' });
+  const following = addDays(from, DAYS_PER_SUMMARY);
+  const nextCursor = following <= last ? following : null;
+  const period = { from, to: nextCursor ? addDays(nextCursor, -1) : last };
+  if (kind !== 'afd') return { items: [await summarizeDays(context, company, period)], nextCursor };
+  const { count } = await surveyOwnPunches(context.db, company.id, period);
+  return { items: [{ punches: count, incompleteCount: 0, incompleteDays: [] }], nextCursor };
+}

@@ -1,0 +1,71 @@
+import { ApiError, isImportWorking, WORKING_IMPORT_STATES } from '@batente/domain';
+import type pg from 'pg';
+import type { Context } from '../../context.ts';
+import { type Database, databaseOn, inClientTransaction } from '../../db/connection.ts';
+import { logFailure } from '../../logging.ts';
+import { storeStaged } from '../../repositories/import-staging.ts';
+import {
+  deletePieces,
+  findImport,
+  findWorkingImports,
+  type ImportRow,
+  moveImport,
+  tryToTakePlace,
+} from '../../repositories/imports.ts';
+import { insertNewcomers } from '../../repositories/legal-files.ts';
+import { findAccountHolder } from '../../repositories/people.ts';
+import { found } from '../access.ts';
+import { reviewFile } from './review.ts';
+
+/** Each holds a connection for long, and punches need the others. */
+const LARGE_IMPORTS_AT_ONCE = 2;
+const MOST_PIECES_OF_A_SMALL_FILE = 4;
+
+/** A company's imports take turns, so that each sees what the one before it added. */
+async function tryToTakeTurn(db: Database, { companyId, pieceCount }: ImportRow): Promise<boolean> {
+  if (!(await tryToTakePlace(db, `imports of ${companyId}`, 1))) return false;
+  return (
+    pieceCount <= MOST_PIECES_OF_A_SMALL_FILE || tryToTakePlace(db, 'large imports', LARGE_IMPORTS_AT_ONCE)
+  );
+}
+
+async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date): Promise<void> {
+  const db = databaseOn(client);
+  const sender = found(await findAccountHolder(db, job.senderId));
+  const { totals, lists, newcomers, sources } = await reviewFile(client, found(sender.company), job);
+  if (job.state === 'reading')
+    return moveImport(db, job.id, ['reading'], { state: 'preview', totals, lists });
+
+  await insertNewcomers(
+    db,
+    { companyId: job.companyId, language: sender.language, createdAt: now },
+    newcomers,
+  );
+  await storeStaged(client, job.companyId, sources, now);
+  await deletePieces(db, job.id);
+  await moveImport(db, job.id, ['committing'], { state: 'committed', totals, lists });
+}
+
+/**
+ * Does what an import's state asks for, in one transaction, and says false if it must wait for its turn.
+ * A process that dies meanwhile leaves the state as it was, for `resumeImports` to find.
+ */
+export async function tryToWorkOn(context: Context, job: ImportRow): Promise<boolean> {
+  try {
+    return await inClientTransaction(context.pool, async (client) => {
+      if (!(await tryToTakeTurn(databaseOn(client), job))) return false;
+      const current = await findImport(databaseOn(client), job.companyId, job.id);
+      if (current && isImportWorking(current)) await previewOrCommit(client, current, context.clock.now());
+      return true;
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError)) logFailure(context.log, 'An import failed', error);
+    const failure = error instanceof ApiError ? error.code : 'import_failed';
+    await moveImport(context.db, job.id, WORKING_IMPORT_STATES, { state: 'failed', failure });
+    return true;
+  }
+}
+
+export async function resumeImports(context: Context): Promise<void> {
+  for (const job of await findWorkingImports(context.db)) await tryToWorkOn(context, job);
+}

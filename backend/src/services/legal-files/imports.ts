@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  ApiError,
+  type ImportJob,
+  type ImportSummary,
+  type ImportTotals,
+  type Page,
+  type PageQuery,
+} from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import type { ReceiveFile } from '../../http/controller.ts';
+import { logFailure } from '../../logging.ts';
+import {
+  findImport,
+  type ImportRow,
+  insertImport,
+  moveImport,
+  pageOfImports,
+} from '../../repositories/imports.ts';
+import { pageOfPeople } from '../../repositories/people.ts';
+import { found } from '../access.ts';
+import { tryToWorkOn } from './import-work.ts';
+import { storeUpload } from './pieces.ts';
+
+/** How long a request waits for its work before it answers with a working state. The apps give up at 20 s. */
+const PATIENCE_MS = 12_000;
+const WAIT_FOR_TURN_MS = 250;
+
+const NOTHING_YET: ImportTotals = {
+  ...{ kind: null, from: null, to: null },
+  ...{ rows: 0, corrections: 0, days: 0, skipped: 0, peopleCount: 0, errorCount: 0, warningCount: 0 },
+};
+
+function toSummary({
+  id,
+  fileName,
+  state,
+  failure,
+  totals,
+  createdAt,
+}: Omit<ImportRow, 'lists'>): ImportSummary {
+  return { id, fileName, state, failure, ...totals, createdAt: createdAt.toISOString() };
+}
+
+export async function readImport(context: Context, actor: Actor, id: string): Promise<ImportJob> {
+  const row = found(await findImport(context.db, actor.companyId, id));
+  return { ...toSummary(row), ...row.lists };
+}
+
+export async function listImports(
+  context: Context,
+  actor: Actor,
+  query: PageQuery,
+): Promise<Page<ImportSummary>> {
+  const { items, nextCursor } = await pageOfImports(context.db, actor.companyId, query);
+  return { items: items.map(toSummary), nextCursor };
+}
+
+/** The work goes on after the answer if it must. */
+async function workPatiently(context: Context, job: ImportRow): Promise<void> {
+  async function work(): Promise<void> {
+    while (!(await tryToWorkOn(context, job))) await sleep(WAIT_FOR_TURN_MS);
+  }
+  await Promise.race([
+    work().catch((error: unknown) => logFailure(context.log, 'An import was interrupted', error)),
+    sleep(PATIENCE_MS, null, { ref: false }),
+  ]);
+}
+
+export async function previewImport(
+  context: Context,
+  actor: Actor,
+  receive: ReceiveFile,
+): Promise<ImportJob> {
+  const id = randomUUID();
+  const upload = await storeUpload(context, id, receive);
+  const employees = await pageOfPeople(context.db, actor.companyId, { role: 'employee', limit: 1 });
+  const job = await insertImport(context.db, {
+    ...upload,
+    id,
+    companyId: actor.companyId,
+    senderId: actor.id,
+    movingIn: employees.items.length === 0,
+    state: 'reading',
+    totals: NOTHING_YET,
+    lists: { people: [], errors: [], warnings: [] },
+    createdAt: context.clock.now(),
+  });
+  await workPatiently(context, job);
+  return readImport(context, actor, id);
+}
+
+/** The file is read again, so whatever was imported since its preview is skipped rather than doubled. */
+export async function commitImport(context: Context, actor: Actor, id: string): Promise<ImportJob> {
+  const job = found(await findImport(context.db, actor.companyId, id));
+  await moveImport(context.db, id, ['reading', 'preview'], { state: 'committing' });
+  if (job.state !== 'committed' && job.state !== 'failed') await workPatiently(context, job);
+  const result = await readImport(context, actor, id);
+  if (result.state === 'failed') throw new ApiError('import_failed');
+  return result;
+}

@@ -1,0 +1,87 @@
+import { dateOfDay, type ImportLists, type ImportTotals, MAX_IMPORT_LIST } from '@batente/domain';
+import { LegalFileReader } from '@batente/domain/legal-files';
+import type pg from 'pg';
+import { databaseOn } from '../../db/connection.ts';
+import type { CompanyRow } from '../../repositories/companies.ts';
+import {
+  countStaged,
+  createStaging,
+  removeDuplicates,
+  removeRecordsOf,
+  stage,
+  type StagedRecord,
+} from '../../repositories/import-staging.ts';
+import type { ImportRow } from '../../repositories/imports.ts';
+import { findNumberedPeople, type Newcomer } from '../../repositories/legal-files.ts';
+import { loadScheduleTerms } from '../schedules.ts';
+import { Intake } from './intake.ts';
+import { textOfPiece } from './pieces.ts';
+import { Roster } from './roster.ts';
+
+interface Review {
+  totals: ImportTotals;
+  lists: ImportLists;
+  newcomers: Newcomer[];
+  sources: Intake['sources'];
+}
+
+const sumOf = (counted: { count: number }[]): number => counted.reduce((sum, { count }) => sum + count, 0);
+const dateOrNull = (day: number): string | null => (Number.isFinite(day) ? dateOfDay(day) : null);
+const alphabet = new Intl.Collator('pt');
+
+/** Reads a file against the company as it is now, and leaves staged exactly what importing it would add. */
+export async function reviewFile(
+  client: pg.PoolClient,
+  company: CompanyRow,
+  job: ImportRow,
+): Promise<Review> {
+  const db = databaseOn(client);
+  const people = await findNumberedPeople(db, company.id);
+  const roster = new Roster(people, await loadScheduleTerms(db, company.id), company.timezone, job.movingIn);
+  const intake = new Intake(roster, company.cnpj);
+  const { errors, warnings, sources, types } = intake;
+  const reader = new LegalFileReader(intake);
+
+  await createStaging(client);
+  for (let position = 0; position < job.pieceCount; position++) {
+    reader.push(await textOfPiece(db, job.id, position));
+    if (position === job.pieceCount - 1) reader.end();
+    await stage(client, intake.takeRecords());
+  }
+
+  errors.addRemoved(await removeRecordsOf(client, roster.strangerIds()), 'unknown_pis');
+  const recorders = sources.map((source) => source.recorder);
+  const duplicates = await removeDuplicates(client, company.id, recorders, types);
+  for (const removal of duplicates) warnings.addRemoved(removal, 'different_duplicate');
+
+  const staged = await countStaged(client);
+  const countOf = (type: StagedRecord['type']): number =>
+    sumOf(staged.filter((group) => group.type === type));
+  const withRecords = new Set(staged.map((group) => group.personId));
+  const newcomers = roster
+    .newcomers()
+    .filter(({ id }) => withRecords.has(id))
+    .sort((a, b) => alphabet.compare(a.name, b.name));
+
+  return {
+    newcomers,
+    sources,
+    totals: {
+      kind: reader.kind,
+      from: dateOrNull(intake.firstDay),
+      to: dateOrNull(intake.lastDay),
+      rows: countOf('punch'),
+      corrections: countOf('added') + countOf('disregarded'),
+      days: countOf('totals'),
+      skipped: sumOf(duplicates),
+      peopleCount: newcomers.length,
+      errorCount: errors.count,
+      warningCount: warnings.count,
+    },
+    lists: {
+      people: newcomers.slice(0, MAX_IMPORT_LIST).map(({ name, pis, cpf }) => ({ name, pis, cpf })),
+      errors: errors.first(),
+      warnings: warnings.first(),
+    },
+  };
+}

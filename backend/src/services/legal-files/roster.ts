@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ApiError,
+  createWorkCalendar,
+  dateOfDay,
+  describeWorkerNumber,
+  type ScheduleTerm,
+  type WorkCalendar,
+} from '@batente/domain';
+import { workerColumn, workerIn, type WorkerNumbers } from '@batente/domain/legal-files';
+import type { Newcomer, NumberedPerson } from '../../repositories/legal-files.ts';
+
+/** How many people, and how many recorders, one file may name. It bounds the memory that reading takes. */
+export const MOST_NAMED = 50_000;
+
+export interface Worker extends WorkerNumbers {
+  id: string;
+  calendar: WorkCalendar;
+  /** `unknown` until the file declares them. A candidate's number cannot be given to an employee. */
+  standing: 'staff' | 'candidate' | 'newcomer' | 'unknown';
+  name: string;
+  firstDay: number;
+}
+
+/** The people whom a file names: the company's own, and those whom it would add. */
+export class Roster {
+  private readonly people = new Map<string, NumberedPerson>();
+  private readonly workers = new Map<string, Worker>();
+  private readonly calendars = new Map<ScheduleTerm[], WorkCalendar>();
+
+  constructor(
+    people: NumberedPerson[],
+    private readonly termsOf: (personId: string) => ScheduleTerm[],
+    private readonly companyZone: string,
+    private readonly movingIn: boolean,
+  ) {
+    for (const person of people) {
+      if (person.pis) this.people.set(workerColumn(person), person);
+      if (person.cpf) this.people.set(workerColumn({ pis: null, cpf: person.cpf }), person);
+    }
+  }
+
+  /** Null when the column holds no valid PIS or CPF. */
+  find(column: string): Worker | null {
+    const seen = this.workers.get(column);
+    if (seen) return seen;
+    // A slice of a string keeps all of it in memory, so what is kept is copied.
+    const numbers = workerIn(structuredClone(column));
+    if (!numbers) return null;
+    if (this.workers.size >= MOST_NAMED) throw new ApiError('import_file_too_varied');
+    const worker = this.workers.get(workerColumn(numbers)) ?? this.meet(numbers);
+    this.workers.set(workerColumn(numbers), worker).set(structuredClone(column), worker);
+    return worker;
+  }
+
+  declare(column: string, name: string): void {
+    const worker = this.find(column);
+    if (worker?.standing === 'unknown') worker.standing = 'newcomer';
+    if (worker && name) worker.name = structuredClone(name.replace(/ +/g, ' '));
+  }
+
+  strangerIds(): string[] {
+    return this.withStanding('unknown', 'candidate').map((worker) => worker.id);
+  }
+
+  newcomers(): Newcomer[] {
+    return this.withStanding('newcomer').map(({ id, name, pis, cpf, firstDay }) => ({
+      id,
+      name: name || describeWorkerNumber({ pis, cpf }),
+      pis,
+      cpf,
+      hiredOn: firstDay === Infinity ? null : dateOfDay(firstDay),
+    }));
+  }
+
+  private withStanding(...standings: Worker['standing'][]): Worker[] {
+    return [...new Set(this.workers.values())].filter((worker) => standings.includes(worker.standing));
+  }
+
+  private meet(numbers: WorkerNumbers): Worker {
+    const person = this.people.get(workerColumn(numbers));
+    const id = person?.id ?? randomUUID();
+    const terms = this.termsOf(id);
+    const calendar = this.calendars.get(terms) ?? createWorkCalendar(terms, this.companyZone);
+    this.calendars.set(terms, calendar);
+    const ifKnown = person?.role === 'candidate' ? 'candidate' : 'staff';
+    const ifNew = this.movingIn ? 'newcomer' : 'unknown';
+    return { ...numbers, id, calendar, standing: person ? ifKnown : ifNew, name: '', firstDay: Infinity };
+  }
+}
