@@ -16,7 +16,7 @@ export interface Admitted {
   worker: Worker;
   circumstances: PunchContext;
   /** Where and when a QR punch's code was shown. */
-  scan?: { siteId: string; issuedAt?: number };
+  scan?: { siteId: string; issuedAt: number };
 }
 
 export function sealOf(text: string, previousSeal: string): string {
