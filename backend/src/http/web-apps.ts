@@ -39,4 +39,5 @@ export async function serveWebApps(
 ): Promise<void> {
   await serveWebApp(http, '', folders.app);
   await serveWebApp(http, '/companion', folders.companion);
+  http.get('/companion', (_request, reply) => reply.redirect('/companion/'));
 }

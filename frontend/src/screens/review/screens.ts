@@ -1,5 +1,54 @@
+import { HR } from '@batente/domain';
+import { useBlockedCount } from '../../hooks/review';
 import type { Screens } from '../../navigation/screen';
+import { BlockedPeopleScreen } from './BlockedPeopleScreen';
+import { LedgerCheckScreen } from './LedgerCheckScreen';
+import { PunchDetailScreen } from './PunchDetailScreen';
+import { PunchHistoryScreen } from './PunchHistoryScreen';
+import { RejectedPunchesScreen } from './RejectedPunchesScreen';
 
-export type ReviewParams = Record<never, never>;
+export type ReviewParams = {
+  PunchHistory: { personId?: string; flag?: string; from?: string; to?: string } | undefined;
+  BlockedPeople: undefined;
+  RejectedPunches: undefined;
+  LedgerCheck: undefined;
+  PunchDetail: { id: string };
+};
 
-export const reviewScreens: Screens<ReviewParams> = {};
+export const reviewScreens: Screens<ReviewParams> = {
+  PunchHistory: {
+    path: 'punches',
+    title: 'review:title',
+    component: PunchHistoryScreen,
+    access: HR,
+    drawer: { group: 'management', order: 30, icon: 'history', useCount: useBlockedCount },
+  },
+  BlockedPeople: {
+    path: 'punches/blocked',
+    title: 'review:blocked.title',
+    component: BlockedPeopleScreen,
+    access: HR,
+    parent: 'PunchHistory',
+  },
+  RejectedPunches: {
+    path: 'punches/rejected',
+    title: 'review:rejected.title',
+    component: RejectedPunchesScreen,
+    access: HR,
+    parent: 'PunchHistory',
+  },
+  LedgerCheck: {
+    path: 'punches/verify',
+    title: 'review:check.title',
+    component: LedgerCheckScreen,
+    access: HR,
+    parent: 'PunchHistory',
+  },
+  PunchDetail: {
+    path: 'punches/:id',
+    title: 'review:punch.title',
+    component: PunchDetailScreen,
+    access: HR,
+    parent: 'PunchHistory',
+  },
+};

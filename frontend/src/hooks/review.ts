@@ -1,0 +1,42 @@
+import type { BlockedPerson, LedgerVerification, RejectedPunch } from '@batente/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { usePersonRuntime } from '../runtime/contexts';
+import { type List, useApiList } from './api';
+
+export const useBlockedPeople = (): List<BlockedPerson> =>
+  useApiList('listBlockedPeople', { query: { limit: 100 } }, { refetchInterval: 60_000 });
+
+export const useBlockedCount = (): number | undefined => useBlockedPeople().data?.length;
+
+export const useRejectedPunches = (): List<RejectedPunch> => useApiList('listRejectedPunches', { query: {} });
+
+interface LedgerCheck {
+  /** The last step that the server answered. */
+  progress: LedgerVerification | undefined;
+  isRunning: boolean;
+  error: Error | null;
+  /** Starts afresh, or carries on from where a failure stopped it. */
+  run(): void;
+}
+
+/** A verdict is never cached: it says how the ledger is now. */
+export function useLedgerCheck(): LedgerCheck {
+  const { api } = usePersonRuntime();
+  const [progress, setProgress] = useState<LedgerVerification>();
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn() {
+      const { signal } = (running.current = new AbortController());
+      let step = progress?.finished ? undefined : progress;
+      setProgress(step);
+      while (!step?.finished && !signal.aborted) {
+        step = await api.verifyLedger({ query: { after: step?.soundUpTo } }, { signal });
+        setProgress(step);
+      }
+    },
+  });
+  return { progress, isRunning: isPending, error, run: mutate };
+}

@@ -1,0 +1,62 @@
+import type { BlockedPerson } from '@batente/domain';
+import { Button } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/layouts/Card';
+import { Row } from '../../components/layouts/Row';
+import { ItemHeading } from '../../components/lists/ItemHeading';
+import { ListPage } from '../../components/lists/ListPage';
+import { useUnblockFace } from '../../hooks/faces';
+import { useMessages } from '../../hooks/messages';
+import { useBlockedPeople } from '../../hooks/review';
+import { useScreenNavigation } from '../../navigation/screen';
+import { useAccount } from '../../runtime/contexts';
+import { momentText } from './moment-text';
+
+function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPerson }): ReactNode {
+  const { t } = useTranslation('review');
+  const navigation = useScreenNavigation();
+  const { showToast } = useMessages();
+  const { timezone } = useAccount().company;
+  const unblock = useUnblockFace();
+  const onSuccess = (): void => showToast(t('blocked.lifted', { name }));
+  return (
+    <Card stripe="error">
+      <ItemHeading
+        tone="error"
+        title={name}
+        subtitle={t('blocked.until', { moment: momentText(timezone, blockedUntil) })}
+      />
+      <Row>
+        <Button
+          icon="lock-open-variant-outline"
+          label={`${t('blocked.unblock')} ${name}`}
+          busy={unblock.isPending}
+          onPress={() => unblock.mutate({ params: { id } }, { onSuccess })}
+        >
+          {t('blocked.unblock')}
+        </Button>
+        <Button
+          kind="text"
+          label={`${t('blocked.open')}: ${name}`}
+          onPress={() => navigation.navigate('Employee', { id })}
+        >
+          {t('blocked.open')}
+        </Button>
+      </Row>
+    </Card>
+  );
+}
+
+export function BlockedPeopleScreen(): ReactNode {
+  const { t } = useTranslation('review');
+  return (
+    <ListPage
+      intro={t('blocked.intro')}
+      list={useBlockedPeople()}
+      keyOf={(person) => person.id}
+      renderItem={(person) => <BlockedCard key={person.id} person={person} />}
+      empty={{ icon: 'lock-open-check-outline', title: t('blocked.empty') }}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { LedgerVerification } from '@batente/domain';
+import { Button, Notice } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { Card } from '../../components/layouts/Card';
+import { Page } from '../../components/layouts/Page';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { Fact } from '../../components/lists/Fact';
+import { Quiet } from '../../components/Quiet';
+import { useMessages } from '../../hooks/messages';
+import { useLedgerCheck } from '../../hooks/review';
+import { useScreenNavigation } from '../../navigation/screen';
+
+function Verdict({ result: { fault, lastNsr, lastSeal } }: { result: LedgerVerification }): ReactNode {
+  const { t } = useTranslation('review');
+  const navigation = useScreenNavigation();
+  if (fault) {
+    const { kind, nsr, punchId: id } = fault;
+    return (
+      <Notice
+        tone="error"
+        title={nsr === null ? t('check.faultWithoutNsr') : t('check.faultAt', { nsr })}
+        action={
+          id
+            ? { label: t('check.openPunch'), onPress: () => navigation.navigate('PunchDetail', { id }) }
+            : undefined
+        }
+      >
+        {`${t(`check.faults.${kind}`)} ${t('check.advice')}`}
+      </Notice>
+    );
+  }
+  if (lastNsr === 0) return <Notice>{t('check.nothingYet')}</Notice>;
+  return (
+    <>
+      <Notice tone="success" icon="shield-check-outline" title={t('check.intact')}>
+        {t('check.intactText', { count: lastNsr })}
+      </Notice>
+      <Card title={t('check.lastSeal')}>
+        <DetailRow label="NSR" value={String(lastNsr)} />
+        <DetailRow label="SHA-256" value={lastSeal} />
+        <Quiet>{t('check.lastSealText')}</Quiet>
+      </Card>
+    </>
+  );
+}
+
+export function LedgerCheckScreen(): ReactNode {
+  const { t } = useTranslation(['review', 'common']);
+  const { describe } = useMessages();
+  const { progress, isRunning, error, run } = useLedgerCheck();
+  return (
+    <Page intro={t('check.intro')}>
+      <Card title={t('check.covers')}>
+        <Fact icon="format-list-numbered">{t('check.sequence')}</Fact>
+        <Fact icon="link-variant">{t('check.seals')}</Fact>
+        <Fact icon="account-clock-outline">{t('check.contents')}</Fact>
+        <Quiet>{t('check.notImported')}</Quiet>
+      </Card>
+      <Button
+        icon="shield-search"
+        kind={progress?.finished ? 'outlined' : 'filled'}
+        busy={isRunning}
+        onPress={run}
+      >
+        {error ? t('common:retry') : t(progress?.finished ? 'check.again' : 'check.start')}
+      </Button>
+      {error && <Notice tone="error">{describe(error)}</Notice>}
+      {progress?.finished && <Verdict result={progress} />}
+      {progress?.finished === false && (
+        <>
+          <View>
+            <ProgressBar aria-label={t('check.title')} progress={progress.soundUpTo / progress.lastNsr} />
+          </View>
+          <Quiet centered>{t('check.progress', { done: progress.soundUpTo, total: progress.lastNsr })}</Quiet>
+        </>
+      )}
+    </Page>
+  );
+}

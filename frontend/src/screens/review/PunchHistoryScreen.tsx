@@ -1,0 +1,69 @@
+import { id, isoDate, wallClock } from '@batente/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/layouts/Row';
+import { DateBand } from '../../components/lists/DateBand';
+import { ListPage } from '../../components/lists/ListPage';
+import { type Period, PeriodFilter } from '../../components/lists/PeriodFilter';
+import { PersonFilter } from '../../components/lists/PersonFilter';
+import { PunchCard } from '../../components/punches/PunchCard';
+import { usePunches } from '../../hooks/punches';
+import type { ScreenProps } from '../../navigation/screen';
+import { FLAG_CHOICES, FlagFilter } from './FlagFilter';
+import { ReviewShortcuts } from './ReviewShortcuts';
+
+const ALL_DATES = { from: undefined, to: undefined };
+
+/** The dates of an address, which someone may have typed. One date alone means that day. */
+function periodIn(dates: (string | undefined)[]): Period | undefined {
+  const [from, to] = dates.filter((date) => isoDate.safeParse(date).success).sort();
+  return from ? { from, to: to ?? from } : undefined;
+}
+
+export function PunchHistoryScreen({
+  navigation,
+  route: { params = {} },
+}: ScreenProps<'PunchHistory'>): ReactNode {
+  const { t } = useTranslation('review');
+  const personId = id.safeParse(params.personId).data;
+  const flag = FLAG_CHOICES.find((choice) => choice === params.flag);
+  const period = periodIn([params.from, params.to]);
+  const clearFilters = (): void =>
+    navigation.setParams({ personId: undefined, flag: undefined, ...ALL_DATES });
+
+  return (
+    <ListPage
+      list={usePunches({ personId, flag, ...period })}
+      keyOf={(punch) => punch.id}
+      renderItem={(punch, previous) => (
+        <>
+          <DateBand
+            date={wallClock(punch.timezone, punch.at).date}
+            previousDate={previous && wallClock(previous.timezone, previous.at).date}
+          />
+          <PunchCard punch={punch} onPress={() => navigation.navigate('PunchDetail', { id: punch.id })} />
+        </>
+      )}
+      empty={
+        personId || flag || period
+          ? {
+              icon: 'filter-off-outline',
+              title: t('noMatch'),
+              action: { label: t('clearFilters'), onPress: clearFilters },
+            }
+          : { icon: 'history', title: t('empty'), text: t('emptyText') }
+      }
+    >
+      <ReviewShortcuts />
+      <Row>
+        <PersonFilter personId={personId} onChange={(personId) => navigation.setParams({ personId })} />
+        <PeriodFilter
+          value={period}
+          onChange={(chosen) => navigation.setParams(chosen)}
+          onClear={() => navigation.setParams(ALL_DATES)}
+        />
+        <FlagFilter flag={flag} onChange={(flag) => navigation.setParams({ flag })} />
+      </Row>
+    </ListPage>
+  );
+}
