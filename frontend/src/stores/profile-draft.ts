@@ -53,8 +53,16 @@ interface Options {
 const slotOf = (change: DraftChange): string =>
   'field' in change ? change.field : `${change.list}:${foldForSearch(String(change.key))}`;
 
-export const isSendable = (change: DraftChange): boolean =>
+const isSendable = (change: DraftChange): boolean =>
   'list' in change || !profileFieldError(change.field, change.value);
+
+export type SaveState = 'saved' | 'saving' | 'onDevice' | 'incomplete' | 'unsaved';
+
+export function saveStateOf({ unsent, sendFailed, storageFailed }: DraftState): SaveState {
+  if (!unsent.some(isSendable)) return unsent.length > 0 ? 'incomplete' : 'saved';
+  if (!sendFailed) return 'saving';
+  return storageFailed ? 'unsaved' : 'onDevice';
+}
 
 function bodyOf(changes: DraftChange[]): ProfileChanges {
   const fields = changes.flatMap((change) => ('field' in change ? [[change.field, change.value]] : []));

@@ -1,11 +1,14 @@
 import { Readable } from 'node:stream';
-import { type Punch, routes, STATEMENTS } from '@batente/domain';
+import { justification, type Punch, routes, STATEMENTS } from '@batente/domain';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../http/controller.ts';
 import { todayAt } from '../access.ts';
 import { accountOf } from '../accounts.ts';
+import { ownDocuments } from '../documents.ts';
+import { ownJustifications } from '../justifications/read.ts';
 import { listPunches } from '../punches.ts';
+import { ownUploads } from '../uploads.ts';
 import { readProfile } from './profiles.ts';
 
 interface Entry {
@@ -31,6 +34,13 @@ async function* entriesOf(context: Context, actor: Actor): AsyncIterable<Entry> 
     statements: STATEMENTS.map((statement) => statement[actor.language]),
   });
   yield jsonEntry('punches', await ownPunches(context, actor));
+  yield jsonEntry('justifications', justification.array().parse(await ownJustifications(context, actor)));
+  yield jsonEntry('documents', routes.getDocument.response.array().parse(await ownDocuments(context, actor)));
+  for await (const { id, name, content } of ownUploads(context, actor)) {
+    // The name came from a device, and must not be a path where the archive is unpacked.
+    const plainName = name.replace(/[^\p{L}\d.-]+/gu, '_').slice(-80);
+    yield { header: new ZipPassThrough(`files/${id}-${plainName}`), bytes: content };
+  }
 }
 
 /** Holds one entry in memory at a time. */

@@ -1,16 +1,134 @@
-import type { ReactNode } from 'react';
+import { formatDate, type Profile, type ProfileStep, wallClock } from '@batente/domain';
+import { Button, Notice } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../../components/forms/Chips';
 import { Card } from '../../components/layouts/Card';
-import { Page } from '../../components/layouts/Page';
+import { Page, PageOpening } from '../../components/layouts/Page';
+import { QueryView } from '../../components/layouts/QueryView';
+import { Fact } from '../../components/lists/Fact';
 import { ItemHeading } from '../../components/lists/ItemHeading';
+import { Analysis } from '../../components/profiles/Analysis';
+import { MyDataCard } from '../../components/profiles/MyDataCard';
+import { ProfileSections } from '../../components/profiles/ProfileSections';
+import { useMyProfile, useProfileDraft, useProfileWords } from '../../hooks/profiles';
+import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
+import { ProgressCard, StepList } from './Progress';
 
-export function MyProfileScreen(): ReactNode {
-  const { person } = useAccount();
+interface ViewProps {
+  profile: Profile;
+  onOpen(step: ProfileStep): void;
+}
+
+function WhoSeesWhat(): ReactNode {
+  const { t } = useTranslation('profile');
+  const { person, company } = useAccount();
   return (
-    <Page>
+    <Card title={t('notice.title')}>
+      <Fact icon="eye-outline">{t('notice.readers', { company: company.legalName })}</Fact>
+      <Fact icon="note-edit-outline">{t('notice.notes')}</Fact>
+      <Fact icon="account-check-outline">{t('notice.decisions')}</Fact>
+      <Fact icon="shield-check-outline">
+        {t(person.role === 'candidate' ? 'notice.candidateRights' : 'notice.staffRights')}
+      </Fact>
+    </Card>
+  );
+}
+
+function Welcome({ onOpen }: ViewProps): ReactNode {
+  const { t } = useTranslation('profile');
+  const draft = useProfileDraft();
+
+  function start(): void {
+    draft.change({ field: 'noticeAccepted', value: true });
+    onOpen('personal');
+  }
+  return (
+    <>
       <Card>
-        <ItemHeading title={person.name} subtitle={person.email} />
+        <ItemHeading icon="timer-outline" title={t('welcome.title')} subtitle={t('welcome.text')} />
       </Card>
+      <WhoSeesWhat />
+      <Button onPress={start}>{t('welcome.start')}</Button>
+    </>
+  );
+}
+
+function UnderWay(props: ViewProps): ReactNode {
+  return (
+    <>
+      <ProgressCard {...props} />
+      <StepList {...props} />
+      <WhoSeesWhat />
+    </>
+  );
+}
+
+function Submitted({ profile, onOpen }: ViewProps): ReactNode {
+  const { t } = useTranslation('profile');
+  const { company } = useAccount();
+  const words = useProfileWords();
+  const [view, setView] = useState<'result' | 'details'>('result');
+  const { traits, completedAt, missing } = profile;
+  return (
+    <>
+      {completedAt && (
+        <Notice
+          tone="success"
+          title={t('submitted.title', { date: formatDate(wallClock(company.timezone, completedAt).date) })}
+        >
+          {t('submitted.text')}
+        </Notice>
+      )}
+      <ChoiceChips
+        hideLabel
+        label={t('show')}
+        value={view}
+        onChange={setView}
+        options={[
+          { value: 'result', label: words.workStyle },
+          { value: 'details', label: t('myDetails') },
+        ]}
+      />
+      {view === 'result' && traits ? (
+        <Analysis traits={traits} />
+      ) : (
+        <ProfileSections profile={profile} onEdit={onOpen} />
+      )}
+      {missing.length > 0 && <ProgressCard profile={profile} onOpen={onOpen} />}
+      <WhoSeesWhat />
+    </>
+  );
+}
+
+export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>): ReactNode {
+  const { t } = useTranslation('profile');
+  const { company } = useAccount();
+  const query = useMyProfile();
+  return (
+    // A new result starts the page afresh, at its top.
+    <Page key={query.data?.completedAt ?? 'draft'}>
+      <QueryView query={query}>
+        {(profile) => {
+          const [name] = (profile.socialName ?? profile.name)?.split(' ') ?? [];
+          const { role, position, completedAt, noticeAccepted } = profile;
+          const Stage = completedAt ? Submitted : noticeAccepted ? UnderWay : Welcome;
+          return (
+            <>
+              <PageOpening
+                heading={name ? t('helloName', { name }) : t('hello')}
+                intro={t(role === 'candidate' && position ? 'introForPosition' : 'intro', {
+                  position,
+                  company: company.legalName,
+                })}
+              />
+              <Stage profile={profile} onOpen={(step) => navigation.navigate('ProfileStep', { step })} />
+              <MyDataCard />
+            </>
+          );
+        }}
+      </QueryView>
     </Page>
   );
 }

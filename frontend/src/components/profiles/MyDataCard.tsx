@@ -1,0 +1,66 @@
+import { Button } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMessages } from '../../hooks/messages';
+import { useEraseCandidate, useMyData, useProfileDraft } from '../../hooks/profiles';
+import { useAccount, useAppRuntime } from '../../runtime/contexts';
+import { carryOn } from '../../services/storage';
+import { Card } from '../layouts/Card';
+import { Row } from '../layouts/Row';
+import { Quiet } from '../Quiet';
+
+export function MyDataCard(): ReactNode {
+  const { t } = useTranslation('profile');
+  const { person, company } = useAccount();
+  const { services, session } = useAppRuntime();
+  const { confirm, showToast, showError } = useMessages();
+  const draft = useProfileDraft();
+  const download = useMyData();
+  const erase = useEraseCandidate();
+  const isCandidate = person.role === 'candidate';
+
+  async function leave(): Promise<void> {
+    await draft.discard();
+    await session.getState().signOut();
+    showToast(t('data.erased'));
+  }
+
+  async function askToErase(): Promise<void> {
+    const question = {
+      title: t('data.eraseTitle'),
+      text: t('data.eraseQuestion', { company: company.legalName }),
+      confirmLabel: t('data.eraseConfirm'),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await erase.mutateAsync({ params: { personId: person.id } }).then(leave, carryOn);
+  }
+
+  return (
+    <Card title={t('data.title')}>
+      <Quiet>{t(isCandidate ? 'data.candidate' : 'data.staff')}</Quiet>
+      <Row>
+        <Button
+          kind="outlined"
+          icon="download-outline"
+          busy={download.isPending}
+          onPress={() =>
+            download.mutate({}, { onSuccess: (file) => services.files.share(file).catch(showError) })
+          }
+        >
+          {t('data.download')}
+        </Button>
+        {isCandidate && (
+          <Button
+            kind="outlined"
+            tone="error"
+            icon="delete-outline"
+            busy={erase.isPending}
+            onPress={askToErase}
+          >
+            {t('data.erase')}
+          </Button>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  type CandidateState,
+  type CandidateSummary,
+  profileName,
+  TRAITS,
+  type Traits,
+} from '@batente/domain';
+import { Icon, type IconName, layout, type Tone, useTheme } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Checkable } from '../../components/forms/Checkable';
+import { Card } from '../../components/layouts/Card';
+import { Row } from '../../components/layouts/Row';
+import { ItemHeading } from '../../components/lists/ItemHeading';
+import { Meter } from '../../components/profiles/Meter';
+import { Quiet } from '../../components/Quiet';
+import { StatusChip } from '../../components/StatusChip';
+import { useProfileWords } from '../../hooks/profiles';
+
+const FULL_NAMES_FROM = 1000;
+
+const STATE_LOOKS: Record<CandidateState, { icon: IconName; tone: Tone }> = {
+  invited: { icon: 'email-outline', tone: 'neutral' },
+  started: { icon: 'progress-pencil', tone: 'warning' },
+  complete: { icon: 'check-circle-outline', tone: 'success' },
+  hired: { icon: 'briefcase-check-outline', tone: 'info' },
+  archived: { icon: 'archive-outline', tone: 'neutral' },
+};
+
+export function Standing({ candidate: { state, completion } }: { candidate: CandidateSummary }): ReactNode {
+  const { t } = useTranslation('candidates');
+  return (
+    <Row>
+      {state && <StatusChip {...STATE_LOOKS[state]}>{t(`states.${state}`)}</StatusChip>}
+      <Quiet>{t('filledIn', { completion })}</Quiet>
+    </Row>
+  );
+}
+
+function Scores({ traits }: { traits: Traits }): ReactNode {
+  const { t } = useTranslation('candidates');
+  const { colors } = useTheme();
+  const names = useProfileWords().traits;
+  const hasRoom = useWindowDimensions().width >= FULL_NAMES_FROM;
+  return (
+    <View style={styles.scores}>
+      {TRAITS.map((trait) => (
+        <View
+          key={trait}
+          role="img"
+          aria-label={`${names[trait]} ${traits[trait].toFixed()}`}
+          style={styles.score}
+        >
+          <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+            {hasRoom ? names[trait] : t(`shortTraits.${trait}`)}
+          </Text>
+          <Text variant="titleSmall">{traits[trait].toFixed()}</Text>
+          <Meter value={traits[trait]} height={4} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  candidate: CandidateSummary;
+  /** Given while candidates are being chosen, which makes the card a checkbox. */
+  chosen?: boolean;
+  onPress(): void;
+}
+
+export function CandidateCard({ candidate, chosen, onPress }: Props): ReactNode {
+  const { colors } = useTheme();
+  const name = profileName(candidate);
+  const choosing = chosen !== undefined;
+  const card = (
+    <Card
+      onPress={choosing ? undefined : onPress}
+      style={choosing && [styles.choice, { borderColor: chosen ? colors.primary : colors.outlineVariant }]}
+    >
+      <ItemHeading title={name} subtitle={candidate.position ?? (candidate.name && candidate.email)}>
+        <Icon
+          name={choosing ? (chosen ? 'checkbox-marked' : 'checkbox-blank-outline') : 'chevron-right'}
+          size={24}
+          color={chosen ? colors.primary : undefined}
+        />
+      </ItemHeading>
+      <Standing candidate={candidate} />
+      {candidate.traits && <Scores traits={candidate.traits} />}
+    </Card>
+  );
+  if (!choosing) return card;
+  return (
+    <Checkable
+      role="checkbox"
+      label={name}
+      checked={chosen}
+      onPress={onPress}
+      style={{ borderRadius: layout.radius }}
+    >
+      {card}
+    </Checkable>
+  );
+}
+
+const styles = StyleSheet.create({
+  scores: { flexDirection: 'row', gap: 10 },
+  score: { flex: 1, gap: 2 },
+  choice: { borderWidth: 2, padding: layout.gap - 2 },
+});

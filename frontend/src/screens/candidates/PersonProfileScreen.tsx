@@ -1,0 +1,122 @@
+import {
+  carelessnessNote,
+  interviewGuide,
+  type Profile,
+  STATEMENTS,
+  type Traits,
+  unansweredStatements,
+} from '@batente/domain';
+import { Notice, useTheme } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ChoiceChips } from '../../components/forms/Chips';
+import { Card } from '../../components/layouts/Card';
+import { Page } from '../../components/layouts/Page';
+import { QueryView } from '../../components/layouts/QueryView';
+import { Analysis } from '../../components/profiles/Analysis';
+import { ProfileSections } from '../../components/profiles/ProfileSections';
+import { Quiet } from '../../components/Quiet';
+import { useProfile, useProfileWords } from '../../hooks/profiles';
+import { useLanguage } from '../../i18n/formats';
+import type { ScreenProps } from '../../navigation/screen';
+import { useAccount } from '../../runtime/contexts';
+import { ActionsCard } from './ActionsCard';
+import { NotesCard } from './NotesCard';
+import { ProfileHeader } from './ProfileHeader';
+
+const VIEWS = ['analysis', 'profile', 'interview'] as const;
+
+function InterviewCard({ traits }: { traits: Traits }): ReactNode {
+  const { t } = useTranslation('candidates');
+  const { colors } = useTheme();
+  return (
+    <Card title={useProfileWords().interview}>
+      <Quiet>{t('interviewHint')}</Quiet>
+      {interviewGuide(traits, useLanguage()).map(({ topic, questions }) => (
+        <View key={topic} style={styles.topic}>
+          <Text role="heading" aria-level={3} variant="titleSmall" style={{ color: colors.primary }}>
+            {topic}
+          </Text>
+          {questions.map((question) => (
+            <View key={question} style={[styles.question, { borderColor: colors.outlineVariant }]}>
+              <Text variant="bodyLarge" selectable>
+                {question}
+              </Text>
+            </View>
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function WithResult({ profile, traits }: { profile: Profile; traits: Traits }): ReactNode {
+  const { t } = useTranslation(['candidates', 'profile']);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('analysis');
+  const careless = carelessnessNote(profile.answers, useLanguage());
+  return (
+    <>
+      {careless && (
+        <Notice tone="warning" title={careless.title}>
+          {careless.text}
+        </Notice>
+      )}
+      <ChoiceChips
+        hideLabel
+        label={t('profile:show')}
+        value={view}
+        onChange={setView}
+        options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+      />
+      {view === 'analysis' && <Analysis traits={traits} />}
+      {view === 'profile' && <ProfileSections profile={profile} />}
+      {view === 'interview' && <InterviewCard traits={traits} />}
+    </>
+  );
+}
+
+function WithoutResult({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation('candidates');
+  const total = STATEMENTS.length;
+  if (profile.state === 'invited')
+    return <Notice title={t('notStarted.title')}>{t('notStarted.text')}</Notice>;
+  return (
+    <>
+      <Notice title={t('noResult.title')}>
+        {t('noResult.text', { answered: total - unansweredStatements(profile.answers).length, total })}
+      </Notice>
+      <ProfileSections profile={profile} />
+    </>
+  );
+}
+
+/** HR's view of a candidate or an employee. */
+export function PersonProfileScreen({ route }: ScreenProps<'PersonProfile'>): ReactNode {
+  const { personId } = route.params;
+  const isOwn = useAccount().person.id === personId;
+  return (
+    <Page>
+      <QueryView query={useProfile(personId)}>
+        {(profile) => (
+          <>
+            <ProfileHeader profile={profile} />
+            {profile.traits ? (
+              <WithResult profile={profile} traits={profile.traits} />
+            ) : (
+              <WithoutResult profile={profile} />
+            )}
+            {!isOwn && <NotesCard personId={personId} />}
+            <ActionsCard profile={profile} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  topic: { gap: 8, marginTop: 6 },
+  question: { paddingLeft: 12, borderLeftWidth: 3 },
+});

@@ -1,0 +1,70 @@
+import { formatDate, formatPhone, type Profile, profileName, wallClock } from '@batente/domain';
+import { Button } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/layouts/Card';
+import { PageOpening } from '../../components/layouts/Page';
+import { Row } from '../../components/layouts/Row';
+import { Fact } from '../../components/lists/Fact';
+import { useMessages } from '../../hooks/messages';
+import { useProfilePdf } from '../../hooks/profiles';
+import { useLanguage } from '../../i18n/formats';
+import { useScreenNavigation } from '../../navigation/screen';
+import { useAccount, useServices } from '../../runtime/contexts';
+import { Standing } from './CandidateCard';
+
+export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation(['candidates', 'common', 'documents']);
+  const language = useLanguage();
+  const navigation = useScreenNavigation();
+  const { company } = useAccount();
+  const { files } = useServices();
+  const { showError } = useMessages();
+  const pdf = useProfilePdf();
+  const { personId, role, state, position, email, phone, createdAt, completedAt } = profile;
+  const name = profileName(profile);
+  const date = formatDate(wallClock(company.timezone, completedAt ?? createdAt).date);
+
+  const download = (): void =>
+    pdf.mutate(
+      { params: { personId }, query: { language } },
+      { onSuccess: (file) => files.share(file).catch(showError) },
+    );
+  return (
+    <Card>
+      <PageOpening heading={name} intro={position ?? t(`common:roles.${role}`)} />
+      <Standing candidate={profile} />
+      {email && email !== name && <Fact icon="email-outline">{email}</Fact>}
+      {phone && <Fact icon="phone-outline">{formatPhone(phone)}</Fact>}
+      {(completedAt ?? state) && (
+        <Fact icon="calendar-outline">{t(completedAt ? 'submittedOn' : 'invitedOn', { date })}</Fact>
+      )}
+      <Row style={{ marginTop: 4 }}>
+        {role === 'candidate' && state !== 'archived' && (
+          <Button
+            icon="briefcase-check-outline"
+            onPress={() => navigation.navigate('HireCandidate', { personId })}
+          >
+            {t('hire.title')}
+          </Button>
+        )}
+        <Button
+          kind="outlined"
+          icon="download-outline"
+          label={t('downloadPdf')}
+          busy={pdf.isPending}
+          onPress={download}
+        >
+          PDF
+        </Button>
+        <Button
+          kind="outlined"
+          icon="folder-outline"
+          onPress={() => navigation.push('Documents', { personId })}
+        >
+          {t('documents:title')}
+        </Button>
+      </Row>
+    </Card>
+  );
+}

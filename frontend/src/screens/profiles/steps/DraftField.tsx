@@ -1,0 +1,40 @@
+import { errorText, type Profile, profileFieldError } from '@batente/domain';
+import { TextInput, type TextInputProps } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Mask } from '../../../components/forms/masks';
+import { useProfileDraft } from '../../../hooks/profiles';
+import { useLanguage } from '../../../i18n/formats';
+
+interface Props extends TextInputProps {
+  profile: Profile;
+  field: 'name' | 'socialName' | 'phone' | 'cpf' | 'city' | 'education';
+  mask?: Mask;
+}
+
+/** A text that saves itself. While it is not valid it stays on the device, and says why once it is left. */
+export function DraftField({ profile, field, mask = String, ...input }: Props): ReactNode {
+  const language = useLanguage();
+  const draft = useProfileDraft();
+  const unsent = useStore(draft.store, (state) =>
+    state.unsent.find((change) => 'field' in change && change.field === field),
+  );
+  // The server trims what it saves, which must not take away a space that has just been typed.
+  const [typing, setTyping] = useState<string | null>(null);
+  const code = unsent && typing === null ? profileFieldError(field, unsent.value) : undefined;
+
+  function type(text: string): void {
+    const value = mask(text);
+    setTyping(value);
+    draft.change({ field, value });
+  }
+  return (
+    <TextInput
+      value={typing ?? mask(String(unsent?.value ?? profile[field] ?? ''))}
+      onChangeText={type}
+      onBlur={() => setTyping(null)}
+      error={code && errorText(code, language)}
+      {...input}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { errorText, foldForSearch } from '@batente/domain';
+import { TextInput, useTheme } from '@batente/ui';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { z } from 'zod';
+import { CheckChips } from '../../../components/forms/Chips';
+import { IconButton } from '../../../components/IconButton';
+import { useLanguage } from '../../../i18n/formats';
+
+interface Props {
+  label: string;
+  inputLabel: string;
+  hint?: string;
+  chosen: string[];
+  suggestions: string[];
+  rule: z.ZodString;
+  limit: number;
+  onToggle(name: string, chosen: boolean): void;
+}
+
+const holds = (names: string[], name: string): boolean =>
+  names.some((each) => foldForSearch(each) === foldForSearch(name));
+
+/** Suggestions to tap, and a field for any others, one at a time or as a pasted list. */
+export function NamePicker({
+  label,
+  inputLabel,
+  hint,
+  chosen,
+  suggestions,
+  rule,
+  limit,
+  onToggle,
+}: Props): ReactNode {
+  const { t } = useTranslation('profile');
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const [typed, setTyped] = useState('');
+  const [refusal, setRefusal] = useState<string>();
+  // A suggestion keeps its place once it is chosen, in the person's own spelling.
+  const options = new Set([
+    ...suggestions.map((name) => chosen.find((each) => holds([each], name)) ?? name),
+    ...chosen,
+  ]);
+
+  function add(texts: string[]): boolean {
+    const { data = [], error } = rule.array().safeParse(texts);
+    const names = data.filter((name) => !holds(chosen, name));
+    const code = chosen.length + names.length > limit ? 'profile_list_full' : error?.issues[0]?.message;
+    setRefusal(code);
+    if (!code) names.forEach((name) => onToggle(name, true));
+    return !code;
+  }
+
+  function addTyped(): void {
+    if (add(typed.split(/[,;•·\t\n]/).filter((text) => text.trim()))) setTyped('');
+  }
+
+  function choose(names: string[]): void {
+    const dropped = chosen.find((name) => !names.includes(name));
+    if (dropped) onToggle(dropped, false);
+    else add(names);
+  }
+
+  // What was typed counts even if the person goes on without adding it.
+  const addOnLeaving = useEffectEvent(addTyped);
+  useEffect(() => () => addOnLeaving(), []);
+
+  return (
+    <>
+      <CheckChips
+        hideLabel
+        label={label}
+        value={chosen}
+        onChange={choose}
+        options={[...options].map((value) => ({ value, label: value }))}
+      />
+      <View style={{ flexDirection: 'row', gap: 4 }}>
+        <TextInput
+          label={inputLabel}
+          hint={hint}
+          error={refusal && errorText(refusal, language)}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={addTyped}
+          blurOnSubmit={false}
+          style={{ flex: 1 }}
+        />
+        <View style={{ paddingTop: 9 }}>
+          <IconButton
+            icon="plus-circle"
+            color={colors.primary}
+            label={t('addNamed', { name: inputLabel })}
+            onPress={addTyped}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
