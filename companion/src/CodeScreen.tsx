@@ -42,7 +42,9 @@ export function CodeScreen({ services, token, onRevoked, children }: Props): Rea
         edges={['top', 'left', 'right']}
         style={[styles.header, { backgroundColor: colors.frame }]}
       >
-        <Logo size={large ? 44 : 28} color={colors.onFrame} />
+        <View>
+          <Logo size={large ? 44 : 28} color={colors.onFrame} />
+        </View>
         <Text
           role="heading"
           variant={large ? 'displaySmall' : 'titleLarge'}

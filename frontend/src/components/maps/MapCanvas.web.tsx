@@ -1,5 +1,6 @@
 /// <reference types="expo/types/global.d.ts" />
 import 'leaflet/dist/leaflet.css';
+import './MapCanvas.css';
 import { fonts, layout, useTheme } from '@batente/ui';
 import * as Leaflet from 'leaflet';
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -21,15 +22,24 @@ const OPTIONS: Leaflet.MapOptions = {
   scrollWheelZoom: false,
 };
 
-/** Squares that move with the map, so that dragging it shows even with no streets. */
-class Grid extends Leaflet.GridLayer {
-  override createTile(): HTMLElement {
-    const tile = document.createElement('div');
-    const lines = (direction: string): string =>
-      `linear-gradient(to ${direction}, var(--grid) 1px, transparent 1px) 0 0 / 32px 32px`;
-    tile.style.background = `${lines('right')}, ${lines('bottom')}`;
-    return tile;
-  }
+function groundLayer(tilesUrl?: string | null): Leaflet.Layer {
+  if (!tilesUrl) return Leaflet.gridLayer({ className: 'site-grid' });
+  // Many tile servers refuse a request that does not say which site it comes from.
+  return Leaflet.tileLayer(tilesUrl, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' });
+}
+
+function fenceLayer(centre: Leaflet.LatLngTuple, radius: number): Leaflet.Layer {
+  const icon = Leaflet.divIcon({ className: 'site-pin', iconSize: [24, 24], iconAnchor: [12, 29] });
+  return Leaflet.layerGroup([
+    Leaflet.circle(centre, {
+      radius,
+      className: 'site-radius',
+      weight: 2,
+      fillOpacity: 0.16,
+      interactive: false,
+    }),
+    Leaflet.marker(centre, { icon, interactive: false, keyboard: false }),
+  ]);
 }
 
 function useLayer(map: Leaflet.Map | undefined, layer: Leaflet.Layer | null): void {
@@ -62,28 +72,12 @@ export function MapCanvas({ fence, view, tiles, onPick }: MapCanvasProps): React
   const pick = useEffectEvent(({ latlng }: Leaflet.LeafletMouseEvent) => onPick(latlng.wrap()));
   useEffect(() => void map?.on('click', (event) => pick(event)), [map]);
 
-  // Many tile servers refuse a request that does not say which site it comes from.
-  const url = tiles?.url;
-  useLayer(
-    map,
-    useMemo(
-      () => (url ? Leaflet.tileLayer(url, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' }) : new Grid()),
-      [url],
-    ),
-  );
-
-  // Street tiles stay light in dark mode.
-  const color = url ? colors.frame : colors.primary;
-  const { lat, lng, radiusM } = fence ?? {};
-  const pinAndCircle = useMemo(() => {
-    if (lat === undefined || lng === undefined || !radiusM) return null;
-    const look = { fillColor: color, interactive: false };
-    return Leaflet.layerGroup([
-      Leaflet.circle([lat, lng], { ...look, radius: radiusM, color, weight: 2, fillOpacity: 0.16 }),
-      Leaflet.circleMarker([lat, lng], { ...look, radius: 9, color: colors.surface, fillOpacity: 1 }),
-    ]);
-  }, [lat, lng, radiusM, color, colors.surface]);
-  useLayer(map, pinAndCircle);
+  const tilesUrl = tiles?.url;
+  const { lat = 0, lng = 0, radiusM } = fence ?? {};
+  const ground = useMemo(() => groundLayer(tilesUrl), [tilesUrl]);
+  const pinAndRadius = useMemo(() => (radiusM ? fenceLayer([lat, lng], radiusM) : null), [lat, lng, radiusM]);
+  useLayer(map, ground);
+  useLayer(map, pinAndRadius);
 
   const style = {
     position: 'absolute',
@@ -93,6 +87,10 @@ export function MapCanvas({ fence, view, tiles, onPick }: MapCanvasProps): React
     cursor: 'crosshair',
     fontFamily: fonts.semibold,
     '--grid': colors.outlineVariant,
+    '--paper': colors.surface,
+    '--ink': colors.onSurfaceVariant,
+    // Street tiles stay light in dark mode.
+    '--site': tilesUrl ? colors.frame : colors.primary,
   } as const;
   return (
     <>

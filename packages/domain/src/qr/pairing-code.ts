@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { line } from '../api/fields.ts';
 
 // Nothing here is mistaken for another character. Ten of them make 49 bits, too many to guess before a code expires.
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -14,10 +14,7 @@ export function newPairingCode(randomBelow: (limit: number) => number): string {
 }
 
 /** Takes a code in either case and with any spacing, and gives it as HR's screen shows it. */
-export const pairingCode = z
-  .string()
-  .trim()
-  .min(1)
+export const pairingCode = line(40)
   .overwrite((typed) => typed.toUpperCase().replace(/[^0-9A-Z]/g, ''))
   .refine((characters) => characters.length === LENGTH, 'pairing_code_length')
   .overwrite(inTwoGroups);

@@ -8,11 +8,11 @@ const PLACES_IN_A_LINK = [
   `^.*!3d${DECIMAL}!4d${DECIMAL}`,
   `lat=${DECIMAL}&m?(?:lon|lng)=${DECIMAL}`,
   `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${DECIMAL},${DECIMAL}`,
-  `${DECIMAL}[,/~]${DECIMAL}`,
+  `${DECIMAL}(?:[,/~]|%7E)${DECIMAL}`,
 ].map((pattern) => new RegExp(pattern));
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)(?![\d.])`;
-const ANGLE = `([+-]?)${NUMBER}(?:°(?:${NUMBER}'(?:${NUMBER}")?)?)?`;
+const ANGLE = `([+-]?)${NUMBER}(?:°(?:${NUMBER}'(?:${NUMBER}(?:"|(?=;)))?)?)?`;
 const GAP = String.raw`[\s,;/:=()[\]]*`;
 const TWO_ANGLES = new RegExp(`^${GAP}${ANGLE}${GAP}${ANGLE}${GAP}$`);
 
@@ -24,7 +24,7 @@ function placeInLink(link: string): Coordinates | null {
 
 /** One spelling for each sign that keyboards, word processors and web pages write in several. */
 function withPlainSigns(text: string): string {
-  return (text.includes('.') ? text : text.replace(/(\d+),(\d+)/g, '$1.$2'))
+  return (/\d\.\d/.test(text) ? text : text.replace(/(\d+),(\d+)/g, '$1.$2'))
     .toUpperCase()
     .replace(/[-−–—]\s*/g, '-')
     .replace(/\s*[°º˚]\s*/g, '°')
@@ -42,7 +42,7 @@ function degreesOf([sign, whole, minutes = '0', seconds = '0']: string[], hemisp
 }
 
 function placeInText(typed: string): Coordinates | null {
-  const text = withPlainSigns(typed).replace(/LAT(ITUDE)?|LONG?(ITUDE)?|LNG/g, ';');
+  const text = withPlainSigns(typed).replace(/(LAT|LONG?|LNG)(ITUDE|\.)?/g, ';');
   const hemispheres = text.replace(/[^NSEWLO]/g, '');
   const angles = TWO_ANGLES.exec(text.replace(/[NSEWLO]/g, ';'));
   if (!angles || !/^([NS][EWLO]|[EWLO][NS])?$/.test(hemispheres)) return null;
