@@ -1,7 +1,7 @@
 import { ThemeProvider } from '@batente/ui';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MessageHost } from './components/modals/MessageHost';
 import { Root } from './navigation/Root';
@@ -19,7 +19,7 @@ function StartedApp({ runtime, children }: { runtime: AppRuntime; children: Reac
   const appearance = useStore(runtime.preferences, (preferences) => preferences.appearance);
   const { EngineHost } = runtime.services;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <View style={{ flex: 1 }}>
       <AppContext value={runtime}>
         <I18nextProvider i18n={runtime.i18n}>
           <ThemeProvider appearance={appearance}>
@@ -30,7 +30,7 @@ function StartedApp({ runtime, children }: { runtime: AppRuntime; children: Reac
           </ThemeProvider>
         </I18nextProvider>
       </AppContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

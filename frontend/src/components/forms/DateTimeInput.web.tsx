@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, SyntheticEvent } from 'react';
 import { useBrowserInputStyle } from './browser-input-style';
 import type { DateTimeInputProps } from './control-props';
 import { Outline } from './Outline';
+
+// The browser reports a half-typed date or 31 February as empty, which an optional field would save as none.
+const UNFINISHED = 'unfinished';
 
 export function DateTimeInput({
   mode,
@@ -10,6 +13,10 @@ export function DateTimeInput({
   spokenLabel,
   ...outline
 }: DateTimeInputProps): ReactNode {
+  function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
+    const typed = input.validity.badInput ? UNFINISHED : input.value;
+    if (typed !== value) onChange(typed);
+  }
   return (
     <Outline {...outline}>
       <input
@@ -17,8 +24,9 @@ export function DateTimeInput({
         aria-label={spokenLabel ?? outline.label}
         aria-invalid={Boolean(outline.error)}
         max={mode === 'date' ? '2199-12-31' : undefined}
-        value={value}
-        onChange={(event) => onChange(event.target.value)}
+        value={value === UNFINISHED ? '' : value}
+        onChange={report}
+        onBlur={report}
         style={useBrowserInputStyle()}
       />
     </Outline>

@@ -8,6 +8,7 @@ import { Toggle } from '../../components/forms/Toggle';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { Row } from '../../components/layouts/Row';
+import { MyDataCard } from '../../components/profiles/MyDataCard';
 import { Quiet } from '../../components/Quiet';
 import { useSignOut, useUpdateCompany, useUpdatePreferences } from '../../hooks/account';
 import type { ScreenProps } from '../../navigation/screen';
@@ -84,6 +85,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           </Row>
         </Card>
       )}
+      <MyDataCard />
       <Button kind="outlined" tone="error" icon="logout" onPress={signOut}>
         {t('common:signOut')}
       </Button>
