@@ -39,7 +39,7 @@ export function takeMailFrom(sent: Mail[], to: string, subject: RegExp) {
 export async function startTestServer({
   webApp,
   variables,
-}: { webApp?: 'dev/app' | 'frontend'; variables?: Record<string, string> } = {}) {
+}: { webApp?: string; variables?: Record<string, string> } = {}) {
   const database = await createThrowawayDatabase();
   const settings = devSettings({ DATABASE_URL: database.url, ...variables });
   const mailbox = createMailbox();

@@ -1,0 +1,77 @@
+import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { expect, test } from '@playwright/test';
+import { projectPath } from '../../scripts/expo.ts';
+import { field, openDevice, signIn, text } from '../support/chromium.ts';
+import { createCompany, facePunch } from '../support/company.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+
+// A copy of the production build, which a test may replace with a newer version.
+let project: string;
+let server: TestServer;
+
+test.describe.configure({ mode: 'default' });
+
+test.beforeAll(async () => {
+  await mkdir(projectPath('test-results'), { recursive: true });
+  project = await mkdtemp(projectPath('test-results/app-'));
+  await cp(projectPath('frontend/dist/web'), join(project, 'dist/web'), { recursive: true });
+  server = await startTestServer({ webApp: relative(projectPath(), project) });
+});
+
+test.afterAll(async () => {
+  await server.stop();
+  await rm(project, { recursive: true });
+});
+
+async function rewrite(name: string, from: RegExp, to: string) {
+  const path = join(project, 'dist/web', name);
+  await writeFile(path, (await readFile(path, 'utf8')).replace(from, to));
+  await rm(`${path}.gz`);
+}
+
+test('Sign-in needs under 1 MB of compressed JavaScript, and no engine', async ({ browser }) => {
+  const { page, faults } = await openDevice(browser, server.url, { serviceWorkers: 'block' });
+  await page.goto('/');
+  await expect(field(page, 'E-mail')).toBeVisible();
+  const loaded = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map((entry) => entry.toJSON()),
+  );
+  const scriptBytes = loaded
+    .filter(({ name }) => name.endsWith('.js'))
+    .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0);
+
+  expect(scriptBytes).toBeGreaterThan(0);
+  expect(scriptBytes).toBeLessThan(1_000_000);
+  expect(loaded.filter(({ name }) => name.includes('/vendor/') && !name.endsWith('.ttf'))).toEqual([]);
+  expect(faults).toEqual([]);
+  await page.context().close();
+});
+
+test('a new web version replaces the cached one and keeps the queue', async ({ browser }) => {
+  const ana = await (await createCompany(server)).addEmployee();
+  const { page, faults } = await openDevice(browser, server.url);
+  await page.goto('/receipts');
+  await signIn(page, server, ana.email);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await page.context().route('**/punches/sync', (route) => route.abort());
+  const punch = facePunch(new Date());
+  await page.evaluate(
+    ([key, entry]) => localStorage.setItem(key, entry),
+    [`punch:${ana.id}:${punch.id}`, JSON.stringify({ format: 1, punch, state: 'pending' })],
+  );
+
+  await rewrite('index.html', /<head>/, '<head><meta name="newer-version">');
+  await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, '$1newer');
+  await expect(async () => {
+    await page.reload();
+    await expect(page.locator('meta[name=newer-version]')).toBeAttached({ timeout: 3000 });
+  }).toPass();
+  await expect(text(page, 'pending sync')).toBeVisible();
+
+  await page.context().unrouteAll();
+  await expect(text(page, 'NSR 1')).toBeVisible();
+  expect(faults).toEqual([]);
+  await page.context().close();
+});
