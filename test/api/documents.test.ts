@@ -172,7 +172,7 @@ test('each count is the length of its list, and deactivated people leave both', 
 test('the list is searched by person and type together, and pages by name', async () => {
   const items = [{ docType: 'Título de eleitor' }, { docType: 'Certificado NR-35' }];
   const { hr, addCandidate } = await setUp(items);
-  await askFor(hr, await addCandidate({ name: 'João Lima' }), items);
+  await askFor(hr, await addCandidate({ name: 'João Henrique' }), items);
   async function find(search, cursor?) {
     const { items, nextCursor } = await hr.api.listDocuments({ query: { search, cursor, limit: 1 } });
     const found = items.map(({ personName, docType }) => personName[0] + docType[0]);
@@ -181,6 +181,7 @@ test('the list is searched by person and type together, and pages by name', asyn
   expect(await find('')).toEqual(['AT', 'AC', 'JT', 'JC']);
   expect(await find('TITULO')).toEqual(['AT', 'JT']);
   expect(await find('nr-35  joao')).toEqual(['JC']);
+  expect(await find('nr')).toEqual(['AC', 'JC']);
   expect(await find('%')).toEqual([]);
 });
 

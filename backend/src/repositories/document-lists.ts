@@ -6,6 +6,7 @@ import {
   type DocumentScope,
   type DocumentsQuery,
   EXPIRY_WARNING_DAYS,
+  foldForSearch,
   type Page,
 } from '@batente/domain';
 import { and, between, count, eq, gte, inArray, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
@@ -53,6 +54,12 @@ function statusOn(today: string): { state: SQL<DocumentRequest['state']>; expiri
   };
 }
 
+/** Stricter than a search of people, so that the type "RG" does not also find all that Sérgio has. */
+function hasNameStarting(companyId: string, word: string): SQL {
+  return sql`${requests.personId} in (
+    select id from people where company_id = ${companyId} and strpos(' ' || sort_name, ${` ${foldForSearch(word)}`}) > 0)`;
+}
+
 /** Every word is in the person's name or in the document's type. Types are few, so they are looked up first. */
 async function matchesWords(db: Database, companyId: string, search = ''): Promise<SQL | undefined> {
   const conditions = [];
@@ -63,7 +70,11 @@ async function matchesWords(db: Database, companyId: string, search = ''): Promi
       .innerJoin(checklists, eq(checklists.id, checklistItems.checklistId))
       .where(and(eq(checklists.companyId, companyId), matchesSearch(checklistItems.searchText, word)));
     const itemIds = items.map((item) => item.id);
-    conditions.push(or(inArray(requests.itemId, itemIds), matchesSearch(people.searchText, word)));
+    conditions.push(
+      itemIds.length > 0
+        ? or(inArray(requests.itemId, itemIds), hasNameStarting(companyId, word))
+        : matchesSearch(people.searchText, word),
+    );
   }
   return and(...conditions);
 }
@@ -135,10 +146,14 @@ export async function pageOfRequests(
   day: CompanyDay,
   query: DocumentsQuery,
 ): Promise<Page<RequestRow>> {
-  const paging = keyset([people.sortName, people.id, requests.sequence], 'asc', query);
+  const byPerson = [people.sortName, people.id];
+  const paging = keyset([...byPerson, requests.sequence], 'asc', query);
+  // The same position in terms of people alone, which their index can jump to.
+  const fromPerson = keyset([...byPerson, sql`${Number.MAX_SAFE_INTEGER}::bigint`], 'asc', query).after;
   const condition = and(
     await inScope(db, day, query),
     query.state && filtersOn(day.today)[query.state],
+    fromPerson,
     paging.after,
   );
   const rows = await selectRequests(db, day.today, condition, paging);

@@ -105,6 +105,7 @@ export async function ownDocuments(context: Context, person: Actor): Promise<Doc
   const day = dayOf(context, person);
   const { items } = await pageOfRequests(context.db, day, { personId: person.id, limit: 100_000 });
   const documents = [];
+  // Parsing drops the columns that are no part of a document.
   for (const request of items)
     documents.push(routes.getDocument.response.parse(await withFiles(context, day, request)));
   return documents;

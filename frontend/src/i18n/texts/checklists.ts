@@ -74,7 +74,7 @@ export const checklists = defineTexts(
     optional: 'Opcional',
     validityDays: 'Validade em dias',
     validityHint:
-      'A validade em dias vale quando o documento não traz data de validade. Deixe vazia se ele não vence.',
+      'A validade em dias é usada quando o documento não traz a data. Deixe vazia se ele não vence.',
     validFor_one: 'vale por 1 dia',
     validFor_other: 'vale por {{count, number}} dias',
     addItem: 'Adicionar documento',

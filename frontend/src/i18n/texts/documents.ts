@@ -97,7 +97,7 @@ export const documents = defineTexts(
       accepted: 'Aceitos',
       expired: 'Vencidos',
       expiring: 'Vencem em 30 dias',
-      all: 'Todos',
+      all: 'Total',
     },
     fields: { number: 'Número do documento', issuedOn: 'Data de emissão', expiresOn: 'Data de validade' },
     notGiven: 'Não consta',

@@ -40,7 +40,7 @@ export function ChecklistForm({ checklist, save }: Props): ReactNode {
   });
   const { control } = form;
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'items' });
-  const isBlank = !checklist && fields.length === 1 && !form.watch('items.0.docType');
+  const isBlank = fields.length === 1 && !form.watch('items.0.docType');
 
   function startFromHiring(): void {
     const { name, items } = hiringChecklist(language);
@@ -51,6 +51,11 @@ export function ChecklistForm({ checklist, save }: Props): ReactNode {
 
   return (
     <FormBody form={form}>
+      {!checklist && (
+        <Button kind="outlined" icon="playlist-check" disabled={!isBlank} onPress={startFromHiring}>
+          {t('useHiring')}
+        </Button>
+      )}
       <TextField control={control} name="name" label={t('name')} />
       <Quiet>{t('validityHint')}</Quiet>
       {fields.map(({ id }, index) => (
@@ -84,11 +89,6 @@ export function ChecklistForm({ checklist, save }: Props): ReactNode {
       {fields.length < MAX_CHECKLIST_ITEMS && (
         <Button kind="outlined" icon="plus" onPress={() => append(BLANK_ITEM)}>
           {t('addItem')}
-        </Button>
-      )}
-      {isBlank && (
-        <Button kind="outlined" icon="playlist-check" onPress={startFromHiring}>
-          {t('useHiring')}
         </Button>
       )}
       {Boolean(checklist?.peopleCount) && <Notice>{t('editNotice')}</Notice>}

@@ -13,7 +13,7 @@ import { ListPage } from '../../components/lists/ListPage';
 import { SearchBar } from '../../components/lists/SearchBar';
 import { PersonPicker } from '../../components/modals/PersonPicker';
 import { Quiet } from '../../components/Quiet';
-import { itemOf, useFreshOnOpening } from '../../hooks/api';
+import { itemOf } from '../../hooks/api';
 import {
   useAssignChecklist,
   useChecklistPeople,
@@ -136,8 +136,11 @@ export function ChecklistScreen({ route: { params } }: ScreenProps<'Checklist'>)
   const { t } = useTranslation(['checklists', 'common']);
   const [search, setSearch] = useState('');
   const people = useChecklistPeople(params.id, useSettled(search));
+  const query = itemOf(useChecklists(), params.id);
+  // A checklist that was just added is not missing: the list that holds it is still on its way.
+  const error = query.isFetching ? null : query.error;
   return (
-    <QueryView query={itemOf(useFreshOnOpening(useChecklists()), params.id)}>
+    <QueryView query={{ ...query, error }}>
       {(checklist) => (
         <ListPage
           heading={checklist.name}

@@ -14,7 +14,7 @@ import { useMessages } from '../../hooks/messages';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { carryOn } from '../../services/storage';
 import { DocumentFiles } from './DocumentFiles';
-import { RejectionNotice, RequestChips } from './statuses';
+import { RejectionInset, RequestChips } from './statuses';
 
 interface RejectProps {
   name: string;
@@ -86,7 +86,7 @@ export function DocumentReviewScreen({ navigation, route }: ScreenProps<'Documen
               intro={`${document.personName} · ${document.checklistName}`}
             />
             <RequestChips request={document} />
-            <RejectionNotice request={document} />
+            <RejectionInset request={document} />
             {document.files.length === 0 && (
               <Quiet>{t('review.notSent', { name: document.personName })}</Quiet>
             )}

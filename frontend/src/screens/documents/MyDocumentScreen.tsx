@@ -8,7 +8,7 @@ import { useDocument } from '../../hooks/documents';
 import type { ScreenProps } from '../../navigation/screen';
 import { DocumentFiles } from './DocumentFiles';
 import { SendDocumentForm } from './SendDocumentForm';
-import { RejectionNotice, RequestChips } from './statuses';
+import { RejectionInset, RequestChips } from './statuses';
 
 function NextStep({ document }: { document: DocumentDetail }): ReactNode {
   const { t } = useTranslation('documents');
@@ -35,7 +35,7 @@ export function MyDocumentScreen({ route }: ScreenProps<'MyDocument'>): ReactNod
           <>
             <PageOpening heading={document.docType} intro={document.checklistName} />
             <RequestChips request={document} />
-            <RejectionNotice request={document} />
+            <RejectionInset request={document} />
             <NextStep document={document} />
             <DocumentFiles document={document} />
           </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { Fact } from '../../components/lists/Fact';
 import { ItemHeading } from '../../components/lists/ItemHeading';
-import { RejectionNotice, RequestChips, STATUS_LOOKS } from './statuses';
+import { RejectionInset, RequestChips, STATUS_LOOKS } from './statuses';
 
 interface Props {
   request: DocumentRequest;
@@ -31,7 +31,7 @@ export function RequestCard({ request, byPerson, onPress }: Props): ReactNode {
           {t(state === 'expired' ? 'wasValidUntil' : 'validUntil', { date: formatDate(expiresOn) })}
         </Fact>
       )}
-      <RejectionNotice request={request} />
+      <RejectionInset request={request} />
     </Card>
   );
 }

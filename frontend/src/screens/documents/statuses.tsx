@@ -1,7 +1,9 @@
 import type { DocumentFile, DocumentFilter, DocumentRequest } from '@batente/domain';
-import { type IconName, Notice, type Tone } from '@batente/ui';
+import { type IconName, type Tone, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { Row } from '../../components/layouts/Row';
 import { StatusChip } from '../../components/StatusChip';
 
@@ -37,12 +39,19 @@ export function RequestChips({ request }: { request: DocumentRequest }): ReactNo
   );
 }
 
-export function RejectionNotice({ request: { state, comment } }: { request: DocumentRequest }): ReactNode {
+/** Not a `Notice`, which is an alert: in a list, a screen reader would call out every one. */
+export function RejectionInset({ request: { state, comment } }: { request: DocumentRequest }): ReactNode {
   const { t } = useTranslation('documents');
+  const { ink, fill } = useTheme().tones.error;
   if (!comment) return null;
   return (
-    <Notice tone="error" title={t(state === 'pending' ? 'fileRejected' : 'renewalRejected')}>
-      {comment}
-    </Notice>
+    <View style={{ gap: 2, padding: 12, borderRadius: 8, backgroundColor: fill }}>
+      <Text variant="titleSmall" style={{ color: ink }}>
+        {t(state === 'pending' ? 'fileRejected' : 'renewalRejected')}
+      </Text>
+      <Text variant="bodyMedium" style={{ color: ink }}>
+        {comment}
+      </Text>
+    </View>
   );
 }

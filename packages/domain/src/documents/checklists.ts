@@ -20,13 +20,13 @@ export function matchChecklistItems(
 }
 
 const HIRING_ITEMS: (Translated & { required: boolean; validityDays?: number })[] = [
-  { en: 'Identity card (RG or CIN)', pt: 'Documento de identidade (RG ou CIN)', required: true },
+  { en: 'Identity card (RG or CIN)', pt: 'Identidade (RG ou CIN)', required: true },
   { en: 'CPF', pt: 'CPF', required: true },
   { en: 'Work card (CTPS)', pt: 'Carteira de trabalho (CTPS)', required: true },
   { en: 'Proof of address', pt: 'Comprovante de residência', required: true },
   {
-    en: 'Occupational health certificate (ASO)',
-    pt: 'Atestado de saúde ocupacional (ASO)',
+    en: 'Health certificate (ASO)',
+    pt: 'Atestado de saúde (ASO)',
     required: true,
     validityDays: 365,
   },
