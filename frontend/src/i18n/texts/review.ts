@@ -68,6 +68,7 @@ export const review = defineTexts(
       empty: 'No rejected punches',
       person_inactive: 'The person had been deactivated.',
       face_blocked: 'Face clock-in was blocked.',
+      qr_revoked: 'The device that showed the QR code had been revoked.',
     },
     check: {
       title: 'Verify records',
@@ -171,6 +172,7 @@ export const review = defineTexts(
       empty: 'Nenhuma marcação recusada',
       person_inactive: 'A pessoa estava desativada.',
       face_blocked: 'O ponto por rosto estava bloqueado.',
+      qr_revoked: 'O aparelho que mostrou o QR code estava revogado.',
     },
     check: {
       title: 'Verificar registros',

@@ -71,8 +71,8 @@ export function LedgerCheckScreen(): ReactNode {
       {progress?.finished && <Verdict result={progress} />}
       {progress?.finished === false && (
         <>
-          <View>
-            <ProgressBar aria-label={t('check.title')} progress={progress.soundUpTo / progress.lastNsr} />
+          <View aria-hidden>
+            <ProgressBar progress={progress.soundUpTo / progress.lastNsr} />
           </View>
           <Quiet centered>{t('check.progress', { done: progress.soundUpTo, total: progress.lastNsr })}</Quiet>
         </>

@@ -13,17 +13,17 @@ import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { momentText } from './moment-text';
 
+/** The usual words for these tell the reader to contact HR. */
+const REWORDED = ['person_inactive', 'face_blocked', 'qr_revoked'] as const;
+
 function RejectedCard({ punch }: { punch: RejectedPunch }): ReactNode {
   const { t } = useTranslation('review');
   const language = useLanguage();
   const navigation = useScreenNavigation();
   const { timezone } = useAccount().company;
   const { error, method, at } = punch;
-  // The usual words for these two tell the reader to contact HR.
-  const reason =
-    error === 'person_inactive' || error === 'face_blocked'
-      ? t(`rejected.${error}`)
-      : errorText(error, language);
+  const reworded = REWORDED.find((code) => code === error);
+  const reason = reworded ? t(`rejected.${reworded}`) : errorText(error, language);
   return (
     <Card onPress={() => navigation.navigate('Employee', { id: punch.personId })}>
       <ItemHeading
