@@ -160,6 +160,8 @@ export async function seedHistory(context: Context, { hr, employees, sites }: De
     );
     const endedCount = scheduled.filter(({ day }) => day.ended).length;
     for (const [index, { day, shift }] of scheduled.entries()) {
+      // The test login's punches of today are for whoever tries the demo to make.
+      if (position === 0 && day.date === today) continue;
       const story = STORIES.find(
         (each) => each.employee === position && each.shiftsAgo.includes(endedCount - index),
       );

@@ -46,11 +46,11 @@ export function dayLetter(
     incomplete: {
       en: {
         subject: `A punch is missing on ${day}`,
-        text: 'One entry has no exit, so those hours are not counted. You can justify the day and add the forgotten time.',
+        text: 'The day’s punches do not pair up, so some hours are not counted. You can justify the day and add the forgotten time.',
       },
       pt: {
         subject: `Marcação faltando em ${day}`,
-        text: 'Uma entrada ficou sem saída, e essas horas não foram contadas. Você pode justificar o dia e incluir o horário esquecido.',
+        text: 'As marcações do dia não formam pares, e parte das horas não foi contada. Você pode justificar o dia e incluir o horário esquecido.',
       },
     },
   };

@@ -1,6 +1,76 @@
 import { defineTexts } from '../define-texts';
 
 export const dashboard = defineTexts(
-  { title: 'Dashboard', todaysPunches: 'Today’s punches', noPunches: 'Nobody has clocked in today' },
-  { title: 'Painel', todaysPunches: 'Marcações de hoje', noPunches: 'Ninguém bateu ponto hoje' },
+  {
+    title: 'Dashboard',
+    attendance: 'Attendance',
+    recent: 'Last 14 days',
+    todaysPunches: 'Today’s punches',
+    noPunches: 'Nobody has clocked in today',
+    figures: {
+      present: 'Present',
+      late: 'Late',
+      notYetIn: 'Not yet in',
+      absent: 'Absences',
+      incomplete: 'Incomplete days',
+      flagged: 'Flagged punches',
+    },
+    lists: {
+      present: 'They have clocked in today, or on a night shift that is still running.',
+      late: 'Their first punch today came after the tolerance.',
+      notYetIn: 'They have a shift today and no punch yet.',
+      absent: 'Working days with no punch and no approved justification, in the last 14 days.',
+      incomplete: 'Days with an entry that has no exit, in the last 14 days.',
+      empty: 'Nobody is on this list',
+    },
+    chart: {
+      onTime: 'On time',
+      late: 'Late',
+      absent: 'Absent',
+      day: '{{date}}: {{onTime}} on time, {{late}} late, {{absent}} absent',
+    },
+    setUp: {
+      title: 'Set up your company',
+      done: 'Done',
+      sites: { title: 'Add a site', text: 'Punches made away from it are flagged.' },
+      schedules: { title: 'Add a schedule', text: 'Lateness and absences are judged by its hours.' },
+      employees: { title: 'Add your employees', text: 'Each gets an invitation by e-mail.' },
+    },
+  },
+  {
+    title: 'Painel',
+    attendance: 'Frequência',
+    recent: 'Últimos 14 dias',
+    todaysPunches: 'Marcações de hoje',
+    noPunches: 'Ninguém bateu ponto hoje',
+    figures: {
+      present: 'Presentes',
+      late: 'Atrasados',
+      notYetIn: 'Ainda não chegaram',
+      absent: 'Faltas',
+      incomplete: 'Dias incompletos',
+      flagged: 'Marcações com alerta',
+    },
+    lists: {
+      present: 'Bateram ponto hoje ou em um turno da noite que ainda não terminou.',
+      late: 'A primeira marcação de hoje veio depois da tolerância.',
+      notYetIn: 'Têm jornada hoje e ainda não bateram ponto.',
+      absent: 'Dias de trabalho sem marcação nem justificativa aprovada, nos últimos 14 dias.',
+      incomplete: 'Dias com uma entrada sem saída, nos últimos 14 dias.',
+      empty: 'Ninguém nesta lista',
+    },
+    chart: {
+      onTime: 'No horário',
+      late: 'Atrasos',
+      absent: 'Faltas',
+      day: '{{date}}: no horário {{onTime}}, atrasos {{late}}, faltas {{absent}}',
+    },
+    setUp: {
+      title: 'Configure a sua empresa',
+      done: 'Feito',
+      sites: { title: 'Cadastre um local', text: 'Marcações feitas longe dele recebem um alerta.' },
+      schedules: { title: 'Cadastre uma escala', text: 'Atrasos e faltas seguem os horários dela.' },
+      employees: { title: 'Cadastre os funcionários', text: 'Cada um recebe um convite por e-mail.' },
+    },
+  },
 );

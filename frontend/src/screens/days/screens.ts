@@ -1,15 +1,77 @@
-import { HR } from '@batente/domain';
+import { type AttendanceFigure, HR, STAFF } from '@batente/domain';
+import { usePendingJustificationCount } from '../../hooks/justifications';
 import type { Screens } from '../../navigation/screen';
+import { AttendanceScreen } from '../dashboard/AttendanceScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { HolidaysScreen } from '../holidays/HolidaysScreen';
+import { NewHolidayScreen } from '../holidays/NewHolidayScreen';
+import { JustificationsScreen } from '../justifications/JustificationsScreen';
+import { DayScreen } from './DayScreen';
+import { TimelineScreen } from './TimelineScreen';
 
-export type DayParams = { Dashboard: undefined };
+export type DayParams = {
+  Timeline: { personId?: string; from?: string; to?: string } | undefined;
+  Day: { personId: string; date: string };
+  Dashboard: undefined;
+  Attendance: { figure: AttendanceFigure };
+  Justifications: undefined;
+  Holidays: { year?: string } | undefined;
+  NewHoliday: undefined;
+};
 
 export const dayScreens: Screens<DayParams> = {
+  Timeline: {
+    path: 'timeline',
+    title: 'timeline:title',
+    component: TimelineScreen,
+    access: STAFF,
+    drawer: { group: 'personal', order: 20, icon: 'timeline-clock-outline' },
+  },
+  Day: {
+    path: 'timeline/:personId/:date',
+    title: 'timeline:day.title',
+    component: DayScreen,
+    access: STAFF,
+    parent: 'Timeline',
+  },
   Dashboard: {
     path: 'dashboard',
     title: 'dashboard:title',
     component: DashboardScreen,
     access: HR,
     drawer: { group: 'management', order: 10, icon: 'view-dashboard-outline' },
+  },
+  Attendance: {
+    path: 'dashboard/:figure',
+    title: 'dashboard:attendance',
+    component: AttendanceScreen,
+    access: HR,
+    parent: 'Dashboard',
+  },
+  Justifications: {
+    path: 'justifications',
+    title: 'justifications:title',
+    component: JustificationsScreen,
+    access: HR,
+    drawer: {
+      group: 'management',
+      order: 40,
+      icon: 'text-box-check-outline',
+      useCount: usePendingJustificationCount,
+    },
+  },
+  Holidays: {
+    path: 'holidays',
+    title: 'holidays:title',
+    component: HolidaysScreen,
+    access: HR,
+    drawer: { group: 'management', order: 100, icon: 'calendar-star' },
+  },
+  NewHoliday: {
+    path: 'holidays/new',
+    title: 'holidays:add',
+    component: NewHolidayScreen,
+    access: HR,
+    parent: 'Holidays',
   },
 };
