@@ -16,7 +16,7 @@ export const plainPhoto = (width = 640, height = 480) =>
 
 /** A JPEG of over 15 MB: grain is what a camera's files are made of. */
 export function hugePhotoBytes() {
-  const raw = { width: 4600, height: 3450, channels: 1 } as const;
+  const raw = { width: 5000, height: 3750, channels: 1 } as const;
   return sharp(randomBytes(raw.width * raw.height), { raw })
     .jpeg({ quality: 97 })
     .toBuffer();
