@@ -24,7 +24,7 @@ export function useFaceReadiness(): FaceReadiness {
   const gate = useStore(faceGate.store, (state) => state.gate);
   const now = useServerNow();
 
-  const { data: template, isPending } = useQuery({
+  const { data: template, isFetched } = useQuery({
     queryKey: ['faceTemplate', faceEnrolledAt],
     async queryFn() {
       const kept = await readTemplate(secrets, id);
@@ -39,7 +39,7 @@ export function useFaceReadiness(): FaceReadiness {
 
   if (isBlocked(gate, now)) return { status: 'blocked' };
   if (!faceEnrolledAt) return { status: 'notEnrolled' };
-  if (!template) return { status: isPending ? 'loading' : 'templateMissing' };
+  if (!template) return { status: isFetched ? 'templateMissing' : 'loading' };
   return template.engine && template.engine !== faceEngine.name
     ? { status: 'otherEngine' }
     : { status: 'ready', template };

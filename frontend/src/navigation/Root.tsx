@@ -1,7 +1,10 @@
+import { canClockIn } from '@batente/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccountQuery } from '../hooks/account';
+import { useFaceReadiness } from '../hooks/faces';
+import { useClockSetup } from '../hooks/punches';
 import { AccountContext, PersonContext, useAppRuntime } from '../runtime/contexts';
 import { type PersonRuntime, startPerson } from '../runtime/person-runtime';
 import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
@@ -9,6 +12,13 @@ import { CompanySetupScreen } from '../screens/account/CompanySetupScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { LoneScreen } from './LoneScreen';
 import { MainNavigator } from './MainNavigator';
+
+/** Fetches all that a punch needs, whichever screen is open: the signal may be gone by the time Clock is. */
+function ReadyToClockInOffline(): null {
+  useClockSetup();
+  useFaceReadiness();
+  return null;
+}
 
 function SignedIn(): ReactNode {
   const query = useAccountQuery();
@@ -26,6 +36,7 @@ function SignedIn(): ReactNode {
   }
   return (
     <AccountContext value={account}>
+      {canClockIn(person) && <ReadyToClockInOffline />}
       <MainNavigator key={person.role} firstScreen={justFounded ? 'Employees' : undefined} />
     </AccountContext>
   );

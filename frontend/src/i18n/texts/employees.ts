@@ -29,6 +29,7 @@ export const employees = defineTexts(
     allSites: 'All sites',
     sitesHint: 'With none chosen, every site is allowed.',
     hiredOn: 'Hired on',
+    records: 'Records',
     saveAndInvite: 'Save and send invitation',
     invited: 'Invitation sent',
     face: {
@@ -88,6 +89,7 @@ export const employees = defineTexts(
     allSites: 'Todos os locais',
     sitesHint: 'Sem nenhum marcado, todos os locais valem.',
     hiredOn: 'Admissão',
+    records: 'Registros',
     saveAndInvite: 'Salvar e enviar convite',
     invited: 'Convite enviado',
     face: {

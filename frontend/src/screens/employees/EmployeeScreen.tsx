@@ -15,6 +15,7 @@ import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { AccessCard } from './AccessCard';
 import { EmployeeChips } from './EmployeeChips';
 import { FaceCard } from './FaceCard';
+import { RecordsCard } from './RecordsCard';
 
 function DetailsCard({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation(['employees', 'common']);
@@ -58,6 +59,7 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactNode {
             <PageOpening heading={person.name} intro={person.email ?? undefined} />
             <EmployeeChips person={person} now={now} />
             <DetailsCard person={person} />
+            <RecordsCard person={person} />
             {person.active && canClockIn(person) && <FaceCard person={person} now={now} />}
             <AccessCard person={person} />
           </>
