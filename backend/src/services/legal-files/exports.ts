@@ -8,73 +8,23 @@ import {
   type LegalFileKind,
   type Page,
 } from '@batente/domain';
-import {
-  type Heading,
-  legalFileName,
-  type RawPunch,
-  workerColumn,
-  writeAcjef,
-  writeAfd,
-  writeAfdt,
-} from '@batente/domain/legal-files';
+import { type Heading, legalFileName, writeAcjef, writeAfd, writeAfdt } from '@batente/domain/legal-files';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../http/controller.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { findPunchMinutes } from '../../repositories/day-facts.ts';
-import {
-  findNumberedPeople,
-  type PunchColumns,
-  readOwnPunches,
-  surveyOwnPunches,
-} from '../../repositories/legal-files.ts';
+import { findNumberedPeople, surveyOwnPunches } from '../../repositories/legal-files.ts';
 import { loadDays, streamCompanyDays } from '../days/load.ts';
 import { loadScheduleTerms } from '../schedules.ts';
+import { streamOwnPunches } from './own-punches.ts';
 
-const NSRS_PER_BATCH = 10_000;
 const DAYS_PER_SUMMARY = 31;
 const MOST_INCOMPLETE_DAYS_LISTED = 200;
-
-/** Punches are only ever appended, so short reads up to a fixed NSR agree with each other, and none holds a connection. */
-async function* ownPunches(
-  { db }: Context,
-  companyId: string,
-  period: ExportPeriod,
-): AsyncGenerator<RawPunch[]> {
-  const { firstNsr, lastNsr } = await surveyOwnPunches(db, companyId, period);
-  function startReading(start: number): Promise<PunchColumns | undefined> {
-    const reading = readOwnPunches(
-      db,
-      companyId,
-      period,
-      start,
-      Math.min(start + NSRS_PER_BATCH - 1, lastNsr),
-    );
-    // If the download is abandoned, nobody awaits it.
-    reading.catch(() => undefined);
-    return reading;
-  }
-
-  let next = startReading(firstNsr);
-  const people = await findNumberedPeople(db, companyId);
-  const workers = new Map(people.map((person) => [person.id, workerColumn(person)]));
-  for (let start = firstNsr; start <= lastNsr; start += NSRS_PER_BATCH) {
-    const batch = await next;
-    next = startReading(start + NSRS_PER_BATCH);
-    yield (
-      batch?.nsrs.map((nsr, index) => ({
-        nsr,
-        minute: batch.minutes[index] as number,
-        zone: batch.zones[index] as string,
-        worker: workers.get(batch.personIds[index] as string) as string,
-      })) ?? []
-    );
-  }
-}
 
 type Writer = (context: Context, heading: Heading & { company: CompanyRow }) => AsyncIterable<Uint8Array>;
 
 const WRITERS: Record<LegalFileKind, Writer> = {
-  afd: (context, heading) => writeAfd(heading, ownPunches(context, heading.company.id, heading)),
+  afd: (context, heading) => writeAfd(heading, streamOwnPunches(context.db, heading.company, heading)),
   afdt: (context, heading) => writeAfdt(heading, streamCompanyDays(context, heading.company, heading)),
   async *acjef(context, heading) {
     const [people, termsOf] = await Promise.all([

@@ -9,7 +9,7 @@ import {
   toWallMinute,
 } from '@batente/domain';
 import { type Entry, type Listener, recorderOf, type Source } from '@batente/domain/legal-files';
-import type { Removal, StagedRecord } from '../../repositories/import-staging.ts';
+import type { Removal, StagedFile, StagedRecord } from '../../repositories/import-staging.ts';
 import { MOST_NAMED, type Roster, type Worker } from './roster.ts';
 
 /** Counts every remark about a line, and keeps the first ones. */
@@ -32,16 +32,18 @@ class Remarks<Code> {
 }
 
 /** Turns what the reader finds into records of the company's people, at true moments. */
-export class Intake implements Listener {
+export class Intake implements Listener, StagedFile {
   readonly errors = new Remarks<LineError>();
   readonly warnings = new Remarks<LineWarning>();
-  readonly sources: { recorder: string | null; recorderNumber: string }[] = [];
+  readonly sources: StagedFile['sources'] = [];
   readonly types = new Set<StagedRecord['type']>();
+  nsrsRise = true;
   firstDay = Infinity;
   lastDay = -Infinity;
   private records: StagedRecord[] = [];
   private readonly sourceByName = new Map<string, number>();
   private currentSource = 0;
+  private lastNsr = -1;
 
   constructor(
     private readonly roster: Roster,
@@ -106,7 +108,10 @@ export class Intake implements Listener {
   }
 
   private keep(record: StagedRecord): void {
-    this.types.add(record.type);
+    const { type, nsr = -1 } = record;
+    this.nsrsRise &&= nsr > this.lastNsr;
+    this.lastNsr = nsr;
+    this.types.add(type);
     this.records.push(record);
   }
 

@@ -3,14 +3,8 @@ import { LegalFileReader } from '@batente/domain/legal-files';
 import type pg from 'pg';
 import { databaseOn } from '../../db/connection.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
-import {
-  countStaged,
-  createStaging,
-  removeDuplicates,
-  removeRecordsOf,
-  stage,
-  type StagedRecord,
-} from '../../repositories/import-staging.ts';
+import { removeDuplicates, removeRecordsOf } from '../../repositories/import-removals.ts';
+import { countStaged, createStaging, stage, type StagedRecord } from '../../repositories/import-staging.ts';
 import type { ImportRow } from '../../repositories/imports.ts';
 import { findNumberedPeople, type Newcomer } from '../../repositories/legal-files.ts';
 import { loadScheduleTerms } from '../schedules.ts';
@@ -39,7 +33,7 @@ export async function reviewFile(
   const people = await findNumberedPeople(db, company.id);
   const roster = new Roster(people, await loadScheduleTerms(db, company.id), company.timezone, job.movingIn);
   const intake = new Intake(roster, company.cnpj);
-  const { errors, warnings, sources, types } = intake;
+  const { errors, warnings, sources } = intake;
   const reader = new LegalFileReader(intake);
 
   await createStaging(client);
@@ -50,8 +44,7 @@ export async function reviewFile(
   }
 
   errors.addRemoved(await removeRecordsOf(client, roster.strangerIds()), 'unknown_pis');
-  const recorders = sources.map((source) => source.recorder);
-  const duplicates = await removeDuplicates(client, company.id, recorders, types);
+  const duplicates = await removeDuplicates(client, company.id, intake);
   for (const removal of duplicates) warnings.addRemoved(removal, 'different_duplicate');
 
   const staged = await countStaged(client);

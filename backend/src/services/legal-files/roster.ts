@@ -44,18 +44,18 @@ export class Roster {
   find(column: string): Worker | null {
     const seen = this.workers.get(column);
     if (seen) return seen;
-    // A slice of a string keeps all of it in memory, so what is kept is copied.
-    const numbers = workerIn(structuredClone(column));
+    const numbers = workerIn(column);
     if (!numbers) return null;
     if (this.workers.size >= MOST_NAMED) throw new ApiError('import_file_too_varied');
     const worker = this.workers.get(workerColumn(numbers)) ?? this.meet(numbers);
-    this.workers.set(workerColumn(numbers), worker).set(structuredClone(column), worker);
+    this.workers.set(workerColumn(numbers), worker).set(column, worker);
     return worker;
   }
 
   declare(column: string, name: string): void {
     const worker = this.find(column);
     if (worker?.standing === 'unknown') worker.standing = 'newcomer';
+    // A slice of a string keeps all of it in memory, so what is kept is copied.
     if (worker && name) worker.name = structuredClone(name.replace(/ +/g, ' '));
   }
 
@@ -79,12 +79,14 @@ export class Roster {
 
   private meet(numbers: WorkerNumbers): Worker {
     const person = this.people.get(workerColumn(numbers));
-    const id = person?.id ?? randomUUID();
+    // A new id is twenty small strings until it is copied, and it is written out for every record.
+    const id = person?.id ?? structuredClone(randomUUID());
     const terms = this.termsOf(id);
     const calendar = this.calendars.get(terms) ?? createWorkCalendar(terms, this.companyZone);
     this.calendars.set(terms, calendar);
     const ifKnown = person?.role === 'candidate' ? 'candidate' : 'staff';
     const ifNew = this.movingIn ? 'newcomer' : 'unknown';
-    return { ...numbers, id, calendar, standing: person ? ifKnown : ifNew, name: '', firstDay: Infinity };
+    const { pis, cpf } = numbers;
+    return { pis, cpf, id, calendar, standing: person ? ifKnown : ifNew, name: '', firstDay: Infinity };
   }
 }

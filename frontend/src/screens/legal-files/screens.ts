@@ -1,5 +1,23 @@
+import { HR } from '@batente/domain';
 import type { Screens } from '../../navigation/screen';
+import { FilesScreen } from './FilesScreen';
+import { ImportScreen } from './ImportScreen';
 
-export type LegalFileParams = Record<never, never>;
+export type LegalFileParams = { Files: undefined; Import: { id: string } };
 
-export const legalFileScreens: Screens<LegalFileParams> = {};
+export const legalFileScreens: Screens<LegalFileParams> = {
+  Files: {
+    path: 'files',
+    title: 'legalFiles:title',
+    component: FilesScreen,
+    access: HR,
+    drawer: { group: 'management', order: 110, icon: 'file-swap-outline' },
+  },
+  Import: {
+    path: 'files/imports/:id',
+    title: 'legalFiles:import.title',
+    component: ImportScreen,
+    access: HR,
+    parent: 'Files',
+  },
+};

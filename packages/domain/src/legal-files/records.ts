@@ -132,10 +132,10 @@ export const isNumbered = (line: string): boolean => /^\d{9}[1-9]/.test(line);
 
 export function formOf(line: string, kind: LegalFileKind): RecordForm | LineError {
   const type = typeOf(line);
-  const isOfType = (each: RecordForm): boolean => each.kind === kind && each.type === type;
-  const found = (is671(line) ? FORMS_671 : FORMS).find((each) => isOfType(each) && each.fits(line));
+  const forms = is671(line) ? FORMS_671 : FORMS;
+  const found = forms.find((each) => each.type === type && each.kind === kind && each.fits(line));
   if (found && (line.length === found.length || isNumbered(line))) return found;
-  const known = type === '1' || FORMS.some(isOfType) || FORMS_671.some(isOfType);
+  const known = type === '1' || forms.some((each) => each.type === type && each.kind === kind);
   return known && isNumbered(line) ? 'bad_length' : 'unknown_record';
 }
 

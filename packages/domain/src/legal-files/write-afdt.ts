@@ -3,11 +3,11 @@ import { toWallMinute } from '../time/zones.ts';
 import { NO_RECORDER, REPEAT_REASON } from './entries.ts';
 import type { Heading } from './heading.ts';
 import { presetBreak } from './labour-code.ts';
-import type { Sheet, Written } from './layout.ts';
+import type { Sheet } from './layout.ts';
 import { AFDT } from './layouts.ts';
 import { finishTreated, startTreated, type TreatedDay, type Workforce } from './write-treated.ts';
 
-type MarkRecord = Written<typeof AFDT.mark>;
+const DIRECTIONS = { entry: 'E', exit: 'S', repeat: 'D', disregarded: 'D' } as const;
 
 const REASON_NAMES: Record<Approval['reason'], string> = {
   medical: 'Motivo de saúde',
@@ -21,38 +21,32 @@ function reasonIn({ reason, text }: Approval): string {
   return (reason !== 'medical' && text) || REASON_NAMES[reason];
 }
 
+/** A preset break is two marks that neither a punch nor an approval made. */
+function marksWithPresetBreak(day: TreatedDay): TreatedDay['marks'] {
+  const preset = presetBreak(day);
+  if (!preset) return day.marks;
+  const times: TreatedDay['marks'] = [
+    { minute: preset.start, kind: 'exit', punch: null, approval: null },
+    { minute: preset.end, kind: 'entry', punch: null, approval: null },
+  ];
+  return [...day.marks, ...times].sort((a, b) => a.minute - b.minute);
+}
+
 function addMarks(sheet: Sheet, ownRecorder: string, worker: string, day: TreatedDay): void {
-  let counted = 0;
-  function add(
-    minute: number,
-    counts: boolean,
-    origin: MarkRecord['origin'],
-    recorder: string,
-    reason: string,
-  ): void {
+  let pair = 0;
+  for (const { minute, kind, punch, approval } of marksWithPresetBreak(day)) {
+    if (kind === 'entry') pair++;
+    const direction = DIRECTIONS[kind];
     sheet.add(AFDT.mark, {
       lineNumber: sheet.lineCount + 1,
       at: toWallMinute(day.plan.zone, minute),
       worker,
-      recorder,
-      direction: !counts ? 'D' : counted % 2 === 0 ? 'E' : 'S',
-      pair: counts ? Math.floor(counted++ / 2) + 1 : 0,
-      origin,
-      reason,
+      recorder: punch ? (punch.recorder ?? ownRecorder) : NO_RECORDER,
+      direction,
+      pair: direction === 'D' ? 0 : pair,
+      origin: punch ? 'O' : approval ? 'I' : 'P',
+      reason: approval ? reasonIn(approval) : direction === 'D' ? REPEAT_REASON : '',
     });
-  }
-
-  const preset = presetBreak(day);
-  const presetTimes = preset ? [preset.start, preset.end] : [];
-  for (const { minute, kind, punch, approval } of day.marks) {
-    while (presetTimes[0] !== undefined && (presetTimes[0] < minute || kind === 'exit')) {
-      add(presetTimes[0], true, 'P', NO_RECORDER, '');
-      presetTimes.shift();
-    }
-    const counts = kind === 'entry' || kind === 'exit';
-    const reason = approval ? reasonIn(approval) : counts ? '' : REPEAT_REASON;
-    if (punch) add(minute, counts, 'O', punch.recorder ?? ownRecorder, reason);
-    else add(minute, counts, 'I', NO_RECORDER, reason);
   }
 }
 

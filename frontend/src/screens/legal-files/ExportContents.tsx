@@ -1,0 +1,52 @@
+import { type ExportPeriod, formatDate, type LegalFileKind } from '@batente/domain';
+import { Button, Notice } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../components/lists/Fact';
+import { useExportSummary } from '../../hooks/legal-files';
+import { useMessages } from '../../hooks/messages';
+import { useScreenNavigation } from '../../navigation/screen';
+import { ShortList } from './ShortList';
+
+/** How many punches a file would hold, and the days to mend before it is handed over. */
+export function ExportContents({ kind, period }: { kind: LegalFileKind; period: ExportPeriod }): ReactNode {
+  const { t } = useTranslation(['legalFiles', 'common']);
+  const navigation = useScreenNavigation();
+  const { describe } = useMessages();
+  const { data, error, isFetching, refetch } = useExportSummary(kind, period);
+
+  if (!data && error) {
+    return (
+      <Notice tone="error" action={{ label: t('common:retry'), busy: isFetching, onPress: () => refetch() }}>
+        {describe(error)}
+      </Notice>
+    );
+  }
+  if (!data) return <Fact icon="timer-sand">{t('export.counting')}</Fact>;
+  return (
+    <>
+      <Fact icon="file-document-outline">
+        {t(kind === 'acjef' ? 'export.addsUp' : 'export.holds', { count: data.punches })}
+      </Fact>
+      {data.incompleteCount > 0 && (
+        <>
+          <Notice tone="warning" title={t('export.incomplete', { count: data.incompleteCount })}>
+            {t('export.incompleteHint')}
+          </Notice>
+          <ShortList items={data.incompleteDays} total={data.incompleteCount} gap={0}>
+            {({ personId, name, date }) => (
+              <Button
+                kind="text"
+                icon="calendar-alert-outline"
+                onPress={() => navigation.navigate('Day', { personId, date })}
+                style={{ alignSelf: 'flex-start' }}
+              >
+                {`${formatDate(date)} · ${name}`}
+              </Button>
+            )}
+          </ShortList>
+        </>
+      )}
+    </>
+  );
+}

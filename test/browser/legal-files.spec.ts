@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { button, field, openFromDrawer, text } from '../support/chromium.ts';
+import { afd, JOSE, STRANGER_PIS, textOfLines } from '../support/clock-files.ts';
+import { allowFounder, createCompany, facePunch, sync } from '../support/company.ts';
+import { expect, test } from './fixtures.ts';
+
+async function chooseFile(page: Page, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file to import').click();
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
+}
+
+const figure = (page: Page, label: string, value: number) => text(page, new RegExp(`^${label}${value}$`));
+const punchesAt = (...times: string[]) =>
+  times.map((time) => facePunch(`2026-12-${time}-03:00`, { offline: true }));
+
+test('acceptance check 9: AFD round trip', async ({ server, open }) => {
+  server.clock.set('2026-12-31T18:00-03:00');
+  const { hr, addEmployee } = await createCompany(server);
+  await sync(server, await addEmployee(), punchesAt('01T08:00', '01T17:00', '31T08:00'));
+  await sync(
+    server,
+    await addEmployee({ pis: null, cpf: JOSE.cpf }),
+    punchesAt('07T08:00:05', '07T08:00:40'),
+  );
+
+  const source = await open(hr);
+  await openFromDrawer(source, 'Files');
+  await expect(text(source, 'This file holds 5 punches.')).toBeVisible();
+  const [download] = await Promise.all([
+    source.waitForEvent('download'),
+    button(source, 'Export AFD').click(),
+  ]);
+
+  const page = await open({ email: allowFounder(server) });
+  await field(page, 'Legal name').fill('Mercado Novo Ltda');
+  await field(page, 'CNPJ').fill('12.ABC.345/01DE-35');
+  await button(page, 'Create company').click();
+  await expect(text(page, 'Add your first employee')).toBeVisible();
+  await openFromDrawer(page, 'Files');
+  await chooseFile(page, download.suggestedFilename(), readFileSync(await download.path()));
+  await expect(figure(page, 'Punches to add', 5)).toBeVisible();
+  await expect(figure(page, 'Lines with errors', 0)).toBeVisible();
+
+  await button(page, 'Confirm import').click();
+  await expect(text(page, 'Import finished')).toBeVisible();
+  await expect(figure(page, 'People added', 2)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /AFD9+\.txt.*Imported 5 punches/)).toBeVisible();
+});
+
+test('Files names what is wrong with a file, and the days to justify before an export', async ({
+  server,
+  open,
+}) => {
+  server.clock.set('2026-12-15T09:00-03:00');
+  const { hr, addEmployee } = await createCompany(server);
+  await sync(server, await addEmployee(JOSE), punchesAt('07T08:00'));
+  const page = await open(hr);
+  await openFromDrawer(page, 'Files');
+
+  await chooseFile(page, 'espelho.pdf', Buffer.from('%PDF-1.7\n'.padEnd(5_000_000)));
+  await expect(text(page, 'This is a PDF.')).toBeVisible();
+  const lines = [
+    afd.header(),
+    afd.punch(1, '07 08:00'),
+    afd.punch(2, '08 08:00', '0'),
+    afd.punch(3, '08 08:00', `0${STRANGER_PIS}`),
+  ];
+  await chooseFile(page, 'relogio.txt', Buffer.from(textOfLines(lines), 'latin1'));
+  await expect(figure(page, 'Duplicates skipped', 1)).toBeVisible();
+  await expect(text(page, /^Line 3The line is too short/)).toBeVisible();
+  await expect(text(page, /^Line 4Unknown PIS/)).toBeVisible();
+  await expect(text(page, 'This file has nothing new to import.')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: /^AFDT/ }).click();
+  await expect(text(page, '1 incomplete day')).toBeVisible();
+  await button(page, `07/12/2026 · ${JOSE.name}`).click();
+  await expect(text(page, 'Monday, 7 December 2026')).toBeVisible();
+});
