@@ -26,7 +26,7 @@ test('HR narrows the history to a flagged punch, and reads its detail and receip
   await button(page, /^Flag:/).click();
   await page.getByRole('radio', { name: 'outside site' }).click();
   await expect(cards).toHaveCount(3);
-  await button(page, /^Employee:/).click();
+  await button(page, /^Person:/).click();
   await page.getByRole('dialog').getByText('Bruno Lima').click();
   await expect(cards).toHaveCount(2);
   await button(page, /^Period:/).click();
@@ -55,7 +55,7 @@ test('HR sees the punch that a block refused, and lifts the block', async ({ ser
   await expect(button(page, /Ana Souza.*Face clock-in was blocked/)).toBeVisible();
 
   await button(page, 'Back').click();
-  await button(page, /Blocked people \(1\)/).click();
+  await button(page, /1\s*Blocked people/).click();
   await button(page, 'Unblock Ana Souza').click();
   await expect(text(page, 'Nobody is blocked')).toBeVisible();
   expect(await sync(server, ana, [facePunch(server.clock.now())])).toMatchObject([{ nsr: 1 }]);

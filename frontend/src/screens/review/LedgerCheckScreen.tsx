@@ -51,6 +51,7 @@ export function LedgerCheckScreen(): ReactNode {
   const { t } = useTranslation(['review', 'common']);
   const { describe } = useMessages();
   const { progress, isRunning, error, run } = useLedgerCheck();
+  const stage = isRunning ? 'running' : progress?.finished ? 'again' : 'start';
   return (
     <Page intro={t('check.intro')}>
       <Card title={t('check.covers')}>
@@ -61,11 +62,11 @@ export function LedgerCheckScreen(): ReactNode {
       </Card>
       <Button
         icon="shield-search"
-        kind={progress?.finished ? 'outlined' : 'filled'}
+        kind={stage === 'again' ? 'outlined' : 'filled'}
         busy={isRunning}
         onPress={run}
       >
-        {error ? t('common:retry') : t(progress?.finished ? 'check.again' : 'check.start')}
+        {error ? t('common:retry') : t(`check.${stage}`)}
       </Button>
       {error && <Notice tone="error">{describe(error)}</Notice>}
       {progress?.finished && <Verdict result={progress} />}

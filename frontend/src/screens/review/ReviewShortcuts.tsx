@@ -5,41 +5,37 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
 import { useBlockedCount } from '../../hooks/review';
+import { CountBadge } from '../../navigation/CountBadge';
 import { useScreenNavigation } from '../../navigation/screen';
+
+const SHORTCUTS = [
+  { screen: 'BlockedPeople', icon: 'account-lock-outline', title: 'blocked.title' },
+  { screen: 'RejectedPunches', icon: 'clock-remove-outline', title: 'rejected.title' },
+  { screen: 'LedgerCheck', icon: 'shield-check-outline', title: 'check.title' },
+] as const;
 
 export function ReviewShortcuts(): ReactNode {
   const { t } = useTranslation('review');
-  const { colors, tones } = useTheme();
+  const color = useTheme().colors.primary;
   const navigation = useScreenNavigation();
   const isDesktop = useIsDesktop();
-  const shortcuts = [
-    {
-      screen: 'BlockedPeople',
-      icon: 'account-lock-outline',
-      label: t('blocked.title'),
-      count: useBlockedCount(),
-    },
-    { screen: 'RejectedPunches', icon: 'clock-remove-outline', label: t('rejected.title'), count: 0 },
-    { screen: 'LedgerCheck', icon: 'shield-check-outline', label: t('check.title'), count: 0 },
-  ] as const;
-
   return (
     <View style={styles.strip}>
-      {shortcuts.map(({ screen, icon, label, count }) => {
-        const color = count ? tones.error.ink : colors.primary;
-        return (
-          <Card
-            key={screen}
-            onPress={() => navigation.navigate(screen)}
-            style={[styles.tile, isDesktop && styles.wide]}
-          >
+      {SHORTCUTS.map(({ screen, icon, title }) => (
+        <Card
+          key={screen}
+          onPress={() => navigation.navigate(screen)}
+          style={[styles.tile, isDesktop && styles.wide]}
+        >
+          <View style={styles.mark}>
             <Icon name={icon} size={24} color={color} />
-            <Text variant="labelLarge" style={[styles.label, { color }]}>
-              {count ? `${label} (${count})` : label}
-            </Text>
-          </Card>
-        );
-      })}
+            {screen === 'BlockedPeople' && <CountBadge useCount={useBlockedCount} />}
+          </View>
+          <Text variant="labelLarge" style={[styles.label, { color }]}>
+            {t(title)}
+          </Text>
+        </Card>
+      ))}
     </View>
   );
 }
@@ -48,5 +44,6 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 8 },
   tile: { flex: 1, alignItems: 'center', gap: 2, padding: 8 },
   wide: { flexDirection: 'row', justifyContent: 'center', gap: 8, minHeight: 56 },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1, maxWidth: '100%', textAlign: 'center' },
 });
