@@ -1,5 +1,6 @@
 import type { FaceVector, LivenessProgress } from '@batente/domain';
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { Vibration } from 'react-native';
 import { useServices } from '../../runtime/contexts';
 import type { Photo } from '../../services/engines';
 import type { CameraHandle } from '../../services/services';
@@ -10,6 +11,30 @@ export type PromptOutcome = { vectors: FaceVector[] } | 'unfinished' | 'broken';
 export interface PromptOptions {
   photosToEmbed: 'all' | 'firstAndLast';
   onOutcome(outcome: PromptOutcome): void;
+}
+
+const HINT_READING_MS = 900;
+const TURN_STEPS = 20;
+const BUZZ_MS = 40;
+
+/** The engine reports every frame. This passes on only what a person would notice, and holds a hint until it is read. */
+function steadied(show: (progress: LivenessProgress) => void): (progress: LivenessProgress) => void {
+  let shown: LivenessProgress | undefined;
+  let hintedAt = -Infinity;
+  return ({ step, turn, hint }) => {
+    const now = performance.now();
+    if (hint) hintedAt = now;
+    const next = {
+      step,
+      turn: Math.floor(turn * TURN_STEPS) / TURN_STEPS,
+      hint: hint ?? (shown && now - hintedAt < HINT_READING_MS ? shown.hint : null),
+    };
+    if (next.step === shown?.step && next.turn === shown.turn && next.hint === shown.hint) return;
+    // These two come while the person's head is turned or their eyes are closed.
+    if (step !== shown?.step && (step === 'lookBack' || step === 'openEyes')) Vibration.vibrate(BUZZ_MS);
+    shown = next;
+    show(next);
+  };
 }
 
 /** Runs the liveness prompt once, for as long as the component is mounted. */
@@ -36,7 +61,7 @@ export function useFacePrompt(
           swung = false;
           return moved;
         },
-        onProgress: setProgress,
+        onProgress: steadied(setProgress),
         onFrontalPhotos: ([first, middle, last]) =>
           (photos = photosToEmbed === 'all' ? [first, middle, last] : [first, last]),
       });

@@ -9,7 +9,9 @@ const DISTANCE_OF_A_SWAP = 0.5;
 export type FaceVector = number[];
 
 const distanceBetween = (a: FaceVector, b: FaceVector): number =>
-  Math.hypot(...a.map((value, index) => value - (b[index] ?? Infinity)));
+  Math.hypot(
+    ...Array.from({ length: FACE_VECTOR_LENGTH }, (_, index) => (a[index] ?? NaN) - (b[index] ?? NaN)),
+  );
 
 export function matchScore(template: FaceVector, probe: FaceVector): number {
   return Math.max(0, 1 - distanceBetween(template, probe) / DISTANCE_OF_SCORE_ZERO) || 0;

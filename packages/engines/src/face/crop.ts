@@ -26,3 +26,9 @@ export function crop(photo: ImageBitmap, region: Region, side: number): ImageDat
 export function wholePhoto({ width, height }: ImageBitmap, angle = 0): Region {
   return { x: width / 2, y: height / 2, side: Math.max(width, height), angle };
 }
+
+/** The level, from 0 to 1, that only the brightest fiftieth of a picture exceeds. */
+export function highlightOf({ data }: ImageData): number {
+  const levels = data.filter((_, index) => index % 4 !== 3).sort();
+  return (levels[Math.floor(levels.length * 0.98)] ?? 0) / 255;
+}

@@ -1,5 +1,5 @@
 import type { FaceVector } from '@batente/domain';
-import { crop } from './crop.ts';
+import { crop, highlightOf } from './crop.ts';
 import { regionFitting } from './geometry.ts';
 import type { Face, Landmark } from './mesh.ts';
 import type { Models } from './models.ts';
@@ -13,14 +13,18 @@ const PLACES: [Landmark, number, number][] = [
   ['noseBase', 74, 87.8],
 ];
 
+/** A dim or backlit face drifts from its owner's vector, so it is brightened until its highlights reach this. */
+const LEAST_HIGHLIGHT = 0.6;
+
 /** The mean of the face's vector and its mirror image's. The match threshold assumes that it is not normalised. */
 export function embedFace({ recogniser }: Models, photo: ImageBitmap, face: Face): FaceVector {
   const { side } = recogniser;
   const view = regionFitting(
     PLACES.map(([landmark, x, y]) => ({ point: face.at(landmark), place: { x: x / side, y: y / side } })),
   );
-  const [plain = [], mirror = []] = [false, true].flatMap((mirrored) =>
-    recogniser.run(crop(photo, { ...view, mirrored }, side)),
-  );
+  const picture = crop(photo, view, side);
+  const exposure = Math.max(1, LEAST_HIGHLIGHT / highlightOf(picture));
+  const [plain = []] = recogniser.run(picture, exposure);
+  const [mirror = []] = recogniser.run(crop(photo, { ...view, mirrored: true }, side), exposure);
   return Array.from(plain, (value, index) => (value + (mirror[index] ?? NaN)) / 2);
 }

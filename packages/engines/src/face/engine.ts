@@ -2,6 +2,7 @@ import {
   advanceLiveness,
   type FaceVector,
   type Liveness,
+  type LivenessStep,
   restartLiveness,
   showOnePerson,
   startLiveness,
@@ -15,6 +16,10 @@ import type { Region } from './geometry.ts';
 const ENGINE_NAME = 'dlib-resnet-mesh-1';
 const LOOK_AROUND_EVERY_MS = 500;
 
+/** The turn's own frame is left out: a turned face is too far from its owner's frontal one to tell who it is. */
+const showsWhoItIs = (before: Liveness, after: Liveness): boolean =>
+  before.step !== 'turnHead' && (after.step !== before.step || after.outcome === 'passed');
+
 /** The app's side of the face engine: it feeds frames to the analyser, and their measures to the liveness rule. */
 export function createFaceEngine(link: Link<FaceAnalyser>, now: () => number): FaceEngine {
   const vectors = new WeakMap<Photo, Promise<FaceVector | null>>();
@@ -22,77 +27,68 @@ export function createFaceEngine(link: Link<FaceAnalyser>, now: () => number): F
   // A phone may kill the host at any moment. The second try runs on a new one.
   const ask: typeof link.call = (request) => link.call(request).catch(() => link.call(request));
   const warmUp = (): Promise<void> => ask((analyser) => analyser.load());
-  const embed = (photo: Photo, region: Region | null = null): Promise<FaceVector | null> =>
-    vectors.get(photo) ?? ask((analyser) => analyser.embed(photo.uri, region));
+  const embed = (photo: Photo): Promise<FaceVector | null> =>
+    vectors.get(photo) ?? ask((analyser) => analyser.embed(photo.uri, null));
 
   /** Done while the person reads the next instruction, so that the prompt's end waits for the last frame only. */
   function embedAhead(photo: Photo, region: Region | null): void {
-    const vector = embed(photo, region);
+    const vector = ask((analyser) => analyser.embed(photo.uri, region));
     vectors.set(photo, vector);
     vector.catch(() => vectors.delete(photo));
   }
 
-  /** The camera takes each frame while the one before it is being studied. */
-  function framesOf(
-    prompt: LivenessPrompt,
-  ): () => Promise<{ photo: Photo; at: number; phoneMoved: boolean }> {
-    const take = async () => ({
-      photo: await prompt.nextFrame(),
-      at: now(),
-      phoneMoved: prompt.phoneMoved(),
-    });
-    let coming: ReturnType<typeof take> | undefined;
-    return async () => {
-      const frame = await (coming ?? take());
-      coming = take();
-      // The frame after the last is never awaited, and fails when the camera closes.
-      coming.catch(() => undefined);
-      return frame;
-    };
+  function takeFrame(prompt: LivenessPrompt): Promise<{ photo: Photo; at: number; phoneMoved: boolean }> {
+    const frame = prompt.nextFrame().then((photo) => ({ photo, at: now(), phoneMoved: prompt.phoneMoved() }));
+    // The frame after the last is never awaited, and fails when the camera closes.
+    frame.catch(() => undefined);
+    return frame;
   }
 
   async function liveness(prompt: LivenessPrompt): Promise<boolean> {
     await warmUp();
-    const nextFrame = framesOf(prompt);
-    let state: Liveness | undefined;
+    let coming = takeFrame(prompt);
+    let state = startLiveness((await coming).at);
     let region: Region | null = null;
     let lookedAroundAt = -Infinity;
-    /** The frame that completed each step so far. */
-    let proofs: Partial<Record<Liveness['step'], Photo>> = {};
+    let photoOfStep: Partial<Record<LivenessStep, Photo>> = {};
 
-    while (!prompt.signal.aborted && state?.outcome !== 'timedOut') {
-      const { photo, at, phoneMoved } = await nextFrame();
-      const before = state ?? startLiveness(at);
-      const lookAround = before.hint === 'onePerson' || at - lookedAroundAt >= LOOK_AROUND_EVERY_MS;
+    while (!prompt.signal.aborted && state.outcome !== 'timedOut') {
+      const { photo, at, phoneMoved } = await coming;
+      const lookAround = state.hint === 'onePerson' || at - lookedAroundAt >= LOOK_AROUND_EVERY_MS;
       if (lookAround) lookedAroundAt = at;
-      const seen: Observation = await ask((analyser) => analyser.observe(photo.uri, region, lookAround));
-      region = seen.region;
-      state = advanceLiveness(before, { ...seen, at, phoneMoved });
+      const observing: Promise<Observation> = ask((analyser) =>
+        analyser.observe(photo.uri, region, lookAround),
+      );
+      // The camera takes the next frame while this one is being studied.
+      coming = takeFrame(prompt);
+      const seen = await observing;
 
-      if (state.step === 'lookAhead') proofs = {};
-      // A turned face is too far from its owner's frontal one to tell who it is.
-      else if (before.step !== 'turnHead' && (state.step !== before.step || state.outcome === 'passed')) {
-        proofs[before.step] = photo;
-        embedAhead(photo, region);
+      const before = state;
+      state = advanceLiveness(before, { ...seen, at, phoneMoved });
+      if (state.step === 'lookAhead') photoOfStep = {};
+      else if (showsWhoItIs(before, state)) {
+        photoOfStep[before.step] = photo;
+        embedAhead(photo, seen.region);
       }
 
-      const { lookAhead, lookBack, openEyes } = proofs;
+      const { lookAhead, lookBack, openEyes } = photoOfStep;
       if (lookAhead && lookBack && openEyes) {
-        const onePerson = showOnePerson(
-          await Promise.all(Object.values(proofs).map((proof) => embed(proof))),
-        );
-        if (onePerson && !prompt.signal.aborted) {
+        if (
+          showOnePerson(await Promise.all(Object.values(photoOfStep).map(embed))) &&
+          !prompt.signal.aborted
+        ) {
           prompt.onFrontalPhotos([lookAhead, lookBack, openEyes]);
           return true;
         }
         state = restartLiveness(state, 'onePerson');
+        photoOfStep = {};
       }
-      // The face that was being followed may be a bystander's, so the nearest is looked for afresh.
-      if (state.hint === 'onePerson' || state.hint === 'comeCloser') region = null;
+      // With either hint, the face that was being followed may be a bystander's.
+      region = state.hint === 'onePerson' || state.hint === 'comeCloser' ? null : seen.region;
       prompt.onProgress({ step: state.step, turn: state.turn, hint: state.hint });
     }
     return false;
   }
 
-  return { name: ENGINE_NAME, warmUp, embed: (photo) => embed(photo), liveness };
+  return { name: ENGINE_NAME, warmUp, embed, liveness };
 }

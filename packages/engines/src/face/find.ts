@@ -6,8 +6,8 @@ import type { Models } from './models.ts';
 const QUARTER_TURN = Math.PI / 2;
 /** Some cameras hand their frames over sideways or upside down. */
 const ORIENTATIONS = [0, QUARTER_TURN, -QUARTER_TURN, Math.PI];
-/** An 80% chance. The detector also answers to a face that lies on its side, but less surely. */
-const SURE_SCORE = 1.4;
+/** A 90% chance. The detector also answers to a face that lies on its side, but less surely. */
+const SURE_SCORE = 2.2;
 
 function searchFor(models: Models, photo: ImageBitmap): Face | null {
   const doubtful: Detection[] = [];

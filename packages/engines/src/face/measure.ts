@@ -1,5 +1,5 @@
 import type { FaceMeasures } from '@batente/domain';
-import { crop, wholePhoto } from './crop.ts';
+import { crop, highlightOf, wholePhoto } from './crop.ts';
 import { centreOf, cross, direction, distance, mean, minus, type Point } from './geometry.ts';
 import { type Face, pointReader } from './mesh.ts';
 import type { Models } from './models.ts';
@@ -14,7 +14,6 @@ const EYELID_PAIRS = [
 ] as const;
 
 const LIGHT_SAMPLE_SIDE = 32;
-const HIGHLIGHT_RANK = 0.98;
 
 /** The mesh's own eyelids hardly move in a blink, so each eye goes through the Iris model. */
 function opennessOf(
@@ -52,8 +51,5 @@ export function measureFace(models: Models, photo: ImageBitmap, { at, region }: 
   };
 }
 
-export function measureLight(photo: ImageBitmap): number {
-  const { data } = crop(photo, wholePhoto(photo), LIGHT_SAMPLE_SIDE);
-  const levels = data.filter((_, index) => index % 4 !== 3).sort();
-  return (levels[Math.floor(levels.length * HIGHLIGHT_RANK)] ?? 0) / 255;
-}
+export const measureLight = (photo: ImageBitmap): number =>
+  highlightOf(crop(photo, wholePhoto(photo), LIGHT_SAMPLE_SIDE));

@@ -17,7 +17,7 @@ export interface Model {
   /** The side of the square picture that it takes, in pixels. */
   side: number;
   /** The outputs come shortest first, since their own order is not fixed. */
-  run(picture: ImageData): Float32Array[];
+  run(picture: ImageData, exposure?: number): Float32Array[];
 }
 
 export type Models = Record<'detector' | 'mesh' | 'eye' | 'recogniser', Model>;
@@ -31,9 +31,9 @@ function modelOf(
   const gain = (white - black) / 255;
   return {
     side,
-    run({ data: rgba }) {
+    run({ data: rgba }, exposure = 1) {
       for (let from = 0, to = 0; to < rgb.length; from++) {
-        if (from % 4 !== 3) rgb[to++] = (rgba[from] ?? 0) * gain + black;
+        if (from % 4 !== 3) rgb[to++] = Math.min(255, (rgba[from] ?? 0) * exposure) * gain + black;
       }
       return tf
         .tidy(() =>

@@ -1,0 +1,108 @@
+import { expose } from 'comlink';
+import { afterEach, expect, test, vi } from 'vitest';
+import { createFramePlayer } from '../../../test/support/frame-player.ts';
+import { enginesOn } from './engines.ts';
+import type { Host } from './host/link.ts';
+import { createPageBridge, PAGE_READY, textEndpoint } from './host/page-bridge.ts';
+
+/** Its photos are words: who is there, and their pose. */
+const scriptedAnalyser = () => ({
+  load: vi.fn(async () => {}),
+  observe: vi.fn(async (uri: string) => ({
+    face: {
+      x: 0.5,
+      y: 0.5,
+      size: 0.4,
+      aspect: 0.75,
+      yaw: uri.endsWith('turned') ? 0.35 : 0,
+      openness: uri.endsWith('closed') ? 0.1 : 0.35,
+    },
+    region: { x: 240, y: 240, side: 190, angle: 0 },
+    rival: 0,
+    light: 0.8,
+  })),
+  embed: vi.fn(async (uri: string) => Array(128).fill(uri.startsWith('ana') ? 0.1 : 0.2)),
+});
+
+function hostOf(engine: object) {
+  const pages: { kill(): void; stopped: boolean }[] = [];
+  const host: Host = {
+    readableUri: async (uri) => `readable ${uri}`,
+    start(_name, onLost) {
+      const page = { kill: onLost, stopped: false };
+      pages.push(page);
+      const bridge = createPageBridge();
+      const inPage = textEndpoint((text) => page.stopped || bridge.receive(text, inPage.deliver));
+      expose(engine, inPage.endpoint);
+      queueMicrotask(() => bridge.receive(PAGE_READY, inPage.deliver));
+      return { endpoint: bridge.endpoint, stop: () => (page.stopped = true) };
+    },
+  };
+  return { host, pages };
+}
+
+const RATE = 5;
+const seconds = (...uris: string[]) => uris.flatMap((uri) => Array.from({ length: RATE }, () => ({ uri })));
+const anasPrompt = () => seconds('ana', 'ana turned', 'ana', 'ana closed', 'ana');
+
+afterEach(() => vi.useRealTimers());
+
+test('the frontal photos are already embedded when the prompt passes', async () => {
+  const analyser = scriptedAnalyser();
+  const { faceEngine, play } = createFramePlayer(hostOf(analyser).host);
+  const { passed, photos } = await play(anasPrompt(), RATE);
+  expect({ passed, photos }).toEqual({ passed: true, photos: Array(3).fill({ uri: 'ana' }) });
+
+  analyser.embed.mockClear();
+  for (const photo of photos) expect(await faceEngine.embed(photo)).toHaveLength(128);
+  expect(analyser.embed).not.toHaveBeenCalled();
+});
+
+test('the face is searched for once, and followed from then on', async () => {
+  const analyser = scriptedAnalyser();
+  await createFramePlayer(hostOf(analyser).host).play(anasPrompt(), RATE);
+  expect(analyser.observe.mock.calls.filter(([, lastRegion]) => !lastRegion)).toHaveLength(1);
+});
+
+test('someone else closing their eyes between two showings of Ana restarts the prompt', async () => {
+  const { play } = createFramePlayer(hostOf(scriptedAnalyser()).host);
+  const swapped = seconds('ana', 'bruno turned', 'ana', 'bruno closed', 'ana');
+  expect(await play(swapped, RATE)).toMatchObject({ passed: false, hints: ['onePerson'] });
+  expect(await play([...swapped, ...anasPrompt()], RATE)).toMatchObject({ passed: true });
+});
+
+test('after a failed load, the next prompt loads the engine again', async () => {
+  const analyser = scriptedAnalyser();
+  const { faceEngine, play } = createFramePlayer(hostOf(analyser).host);
+  analyser.load.mockRejectedValue(new Error('No network'));
+  await expect(faceEngine.warmUp()).rejects.toThrow('No network');
+
+  analyser.load.mockResolvedValue();
+  expect(await play(anasPrompt(), RATE)).toMatchObject({ passed: true });
+});
+
+test('a host that is killed in the middle of a frame is replaced, and the prompt goes on', async () => {
+  const analyser = scriptedAnalyser();
+  const { host, pages } = hostOf(analyser);
+  analyser.observe.mockImplementationOnce(() => new Promise(() => pages[0].kill()));
+  expect(await createFramePlayer(host).play(anasPrompt(), RATE)).toMatchObject({ passed: true });
+  expect(pages).toMatchObject([{ stopped: true }, { stopped: false }]);
+});
+
+test('the OCR engine runs only while it reads', async () => {
+  const { host, pages } = hostOf({ read: async (uri: string) => `text of ${uri}` });
+  const { ocrEngine } = enginesOn(host);
+  expect(pages).toEqual([]);
+  expect(await ocrEngine.read({ uri: 'photo' })).toBe('text of readable photo');
+  expect(pages).toMatchObject([{ stopped: true }]);
+});
+
+test('an engine that never answers is given up on', async () => {
+  vi.useFakeTimers();
+  const { host, pages } = hostOf({ read: () => new Promise(() => {}) });
+  await Promise.all([
+    expect(enginesOn(host).ocrEngine.read({ uri: 'photo' })).rejects.toThrow('did not answer'),
+    vi.runAllTimersAsync(),
+  ]);
+  expect(pages).toMatchObject([{ stopped: true }]);
+});

@@ -1,0 +1,169 @@
+import { basename } from 'node:path';
+import { LIVENESS_TIME_LIMIT_MS, templateFrom } from '@batente/domain';
+import { test as base, expect as baseExpect, type Page } from '@playwright/test';
+import { button, signIn, text } from '../support/chromium.ts';
+import { openPhoneEngines } from '../support/engines.ts';
+import { framesOf, openDeviceFilming, sampleClips } from '../support/faces.ts';
+import { createFramePlayer } from '../support/frame-player.ts';
+import { type Installation, startProduction } from '../support/production.ts';
+import { hasSamples, NO_SAMPLES } from '../support/samples.ts';
+
+// The camera loops a clip of the prompt, which a busy machine may need more than one round of.
+const PATIENCE_MS = 40_000;
+const expect = baseExpect.configure({ timeout: PATIENCE_MS });
+
+interface Faces {
+  ana: string;
+  stranger: string;
+  photoOfAna: string;
+  /** Made by the phone's engine page at 3 frames a second, so each match also crosses from phone to browser. */
+  template: number[];
+}
+
+const test = base.extend<
+  { open(who: { email: string }, clip: string, filter?: string): Promise<Page> },
+  { server: Installation; faces: Faces }
+>({
+  server: [
+    async ({}, provide) => {
+      const server = await startProduction();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  faces: [
+    async ({ browser }, provide) => {
+      const [ana, stranger] = await sampleClips('turn-close');
+      const [photoOfAna] = await sampleClips(basename(ana).replace('turn-close.mp4', 'moved'));
+      const engines = await openPhoneEngines(browser);
+      const { faceEngine, play } = createFramePlayer(engines.host);
+      const { photos } = await play(await framesOf(ana, 3), 3);
+      const template = templateFrom(await Promise.all(photos.map(faceEngine.embed)))!;
+      await engines.close();
+      expect(template).toHaveLength(128);
+      await provide({ ana, stranger, photoOfAna, template });
+    },
+    { scope: 'worker' },
+  ],
+
+  async open({ server }, provide) {
+    const devices: Awaited<ReturnType<typeof openDeviceFilming>>[] = [];
+    await provide(async (who, clip, filter) => {
+      const device = await openDeviceFilming(clip, server.url, { filter });
+      devices.push(device);
+      await device.page.goto('/');
+      await signIn(device.page, server, who.email);
+      return device.page;
+    });
+    for (const device of devices) await device.close();
+    expect(devices.flatMap(({ faults }) => faults)).toEqual([]);
+  },
+});
+
+test.skip(!hasSamples, NO_SAMPLES);
+// In one worker, so that they share the server and the template.
+test.describe.configure({ mode: 'default' });
+
+test('a person enrols their real face, clocks in, and is mailed the receipt with NSR 1', async ({
+  server,
+  faces,
+  open,
+}) => {
+  const { hr, addEmployee } = await server.createCompany();
+  const ana = await addEmployee({ face: null });
+  await hr.api.updatePerson({ params: { id: ana.id }, body: { selfEnrollmentAllowed: true } });
+  const page = await open(ana, faces.ana);
+  await button(page, 'Enroll my face').click();
+  await button(page, 'I agree, start').click();
+  await expect(text(page, 'Face enrolled')).toBeVisible();
+
+  await button(page, 'Clock').click();
+  await expect(text(page, 'NSR 1')).toBeVisible();
+  const { items } = await hr.api.listPunches({ query: { personId: ana.id } });
+  expect(items).toMatchObject([{ nsr: 1, method: 'face', livenessPassed: true, flags: [] }]);
+  expect((await server.takeMail(ana.email, /NSR 1$/)).text).toContain(items[0].seal);
+});
+
+test('another person’s real face fails three times and is blocked', async ({ server, faces, open }) => {
+  const { hr, addEmployee } = await server.createCompany();
+  const ana = await addEmployee({ face: faces.template });
+  const page = await open(ana, faces.stranger);
+  await button(page, 'Clock').click();
+  for (const attemptsLeft of ['2 attempts are left', 'One attempt is left']) {
+    await expect(text(page, attemptsLeft)).toBeVisible();
+    await button(page, 'Try again').click();
+  }
+  await expect(text(page, 'Face clock-in is blocked')).toBeVisible();
+  await server.takeMail(hr.email, /blocked for Ana Souza/);
+  expect((await hr.api.listPunches({ query: { personId: ana.id } })).items).toEqual([]);
+});
+
+test('a flat photo of the right person never passes, however it is moved', async ({
+  server,
+  faces,
+  open,
+}) => {
+  const { hr, addEmployee } = await server.createCompany();
+  const ana = await addEmployee({ face: faces.template });
+  const page = await open(ana, faces.photoOfAna);
+  await page.clock.install();
+  await button(page, 'Clock').click();
+  await expect(text(page, /Look straight at the camera|Turn your head/)).toBeVisible();
+
+  const secondsFilmed = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+  const wholeClip = (await secondsFilmed()) + (await framesOf(faces.photoOfAna, 1)).length;
+  await expect.poll(secondsFilmed).toBeGreaterThan(wholeClip + 1);
+  await expect(text(page, /Look straight at the camera|Turn your head/)).toBeVisible();
+
+  await page.clock.fastForward(LIVENESS_TIME_LIMIT_MS);
+  await expect(text(page, 'This does not count as an attempt')).toBeVisible();
+  expect((await hr.api.listPunches({ query: { personId: ana.id } })).items).toEqual([]);
+});
+
+test('with no network from a cold start, the app opens on Clock and takes a real-face punch', async ({
+  server,
+  faces,
+  open,
+}) => {
+  const { hr, addEmployee } = await server.createCompany();
+  const ana = await addEmployee({ face: faces.template });
+  const firstVisit = await open(ana, faces.ana);
+  await expect(button(firstVisit, 'Clock')).toBeEnabled();
+  await expect(text(firstVisit, 'You are at Matriz')).toBeVisible();
+  await expect
+    .poll(() => firstVisit.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+
+  const context = firstVisit.context();
+  await (await context.newCDPSession(firstVisit)).send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await firstVisit.close();
+  const page = await context.newPage();
+  await page.goto('/');
+  await expect(text(page, 'You are at Matriz')).toBeVisible();
+  await button(page, 'Clock').click();
+  await page.waitForEvent('requestfailed', {
+    predicate: (request) => request.url().endsWith('/punches/sync'),
+    timeout: PATIENCE_MS,
+  });
+  await expect(text(page, 'pending sync')).toBeVisible();
+  const punches = async () => (await hr.api.listPunches({ query: { personId: ana.id } })).items;
+  expect(await punches()).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(text(page, 'NSR 1')).toBeVisible();
+  expect(await punches()).toMatchObject([{ nsr: 1, method: 'face', flags: ['offline'] }]);
+});
+
+test('the right face passes at the first attempt on a camera whose frames are turned by 90°', async ({
+  server,
+  faces,
+  open,
+}) => {
+  const ana = await (await server.createCompany()).addEmployee({ face: faces.template });
+  const page = await open(ana, faces.ana, 'transpose=clock');
+  await button(page, 'Clock').click();
+  await expect(text(page, 'NSR 1')).toBeVisible();
+});
