@@ -118,7 +118,8 @@ export function changePerson(
       throw new ApiError('pis_or_cpf_required');
     if (after.scheduleId !== before.scheduleId)
       await assignSchedule(context, actor, after, scheduleEffectiveOn);
-    if (newAddress && after.active) await invite(context, actor, after);
+    const justHired = before.role === 'candidate' && role !== 'candidate';
+    if ((newAddress || justHired) && after.active) await invite(context, actor, after);
     return toPerson(after);
   });
 }

@@ -1,10 +1,6 @@
 import { Icon, type IconName, layout, Logo, useIsDesktop, useTheme } from '@batente/ui';
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  NavigationContainerRefContext,
-} from '@react-navigation/native';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -45,7 +41,11 @@ function Item({ icon, label, role, active, onPress, children }: ItemProps): Reac
   );
 }
 
-export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactNode {
+export function DrawerContent({
+  state,
+  navigation,
+  firstScreen,
+}: DrawerContentComponentProps & { firstScreen: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -55,9 +55,8 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const isDesktop = useIsDesktop();
   const isShown = useDrawerStatus() === 'open' || isDesktop;
 
-  const [main] = state.routes;
-  const bottomName = main?.state?.routes[0]?.name ?? (main && getFocusedRouteNameFromRoute(main));
-  const activeName = screens.find(({ name }) => name === bottomName)?.parent ?? bottomName;
+  const bottomScreen = screens.find(({ name }) => name === state.routes[0]?.state?.routes[0]?.name);
+  const activeName = bottomScreen?.parent ?? bottomScreen?.name ?? firstScreen;
 
   function open(name: string): void {
     navigation.closeDrawer();

@@ -47,7 +47,7 @@ function ScreenStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
 export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): ReactNode {
   const { colors } = useTheme();
   const isDesktop = useIsDesktop();
-  const { person } = useAccount();
+  const home = HOME_SCREENS[useAccount().person.role];
   const [openingState] = useState(() => getStateFromPath(takeOpeningAddress() ?? '', linking.config));
 
   return (
@@ -58,7 +58,7 @@ export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): Re
       documentTitle={{ formatter: (options) => [options?.title, 'Batente'].filter(Boolean).join(' · ') }}
     >
       <Drawer.Navigator
-        drawerContent={(props) => <DrawerContent {...props} />}
+        drawerContent={(props) => <DrawerContent {...props} firstScreen={firstScreen ?? home} />}
         screenOptions={{
           headerShown: false,
           drawerType: isDesktop ? 'permanent' : 'front',
@@ -66,9 +66,7 @@ export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): Re
           overlayColor: colors.backdrop,
         }}
       >
-        <Drawer.Screen name="Main">
-          {() => <ScreenStack firstScreen={firstScreen ?? HOME_SCREENS[person.role]} />}
-        </Drawer.Screen>
+        <Drawer.Screen name="Main">{() => <ScreenStack firstScreen={firstScreen ?? home} />}</Drawer.Screen>
       </Drawer.Navigator>
     </NavigationContainer>
   );

@@ -22,7 +22,7 @@ interface Palette {
 
 const light: Palette = {
   frame: '#0077B6',
-  primary: '#0071AD',
+  primary: '#00689F',
   onPrimary: '#FFFFFF',
   page: '#F5F9FC',
   card: '#FFFFFF',
