@@ -1,0 +1,56 @@
+import { expect, test } from '@playwright/test';
+import { drawDocument } from '../../dev/seed/draw-document.ts';
+import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
+import { createCompany } from '../support/company.ts';
+import { askFor, documentsOf } from '../support/documents.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+import { chooseFile, plainPhoto } from '../support/uploads.ts';
+
+const READING = { timeout: 60_000 };
+
+let server: TestServer;
+test.beforeAll(async () => void (server = await startTestServer({ webApp: 'frontend' })));
+test.afterAll(() => server.stop());
+
+test('on the production build, the real engine fills the expiry date while the person types', async ({
+  browser,
+}) => {
+  server.clock.set('2026-12-07T10:00:00-03:00');
+  const { hr, addCandidate } = await createCompany(server);
+  const caio = await addCandidate();
+  const { params } = await askFor(hr, caio);
+  const issuedOn = '2026-03-15';
+  const expiresOn = '2028-08-27';
+  const { page, faults } = await openDevice(browser, server.url, { serviceWorkers: 'block' });
+  await page.clock.install({ time: server.clock.now() });
+  await page.goto(`/my-documents/${params.id}`);
+  await signIn(page, server, caio.email);
+
+  await chooseFile(page, 'wall.jpg', 'image/jpeg', await plainPhoto().jpeg().toBuffer());
+  await expect(text(page, 'We could not read this photo')).toBeVisible(READING);
+  for (const name of ['Document number', 'Issue date', 'Expiry date'])
+    await expect(field(page, name)).toHaveValue('');
+
+  // The engine is held back until the number has been typed.
+  let release;
+  const typed = new Promise((resolve) => (release = resolve));
+  await page.context().route('**/vendor/ocr/**', (route) => typed.then(() => route.continue()));
+  const photo = await drawDocument('Atestado de saúde', caio.name, {
+    number: '48213907',
+    issuedOn,
+    expiresOn,
+  });
+  await chooseFile(page, 'atestado.jpg', 'image/jpeg', photo);
+  await field(page, 'Document number').fill('AB-77');
+  await expect(text(page, 'Reading the photo')).toBeVisible();
+  release();
+
+  await expect(field(page, 'Expiry date')).toHaveValue(expiresOn, READING);
+  await button(page, 'Confirm and send').click();
+  await expect(button(page, /submitted/)).toBeVisible();
+  expect(await documentsOf(caio)).toMatchObject([
+    { expiresOn, ocrFields: { number: 'AB-77', issuedOn, expiresOn } },
+  ]);
+  expect(faults).toEqual([]);
+  await page.context().close();
+});
