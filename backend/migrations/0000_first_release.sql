@@ -387,7 +387,7 @@ CREATE INDEX "people_by_role_and_date" ON "people" USING btree ("company_id","ro
 CREATE INDEX "profile_notes_by_person" ON "profile_notes" USING btree ("person_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint
 CREATE UNIQUE INDEX "imported_punches_by_nsr" ON "punches" USING btree ("recorder","nsr","company_id") WHERE recorder is not null;--> statement-breakpoint
-CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at");--> statement-breakpoint
+CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at","method","device_id");--> statement-breakpoint
 CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "flagged_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags <> '{}';--> statement-breakpoint
 CREATE INDEX "offline_punches_by_time" ON "punches" USING btree ("company_id","at") WHERE flags @> '{offline}';--> statement-breakpoint

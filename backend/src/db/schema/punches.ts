@@ -61,7 +61,8 @@ export const punches = pgTable(
     uniqueIndex('imported_punches_by_nsr')
       .on(table.recorder, table.nsr, table.companyId)
       .where(sql`recorder is not null`),
-    index('punches_by_person').on(table.personId, table.at),
+    // Days are computed from this index alone, without reading the rows.
+    index('punches_by_person').on(table.personId, table.at, table.method, table.deviceId),
     index('punches_by_time').on(table.companyId, table.at),
     index('flagged_punches_by_time')
       .on(table.companyId, table.at)

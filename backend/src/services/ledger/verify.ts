@@ -6,7 +6,7 @@ import { sealOf } from './chain.ts';
 
 // A call stays far below the app's time limit, and a read is too short to delay a punch.
 const PUNCHES_PER_CALL = 50_000;
-const PUNCHES_PER_READ = 2000;
+const PUNCHES_PER_READ = 500;
 
 function faultOf(
   link: StoredLink | undefined,
