@@ -14,16 +14,19 @@ const LABELS = {
   birth: String.raw`~nascimento|nascid[oa](?:\(a\))?|nasc|dn|(?:date of )?birth`,
   unrelated: String.raw`admissao|demissao|(?:1\S?|primeira) ~habilitacao|inicio|retorno|leitura|(?:proximo|ultimo) exame`,
   expiry:
-    '~validade|~vencimento|~vigencia|~valido ate|~valida ate|vence|expira|venc|val|(?:date of )?~expiry(?: date)?|valid until',
-  issue: '~emissao|~expedicao|~emitido|~expedido|(?:date of )?issue(?: date)?',
+    '~validade|~vencimento|~vigencia|~valido ate|~valida ate|valid[oa] de|vence|expira|venc|val|(?:date of )?~expiry(?: date)?|valid until',
+  issue: '~emissao|~expedicao|ex[a-z]{3}icao|~emitido|~expedido|(?:date of )?issue(?: date)?',
   // What a certificate attests. Its date stands in where no issue date is printed.
   event:
     'exame(?: clinico| medico)?|~conclusao|~concluido|~realizacao|~realizado|data de ~inscricao|data(?=:|$|\\s\\s)',
 };
 type Meaning = keyof typeof LABELS;
 
-const labelled = (pattern: string): string =>
-  `${words(`(?:data (?:d[aeo] )?)?(?:${pattern})(?: em| ate)?`)}(?: ?/ ?(?:date of [a-z]+|[a-z]+ date|issue|expiry|validity))?`;
+const COMPLEMENT = '(?: d[aeo] [a-z]+)?';
+const TRANSLATION = '(?: ?/ ?(?:date of [a-z]+|[a-z]+ date|issue|expiry|validity))?';
+
+const wholeLabel = (pattern: string): string =>
+  words(`(?:data (?:d[aeo] )?)?(?:${pattern})(?: em| ate)?`) + COMPLEMENT + TRANSLATION;
 
 const yearsBetween = (from: string, to: string): number => (dayOfDate(to) - dayOfDate(from)) / YEAR_DAYS;
 
@@ -33,13 +36,19 @@ function areWholeYearsApart(from: string, to: string): boolean {
   return years > 0.5 && Math.abs(years - Math.round(years)) * YEAR_DAYS < 2;
 }
 
+/** For a date in a sentence. A dateline is the "Campinas, 3 de março de 2026" above a signature. */
+function meaningAfter(openingWords: string): 'birth' | 'dateline' | 'unlabelled' {
+  if (/\bnasc\D*$/.test(openingWords)) return 'birth';
+  return /^[a-z][a-z /'-]{2,40}, ?$/.test(openingWords) ? 'dateline' : 'unlabelled';
+}
+
 function datesByMeaning(
   page: TextPage,
   today: string,
 ): Record<Meaning | 'dateline' | 'unlabelled', string[]> {
   const labels = withoutOverlaps(
     Object.entries(LABELS).flatMap(([meaning, pattern]) =>
-      page.find(labelled(pattern)).map((span) => ({ ...span, meaning: meaning as Meaning })),
+      page.find(wholeLabel(pattern)).map((span) => ({ ...span, meaning: meaning as Meaning })),
     ),
   );
   const dates = printedDates(page, today);
@@ -57,9 +66,7 @@ function datesByMeaning(
   dates.forEach((printed, index) => {
     const next = dates[index + 1];
     const opensPeriod = next && /^ (a|ate|-) $/.test(page.text.slice(printed.end, next.start));
-    // "Campinas, 3 de março de 2026", above a signature.
-    const isDateline = /^[a-z][a-z /'-]{2,40}, ?$/.test(page.cellAround(printed).before);
-    const meaning = pairs.get(printed)?.meaning ?? (isDateline ? 'dateline' : 'unlabelled');
+    const meaning = pairs.get(printed)?.meaning ?? meaningAfter(page.cellAround(printed).before);
     found[meaning].push(opensPeriod && ['expiry', 'event'].includes(meaning) ? next.date : printed.date);
   });
   return found;
@@ -76,7 +83,7 @@ export function documentDates(
   const bestOf = (sources: string[][], isPossible: (date: string) => boolean): string | null =>
     unanimous(
       (sources.find((dates) => dates.length > 0) ?? []).filter(
-        (date) => isPossible(date) && birth.every((born) => date !== born),
+        (date) => isPossible(date) && !birth.includes(date),
       ),
     );
 

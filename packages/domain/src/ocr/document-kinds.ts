@@ -19,12 +19,18 @@ export interface NumberKind {
 
 export interface DocumentKind {
   title: string;
-  /** What its own number may be, likeliest first. Any other number on it belongs to something else. */
-  numbers: NumberKind[];
+  /** Any other kind of number on it belongs to something else. */
+  number: NumberKind;
   expires?: boolean;
 }
 
 const NUMBER_SIGN = String.raw`(?:~numero|n\.?[º°o*"”ª?]\.?|n[r.]\.?)`;
+
+// A bare "Nº" counts only at the start of a cell: "CRM nº" and "Rua Sete, nº" number other things.
+const CELL_START = String.raw`(?<=^\s?|\s\s|\s[|-]\s)`;
+
+const numberOf = (names: string): string =>
+  words(`(?:${NUMBER_SIGN} (?:d[aeo] )?)?(?:${names})(?: ${NUMBER_SIGN})?|${CELL_START}${NUMBER_SIGN}`);
 
 /** A number of digits alone, in groups of these lengths. */
 function numeric(
@@ -34,7 +40,7 @@ function numeric(
   format: (digits: string) => string = String,
 ): NumberKind {
   return {
-    label: words(`(?:${NUMBER_SIGN} (?:d[aeo] )?)?(?:${label})(?: ${NUMBER_SIGN})?`),
+    label: numberOf(label),
     shape: groups.map((length) => `${DIGIT}{${length}}`).join(' ?[.,/-]? ?'),
     tidy: (printed) => format(asDigits(printed).replace(/\D/g, '')),
     proves,
@@ -49,13 +55,15 @@ const CPF = numeric(
 );
 
 const RG: NumberKind = {
-  label: words(String.raw`(?:(?:~registro )?~geral|r\.?g\.?|identidade(?= n))(?: ${NUMBER_SIGN})?`),
-  shape: String.raw`(?:[a-z]{2}-)?(?:\d{1,2}[.,] ?\d{3}[.,] ?\d{3}|\d{7,10})(?: ?- ?[\dx]{1,2})?`,
+  label: numberOf(String.raw`(?:~registro )?~geral|r\.?g\.?|identidade(?= n)`),
+  shape: String.raw`(?:[a-z]{2}-)?(?:\d{1,2} ?[.,] ?\d{3} ?[.,] ?\d{3}|\d{7,10})(?: ?- ?[\dx]{1,2})?`,
   tidy: (printed) => printed.replace(/ /g, '').replace(/,/g, '.'),
+  // Each state has its own check digit, or none, so only the shape can tell.
+  proves: (number) => /^\d\d\.\d{3}\.\d{3}-.$/.test(number),
 };
 
 const PASSPORT: NumberKind = {
-  label: words(`(?:~passaporte|~passport) ${NUMBER_SIGN}?`),
+  label: numberOf('~passaporte|~passport'),
   shape: `[a-z]{2}${DIGIT}{6}`,
   tidy: (printed) => printed.slice(0, 2) + asDigits(printed.slice(2)),
   proves: () => true,
@@ -64,13 +72,12 @@ const PASSPORT: NumberKind = {
 const PAPERS =
   '(?:aso|~atestado|~ocupacional|~certificado|~documento|~carteira|ctps|~diploma|~declaracao|~protocolo|~controle)';
 
-/** A bare "Nº" or "Registro" counts only at the start of a cell: "CRM nº" and "Rua Sete, nº" number other things. */
 const SERIAL: NumberKind = {
   label: words(
     [
       String.raw`${PAPERS}\)? ${NUMBER_SIGN}`,
       `(?:${NUMBER_SIGN}|~codigo|~registro) (?:d[aeo] )?${PAPERS}`,
-      String.raw`(?<=^\s?|\s\s|\s[|-]\s)(?:(?:${NUMBER_SIGN} (?:d[eo] )?)?(?:~registro|~protocolo)(?: ${NUMBER_SIGN})?|${NUMBER_SIGN})`,
+      `${CELL_START}(?:(?:${NUMBER_SIGN} (?:d[eo] )?)?(?:~registro|~protocolo)(?: ${NUMBER_SIGN})?|${NUMBER_SIGN})`,
       `~registrado sob o? ${NUMBER_SIGN}`,
       `${PAPERS}(?=:)`,
     ].join('|'),
@@ -81,7 +88,7 @@ const SERIAL: NumberKind = {
 
 const OTHER: DocumentKind = {
   title: '~comprovante de (?:residencia|endereco)|~declaracao|~diploma|fatura',
-  numbers: [SERIAL],
+  number: SERIAL,
 };
 
 /** Initials name the document only as its first word. Further on they cite another one. */
@@ -90,50 +97,50 @@ const opensWith = (initials: string): string => String.raw`(?:${initials})(?<!\w
 const KINDS: DocumentKind[] = [
   {
     title: `~nacional de ~habilitacao|~nacional de ~transito|driver ~license|${opensWith('cnh')}`,
-    numbers: [numeric('~registro|cnh', [11], isValidCnh)],
+    number: numeric('~registro|cnh', [11], isValidCnh),
     expires: true,
   },
-  { title: '~passaporte|~passport|p<bra[a-z]*', numbers: [PASSPORT], expires: true },
+  { title: '~passaporte|~passport|p<bra[a-z]*', number: PASSPORT, expires: true },
   {
-    // The national card that replaces the RG is numbered by the CPF.
     title: `~carteira de ~identidade|~cedula de ~identidade|~registro ~geral|${opensWith('rg|cin')}`,
-    numbers: [RG],
+    number: RG,
     expires: true,
   },
   {
     title: `~cadastro de ~pessoas ~fisicas|(?:~inscricao|~cadastral) no cpf|${opensWith('cpf')}`,
-    numbers: [CPF],
+    number: CPF,
   },
-  { title: '~carteira de ~trabalho ~digital', numbers: [CPF] },
-  { title: `~carteira de ~trabalho|${opensWith('ctps')}`, numbers: [SERIAL] },
+  { title: '~carteira de ~trabalho ~digital', number: CPF },
+  { title: `~carteira de ~trabalho|${opensWith('ctps')}`, number: SERIAL },
   {
     title: '~titulo (?:de ~eleitor|~eleitoral)',
-    numbers: [numeric('~inscricao', [4, 4, 4], isValidVoterId)],
+    number: numeric('~inscricao', [4, 4, 4], isValidVoterId),
   },
   {
     title: `~integracao ~social|${opensWith('pis|nis|nit')}`,
-    numbers: [numeric('pis|pasep|nis|nit', [3, 5, 2, 1], isValidPis, formatPis)],
+    number: numeric('pis|pasep|nis|nit', [3, 5, 2, 1], isValidPis, formatPis),
   },
-  { title: '~cartao ~nacional de saude', numbers: [numeric('cns|~cartao', [3, 4, 4, 4], isValidCns)] },
+  { title: '~cartao ~nacional de saude', number: numeric('cns|~cartao', [3, 4, 4, 4], isValidCns) },
   {
     title: '~certidao de (?:~nascimento|~casamento)',
-    numbers: [numeric('~matricula', [6, 2, 2, 4, 1, 5, 3, 7, 2], isValidCertidao)],
+    number: numeric('~matricula', [6, 2, 2, 4, 1, 5, 3, 7, 2], isValidCertidao),
   },
   {
     title: '(?:~certificado de )?(?:~reservista|~dispensa de ~incorporacao|~alistamento)',
-    numbers: [numeric('ra', [2, 3, 6, 1])],
+    number: numeric('ra', [2, 3, 6, 1]),
   },
-  { title: `~atestado|~certificado|~certificamos|${opensWith('aso')}`, numbers: [SERIAL], expires: true },
+  { title: `~atestado|~certificado|~certificamos|${opensWith('aso')}`, number: SERIAL, expires: true },
 ];
 
+// The national card that replaces the RG has the same title, but is numbered by the CPF.
 const NATIONAL_IDENTITY_SIGNS = words(
-  `~geral \\W? cpf|personal ~number|~identidade ~nacional|${opensWith('cin')}`,
+  `~geral \\W? cpf|personal ~number|nome / name|sexo / sex|date of birth|~identidade ~nacional|${opensWith('cin')}`,
 );
 
 /** The kind whose title comes first, since a document may cite others further down. */
 export function documentKind(page: TextPage): DocumentKind {
   const titled = KINDS.flatMap((kind) => page.find(words(kind.title)).map(({ start }) => ({ kind, start })));
   const kind = titled.sort((a, b) => a.start - b.start)[0]?.kind ?? OTHER;
-  const numberedByCpf = kind.numbers.includes(RG) && page.find(NATIONAL_IDENTITY_SIGNS).length > 0;
-  return { ...kind, numbers: [...new Set([...(numberedByCpf ? [CPF] : kind.numbers), SERIAL])] };
+  const numberedByCpf = kind.number === RG && page.find(NATIONAL_IDENTITY_SIGNS).length > 0;
+  return numberedByCpf ? { ...kind, number: CPF } : kind;
 }

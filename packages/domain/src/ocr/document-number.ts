@@ -9,7 +9,7 @@ const MAX_LENGTH = 32;
 
 function numbersOf(kind: NumberKind, page: TextPage, dates: Span[]): string[] {
   const printed = page
-    .find(String.raw`(?<!\w|\d[.,/-]|\w[/-])(?:${kind.shape})(?!\w|[.,]\d| ?[/-] ?\d|[/-])`)
+    .find(String.raw`(?<!\w|\d[.,/-]|\w[/-])(?:${kind.shape})(?!\w|,\d| ?[./-] ?[\d_]|[/-])`)
     .filter((span) => countDigits(span.text) >= MIN_DIGITS && !dates.some((date) => overlap(span, date)))
     .map((span) => ({ ...span, number: kind.tidy(span.text) }))
     .filter(({ number }) => number.length <= MAX_LENGTH);
@@ -19,17 +19,14 @@ function numbersOf(kind: NumberKind, page: TextPage, dates: Span[]): string[] {
   const best = [
     labelled.filter((candidate) => proven.includes(candidate)),
     // Letters are taken for digits only where the check digits agree.
-    labelled.filter(({ text }) => !kind.proves || !/[a-z]/.test(text)),
+    labelled.filter(({ text, number }) => countDigits(text) === countDigits(number)),
     proven,
   ].find((candidates) => candidates.length > 0);
   return best?.map(({ number }) => number) ?? [];
 }
 
 /** The document's own number, as opposed to the others that are printed on it. */
-export function documentNumber(page: TextPage, kinds: NumberKind[], dates: Span[]): string | null {
-  const sources = [
-    machineReadableZone(page).map((zone) => zone.number),
-    ...kinds.map((kind) => numbersOf(kind, page, dates)),
-  ];
-  return unanimous(sources.find((numbers) => numbers.length > 0) ?? [])?.toUpperCase() ?? null;
+export function documentNumber(page: TextPage, kind: NumberKind, dates: Span[]): string | null {
+  const number = machineReadableZone(page)[0]?.number ?? unanimous(numbersOf(kind, page, dates));
+  return number?.toUpperCase() ?? null;
 }

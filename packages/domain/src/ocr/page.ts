@@ -1,7 +1,7 @@
 import { foldForSearch } from '../language.ts';
 
-// Many times a full page. It bounds the work on text that is no document at all.
-const MAX_CHARACTERS = 30_000;
+// More than a dense page. It bounds the work on text that is no document at all.
+const MAX_CHARACTERS = 20_000;
 
 /** A stretch of a page's text. `start` and `end` count from the top of the page. */
 export interface Span {

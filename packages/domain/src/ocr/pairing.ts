@@ -4,22 +4,24 @@ import type { Span, TextPage } from './page.ts';
 const MAX_LINES_BELOW = 3;
 const COLUMN_SLACK = 3;
 
+// A longer run of words is a sentence, which heads nothing.
+const MAX_HEADING_LENGTH = 70;
+
 const endColumn = ({ column, text }: Span): number => column + text.length;
 
-function follows(page: TextPage, label: Span, value: Span): 'closely' | 'across a gap' | null {
-  if (value.start < label.end || value.line > label.line + 1) return null;
+/** What parts a label from a later value, if it is only spaces and punctuation. */
+function gapBetween(page: TextPage, label: Span, value: Span): string | null {
   const between = page.text.slice(label.end, value.start);
-  if (/\w/.test(between)) return null;
-  if (value.line > label.line)
-    return / (em|ate)$/.test(label.text) && page.cellAround(label).before ? 'closely' : null;
-  return between.includes('  ') ? 'across a gap' : 'closely';
+  return /\w/.test(between) ? null : between;
 }
 
 function isAbove(page: TextPage, label: Span, value: Span): boolean {
+  const { before, after } = page.cellAround(label);
   const linesBetween = page.lines.slice(label.line + 1, value.line);
   return (
+    (before + label.text + after).length <= MAX_HEADING_LENGTH &&
     value.column < endColumn(label) + COLUMN_SLACK &&
-    label.column < endColumn(value) + COLUMN_SLACK &&
+    label.column - before.length < endColumn(value) + COLUMN_SLACK &&
     linesBetween.every(
       (line) => !/\S{3}/.test(line.slice(Math.min(label.column, value.column), endColumn(value))),
     )
@@ -39,11 +41,18 @@ export function pairWithLabels<Label extends Span, Value extends Span>(
     if (label && !pairs.has(value) && freeLabels.delete(label)) pairs.set(value, label);
   }
 
-  function pairOnOneLine(fits: (label: Label, value: Value) => boolean): void {
+  function pairWithNext(fits: (label: Label, gap: string) => boolean): void {
     for (const label of freeLabels) {
       const next = values.find((value) => value.start >= label.end);
-      if (next && fits(label, next)) pair(label, next);
+      const gap = next && gapBetween(page, label, next);
+      if (next && gap != null && fits(label, gap)) pair(label, next);
     }
+  }
+
+  /** As in "…e é válido até", with the date on the next line. */
+  function endsLineInMidSentence(label: Label): boolean {
+    const isOnlyOne = [...freeLabels].every((other) => other === label || other.line !== label.line);
+    return isOnlyOne && / (em|ate)$/.test(label.text) && /(\S+ ){3}/.test(page.cellAround(label).before);
   }
 
   function pairLines(upper: number, lower: number): void {
@@ -71,14 +80,11 @@ export function pairWithLabels<Label extends Span, Value extends Span>(
     }
   }
 
-  pairOnOneLine((label, value) => {
-    const how = follows(page, label, value);
-    return how === 'closely' || (how !== null && page.cellAround(label).after.includes(':'));
-  });
+  pairWithNext((_label, gap) => !gap.includes('\n') && (!gap.includes('  ') || gap.startsWith(':')));
   const valueLines = new Set(values.map((value) => value.line));
   for (let distance = 1; distance <= MAX_LINES_BELOW; distance++) {
     for (const line of valueLines) pairLines(line - distance, line);
   }
-  pairOnOneLine((label, value) => follows(page, label, value) !== null);
+  pairWithNext((label, gap) => !gap.includes('\n') || endsLineInMidSentence(label));
   return pairs;
 }

@@ -18,18 +18,22 @@ const MONTHS = [
   'out(?:ubro)?|oct(?:ober)?',
   'nov(?:embro|ember)?',
   'dez(?:embro)?|dec(?:ember)?',
-].map((names) => names.replace(/o/g, '[o0]').replace(/[il]/g, '[il1]').replace(/s/g, '[s5]'));
+].map((names) => names.replace(/o/g, '(?:[o0]{1,2})').replace(/[il]/g, '[il1]').replace(/s/g, '[s5]'));
 
 const MONTH_NAME = MONTHS.join('|');
+const WHOLE_MONTHS = MONTHS.map((names) => new RegExp(`^(?:${names})$`));
+
 const SHORT = `(${DIGIT}{1,2})`;
-const YEAR = `(${DIGIT}{4}|${DIGIT}{2})`;
+// "20 28" is a year that was split, not the year 2020.
+const YEAR = String.raw`(${DIGIT}{4}|(?!(?:19|20) \d\d?(?![\w/.ª-]| (?:de|${MONTH_NAME})))${DIGIT}{2})`;
 const MARK = ' ?[/.,|-] ?';
 // A date in a sentence may run over the end of a line.
-const JOINT = String.raw`(?:\s*de\s*|\.? ?[/.-]? ?)`;
+const JOINT = String.raw`(?:\s*de\s*|\.? ?[/.-]? ?|[il|])`;
 
 // Each gives the day, the month and the year.
 const DAY_FIRST = [
-  `${SHORT}${MARK}${SHORT}${MARK}${YEAR}`,
+  // Whoever prints the month as "03" prints two digits for the day, so "2/03" has lost one.
+  `(?!${DIGIT}${MARK}0)${SHORT}${MARK}${SHORT}${MARK}${YEAR}`,
   `${SHORT}[º°]?${JOINT}(${MONTH_NAME})(?: ?[/|il17]? ?(?:${MONTH_NAME})| ?/ ?[a-z]{2,4})?${JOINT}${YEAR}`,
   String.raw`(\d\d) (\d\d) ((?:19|20)\d\d)`,
   // One of the two strokes read as a character.
@@ -39,14 +43,14 @@ const YEAR_FIRST = String.raw`(\d{4})-(\d\d)-(\d\d)`;
 
 /** Keeps a pattern from matching a part of a longer number, such as an RG. */
 const standingAlone = (pattern: string): string =>
-  String.raw`(?<!\d|\d[/.-])(?:(?=\d)|\b)${pattern}(?!\w|[/.-]\d| \d{1,2}(?![\w/.:-]| de))`;
+  String.raw`(?<![\d_]|\d[/.-])(?:(?=\d)|\b)${pattern}(?!\w|[/.-]\d)`;
 
 export interface PrintedDate extends Span {
   date: string;
 }
 
 function dateOf([day = '', month = '', year = '']: string[], today: string): string | undefined {
-  const named = MONTHS.findIndex((names) => new RegExp(`^(?:${names})$`).test(month)) + 1;
+  const named = WHOLE_MONTHS.findIndex((names) => names.test(month)) + 1;
   let fullYear = Number(asDigits(year));
   if (year.length === 2) fullYear += 2000 + fullYear > parseInt(today) + MAX_YEARS_AHEAD ? 1900 : 2000;
   const parts = [String(fullYear), named ? String(named) : asDigits(month), asDigits(day)];

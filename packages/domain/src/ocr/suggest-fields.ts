@@ -13,9 +13,9 @@ export interface SuggestedFields {
 /** Picks a document's number and dates out of its text. Whatever is in doubt stays blank. */
 export function suggestFields(text: string, today: string): SuggestedFields {
   const page = textPage(text);
-  const { numbers, expires = false } = documentKind(page);
+  const { number, expires = false } = documentKind(page);
   return {
-    number: documentNumber(page, numbers, printedDates(page, today)),
+    number: documentNumber(page, number, printedDates(page, today)),
     ...documentDates(page, today, expires),
   };
 }

@@ -1,13 +1,17 @@
 import { type Box, boxAround, findMarks, type Point } from './marks.ts';
 import type { Picture, View } from './picture.ts';
+import { quantile } from './quantile.ts';
 
 const DEGREE = Math.PI / 180;
 const SAMPLED_POINTS = 12_000;
 const BAND_HEIGHT = 3;
-const MIN_LETTERS = 6;
+const [MIN_LETTERS, FEW_LETTERS] = [6, 60];
+const [DARK_INK, PALE_INK] = [185, 215];
 
-// Tesseract reads best at about this height of letter, and the longest side bounds its memory.
-const LETTER_HEIGHT = 22;
+// Tesseract reads best at the usual height. Tall letters must stay small enough not to be erased as rules.
+const LETTER_HEIGHT = { least: 18, usual: 24, tallest: 42 };
+
+// Bounds Tesseract's memory.
 const MAX_SIDE = 2400;
 
 const heightOf = ({ top, bottom }: Box): number => bottom - top;
@@ -58,23 +62,38 @@ function inWords(boxes: Box[]): Box[] {
   return runs.filter((run) => run.length >= 4).flat();
 }
 
+function lettersIn(flat: Picture, inkBelow: number): { angle: number; letters: Box[] } {
+  const marks = findMarks(flat, inkBelow);
+  const angle = angleOfLines(marks, Math.hypot(flat.width, flat.height));
+  return {
+    angle,
+    letters: inWords(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5)),
+  };
+}
+
 /**
  * The view of a photo that shows only its text, level and at the size that reads best, though perhaps
  * upside down. `flat` is the whole photo, drawn at `scale`. Null if nothing on it looks like text.
  */
 export function findText(flat: Picture, scale: number): View | null {
-  const marks = findMarks(flat);
-  const angle = angleOfLines(marks, Math.hypot(flat.width, flat.height));
-  const letters = inWords(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5));
+  const dark = lettersIn(flat, DARK_INK);
+  // Counting pale ink finds blurred small print, but also the pattern of the paper and of the table.
+  const { angle, letters } = dark.letters.length >= FEW_LETTERS ? dark : lettersIn(flat, PALE_INK);
   if (letters.length < MIN_LETTERS) return null;
 
-  const letterHeight = letters.map(heightOf).sort((a, b) => a - b)[letters.length >> 1] ?? LETTER_HEIGHT;
-  const margin = 4 * letterHeight;
+  const heights = letters.map((letter) => heightOf(letter) / scale);
+  const [usual, tall] = [quantile(heights, 0.5), quantile(heights, 0.97)];
+  const zoom = Math.max(
+    LETTER_HEIGHT.least / usual,
+    Math.min(LETTER_HEIGHT.usual / usual, LETTER_HEIGHT.tallest / tall),
+  );
+
+  const margin = 6 * usual;
   const corners = letters.flatMap(({ left, top, right, bottom }) => [
-    { x: (left - margin) / scale, y: (top - margin) / scale },
-    { x: (right + margin) / scale, y: (bottom + margin) / scale },
+    { x: left / scale - margin, y: top / scale - margin },
+    { x: right / scale + margin, y: bottom / scale + margin },
   ]);
   const box = boxAround(corners, 0);
   const longSide = Math.max(box.right - box.left, heightOf(box));
-  return { ...box, angle, scale: Math.min((scale * LETTER_HEIGHT) / letterHeight, MAX_SIDE / longSide) };
+  return { ...box, angle, scale: Math.min(zoom, MAX_SIDE / longSide) };
 }

@@ -1,3 +1,5 @@
+import { quantile } from './quantile.ts';
+
 export interface Word {
   text: string;
   bbox: { x0: number; y0: number; x1: number; y1: number };
@@ -5,6 +7,9 @@ export interface Word {
 
 const heightOf = ({ bbox }: Word): number => bbox.y1 - bbox.y0;
 const middleOf = ({ bbox }: Word): number => (bbox.y0 + bbox.y1) / 2;
+
+const areStacked = (a: Word, b: Word): boolean =>
+  Math.min(a.bbox.x1, b.bbox.x1) - Math.max(a.bbox.x0, b.bbox.x0) > heightOf(a);
 
 /** Joins the words of a line that have no more than a space between them. */
 function phrasesOf(line: Word[]): Word[] {
@@ -30,7 +35,8 @@ function rowsOf(phrases: Word[]): Word[][] {
   for (const phrase of phrases.sort((a, b) => middleOf(a) - middleOf(b))) {
     const row = rows.at(-1);
     const isLevelWith = (other: Word): boolean =>
-      middleOf(phrase) - middleOf(other) < Math.max(heightOf(phrase), heightOf(other)) / 2;
+      middleOf(phrase) - middleOf(other) < Math.max(heightOf(phrase), heightOf(other)) / 2 &&
+      !areStacked(phrase, other);
     if (row?.every(isLevelWith)) row.push(phrase);
     else rows.push([phrase]);
   }
@@ -50,10 +56,7 @@ export function layOut(lines: Word[][]): string {
   const letterWidths = phrases
     .filter(({ text }) => text.length > 3)
     .map(({ text, bbox }) => (bbox.x1 - bbox.x0) / text.length);
-  const columnWidth = Math.max(
-    4,
-    letterWidths.sort((a, b) => a - b)[Math.floor(letterWidths.length / 8)] ?? 0,
-  );
+  const columnWidth = Math.max(4, quantile(letterWidths, 1 / 8));
 
   const write = (line: string, { text, bbox }: Word): string =>
     (line && `${line}  `).padEnd(Math.round((bbox.x0 - leftEdge) / columnWidth)) + text;

@@ -1,6 +1,5 @@
 import type { Picture } from './picture.ts';
 
-const INK_BELOW = 190;
 const [MIN_PIXELS, MAX_PIXELS] = [12, 4000];
 const MAX_SIDE = 160;
 
@@ -39,13 +38,13 @@ function couldBeWriting(points: Point[]): boolean {
 }
 
 /** The blots of a flattened picture that have the size and shape of a letter, or of a few that ran together. */
-export function findMarks({ width, shades }: Picture): Point[][] {
+export function findMarks({ width, shades }: Picture, inkBelow: number): Point[][] {
   const unvisited = shades.slice();
   const marks: Point[][] = [];
   let blot: number[] = [];
 
   function visit(pixel: number): void {
-    if ((unvisited[pixel] ?? 255) >= INK_BELOW) return;
+    if ((unvisited[pixel] ?? 255) >= inkBelow) return;
     unvisited[pixel] = 255;
     blot.push(pixel);
   }

@@ -1,19 +1,20 @@
 import { createWorker, OEM, PSM, type Word, type Worker } from 'tesseract.js';
 import type { LocateFile } from '../host/engine-files.ts';
+import { eraseRules } from './erase-rules.ts';
 import type { OCR_FILES } from './files.ts';
 import { findText } from './find-text.ts';
 import { flatten } from './flatten.ts';
 import { layOut } from './lay-out.ts';
-import { asPgm, draw, quarterTurned, type View, wholeOf } from './picture.ts';
+import { asPgm, draw, type Picture, quarterTurned, type View, wholeOf } from './picture.ts';
 
 const SURVEY_SIDE = 1600;
 
-// Tesseract's confidence in a word, out of 100.
-const SURE = 75;
-const DOUBTFUL = 40;
+// Tesseract's confidence, out of 100.
+const SURE_WORD = 75;
+const SURE_DIGIT = 90;
 
-/** Text that is the wrong way up has far less than this share of its letters in sure words. */
-const UPRIGHT_SHARE = 0.35;
+/** Text that is the wrong way up has far fewer letters in sure words than either of these. */
+const UPRIGHT = { letters: 80, share: 0.35 };
 
 type Locate = LocateFile<typeof OCR_FILES>;
 
@@ -27,7 +28,7 @@ async function startTesseract(locate: Locate): Promise<Worker> {
       corePath: `${locate('tesseract-core.js')}#.js`,
       langPath: `${locate('por.traineddata.gz')}#`,
       cacheMethod: 'none',
-      errorHandler: reject,
+      errorHandler: (cause) => reject(new Error(cause)),
     }).then(resolve, reject);
   });
   await tesseract.setParameters({
@@ -38,12 +39,17 @@ async function startTesseract(locate: Locate): Promise<Worker> {
   return tesseract;
 }
 
-async function linesIn(tesseract: Worker, photo: ImageBitmap, view: View): Promise<Word[][]> {
-  const { data } = await tesseract.recognize(
-    asPgm(flatten(draw(photo, view))),
-    {},
-    { text: false, blocks: true },
-  );
+/** The four quarter turns, likeliest first. Only reading it tells a text's top from its foot. */
+function* eachWayUp(photo: ImageBitmap, view: View): Generator<Picture> {
+  for (const side of [view, quarterTurned(view)]) {
+    const picture = eraseRules(flatten(draw(photo, side)));
+    yield picture;
+    yield { ...picture, shades: picture.shades.slice().reverse() };
+  }
+}
+
+async function linesIn(tesseract: Worker, picture: Picture): Promise<Word[][]> {
+  const { data } = await tesseract.recognize(asPgm(picture), {}, { text: false, blocks: true });
   return (data.blocks ?? []).flatMap((block) =>
     block.paragraphs.flatMap(({ lines }) => lines.map(({ words }) => words)),
   );
@@ -52,26 +58,29 @@ async function linesIn(tesseract: Worker, photo: ImageBitmap, view: View): Promi
 function isUpright(words: Word[]): boolean {
   const lettersIn = (some: Word[]): number => some.reduce((sum, { text }) => sum + text.length, 0);
   const long = words.filter(({ text }) => text.length > 3);
-  return lettersIn(long.filter(({ confidence }) => confidence >= SURE)) > UPRIGHT_SHARE * lettersIn(long);
+  // Tesseract also reads lines that run down the page, but their places then mean nothing.
+  const sure = lettersIn(
+    long.filter(({ confidence, bbox }) => confidence >= SURE_WORD && bbox.x1 - bbox.x0 > bbox.y1 - bbox.y0),
+  );
+  return sure > Math.min(UPRIGHT.letters, UPRIGHT.share * lettersIn(long));
 }
 
 /** A misread letter leaves a label recognisable, but a misread digit makes another date. */
 function withoutDoubtfulDigits(word: Word): Word {
-  return word.confidence < DOUBTFUL ? { ...word, text: word.text.replace(/\d/g, '_') } : word;
+  const signs = word.symbols.map(({ text, confidence }) =>
+    confidence < SURE_DIGIT ? text.replace(/\d/, '_') : text,
+  );
+  return { ...word, text: signs.join('') };
 }
 
 async function readPhoto(photo: ImageBitmap, starting: Promise<Worker>): Promise<string> {
   const whole = wholeOf(photo, SURVEY_SIDE);
   const level = findText(flatten(draw(photo, whole)), whole.scale);
-  const tesseract = await starting;
-  if (!level) return '';
-
-  const sideways = quarterTurned(level);
-  const upsideDown = quarterTurned(sideways);
-  for (const view of [level, upsideDown, sideways, quarterTurned(upsideDown)]) {
-    const lines = await linesIn(tesseract, photo, view);
+  for (const picture of level ? eachWayUp(photo, level) : []) {
+    const lines = await linesIn(await starting, picture);
     if (isUpright(lines.flat())) return layOut(lines.map((line) => line.map(withoutDoubtfulDigits)));
   }
+  await starting;
   return '';
 }
 
