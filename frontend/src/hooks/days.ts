@@ -7,11 +7,11 @@ import { type Loadable, useApiQuery } from './api';
 import { type OwnPunch, useClockSetup, useOwnPunches, useOwnZone } from './punches';
 
 export interface TimelineDay extends DayRecord {
-  /** The day's punches that only this device has. */
-  queued: OwnPunch[];
+  /** One's own punches that the record lacks: still queued, or made since it was saved on this device. */
+  unlisted: OwnPunch[];
 }
 
-/** Stands in for a day that has queued punches and was never read from the server. */
+/** Stands in for a day that has such punches and was never read from the server. */
 const UNREAD_DAY: Omit<DayRecord, 'personId' | 'personName' | 'date' | 'timezone'> = {
   status: null,
   lateMin: 0,
@@ -37,15 +37,14 @@ function savedDays(queries: QueryClient, personId: string | undefined): DayRecor
     .flatMap(({ state }) => (state.data as Page<DayRecord> | undefined)?.items ?? []);
 }
 
-/** The signed-in person's punches that the server does not have, oldest first, each with its work date. */
-function useQueuedPunches(): (OwnPunch & { date: string })[] {
+/** The signed-in person's queued and latest punches, oldest first, each with its work date. */
+function useLatestPunches(): (OwnPunch & { date: string })[] {
   const { timezone } = useAccount().company;
-  const terms = useClockSetup().data?.terms;
-  const punches = useOwnPunches();
+  const { terms, recentPunches } = useClockSetup().data ?? {};
+  const punches = useOwnPunches(recentPunches);
   return useMemo(() => {
     const calendar = createWorkCalendar(terms ?? [], timezone);
     return punches
-      .filter(({ state }) => state !== 'synced')
       .map((punch) => ({ ...punch, date: dateOfDay(calendar.workDayOf(minuteOf(punch.at))) }))
       .reverse();
   }, [punches, terms, timezone]);
@@ -60,7 +59,7 @@ export function useDays(
   const { id, name } = useAccount().person;
   const online = useIsOnline();
   const timezone = useOwnZone();
-  const ownQueue = useQueuedPunches();
+  const ownLatest = useLatestPunches();
   const { data, error, isFetching, refetch } = useApiQuery(
     'listDays',
     { query: { personId, from, to } },
@@ -68,16 +67,18 @@ export function useDays(
   );
 
   const days = useMemo(() => {
-    const queue = personId === id ? ownQueue : [];
+    const latest = personId === id ? ownLatest : [];
     const records = [
-      ...queue.map(({ date }) => ({ ...UNREAD_DAY, personId: id, personName: name, date, timezone })),
+      ...latest.map(({ date }) => ({ ...UNREAD_DAY, personId: id, personName: name, date, timezone })),
       ...(data?.items ?? (online ? [] : savedDays(queries, personId))),
     ];
+    const listed = new Set(records.flatMap(({ marks }) => marks.map(({ punch }) => punch?.id)));
+    const unlisted = latest.filter((punch) => !listed.has(punch.id));
     return [...new Map(records.map((day) => [day.date, day])).values()]
       .filter(({ date }) => from <= date && date <= to)
       .sort((a, b) => b.date.localeCompare(a.date))
-      .map((day) => ({ ...day, queued: queue.filter(({ date }) => date === day.date) }));
-  }, [data, from, id, name, online, ownQueue, personId, queries, timezone, to]);
+      .map((day) => ({ ...day, unlisted: unlisted.filter(({ date }) => date === day.date) }));
+  }, [data, from, id, name, online, ownLatest, personId, queries, timezone, to]);
 
   return { data: data || (!online && days.length > 0) ? days : undefined, error, isFetching, refetch };
 }

@@ -4,7 +4,6 @@ import {
   type AttendanceCounts,
   type AttendanceEntry,
   type AttendanceQuery,
-  type ComputedDay,
   COUNTS_AS,
   currentDay,
   minuteOf,
@@ -18,11 +17,11 @@ import {
 import type { Actor, Context } from '../../context.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { countFlaggedPunches } from '../../repositories/dashboard.ts';
-import { findPunchMinutes, type Worker } from '../../repositories/day-facts.ts';
+import { findPunchMinutes } from '../../repositories/day-facts.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
-import { todayAt } from '../access.ts';
-import { loadDays } from './load.ts';
+import { found, todayAt } from '../access.ts';
+import { loadDays, type PersonDays } from './load.ts';
 import { outlineOf } from './records.ts';
 import { timeAt } from './time-at.ts';
 
@@ -33,41 +32,16 @@ interface Period {
   to: string;
 }
 
-interface PersonDay {
-  person: Worker;
-  day: ComputedDay;
-}
-
 function lastDays(context: Context, company: CompanyRow, count: number): Period {
   const today = todayAt(context, company);
   return { from: addDays(today, 1 - count), to: today };
 }
 
-async function everyonesCurrentDay(context: Context, company: CompanyRow): Promise<PersonDay[]> {
+/** Everyone, each with the one day that they are on. */
+async function* currentDays(context: Context, company: CompanyRow): AsyncGenerator<PersonDays> {
   const now = minuteOf(context.clock.now());
-  const found: PersonDay[] = [];
-  for await (const { person, days } of loadDays(
-    context,
-    company,
-    lastDays(context, company, 2),
-    findPunchMinutes,
-  )) {
-    const day = currentDay(days, now);
-    if (day) found.push({ person, day });
-  }
-  return found;
-}
-
-async function recentDaysWhere(
-  context: Context,
-  company: CompanyRow,
-  counts: (day: ComputedDay) => boolean,
-): Promise<PersonDay[]> {
-  const period = lastDays(context, company, RECENT_DAYS);
-  const found: PersonDay[] = [];
-  for await (const { person, days } of loadDays(context, company, period, findPunchMinutes))
-    found.push(...days.filter(counts).map((day) => ({ person, day })));
-  return found;
+  for await (const loaded of loadDays(context, company, lastDays(context, company, 2), findPunchMinutes))
+    yield { ...loaded, days: [found(currentDay(loaded.days, now))] };
 }
 
 /** The company's figures for each date of a period. Empty while nobody can clock in. */
@@ -83,17 +57,17 @@ export async function countAttendance(
 }
 
 export async function readTodaysAttendance(context: Context, { company }: Actor): Promise<TodaysAttendance> {
-  const [everyone, sites, schedules] = await Promise.all([
-    everyonesCurrentDay(context, company),
+  const [sites, schedules] = await Promise.all([
     findSites(context.db, company.id),
     findSchedules(context.db, company.id),
   ]);
+  const setUp = { sites: sites.length > 0, schedules: schedules.length > 0, employees: false };
   const counts = noAttendance(todayAt(context, company));
-  for (const { day } of everyone) addToCounts(counts, day);
-  return {
-    ...counts,
-    setUp: { sites: sites.length > 0, schedules: schedules.length > 0, employees: everyone.length > 0 },
-  };
+  for await (const { days } of currentDays(context, company)) {
+    setUp.employees = true;
+    for (const day of days) addToCounts(counts, day);
+  }
+  return { ...counts, setUp };
 }
 
 export async function readRecentAttendance(context: Context, { company }: Actor): Promise<RecentAttendance> {
@@ -113,16 +87,19 @@ export async function listAttendance(
   { company }: Actor,
   { figure, cursor: start = 0, limit }: AttendanceQuery,
 ): Promise<Page<AttendanceEntry>> {
-  const counts = COUNTS_AS[figure];
-  const found = TODAY_FIGURES.some((each) => each === figure)
-    ? (await everyonesCurrentDay(context, company)).filter(({ day }) => counts(day))
-    : await recentDaysWhere(context, company, counts);
-  const items = found
+  const everyone = TODAY_FIGURES.some((each) => each === figure)
+    ? currentDays(context, company)
+    : loadDays(context, company, lastDays(context, company, RECENT_DAYS), findPunchMinutes);
+  const counted = [];
+  for await (const { person, days } of everyone)
+    for (const day of days.filter(COUNTS_AS[figure])) counted.push({ person, day });
+
+  const items = counted
     .sort((a, b) => b.day.day - a.day.day || alphabet.compare(a.person.name, b.person.name))
     .slice(start, start + limit)
     .map(({ person, day }) => ({
       ...outlineOf(person, day),
       times: day.counted.map((minute) => timeAt(day.plan.zone, minute)),
     }));
-  return { items, nextCursor: start + limit < found.length ? String(start + limit) : null };
+  return { items, nextCursor: start + limit < counted.length ? String(start + limit) : null };
 }

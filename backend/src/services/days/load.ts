@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   addDays,
   type ComputedDay,
@@ -27,8 +28,9 @@ import {
 import { loadHolidays } from '../holidays.ts';
 import { loadScheduleTerms } from '../schedules.ts';
 
-/** People are loaded in groups that have about this many days between them, which bounds the memory used. */
-const DAYS_PER_GROUP = 5000;
+// People are loaded in groups, which bounds the memory used and how long other requests wait.
+const MAX_GROUP_PEOPLE = 500;
+const MAX_GROUP_DAYS = 5000;
 
 type Employer = Pick<CompanyRow, 'id' | 'timezone'>;
 
@@ -117,13 +119,15 @@ export async function* loadDays<P extends DayPunch>(
     }));
   }
 
-  const groupSize = Math.ceil(DAYS_PER_GROUP / (lastDay - firstDay + 1));
+  const groupSize = Math.min(MAX_GROUP_PEOPLE, Math.ceil(MAX_GROUP_DAYS / (lastDay - firstDay + 1)));
   let loading = loadFacts(workers.slice(0, groupSize));
   for (let start = 0; start < workers.length; start += groupSize) {
     const group = await loading;
     // The database reads the next group while this one is computed. If the caller stops early, nobody awaits it.
     loading = loadFacts(workers.slice(start + groupSize, start + 2 * groupSize));
     loading.catch(() => undefined);
+    // Its queries leave only once the event loop turns.
+    await setImmediate();
     for (const facts of group)
       yield {
         person: facts.employment,
@@ -133,7 +137,7 @@ export async function* loadDays<P extends DayPunch>(
   }
 }
 
-/** Everyone's days as the legal files need them: in order of PIS (CPF where there is none), with each punch's recorder. */
+/** Everyone's days as the legal files need them: in the order of `findWorkers`, with each punch's recorder. */
 export function streamCompanyDays(
   context: Pick<Context, 'db' | 'clock'>,
   company: Employer,

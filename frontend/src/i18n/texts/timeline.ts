@@ -14,7 +14,7 @@ export const timeline = defineTexts(
     incomplete: 'incomplete',
     importedTotals: 'imported totals',
     scheduled: 'Scheduled {{start}}–{{end}}',
-    awaitingSync: 'Only on this device so far',
+    unread: 'Totals appear once you are online',
     worked: '{{time}} worked',
     totals: {
       title: 'Totals of the period',
@@ -64,7 +64,7 @@ export const timeline = defineTexts(
     incomplete: 'incompleto',
     importedTotals: 'totais importados',
     scheduled: 'Jornada prevista {{start}}–{{end}}',
-    awaitingSync: 'Por enquanto só neste aparelho',
+    unread: 'Os totais aparecem com conexão',
     worked: 'Total {{time}}',
     totals: {
       title: 'Totais do período',

@@ -61,7 +61,7 @@ export function DayRow({
   const { t } = useTranslation('timeline');
   const { colors } = useTheme();
   const { duration } = useFormats();
-  const { date, status, marks, queued, shift } = day;
+  const { date, status, marks, unlisted, shift } = day;
   const flags = PUNCH_FLAGS.filter((flag) => marks.some(({ punch }) => punch?.flags.includes(flag)));
   const hasJustification = (wanted: string): boolean =>
     day.justifications.some(({ state }) => state === wanted);
@@ -75,7 +75,7 @@ export function DayRow({
       <DateColumn date={date}>
         <Row>
           <DayChips day={day} holiday={day.holiday} />
-          {status === null && <Quiet>{shift ? t('scheduled', shift) : t('awaitingSync')}</Quiet>}
+          {status === null && <Quiet>{shift ? t('scheduled', shift) : t('unread')}</Quiet>}
           {day.workedMin > 0 && <Quiet>{t('worked', { time: duration(day.workedMin) })}</Quiet>}
         </Row>
         {marks.length > 0 && (
@@ -95,11 +95,11 @@ export function DayRow({
             <PunchFlags punch={{ flags, at: date }} />
           </Row>
         )}
-        {queued.map((punch) => (
+        {unlisted.map((punch) => (
           <Row key={punch.id}>
             <TimeChip
               time={wallClock(day.timezone, punch.at).time}
-              tone={punch.state === 'failed' ? 'neutral' : 'warning'}
+              tone={punch.state === 'failed' ? 'neutral' : 'info'}
               icon="cellphone"
             />
             <SyncChip punch={punch} />

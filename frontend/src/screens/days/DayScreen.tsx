@@ -42,7 +42,7 @@ function DayFigures({ day }: { day: TimelineDay }): ReactNode {
 
 function DayDetail({ day }: { day: TimelineDay }): ReactNode {
   const { t } = useTranslation(['timeline', 'justifications']);
-  const { marks, queued, justifications } = day;
+  const { marks, unlisted, justifications } = day;
   return (
     <>
       <PageOpening heading={useFormats().longDate(day.date)} intro={day.personName} />
@@ -52,10 +52,10 @@ function DayDetail({ day }: { day: TimelineDay }): ReactNode {
         {marks.map((mark, index) => (
           <MarkCard key={index} mark={mark} />
         ))}
-        {queued.map((punch) => (
+        {unlisted.map((punch) => (
           <OwnPunchCard key={punch.id} punch={punch} zone={day.timezone} />
         ))}
-        {marks.length + queued.length === 0 && <Quiet>{t('day.noPunches')}</Quiet>}
+        {marks.length + unlisted.length === 0 && <Quiet>{t('day.noPunches')}</Quiet>}
         {endedIncomplete(day) && <Notice tone="warning">{t('day.incomplete')}</Notice>}
       </View>
       {justifications.length > 0 && (

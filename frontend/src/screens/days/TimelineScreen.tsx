@@ -15,8 +15,8 @@ import { useAccount } from '../../runtime/contexts';
 import { DayRow } from './DayRow';
 import { PeriodTotals } from './PeriodTotals';
 
-const isWorthARow = ({ employed, imported, marks, queued }: TimelineDay): boolean =>
-  employed || imported || marks.length + queued.length > 0;
+const isWorthARow = ({ employed, imported, marks, unlisted }: TimelineDay): boolean =>
+  employed || imported || marks.length + unlisted.length > 0;
 
 export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'Timeline'>): ReactNode {
   const { t } = useTranslation(['timeline', 'common']);
