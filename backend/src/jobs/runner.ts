@@ -1,11 +1,9 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
-import type pg from 'pg';
 import type { Context } from '../context.ts';
 import { connect } from '../db/connection.ts';
 import { causeOf, logFailure } from '../logging.ts';
-import { planForBacklog } from '../repositories/jobs.ts';
 import { dayJobs } from './days.ts';
 import { documentJobs } from './documents.ts';
 import type { Jobs } from './job.ts';
@@ -19,7 +17,7 @@ const WORKERS_BESIDES_MAIL = 2;
 const jobs: Jobs = { ...mailJobs, ...dayJobs, ...uploadJobs, ...documentJobs, ...legalFileJobs };
 
 /** Works the queue until told to stop, or until the queue gives up because a connection broke under it. */
-async function workQueue(context: Context, queuePool: pg.Pool, stopped: Promise<unknown>): Promise<void> {
+async function workQueue(context: Context, stopped: Promise<unknown>): Promise<void> {
   const tasks = Object.entries(jobs).map(([name, job]) => [
     name,
     (payload: unknown) =>
@@ -33,7 +31,7 @@ async function workQueue(context: Context, queuePool: pg.Pool, stopped: Promise<
   );
 
   const runner = await run({
-    pgPool: queuePool,
+    pgPool: context.pool,
     concurrency: context.settings.SMTP_CONNECTIONS + WORKERS_BESIDES_MAIL,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
@@ -41,8 +39,15 @@ async function workQueue(context: Context, queuePool: pg.Pool, stopped: Promise<
     }),
     taskList: Object.fromEntries(tasks),
     parsedCronItems: parseCronItems(timetable),
-    // Unbatched, a connection that breaks while a job is being ticked off ends the whole process.
-    preset: { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } },
+    preset: {
+      worker: {
+        // Unbatched, a connection that breaks while a job is being ticked off ends the whole process.
+        completeJobBatchDelay: 20,
+        failJobBatchDelay: 20,
+        // A plan made while the queue was empty would sort a rush's whole backlog to find each next job.
+        preparedStatements: false,
+      },
+    },
   });
   await Promise.race([runner.promise, stopped.then(() => runner.stop())]);
 }
@@ -50,8 +55,7 @@ async function workQueue(context: Context, queuePool: pg.Pool, stopped: Promise<
 export function startJobs(requestContext: Context): { stop(): Promise<void> } {
   // Jobs have their own connections, so that a backlog of mail never makes a request wait for one.
   const { settings, log } = requestContext;
-  const context = { ...requestContext, ...connect(settings.DATABASE_URL, log, { max: 6 }) };
-  const { pool: queuePool } = connect(settings.DATABASE_URL, log, { max: 4, onConnect: planForBacklog });
+  const context = { ...requestContext, ...connect(settings.DATABASE_URL, log) };
   const stopping = new AbortController();
   const { signal } = stopping;
   const stopped = once(signal, 'abort');
@@ -63,7 +67,7 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
     }
   }
   const loops = [
-    keepDoing('The job queue', () => workQueue(context, queuePool, stopped)),
+    keepDoing('The job queue', () => workQueue(context, stopped)),
     // Not a job itself, so that it does not wait behind the mail that it is there to free.
     keepDoing('Hurrying mail', () => hurryMail(context)),
   ];
@@ -72,7 +76,7 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
     async stop() {
       stopping.abort();
       await Promise.all(loops);
-      await Promise.all([context.pool.end(), queuePool.end()]);
+      await context.pool.end();
     },
   };
 }
