@@ -28,7 +28,7 @@ function PlaceCard({ site }: { site: Site }): ReactNode {
 
   async function askToDelete(): Promise<void> {
     const question = {
-      title: t('deleteTitle', site),
+      title: t('deleteTitle', { name: site.name }),
       text: t('deleteQuestion'),
       confirmLabel: t('common:delete'),
     };
