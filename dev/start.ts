@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import proxy from '@fastify/http-proxy';
 import { buildServer } from '../backend/src/server.ts';
@@ -9,22 +7,20 @@ import { serveCompanionPage } from './server/companion-page.ts';
 import { DATABASE_URL, ensureDevDatabase } from './server/database.ts';
 import { DEV_APP, prepareDevApp } from './server/dev-app.ts';
 import { servePanelRoutes } from './server/panel-routes.ts';
+import { freePort } from './server/ports.ts';
 import { devSettings } from './server/settings.ts';
 import { createMailbox } from './standins/mailbox.ts';
 import { TEST_LOGINS } from './standins/world.ts';
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  probe.close();
-  return port;
+function stopWith(message: string): never {
+  console.error(message);
+  process.exit(1);
 }
 
 async function startMetro(): Promise<string> {
   await prepareDevApp();
   const port = await freePort();
-  const metro = runExpo(DEV_APP, ['start', '--localhost', '--port', String(port)]);
+  const metro = runExpo(DEV_APP, ['start', '--localhost', '--port', port]);
   metro.on('exit', (code) => process.exit(code ?? 0));
   process.on('exit', () => metro.kill());
   const url = `http://localhost:${port}`;
@@ -34,21 +30,23 @@ async function startMetro(): Promise<string> {
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(0));
 
-await ensureDevDatabase().catch((error: Error & { code?: string }) => {
-  console.error(
+await ensureDevDatabase().catch((error: Error & { code?: string }) =>
+  stopWith(
     `PostgreSQL is not available (${error.message || error.code}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/batente_dev`,
-  );
-  process.exit(1);
-});
+  ),
+);
 
-const { HOST, PORT = '3000', MAP_TILES_URL } = process.env;
+const { HOST, PORT = '3000', MAP_TILES_URL, MAP_TILES_CREDIT } = process.env;
 const settings = devSettings({
   DATABASE_URL,
   HOST,
   PORT,
   MAP_TILES_URL,
+  MAP_TILES_CREDIT,
   PUBLIC_URL: `http://localhost:${PORT}`,
 });
+await freePort(settings.PORT).catch(() => stopWith(`Port ${PORT} is not free. Set PORT to another.`));
+
 const mailbox = createMailbox();
 const metroStarted = startMetro();
 const server = await buildServer({ settings, mailer: mailbox, clock: { now: () => new Date() } });
@@ -60,8 +58,9 @@ server.http.addHook('preHandler', async (_request, reply) =>
   reply.raw.removeHeader('content-security-policy'),
 );
 // The apps and their API share one address, as they do in production.
-serveCompanionPage(server.http);
-await server.http.register(proxy, { upstream: await metroStarted, websocket: true });
+const metroUrl = await metroStarted;
+serveCompanionPage(server.http, metroUrl);
+await server.http.register(proxy, { upstream: metroUrl, websocket: true });
 await server.http.listen({ host: settings.HOST, port: settings.PORT });
 
 console.log(`\nBatente is at ${settings.PUBLIC_URL} (the first page takes a moment to bundle).`);
