@@ -1,5 +1,6 @@
 import { ApiError, hadExpired, isQrRefusal, type QrRefusal, readQrCode } from '@batente/domain';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
+import { within } from '../services/within';
 
 /** Sync judges the code again, so a punch waits no longer than this for the server's opinion. */
 const PATIENCE_MS = 1500;
@@ -28,9 +29,6 @@ export function useQrCheck(): (code: string, at: Date) => Promise<QrRefusal | nu
         },
         (error: unknown) => (error instanceof ApiError && isQrRefusal(error.code) ? error.code : ownVerdict),
       );
-    return Promise.race([
-      serverVerdict,
-      new Promise<QrRefusal | null>((resolve) => setTimeout(() => resolve(ownVerdict), PATIENCE_MS)),
-    ]);
+    return within(PATIENCE_MS, serverVerdict, ownVerdict);
   };
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../i18n/formats';
 import { useServices } from '../../runtime/contexts';
-import type { Whereabouts } from '../../services/services';
+import { within } from '../../services/within';
 
 /** A fix that came much later would overwrite whatever was typed meanwhile. */
 const PATIENCE_MS = 20_000;
@@ -16,13 +16,7 @@ export function LocateButton({ onFound }: { onFound(point: Coordinates): void })
   const { distance } = useFormats();
   const { locate } = useServices();
   const { data, isPending, mutate } = useMutation({
-    mutationFn: () =>
-      Promise.race([
-        locate(),
-        new Promise<Whereabouts>((resolve) =>
-          setTimeout(() => resolve({ status: 'unavailable' }), PATIENCE_MS),
-        ),
-      ]),
+    mutationFn: () => within(PATIENCE_MS, locate(), { status: 'unavailable' }),
     onSuccess: (whereabouts) => whereabouts.status === 'found' && onFound(whereabouts.fix),
   });
 
