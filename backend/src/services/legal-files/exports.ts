@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import {
   addDays,
   ApiError,
@@ -36,6 +37,11 @@ const WRITERS: Record<LegalFileKind, Writer> = {
   },
 };
 
+/** A client that reads as fast as we write would otherwise leave other requests no turn. */
+async function* takingTurns(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  for await (const piece of pieces) yield await setImmediate(piece);
+}
+
 export function exportFile(
   context: Context,
   { company }: Actor,
@@ -47,7 +53,7 @@ export function exportFile(
   return {
     name: legalFileName(kind, heading),
     contentType: 'text/plain; charset=iso-8859-1',
-    content: Readable.from(WRITERS[kind](context, heading), { objectMode: false }),
+    content: Readable.from(takingTurns(WRITERS[kind](context, heading)), { objectMode: false }),
   };
 }
 

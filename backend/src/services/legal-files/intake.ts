@@ -9,7 +9,8 @@ import {
   toWallMinute,
 } from '@batente/domain';
 import { type Entry, type Listener, recorderOf, type Source } from '@batente/domain/legal-files';
-import type { Removal, StagedFile, StagedRecord } from '../../repositories/import-staging.ts';
+import type { Removal } from '../../repositories/import-removals.ts';
+import type { StagedFile, StagedRecord } from '../../repositories/import-staging.ts';
 import { MOST_NAMED, type Roster, type Worker } from './roster.ts';
 
 /** Counts every remark about a line, and keeps the first ones. */

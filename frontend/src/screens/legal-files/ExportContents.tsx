@@ -1,7 +1,9 @@
 import { type ExportPeriod, formatDate, type LegalFileKind } from '@batente/domain';
-import { Button, Notice } from '@batente/ui';
+import { Icon, layout, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { Fact } from '../../components/lists/Fact';
 import { useExportSummary } from '../../hooks/legal-files';
 import { useMessages } from '../../hooks/messages';
@@ -35,14 +37,21 @@ export function ExportContents({ kind, period }: { kind: LegalFileKind; period: 
           </Notice>
           <ShortList items={data.incompleteDays} total={data.incompleteCount} gap={0}>
             {({ personId, name, date }) => (
-              <Button
-                kind="text"
-                icon="calendar-alert-outline"
+              <TouchableRipple
+                role="button"
+                aria-label={`${formatDate(date)} · ${name}`}
+                borderless
                 onPress={() => navigation.navigate('Day', { personId, date })}
-                style={{ alignSelf: 'flex-start' }}
+                style={styles.day}
               >
-                {`${formatDate(date)} · ${name}`}
-              </Button>
+                <>
+                  <Text variant="labelLarge">{formatDate(date)}</Text>
+                  <Text variant="bodyMedium" style={styles.name}>
+                    {name}
+                  </Text>
+                  <Icon name="chevron-right" />
+                </>
+              </TouchableRipple>
             )}
           </ShortList>
         </>
@@ -50,3 +59,15 @@ export function ExportContents({ kind, period }: { kind: LegalFileKind; period: 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  day: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: layout.target,
+    padding: 4,
+    borderRadius: 8,
+  },
+  name: { flex: 1 },
+});

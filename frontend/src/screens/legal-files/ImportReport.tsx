@@ -26,7 +26,7 @@ export function ImportFigures({ job }: { job: ImportJob }): ReactNode {
       {job.from && job.to ? (
         <DetailRow
           label={t('common:period.title')}
-          value={`${formatDate(job.from)} – ${formatDate(job.to)}`}
+          value={[...new Set([job.from, job.to])].map(formatDate).join(' – ')}
         />
       ) : null}
       {(job.kind !== 'acjef' || job.rows > 0) && figure(t(`import.${tense}.punches`), job.rows)}

@@ -85,6 +85,13 @@ test.each(['', '\ufeff'])(
   },
 );
 
+test('blanks after a record are ignored, but the one that ends a PIS is kept', () => {
+  const lines = [afd.header(), ...PUNCHES, afd.punch(7, '08 08:00', `${JOSE.pis} `), afd.trailer(0, 4, 0, 0)];
+  expect(read(lines).entries.at(-1)).toMatchObject({ nsr: 7, worker: `${JOSE.pis} ` });
+  for (const padding of [' ', '    ', '\t', '\0'])
+    expect(read(lines.map((line) => line + padding))).toEqual(read(lines));
+});
+
 test('a missing header or trailer and wrong counts are only warned of', () => {
   expect(read(PUNCHES)).toMatchObject({
     entries: punches,

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../api/catalogue.ts';
 import type { LegalFileKind } from './contract.ts';
 import type { Listener } from './entries.ts';
-import { headerIn, isNumbered, isTrailer } from './records.ts';
+import { headerIn, isNumbered, isTrailer, withoutPadding } from './records.ts';
 import { Section } from './section.ts';
 
 /** Longer than any record. A file with no line ends is cut here, so that it never fills the memory. */
@@ -10,10 +10,8 @@ const SIGNATURE_LENGTH = 100;
 
 /** An editor's byte order mark, as Latin-1 shows it, and the end-of-file mark that DOS tools leave. */
 // eslint-disable-next-line no-control-regex
-const FILE_MARKS = /^(?:ï»¿|\x1a)+|\x1a$/g;
-// eslint-disable-next-line no-control-regex
-const BLANK = /^[\s\0]*$/;
-const FILE_NAME = /^AFD.*\.txt\s*$/i;
+const FILE_MARKS = /^(?:ï»¿|\x1a)+/;
+const FILE_NAME = /^AFD.*\.txt$/i;
 
 /** Reads an AFD of any layout, an AFDT or an ACJEF, or several joined end to end, from pieces of Latin-1 text. */
 export class LegalFileReader {
@@ -41,9 +39,10 @@ export class LegalFileReader {
 
   private read(rawLine: string): void {
     const number = ++this.lineNumber;
-    const line = rawLine.slice(0, LONGEST_LINE).replace(FILE_MARKS, '');
-    if (BLANK.test(line) || FILE_NAME.test(line)) return;
-    const isSignature = this.afterTrailer && (line.length === SIGNATURE_LENGTH || !isNumbered(line));
+    const padded = rawLine.slice(0, LONGEST_LINE).replace(FILE_MARKS, '');
+    const line = withoutPadding(padded);
+    if (line === '' || FILE_NAME.test(line)) return;
+    const isSignature = this.afterTrailer && (padded.length === SIGNATURE_LENGTH || !isNumbered(line));
     this.afterTrailer = false;
     if (isSignature) return;
 
@@ -53,7 +52,7 @@ export class LegalFileReader {
     if (header) return;
     this.afterTrailer = isTrailer(line);
     if (this.afterTrailer) this.closeSection({ number, line });
-    else this.section.add(number, line);
+    else this.section.add(number, padded);
   }
 
   private closeSection(trailer?: { number: number; line: string }): void {
@@ -66,7 +65,7 @@ export class LegalFileReader {
 
 /** Why a file is not worth reading, judged by how it opens. */
 export function refusalOfOpening(opening: string): ErrorCode | null {
-  if (BLANK.test(opening.replace(FILE_MARKS, ''))) return 'import_file_empty';
+  if (withoutPadding(opening.replace(FILE_MARKS, '')) === '') return 'import_file_empty';
   if (opening.startsWith('%PDF')) return 'import_file_is_pdf';
   const ignore = (): void => undefined;
   const reader = new LegalFileReader({ source: ignore, entry: ignore, error: ignore, warning: ignore });

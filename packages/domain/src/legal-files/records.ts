@@ -130,6 +130,20 @@ export const typeOf = (line: string): string => line.charAt(9);
 /** Whether a line opens as every record does, with a running number and a type. */
 export const isNumbered = (line: string): boolean => /^\d{9}[1-9]/.test(line);
 
+/** Records 3 that may end in blanks of their own: a PIS before a blank, and a shift with no balance. */
+const OWN_BLANKS = new Map([
+  [AFD_1510.punch.length - 1, 1],
+  [ACJEF.shift.length - 4, 4],
+  [ACJEF.shift.length - 5, 5],
+]);
+
+/** Drops the blanks and control characters that editors and export tools leave at the end of a line. */
+export function withoutPadding(line: string): string {
+  let end = line.length;
+  while (line.charAt(end - 1) <= ' ' && end > 0) end--;
+  return line.slice(0, typeOf(line) === '3' ? end + (OWN_BLANKS.get(end) ?? 0) : end);
+}
+
 export function formOf(line: string, kind: LegalFileKind): RecordForm | LineError {
   const type = typeOf(line);
   const forms = is671(line) ? FORMS_671 : FORMS;
@@ -175,12 +189,12 @@ export function headerIn(line: string): Header | null {
 const AFD_TRAILERS = [AFD_1510.trailer, AFD_595.trailer, AFD_671.trailer];
 
 export function isTrailer(line: string): boolean {
-  return line.startsWith('999999999') || (typeOf(line) === '9' && /^\d{10} *$/.test(line));
+  return line.startsWith('999999999') || /^\d{9}9$/.test(line);
 }
 
 /** Whether a trailer agrees with how many records of each type came before it, the header among them. */
 export function trailerAgrees(line: string, counts: Map<string, number>): boolean {
-  const { length } = line.trimEnd();
+  const { length } = line;
   if (length === TREATED.trailer.length) {
     const before = [...counts.values()].reduce((sum, count) => sum + count, 0);
     const { lineNumber } = TREATED.trailer.read(line);
