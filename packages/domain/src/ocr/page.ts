@@ -69,7 +69,7 @@ export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
 function withOneSlip(word: string): string {
   const spellings = [...word].flatMap((_letter, index) => [
     `${word.slice(0, index)}\\S?${word.slice(index + 1)}`,
-    `${word.slice(0, index)}\\w${word.slice(index)}`,
+    `${word.slice(0, index)}${index > 0 ? '.' : '\\w'}${word.slice(index)}`,
   ]);
   return `(?:${word}\\w?|${spellings.join('|')})`;
 }

@@ -28,13 +28,17 @@ const SHORT = `(${DIGIT}{1,2})`;
 const YEAR = String.raw`(${DIGIT}{4}|(?!(?:19|20) \d\d?(?![\w/.ª-]| (?:de|${MONTH_NAME})))${DIGIT}{2})`;
 const MARK = ' ?[/.,|-] ?';
 // A date in a sentence may run over the end of a line.
-const JOINT = String.raw`(?:\s*de\s*|\.? ?[/.-]? ?|[il|])`;
+const JOINT = String.raw`(?:\s*de\s*|\.? ?[/.-]? ?|[/|il]{1,3})`;
+
+// The stroke of "FEV/FEB" is often read as "I" or "1", which must not become the day of "FEB".
+const ITS_TRANSLATION = `(?: ?[/|il17]{0,3} ?(?:${MONTH_NAME})| ?/ ?[a-z]{2,4})?`;
+const DAY_BEFORE_NAME = String.raw`(?<!/|${MONTH_NAME})(\d\d|${DIGIT}\d|\d${DIGIT}(?![a-z])|\b\d)[º°]?`;
 
 // Each gives the day, the month and the year.
 const DAY_FIRST = [
   // Whoever prints the month as "03" prints two digits for the day, so "2/03" has lost one.
   `(?!${DIGIT}${MARK}0)${SHORT}${MARK}${SHORT}${MARK}${YEAR}`,
-  `${SHORT}[º°]?${JOINT}(${MONTH_NAME})(?: ?[/|il17]? ?(?:${MONTH_NAME})| ?/ ?[a-z]{2,4})?${JOINT}${YEAR}`,
+  `${DAY_BEFORE_NAME}${JOINT}(${MONTH_NAME})${ITS_TRANSLATION}${JOINT}${YEAR}`,
   String.raw`(\d\d) (\d\d) ((?:19|20)\d\d)`,
   // One of the two strokes read as a character.
   String.raw`(?=\w{2}/|\w{5}/)(\d\d)[/17il](\d\d)[/17il]((?:19|20)\d\d)`,
