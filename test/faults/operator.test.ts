@@ -8,6 +8,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import which from 'which';
 import journal from '../../backend/migrations/meta/_journal.json' with { type: 'json' };
 import { inClientTransaction } from '../../backend/src/db/connection.ts';
+import { freePort } from '../../dev/server/ports.ts';
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
 import { apiAt } from '../support/client.ts';
 import { uniqueEmail } from '../support/company.ts';
@@ -15,7 +16,6 @@ import { createThrowawayDatabase } from '../support/database.ts';
 import { verifyWholeLedger } from '../support/ledger.ts';
 import { createInstallation } from '../support/production.ts';
 import { facePunch } from '../support/punches.ts';
-import { freePort } from '../support/server-process.ts';
 import { eventually } from '../support/server.ts';
 
 vi.setConfig({ testTimeout: 150_000, hookTimeout: 150_000 });
@@ -24,7 +24,7 @@ const installation = await createInstallation({ LOG_LEVEL: 'debug' });
 afterAll(() => installation.stop());
 const { pool, smtp, settings } = installation;
 const first = installation.spawn();
-const behindProxy = installation.spawn({ PORT: await freePort(), TRUSTED_PROXIES: 'loopback' });
+const behindProxy = installation.spawn({ PORT: String(await freePort()), TRUSTED_PROXIES: 'loopback' });
 
 let company: Awaited<ReturnType<typeof installation.createCompany>>;
 let ana: Awaited<ReturnType<typeof installation.signIn>>;
@@ -122,7 +122,7 @@ test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
     await run('pg_dump', ['--format=custom', `--file=${file}`, settings.DATABASE_URL]);
     await run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${elsewhere.url}`, file]);
 
-    const restored = installation.spawn({ DATABASE_URL: elsewhere.url, PORT: await freePort() });
+    const restored = installation.spawn({ DATABASE_URL: elsewhere.url, PORT: String(await freePort()) });
     await restored.ready();
     const [asAna, asHr] = [ana, company.hr].map(({ token }) => apiAt(restored.url, () => token));
     expect(await asAna.getReceipt({ params: { id } })).toEqual(await ana.api.getReceipt({ params: { id } }));

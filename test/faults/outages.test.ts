@@ -1,9 +1,9 @@
 import { afterAll, expect, test } from 'vitest';
 import { inClientTransaction } from '../../backend/src/db/connection.ts';
+import { freePort } from '../../dev/server/ports.ts';
 import { verifyWholeLedger } from '../support/ledger.ts';
 import { createInstallation } from '../support/production.ts';
 import { facePunch } from '../support/punches.ts';
-import { freePort } from '../support/server-process.ts';
 import { eventually } from '../support/server.ts';
 import { createPhones } from './phones.ts';
 
@@ -12,7 +12,7 @@ const PEOPLE = 24;
 const installation = await createInstallation();
 afterAll(() => installation.stop());
 const { pool, smtp, settings } = installation;
-const ports = [settings.PORT, await freePort()];
+const ports = [settings.PORT, String(await freePort())];
 
 const countOf = async (rows: string, values?: unknown[]) =>
   (await pool.query(`select from ${rows}`, values)).rowCount!;

@@ -4,11 +4,12 @@ import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import pg from 'pg';
 import { createTokens } from '../../backend/src/security/tokens.ts';
 import { createVault } from '../../backend/src/security/vault.ts';
+import { freePort } from '../../dev/server/ports.ts';
 import { EMPLOYEE_FACE, SITE_CENTRE } from '../../dev/standins/world.ts';
 import { apiAt } from './client.ts';
 import { COMPANY, uniqueEmail, weekdays } from './company.ts';
 import { createThrowawayDatabase } from './database.ts';
-import { freePort, type ServerProcess, spawnServer } from './server-process.ts';
+import { type ServerProcess, spawnServer } from './server-process.ts';
 import { takeMailFrom } from './server.ts';
 import { startSmtpServer } from './smtp.ts';
 
@@ -32,7 +33,7 @@ export async function createInstallation(variables: Record<string, string> = {})
     APP_SECRET: randomBytes(32).toString('base64'),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     HR_SIGNUP_EMAILS: founders.join(','),
-    PORT: port,
+    PORT: String(port),
     ...variables,
   };
   const url = `http://127.0.0.1:${port}`;

@@ -1,20 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { projectPath } from '../../scripts/expo.ts';
 import { eventually } from './server.ts';
 
 const { scripts } = JSON.parse(readFileSync(projectPath('package.json'), 'utf8'));
 const START_ARGUMENTS: string[] = scripts.start.split(' ').slice(1);
 
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return String(port);
-}
+/** The same Node options, with another entry. */
+export const startArgumentsFor = (entry: string) => START_ARGUMENTS.with(-1, entry);
 
 /** Runs what `npm start` runs, with these settings and no others. */
 export function spawnServer(settings: Record<string, string | undefined>, nodeArguments = START_ARGUMENTS) {
