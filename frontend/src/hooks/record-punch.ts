@@ -2,6 +2,7 @@ import type { DevicePunch } from '@batente/domain';
 import { useEffect, useRef } from 'react';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
 import type { Whereabouts } from '../services/services';
+import { within } from '../services/within';
 import { FIX_WAIT_MS, type Position } from '../stores/punch-queue';
 import { useWhereabouts } from './whereabouts';
 
@@ -38,10 +39,11 @@ export function useRecordPunch(): PunchRecorder {
   }
 
   const nextPosition = (): Promise<Position | null> =>
-    Promise.race([
+    within(
+      FIX_WAIT_MS,
       refetch({ cancelRefetch: false }).then(({ data }) => positionOf(data)),
-      new Promise<null>((resolve) => setTimeout(() => resolve(null), FIX_WAIT_MS)),
-    ]);
+      null,
+    );
 
   return {
     locationDenied: !allowNoLocation && whereabouts?.status === 'denied',

@@ -1,0 +1,105 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { PROFILE_STEPS } from '@batente/domain';
+import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
+import { TEST_LOGINS } from '../../dev/standins/world.ts';
+import { projectPath } from '../../scripts/expo.ts';
+import { actingAs } from './company.ts';
+import type { TestServer } from './server.ts';
+
+/** The address patterns of all screens. They are read as text, since importing a screen needs React Native. */
+export function screenPatterns() {
+  const folder = projectPath('frontend/src/screens');
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('screens.ts'))
+    .flatMap((name) =>
+      [...readFileSync(`${folder}/${name}`, 'utf8').matchAll(/path: '(.+?)'/g)].map(([, path]) => path),
+    );
+}
+
+/** For each test login of the demo company, the addresses that together show every screen. */
+export async function screenTour(server: TestServer) {
+  const [employee, hr, candidate] = await Promise.all(
+    TEST_LOGINS.slice(0, 3).map(async ({ email }) =>
+      actingAs(server, (await findActiveAccountHolders(server.context.db, email))[0].id),
+    ),
+  );
+  const first = async (page) => (await page).items[0];
+  const punch = await first(employee.api.listPunches({ query: {} }));
+  const flagged = await first(hr.api.listPunches({ query: { flag: 'outside_site' } }));
+  const site = await first(hr.api.listSites({}));
+  const schedule = await first(hr.api.listSchedules({}));
+  const checklist = await first(hr.api.listChecklists({}));
+  const ownDocument = await first(employee.api.listDocuments({ query: { state: 'pending' } }));
+  const submitted = await first(hr.api.listDocuments({ query: { state: 'submitted' } }));
+  const justification = await first(hr.api.listJustifications({ query: { state: 'pending' } }));
+  const finalists = (await hr.api.listCandidates({ query: { state: 'complete', limit: 3 } })).items.map(
+    ({ personId }) => personId,
+  );
+  await candidate.api.saveMyProfile({ body: { noticeAccepted: true } });
+
+  return {
+    employee: {
+      who: employee,
+      paths: [
+        'clock',
+        'clock/face',
+        'clock/qr',
+        'face-enrollment',
+        'receipts',
+        `receipts/${punch.id}`,
+        'timeline',
+        `timeline/${employee.id}/${punch.at.slice(0, 10)}`,
+        'my-documents',
+        `my-documents/${ownDocument.id}`,
+        'profile',
+        'settings',
+      ],
+    },
+    candidate: {
+      who: candidate,
+      paths: ['profile', ...PROFILE_STEPS.map((step) => `profile/${step}`), 'my-documents', 'settings'],
+    },
+    hr: {
+      who: hr,
+      paths: [
+        'dashboard',
+        'dashboard/present',
+        'timeline',
+        `timeline/${justification.personId}/${justification.date}`,
+        'justifications',
+        'employees',
+        'employees/new',
+        `employees/${employee.id}`,
+        `employees/${employee.id}/edit`,
+        'punches',
+        `punches/${flagged.id}`,
+        'punches/blocked',
+        'punches/rejected',
+        'punches/verify',
+        'candidates',
+        'candidates/invite',
+        `candidates/compare/${finalists}`,
+        `profiles/${finalists[0]}`,
+        `profiles/${finalists[0]}/hire`,
+        'documents',
+        `documents/${submitted.id}`,
+        'checklists',
+        'checklists/new',
+        `checklists/${checklist.id}`,
+        `checklists/${checklist.id}/edit`,
+        'schedules',
+        'schedules/new',
+        `schedules/${schedule.id}`,
+        'sites',
+        'sites/new',
+        `sites/${site.id}`,
+        `sites/${site.id}/edit`,
+        'holidays',
+        'holidays/new',
+        'files',
+        'settings',
+        'settings/company',
+      ],
+    },
+  };
+}
