@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ExportPeriod } from '@batente/domain';
 import { type RawPunch, workerColumn } from '@batente/domain/legal-files';
 import type { Database } from '../../db/connection.ts';
@@ -12,6 +11,7 @@ import {
 } from '../../repositories/legal-files.ts';
 
 const NSRS_PER_BATCH = 5000;
+const BATCHES_AHEAD = 3;
 const UUID_BYTES = 16;
 
 /** Finds a worker by the first bytes of their id, since making a string of each id would double the export's time. */
@@ -35,21 +35,29 @@ export async function* streamOwnPunches(
   period: ExportPeriod,
 ): AsyncGenerator<RawPunch[]> {
   const { firstNsr, lastNsr } = await surveyOwnPunches(db, company.id, period);
-  function startReading(start: number): Promise<PunchColumns | undefined> {
-    const reading = readOwnPunches(db, company, period, start, Math.min(start + NSRS_PER_BATCH - 1, lastNsr));
-    // If the download is abandoned, nobody awaits it.
-    reading.catch(() => undefined);
-    return reading;
+  const readings: Promise<PunchColumns | undefined>[] = [];
+  let nextNsr = firstNsr;
+  function readAhead(): void {
+    for (; nextNsr <= lastNsr && readings.length < BATCHES_AHEAD; nextNsr += NSRS_PER_BATCH) {
+      const reading = readOwnPunches(
+        db,
+        company,
+        period,
+        nextNsr,
+        Math.min(nextNsr + NSRS_PER_BATCH - 1, lastNsr),
+      );
+      // If the download is abandoned, nobody awaits it.
+      reading.catch(() => undefined);
+      readings.push(reading);
+    }
   }
 
-  let next = startReading(firstNsr);
+  readAhead();
   const workerAt = workerFinder(await findNumberedPeople(db, company.id));
-  for (let start = firstNsr; start <= lastNsr; start += NSRS_PER_BATCH) {
-    const batch = await next;
-    next = startReading(start + NSRS_PER_BATCH);
+  while (readings.length > 0) {
+    const batch = await readings.shift();
+    readAhead();
     if (!batch) continue;
-    // The next query is sent only once this turn of the event loop is over.
-    await setImmediate();
     const otherZones = batch.otherZones.split(',');
     yield batch.nsrs.map((nsr, index) => ({
       nsr,
