@@ -19,7 +19,7 @@ export interface Place {
 
 /** `place` is there from the first answer on, and stays when the connection goes. */
 export function useRotatingCode({ createApi }: Services, token: string): { state: CodeState; place?: Place } {
-  const { data, error } = useQuery({
+  const { data, error, errorUpdateCount } = useQuery({
     queryKey: ['code', token],
     async queryFn() {
       const askedAt = Date.now();
@@ -37,7 +37,7 @@ export function useRotatingCode({ createApi }: Services, token: string): { state
 
   function currentState(): CodeState {
     if (error) return { status: error instanceof ApiError && error.status === 401 ? 'revoked' : 'offline' };
-    if (!data) return { status: 'loading' };
+    if (!data) return { status: errorUpdateCount > 0 ? 'offline' : 'loading' };
     const ageMs = Math.abs(now - data.askedAt);
     if (ageMs > LONGEST_SHOWN_MS) return { status: 'offline' };
     return {

@@ -7,7 +7,7 @@ import { type ReactNode, useCallback, useEffect, useEffectEvent, useMemo, useSta
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
-import type { MapCanvasProps } from './map-canvas-props';
+import type { Circle, MapCanvasProps } from './map-canvas-props';
 
 const MAX_ZOOM = 19;
 const OPTIONS: Leaflet.MapOptions = {
@@ -28,7 +28,7 @@ function groundLayer(tilesUrl?: string | null): Leaflet.Layer {
   return Leaflet.tileLayer(tilesUrl, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' });
 }
 
-function fenceLayer(centre: Leaflet.LatLngTuple, radius: number): Leaflet.Layer {
+function fenceLayer({ radiusM: radius, ...centre }: Circle): Leaflet.Layer {
   const icon = Leaflet.divIcon({ className: 'site-pin', iconSize: [24, 24], iconAnchor: [12, 29] });
   return Leaflet.layerGroup([
     Leaflet.circle(centre, {
@@ -66,16 +66,16 @@ export function MapCanvas({ fence, view, tiles, onPick }: MapCanvasProps): React
   }, []);
 
   useEffect(() => {
-    map?.fitBounds(Leaflet.latLng(view.lat, view.lng).toBounds(view.radiusM * 2.6), { animate: false });
-  }, [map, view.lat, view.lng, view.radiusM]);
+    if (view)
+      map?.fitBounds(Leaflet.latLng(view.lat, view.lng).toBounds(view.radiusM * 2.6), { animate: false });
+  }, [map, view]);
 
   const pick = useEffectEvent(({ latlng }: Leaflet.LeafletMouseEvent) => onPick(latlng.wrap()));
   useEffect(() => void map?.on('click', (event) => pick(event)), [map]);
 
   const tilesUrl = tiles?.url;
-  const { lat = 0, lng = 0, radiusM } = fence ?? {};
   const ground = useMemo(() => groundLayer(tilesUrl), [tilesUrl]);
-  const pinAndRadius = useMemo(() => (radiusM ? fenceLayer([lat, lng], radiusM) : null), [lat, lng, radiusM]);
+  const pinAndRadius = useMemo(() => fence && fenceLayer(fence), [fence]);
   useLayer(map, ground);
   useLayer(map, pinAndRadius);
 

@@ -2,7 +2,7 @@ import { type Coordinates, formatCoordinates } from '@batente/domain';
 import { FieldNote, layout, useIsDesktop, useTheme } from '@batente/ui';
 import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -29,13 +29,16 @@ function TappableMap({ fence, onPick }: Props): ReactNode {
     staleTime: 'static',
   });
 
+  // The same object until its values change, so that typing the name does not move the map.
+  const { lat, lng, radiusM } = fence ?? BRAZIL;
+  const circle = useMemo(() => ({ lat, lng, radiusM }), [lat, lng, radiusM]);
+
   // The map follows what is typed, but must not jump away under a finger.
-  const [tap, setTap] = useState<{ at: string; radiusM?: number; view: Circle }>();
+  const [tap, setTap] = useState<{ at: string; radiusM?: number }>();
   const wasTapped =
     fence && tap?.at === formatCoordinates(fence) && (tap.radiusM ?? fence.radiusM) === fence.radiusM;
-  const view = wasTapped ? tap.view : (fence ?? BRAZIL);
   function pick(point: Coordinates): void {
-    setTap({ at: formatCoordinates(point), radiusM: fence?.radiusM, view });
+    setTap({ at: formatCoordinates(point), radiusM: fence?.radiusM });
     onPick(point);
   }
 
@@ -43,7 +46,9 @@ function TappableMap({ fence, onPick }: Props): ReactNode {
     <View>
       <View style={[styles.frame, { minHeight, backgroundColor: colors.surfaceVariant }]}>
         <QueryView query={canvas}>
-          {({ MapCanvas }) => <MapCanvas fence={fence} view={view} tiles={tiles} onPick={pick} />}
+          {({ MapCanvas }) => (
+            <MapCanvas fence={fence && circle} view={wasTapped ? null : circle} tiles={tiles} onPick={pick} />
+          )}
         </QueryView>
         {tiles?.credit ? (
           <Text variant="labelSmall" style={[styles.credit, { backgroundColor: colors.surface }]}>

@@ -7,8 +7,8 @@ export interface Circle extends Coordinates {
 export interface MapCanvasProps {
   /** The site's pin and radius, once it has a centre. */
   fence: Circle | null;
-  /** What to bring into view. The map moves only when this changes. */
-  view: Circle;
+  /** What to bring into view. Null leaves the map where the person put it. */
+  view: Circle | null;
   tiles: MapTiles | undefined;
   onPick(point: Coordinates): void;
 }

@@ -5,7 +5,7 @@ export const qr = defineTexts(
     scan: {
       aim: 'Point at the QR code',
       hint: 'It is on the screen of your site’s device. The punch is made as soon as it is read.',
-      saving: 'Recording your punch…',
+      checking: 'Checking the code…',
       tryCurrent: 'No punch was made. Point at the code that your site’s device shows now.',
       tryAnother: 'No punch was made. Use another device, or clock in with your face.',
       used: 'That punch stands, and no second one was made. To clock again, scan a new code.',
@@ -45,7 +45,7 @@ export const qr = defineTexts(
     scan: {
       aim: 'Aponte para o QR code',
       hint: 'Ele está na tela do aparelho do seu local. A marcação é feita assim que ele é lido.',
-      saving: 'Registrando sua marcação…',
+      checking: 'Conferindo o código…',
       tryCurrent:
         'Nenhuma marcação foi feita. Aponte para o código que o aparelho do seu local mostra agora.',
       tryAnother: 'Nenhuma marcação foi feita. Use outro aparelho ou bata o ponto com o rosto.',

@@ -26,7 +26,7 @@ export function ScanQrScreen({ navigation }: ScreenProps<'ScanQr'>): ReactNode {
     noScanner: { icon: 'camera-off-outline', title: t('scan.failedTitle'), text: t('scan.failed') },
   } satisfies Record<string, EmptyStateProps>;
   const [setback, setSetback] = useState<keyof typeof setbacks>();
-  const [status, setStatus] = useState<'searching' | 'saving' | QrRefusal>('searching');
+  const [status, setStatus] = useState<'searching' | 'checking' | QrRefusal>('searching');
 
   // A scanner reports one code many times, faster than state can change.
   const scans = useRef({ busy: false, refused: new Set<string>() });
@@ -54,7 +54,7 @@ export function ScanQrScreen({ navigation }: ScreenProps<'ScanQr'>): ReactNode {
     // At once, so that a poster beside the device does not hold up the code in the same picture.
     if (!readQrCode(company.id, code)) return refuse(code, 'qr_invalid');
     scans.current.busy = true;
-    setStatus('saving');
+    setStatus('checking');
     void clockIn(code);
   }
 

@@ -14,7 +14,7 @@ const CORNERS = 'M14 28v-9q0-5 5-5h9M72 14h9q5 0 5 5v9M86 72v9q0 5-5 5h-9M28 86h
 const ROOM_FOR_WORDS = 280;
 
 interface Props extends QrScannerProps {
-  status: 'searching' | 'saving' | QrRefusal;
+  status: 'searching' | 'checking' | QrRefusal;
 }
 
 /** The camera with a frame to aim by, and below it why the last code was refused. */
@@ -24,20 +24,20 @@ export function Viewfinder({ status, ...scanner }: Props): ReactNode {
   const { colors } = useTheme();
   const { QrScanner } = useServices();
   const maxWidth = Math.max(useWindowDimensions().height - ROOM_FOR_WORDS, 200);
-  const saving = status === 'saving';
+  const checking = status === 'checking';
 
   return (
     <View style={styles.column}>
       <Text role="status" aria-live="polite" variant="titleLarge" style={styles.instruction}>
-        {t(saving ? 'scan.saving' : 'scan.aim')}
+        {t(checking ? 'scan.checking' : 'scan.aim')}
       </Text>
       <View style={[styles.picture, { maxWidth, backgroundColor: colors.frame }]}>
         <QrScanner {...scanner} />
         <View
           aria-hidden
-          style={[StyleSheet.absoluteFill, styles.overlay, saving && { backgroundColor: colors.backdrop }]}
+          style={[StyleSheet.absoluteFill, styles.overlay, checking && { backgroundColor: colors.backdrop }]}
         >
-          {saving ? (
+          {checking ? (
             <ActivityIndicator size={48} color={colors.onFrame} />
           ) : (
             <Svg viewBox="0 0 100 100" width="100%" height="100%">
@@ -53,7 +53,7 @@ export function Viewfinder({ status, ...scanner }: Props): ReactNode {
           )}
         </View>
       </View>
-      {status === 'searching' || saving ? (
+      {status === 'searching' || checking ? (
         <Quiet centered>{t('scan.hint')}</Quiet>
       ) : (
         <Notice tone="error" title={errorText(status, language)}>
