@@ -24,7 +24,7 @@ const installation = await createInstallation({ LOG_LEVEL: 'debug' });
 afterAll(() => installation.stop());
 const { pool, smtp, settings } = installation;
 const first = installation.spawn();
-const behindProxy = installation.spawn({ PORT: String(await freePort()), TRUSTED_PROXIES: 'loopback' });
+const behindProxy = installation.spawn({ PORT: await freePort(), TRUSTED_PROXIES: 'loopback' });
 
 let company: Awaited<ReturnType<typeof installation.createCompany>>;
 let ana: Awaited<ReturnType<typeof installation.signIn>>;
@@ -122,7 +122,7 @@ test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
     await run('pg_dump', ['--format=custom', `--file=${file}`, settings.DATABASE_URL]);
     await run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${elsewhere.url}`, file]);
 
-    const restored = installation.spawn({ DATABASE_URL: elsewhere.url, PORT: String(await freePort()) });
+    const restored = installation.spawn({ DATABASE_URL: elsewhere.url, PORT: await freePort() });
     await restored.ready();
     const [asAna, asHr] = [ana, company.hr].map(({ token }) => apiAt(restored.url, () => token));
     expect(await asAna.getReceipt({ params: { id } })).toEqual(await ana.api.getReceipt({ params: { id } }));

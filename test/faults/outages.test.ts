@@ -12,7 +12,7 @@ const PEOPLE = 24;
 const installation = await createInstallation();
 afterAll(() => installation.stop());
 const { pool, smtp, settings } = installation;
-const ports = [settings.PORT, String(await freePort())];
+const ports = [settings.PORT, await freePort()];
 
 const countOf = async (rows: string, values?: unknown[]) =>
   (await pool.query(`select from ${rows}`, values)).rowCount!;

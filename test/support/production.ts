@@ -33,7 +33,7 @@ export async function createInstallation(variables: Record<string, string> = {})
     APP_SECRET: randomBytes(32).toString('base64'),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     HR_SIGNUP_EMAILS: founders.join(','),
-    PORT: String(port),
+    PORT: port,
     ...variables,
   };
   const url = `http://127.0.0.1:${port}`;

@@ -5,7 +5,7 @@ import { projectPath } from '../../scripts/expo.ts';
 import { eventually } from './server.ts';
 
 const { scripts } = JSON.parse(readFileSync(projectPath('package.json'), 'utf8'));
-const START_ARGUMENTS: string[] = scripts.start.split(' ').slice(1);
+const START_ARGUMENTS: string[] = scripts.start.replace(/^(exec )?node /, '').split(' ');
 
 /** The same Node options, with another entry. */
 export const startArgumentsFor = (entry: string) => START_ARGUMENTS.with(-1, entry);
