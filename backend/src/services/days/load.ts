@@ -3,15 +3,13 @@ import {
   addDays,
   type ComputedDay,
   computeDays,
-  createWorkCalendar,
   type DayFacts,
   dayOfDate,
   type DayPunch,
-  type HolidayRule,
   holidaysAt,
   MINUTE_MS,
   minuteOf,
-  type ScheduleTerm,
+  sharedCalendars,
   type WorkCalendar,
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
@@ -51,27 +49,6 @@ export function byPerson<Row extends { personId: string }>(rows: Row[]): (person
   return (personId) => groups.get(personId) ?? [];
 }
 
-/** People with the same terms and sites get the same calendar, so each planned day is worked out once. */
-function sharedCalendars(
-  zone: string,
-  holidays: HolidayRule[],
-): (terms: ScheduleTerm[], siteIds: string[]) => WorkCalendar {
-  const byTerms = new Map<ScheduleTerm[], Map<string, WorkCalendar>>();
-  return (terms, siteIds) => {
-    const bySites = byTerms.get(terms) ?? new Map<string, WorkCalendar>();
-    const sites = siteIds.join();
-    const calendar =
-      bySites.get(sites) ??
-      createWorkCalendar(
-        terms,
-        zone,
-        holidaysAt(holidays, siteIds).map(({ date }) => date),
-      );
-    byTerms.set(terms, bySites.set(sites, calendar));
-    return calendar;
-  };
-}
-
 /**
  * The computed days of some people or of the whole company, person by person. `findPunches` decides how much of each
  * punch is read. No connection is held while the caller works.
@@ -88,13 +65,16 @@ export async function* loadDays<P extends DayPunch>(
     loadScheduleTerms(db, company.id, people?.length === 1 ? people[0]?.id : undefined),
     loadHolidays(db, company.id, from, to),
   ]);
+  const calendarFor = sharedCalendars(company.timezone, firstDay, lastDay);
 
   async function loadFacts(group: Worker[]): Promise<(DayFacts<P> & { employment: Worker })[]> {
     if (group.length === 0) return [];
-    const calendarFor = sharedCalendars(company.timezone, holidays);
     const members = group.map((worker) => ({
       worker,
-      calendar: calendarFor(termsOf(worker.id), worker.siteIds),
+      calendar: calendarFor(
+        termsOf(worker.id),
+        holidaysAt(holidays, worker.siteIds).map(({ date }) => date),
+      ),
     }));
     const startsOf = (day: number): number[] =>
       members.map(({ calendar }) => calendar.startOf(day) * MINUTE_MS);

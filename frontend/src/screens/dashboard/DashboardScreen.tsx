@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
+import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { ListPage } from '../../components/lists/ListPage';
 import { PunchCard } from '../../components/punches/PunchCard';
@@ -12,7 +13,6 @@ import { useRecentAttendance, useTodaysAttendance, useTodaysPunches } from '../.
 import { usePendingJustificationCount } from '../../hooks/justifications';
 import { useFormats } from '../../i18n/formats';
 import { useScreenNavigation } from '../../navigation/screen';
-import { SectionHeading } from '../days/SectionHeading';
 import { AttendanceChart } from './AttendanceChart';
 import { Figure, Figures } from './Figure';
 import { SetUpSteps } from './SetUpSteps';

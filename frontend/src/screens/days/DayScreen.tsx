@@ -7,6 +7,7 @@ import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
+import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { Quiet } from '../../components/Quiet';
 import { type TimelineDay, useDays } from '../../hooks/days';
@@ -17,7 +18,6 @@ import { JustificationCard } from '../justifications/JustificationCard';
 import { Justify } from '../justifications/Justify';
 import { DayChips } from './DayChips';
 import { MarkCard } from './MarkCard';
-import { SectionHeading } from './SectionHeading';
 
 function DayFigures({ day }: { day: TimelineDay }): ReactNode {
   const { t } = useTranslation('timeline');

@@ -7,7 +7,8 @@ import type { Approval } from './approval.ts';
 import { currentDay, noticesDue, periodTotals } from './attendance.ts';
 import { computeDays, type DayFacts } from './compute-days.ts';
 import { nextEvent } from './next-event.ts';
-import { createWorkCalendar, momentOnWorkDay } from './work-calendar.ts';
+import { sharedCalendars } from './shared-calendars.ts';
+import { createWorkCalendar, momentOnWorkDay, type WorkCalendar } from './work-calendar.ts';
 
 const ZONE = 'America/Sao_Paulo';
 const date = (day: number) => `2026-12-${String(day).padStart(2, '0')}`;
@@ -275,6 +276,20 @@ describe('under any schedules, in weeks when the clocks change', () => {
         expect(days.every(({ day, marks }) => marks.every(({ minute }) => workDayOf(minute) === day))).toBe(
           true,
         );
+      }),
+    );
+  });
+
+  test("sharing calendars gives each person their own history's days", () => {
+    const people = fc.array(fc.tuple(terms, fc.subarray([dateOfDay(LAST)])), { maxLength: 4 });
+    fc.assert(
+      fc.property(people, fc.integer({ min: FIRST - 6, max: LAST + 20 }), (everyone, day) => {
+        const calendarFor = sharedCalendars(ZONE, day, day);
+        const outline = ({ planOn, startOf }: WorkCalendar) => [planOn(day), startOf(day), startOf(day + 1)];
+        for (const [history, holidays] of everyone)
+          expect(outline(calendarFor(history, holidays))).toEqual(
+            outline(createWorkCalendar(history, ZONE, holidays)),
+          );
       }),
     );
   });

@@ -9,4 +9,5 @@ export * from './contracts/justifications.ts';
 export * from './holidays.ts';
 export * from './next-event.ts';
 export * from './pairing.ts';
+export * from './shared-calendars.ts';
 export * from './work-calendar.ts';

@@ -3,6 +3,9 @@ import { hoursOn } from '../schedules/terms.ts';
 import { dateOfDay, DAY_MINUTES, minutesOfTime, weekdayOf } from '../time/calendar.ts';
 import { fromWallMinute } from '../time/zones.ts';
 
+/** How far back a day off looks for a shift to borrow its hours from. */
+export const BORROWING_DAYS = 14;
+
 /** Two moments, as minutes. */
 export interface Span {
   start: number;
@@ -58,7 +61,7 @@ export function createWorkCalendar(
 
   /** A day off borrows the hours of the last shift, so that a night worker's extra night stays in one piece. */
   function ownOrBorrowedShift(day: number): Span | null {
-    for (let daysBack = 0; hoursOf(day) && daysBack < 14; daysBack++) {
+    for (let daysBack = 0; hoursOf(day) && daysBack < BORROWING_DAYS; daysBack++) {
       const shift = shiftOn(day, day - daysBack);
       if (shift) return shift;
     }
