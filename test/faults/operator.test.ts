@@ -58,7 +58,7 @@ test.concurrent.for([
   ],
   ['the port is taken', {}, /PORT cannot be used: .*EADDRINUSE/],
   ['the secret is another one', { APP_SECRET: randomBytes(32).toString('hex') }, /APP_SECRET is not the one/],
-])('the start stops and says why when %s', async ([_name, changes, message], { expect }) => {
+])('the start stops and says why when %s', async ([, changes, message], { expect }) => {
   const server = installation.spawn(changes);
   expect(await server.exitCode).toBe(1);
   expect(server.logs()).toMatch(message);

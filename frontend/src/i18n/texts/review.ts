@@ -73,7 +73,7 @@ export const review = defineTexts(
     check: {
       title: 'Verify records',
       intro:
-        'Each punch is numbered and sealed to the one before, so a change made behind Batente’s back shows.',
+        'Each punch is numbered and sealed to the one before, which reveals changes made outside Batente.',
       covers: 'What is checked',
       sequence: 'NSRs run from 1 to the latest, with none missing or extra.',
       seals: 'Each seal follows from the one before.',
