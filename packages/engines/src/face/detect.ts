@@ -2,7 +2,7 @@ import { crop, wholePhoto } from './crop.ts';
 import { direction, distance, inPhoto, type Point, type Region } from './geometry.ts';
 import type { Models } from './models.ts';
 
-export interface Detection extends Region {
+interface Detection extends Region {
   /** Log-odds: 0 is an even chance of being a face. */
   score: number;
 }
@@ -21,7 +21,7 @@ const ANCHOR_GRIDS = [anchorGrid(8, 6), anchorGrid(16, 2)];
 
 export const overlap = (a: Region, b: Region): boolean => distance(a, b) < Math.max(a.side, b.side) / 2;
 
-/** BlazeFace's faces, the largest first. It finds those that are roughly upright at `angle`. */
+/** BlazeFace's faces, the largest first. It is reliable for those that are roughly upright at `angle`. */
 export function detectFaces({ detector }: Models, photo: ImageBitmap, angle: number): Detection[] {
   const view = wholePhoto(photo, angle);
   const outputs = detector.run(crop(photo, view, detector.side));

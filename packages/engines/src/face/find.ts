@@ -1,28 +1,27 @@
-import { type Detection, detectFaces, overlap } from './detect.ts';
+import { detectFaces, overlap } from './detect.ts';
 import type { Region } from './geometry.ts';
 import { type Face, fitFace } from './mesh.ts';
 import type { Models } from './models.ts';
 
 const QUARTER_TURN = Math.PI / 2;
 /** Some cameras hand their frames over sideways or upside down. */
-const ORIENTATIONS = [0, QUARTER_TURN, -QUARTER_TURN, Math.PI];
-/** A 90% chance. The detector also answers to a face that lies on its side, but less surely. */
-const SURE_SCORE = 2.2;
+const OTHER_WAYS_UP = [QUARTER_TURN, -QUARTER_TURN, Math.PI];
+/** The mesh is this sure of a clear face that is the right way up, and only fairly sure of one that is not. */
+const CERTAIN = 0.999999;
 
+/** The mesh decides which way is up, since the detector also answers to a face that is upside down. */
 function searchFor(models: Models, photo: ImageBitmap): Face | null {
-  const doubtful: Detection[] = [];
-  for (const angle of ORIENTATIONS) {
+  function nearestFace(angle: number): Face | null {
     const [nearest] = detectFaces(models, photo, angle);
-    if (!nearest) continue;
-    const face = nearest.score >= SURE_SCORE && fitFace(models, photo, nearest);
-    if (face) return face;
-    doubtful.push(nearest);
+    return nearest ? fitFace(models, photo, nearest) : null;
   }
-  for (const detection of doubtful.sort((a, b) => b.score - a.score)) {
-    const face = fitFace(models, photo, detection);
-    if (face) return face;
+  const upright = nearestFace(0);
+  if (upright && upright.confidence >= CERTAIN) return upright;
+  for (const angle of OTHER_WAYS_UP) {
+    const face = nearestFace(angle);
+    if (face && face.confidence >= CERTAIN) return face;
   }
-  return null;
+  return upright;
 }
 
 /** Follows the face from where it last was. Only if it is not there is the photo searched for the nearest one. */

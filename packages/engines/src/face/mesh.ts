@@ -18,6 +18,7 @@ export type Landmark = keyof typeof LANDMARKS;
 export interface Face {
   /** Just holds the face, with the eyes level. */
   region: Region;
+  confidence: number;
   at(landmark: Landmark): Point;
 }
 
@@ -40,13 +41,14 @@ export function pointReader(
 
 function meshOnce({ mesh }: Models, photo: ImageBitmap, guess: Region): Face | null {
   const view = { ...guess, side: guess.side * MARGIN };
-  const [confidence, , values] = mesh.run(crop(photo, view, mesh.side));
-  if ((confidence?.[0] ?? 0) < LEAST_CONFIDENCE) return null;
+  const [flag, , values] = mesh.run(crop(photo, view, mesh.side));
+  const confidence = flag?.[0] ?? 0;
+  if (confidence < LEAST_CONFIDENCE) return null;
 
   const point = pointReader(values, mesh, view);
   const at = (landmark: Landmark): Point => point(LANDMARKS[landmark]);
   const points = Array.from({ length: MESH_POINTS }, (_, index) => point(index));
-  return { region: regionAround(points, direction(at('leftEyeOuter'), at('rightEyeOuter'))), at };
+  return { region: regionAround(points, direction(at('leftEyeOuter'), at('rightEyeOuter'))), confidence, at };
 }
 
 const difference = (a: Region, b: Region): number =>
