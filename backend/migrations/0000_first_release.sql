@@ -385,6 +385,7 @@ CREATE INDEX "imports_by_time" ON "imports" USING btree ("company_id","created_a
 CREATE INDEX "people_by_name" ON "people" USING btree ("company_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "people_by_role_and_date" ON "people" USING btree ("company_id","role","created_at","id");--> statement-breakpoint
 CREATE INDEX "profile_notes_by_person" ON "profile_notes" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "profiles_by_position" ON "profiles" USING btree ("position");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_by_nsr" ON "punches" USING btree ("company_id","nsr") WHERE method <> 'import';--> statement-breakpoint
 CREATE UNIQUE INDEX "imported_punches_by_nsr" ON "punches" USING btree ("recorder","nsr","company_id") WHERE recorder is not null;--> statement-breakpoint
 CREATE INDEX "punches_by_person" ON "punches" USING btree ("person_id","at","method","device_id");--> statement-breakpoint

@@ -27,6 +27,7 @@ import {
 import { CHART_HEIGHT, drawTraits } from './trait-chart.ts';
 
 const LABEL_WIDTH = 124;
+const ROOM_FOR_HANDWRITING = 40;
 
 function writeLabelled(sheet: Sheet, label: string, text: string, labelWidth = LABEL_WIDTH): void {
   const width = COLUMN_WIDTH - labelWidth;
@@ -41,7 +42,7 @@ function writeSection(sheet: Sheet, { title, facts, entries }: ProfileSection): 
   writeHeading(sheet, title);
   for (const { label, value } of facts) writeLabelled(sheet, label, value);
   for (const entry of entries) {
-    makeRoom(sheet, 5, 42);
+    makeRoom(sheet, 4, 28);
     write(sheet, 'strong', entry.title);
     write(sheet, 'quiet', entry.subtitle);
     write(sheet, 'body', entry.text);
@@ -60,6 +61,7 @@ function writeOverview(sheet: Sheet, traits: Traits, answers: Profile['answers']
   }
   makeRoom(sheet, 8, CHART_HEIGHT);
   drawTraits(sheet, traits, words);
+  makeRoom(sheet, 4, 24);
   write(sheet, 'small', words.disclaimer);
 }
 
@@ -73,11 +75,14 @@ function writeReadings(sheet: Sheet, traits: Traits, language: Language): void {
 }
 
 function writeInterview(sheet: Sheet, traits: Traits, language: Language): void {
-  writeHeading(sheet, PROFILE_WORDS[language].interview, 300);
+  writeHeading(sheet.addPage(), PROFILE_WORDS[language].interview);
   for (const { topic, questions } of interviewGuide(traits, language)) {
     makeRoom(sheet, 8, 72);
     write(sheet, 'strong', topic);
-    for (const question of questions) writeLabelled(sheet, '•', question, 12);
+    for (const question of questions) {
+      writeLabelled(sheet, '•', question, 12);
+      sheet.y += ROOM_FOR_HANDWRITING;
+    }
   }
 }
 

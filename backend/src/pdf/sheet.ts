@@ -53,9 +53,10 @@ export function styled(sheet: Sheet, style: Style): Sheet {
 
 /** A paragraph across the column, if there is any text. */
 export function write(sheet: Sheet, style: Style, text: string | null | undefined): void {
-  // The font has no glyph for a tab or a carriage return, which pasted text often holds.
-  if (text)
-    styled(sheet, style).text(text.replace(/[^\S\n]/g, ' '), MARGIN, sheet.y, { width: COLUMN_WIDTH });
+  if (!text) return;
+  // The font has no glyph for a pasted tab, and PDFKit is very slow to break a word that is longer than a line.
+  const printable = text.replace(/[^\S\n]/g, ' ').replace(/\S{70}(?=\S)/gu, '$& ');
+  styled(sheet, style).text(printable, MARGIN, sheet.y, { width: COLUMN_WIDTH });
 }
 
 /** Leaves a gap, or turns the page if the next `height` points would not fit on this one. */
@@ -65,7 +66,7 @@ export function makeRoom(sheet: Sheet, gap: number, height: number): void {
 }
 
 export function writeHeading(sheet: Sheet, text: string, keepWith = 48): void {
-  makeRoom(sheet, 14, 26 + keepWith);
+  makeRoom(sheet, 11, 26 + keepWith);
   write(sheet, 'heading', text);
   sheet.rect(MARGIN, sheet.y + 1, COLUMN_WIDTH, 0.75).fill(INKS.rule);
   sheet.y += 4;

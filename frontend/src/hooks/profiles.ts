@@ -1,7 +1,10 @@
 import {
   type CandidateSummary,
+  errorText,
   type Profile,
   PROFILE_WORDS,
+  profileFieldError,
+  type ProfileStep,
   type ProfileWords,
   type RouteInput,
 } from '@batente/domain';
@@ -31,6 +34,21 @@ export function useMyProfile(): Loadable<Profile> {
   const unsent = useStore(useProfileDraft().store, (draft) => draft.unsent);
   const data = useMemo(() => saved && withUnsent(saved, unsent), [saved, unsent]);
   return { data, error, isFetching, refetch };
+}
+
+/** What was typed but is not valid, and so is only on this device. */
+export function useUnfinishedFields(): { label: string; error: string; step: ProfileStep }[] {
+  const language = useLanguage();
+  const words = useProfileWords();
+  const labels: Record<string, string> = { ...words.sections, ...words.fields };
+  const unsent = useStore(useProfileDraft().store, (draft) => draft.unsent);
+  return unsent
+    .filter((change) => 'field' in change)
+    .flatMap(({ field, value }) => {
+      const code = profileFieldError(field, value);
+      const step = field === 'education' ? field : 'personal';
+      return code ? [{ label: labels[field] ?? '', error: errorText(code, language), step }] : [];
+    });
 }
 
 export const useSubmitProfile = (): UseMutationResult<void, Error, void> =>

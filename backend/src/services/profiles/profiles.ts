@@ -25,26 +25,8 @@ import {
 } from '../../repositories/profiles.ts';
 import { found, requireOwnerOrHr } from '../access.ts';
 
-const NOTHING_SAVED = {
-  position: null,
-  socialName: null,
-  phone: null,
-  city: null,
-  stateCode: null,
-  educationLevel: null,
-  education: null,
-  firstJob: false,
-  experience: [],
-  skills: [],
-  languages: [],
-  answers: [],
-  traits: null,
-  questionnaireVersion: null,
-} satisfies Partial<ProfileContent>;
-
 export function toProfile({ person, saved, state }: StoredProfile): Profile {
   const content: ProfileContent = {
-    ...(saved ?? NOTHING_SAVED),
     state,
     personId: person.id,
     role: person.role,
@@ -52,11 +34,25 @@ export function toProfile({ person, saved, state }: StoredProfile): Profile {
     // Someone invited by their address alone goes by it until they give a name.
     name: person.name === person.email ? null : person.name,
     cpf: person.role === 'candidate' ? (saved?.cpf ?? person.cpf) : person.cpf,
+    position: saved?.position ?? null,
+    socialName: saved?.socialName ?? null,
+    phone: saved?.phone ?? null,
+    city: saved?.city ?? null,
+    stateCode: saved?.stateCode ?? null,
+    educationLevel: saved?.educationLevel ?? null,
+    education: saved?.education ?? null,
+    firstJob: saved?.firstJob ?? false,
+    experience: saved?.experience ?? [],
+    skills: saved?.skills ?? [],
+    languages: saved?.languages ?? [],
+    answers: saved?.answers ?? [],
+    traits: saved?.traits ?? null,
+    questionnaireVersion: saved?.questionnaireVersion ?? null,
     noticeAccepted: Boolean(saved?.noticeAcceptedAt),
     createdAt: person.createdAt.toISOString(),
     completedAt: saved?.completedAt?.toISOString() ?? null,
   };
-  return { ...content, ...profileCompletion(content) };
+  return Object.assign(content, profileCompletion(content));
 }
 
 function visible(actor: Actor, stored: StoredProfile | undefined): StoredProfile {

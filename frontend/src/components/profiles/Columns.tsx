@@ -1,5 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { type FlexAlignType, View } from 'react-native';
+import { type FlexAlignType, useWindowDimensions, View } from 'react-native';
+
+/** Whether the column beside the drawer has room for five labels in a row. */
+export const useIsWide = (): boolean => useWindowDimensions().width >= 1000;
 
 /** Side by side while each child has `minWidth`, and otherwise one below the other. */
 export function Columns({

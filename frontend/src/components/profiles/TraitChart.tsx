@@ -54,7 +54,7 @@ export function TraitChart({ series }: { series: Series[] }): ReactNode {
   return (
     <View accessible role="img" aria-label={spoken.join('. ')} style={styles.chart}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <Path d={grid} fill="none" stroke={colors.outlineVariant} />
+        <Path d={grid} fill="none" stroke={colors.outline} strokeOpacity={0.4} />
         {series.map((each) => {
           const { path, corners } = traitShape(each.traits);
           return (
@@ -70,7 +70,7 @@ export function TraitChart({ series }: { series: Series[] }): ReactNode {
           <G key={trait}>
             <Text
               x={x}
-              y={only ? y : y + scoreDrop / 2}
+              y={only ? y : y + scoreDrop / 3}
               textAnchor="middle"
               fontFamily={fonts.semibold}
               fontSize={nameSize}

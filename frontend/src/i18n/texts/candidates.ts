@@ -7,7 +7,7 @@ export const candidates = defineTexts(
     search: 'Name, e-mail, city or skill',
     position: 'Position',
     allPositions: 'All',
-    state: 'State',
+    state: 'Status',
     inProcess: 'In process',
     states: {
       invited: 'Invited',
@@ -31,7 +31,7 @@ export const candidates = defineTexts(
     invitedOn: 'Invited on {{date}}',
     submittedOn: 'Submitted on {{date}}',
     downloadPdf: 'Download PDF',
-    views: { analysis: 'Analysis', profile: 'Profile', interview: 'Interview' },
+    views: { analysis: 'Analysis', profile: 'Profile', interview: 'Interview', notes: 'Notes' },
     interviewHint:
       'Chosen for this result, the most marked traits first. Ask for real situations: what happened, what the person did and how it ended.',
     notStarted: { title: 'Not started yet', text: 'The profile appears here as it is filled in.' },
@@ -147,7 +147,7 @@ export const candidates = defineTexts(
     invitedOn: 'Convite enviado em {{date}}',
     submittedOn: 'Respostas enviadas em {{date}}',
     downloadPdf: 'Baixar PDF',
-    views: { analysis: 'Análise', profile: 'Perfil', interview: 'Entrevista' },
+    views: { analysis: 'Análise', profile: 'Perfil', interview: 'Entrevista', notes: 'Anotações' },
     interviewHint:
       'Escolhidas para este resultado, começando pelos traços mais marcantes. Peça situações reais: o que aconteceu, o que a pessoa fez e como terminou.',
     notStarted: { title: 'Ainda não começou', text: 'O perfil aparece aqui conforme for preenchido.' },

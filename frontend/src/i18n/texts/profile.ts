@@ -49,7 +49,7 @@ export const profile = defineTexts(
       saved: 'Saved',
       saving: 'Saving…',
       onDevice: 'Saved on this device',
-      incomplete: 'A field is unfinished',
+      incomplete: 'Saved, except: {{fields}}',
       unsaved: 'Not saved: keep this open',
     },
     personal: {
@@ -100,7 +100,7 @@ export const profile = defineTexts(
       answered: '{{answered}} of {{total}} answered',
       point1: 'Strongly disagree',
       point2: 'Disagree',
-      point3: 'Neither agree nor disagree',
+      point3: 'In between',
       point4: 'Agree',
       point5: 'Strongly agree',
     },
@@ -125,6 +125,7 @@ export const profile = defineTexts(
       text: 'Thank you! You can still update your details.',
     },
     show: 'Show',
+    myResult: 'My result',
     myDetails: 'My details',
     data: {
       title: 'Your data',
@@ -144,8 +145,8 @@ export const profile = defineTexts(
     title: 'Meu perfil',
     hello: 'Olá!',
     helloName: 'Olá, {{name}}',
-    intro: 'Seu perfil em {{company}}',
-    introForPosition: 'Sua candidatura à vaga de {{position}} em {{company}}',
+    intro: 'Seu perfil na empresa {{company}}',
+    introForPosition: 'Sua candidatura à vaga de {{position}} na empresa {{company}}',
     welcome: {
       title: 'Leva uns dez minutos',
       text: 'Tudo é salvo na hora. Pare quando quiser e continue de qualquer aparelho.',
@@ -153,7 +154,8 @@ export const profile = defineTexts(
     },
     notice: {
       title: 'Quem vê o quê',
-      readers: 'Só você e o RH de {{company}} veem seus dados, respostas e resultado, mesmo antes do envio.',
+      readers:
+        'Só você e o RH da empresa {{company}} veem seus dados, respostas e resultado, mesmo antes do envio.',
       notes: 'O RH pode fazer anotações próprias, que você não vê.',
       decisions: 'Não existe resposta certa, e ninguém é aprovado ou eliminado automaticamente.',
       candidateRights: 'Você pode baixar ou apagar seus dados quando quiser.',
@@ -188,7 +190,7 @@ export const profile = defineTexts(
       saved: 'Salvo',
       saving: 'Salvando…',
       onDevice: 'Salvo neste aparelho',
-      incomplete: 'Há um campo incompleto',
+      incomplete: 'Salvo, exceto: {{fields}}',
       unsaved: 'Não salvo: não feche o app',
     },
     personal: {
@@ -239,7 +241,7 @@ export const profile = defineTexts(
       answered: '{{answered}} de {{total}} respondidas',
       point1: 'Discordo totalmente',
       point2: 'Discordo',
-      point3: 'Nem concordo nem discordo',
+      point3: 'Mais ou menos',
       point4: 'Concordo',
       point5: 'Concordo totalmente',
     },
@@ -264,6 +266,7 @@ export const profile = defineTexts(
       text: 'Tudo certo! Você ainda pode atualizar seus dados.',
     },
     show: 'Mostrar',
+    myResult: 'Meu resultado',
     myDetails: 'Meu cadastro',
     data: {
       title: 'Seus dados',
@@ -274,7 +277,7 @@ export const profile = defineTexts(
       erase: 'Apagar meus dados',
       eraseTitle: 'Apagar seus dados?',
       eraseQuestion:
-        'Seu perfil, suas respostas e seus documentos em {{company}} serão apagados, o que encerra sua candidatura. Não dá para desfazer.',
+        'Seu perfil, suas respostas e seus documentos na empresa {{company}} serão apagados, o que encerra sua candidatura. Não dá para desfazer.',
       eraseConfirm: 'Apagar',
       erased: 'Seus dados foram apagados',
     },

@@ -46,6 +46,7 @@ function ActionButton({ action, personName }: { action: Action; personName: stri
       tone={destructive ? 'error' : undefined}
       busy={busy}
       onPress={press}
+      style={{ flexGrow: 1 }}
     >
       {label}
     </Button>

@@ -8,18 +8,17 @@ import {
 import { Icon, type IconName, layout, type Tone, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Checkable } from '../../components/forms/Checkable';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
+import { useIsWide } from '../../components/profiles/Columns';
 import { Meter } from '../../components/profiles/Meter';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
 import { useProfileWords } from '../../hooks/profiles';
-
-const FULL_NAMES_FROM = 1000;
 
 const STATE_LOOKS: Record<CandidateState, { icon: IconName; tone: Tone }> = {
   invited: { icon: 'email-outline', tone: 'neutral' },
@@ -43,7 +42,7 @@ function Scores({ traits }: { traits: Traits }): ReactNode {
   const { t } = useTranslation('candidates');
   const { colors } = useTheme();
   const names = useProfileWords().traits;
-  const hasRoom = useWindowDimensions().width >= FULL_NAMES_FROM;
+  const hasRoom = useIsWide();
   return (
     <View style={styles.scores}>
       {TRAITS.map((trait) => (

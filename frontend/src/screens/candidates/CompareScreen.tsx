@@ -72,11 +72,6 @@ function Comparison({ profiles }: { profiles: Profile[] }): ReactNode {
         <Divider />
         <Fact icon="information-outline">{words.disclaimer}</Fact>
       </Card>
-      <Columns minWidth={220}>
-        {profiles.map((profile) => (
-          <Background key={profile.personId} profile={profile} />
-        ))}
-      </Columns>
       {TRAITS.map((trait, index) => (
         <Card key={trait} title={words.traits[trait]}>
           <Columns minWidth={210}>
@@ -89,6 +84,11 @@ function Comparison({ profiles }: { profiles: Profile[] }): ReactNode {
           </Columns>
         </Card>
       ))}
+      <Columns minWidth={220}>
+        {profiles.map((profile) => (
+          <Background key={profile.personId} profile={profile} />
+        ))}
+      </Columns>
     </>
   );
 }

@@ -1,22 +1,15 @@
-import {
-  carelessnessNote,
-  interviewGuide,
-  type Profile,
-  STATEMENTS,
-  type Traits,
-  unansweredStatements,
-} from '@batente/domain';
+import { answerCount, carelessnessNote, interviewGuide, type Profile, type Traits } from '@batente/domain';
 import { Notice, useTheme } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ChoiceChips } from '../../components/forms/Chips';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Analysis } from '../../components/profiles/Analysis';
 import { ProfileSections } from '../../components/profiles/ProfileSections';
+import { Tabs } from '../../components/profiles/Tabs';
 import { Quiet } from '../../components/Quiet';
 import { useProfile, useProfileWords } from '../../hooks/profiles';
 import { useLanguage } from '../../i18n/formats';
@@ -26,7 +19,8 @@ import { ActionsCard } from './ActionsCard';
 import { NotesCard } from './NotesCard';
 import { ProfileHeader } from './ProfileHeader';
 
-const VIEWS = ['analysis', 'profile', 'interview'] as const;
+// The notes stand below every view, so that one can be written while reading. Their own view shows only them.
+const VIEWS = ['analysis', 'profile', 'interview', 'notes'] as const;
 
 function InterviewCard({ traits }: { traits: Traits }): ReactNode {
   const { t } = useTranslation('candidates');
@@ -53,7 +47,7 @@ function InterviewCard({ traits }: { traits: Traits }): ReactNode {
 }
 
 function WithResult({ profile, traits }: { profile: Profile; traits: Traits }): ReactNode {
-  const { t } = useTranslation(['candidates', 'profile']);
+  const { t } = useTranslation('candidates');
   const [view, setView] = useState<(typeof VIEWS)[number]>('analysis');
   const careless = carelessnessNote(profile.answers, useLanguage());
   return (
@@ -63,9 +57,7 @@ function WithResult({ profile, traits }: { profile: Profile; traits: Traits }): 
           {careless.text}
         </Notice>
       )}
-      <ChoiceChips
-        hideLabel
-        label={t('profile:show')}
+      <Tabs
         value={view}
         onChange={setView}
         options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
@@ -79,14 +71,11 @@ function WithResult({ profile, traits }: { profile: Profile; traits: Traits }): 
 
 function WithoutResult({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation('candidates');
-  const total = STATEMENTS.length;
   if (profile.state === 'invited')
     return <Notice title={t('notStarted.title')}>{t('notStarted.text')}</Notice>;
   return (
     <>
-      <Notice title={t('noResult.title')}>
-        {t('noResult.text', { answered: total - unansweredStatements(profile.answers).length, total })}
-      </Notice>
+      <Notice title={t('noResult.title')}>{t('noResult.text', answerCount(profile.answers))}</Notice>
       <ProfileSections profile={profile} />
     </>
   );
@@ -107,8 +96,9 @@ export function PersonProfileScreen({ route }: ScreenProps<'PersonProfile'>): Re
             ) : (
               <WithoutResult profile={profile} />
             )}
+            {profile.state === 'invited' && <ActionsCard profile={profile} />}
             {!isOwn && <NotesCard personId={personId} />}
-            <ActionsCard profile={profile} />
+            {profile.state !== 'invited' && <ActionsCard profile={profile} />}
           </>
         )}
       </QueryView>

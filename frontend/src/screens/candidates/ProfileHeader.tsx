@@ -43,6 +43,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         {role === 'candidate' && state !== 'archived' && (
           <Button
             icon="briefcase-check-outline"
+            style={{ flexGrow: 1, minWidth: 220 }}
             onPress={() => navigation.navigate('HireCandidate', { personId })}
           >
             {t('hire.title')}
@@ -51,6 +52,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         <Button
           kind="outlined"
           icon="download-outline"
+          style={{ flexGrow: 1 }}
           label={t('downloadPdf')}
           busy={pdf.isPending}
           onPress={download}
@@ -60,6 +62,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         <Button
           kind="outlined"
           icon="folder-outline"
+          style={{ flexGrow: 1 }}
           onPress={() => navigation.push('Documents', { personId })}
         >
           {t('documents:title')}

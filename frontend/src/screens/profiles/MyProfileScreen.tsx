@@ -2,7 +2,6 @@ import { formatDate, type Profile, type ProfileStep, wallClock } from '@batente/
 import { Button, Notice } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/forms/Chips';
 import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
@@ -11,7 +10,8 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { Analysis } from '../../components/profiles/Analysis';
 import { MyDataCard } from '../../components/profiles/MyDataCard';
 import { ProfileSections } from '../../components/profiles/ProfileSections';
-import { useMyProfile, useProfileDraft, useProfileWords } from '../../hooks/profiles';
+import { Tabs } from '../../components/profiles/Tabs';
+import { useMyProfile, useProfileDraft } from '../../hooks/profiles';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { ProgressCard, StepList } from './Progress';
@@ -68,7 +68,6 @@ function UnderWay(props: ViewProps): ReactNode {
 function Submitted({ profile, onOpen }: ViewProps): ReactNode {
   const { t } = useTranslation('profile');
   const { company } = useAccount();
-  const words = useProfileWords();
   const [view, setView] = useState<'result' | 'details'>('result');
   const { traits, completedAt, missing } = profile;
   return (
@@ -81,13 +80,11 @@ function Submitted({ profile, onOpen }: ViewProps): ReactNode {
           {t('submitted.text')}
         </Notice>
       )}
-      <ChoiceChips
-        hideLabel
-        label={t('show')}
+      <Tabs
         value={view}
         onChange={setView}
         options={[
-          { value: 'result', label: words.workStyle },
+          { value: 'result', label: t('myResult') },
           { value: 'details', label: t('myDetails') },
         ]}
       />

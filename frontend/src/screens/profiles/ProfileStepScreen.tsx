@@ -1,7 +1,7 @@
 import { PROFILE_STEPS, type ProfileStep } from '@batente/domain';
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { Page } from '../../components/layouts/Page';
-import { QueryView } from '../../components/layouts/QueryView';
+import { Loading, QueryView } from '../../components/layouts/QueryView';
 import { useMyProfile } from '../../hooks/profiles';
 import type { ScreenProps } from '../../navigation/screen';
 import type { StepProps } from './StepPage';
@@ -31,9 +31,10 @@ export function ProfileStepScreen({ navigation, route }: ScreenProps<'ProfileSte
 
   // Submitting, here or on another device, leads to the result. An unread notice comes before any step.
   const isClosed = profile && !(steps.includes(step) && (profile.noticeAccepted || profile.completedAt));
+  const mustLeave = isClosed && !query.isFetching;
   useEffect(() => {
-    if (isClosed) navigation.popTo('MyProfile');
-  }, [isClosed, navigation]);
+    if (mustLeave) navigation.popTo('MyProfile');
+  }, [mustLeave, navigation]);
 
   function move(by: number): void {
     const next = steps[steps.indexOf(step) + by];
@@ -44,7 +45,7 @@ export function ProfileStepScreen({ navigation, route }: ScreenProps<'ProfileSte
   if (!profile || isClosed) {
     return (
       <Page>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query}>{() => <Loading />}</QueryView>
       </Page>
     );
   }

@@ -1,8 +1,8 @@
 import {
+  answerCount,
   type Profile,
   PROFILE_STEPS,
   type ProfileStep,
-  STATEMENTS,
   stepOfPart,
   unansweredStatements,
 } from '@batente/domain';
@@ -59,11 +59,7 @@ export function StepList({ profile, onOpen }: Props): ReactNode {
   const { t } = useTranslation('profile');
   const titles = useStepTitles();
   const missingIn = useMissingText(profile);
-  const total = STATEMENTS.length;
-  const answered = t('questionnaire.answered', {
-    answered: total - unansweredStatements(profile.answers).length,
-    total,
-  });
+  const answered = t('questionnaire.answered', answerCount(profile.answers));
   return (
     <Card style={styles.list}>
       {PROFILE_STEPS.map((step) => {

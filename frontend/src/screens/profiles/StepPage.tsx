@@ -1,4 +1,4 @@
-import type { Profile, ProfileStep } from '@batente/domain';
+import { answerCount, type Profile, type ProfileStep } from '@batente/domain';
 import { Button, type IconName, type Tone, useTheme } from '@batente/ui';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { column, Page } from '../../components/layouts/Page';
 import { Row } from '../../components/layouts/Row';
 import { Meter } from '../../components/profiles/Meter';
 import { StatusChip } from '../../components/StatusChip';
-import { useProfileDraft, useProfileWords } from '../../hooks/profiles';
+import { useProfileDraft, useProfileWords, useUnfinishedFields } from '../../hooks/profiles';
 import { type SaveState, saveStateOf } from '../../stores/profile-draft';
 
 export interface StepProps {
@@ -21,8 +21,6 @@ export interface StepProps {
 
 interface Props extends StepProps {
   intro?: string;
-  /** How far a long step has come, in words and from 0 to 100. */
-  progress?: { text: string; value: number };
   /** Takes the place of Next. */
   action?: ReactNode;
   ref?: Ref<ScrollView>;
@@ -47,14 +45,16 @@ export function useStepTitles(): Record<ProfileStep, string> {
 }
 
 /** One step, below a strip that keeps the progress and the save state in sight. */
-export function StepPage({ step, steps, onMove, intro, progress, action, ref, children }: Props): ReactNode {
+export function StepPage({ profile, step, steps, onMove, intro, action, ref, children }: Props): ReactNode {
   const { t } = useTranslation('profile');
   const { colors } = useTheme();
   const titles = useStepTitles();
   const saveState = useStore(useProfileDraft().store, saveStateOf);
+  const unfinished = useUnfinishedFields();
   const place = steps.indexOf(step);
-  const fillOf = (index: number): number =>
-    index === place && progress ? progress.value : Number(index <= place) * 100;
+  const count = answerCount(profile.answers);
+  const fillOf = (each: ProfileStep): number =>
+    100 * (each === 'questionnaire' ? count.answered / count.total : Number(steps.indexOf(each) <= place));
 
   return (
     <>
@@ -66,14 +66,18 @@ export function StepPage({ step, steps, onMove, intro, progress, action, ref, ch
         <View style={[column, { gap: 8 }]}>
           <Row style={{ justifyContent: 'space-between' }}>
             <Text variant="labelLarge" aria-live="polite">
-              {progress?.text ?? t('stepOf', { number: place + 1, total: steps.length })}
+              {step === 'questionnaire'
+                ? t('questionnaire.answered', count)
+                : t('stepOf', { number: place + 1, total: steps.length })}
             </Text>
-            <StatusChip {...SAVE_LOOKS[saveState]}>{t(`saveStates.${saveState}`)}</StatusChip>
+            <StatusChip {...SAVE_LOOKS[saveState]}>
+              {t(`saveStates.${saveState}`, { fields: unfinished.map(({ label }) => label).join(', ') })}
+            </StatusChip>
           </Row>
           <View style={styles.segments}>
-            {steps.map((each, index) => (
+            {steps.map((each) => (
               <View key={each} style={{ flex: each === 'questionnaire' ? 4 : 1 }}>
-                <Meter value={fillOf(index)} height={6} />
+                <Meter value={fillOf(each)} height={6} />
               </View>
             ))}
           </View>

@@ -27,7 +27,7 @@ export const profileScreens: Screens<ProfileParams> = {
     title: 'profile:title',
     component: MyProfileScreen,
     access: ROLES,
-    drawer: { group: 'personal', order: 50, icon: 'card-account-details-outline' },
+    drawer: { group: 'personal', order: 50, icon: 'account-outline' },
   },
   ProfileStep: {
     path: 'profile/:step',

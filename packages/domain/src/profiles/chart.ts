@@ -14,10 +14,10 @@ const RADIUS = 94;
 /** From the end of each axis to the middle of its name's baseline. The side names sit high, where there is room. */
 const LABEL_OFFSETS: Record<Trait, Point> = {
   openness: { x: 0, y: -26 },
-  conscientiousness: { x: 21, y: -26 },
+  conscientiousness: { x: 25, y: -26 },
   extraversion: { x: 14, y: 19 },
   agreeableness: { x: -14, y: 19 },
-  stability: { x: -21, y: -26 },
+  stability: { x: -25, y: -26 },
 };
 
 function pointAt(trait: Trait, score: number): Point {

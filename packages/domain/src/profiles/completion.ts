@@ -1,6 +1,6 @@
-import type { ProfileContent } from './contract.ts';
+import type { ProfileContent } from './schemas.ts';
 import { STATEMENTS } from './questionnaire.ts';
-import { unansweredStatements } from './scoring.ts';
+import { answerCount } from './scoring.ts';
 
 export const PROFILE_STEPS = [
   'personal',
@@ -55,7 +55,7 @@ const RULES: Record<ProfilePart, Rule> = {
   answers: {
     step: 'questionnaire',
     points: 40,
-    done: ({ answers }) => 1 - unansweredStatements(answers).length / STATEMENTS.length,
+    done: ({ answers }) => answerCount(answers).answered / STATEMENTS.length,
   },
   submission: { step: 'review', points: 10, done: ({ completedAt }) => completedAt !== null },
 };

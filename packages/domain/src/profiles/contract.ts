@@ -1,121 +1,19 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { id, line, page, pageQuery, paragraph } from '../api/fields.ts';
+import { id, page } from '../api/fields.ts';
 import { defineRoutes, HR, ROLES } from '../api/route.ts';
 import { LANGUAGES } from '../language.ts';
-import { MAX_ADDRESS_LIST_LENGTH, MAX_INVITATIONS, SKIP_REASONS } from './address-list.ts';
-import { PROFILE_PARTS } from './completion.ts';
-import { profileEdit } from './edits.ts';
+import { MAX_INVITATIONS } from './address-list.ts';
 import {
-  EDUCATION_LEVELS,
-  jobEntry,
-  LANGUAGE_LEVELS,
-  PROFILE_LIST_LIMITS,
-  profileFields,
-  skillName,
-  spokenLanguage,
-  statementAnswer,
-} from './fields.ts';
-import { STATEMENTS, TRAITS } from './questionnaire.ts';
-
-export const CANDIDATE_STATES = ['invited', 'started', 'complete', 'hired', 'archived'] as const;
-export type CandidateState = (typeof CANDIDATE_STATES)[number];
-
-const text = z.string().nullable();
-
-const profileContent = z.object({
-  personId: id,
-  role: z.enum(ROLES),
-  /** Null for staff who never were candidates. */
-  state: z.enum(CANDIDATE_STATES).nullable(),
-  position: text,
-  createdAt: z.string(),
-  noticeAccepted: z.boolean(),
-  /** Null until someone who was invited by their address alone gives it. */
-  name: text,
-  socialName: text,
-  email: text,
-  phone: text,
-  cpf: text,
-  city: text,
-  stateCode: text,
-  educationLevel: z.enum(EDUCATION_LEVELS).nullable(),
-  education: text,
-  firstJob: z.boolean(),
-  experience: z.array(
-    z
-      .object({
-        id: z.string(),
-        role: text,
-        company: text,
-        start: text,
-        end: text,
-        current: z.boolean(),
-        description: text,
-      })
-      .partial(),
-  ),
-  skills: z.array(z.string()),
-  languages: z.array(z.object({ name: z.string(), level: z.enum(LANGUAGE_LEVELS) })),
-  answers: z.array(z.number().nullable()),
-  traits: z.record(z.enum(TRAITS), z.number()).nullable(),
-  questionnaireVersion: z.number().nullable(),
-  completedAt: text,
-});
-export type ProfileContent = z.output<typeof profileContent>;
-
-const profile = profileContent.extend({ completion: z.number(), missing: z.array(z.enum(PROFILE_PARTS)) });
-export type Profile = z.output<typeof profile>;
-
-const candidate = profile.pick({
-  personId: true,
-  state: true,
-  position: true,
-  createdAt: true,
-  name: true,
-  socialName: true,
-  email: true,
-  completion: true,
-  traits: true,
-  completedAt: true,
-});
-export type CandidateSummary = z.output<typeof candidate>;
-
-/** A list that is given replaces the stored one. `edits` change single entries instead. */
-const profileChanges = profileFields.extend({
-  experience: z.array(jobEntry).max(PROFILE_LIST_LIMITS.experience).optional(),
-  skills: z.array(skillName).max(PROFILE_LIST_LIMITS.skills).optional(),
-  languages: z.array(spokenLanguage).max(PROFILE_LIST_LIMITS.languages).optional(),
-  answers: z.array(statementAnswer.nullable()).max(STATEMENTS.length).optional(),
-  edits: z.array(profileEdit).max(300).optional(),
-});
-export type ProfileChanges = z.output<typeof profileChanges>;
-
-const candidatesQuery = pageQuery.extend({
-  search: paragraph(120).optional(),
-  position: paragraph(100).optional(),
-  /** Invited, started and complete when absent. */
-  state: z.enum(CANDIDATE_STATES).optional(),
-});
-export type CandidatesQuery = z.output<typeof candidatesQuery>;
-
-export const candidateInvitations = z.object({
-  position: line(100),
-  /** One address or a pasted list, with or without names. */
-  addresses: z.string().trim().min(1).max(MAX_ADDRESS_LIST_LENGTH),
-});
-export type CandidateInvitations = z.output<typeof candidateInvitations>;
-
-const invitationOutcome = z.object({
-  invited: z.array(z.object({ personId: id, email: z.string(), name: text })),
-  skipped: z.array(z.object({ text: z.string(), reason: z.enum(SKIP_REASONS) })),
-});
-export type InvitationOutcome = z.output<typeof invitationOutcome>;
-
-export const newProfileNote = z.object({ text: paragraph(4000).min(1) });
-
-const note = z.object({ id, authorId: id, authorName: z.string(), text: z.string(), createdAt: z.string() });
-export type ProfileNote = z.output<typeof note>;
+  candidateInvitations,
+  candidatesQuery,
+  candidateSummary,
+  invitationOutcome,
+  newProfileNote,
+  profile,
+  profileChanges,
+  profileNote,
+} from './schemas.ts';
 
 const params = z.object({ personId: id });
 
@@ -155,7 +53,7 @@ export const profileRoutes = defineRoutes({
     access: HR,
     summary: 'Candidates, newest first, searched by name, e-mail, CPF, city or skill',
     query: candidatesQuery,
-    response: page(candidate),
+    response: page(candidateSummary),
   },
   listPositions: {
     method: 'GET',
@@ -223,7 +121,7 @@ export const profileRoutes = defineRoutes({
     access: HR,
     summary: "HR's notes on someone else, newest first",
     params,
-    response: page(note),
+    response: page(profileNote),
   },
   addProfileNote: {
     method: 'POST',
@@ -233,7 +131,7 @@ export const profileRoutes = defineRoutes({
     summary: 'Add a note that only HR sees',
     params,
     body: newProfileNote,
-    response: note,
+    response: profileNote,
   },
   deleteProfileNote: {
     method: 'DELETE',

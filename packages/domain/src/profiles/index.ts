@@ -9,6 +9,7 @@ export * from './interview.ts';
 export * from './months.ts';
 export * from './phone.ts';
 export * from './questionnaire.ts';
+export * from './schemas.ts';
 export * from './scoring.ts';
 export * from './sections.ts';
 export * from './words.ts';

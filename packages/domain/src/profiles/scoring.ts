@@ -11,7 +11,11 @@ const DISAGREEING_TRAITS_FROM = 2;
 
 /** The places, from 0, of the statements that have no answer. */
 export function unansweredStatements(answers: Answers): number[] {
-  return STATEMENTS.flatMap((_statement, index) => (answers[index] == null ? [index] : []));
+  return [...STATEMENTS.keys()].filter((place) => answers[place] == null);
+}
+
+export function answerCount(answers: Answers): { answered: number; total: number } {
+  return { answered: answers.filter((answer) => answer !== null).length, total: STATEMENTS.length };
 }
 
 /** The means of a trait's direct statements and of its reversed ones, the latter counted as 6 − answer. */

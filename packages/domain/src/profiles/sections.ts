@@ -1,7 +1,7 @@
 import { formatCpf } from '../identifiers.ts';
 import type { Language } from '../language.ts';
 import { formatDate } from '../time/calendar.ts';
-import type { ProfileContent } from './contract.ts';
+import type { ProfileContent } from './schemas.ts';
 import type { JobEntry } from './fields.ts';
 import { formatPhone } from './phone.ts';
 import { PROFILE_WORDS, type ProfileWords } from './words.ts';

@@ -1,22 +1,20 @@
 import { ANSWER_SCALE, STATEMENTS, unansweredStatements } from '@batente/domain';
-import { useIsDesktop } from '@batente/ui';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Fact } from '../../../components/lists/Fact';
+import { useIsWide } from '../../../components/profiles/Columns';
 import { StepPage, type StepProps } from '../StepPage';
 import { type Focusable, Statements } from './Statements';
 
 const PER_PAGE = 5;
-const TOTAL = STATEMENTS.length;
-const PAGES = TOTAL / PER_PAGE;
+const PAGES = STATEMENTS.length / PER_PAGE;
 
 export function QuestionnaireStep(props: StepProps): ReactNode {
   const { t } = useTranslation('profile');
-  const isDesktop = useIsDesktop();
+  const isWide = useIsWide();
   const { answers } = props.profile;
   const unanswered = unansweredStatements(answers);
-  const answered = TOTAL - unanswered.length;
   const [page, setPage] = useState(Math.floor((unanswered[0] ?? 0) / PER_PAGE));
 
   const scroll = useRef<ScrollView>(null);
@@ -38,17 +36,13 @@ export function QuestionnaireStep(props: StepProps): ReactNode {
       intro={
         page === 0 ? t('questionnaire.intro') : t('questionnaire.page', { number: page + 1, total: PAGES })
       }
-      progress={{
-        text: t('questionnaire.answered', { answered, total: TOTAL }),
-        value: (100 * answered) / TOTAL,
-      }}
     >
-      {page === 0 && (
+      {page === 0 && !isWide && (
         <Fact icon="gesture-tap">
           {ANSWER_SCALE.map((value) => `${value}\u00a0${t(`questionnaire.point${value}`)}`).join(' · ')}
         </Fact>
       )}
-      {page === 0 && isDesktop && <Fact icon="keyboard-outline">{t('questionnaire.keyboard')}</Fact>}
+      {page === 0 && isWide && <Fact icon="keyboard-outline">{t('questionnaire.keyboard')}</Fact>}
       <Statements
         ref={statements}
         places={Array.from({ length: PER_PAGE }, (_, index) => page * PER_PAGE + index)}

@@ -1,54 +1,22 @@
-import { errorText, profileFieldError, type ProfileStep, unansweredStatements } from '@batente/domain';
+import { type ProfileStep, unansweredStatements } from '@batente/domain';
 import { Button, Notice } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ProfileSections } from '../../../components/profiles/ProfileSections';
 import { useMessages } from '../../../hooks/messages';
-import { useProfileDraft, useProfileWords, useSubmitProfile } from '../../../hooks/profiles';
-import { useLanguage } from '../../../i18n/formats';
+import { useSubmitProfile, useUnfinishedFields } from '../../../hooks/profiles';
 import { useScreenNavigation } from '../../../navigation/screen';
 import { StepPage, type StepProps } from '../StepPage';
 import { Statements } from './Statements';
 
 const MOST_ASKED_HERE = 5;
 
-/** What was typed but is not valid, and so has not reached HR. It does not stop the submission. */
-function UnfinishedFields({ onEdit }: { onEdit(step: ProfileStep): void }): ReactNode {
-  const { t } = useTranslation('profile');
-  const language = useLanguage();
-  const words = useProfileWords();
-  const labels: Record<string, string> = { ...words.sections, ...words.fields };
-  const unsent = useStore(useProfileDraft().store, (draft) => draft.unsent);
-
-  return unsent
-    .filter((change) => 'field' in change)
-    .map(({ field, value }) => {
-      const code = profileFieldError(field, value);
-      const action = {
-        label: t('review.correct'),
-        onPress: () => onEdit(field === 'education' ? field : 'personal'),
-      };
-      return (
-        code && (
-          <Notice
-            key={field}
-            tone="warning"
-            title={t('review.unfinished', { name: labels[field] })}
-            action={action}
-          >
-            {errorText(code, language)}
-          </Notice>
-        )
-      );
-    });
-}
-
 export function ReviewStep(props: StepProps): ReactNode {
   const { t } = useTranslation('profile');
   const { describe } = useMessages();
   const navigation = useScreenNavigation();
   const submit = useSubmitProfile();
+  const unfinished = useUnfinishedFields();
   const { profile } = props;
   const open = (step: ProfileStep): void => navigation.navigate('ProfileStep', { step });
 
@@ -71,7 +39,16 @@ export function ReviewStep(props: StepProps): ReactNode {
         </Button>
       }
     >
-      <UnfinishedFields onEdit={open} />
+      {unfinished.map(({ label, error, step }) => (
+        <Notice
+          key={label}
+          tone="warning"
+          title={t('review.unfinished', { name: label })}
+          action={{ label: t('review.correct'), onPress: () => open(step) }}
+        >
+          {error}
+        </Notice>
+      ))}
       <ProfileSections profile={profile} onEdit={open} />
       <Statements places={askedHere} answers={profile.answers} />
       {count > 0 ? (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Checkable } from '../../../components/forms/Checkable';
 import { Card } from '../../../components/layouts/Card';
+import { useIsWide } from '../../../components/profiles/Columns';
 import { useProfileDraft } from '../../../hooks/profiles';
 import { useLanguage } from '../../../i18n/formats';
 
@@ -23,13 +24,38 @@ interface ScaleProps {
 
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
+/** Where the points have no room for their words: both ends, and once there is an answer, its words below it. */
+function Caption({ answer }: { answer: number | null }): ReactNode {
+  const { t } = useTranslation('profile');
+  const { colors } = useTheme();
+  const named = answer ? [answer] : [1, 5];
+  return (
+    <View aria-hidden style={styles.scale}>
+      {ANSWER_SCALE.map((value) =>
+        named.includes(value) ? (
+          <Text
+            key={value}
+            variant="labelMedium"
+            style={{ color: answer ? colors.primary : colors.onSurfaceVariant, flexShrink: 1 }}
+          >
+            {t(`questionnaire.point${value}`)}
+          </Text>
+        ) : (
+          <View key={value} style={{ flex: 1 }} />
+        ),
+      )}
+    </View>
+  );
+}
+
 /** One stop for the Tab key. The arrows move along it, and a digit answers. */
 function Scale({ label, answer, onAnswer, onTyped, ref }: ScaleProps): ReactNode {
   const { t } = useTranslation('profile');
   const { colors } = useTheme();
   const points = useRef<Record<number, View | null>>({});
   const tabStop = answer ?? 1;
-  const chosen = ANSWER_SCALE.find((value) => value === answer);
+  const isWide = useIsWide();
+  const inkOf = (value: number): string => (value === answer ? colors.onPrimary : colors.onSurfaceVariant);
   useImperativeHandle(ref, () => ({ focus: () => points.current[tabStop]?.focus() }));
 
   const keys = {
@@ -63,26 +89,18 @@ function Scale({ label, answer, onAnswer, onTyped, ref }: ScaleProps): ReactNode
                 : { borderColor: colors.outline },
             ]}
           >
-            <Text
-              variant="titleMedium"
-              style={{ color: value === answer ? colors.onPrimary : colors.onSurfaceVariant }}
-            >
+            <Text variant="titleMedium" style={{ color: inkOf(value) }}>
               {value}
             </Text>
+            {isWide && (
+              <Text variant="labelMedium" style={{ color: inkOf(value), textAlign: 'center' }}>
+                {t(`questionnaire.point${value}`)}
+              </Text>
+            )}
           </Checkable>
         ))}
       </View>
-      <View aria-hidden style={[styles.scale, { justifyContent: chosen ? 'center' : 'space-between' }]}>
-        {(chosen ? [chosen] : ([1, 5] as const)).map((value) => (
-          <Text
-            key={value}
-            variant="labelMedium"
-            style={{ color: chosen ? colors.primary : colors.onSurfaceVariant, flexShrink: 1 }}
-          >
-            {t(`questionnaire.point${value}`)}
-          </Text>
-        ))}
-      </View>
+      {!isWide && <Caption answer={answer} />}
     </View>
   );
 }
@@ -128,6 +146,7 @@ const styles = StyleSheet.create({
   point: {
     flex: 1,
     minHeight: 48,
+    padding: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
