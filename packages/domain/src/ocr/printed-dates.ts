@@ -45,9 +45,9 @@ const DAY_FIRST = [
 ];
 const YEAR_FIRST = String.raw`(\d{4})-(\d\d)-(\d\d)`;
 
-/** Keeps a pattern from matching a part of a longer number, such as an RG. */
+/** Keeps a pattern from matching a part of a longer number, such as an RG or a day split into "1 8". */
 const standingAlone = (pattern: string): string =>
-  String.raw`(?<![\d_]|\d[/.-])(?:(?=\d)|\b)${pattern}(?!\w|[/.-]\d)`;
+  String.raw`(?<![\d_]|\d[/.-])(?!(?<=\b[123] )\d\b)(?:(?=\d)|\b)${pattern}(?!\w|[/.-]\d)`;
 
 export interface PrintedDate extends Span {
   date: string;

@@ -40,8 +40,8 @@ function angleOfLines(marks: Point[][], reach: number): number {
   return bestOf(rough - 0.8 * DEGREE, 0.2 * DEGREE, 9);
 }
 
-/** The boxes that stand in a run of others like them, as the letters of a word do and specks do not. */
-function inWords(boxes: Box[]): Box[] {
+/** Runs of like boxes, which the letters of a word make and stray specks do not. */
+function runsOf(boxes: Box[]): Box[][] {
   const runs: Box[][] = [];
   let open: { run: Box[]; last: Box }[] = [];
   for (const box of boxes.sort((a, b) => a.left - b.left)) {
@@ -59,16 +59,36 @@ function inWords(boxes: Box[]): Box[] {
       open.push({ run, last: box });
     }
   }
-  return runs.filter((run) => run.length >= 4).flat();
+  return runs.filter((run) => run.length >= 4);
+}
+
+/** A word has clear paper above or below it. A run of grains on a stone or cloth table has only more grains. */
+function standsOnPaper(run: Box[], { width, shades }: Picture, angle: number): boolean {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  function inkAt(depth: number): number {
+    let ink = 0;
+    for (const box of run) {
+      const across = box.top + depth * heightOf(box);
+      for (let along = box.left; along < box.right; along++) {
+        const [x, y] = [Math.round(along * cos - across * sin), Math.round(along * sin + across * cos)];
+        ink += 255 - (shades[y * width + x] ?? 0);
+      }
+    }
+    return ink;
+  }
+  const [above, within, below] = [
+    inkAt(-0.3) + inkAt(-0.6),
+    inkAt(0.35) + inkAt(0.65),
+    inkAt(1.3) + inkAt(1.6),
+  ];
+  return Math.min(above, below) < within / 4;
 }
 
 function lettersIn(flat: Picture, inkBelow: number): { angle: number; letters: Box[] } {
   const marks = findMarks(flat, inkBelow);
   const angle = angleOfLines(marks, Math.hypot(flat.width, flat.height));
-  return {
-    angle,
-    letters: inWords(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5)),
-  };
+  const runs = runsOf(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5));
+  return { angle, letters: runs.filter((run) => standsOnPaper(run, flat, angle)).flat() };
 }
 
 /**
