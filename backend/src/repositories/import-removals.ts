@@ -32,7 +32,7 @@ export function removeRecordsOf(client: pg.PoolClient, personIds: string[]): Pro
 
 /**
  * Stored rows are looked up one staged record at a time, and only by columns of the index that is meant.
- * Right after a large import the planner's statistics still say "empty", and a join of its choosing would take hours.
+ * A join of the planner's choosing can be quadratic when its statistics lag behind an import.
  */
 const matching = (type: StagedRecord['type'], lookUp: string): string =>
   `select staged.ctid, stored.* from staged, lateral (${lookUp} limit 1) as stored where type = '${type}'`;

@@ -109,3 +109,8 @@ export async function storeStaged(
     from staged, jsonb_to_record(details) as totals ("firstEntry" text, "workedMin" int, "missingMin" int, "acjefColumns" text)
     where type = 'totals'`);
 }
+
+/** Autovacuum would take a minute to notice, and HR looks at what it imported at once. */
+export async function renewStatistics(client: pg.PoolClient): Promise<void> {
+  await client.query('analyze (skip_locked) people, punches, justifications, imported_day_totals');
+}

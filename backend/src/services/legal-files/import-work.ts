@@ -3,7 +3,7 @@ import type pg from 'pg';
 import type { Context } from '../../context.ts';
 import { type Database, databaseOn, inClientTransaction } from '../../db/connection.ts';
 import { logFailure } from '../../logging.ts';
-import { storeStaged } from '../../repositories/import-staging.ts';
+import { renewStatistics, storeStaged } from '../../repositories/import-staging.ts';
 import {
   deletePieces,
   findImport,
@@ -17,16 +17,16 @@ import { findAccountHolder } from '../../repositories/people.ts';
 import { found } from '../access.ts';
 import { reviewFile } from './review.ts';
 
-/** Each holds a connection for long, and punches need the others. */
+/** Each holds a connection for long, and requests need the others. */
 const LARGE_IMPORTS_AT_ONCE = 2;
 const MOST_PIECES_OF_A_SMALL_FILE = 4;
 
+const isLarge = (job: ImportRow): boolean => job.pieceCount > MOST_PIECES_OF_A_SMALL_FILE;
+
 /** A company's imports take turns, so that each sees what the one before it added. */
-async function tryToTakeTurn(db: Database, { companyId, pieceCount }: ImportRow): Promise<boolean> {
-  if (!(await tryToTakePlace(db, `imports of ${companyId}`, 1))) return false;
-  return (
-    pieceCount <= MOST_PIECES_OF_A_SMALL_FILE || tryToTakePlace(db, 'large imports', LARGE_IMPORTS_AT_ONCE)
-  );
+async function tryToTakeTurn(db: Database, job: ImportRow): Promise<boolean> {
+  if (!(await tryToTakePlace(db, `imports of ${job.companyId}`, 1))) return false;
+  return !isLarge(job) || tryToTakePlace(db, 'large imports', LARGE_IMPORTS_AT_ONCE);
 }
 
 async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date): Promise<void> {
@@ -42,6 +42,7 @@ async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date)
     newcomers,
   );
   await storeStaged(client, job.companyId, sources, now);
+  if (isLarge(job)) await renewStatistics(client);
   await deletePieces(db, job.id);
   await moveImport(db, job.id, ['committing'], { state: 'committed', totals, lists });
 }

@@ -25,6 +25,7 @@ import { storeUpload } from './pieces.ts';
 
 /** How long a request waits for its work before it answers with a working state. The apps give up at 20 s. */
 const PATIENCE_MS = 12_000;
+const LEAST_PATIENCE_MS = 4000;
 const WAIT_FOR_TURN_MS = 250;
 
 const NOTHING_YET: ImportTotals = {
@@ -58,13 +59,13 @@ export async function listImports(
 }
 
 /** The work goes on after the answer if it must. */
-async function workPatiently(context: Context, job: ImportRow): Promise<void> {
+async function workPatiently(context: Context, job: ImportRow, patienceMs = PATIENCE_MS): Promise<void> {
   async function work(): Promise<void> {
     while (!(await tryToWorkOn(context, job))) await sleep(WAIT_FOR_TURN_MS);
   }
   await Promise.race([
     work().catch((error: unknown) => logFailure(context.log, 'An import was interrupted', error)),
-    sleep(PATIENCE_MS, null, { ref: false }),
+    sleep(patienceMs, null, { ref: false }),
   ]);
 }
 
@@ -74,6 +75,8 @@ export async function previewImport(
   receive: ReceiveFile,
 ): Promise<ImportJob> {
   const id = randomUUID();
+  // Behind a proxy that buffers uploads, the app is already waiting while the file is stored.
+  const answerBy = performance.now() + PATIENCE_MS;
   const upload = await storeUpload(context, id, receive);
   const employees = await pageOfPeople(context.db, actor.companyId, { role: 'employee', limit: 1 });
   const job = await insertImport(context.db, {
@@ -87,7 +90,7 @@ export async function previewImport(
     lists: { people: [], errors: [], warnings: [] },
     createdAt: context.clock.now(),
   });
-  await workPatiently(context, job);
+  await workPatiently(context, job, Math.max(answerBy - performance.now(), LEAST_PATIENCE_MS));
   return readImport(context, actor, id);
 }
 

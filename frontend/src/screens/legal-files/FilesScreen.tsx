@@ -1,9 +1,10 @@
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, Text } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
+import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { Quiet } from '../../components/Quiet';
 import { useImports } from '../../hooks/legal-files';
 import type { ScreenProps } from '../../navigation/screen';
@@ -22,9 +23,7 @@ export function FilesScreen({ navigation }: ScreenProps<'Files'>): ReactNode {
       <Divider />
       <PageOpening heading={t('import.heading')} intro={t('import.intro')} />
       <ImportPicker onSent={openImport} />
-      <Text role="heading" aria-level={2} variant="titleMedium">
-        {t('import.past')}
-      </Text>
+      <SectionHeading>{t('import.past')}</SectionHeading>
       <QueryView query={imports}>
         {(jobs) =>
           jobs.length === 0 ? (

@@ -81,8 +81,7 @@ export const text = (width: number): Field<string> => ({
   read: (line, at, end) => withoutControls(line.slice(at, end).trimEnd()).trim(),
 });
 
-/** Minutes as `hhmm`. */
-export const duration: Field<number> = {
+const hoursAndMinutes: Field<number> = {
   width: 4,
   write: (bytes, at, minutes) => writeDigits(bytes, at, 4, Math.floor(minutes / 60) * 100 + (minutes % 60)),
   read(line, at) {
@@ -91,14 +90,21 @@ export const duration: Field<number> = {
   },
 };
 
+/** Minutes as `hhmm`. Some programs leave a duration of zero blank. */
+export const duration: Field<number> = {
+  ...hoursAndMinutes,
+  read: (line, at, end) => (line.startsWith('    ', at) ? 0 : hoursAndMinutes.read(line, at, end)),
+};
+
 /** The minute of the day as `hhmm`, or blanks for none. */
 export const time: Field<number | null> = {
   width: 4,
   write(bytes, at, minute) {
-    if (minute !== null) duration.write(bytes, at, minute - Math.floor(minute / DAY_MINUTES) * DAY_MINUTES);
+    if (minute !== null)
+      hoursAndMinutes.write(bytes, at, minute - Math.floor(minute / DAY_MINUTES) * DAY_MINUTES);
   },
   read(line, at, end) {
-    const minute = duration.read(line, at, end);
+    const minute = hoursAndMinutes.read(line, at, end);
     return minute !== null && minute < DAY_MINUTES ? minute : null;
   },
 };

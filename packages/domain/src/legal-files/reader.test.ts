@@ -211,12 +211,15 @@ test('an AFDT may stop its lines at the reason, and repeat a number in its trail
   expect(read(lines.map((line) => line.trimEnd()).with(-1, '0000000059'))).toEqual(afdt);
 });
 
-test('an ACJEF may have schedules with several breaks', () => {
+test('an ACJEF may have schedules with several breaks, and blanks for what is unused', () => {
   const shift = `30${JOSE.pis}07122026082500010735000001000500D${'00000000N'.repeat(3)}002510000`;
-  expect(read(treated('20001080017001200130015001515', shift, shift.slice(0, -5)))).toMatchObject({
+  const withBlanks = shift.replaceAll('00000000N', ' '.repeat(9)).replace(/10000$/, ' '.repeat(5));
+  const bad = [shift.slice(0, -5), shift.replace('01000500', '01750500'), shift.replace('N', '\0')];
+  const entry = { type: 'totals', totals: { firstEntry: 505, workedMin: 515, missingMin: 25 } };
+  expect(read(treated('20001080017001200130015001515', shift, withBlanks, ...bad))).toMatchObject({
     kind: 'acjef',
-    entries: [{ type: 'totals', totals: { firstEntry: 505, workedMin: 515, missingMin: 25 } }],
-    errors: ['4 bad_length'],
+    entries: [entry, entry],
+    errors: ['5 bad_length', '6 bad_field', '7 bad_field'],
     warnings: [],
   });
 });

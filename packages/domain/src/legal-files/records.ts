@@ -69,12 +69,11 @@ function shift(values: Read<typeof ACJEF.shift>, line: string): Entry | LineErro
   const { worker, day, firstEntry, missingMin } = values;
   const { dayMin, nightMin, overtime1, overtime2, overtime3, overtime4 } = values;
   if (day === null) return 'bad_date';
-  if (!worker || dayMin === null || nightMin === null || missingMin === null) return 'bad_field';
-  // Some programs leave an unused overtime group blank.
-  const workedMin = [overtime1, overtime2, overtime3, overtime4].reduce<number>(
-    (sum, minutes) => sum + (minutes ?? 0),
-    dayMin + nightMin,
+  const workedMin = [dayMin, nightMin, overtime1, overtime2, overtime3, overtime4].reduce<number>(
+    (sum, minutes) => sum + (minutes ?? NaN),
+    0,
   );
+  if (!worker || missingMin === null || Number.isNaN(workedMin) || /[^ -~]/.test(line)) return 'bad_field';
   const totals = { firstEntry, workedMin, missingMin, acjefColumns: line };
   return { type: 'totals', worker, day, totals };
 }
