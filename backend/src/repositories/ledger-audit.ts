@@ -1,5 +1,8 @@
+import { eq, sql } from 'drizzle-orm';
 import type pg from 'pg';
-import { onlyRow } from '../db/connection.ts';
+import { type Database, onlyRow } from '../db/connection.ts';
+import { people } from '../db/schema/people.ts';
+import { sealedWorkerIds } from '../db/schema/punches.ts';
 import type { ChainEnd } from './ledger.ts';
 
 /** A punch as it is stored now. Someone who went round the server may have emptied any of its columns. */
@@ -50,12 +53,15 @@ export async function readLinks(
 }
 
 /** By person: their CPF and PIS, and any earlier one under which they punched. */
-export async function readWorkerIds(pool: pg.Pool, companyId: string): Promise<Map<string, string[]>> {
-  const { rows } = await pool.query<[string, string[]]>({
-    text: `select id, array_remove(array[cpf, pis] || array_agg(worker_id), null)
-           from people left join sealed_worker_ids on person_id = id where company_id = $1 group by id`,
-    values: [companyId],
-    rowMode: 'array',
-  });
-  return new Map(rows);
+export async function readWorkerIds(db: Database, companyId: string): Promise<Map<string, string[]>> {
+  const rows = await db
+    .select({
+      personId: people.id,
+      ids: sql<string[]>`to_json(array_remove(array[cpf, pis] || array_agg(worker_id), null))`,
+    })
+    .from(people)
+    .leftJoin(sealedWorkerIds, eq(sealedWorkerIds.personId, people.id))
+    .where(eq(people.companyId, companyId))
+    .groupBy(people.id);
+  return new Map(rows.map(({ personId, ids }) => [personId, ids]));
 }

@@ -24,12 +24,12 @@ function faultOf(
 
 /** Walks the chain from the NSR after `after`. It keeps no state, so any process can answer the next call. */
 export async function verifyLedger(
-  { pool }: Context,
+  { db, pool }: Context,
   { companyId }: Actor,
   after: number,
 ): Promise<LedgerVerification> {
   const counter = await readCounter(pool, companyId);
-  const workerIds = await readWorkerIds(pool, companyId);
+  const workerIds = await readWorkerIds(db, companyId);
   const start = Math.min(after, counter.nsr);
   const goal = Math.min(start + PUNCHES_PER_CALL, counter.nsr);
 
