@@ -64,8 +64,9 @@ const RG: NumberKind = {
 
 const PASSPORT: NumberKind = {
   label: numberOf('~passaporte|~passport'),
-  shape: `[a-z]{2}${DIGIT}{6}`,
-  tidy: (printed) => printed.slice(0, 2) + asDigits(printed.slice(2)),
+  // A zero after letters is often read twice, as "O0".
+  shape: `[a-z]{2}(?:o(?=0))?${DIGIT}{6}`,
+  tidy: (printed) => printed.slice(0, 2) + asDigits(printed.slice(-6)),
   proves: () => true,
 };
 
@@ -83,7 +84,7 @@ const SERIAL: NumberKind = {
     ].join('|'),
   ),
   shape: String.raw`(?:[a-z]{1,5}[-/]?)?\d[a-z\d]{0,19}(?:[./-][a-z\d]{1,12}){0,4}`,
-  tidy: String,
+  tidy: (printed) => printed.replace(/(?<![a-z])o(?=\d)/g, '0'),
 };
 
 const OTHER: DocumentKind = {

@@ -75,12 +75,12 @@ function withOneSlip(word: string): string {
 }
 
 /**
- * A pattern for whole words as OCR reads them. A space may be missing, and a word marked
+ * A pattern for whole words as OCR reads them. A space may be missing or a speck, and a word marked
  * `~validade` may have one letter wrong, missing or extra.
  */
 export function words(pattern: string): string {
   const tolerant = pattern
-    .replace(/ /g, ' ?')
+    .replace(/ /g, '[ .:]?')
     .replace(/~([a-z]+)/g, (_marked, word: string) => withOneSlip(word));
   return `(?<![a-z])(?:${tolerant})(?![a-z])`;
 }

@@ -3,7 +3,7 @@ import type { Picture, View } from './picture.ts';
 import { quantile } from './quantile.ts';
 
 const DEGREE = Math.PI / 180;
-const SAMPLED_POINTS = 12_000;
+const SAMPLED_POINTS = 8000;
 const BAND_HEIGHT = 3;
 const [MIN_LETTERS, FEW_LETTERS] = [6, 60];
 const [DARK_INK, PALE_INK] = [185, 215];
@@ -27,10 +27,16 @@ function banding(points: Point[], angle: number, reach: number): number {
   return bands.reduce((sum, ink, band) => (band < 2 ? sum : sum + (ink - (bands[band - 2] ?? 0)) ** 2), 0);
 }
 
-function angleOfLines(marks: Point[][], reach: number): number {
-  const ink = marks.flat();
-  const stride = Math.ceil(ink.length / SAMPLED_POINTS);
-  const points = ink.filter((_point, index) => index % stride === 0);
+/** The weave of a tablecloth may cover more of the photo than the print does, but it is seldom as dark. */
+function darkestOf(ink: Point[], { width, shades }: Picture): Point[] {
+  const shadeOf = ({ x, y }: Point): number => shades[y * width + x] ?? 0;
+  return ink
+    .filter((_point, index) => index % 2 === 0)
+    .sort((a, b) => shadeOf(a) - shadeOf(b))
+    .slice(0, SAMPLED_POINTS);
+}
+
+function angleOfLines(points: Point[], reach: number): number {
   const bestOf = (first: number, step: number, count: number): number =>
     Array.from({ length: count }, (_unset, index) => first + index * step)
       .map((angle) => ({ angle, score: banding(points, angle, reach) }))
@@ -86,7 +92,7 @@ function standsOnPaper(run: Box[], { width, shades }: Picture, angle: number): b
 
 function lettersIn(flat: Picture, inkBelow: number): { angle: number; letters: Box[] } {
   const marks = findMarks(flat, inkBelow);
-  const angle = angleOfLines(marks, Math.hypot(flat.width, flat.height));
+  const angle = angleOfLines(darkestOf(marks.flat(), flat), Math.hypot(flat.width, flat.height));
   const runs = runsOf(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5));
   return { angle, letters: runs.filter((run) => standsOnPaper(run, flat, angle)).flat() };
 }

@@ -2,7 +2,7 @@ import type { Picture } from './picture.ts';
 
 // The paper's shade is the median of samples this far apart, in a square that is a few letters wide.
 const STEP = 4;
-const REACH = 8;
+const REACH = 10;
 
 // Keeps the grain of dark areas from counting as ink.
 const GRAIN = 16;
