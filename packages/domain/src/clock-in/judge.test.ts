@@ -144,3 +144,16 @@ test('no wrong clock gets a face punch round a block, and a QR punch in it is on
     }),
   );
 });
+
+test('neither a slightly slow clock nor a slow request puts a punch inside a block', () => {
+  const liftedJustBefore = { from: NOW - 3_600_000, until: NOW + 15_000 };
+  const begunJustAfter = { from: NOW + 15_000, until: NOW + 3_600_000 };
+  for (const block of [liftedJustBefore, begunJustAfter])
+    expect(refusalOf(punchOf(), contextOf({ blocks: [block], receivedAt: NOW + 25_000 }))).toBeNull();
+});
+
+test('an offline punch is suspect when its clock was known to be wrong, though it was put right before the sync', () => {
+  const flagsOf = (offline: boolean) =>
+    judgePunch(punchOf({ offline, clockOffsetMs: 2_400_000 }), contextOf()).flags;
+  expect([flagsOf(true), flagsOf(false)]).toEqual([['offline', 'clock_suspect'], []]);
+});

@@ -43,9 +43,11 @@ export function fixOf({ lat, lng, accuracyM }: Pick<DevicePunch, 'lat' | 'lng' |
   return lat === null || lng === null ? null : { lat, lng, accuracyM: accuracyM ?? 0 };
 }
 
+/** A small difference may be the clock's error or the request's trip, so a block must hold either way. */
 function madeDuringBlock(punch: DevicePunch, { blocks, sentAt, receivedAt }: PunchContext): boolean {
-  const moment = Date.parse(punch.at) + clockCorrection(receivedAt - sentAt);
-  return blocks.some(({ from, until }) => moment >= from && moment < until);
+  const offset = receivedAt - sentAt;
+  const moments = [offset, clockCorrection(offset)].map((shift) => Date.parse(punch.at) + shift);
+  return blocks.some(({ from, until }) => moments.every((moment) => moment >= from && moment < until));
 }
 
 /** Why the server does not take a punch. Neither its place nor its hour is ever a reason. */
@@ -82,6 +84,7 @@ export function judgePunch(punch: DevicePunch, context: PunchContext, codeIssued
     mock_location: punch.mockLocation === true,
     clock_suspect:
       Math.abs(clockOffset) > SUSPECT_CLOCK_MS ||
+      (offline && Math.abs(punch.clockOffsetMs ?? 0) > SUSPECT_CLOCK_MS) ||
       at > context.receivedAt + CLOCK_TOLERANCE_MS ||
       Math.abs(at - (codeIssuedAt ?? at)) > SUSPECT_CLOCK_MS ||
       punch.clockSetBack === true,
