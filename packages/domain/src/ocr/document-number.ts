@@ -9,7 +9,7 @@ const MAX_LENGTH = 32;
 
 function numbersOf(kind: NumberKind, page: TextPage, dates: Span[]): string[] {
   const printed = page
-    .find(String.raw`(?<!\w|\d[.,/-]|\w[/-])(?:${kind.shape})(?!\w|,\d| ?[./-] ?[\d_]|[/-])`)
+    .find(String.raw`(?<!\w|\d[.,/-]|\w[/-])(?:${kind.shape})(?!\w|,\d| ?[./-] ?[\d_]|[\]!/-])`)
     .filter((span) => countDigits(span.text) >= MIN_DIGITS && !dates.some((date) => overlap(span, date)))
     .map((span) => ({ ...span, number: kind.tidy(span.text) }))
     .filter(({ number }) => number.length <= MAX_LENGTH);

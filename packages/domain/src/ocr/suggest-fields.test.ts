@@ -119,7 +119,6 @@ describe('the number', () => {
     ['RG: MG-12.345.678', 'MG-12.345.678'],
     [`CARTEIRA NACIONAL DE HABILITAÇÃO\n${CPF}   00962920410`, '00962920410'],
     ['PASSAPORTE\nGBO031104', 'GB031104'],
-    ['Nº O56148O6', '05614806'],
     ['PASSAPORTE Nº\nFT12O456', 'FT120456'],
     ['CARTEIRA DE TRABALHO\nPIS/PASEP 120.56412.54-7\nNÚMERO    SÉRIE\n0354256   0040', '0354256'],
     ['TÍTULO ELEITORAL\nNº INSCRIÇÃO      ZONA\n9300 9600 0620    371', '930096000620'],
@@ -148,6 +147,8 @@ describe('the number', () => {
     'CPF: S29.982.247-26',
     'CADASTRO DE PESSOAS FÍSICAS\nNúmero\n529.982.24',
     'Nº 4821_907',
+    'Nº O56148O6',
+    'Nº 039214]',
     'Nº 48.213 .907',
     'Nº 48213907\nNº 77120034',
   ])('of %j stays blank', (text) => expect(suggest(text)).toEqual(BLANK));
