@@ -102,3 +102,12 @@ test('a block lasts 12 hours by the server, whatever the phone’s clock says', 
   server.clock.advance(3 * MINUTE_MS);
   expect(await sync(server, ana, [facePunch(minutesAgo(0))])).toMatchObject([{ nsr: 1 }]);
 });
+
+test('mismatches made while the phone’s clock ran a year ahead block for 12 hours too', async () => {
+  const ana = await (await createCompany(server)).addEmployee();
+  const { blockedUntil } = await report(
+    ana,
+    [1, 2, 3].map(() => mismatch(minutesAgo(-365 * 24 * 60))),
+  );
+  expect((Date.parse(blockedUntil) - server.clock.now().getTime()) / MINUTE_MS).toBeCloseTo(12 * 60, 0);
+});

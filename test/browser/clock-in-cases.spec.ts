@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field, openFromDrawer, setScene, signIn, text } from '../support/chromium.ts';
+import { button, field, setScene, signIn, text } from '../support/chromium.ts';
 import { createCompany, type Member } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -103,6 +103,32 @@ test('with location denied, the company’s setting decides', async ({ server, o
   await page.goto('/clock');
   await expect(text(page, /icon beside the address bar, allow Location/)).toBeVisible();
   await expect(button(page, 'Clock')).toBeDisabled();
+});
+
+test('someone who goes back while the punch waits for a fix is told whether it was saved', async ({
+  server,
+  open,
+}) => {
+  const { hr, addEmployee } = await createCompany(server);
+  await hr.api.updateCompany({ body: { allowNoLocation: false } });
+  const ana = await addEmployee();
+  server.clock.set('2026-12-07T08:00:00-03:00');
+  const page = await open(ana, { scene: { place: 'noAnswer' } });
+  async function passAndGoBack() {
+    await button(page, 'Clock').click();
+    await expect(text(page, /^Checking/)).toBeVisible();
+    await button(page, 'Back').click();
+  }
+
+  await passAndGoBack();
+  await page.clock.fastForward(10_000);
+  await expect(page.getByRole('alert')).toContainText('The punch was not saved');
+
+  await passAndGoBack();
+  await setScene(page, { place: 'onSite' });
+  await expect(page.getByRole('alert')).toContainText('Your punch was saved');
+  await expect(text(page, 'NSR 1')).toBeVisible();
+  await expect(page).toHaveURL('/clock');
 });
 
 test('a person deactivated with a punch queued sees it fail, keeps it, and can send it once let back in', async ({

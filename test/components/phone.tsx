@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { EMPLOYEE_FACE, ON_SITE } from '../../dev/standins/world.ts';
 import { App } from '../../frontend/src/App';
@@ -37,7 +37,6 @@ export async function startPhone(
   };
   Linking.getInitialURL = async () =>
     `batente://${path.replace(/:\w*id/gi, server.employee.id).replace(':date', '2026-12-07')}`;
-  render(<App services={services} />);
-  await act(async () => undefined);
+  await renderAsync(<App services={services} />);
   return server;
 }

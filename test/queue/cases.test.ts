@@ -114,6 +114,16 @@ test('when location never answers, the punch keeps the moment that the face pass
   expect(server.punches).toMatchObject([{ at: '2026-12-07T11:09:58.000Z', flags: ['no_location'] }]);
 });
 
+test('a clock that is reset before the first sending does not move the punch', async () => {
+  vi.setSystemTime('2026-12-07T08:00:00-03:00');
+  const { openApp, server, nextPunch } = createDevice();
+  const punch = nextPunch();
+  await openApp().add(punch);
+  vi.setSystemTime('2020-01-01T00:00:00Z');
+  await openApp().sync();
+  expect(server.punches).toMatchObject([{ at: punch.at, offline: true }]);
+});
+
 test('a damaged entry is left alone and stops nothing', async () => {
   const { openApp, disk, server, idsOnServer, allIds } = await deviceWithTwoQueued();
   const key = `punch:${server.employee.id}:damaged`;

@@ -3,7 +3,6 @@ import {
   ApiError,
   type AttemptReport,
   canClockIn,
-  clockCorrection,
   type Enrollment,
   type FaceGate,
   type FaceTemplate,
@@ -93,7 +92,8 @@ export function countFaceAttempts(
   { sentAt, attempts }: AttemptReport,
 ): Promise<FaceGate> {
   const now = context.clock.now().getTime();
-  const correction = clockCorrection(now - Date.parse(sentAt));
+  // An attempt dated after its report was made before the clock was put back, and must not block for longer.
+  const momentOf = (at: string): Date => new Date(now - Math.max(Date.parse(sentAt) - Date.parse(at), 0));
   return inTransaction(context, async (context) => {
     const before = faceGateOf(await lockPerson(context.db, actor.id));
     const uncounted = await insertAttempts(
@@ -105,7 +105,7 @@ export function countFaceAttempts(
     let gate = before;
     for (const { id, at, matched } of attempts) {
       if (!uncounted.delete(id)) continue;
-      const startedAt = new Date(Date.parse(at) + correction);
+      const startedAt = momentOf(at);
       const next = afterAttempt(gate, { at: startedAt.toISOString(), matched });
       if (next.blockedUntil && next !== gate) {
         await insertBlock(context.db, { personId: actor.id, startedAt, endsAt: new Date(next.blockedUntil) });

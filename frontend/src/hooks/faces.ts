@@ -29,7 +29,8 @@ export function useFaceReadiness(): FaceReadiness {
     async queryFn() {
       const kept = await readTemplate(secrets, id);
       if (kept?.enrolledAt === faceEnrolledAt) return kept;
-      await forgetTemplate(secrets);
+      // A template that only failed to be read this time may be the one copy within reach.
+      if (kept || !faceEnrolledAt) await forgetTemplate(secrets);
       if (!faceEnrolledAt) return null;
       const fetched = await api.getFaceTemplate({ params: { id } });
       await keepTemplate(secrets, id, fetched);

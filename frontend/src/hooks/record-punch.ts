@@ -1,9 +1,12 @@
 import type { DevicePunch } from '@batente/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
 import type { Whereabouts } from '../services/services';
 import { within } from '../services/within';
 import { FIX_WAIT_MS, type Position } from '../stores/punch-queue';
+import { useMessages } from './messages';
 import { useWhereabouts } from './whereabouts';
 
 /** A phone that slept with the screen open may wake somewhere else. */
@@ -13,11 +16,13 @@ type Proof = { method: 'face'; matchScore: number } | { method: 'qr'; qrCode: st
 
 export type PunchProblem = 'noFix' | 'notSaved';
 
+type Outcome = { punchId: string } | { problem: PunchProblem };
+
 interface PunchRecorder {
   /** The company takes no punch without a location, and the person has turned it off. */
   locationDenied: boolean;
   /** `at` is when the face passed or the code was read, by the device's clock. */
-  record(proof: Proof, at?: Date): Promise<{ punchId: string } | { problem: PunchProblem }>;
+  record(proof: Proof, at?: Date): Promise<Outcome>;
 }
 
 function positionOf(whereabouts: Whereabouts | undefined): Position | null {
@@ -26,6 +31,9 @@ function positionOf(whereabouts: Whereabouts | undefined): Position | null {
 
 /** Looks for the location from the moment it is mounted, so that a fix is usually there when the proof is. */
 export function useRecordPunch(): PunchRecorder {
+  const { t } = useTranslation('clock');
+  const navigation = useNavigation();
+  const { showToast } = useMessages();
   const { services, clock, deviceId } = useAppRuntime();
   const { queue } = usePersonRuntime();
   const { allowNoLocation } = useAccount().company;
@@ -45,33 +53,42 @@ export function useRecordPunch(): PunchRecorder {
       null,
     );
 
+  async function save(proof: Proof, at: Date): Promise<Outcome> {
+    const position = currentPosition() ?? (allowNoLocation ? null : await nextPosition());
+    if (!position && !allowNoLocation) return { problem: 'noFix' };
+
+    const punch: DevicePunch = {
+      id: services.newId(),
+      at: at.toISOString(),
+      lat: null,
+      lng: null,
+      accuracyM: null,
+      ...position,
+      livenessPassed: proof.method === 'face',
+      matchScore: null,
+      ...proof,
+      // The queue sets this when its first try finds no server.
+      offline: false,
+      deviceId,
+      collector: services.collector,
+      clockOffsetMs: clock.store.getState().offsetMs ?? undefined,
+      clockSetBack: clock.observe().setBack,
+    };
+    return queue.add(punch, position ? undefined : nextPosition()).then(
+      () => ({ punchId: punch.id }),
+      () => ({ problem: 'notSaved' }),
+    );
+  }
+
   return {
     locationDenied: !allowNoLocation && whereabouts?.status === 'denied',
     async record(proof, at = new Date()) {
-      const position = currentPosition() ?? (allowNoLocation ? null : await nextPosition());
-      if (!position && !allowNoLocation) return { problem: 'noFix' };
-
-      const punch: DevicePunch = {
-        id: services.newId(),
-        at: at.toISOString(),
-        lat: null,
-        lng: null,
-        accuracyM: null,
-        ...position,
-        livenessPassed: proof.method === 'face',
-        matchScore: null,
-        ...proof,
-        // The queue sets this when its first try finds no server.
-        offline: false,
-        deviceId,
-        collector: services.collector,
-        clockOffsetMs: clock.store.getState().offsetMs ?? undefined,
-        clockSetBack: clock.observe().setBack,
-      };
-      return queue.add(punch, position ? undefined : nextPosition()).then(
-        () => ({ punchId: punch.id }),
-        () => ({ problem: 'notSaved' }),
-      );
+      const outcome = await save(proof, at);
+      if (navigation.isFocused()) return outcome;
+      // Someone who went back meanwhile must still learn whether they have clocked in.
+      if ('problem' in outcome) showToast(t('notSaved.title'), 'error');
+      else showToast(t('punchSaved'));
+      return outcome;
     },
   };
 }

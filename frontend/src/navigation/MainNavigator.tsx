@@ -34,6 +34,13 @@ function ScreenStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
   return (
     <Stack.Navigator
       initialRouteName={firstScreen}
+      // A slow save may end after its screen was left. It must not then replace the screen that is in use.
+      UNSTABLE_router={(stack) => ({
+        getStateForAction: (state, action, options) =>
+          action.source && state.routes.every(({ key }) => key !== action.source)
+            ? state
+            : stack.getStateForAction(state, action, options),
+      })}
       screenOptions={{ header: (props) => <Header {...props} /> }}
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >

@@ -26,11 +26,11 @@ export interface PersonRuntime {
   stop(): void;
 }
 
-async function renewAgedToken({ session }: AppRuntime, api: Api): Promise<void> {
-  const { claims } = session.getState();
-  if (!claims || Date.now() < claims.iat * 1000 + DAY_MS || Date.now() > claims.exp * 1000) return;
-  const { token } = await api.renewToken({});
-  if (session.getState().claims?.sub === claims.sub) await session.getState().signIn(token);
+async function renewAgedToken({ session, clock }: AppRuntime, api: Api): Promise<void> {
+  const { claims, renew } = session.getState();
+  const serverNow = Date.now() + (clock.store.getState().offsetMs ?? 0);
+  if (!claims || serverNow < claims.iat * 1000 + DAY_MS || serverNow > claims.exp * 1000) return;
+  await renew((await api.renewToken({})).token);
 }
 
 export async function startPerson(app: AppRuntime, personId: string): Promise<PersonRuntime> {
@@ -74,6 +74,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
   // Refreshed by the loop and not on each answer, or one route that keeps failing would start a storm.
   let missedReads = false;
   const loop = createSyncLoop(async () => {
+    void session.getState().restore();
     clock.observe();
     await Promise.all([queue.sync(), faceGate.report(), profileDraft.send()]);
     if (!connection.getState().online) await api.checkHealth({});
@@ -85,7 +86,6 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
 
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
-    void session.getState().restore();
     loop.runNow();
     refreshReads();
   });
@@ -93,6 +93,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     loop.stop,
     () => foreground.remove(),
     keepReads(storage, queries, personId),
+    () => queries.clear(),
     connection.subscribe((now, before) => {
       if (now.online === before.online) return;
       if (!now.online) missedReads = true;

@@ -8,6 +8,9 @@ const SLOWEST_USEFUL_ANSWER_MS = 6000;
 /** Networks nudge a clock back by a few seconds now and then. */
 const HARMLESS_STEP_BACK_MS = 30_000;
 
+export const wasSetBackSince = (deviceTime: number): boolean =>
+  Date.now() < deviceTime - HARMLESS_STEP_BACK_MS;
+
 const knowledge = z.object({
   /** The server's clock minus the device's; null until they have been compared. */
   offsetMs: z.int().nullable(),
@@ -40,7 +43,7 @@ export async function loadDeviceClock(storage: KeyValueStorage): Promise<DeviceC
     observe() {
       const { latestSeen } = store.getState();
       store.setState({ latestSeen: Math.max(latestSeen, Date.now()) });
-      return { setBack: Date.now() < latestSeen - HARMLESS_STEP_BACK_MS };
+      return { setBack: wasSetBackSince(latestSeen) };
     },
   };
 }

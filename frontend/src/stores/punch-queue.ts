@@ -1,6 +1,7 @@
 import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { carryOn } from '../services/storage';
+import { wasSetBackSince } from './device-clock';
 import { createTurns } from './turns';
 import type { PunchStorage, QueueEntry } from './punch-storage';
 
@@ -33,6 +34,11 @@ const oldestFirst = (a: QueueEntry, b: QueueEntry): number => Date.parse(a.punch
 
 function stillAwaitsFix({ awaitingFix, punch }: QueueEntry): boolean {
   return awaitingFix === true && Math.abs(Date.now() - Date.parse(punch.at)) < FIX_WAIT_MS;
+}
+
+/** The server moves an online punch by the clock's present error, which is wrong once the clock has been reset. */
+function asSent({ punch }: QueueEntry): DevicePunch {
+  return { ...punch, offline: punch.offline || wasSetBackSince(Date.parse(punch.at)) };
 }
 
 export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnswered }: Options): PunchQueue {
@@ -69,7 +75,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
   }
 
   async function send(batch: QueueEntry[]): Promise<QueueEntry[]> {
-    const body = { sentAt: new Date().toISOString(), punches: batch.map((entry) => entry.punch) };
+    const body = { sentAt: new Date().toISOString(), punches: batch.map(asSent) };
     const results = new Map((await api.syncPunches({ body })).results.map((result) => [result.id, result]));
     return batch.map(({ format, punch }): QueueEntry => {
       const result = results.get(punch.id);

@@ -3,6 +3,7 @@ import type { TokenClaims } from '@batente/domain';
 import { jwtDecode } from 'jwt-decode';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { carryOn } from '../services/storage';
+import { createTurns } from './turns';
 
 const TOKEN_KEY = 'token';
 
@@ -12,6 +13,8 @@ interface SessionState {
   /** Takes up the stored token: at the start, and after another tab may have signed in or out. */
   restore(): Promise<void>;
   signIn(token: string): Promise<void>;
+  /** Keeps a fresher token, unless its person has signed out meanwhile, here or in another tab. */
+  renew(token: string): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -20,28 +23,34 @@ export type SessionStore = StoreApi<SessionState>;
 export function createSessionStore(secrets: SecretStore): SessionStore {
   // Where the token could not be stored, it lasts for as long as the app stays open.
   let heldInMemory = false;
+  const inTurn = createTurns();
 
-  return createStore<SessionState>((set) => {
+  return createStore<SessionState>((set, get) => {
     const hold = (token: string | null): void =>
       set({ token, claims: token ? jwtDecode<TokenClaims>(token) : null });
+
+    async function restore(): Promise<void> {
+      if (!heldInMemory) await secrets.read(TOKEN_KEY).then(hold).catch(carryOn);
+    }
+
+    async function keep(token: string | null): Promise<void> {
+      heldInMemory = true;
+      const storing = token ? secrets.write(TOKEN_KEY, token) : secrets.remove(TOKEN_KEY);
+      await storing.then(() => (heldInMemory = false), carryOn);
+      hold(token);
+    }
+
     return {
       token: null,
       claims: null,
-      async restore() {
-        await secrets
-          .read(TOKEN_KEY)
-          .then((token) => heldInMemory || hold(token))
-          .catch(carryOn);
-      },
-      async signIn(token) {
-        heldInMemory = true;
-        await secrets.write(TOKEN_KEY, token).then(() => (heldInMemory = false), carryOn);
-        hold(token);
-      },
-      async signOut() {
-        await secrets.remove(TOKEN_KEY).catch(() => (heldInMemory = true));
-        hold(null);
-      },
+      restore: () => inTurn(restore),
+      signIn: (token) => inTurn(() => keep(token)),
+      signOut: () => inTurn(() => keep(null)),
+      renew: (token) =>
+        inTurn(async () => {
+          await restore();
+          if (get().claims?.sub === jwtDecode(token).sub) await keep(token);
+        }),
     };
   });
 }

@@ -61,6 +61,8 @@ export function createHttpApi(serverUrl: string, currentToken: () => string | nu
         url: routeUrl(route, params),
         params: query,
         signal: call.signal,
+        // A phone stops the app's timers in a pocket, and a punch that arrived minutes late would be moved by as much.
+        timeout: route.body === 'file' || route.response === 'file' ? 0 : TIMEOUT_MS,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
           ...(route.body === 'file' && { 'content-type': 'multipart/form-data' }),

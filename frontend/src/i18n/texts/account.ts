@@ -24,7 +24,7 @@ export const account = defineTexts(
     signIn: 'Entrar',
     email: 'E-mail',
     sendCode: 'Enviar código',
-    emailIntro: 'Não há senha. Enviamos um código por e-mail.',
+    emailIntro: 'Sem senha: informe seu e-mail e receba um código de acesso.',
     codeIntro:
       'Se {{email}} tiver uma conta, um código de seis dígitos está a caminho. Ele vale por 10 minutos.',
     code: 'Código',

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import type { Whereabouts } from '../services';
 
 // On the web the last two reach the browser, which would otherwise answer with an old position.
@@ -12,19 +13,20 @@ const BROWSER_PERMISSION_DENIED = 1;
 
 let hasAsked = false;
 
+/** The position is refreshed every few seconds, and someone who said no is not asked each time. */
+async function isDenied(): Promise<boolean> {
+  let { status } = await Location.getForegroundPermissionsAsync();
+  const allowOnceLapsed = Platform.OS === 'ios' && status === Location.PermissionStatus.UNDETERMINED;
+  if (!hasAsked || allowOnceLapsed) {
+    hasAsked = true;
+    ({ status } = await Location.requestForegroundPermissionsAsync());
+  }
+  return status === Location.PermissionStatus.DENIED;
+}
+
 export async function locate(): Promise<Whereabouts> {
   try {
-    // The position is refreshed every few seconds, and someone who said no is not asked each time.
-    const permission = hasAsked
-      ? Location.getForegroundPermissionsAsync()
-      : Location.requestForegroundPermissionsAsync();
-    hasAsked = true;
-    if (
-      (await permission).status === Location.PermissionStatus.DENIED ||
-      !(await Location.hasServicesEnabledAsync())
-    ) {
-      return { status: 'denied' };
-    }
+    if ((await isDenied()) || !(await Location.hasServicesEnabledAsync())) return { status: 'denied' };
     const { coords, mocked = false } = await Location.getCurrentPositionAsync(FRESH_FIX);
     const fix = { lat: coords.latitude, lng: coords.longitude, accuracyM: Math.max(coords.accuracy ?? 0, 0) };
     return { status: 'found', fix, mocked };

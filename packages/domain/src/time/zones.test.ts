@@ -7,6 +7,8 @@ const zone = fc.constantFrom(
   'America/Manaus',
   'America/Noronha',
   'Asia/Tokyo',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
   'Europe/Lisbon',
 );
 // Half of the moments lie around São Paulo's last two changes of the clocks.

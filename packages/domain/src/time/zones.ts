@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { z } from 'zod';
 import { DAY_MINUTES, dayOfDate, MINUTE_MS, minuteOf } from './calendar.ts';
 
@@ -18,9 +17,24 @@ export const timezone = z
   .overwrite((name) => canonicalZone(name) ?? name);
 
 const midnightOffsets = new Map<string, Map<number, number>>();
+const zoneClocks = new Map<string, Intl.DateTimeFormat>();
+const DIGITS_ONLY = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hour12: false,
+} as const;
 
-function askOffset(zone: string, minute: number): number {
-  return Math.round(tzOffset(zone, new Date(minute * MINUTE_MS)));
+/** Reads the zone's clock, because Hermes cannot be relied on to name its offset. Midnight may read as 24. */
+function askOffset(timeZone: string, minute: number): number {
+  const clock = zoneClocks.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...DIGITS_ONLY, timeZone });
+  zoneClocks.set(timeZone, clock);
+  const utc = new Date(minute * MINUTE_MS);
+  const [, day, , hours, minutes] = clock.format(utc).split(/\D+/);
+  const offset = ((Number(hours) % 24) - utc.getUTCHours()) * 60 + Number(minutes) - utc.getUTCMinutes();
+  return Number(day) === utc.getUTCDate() ? offset : offset - Math.sign(offset) * DAY_MINUTES;
 }
 
 function offsetAtUtcMidnight(zone: string, day: number): number {
