@@ -129,3 +129,20 @@ test('a candidate erases all their data, and an employee’s cannot be erased', 
     await expect(api.eraseCandidate(of(ana))).rejects.toMatchObject({ code: 'not_a_candidate' });
   expect((await ana.api.listPunches({ query: {} })).items).toHaveLength(1);
 });
+
+test('whatever HR does to a candidate who is erasing themselves is either done or refused', async () => {
+  const { hr, addCandidate } = await createCompany(server);
+  const { checklist } = await askFor(hr, hr);
+  for (const act of [
+    (caio) => hr.api.updatePerson({ ...of(caio), body: { role: 'hr' } }),
+    (caio) => hr.api.deactivatePerson(of(caio)),
+    (caio) => hr.api.addProfileNote({ ...of(caio), body: { text: 'Call back.' } }),
+    (caio) => hr.api.assignChecklist({ ...of(checklist), body: { personIds: [caio.id] } }),
+  ]) {
+    for (let round = 0; round < 3; round++) {
+      const caio = await addCandidate();
+      const outcomes = await Promise.allSettled([caio.api.eraseCandidate(of(caio)), act(caio)]);
+      expect(outcomes.map(({ reason }) => reason?.status)).not.toContain(500);
+    }
+  }
+});

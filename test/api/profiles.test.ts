@@ -84,6 +84,16 @@ test('a profile grows part by part to 100%, stored in one spelling', async () =>
   expect(await save(caio, full), 'what was read can be written back').toEqual(full);
 });
 
+test('a job keeps the fields that another program gives it, or is refused whole', async () => {
+  const caio = await addCandidate();
+  const job = { id: 'a', company: 'Padaria', title: 'Baker', years: 2, remote: false };
+  await save(caio, { experience: [job] });
+  for (const other of [{ tasks: [['bread']] }, { title: 'x'.repeat(4000) }, { title: '\u0000' }])
+    await expect(save(caio, { experience: [{ ...job, ...other }] })).rejects.toMatchObject({ status: 400 });
+  expect((await hr.api.getProfile(of(caio))).experience).toEqual([job]);
+  expect((await save(caio, { experience: [job, job] })).experience).toHaveLength(2);
+});
+
 test('edits sent at the same moment from several devices all stay', async () => {
   const caio = await addCandidate();
   const edits = [
@@ -167,7 +177,7 @@ test('the download holds the person’s records and files, and none of HR’s no
   await sync(server, ana, [facePunch(server.clock.now())]);
   await sync(server, await addEmployee(), [facePunch(server.clock.now())]);
   await hr.api.addProfileNote({ ...of(ana), body: { text: 'A private remark' } });
-  await sendDocument(ana, (await askFor(hr, ana)).params);
+  const sent = await sendDocument(ana, (await askFor(hr, ana)).params);
   await ana.api.createJustification({ body: { date: '2026-12-07', reason: 'medical', text: 'Dentist' } });
 
   const files = unzipSync((await ana.api.downloadMyData({})).bytes);
@@ -175,7 +185,8 @@ test('the download holds the person’s records and files, and none of HR’s no
   expect(read('account').person).toMatchObject({ name: 'Ana Souza', pis: ana.pis });
   expect(read('profile')).toMatchObject({ city: 'Santos', answers: ANSWERS });
   expect(read('justifications')).toMatchObject([{ text: 'Dentist' }]);
-  const [{ upload }] = read('documents')[0].files;
+  expect(read('documents')).toEqual([sent]);
+  const { upload } = sent.files[0]!;
   expect(files[`files/${upload.id}-${upload.name}`]).toHaveLength(upload.size);
   expect(read('punches')).toMatchObject([{ personId: ana.id }]);
   expect(

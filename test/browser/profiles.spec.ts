@@ -140,6 +140,43 @@ test('from an invitation, through a reload and a lost connection, to the hire an
   await expect(text(phone, 'NSR 1')).toBeVisible();
 });
 
+test('a reload keeps a half-typed job and skill, and a hiring drops a half-typed CPF', async ({
+  server,
+  open,
+}) => {
+  const { hr, addCandidate } = await createCompany(server);
+  const caio = await addCandidate();
+  await caio.api.saveMyProfile({ body: { noticeAccepted: true, experience: [{ role: 'Mistake' }] } });
+  const page = await open(caio, { path: '/profile/personal' });
+  await field(page, 'CPF').fill('529982');
+  await button(page, 'Next').click();
+  await button(page, 'Next').click();
+  await button(page, 'Edit: Mistake').click();
+  await field(page, 'Role').clear();
+  await button(page, 'Done').click();
+  await button(page, 'Add a job').click();
+  await field(page, 'What you did').fill('Bread');
+  await field(page, 'Start').pressSequentially('0320');
+
+  await page.goto('/profile/skills');
+  await field(page, 'Other skills').fill('Sourdough');
+  await page.reload();
+  await expect(field(page, 'Other skills')).toHaveValue('Sourdough');
+  await button(page, 'Previous').click();
+  await expect(field(page, 'Start')).toHaveValue('03/20');
+  await field(page, 'Start').fill('03/2021');
+  await field(page, 'Role').fill('Baker');
+  await expect(text(page, /^Saved, except: CPF$/)).toBeVisible();
+  expect(await caio.api.getMyProfile({})).toMatchObject({
+    experience: [{ role: 'Baker', start: '2021-03', description: 'Bread' }],
+    skills: ['Sourdough'],
+  });
+
+  await hr.api.updatePerson({ params: { id: caio.id }, body: { role: 'employee', cpf: '11144477735' } });
+  await page.goto('/profile/personal');
+  await expect(field(page, 'CPF')).toHaveValue('111.444.777-35');
+});
+
 test('HR compares candidates, archives one and erases them', async ({ server, open }) => {
   const { hr, addCandidate } = await createCompany(server);
   for (const [name, answers] of [

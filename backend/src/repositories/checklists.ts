@@ -67,12 +67,14 @@ export async function insertChecklist(db: Database, companyId: string, name: str
   return onlyRow(await db.insert(checklists).values({ companyId, name }).returning()).id;
 }
 
-export async function lockChecklist(
-  db: Database,
-  companyId: string,
-  id: string,
-): Promise<object | undefined> {
-  return (await db.select().from(checklists).where(inUseBy(companyId, id)).for('no key update'))[0];
+/** All of a company's checklists, or the one with this id. */
+export function lockChecklists(db: Database, companyId: string, id?: string): Promise<object[]> {
+  return db
+    .select()
+    .from(checklists)
+    .where(inUseBy(companyId, id))
+    .orderBy(checklists.id)
+    .for('no key update');
 }
 
 export async function updateChecklist(

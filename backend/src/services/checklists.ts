@@ -18,7 +18,7 @@ import {
   findItems,
   insertAssignments,
   insertChecklist,
-  lockChecklist,
+  lockChecklists,
   pageOfAssignees,
   replaceItems,
   updateChecklist,
@@ -51,7 +51,7 @@ function changingChecklist<T>(
   change: (context: Context) => Promise<T>,
 ): Promise<T> {
   return inTransaction(context, async (context) => {
-    found(await lockChecklist(context.db, actor.companyId, id));
+    found((await lockChecklists(context.db, actor.companyId, id))[0]);
     return change(context);
   });
 }

@@ -13,7 +13,6 @@ import {
   type Page,
   routes,
   routeUrl,
-  submissionFault,
 } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../context.ts';
 import { documentRejectedLetter } from '../mail/letters/documents.ts';
@@ -105,9 +104,7 @@ export async function ownDocuments(context: Context, person: Actor): Promise<Doc
   const day = dayOf(context, person);
   const { items } = await pageOfRequests(context.db, day, { personId: person.id, limit: 100_000 });
   const documents = [];
-  // Parsing drops the columns that are no part of a document.
-  for (const request of items)
-    documents.push(routes.getDocument.response.parse(await withFiles(context, day, request)));
+  for (const request of items) documents.push(await withFiles(context, day, request));
   return documents;
 }
 
@@ -139,8 +136,7 @@ export function submitDocument(
     if (request.uploadId === uploadId) return;
     if (request.archived) throw new ApiError('document_archived');
     if (request.state === 'submitted') throw new ApiError('document_under_review');
-    const fault = submissionFault(ocrFields, request.validityDays, today);
-    if (fault) throw new ApiError(fault);
+    if (ocrFields.issuedOn && ocrFields.issuedOn > today) throw new ApiError('issued_in_future');
 
     await claimUploads(context, actor, [uploadId]);
     await insertFile(context.db, {

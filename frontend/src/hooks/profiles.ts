@@ -7,13 +7,15 @@ import {
   type ProfileStep,
   type ProfileWords,
   type RouteInput,
+  stepOfPart,
 } from '@batente/domain';
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useLanguage } from '../i18n/formats';
 import { usePersonRuntime } from '../runtime/contexts';
-import { type ProfileDraft, withUnsent } from '../stores/profile-draft';
+import { type ProfileDraft, slotOf, type TypedSlot, withUnsent } from '../stores/profile-draft';
 import {
   type List,
   type Loadable,
@@ -31,24 +33,42 @@ export const useProfileDraft = (): ProfileDraft => usePersonRuntime().profileDra
 /** The person's own profile, with the changes that are still on this device. */
 export function useMyProfile(): Loadable<Profile> {
   const { data: saved, error, isFetching, refetch } = useApiQuery('getMyProfile', {});
-  const unsent = useStore(useProfileDraft().store, (draft) => draft.unsent);
+  const draft = useProfileDraft();
+  const unsent = useStore(draft.store, (state) => state.unsent);
+
+  // Once hired, a person could no longer correct a name or CPF that they left half typed.
+  const isStaff = saved && saved.role !== 'candidate';
+  useEffect(() => {
+    if (isStaff) void draft.discard('name', 'cpf');
+  }, [isStaff, draft]);
+
   const data = useMemo(() => saved && withUnsent(saved, unsent), [saved, unsent]);
   return { data, error, isFetching, refetch };
 }
 
-/** What was typed but is not valid, and so is only on this device. */
+/** What was typed for a field or a list, if the server does not have it. */
+export function useTyped<Value>(slot: TypedSlot): Value | undefined {
+  const change = useStore(useProfileDraft().store, ({ unsent }) =>
+    unsent.find((each) => slotOf(each) === slot),
+  );
+  return change?.value as Value | undefined;
+}
+
+/** What was typed but cannot be sent as it is, and so is only on this device. */
 export function useUnfinishedFields(): { label: string; error: string; step: ProfileStep }[] {
+  const { t } = useTranslation('profile');
   const language = useLanguage();
   const words = useProfileWords();
   const labels: Record<string, string> = { ...words.sections, ...words.fields };
   const unsent = useStore(useProfileDraft().store, (draft) => draft.unsent);
-  return unsent
-    .filter((change) => 'field' in change)
-    .flatMap(({ field, value }) => {
-      const code = profileFieldError(field, value);
-      const step = field === 'education' ? field : 'personal';
-      return code ? [{ label: labels[field] ?? '', error: errorText(code, language), step }] : [];
-    });
+  return unsent.flatMap((change) => {
+    const label = labels[slotOf(change)] ?? '';
+    if ('list' in change) return [];
+    if ('adding' in change) return [{ label, error: t('review.halfTyped'), step: stepOfPart(change.adding) }];
+    const code = profileFieldError(change.field, change.value);
+    const step = change.field === 'education' ? 'education' : 'personal';
+    return code ? [{ label, error: errorText(code, language), step }] : [];
+  });
 }
 
 export const useSubmitProfile = (): UseMutationResult<void, Error, void> =>

@@ -7,8 +7,10 @@ import {
   type ProfileChanges,
   profileCompletion,
   profileEdit,
+  type ProfileField,
   profileFieldError,
   profileFields,
+  uncheckedJob,
 } from '@batente/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
@@ -19,12 +21,18 @@ import { createTurns } from './turns';
 const TYPING_PAUSE_MS = 600;
 const MY_PROFILE = ['getMyProfile', {}];
 
-/** A field holds what was typed, which may not be valid yet. */
 const draftChange = z.union([
   profileEdit,
+  // What was typed in a field, which may not be valid yet.
   z.object({ field: profileFields.keyof(), value: z.union([z.string(), z.boolean()]) }),
+  // An entry that its list does not hold in full yet. It never leaves the device.
+  z.object({ adding: z.enum(['skills', 'languages']), value: z.string() }),
+  z.object({ adding: z.literal('experience'), value: uncheckedJob }),
 ]);
 export type DraftChange = z.output<typeof draftChange>;
+
+type Adding = Extract<DraftChange, { adding: string }>;
+export type TypedSlot = ProfileField | Adding['adding'];
 
 interface DraftState {
   unsent: DraftChange[];
@@ -38,7 +46,8 @@ export interface ProfileDraft {
   /** Rejects when the changes must be sent again later. */
   send(): Promise<void>;
   submit(): Promise<void>;
-  discard(): Promise<void>;
+  /** Drops what was typed for these fields and lists, or else every change. */
+  discard(...slots: TypedSlot[]): Promise<void>;
 }
 
 interface Options {
@@ -50,11 +59,13 @@ interface Options {
   onRefused(error: ApiError): void;
 }
 
-const slotOf = (change: DraftChange): string =>
-  'field' in change ? change.field : `${change.list}:${foldForSearch(String(change.key))}`;
+export function slotOf(change: DraftChange): string {
+  if ('list' in change) return `${change.list}:${foldForSearch(String(change.key))}`;
+  return 'field' in change ? change.field : change.adding;
+}
 
 const isSendable = (change: DraftChange): boolean =>
-  'list' in change || !profileFieldError(change.field, change.value);
+  'field' in change ? !profileFieldError(change.field, change.value) : 'list' in change;
 
 export type SaveState = 'saved' | 'saving' | 'onDevice' | 'incomplete' | 'unsaved';
 
@@ -170,6 +181,9 @@ export async function loadProfileDraft({
         await sendUnsent();
         await adopt(await api.submitMyProfile({}));
       }),
-    discard: () => forget(store.getState().unsent),
+    discard(...slots: string[]) {
+      const { unsent } = store.getState();
+      return forget(slots.length > 0 ? unsent.filter((change) => slots.includes(slotOf(change))) : unsent);
+    },
   };
 }

@@ -15,6 +15,8 @@ import {
 import { type Actor, type Context, inTransaction } from '../../context.ts';
 import { candidateInvitationLetter } from '../../mail/letters/profiles.ts';
 import { queueLetters } from '../../mail/outbox.ts';
+import { lockChecklists } from '../../repositories/checklists.ts';
+import { lockCompany } from '../../repositories/companies.ts';
 import {
   deleteCandidate,
   findPositions,
@@ -23,7 +25,7 @@ import {
   pageOfCandidates,
   type StoredProfile,
 } from '../../repositories/profiles.ts';
-import { changingProfile, toProfile } from './profiles.ts';
+import { changingProfile, lockVisibleProfile, toProfile } from './profiles.ts';
 
 export async function listCandidates(
   context: Context,
@@ -112,16 +114,29 @@ export function resendInvitation(context: Context, actor: Actor, personId: strin
   });
 }
 
-export function revokeInvitation(context: Context, actor: Actor, personId: string): Promise<void> {
-  return changingProfile(context, actor, personId, async (context, { state }) => {
-    if (state !== 'invited') throw new ApiError('invitation_taken_up');
+/** Takes its turn with changes to checklists and to people, which must not lose a person halfway through. */
+function removeCandidate(
+  context: Context,
+  actor: Actor,
+  personId: string,
+  check: (stored: StoredProfile) => void,
+): Promise<void> {
+  return inTransaction(context, async (context) => {
+    await lockChecklists(context.db, actor.companyId);
+    await lockCompany(context.db, actor.companyId);
+    check(await lockVisibleProfile(context, actor, personId));
     await deleteCandidate(context.db, personId);
   });
 }
 
+export function revokeInvitation(context: Context, actor: Actor, personId: string): Promise<void> {
+  return removeCandidate(context, actor, personId, ({ state }) => {
+    if (state !== 'invited') throw new ApiError('invitation_taken_up');
+  });
+}
+
 export function eraseCandidate(context: Context, actor: Actor, personId: string): Promise<void> {
-  return changingProfile(context, actor, personId, async (context, { person }) => {
+  return removeCandidate(context, actor, personId, ({ person }) => {
     if (person.role !== 'candidate') throw new ApiError('not_a_candidate');
-    await deleteCandidate(context.db, personId);
   });
 }

@@ -2,11 +2,11 @@ import { ApiError, type Page, type ProfileNote } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { deleteNote, findNotes, insertNote } from '../../repositories/profile-notes.ts';
 import { found, visiblePerson } from '../access.ts';
+import { changingProfile } from './profiles.ts';
 
 /** Someone who was hired into HR still may not read what was noted about them. */
-async function requireSomeoneElse(context: Context, actor: Actor, personId: string): Promise<void> {
+function requireSomeoneElse(actor: Actor, personId: string): void {
   if (personId === actor.id) throw new ApiError('forbidden');
-  await visiblePerson(context, actor, personId);
 }
 
 export async function listNotes(
@@ -14,7 +14,8 @@ export async function listNotes(
   actor: Actor,
   personId: string,
 ): Promise<Page<ProfileNote>> {
-  await requireSomeoneElse(context, actor, personId);
+  requireSomeoneElse(actor, personId);
+  await visiblePerson(context, actor, personId);
   const notes = await findNotes(context.db, personId);
   return {
     items: notes.map((note) => ({ ...note, createdAt: note.createdAt.toISOString() })),
@@ -28,13 +29,10 @@ export async function addNote(
   personId: string,
   text: string,
 ): Promise<ProfileNote> {
-  await requireSomeoneElse(context, actor, personId);
-  const note = await insertNote(context.db, {
-    personId,
-    text,
-    authorId: actor.id,
-    createdAt: context.clock.now(),
-  });
+  requireSomeoneElse(actor, personId);
+  const note = await changingProfile(context, actor, personId, ({ db, clock }) =>
+    insertNote(db, { personId, text, authorId: actor.id, createdAt: clock.now() }),
+  );
   return { ...note, authorName: actor.name, createdAt: note.createdAt.toISOString() };
 }
 

@@ -4,6 +4,7 @@ import {
   ApiError,
   applyProfileEdits,
   foldForSearch,
+  type JobEntry,
   type Profile,
   PROFILE_LIST_LIMITS,
   type ProfileChanges,
@@ -65,6 +66,14 @@ export async function readProfile(context: Context, actor: Actor, personId: stri
   return toProfile(visible(actor, await findProfile(context.db, actor.companyId, personId)));
 }
 
+export async function lockVisibleProfile(
+  context: Context,
+  actor: Actor,
+  personId: string,
+): Promise<StoredProfile> {
+  return visible(actor, await lockProfile(context.db, actor.companyId, personId));
+}
+
 /** Changes to one person take turns, so that two devices, a hiring and an erasure each see the one before. */
 export function changingProfile<T>(
   context: Context,
@@ -73,7 +82,7 @@ export function changingProfile<T>(
   change: (context: Context, stored: StoredProfile) => Promise<T>,
 ): Promise<T> {
   return inTransaction(context, async (context) =>
-    change(context, visible(actor, await lockProfile(context.db, actor.companyId, personId))),
+    change(context, await lockVisibleProfile(context, actor, personId)),
   );
 }
 
@@ -85,13 +94,20 @@ function store(
   return putProfile(context.db, { ...values, personId: person.id, applied: state !== null });
 }
 
+/** Jobs are told apart by their ids, so one whose id is missing or taken gets another. */
+function withOwnIds(jobs: JobEntry[]): JobEntry[] {
+  const ids = jobs.map(({ id }) => id);
+  return jobs.map((job, index) =>
+    job.id && ids.indexOf(job.id) === index ? job : { ...job, id: randomUUID() },
+  );
+}
+
 function listsAfter(
   before: Profile,
   { edits = [], ...changes }: ProfileChanges,
 ): ReturnType<typeof applyProfileEdits> {
   const replaced = { ...before, ...changes };
-  const experience = replaced.experience.map((job) => ({ ...job, id: job.id ?? randomUUID() }));
-  const lists = applyProfileEdits({ ...replaced, experience }, edits);
+  const lists = applyProfileEdits({ ...replaced, experience: withOwnIds(replaced.experience) }, edits);
 
   if (before.completedAt && !isDeepStrictEqual(lists.answers, before.answers))
     throw new ApiError('answers_fixed');

@@ -64,6 +64,7 @@ export const documents = defineTexts(
       validityHint_other:
         'If it shows none, leave this empty: it is then valid for {{count, number}} days from its issue, or from today.',
       noValidityHint: 'Leave this empty if the document does not expire.',
+      expired: 'Check the dates. If you send it like this, it counts as expired until you send a newer one.',
       submit: 'Confirm and send',
       sent: 'Document sent to HR',
     },
@@ -140,6 +141,7 @@ export const documents = defineTexts(
       validityHint_other:
         'Se não constar, deixe vazio: ele vale por {{count, number}} dias a partir da emissão, ou de hoje.',
       noValidityHint: 'Deixe vazio se o documento não vence.',
+      expired: 'Confira as datas. Se enviar assim, ele fica como vencido até você mandar um mais novo.',
       submit: 'Confirmar e enviar',
       sent: 'Documento enviado ao RH',
     },

@@ -1,6 +1,14 @@
-import { documentFields, type DocumentRequest, type SuggestedFields } from '@batente/domain';
+import {
+  documentExpiry,
+  documentFields,
+  type DocumentRequest,
+  formatDate,
+  hasExpired,
+  type SuggestedFields,
+} from '@batente/domain';
 import { Notice } from '@batente/ui';
 import { type KeyboardEvent, type ReactNode, useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -13,6 +21,7 @@ import { Quiet } from '../../components/Quiet';
 import { UploadPicker } from '../../components/uploads/UploadPicker';
 import { useSubmitDocument } from '../../hooks/documents';
 import { useMessages } from '../../hooks/messages';
+import { useToday } from '../../hooks/time';
 import { useUploadTray } from '../../hooks/uploads';
 import { useScreenNavigation } from '../../navigation/screen';
 import { type Reading, useReading } from './use-reading';
@@ -72,6 +81,10 @@ export function SendDocumentForm({ request: { id, validityDays } }: { request: D
     onKeyDown: ({ key }: KeyboardEvent) => /^\d$/.test(key) && typedIn.current.add(name),
   });
 
+  const today = useToday();
+  const typed = documentFields.safeParse(useWatch({ control, name: 'ocrFields' })).data;
+  const expiry = typed && documentExpiry(typed, validityDays, today);
+
   return (
     <FormBody form={form} submitLabel={t('send.submit')}>
       <UploadPicker tray={tray} label={t('send.file')} error={fileError && t('send.fileRequired')} />
@@ -96,6 +109,11 @@ export function SendDocumentForm({ request: { id, validityDays } }: { request: D
           />
         </View>
       </Fieldset>
+      {expiry && hasExpired(expiry, today) && (
+        <Notice tone="warning" title={t('wasValidUntil', { date: formatDate(expiry) })}>
+          {t('send.expired')}
+        </Notice>
+      )}
     </FormBody>
   );
 }

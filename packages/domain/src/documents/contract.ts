@@ -154,16 +154,6 @@ export const documentErrors = defineErrors({
     en: 'The issue date cannot be in the future.',
     pt: 'A data de emissão não pode estar no futuro.',
   },
-  document_past_expiry: {
-    field: 'ocrFields.expiresOn',
-    en: 'This document has expired. Check the date, or send a current one.',
-    pt: 'Este documento já venceu. Confira a data ou envie um atual.',
-  },
-  document_too_old: {
-    field: 'ocrFields.issuedOn',
-    en: 'This document is older than HR accepts. Check the date, or send a newer one.',
-    pt: 'Este documento é mais antigo do que o RH aceita. Confira a data ou envie um mais recente.',
-  },
   document_under_review: {
     status: 409,
     en: 'This document was already sent and is waiting for HR.',
@@ -181,7 +171,7 @@ export const documentErrors = defineErrors({
   },
   renewal_expired: {
     status: 409,
-    en: 'This file expired while it waited. Reject it to keep the earlier one.',
-    pt: 'Este arquivo venceu enquanto aguardava. Rejeite-o para manter o anterior.',
+    en: 'This file has expired. Reject it to keep the earlier one.',
+    pt: 'Este arquivo está vencido. Rejeite-o para manter o anterior.',
   },
 });

@@ -1,4 +1,3 @@
-import type { ErrorCode } from '../api/catalogue.ts';
 import { addDays } from '../time/calendar.ts';
 import type { DocumentFields } from './contract.ts';
 
@@ -16,17 +15,6 @@ export function documentExpiry(
 /** A document is still valid on its expiry date. */
 export function hasExpired(expiresOn: string | null, today: string): boolean {
   return expiresOn !== null && expiresOn < today;
-}
-
-/** Why a document with these fields cannot be sent today, if it cannot. */
-export function submissionFault(
-  fields: DocumentFields,
-  validityDays: number | null,
-  today: string,
-): ErrorCode | null {
-  if (fields.issuedOn && fields.issuedOn > today) return 'issued_in_future';
-  if (!hasExpired(documentExpiry(fields, validityDays, today), today)) return null;
-  return fields.expiresOn ? 'document_past_expiry' : 'document_too_old';
 }
 
 interface SentFile {

@@ -45,20 +45,20 @@ function byKey<Entry>(entries: Entry[], keyOf: (entry: Entry) => string): Map<st
   return new Map(entries.map((entry) => [foldForSearch(keyOf(entry)), entry]));
 }
 
-function remaining<Entry>(entries: Map<string, Entry | null>): Entry[] {
+function remaining<Entry>(entries: Map<unknown, Entry | null>): Entry[] {
   return [...entries.values()].filter((entry) => entry !== null);
 }
 
 /** Applying the same edits again changes nothing, so a device may resend them. */
 export function applyProfileEdits(lists: ProfileLists, edits: ProfileEdit[]): ProfileLists {
   const answers = [...lists.answers];
-  const experience = byKey(lists.experience, ({ id = '' }) => id);
+  const experience = new Map<unknown, JobEntry | null>(lists.experience.map((job) => [job.id, job]));
   const skills = byKey(lists.skills, String);
   const languages = byKey(lists.languages, ({ name }) => name);
 
   for (const { list, key, value } of edits) {
     if (list === 'answers') answers[key] = value;
-    else if (list === 'experience') experience.set(foldForSearch(key), value && { ...value, id: key });
+    else if (list === 'experience') experience.set(key, value && { ...value, id: key });
     else if (list === 'skills') skills.set(foldForSearch(key), value);
     else languages.set(foldForSearch(key), value);
   }

@@ -30,6 +30,24 @@ function spelled(read: (text: string) => string | null, error: string): z.ZodStr
 
 const yearMonth = clearable(spelled(readYearMonth, 'invalid_year_month'));
 
+/** Another program may say more about a job. Its fields are kept for it, though no screen shows them. */
+const otherJobField = z.union([z.string(), z.number(), z.boolean()]).nullish();
+const MAX_JOB_LENGTH = 4000;
+
+/** A job's shape without its rules: as it is read back, or while it is being typed. */
+export const uncheckedJob = z
+  .object({
+    id: z.string(),
+    role: z.string().nullable(),
+    company: z.string().nullable(),
+    start: z.string().nullable(),
+    end: z.string().nullable(),
+    current: z.boolean(),
+    description: z.string().nullable(),
+  })
+  .partial()
+  .catchall(otherJobField);
+
 export const jobEntry = z
   .object({
     /** Given by the server when absent. */
@@ -41,6 +59,8 @@ export const jobEntry = z
     current: z.boolean().optional(),
     description: clearable(paragraph(1000)),
   })
+  .catchall(otherJobField)
+  .refine((job) => JSON.stringify(job).length <= MAX_JOB_LENGTH, 'too_long')
   .overwrite((job) => (job.current ? { ...job, end: null } : job))
   .refine(({ role, company }) => role || company, { error: 'required', path: ['role'] })
   .refine(({ start, end }) => !start || !end || start <= end, { error: 'invalid_period', path: ['end'] });

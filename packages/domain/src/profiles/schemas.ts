@@ -13,6 +13,7 @@ import {
   skillName,
   spokenLanguage,
   statementAnswer,
+  uncheckedJob,
 } from './fields.ts';
 import { STATEMENTS, TRAITS } from './questionnaire.ts';
 
@@ -40,19 +41,7 @@ const profileContent = z.object({
   educationLevel: z.enum(EDUCATION_LEVELS).nullable(),
   education: text,
   firstJob: z.boolean(),
-  experience: z.array(
-    z
-      .object({
-        id: z.string(),
-        role: text,
-        company: text,
-        start: text,
-        end: text,
-        current: z.boolean(),
-        description: text,
-      })
-      .partial(),
-  ),
+  experience: z.array(uncheckedJob),
   skills: z.array(z.string()),
   languages: z.array(z.object({ name: z.string(), level: z.enum(LANGUAGE_LEVELS) })),
   answers: z.array(z.number().nullable()),

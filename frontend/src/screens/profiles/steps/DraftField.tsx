@@ -1,9 +1,8 @@
 import { errorText, type Profile, profileFieldError } from '@batente/domain';
 import { TextInput, type TextInputProps } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 import type { Mask } from '../../../components/forms/masks';
-import { useProfileDraft } from '../../../hooks/profiles';
+import { useProfileDraft, useTyped } from '../../../hooks/profiles';
 import { useLanguage } from '../../../i18n/formats';
 
 interface Props extends TextInputProps {
@@ -16,12 +15,10 @@ interface Props extends TextInputProps {
 export function DraftField({ profile, field, mask = String, ...input }: Props): ReactNode {
   const language = useLanguage();
   const draft = useProfileDraft();
-  const unsent = useStore(draft.store, (state) =>
-    state.unsent.find((change) => 'field' in change && change.field === field),
-  );
+  const unsent = useTyped<string>(field);
   // The server trims what it saves, which must not take away a space that has just been typed.
   const [typing, setTyping] = useState<string | null>(null);
-  const code = unsent && typing === null ? profileFieldError(field, unsent.value) : undefined;
+  const code = unsent !== undefined && typing === null ? profileFieldError(field, unsent) : undefined;
 
   function type(text: string): void {
     const value = mask(text);
@@ -30,7 +27,7 @@ export function DraftField({ profile, field, mask = String, ...input }: Props): 
   }
   return (
     <TextInput
-      value={typing ?? mask(String(unsent?.value ?? profile[field] ?? ''))}
+      value={typing ?? mask(unsent ?? profile[field] ?? '')}
       onChangeText={type}
       onBlur={() => setTyping(null)}
       error={code && errorText(code, language)}

@@ -7,7 +7,7 @@ import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Row';
 import { EntryText } from '../../../components/profiles/ProfileSections';
 import { useMessages } from '../../../hooks/messages';
-import { useProfileDraft } from '../../../hooks/profiles';
+import { useProfileDraft, useTyped } from '../../../hooks/profiles';
 import { useLanguage } from '../../../i18n/formats';
 import { useServices } from '../../../runtime/contexts';
 import { StepPage, type StepProps } from '../StepPage';
@@ -54,7 +54,7 @@ export function ExperienceStep(props: StepProps): ReactNode {
   const { t } = useTranslation('profile');
   const { newId } = useServices();
   const draft = useProfileDraft();
-  const [editing, setEditing] = useState<JobEntry | null>(null);
+  const [editing, setEditing] = useState(useTyped<JobEntry>('experience') ?? null);
   const { experience, firstJob } = props.profile;
 
   if (editing) return <JobEditor {...props} job={editing} onClose={() => setEditing(null)} />;

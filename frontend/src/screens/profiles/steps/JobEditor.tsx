@@ -9,6 +9,7 @@ import { maskOf } from '../../../components/forms/masks';
 import { useForm } from '../../../components/forms/use-form';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { useProfileDraft } from '../../../hooks/profiles';
+import type { ProfileDraft } from '../../../stores/profile-draft';
 import { StepPage, type StepProps } from '../StepPage';
 
 const digitsMask = maskOf('99/9999');
@@ -24,6 +25,17 @@ function monthMask(text: string): string {
 function validPartOf(typed: JobEntry): JobEntry | undefined {
   const invalid = jobEntry.safeParse(typed).error?.issues.map(({ path }) => [path[0], null]) ?? [];
   return jobEntry.safeParse({ ...typed, ...Object.fromEntries(invalid) }).data;
+}
+
+const isBlank = ({ role, company, start, end, description }: JobEntry): boolean =>
+  ![role, company, start, end, description].some((text) => text?.trim());
+
+/** The valid part goes to the profile, and until that is all of it, the job also stays on the device as typed. */
+function keep(draft: ProfileDraft, typed: JobEntry): void {
+  const value = isBlank(typed) ? null : validPartOf(typed);
+  if (value !== undefined) draft.change({ list: 'experience', key: typed.id ?? '', value });
+  if (value === null || jobEntry.safeParse(typed).success) void draft.discard('experience');
+  else draft.change({ adding: 'experience', value: { ...typed } });
 }
 
 /** Like the rest of the profile, a job saves itself as it is typed. */
@@ -42,21 +54,13 @@ export function JobEditor({
   }, [isCurrent, setValue]);
 
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const value = validPartOf(values);
-          if (value?.id) draft.change({ list: 'experience', key: value.id, value });
-        },
-      }),
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(draft, values) }),
     [subscribe, draft],
   );
 
   function close(): void {
-    const { id, current, ...typed } = getValues();
-    if (Object.values(typed).some(Boolean)) void submit();
-    else onClose();
+    if (isBlank(getValues())) onClose();
+    else void submit();
   }
 
   const month = {

@@ -1,4 +1,4 @@
-import { errorText, foldForSearch } from '@batente/domain';
+import { errorText, foldForSearch, PROFILE_LIST_LIMITS } from '@batente/domain';
 import { TextInput, useTheme } from '@batente/ui';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +6,16 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 import { CheckChips } from '../../../components/forms/Chips';
 import { IconButton } from '../../../components/IconButton';
+import { useProfileDraft, useProfileWords, useTyped } from '../../../hooks/profiles';
 import { useLanguage } from '../../../i18n/formats';
 
 interface Props {
-  label: string;
+  list: 'skills' | 'languages';
   inputLabel: string;
   hint?: string;
   chosen: string[];
   suggestions: string[];
   rule: z.ZodString;
-  limit: number;
   onToggle(name: string, chosen: boolean): void;
 }
 
@@ -24,19 +24,20 @@ const holds = (names: string[], name: string): boolean =>
 
 /** Suggestions to tap, and a field for any others, one at a time or as a pasted list. */
 export function NamePicker({
-  label,
+  list,
   inputLabel,
   hint,
   chosen,
   suggestions,
   rule,
-  limit,
   onToggle,
 }: Props): ReactNode {
   const { t } = useTranslation('profile');
   const { colors } = useTheme();
   const language = useLanguage();
-  const [typed, setTyped] = useState('');
+  const words = useProfileWords();
+  const draft = useProfileDraft();
+  const typed = useTyped<string>(list) ?? '';
   const [refusal, setRefusal] = useState<string>();
   // A suggestion keeps its place once it is chosen, in the person's own spelling.
   const options = new Set([
@@ -47,10 +48,16 @@ export function NamePicker({
   function add(texts: string[]): boolean {
     const { data = [], error } = rule.array().safeParse(texts);
     const names = data.filter((name) => !holds(chosen, name));
-    const code = chosen.length + names.length > limit ? 'profile_list_full' : error?.issues[0]?.message;
+    const isOver = chosen.length + names.length > PROFILE_LIST_LIMITS[list];
+    const code = isOver ? 'profile_list_full' : error?.issues[0]?.message;
     setRefusal(code);
     if (!code) names.forEach((name) => onToggle(name, true));
     return !code;
+  }
+
+  function setTyped(value: string): void {
+    if (value) draft.change({ adding: list, value });
+    else void draft.discard(list);
   }
 
   function addTyped(): void {
@@ -71,7 +78,7 @@ export function NamePicker({
     <>
       <CheckChips
         hideLabel
-        label={label}
+        label={words.fields[list]}
         value={chosen}
         onChange={choose}
         options={[...options].map((value) => ({ value, label: value }))}

@@ -1,4 +1,4 @@
-import { LANGUAGE_LEVELS, PROFILE_LIST_LIMITS, skillName, spokenLanguage } from '@batente/domain';
+import { LANGUAGE_LEVELS, skillName, spokenLanguage } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '../../../components/forms/Select';
@@ -26,13 +26,12 @@ export function SkillsStep(props: StepProps): ReactNode {
     <StepPage {...props} intro={t('skills.intro')}>
       <Fieldset legend={fields.skills}>
         <NamePicker
-          label={fields.skills}
+          list="skills"
           inputLabel={t('skills.otherSkills')}
           hint={t('skills.otherSkillsHint')}
           chosen={skills}
           suggestions={t('skills.commonSkills').split(', ')}
           rule={skillName}
-          limit={PROFILE_LIST_LIMITS.skills}
           onToggle={(name, chosen) =>
             draft.change({ list: 'skills', key: name, value: chosen ? name : null })
           }
@@ -40,12 +39,11 @@ export function SkillsStep(props: StepProps): ReactNode {
       </Fieldset>
       <Fieldset legend={fields.languages}>
         <NamePicker
-          label={fields.languages}
+          list="languages"
           inputLabel={t('skills.otherLanguage')}
           chosen={languages.map(({ name }) => name)}
           suggestions={commonLanguages}
           rule={spokenLanguage.shape.name}
-          limit={PROFILE_LIST_LIMITS.languages}
           onToggle={(name, chosen) => setLanguage(name, chosen ? likelyLevel(name) : null)}
         />
         {languages.map(({ name, level }) => (

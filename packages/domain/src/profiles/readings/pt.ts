@@ -17,7 +17,7 @@ export const pt: Readings = {
       ],
     },
     middle: {
-      headline: 'Abertura ao que se mostra útil',
+      headline: 'Novidade na medida certa',
       atWork:
         'Convive bem com a rotina e adota uma ideia nova quando ela resolve um problema de verdade. Costuma melhorar as coisas aos poucos.',
       strengths: 'Põe em prática as ideias dos outros e distingue uma mudança útil de um modismo.',
@@ -58,7 +58,7 @@ export const pt: Readings = {
       ],
     },
     middle: {
-      headline: 'Organização no que importa',
+      headline: 'Cuidado com o que importa',
       atWork:
         'Planeja as tarefas importantes e resolve as outras conforme aparecem. Ajusta o cuidado ao que está em jogo.',
       strengths: 'Equilibra qualidade e rapidez e segue um processo sem se prender a ele.',
