@@ -202,6 +202,15 @@ test('the ACJEF codes each set of hours, keeps a night whole, and its totals sur
   );
 });
 
+test('someone who is still at work has missed only the time before their entry', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  await punchAt(await addEmployee(), '07 08:25', '07 12:00', '07 13:00');
+  server.clock.set('2026-12-07T16:00-03:00');
+  expect(shiftsOf(await hr.api.exportAcjef(december('07')))).toEqual([
+    `071220260825000103350000${UNUSED.repeat(4)}002510000`,
+  ]);
+});
+
 test('a period is counted month by month, and is at most a year', async () => {
   const { hr, addEmployee } = await createCompany(server);
   await punchAt(await addEmployee(), '01 08:00', '02 08:00', '02 17:00');

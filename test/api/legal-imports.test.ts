@@ -94,6 +94,16 @@ test('a time is read in its worker’s zone', async () => {
   ]);
 });
 
+test('a file is not doubled after its worker’s zone has changed', async () => {
+  const { hr } = await createEmptyCompany(server);
+  const file = clockFile(THREE_PUNCHES);
+  await importFile(hr, file);
+  const [jose] = (await hr.api.listPeople({ query: { search: JOSE.pis } })).items;
+  const manaus = await hr.api.createSchedule({ body: { ...weekdays(), timezone: 'America/Manaus' } });
+  await hr.api.updatePerson({ params: jose, body: { scheduleId: manaus.id } });
+  expect(await importFile(hr, file)).toMatchObject({ rows: 0, skipped: 3 });
+});
+
 test('a PIS is known if an employee has it or the file declares it anywhere', async () => {
   const { hr, preview, addCandidate } = await companyOfJose();
   await addCandidate({ cpf: '52998224725' });

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { resumeImports } from '../../backend/src/services/legal-files/import-work.ts';
 import { button, field, openFromDrawer, text } from '../support/chromium.ts';
-import { afd, JOSE, STRANGER_PIS, textOfLines } from '../support/clock-files.ts';
+import { afd, clockFile, JOSE, STRANGER_PIS, textOfLines } from '../support/clock-files.ts';
 import { allowFounder, createCompany, facePunch, sync } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -79,4 +80,24 @@ test('Files names what is wrong with a file, and the days to justify before an e
   await expect(text(page, '1 incomplete day')).toBeVisible();
   await button(page, `07/12/2026 · ${JOSE.name}`).click();
   await expect(text(page, 'Monday, 7 December 2026')).toBeVisible();
+});
+
+test('Files follows an import that outlasts its request', async ({ server, open }) => {
+  const { company, hr } = await createCompany(server);
+  const { id } = await hr.api.previewImport({ body: clockFile([afd.punch(1, '07 08:00')]) });
+  // The import cannot go on while this connection holds its company's turn.
+  const turn = await server.context.pool.connect();
+  await turn.query('select pg_advisory_lock(hashtext($1), 1)', [`imports of ${company.id}`]);
+  await turn.query("update imports set state = 'committing' where id = $1", [id]);
+
+  const page = await open(hr);
+  await openFromDrawer(page, 'Files');
+  await button(page, /AFD\.txt.*Importing/).click();
+  await expect(figure(page, 'Punches to add', 1)).toBeVisible();
+  await turn.query('select pg_advisory_unlock_all()');
+  turn.release();
+  await resumeImports(server.context);
+  await expect(text(page, 'Import finished')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /AFD\.txt.*Imported 1 punch/)).toBeVisible();
 });

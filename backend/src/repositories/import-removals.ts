@@ -1,7 +1,13 @@
 import { MAX_IMPORT_LIST } from '@batente/domain';
 import type pg from 'pg';
 import { onlyRow } from '../db/connection.ts';
-import { inTheSameMinute, IS_DISREGARDED, type StagedFile, type StagedRecord } from './import-staging.ts';
+import {
+  inTheSameMinute,
+  IS_DISREGARDED,
+  MOMENT,
+  type StagedFile,
+  type StagedRecord,
+} from './import-staging.ts';
 
 /** What was taken out of the staged records, and the first lines among them that are worth listing. */
 export interface Removal {
@@ -61,9 +67,20 @@ const SAME_MINUTE_IN_FILE = `
 const storedMinute = (extreme: 'min' | 'max'): string =>
   `(select floor(date_part('epoch', ${extreme}(at)) / 60) from punches where company_id = $1)`;
 
-const SAME_MINUTE_STORED = `
-  ${matching('punch', `select false from punches where ${inTheSameMinute('at')} and (nsr = staged.nsr) is not false`)}
-  and minute between ${storedMinute('min')} and ${storedMinute('max')}`;
+/** How far apart Brazil's time zones are. */
+const ZONE_SPREAD_MIN = 180;
+
+/** A person's zone may have changed since a punch was stored, so the time that it showed then also matches. */
+const SAME_PUNCH = `
+  select false from punches
+  where person_id = staged.person_id and (nsr = staged.nsr) is not false
+    and at >= to_timestamp((staged.minute - ${ZONE_SPREAD_MIN}) * 60::float8)
+    and at < to_timestamp((staged.minute + ${ZONE_SPREAD_MIN + 1}) * 60::float8)
+    and (floor(date_part('epoch', at) / 60) = staged.minute or timezone <> staged.zone
+      and date_trunc('minute', at at time zone timezone) = ${MOMENT} at time zone staged.zone)`;
+
+const SAME_MINUTE_STORED = `${matching('punch', SAME_PUNCH)}
+  and minute between ${storedMinute('min')} - ${ZONE_SPREAD_MIN} and ${storedMinute('max')} + ${ZONE_SPREAD_MIN}`;
 
 const OTHER_DUPLICATES = {
   disregarded: [

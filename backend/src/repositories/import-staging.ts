@@ -50,7 +50,7 @@ export async function stage(client: pg.PoolClient, records: StagedRecord[]): Pro
   if (rows) await finished(client.query(copyFrom('copy staged from stdin')).end(rows));
 }
 
-const MOMENT = 'to_timestamp(staged.minute * 60::float8)';
+export const MOMENT = 'to_timestamp(staged.minute * 60::float8)';
 
 export const inTheSameMinute = (column: string): string =>
   `person_id = staged.person_id and ${column} >= ${MOMENT} and ${column} < to_timestamp((staged.minute + 1) * 60::float8)`;

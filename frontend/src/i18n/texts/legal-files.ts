@@ -92,7 +92,7 @@ export const legalFiles = defineTexts(
       no_trailer: 'There is no closing line after this one. The file may have been cut short.',
       wrong_counts: 'The counts in the closing line do not match the records. Some may be missing.',
       other_encoding:
-        'The file was probably saved again in another encoding, so accents in this name may be wrong.',
+        'Unreadable accents: the file was probably saved again in another encoding. Use the original, or names like this are left out.',
       unknown_checksum:
         'This clock’s check codes (CRC) are of an unknown kind, so damage cannot be detected.',
       other_employer: 'The header has a CNPJ that is not your company’s.',
@@ -191,7 +191,7 @@ export const legalFiles = defineTexts(
       no_trailer: 'Falta a linha de encerramento depois desta. O arquivo pode ter sido cortado.',
       wrong_counts: 'As contagens da linha de encerramento não conferem. Podem faltar registros.',
       other_encoding:
-        'O arquivo parece ter sido salvo em outra codificação, e os acentos deste nome podem sair errados.',
+        'Acentos ilegíveis: o arquivo parece ter sido salvo em outra codificação. Use o original, ou nomes assim ficam de fora.',
       unknown_checksum:
         'Os códigos de verificação (CRC) deste relógio são desconhecidos, e não é possível detectar danos.',
       other_employer: 'O cabeçalho tem um CNPJ que não é o da sua empresa.',

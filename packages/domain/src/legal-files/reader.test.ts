@@ -59,6 +59,7 @@ test.each([
   ['LF only, with no last line end', CLEAN.join('\n')],
   ['CR only', `${CLEAN.join('\r')}\r`],
   ['trailing blanks trimmed', CLEAN.map((line) => line.trimEnd())],
+  ['trailing blanks added', CLEAN.map((line) => `${line}  `)],
   ['blank lines and an end-of-file mark', `${CLEAN.join('\r\n \r\n')}\r\n\x1a`],
   ['a header that starts in 2070', CLEAN.with(0, afd.header().replace('07122026', '01012070'))],
   ['a header with no dates', CLEAN.with(0, afd.header().slice(0, 204).padEnd(232, '0'))],
@@ -70,20 +71,19 @@ test.each([
   expect(read(content)).toEqual(clean);
 });
 
-test.each(['', '\ufeff'])(
-  'a file saved again as UTF-8 keeps its punches and recorder, with a warning',
-  (bom) => {
-    // Four accents make this header as long as Inmetro's.
-    const lines = CLEAN.with(0, afd.header(undefined, 'CONFECÇÕES SÃO JOÃO'));
-    const { entries, ...rest } = read(savedAsUtf8(bom + textOfLines(lines)));
-    expect(entries.slice(1)).toEqual(punches);
-    expect(rest).toMatchObject({
-      recorders: clean.recorders,
-      errors: [],
-      warnings: ['1 other_encoding', '3 other_encoding'],
-    });
-  },
-);
+test.each([
+  ['as it is', (text) => text],
+  ['with a byte order mark', (text) => `\ufeff${text}`],
+  ['with its blanks trimmed', (text) => text.replace(/ +\r/g, '\r')],
+])('a file saved again as UTF-8 %s keeps its punches, and warns of the names that it loses', (_how, edit) => {
+  // Four accents make this header as long as Inmetro's.
+  const lines = CLEAN.with(0, afd.header(undefined, 'CONFECÇÕES SÃO JOÃO'));
+  expect(read(savedAsUtf8(edit(textOfLines(lines))))).toEqual({
+    ...clean,
+    entries: [{ ...clean.entries[0], name: '' }, ...punches],
+    warnings: ['1 other_encoding', '3 other_encoding'],
+  });
+});
 
 test('blanks after a record are ignored, but the one that ends a PIS is kept', () => {
   const lines = [afd.header(), ...PUNCHES, afd.punch(7, '08 08:00', `${JOSE.pis} `), afd.trailer(0, 4, 0, 0)];

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../api/catalogue.ts';
 import type { LegalFileKind } from './contract.ts';
 import type { Listener } from './entries.ts';
-import { headerIn, isNumbered, isTrailer, withoutPadding } from './records.ts';
+import { headerIn, isGarbled, isNumbered, isTrailer, withoutPadding } from './records.ts';
 import { Section } from './section.ts';
 
 /** Longer than any record. A file with no line ends is cut here, so that it never fills the memory. */
@@ -45,6 +45,7 @@ export class LegalFileReader {
     const isSignature = this.afterTrailer && (padded.length === SIGNATURE_LENGTH || !isNumbered(line));
     this.afterTrailer = false;
     if (isSignature) return;
+    if (isGarbled(line)) this.listener.warning(number, 'other_encoding');
 
     const header = headerIn(line);
     if (header) this.closeSection();
@@ -52,7 +53,7 @@ export class LegalFileReader {
     if (header) return;
     this.afterTrailer = isTrailer(line);
     if (this.afterTrailer) this.closeSection({ number, line });
-    else this.section.add(number, padded);
+    else this.section.add(number, line);
   }
 
   private closeSection(trailer?: { number: number; line: string }): void {

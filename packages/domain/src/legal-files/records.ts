@@ -47,8 +47,11 @@ function punch({ nsr, at, worker }: Read<typeof AFD_1510.punch>, line: string): 
   return { type: 'punch', worker: workerOf(worker, line), nsr, minute: at, isMoment: is671(line) };
 }
 
+/** No word has such a pair of characters. It is what an accent becomes when a file is saved again as UTF-8. */
+export const isGarbled = (line: string): boolean => /[Â-Å][\x80-\xbf]|â\x80/.test(line);
+
 function employee({ worker, name }: Read<typeof AFD_1510.employee>, line: string): Entry {
-  return { type: 'employee', worker: workerOf(worker, line), name: name ?? '' };
+  return { type: 'employee', worker: workerOf(worker, line), name: name && !isGarbled(line) ? name : '' };
 }
 
 const nothing = (): null => null;
@@ -164,7 +167,6 @@ export function kindShownBy(line: string): LegalFileKind | null {
 
 export interface Header extends Source {
   isAfd: boolean;
-  isStretched: boolean;
 }
 
 const HEADERS = [AFD_671.header, AFD_595.header, AFD_1510.header, TREATED.header];
@@ -181,7 +183,6 @@ export function headerIn(line: string): Header | null {
     employerId: values.employerId?.replace(/[^0-9A-Z]/gi, '').padStart(14, '0') ?? null,
     recorderNumber: recorderNumberIn('recorder' in values ? (values.recorder as string) : null),
     isAfd: layout !== TREATED.header,
-    isStretched: line.length > layout.length,
   };
 }
 

@@ -2,15 +2,7 @@ import { type Checksum, checksumFitting } from './checksums.ts';
 import { LEGAL_FILE_KINDS, type LegalFileKind, type LineError } from './contract.ts';
 import { type Listener, NO_RECORDER } from './entries.ts';
 import { AFD_1510 } from './layouts.ts';
-import {
-  formOf,
-  type Header,
-  kindShownBy,
-  type RecordForm,
-  trailerAgrees,
-  typeOf,
-  withoutPadding,
-} from './records.ts';
+import { formOf, type Header, kindShownBy, type RecordForm, trailerAgrees, typeOf } from './records.ts';
 
 /** How many lines are seen before the kind of file and its checksum are settled. */
 const LOOK_AHEAD = 1000;
@@ -59,7 +51,6 @@ export class Section {
     this.soundRecords++;
     this.counts.set('1', 1);
     listener.source(firstLine, header);
-    if (header.isStretched) listener.warning(firstLine, 'other_encoding');
   }
 
   add(number: number, line: string): void {
@@ -79,14 +70,13 @@ export class Section {
   }
 
   private settle(): Habits {
-    const habits = (this.habits = habitsOf([...this.waiting.values()].map(withoutPadding), this.header));
+    const habits = (this.habits = habitsOf([...this.waiting.values()], this.header));
     for (const [number, line] of this.waiting) this.read(number, line, habits);
     this.waiting.clear();
     return habits;
   }
 
-  private read(number: number, padded: string, habits: Habits): void {
-    const line = withoutPadding(padded);
+  private read(number: number, line: string, habits: Habits): void {
     this.counts.set(typeOf(line), (this.counts.get(typeOf(line)) ?? 0) + 1);
     const form = formOf(line, habits.kind ?? (this.header ? 'afdt' : 'afd'));
     if (typeof form === 'string') return this.listener.error(number, form);
@@ -97,7 +87,6 @@ export class Section {
       this.listener.source(number, { employerId: null, recorderNumber: NO_RECORDER });
       this.listener.warning(number, 'no_header');
     }
-    if (padded.length > form.length && /[À-ÿ]/.test(line)) this.listener.warning(number, 'other_encoding');
     if (entry) this.listener.entry(number, entry);
   }
 

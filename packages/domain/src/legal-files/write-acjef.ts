@@ -60,7 +60,9 @@ function shiftRecord(
   day: TreatedDay,
   now: number,
 ): ShiftRecord {
-  const { ordinary, overtime, missingMin } = labourHours(day, now);
+  // Someone who is still at work has missed nothing since their last entry.
+  const openEntry = day.incomplete && !day.ended ? day.counted.at(-1) : undefined;
+  const { ordinary, overtime, missingMin } = labourHours(day, openEntry ?? now);
   const [firstEntry] = day.counted;
   // Day and night overtime never share a group, and the groups are filled from the first.
   const onlyNight = overtime.dayMin === 0 && overtime.nightMin > 0;
@@ -91,11 +93,12 @@ function shiftRecord(
   };
 }
 
-/** Another system's figures go out as they came in. */
-function withImportedFigures(record: ShiftRecord, importedLine: string): ShiftRecord {
-  const { lineNumber, worker, scheduleCode } = record;
-  const figures = Object.entries(ACJEF.shift.read(importedLine)).filter(([, value]) => value !== null);
-  return { ...record, ...Object.fromEntries(figures), lineNumber, worker, scheduleCode };
+/** Another system's figures go out as they came in, but for missed hours that were excused since. */
+function withImportedFigures(record: ShiftRecord, { importedTotals, excused }: TreatedDay): ShiftRecord {
+  if (!importedTotals) return record;
+  const { lineNumber, worker, scheduleCode, ...imported } = ACJEF.shift.read(importedTotals.acjefColumns);
+  if (excused) imported.missingMin = 0;
+  return { ...record, ...Object.fromEntries(Object.entries(imported).filter(([, value]) => value !== null)) };
 }
 
 /** A record stands for a shift that was worked or missed. */
@@ -114,7 +117,6 @@ export function writeAcjef(
   return finishTreated(sheet, workforce, (worker, day) => {
     if (!hasRecord(day)) return;
     const record = shiftRecord(sheet.lineCount + 1, worker, codeOf(day.day, day.plan), day, now);
-    const imported = day.importedTotals?.acjefColumns;
-    sheet.add(ACJEF.shift, imported ? withImportedFigures(record, imported) : record);
+    sheet.add(ACJEF.shift, withImportedFigures(record, day));
   });
 }
