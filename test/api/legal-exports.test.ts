@@ -211,6 +211,34 @@ test('someone who is still at work has missed only the time before their entry',
   ]);
 });
 
+test('an ACJEF imported back changes no day, and its absences can still be excused', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const jose = await addEmployee(JOSE);
+  await punchAt(jose, '07 08:25', '07 17:00');
+  await approve(hr, jose, { date: '2026-12-08', reason: 'medical' });
+  const period = december('07', '09');
+  const acjef = await hr.api.exportAcjef(period);
+  await importFile(hr, fileOf('acjef.txt', acjef.bytes));
+  expect(shiftsOf(await hr.api.exportAcjef(period))).toEqual(shiftsOf(acjef));
+  const { items } = await jose.api.listDays(period);
+  expect(items.map(({ status }) => status)).toEqual(['late', 'justified', 'absent']);
+
+  await approve(hr, jose, { date: '2026-12-09', reason: 'medical' });
+  expect(shiftsOf(await hr.api.exportAcjef(december('09')))).toEqual([
+    `09122026    000100000000${UNUSED.repeat(4)}000010000`,
+  ]);
+});
+
+test('lateness counts in history from before the day that its worker was added', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  server.clock.set('2026-12-15T09:00-03:00');
+  await addEmployee({ ...JOSE, hiredOn: '2026-12-15' });
+  await importFile(hr, clockFile([afd.punch(1, '07 08:25'), afd.punch(2, '07 17:00')]));
+  expect(shiftsOf(await hr.api.exportAcjef(december('07', '08')))).toEqual([
+    `071220260825000107350000${UNUSED.repeat(4)}002510000`,
+  ]);
+});
+
 test('a period is counted month by month, and is at most a year', async () => {
   const { hr, addEmployee } = await createCompany(server);
   await punchAt(await addEmployee(), '01 08:00', '02 08:00', '02 17:00');

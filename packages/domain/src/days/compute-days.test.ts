@@ -128,10 +128,12 @@ describe('a day', () => {
     const importedTotals = [
       { date: date(7), firstEntry: '08:25', workedMin: 455, missingMin: 25, acjefColumns: '' },
       { date: date(8), firstEntry: null, workedMin: 0, missingMin: 480, acjefColumns: '' },
+      { date: date(9), firstEntry: '00:00', workedMin: 0, missingMin: 480, acjefColumns: '' },
     ];
-    expect(daysOf({ importedTotals }, 7, 8)).toMatchObject([
+    expect(daysOf({ importedTotals }, 7, 9)).toMatchObject([
       { status: 'late', lateMin: 15, workedMin: 455 },
       { status: 'absent' },
+      { status: 'absent', lateMin: 0 },
     ]);
     expect(monday({ importedTotals, punches: punchesOn(7, '08:00', '12:00') })).toMatchObject({
       status: 'ok',
@@ -173,6 +175,14 @@ describe('an approval', () => {
     const approvals = [approval({ addedMinute: at(7, '08:00') })];
     for (const punches of [punchesOn(7, '17:00'), punchesOn(7, '08:01', '17:00')])
       expect(monday({ punches, approvals })).toMatchObject({ lateMin: 0, workedMin: 480, incomplete: false });
+  });
+
+  test('of an exit that a night schedule moves to the day before hides no absence', () => {
+    const approvals = [approval({ date: date(8), endDate: date(8), addedMinute: at(8, '06:00') })];
+    expect(daysOf({ calendar: nights, punches: punchesOn(7, '22:00'), approvals }, 7, 8)).toMatchObject([
+      { status: 'justified', workedMin: 420 },
+      { status: 'absent' },
+    ]);
   });
 
   test('given twice for one punch disregards that punch alone, even where ids are not read', () => {

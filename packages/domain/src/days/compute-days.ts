@@ -62,7 +62,7 @@ export interface ComputedDay<P extends DayPunch = DayPunch> extends Pairing {
   lateMin: number;
   /** The date and its shift are both over, so an entry with no exit is no longer work in progress. */
   ended: boolean;
-  /** False before hiring and while deactivated. */
+  /** False while deactivated, and before hiring unless the day was worked. */
   employed: boolean;
   /** An approval forgives the day's lateness and missing hours. */
   excused: boolean;
@@ -70,8 +70,9 @@ export interface ComputedDay<P extends DayPunch = DayPunch> extends Pairing {
   importedTotals: ImportedTotals | null;
 }
 
-function employedOn({ hiredOn, inactivePeriods }: Employment, date: string): boolean {
-  if (hiredOn === null || date < hiredOn) return false;
+function employedOn({ hiredOn, inactivePeriods }: Employment, date: string, worked: boolean): boolean {
+  // Imported history is often older than the day on which its people were added.
+  if (!worked && (hiredOn === null || date < hiredOn)) return false;
   return !inactivePeriods.some(({ from, until }) => from <= date && (until === null || date < until));
 }
 
@@ -121,6 +122,13 @@ function statusBeforeApproval(day: ComputedDay): DayStatus | null {
   return day.ended ? 'absent' : null;
 }
 
+/** One that only mends punches goes with its time, which a new schedule can move to the work date beside it. */
+function covers(approval: Approval, { date, marks }: ComputedDay): boolean {
+  return excusesTime(approval)
+    ? approval.date <= date && date <= approval.endDate
+    : marks.some((mark) => mark.approval === approval);
+}
+
 /** One person's days from `firstDay` to `lastDay`, as they stand at the minute `now`. */
 export function computeDays<P extends DayPunch>(
   facts: DayFacts<P>,
@@ -147,9 +155,11 @@ export function computeDays<P extends DayPunch>(
     const marks = takeMarksBefore(calendar.startOf(day + 1));
     const { counted, pairs, deductedBreakMin, workedMin, incomplete } = pairMarks(marks, plan.breakMin);
     const importedTotals = marks.length === 0 ? (totalsByDate.get(date) ?? null) : null;
-    const arrival = importedTotals?.firstEntry
-      ? momentOnWorkDay(calendar, day, importedTotals.firstEntry)
-      : counted[0];
+    // Some programs write 00:00 as the first entry of a day with no work.
+    const arrival =
+      importedTotals?.firstEntry && importedTotals.workedMin > 0
+        ? momentOnWorkDay(calendar, day, importedTotals.firstEntry)
+        : counted[0];
 
     const computed: ComputedDay<P> = {
       day,
@@ -164,13 +174,14 @@ export function computeDays<P extends DayPunch>(
       status: null,
       lateMin: shift && arrival != null ? Math.max(0, arrival - shift.start - plan.toleranceMin) : 0,
       ended: now >= plan.endsAt,
-      employed: employedOn(employment, date),
+      employed: employedOn(employment, date, counted.length > 0),
       excused: false,
       importedTotals,
     };
     computed.status = statusBeforeApproval(computed);
+    const isWorkingDay = computed.status !== 'off' || (shift !== null && computed.employed);
     for (const approval of approvals) {
-      if (computed.status === 'off' || date < approval.date || date > approval.endDate) continue;
+      if (!isWorkingDay || !covers(approval, computed)) continue;
       computed.status = 'justified';
       computed.excused ||= excusesTime(approval);
     }
