@@ -197,6 +197,26 @@ test('when the secure store is unreadable, signing in again brings back the temp
   await expect(text(page, 'NSR 3')).toBeVisible();
 });
 
+test('a template that fails to be read once, offline, is still there at the next start', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await (await createCompany(server)).addEmployee());
+  await cutApi(page);
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (key === 'face-template' && !sessionStorage.mended) throw new Error('Unreadable');
+      return get.call(this, key);
+    };
+  });
+  await page.reload();
+  await expect(text(page, 'Connect to the internet once')).toBeVisible();
+  await page.evaluate(() => (sessionStorage.mended = true));
+  await page.reload();
+  await queuePunch(page);
+});
+
 test('on a shared phone, a queued punch waits for its owner', async ({ server, open }) => {
   const { hr, addEmployee } = await createCompany(server);
   const [ana, bruno] = [await addEmployee(), await addEmployee({ name: 'Bruno Lima' })];
