@@ -7,6 +7,7 @@ import { askFor, sendDocument } from '../support/documents.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
+server.clock.set('2026-12-07T12:00:00-03:00');
 const { hr, addCandidate, addEmployee } = await createCompany(server);
 
 const ANSWERS = STATEMENTS.map(({ reversed }): number => (reversed ? 2 : 4));

@@ -44,6 +44,8 @@ test('acceptance check 10: OCR and expiry', async ({ server, open }) => {
   await nextYear.reload();
   await button(nextYear, /Atestado de saúde.*expired/).click();
   await expect(button(nextYear, 'Confirm and send')).toBeVisible();
+  await field(nextYear, 'Issue date').fill('2026-01-10');
+  await expect(text(nextYear, 'Was valid until 10/01/2027')).toBeVisible();
 });
 
 test('unreadable files leave the fields blank, and neither a suggestion nor a failure loses what was typed', async ({

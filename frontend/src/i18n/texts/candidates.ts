@@ -157,7 +157,7 @@ export const candidates = defineTexts(
     },
     invite: {
       title: 'Convidar candidatos',
-      intro: 'Cada pessoa recebe um e-mail com o link para o seu perfil.',
+      intro: 'Cada pessoa recebe um e-mail com o link para preencher o perfil.',
       forWhat: 'Para qual vaga?',
       recentPositions: 'Vagas recentes',
       whom: 'Quem?',

@@ -74,7 +74,7 @@ function Comparison({ profiles }: { profiles: Profile[] }): ReactNode {
       </Card>
       {TRAITS.map((trait, index) => (
         <Card key={trait} title={words.traits[trait]}>
-          <Columns minWidth={210}>
+          <Columns minWidth={210} align="flex-end">
             {series.map(({ name, traits, color }) => (
               <View key={color} style={{ gap: 4 }}>
                 <ScoreBar label={name} score={traits[trait]} color={color} />

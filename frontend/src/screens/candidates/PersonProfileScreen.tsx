@@ -49,6 +49,8 @@ function InterviewCard({ traits }: { traits: Traits }): ReactNode {
 function WithResult({ profile, traits }: { profile: Profile; traits: Traits }): ReactNode {
   const { t } = useTranslation('candidates');
   const [view, setView] = useState<(typeof VIEWS)[number]>('analysis');
+  const isOwn = useAccount().person.id === profile.personId;
+  const views = VIEWS.filter((each) => each !== 'notes' || !isOwn);
   const careless = carelessnessNote(profile.answers, useLanguage());
   return (
     <>
@@ -60,7 +62,7 @@ function WithResult({ profile, traits }: { profile: Profile; traits: Traits }): 
       <Tabs
         value={view}
         onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+        options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
       />
       {view === 'analysis' && <Analysis traits={traits} />}
       {view === 'profile' && <ProfileSections profile={profile} />}

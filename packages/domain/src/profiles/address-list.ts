@@ -33,6 +33,8 @@ interface Piece {
 const CELL = /(?:"[^"@]{0,200}"|[^,;\t|])+/g;
 // An address, or what is left of one whose "@" was mistyped.
 const ADDRESS_LIKE = /@|\w\.(com|net|org|br)\b/i;
+// A mail header's label, or a sentence that introduces the list.
+const LEAD_IN = /^(de|para|cco?|from|to|bcc|[^@]*e-?mails):/i;
 const LIST_WORD = /^(e|and|[-–—•*]|\d+[.)])$/;
 
 const bareAddress = (word: string): string =>
@@ -43,8 +45,10 @@ function namePiece(words: string[]): Piece[] {
   const inner = words.filter(
     (word, index) => !(LIST_WORD.test(word) && [0, words.length - 1].includes(index)),
   );
-  const { data } = personName.safeParse(inner.join(' ').replace(/^["'“]|^n[oa]me:|e-?mail:$|["'”:]$/gi, ''));
-  return data && /\p{L}/u.test(data) && !/\d{3}/.test(data) ? [{ kind: 'name', text: data }] : [];
+  const { data } = personName.safeParse(
+    inner.join(' ').replace(/^["'“(]|^n[oa]me:|e-?mail:$|["'”:)]$/gi, ''),
+  );
+  return data && /\p{L}/u.test(data) && !/[\d!?]/.test(data) ? [{ kind: 'name', text: data }] : [];
 }
 
 function piecesOf(cell: string): Piece[] {
@@ -60,7 +64,7 @@ function piecesOf(cell: string): Piece[] {
 
 /** A name stands before its address, unless the line starts with an address and ends with a name. */
 function entriesOf(line: string): { address: string; name: string | null }[] {
-  const pieces = (line.match(CELL) ?? []).flatMap(piecesOf);
+  const pieces = (line.trim().replace(LEAD_IN, '').match(CELL) ?? []).flatMap(piecesOf);
   const namesFollow = pieces[0]?.kind === 'address' && pieces.at(-1)?.kind === 'name';
   let afterLastAddress = 0;
   return pieces.flatMap(({ kind, text }, index) => {

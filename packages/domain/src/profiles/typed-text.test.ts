@@ -51,6 +51,8 @@ test.each([
   'ana@x.com;Ana Souza\njoao@y.com.br;João D’Ávila',
   '\ufeff"Ana Souza","ana@x.com"\n"João D’Ávila","joao@y.com.br"',
   '1. Ana Souza - ana@x.com\n2. João D’Ávila: mailto:joao@y.com.br',
+  'Para: Ana Souza <ana@x.com>\nCc: joao@y.com.br (João D’Ávila)',
+  'Oi, seguem os e-mails: Ana Souza ana@x.com e João D’Ávila joao@y.com.br, obrigada!',
   'Ana Souza (ana@x.com) e João D’Ávila (joao@y.com.br).',
   '07/12/2026 10:15\tAna Souza\tSantos\tana@x.com\n07/12/2026 10:20\tJoão D’Ávila\tRecife\tjoao@y.com.br',
 ])('names and addresses are read from %j', (text) => {
