@@ -8,7 +8,12 @@ export function Quiet({ centered, children }: { centered?: boolean; children: Re
   return (
     <Text
       variant="bodyMedium"
-      style={{ color: colors.onSurfaceVariant, flexShrink: 1, textAlign: centered ? 'center' : undefined }}
+      style={{
+        color: colors.onSurfaceVariant,
+        flexShrink: 1,
+        minWidth: 0,
+        textAlign: centered ? 'center' : undefined,
+      }}
     >
       {children}
     </Text>

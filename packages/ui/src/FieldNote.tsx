@@ -14,7 +14,7 @@ export function FieldNote({ error, hint }: { error?: string; hint?: string }): R
         color: error ? colors.error : colors.onSurfaceVariant,
         fontSize: 13,
         paddingHorizontal: 12,
-        paddingTop: 4,
+        paddingVertical: 4,
       }}
     >
       {error ?? hint}

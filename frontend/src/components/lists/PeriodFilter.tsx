@@ -1,4 +1,4 @@
-import { addDays, formatDate, isoDate, periodInOrder } from '@batente/domain';
+import { addDays, formatDateRange, isoDate, periodInOrder } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ function PeriodDialog({ value, onChange, onClear, onClose }: Props & { onClose()
 export function PeriodFilter({ value, onChange, onClear }: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const dates = value ? [...new Set([value.from, value.to])].map(formatDate).join(' – ') : t('period.all');
+  const dates = value ? formatDateRange(value.from, value.to) : t('period.all');
 
   function choose(period?: Period): void {
     setOpen(false);

@@ -42,3 +42,7 @@ export function timeOfMinutes(minutes: number): string {
 export function formatDate(isoDate: string): string {
   return isoDate.split('-').reverse().join('/');
 }
+
+export function formatDateRange(from: string, to: string): string {
+  return from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+}
