@@ -1,4 +1,10 @@
-import { type AttendanceCounts, type DayNotice, formatDate, type Translated } from '@batente/domain';
+import {
+  type AttendanceCounts,
+  type DayNotice,
+  formatDate,
+  formatDateRange,
+  type Translated,
+} from '@batente/domain';
 import type { Recipient } from '../../repositories/day-notices.ts';
 import type { Letter } from '../letter.ts';
 
@@ -63,7 +69,7 @@ export function decisionLetter(
   { date, endDate, approved }: { date: string; endDate: string; approved: boolean },
   publicUrl: string,
 ): Letter {
-  const dates = [...new Set([date, endDate])].map(formatDate).join(' – ');
+  const dates = formatDateRange(date, endDate);
   const words: Words = {
     en: {
       subject: `Justification ${approved ? 'approved' : 'rejected'}: ${dates}`,

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import {
   addDays,
   ApiError,
+  endedIncomplete,
   type ExportPeriod,
   type ExportSummary,
   type ExportSummaryQuery,
@@ -64,10 +65,10 @@ async function summarizeDays(
 ): Promise<ExportSummary> {
   const summary: ExportSummary = { punches: 0, incompleteCount: 0, incompleteDays: [] };
   for await (const { person, days } of loadDays(context, company, period, findPunchMinutes)) {
-    for (const { date, marks, incomplete, ended } of days) {
-      for (const mark of marks) if (mark.punch) summary.punches++;
-      if (incomplete && ended && summary.incompleteCount++ < MOST_INCOMPLETE_DAYS_LISTED)
-        summary.incompleteDays.push({ personId: person.id, name: person.name, date });
+    for (const day of days) {
+      for (const mark of day.marks) if (mark.punch) summary.punches++;
+      if (endedIncomplete(day) && summary.incompleteCount++ < MOST_INCOMPLETE_DAYS_LISTED)
+        summary.incompleteDays.push({ personId: person.id, name: person.name, date: day.date });
     }
   }
   return summary;

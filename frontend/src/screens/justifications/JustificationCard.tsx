@@ -1,4 +1,4 @@
-import { formatDate, type Justification, wallClock } from '@batente/domain';
+import { formatDate, formatDateRange, type Justification, wallClock } from '@batente/domain';
 import { Button, Notice, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ function Details({ justification }: { justification: Justification }): ReactNode
   const { timezone } = useAccount().company;
   const { date, endDate, imported } = justification;
   const details = [
-    [endDate > date ? 'dates' : 'date', [...new Set([date, endDate])].map(formatDate).join(' – ')],
+    [endDate > date ? 'dates' : 'date', formatDateRange(date, endDate)],
     ['addedTime', justification.addedTime],
     ['disregardedPunch', justification.disregardedTime],
     ['sentOn', !imported && formatDate(wallClock(timezone, justification.createdAt).date)],

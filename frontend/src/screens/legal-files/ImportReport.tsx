@@ -1,6 +1,6 @@
 import {
   describeWorkerNumber,
-  formatDate,
+  formatDateRange,
   type ImportJob,
   type LineError,
   type LineWarning,
@@ -24,10 +24,7 @@ export function ImportFigures({ job }: { job: ImportJob }): ReactNode {
   return (
     <>
       {job.from && job.to ? (
-        <DetailRow
-          label={t('common:period.title')}
-          value={[...new Set([job.from, job.to])].map(formatDate).join(' – ')}
-        />
+        <DetailRow label={t('common:period.title')} value={formatDateRange(job.from, job.to)} />
       ) : null}
       {(job.kind !== 'acjef' || job.rows > 0) && figure(t(`import.${tense}.punches`), job.rows)}
       {(job.kind === 'afdt' || job.corrections > 0) &&
