@@ -11,6 +11,8 @@ export async function startPhone(
   role: 'employee' | 'hr' | null,
   { path = '', ...overrides }: Partial<Services> & { path?: string } = {},
 ) {
+  // React's switch for end-to-end tests: the app's clock, sync and reads run by themselves, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const server = createFakeServer();
   const photo = { uri: 'data:,' };
   const services: Services = {
