@@ -15,6 +15,8 @@ export interface NumberKind {
   tidy(printed: string): string;
   /** Whether a number is surely of this kind, even if its label was not read. */
   proves?(number: string): boolean;
+  /** Then a number that `proves` refuses was misread. */
+  hasCheckDigits?: boolean;
 }
 
 export interface DocumentKind {
@@ -44,6 +46,7 @@ function numeric(
     shape: groups.map((length) => `${DIGIT}{${length}}`).join(' ?[.,/-]? ?'),
     tidy: (printed) => format(asDigits(printed).replace(/\D/g, '')),
     proves,
+    hasCheckDigits: Boolean(proves),
   };
 }
 
@@ -73,12 +76,15 @@ const PASSPORT: NumberKind = {
 const PAPERS =
   '(?:aso|~atestado|~ocupacional|~certificado|~documento|~carteira|ctps|~diploma|~declaracao|~protocolo|~controle)';
 
+// A line's end or a column may part a "Nº" from the address, signer or law that it numbers.
+const OF_NOTHING_ELSE = String.raw`(?<!\b(?:(?:rua|av|avenida|endereco|instrutora?|responsavel)\b.{0,80}|(?:crm|crea|coren|rg|cnpj|lei|portaria|decreto|resolucao)\b\S{0,4}\W{1,80}))`;
+
 const SERIAL: NumberKind = {
   label: words(
     [
       String.raw`${PAPERS}\)? ${NUMBER_SIGN}`,
       `(?:${NUMBER_SIGN}|~codigo|~registro) (?:d[aeo] )?${PAPERS}`,
-      `${CELL_START}(?:(?:${NUMBER_SIGN} (?:d[eo] )?)?(?:~registro|~protocolo)(?: ${NUMBER_SIGN})?|${NUMBER_SIGN})`,
+      `${CELL_START}(?=\\w)${OF_NOTHING_ELSE}(?:(?:${NUMBER_SIGN} (?:d[eo] )?)?(?:~registro|~protocolo)(?: ${NUMBER_SIGN})?|${NUMBER_SIGN})`,
       `~registrado sob o? ${NUMBER_SIGN}`,
       `${PAPERS}(?=:)`,
     ].join('|'),
@@ -137,6 +143,11 @@ const KINDS: DocumentKind[] = [
 const NATIONAL_IDENTITY_SIGNS = words(
   `~geral \\W? cpf|personal ~number|nome / name|sexo / sex|date of birth|~identidade ~nacional|${opensWith('cin')}`,
 );
+
+/** A certificate names its holder's identity card, and that card names the record that it was made from. */
+export function citesAnother({ number }: DocumentKind, text: string): boolean {
+  return (number === SERIAL ? /\b(rg|cnh|identidade)\b/ : /\borigem\b/).test(text);
+}
 
 /** The kind whose title comes first, since a document may cite others further down. */
 export function documentKind(page: TextPage): DocumentKind {

@@ -7,6 +7,9 @@ import { machineReadableZone } from './passport-zone.ts';
 const MIN_DIGITS = 4;
 const MAX_LENGTH = 32;
 
+/** The rest of a number that OCR split, as in "4821 3907". */
+const MORE_DIGITS = /^\W ?(\d+|x)(?![\w/])/;
+
 function numbersOf(kind: NumberKind, page: TextPage, dates: Span[]): string[] {
   const printed = page
     .find(String.raw`(?<!\w|\d[.,/-]|\w[/-])(?:${kind.shape})(?!\w|,\d| ?[./-] ?[\d_]|[\]!/-])`)
@@ -15,11 +18,14 @@ function numbersOf(kind: NumberKind, page: TextPage, dates: Span[]): string[] {
     .filter(({ number }) => number.length <= MAX_LENGTH);
   const labelled = [...pairWithLabels(page, page.find(kind.label), printed).keys()];
   const proven = printed.filter(({ number }) => kind.proves?.(number));
+  // Letters are taken for digits only where the check digits agree.
+  const isClear = (candidate: Span & { number: string }): boolean =>
+    countDigits(candidate.text) === countDigits(candidate.number) &&
+    !MORE_DIGITS.test(page.cellAround(candidate).after);
 
   const best = [
     labelled.filter((candidate) => proven.includes(candidate)),
-    // Letters are taken for digits only where the check digits agree.
-    labelled.filter(({ text, number }) => countDigits(text) === countDigits(number)),
+    kind.hasCheckDigits ? [] : labelled.filter(isClear),
     proven,
   ].find((candidates) => candidates.length > 0);
   return best?.map(({ number }) => number) ?? [];

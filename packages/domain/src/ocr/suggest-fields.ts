@@ -13,9 +13,9 @@ export interface SuggestedFields {
 /** Picks a document's number and dates out of its text. Whatever is in doubt stays blank. */
 export function suggestFields(text: string, today: string): SuggestedFields {
   const page = textPage(text);
-  const { number, expires = false } = documentKind(page);
+  const kind = documentKind(page);
   return {
-    number: documentNumber(page, number, printedDates(page, today)),
-    ...documentDates(page, today, expires),
+    number: documentNumber(page, kind.number, printedDates(page, today)),
+    ...documentDates(page, kind, today),
   };
 }
