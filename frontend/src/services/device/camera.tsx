@@ -10,13 +10,18 @@ const READY_RETRIES = 80;
 
 function FacePreview({ ref }: ComponentProps<Camera['FacePreview']>): ReactNode {
   const view = useRef<CameraView>(null);
+  const isOpen = useRef(false);
   const [pictureSize, setPictureSize] = useState<string>();
 
   useImperativeHandle(ref, () => {
     // The camera says that it is ready a little before it can take a picture.
     async function takePhoto(retries = READY_RETRIES): Promise<Photo> {
       if (!view.current) throw new Error('The camera was closed.');
-      return captureFrame(view.current).catch(async (error: unknown) => {
+      // Android never answers a request that comes before its camera is open.
+      const frame = isOpen.current
+        ? captureFrame(view.current)
+        : Promise.reject(new Error('The camera did not open.'));
+      return frame.catch(async (error: unknown) => {
         if (retries === 0) throw error;
         await new Promise((resolve) => setTimeout(resolve, READY_RETRY_MS));
         return takePhoto(retries - 1);
@@ -25,13 +30,18 @@ function FacePreview({ ref }: ComponentProps<Camera['FacePreview']>): ReactNode 
     return { takePhoto };
   }, []);
 
+  async function start(): Promise<void> {
+    if (view.current) setPictureSize(await quickestPictureSize(view.current));
+    isOpen.current = true;
+  }
+
   return (
     <CameraView
       ref={view}
       facing="front"
       animateShutter={false}
       pictureSize={pictureSize}
-      onCameraReady={() => view.current && void quickestPictureSize(view.current).then(setPictureSize)}
+      onCameraReady={start}
       style={StyleSheet.absoluteFill}
     />
   );
