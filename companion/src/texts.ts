@@ -34,7 +34,7 @@ const pt: typeof en = {
   suggestedName: 'Entrada',
   pair: 'Parear',
   qrCode: 'QR code para bater o ponto',
-  howTo: 'Para bater o ponto, abra o Batente e toque em “Ler QR code”.',
+  howTo: 'Para bater o ponto, abra o Batente e toque em “Ler\u00a0QR\u00a0code”.',
   countdown: (seconds) => `Novo código em ${seconds} s`,
   fetching: 'Buscando um novo código…',
   offlineTitle: 'Sem conexão',

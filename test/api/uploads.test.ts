@@ -44,6 +44,14 @@ describe('what is accepted', () => {
     });
   });
 
+  test('a PDF may start with blank lines', async () => {
+    const bytes = Buffer.concat([Buffer.from('\r\n\r\n'), pdfBytes()]);
+    expect(await upload('certidão.pdf', bytes)).toMatchObject({
+      mimeType: 'application/pdf',
+      size: bytes.length,
+    });
+  });
+
   test('the content decides the type, and the name follows it', async () => {
     expect(await upload('scan.exe', pdfBytes(), 'image/png')).toMatchObject({
       name: 'scan.pdf',

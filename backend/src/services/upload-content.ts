@@ -31,7 +31,9 @@ export async function fitForStorage(
   bytes: Buffer,
 ): Promise<Pick<Upload, 'name' | 'mimeType'> & { content: Buffer }> {
   const stem = name.replace(/\.[a-z]\w{1,3}$/i, '').trim() || 'file';
-  const mimeType = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? '';
+  // Some portals send blank lines ahead of a PDF, which every reader passes over.
+  const start = Math.max(bytes.toString('latin1', 0, 1024).search(/\S/), 0);
+  const mimeType = (await fileTypeFromBuffer(bytes.subarray(start)).catch(() => undefined))?.mime ?? '';
   if (mimeType === 'application/pdf') return { name: `${stem}.pdf`, mimeType, content: bytes };
   if (!isPhoto({ mimeType })) throw new ApiError('upload_wrong_type');
   if (!PHOTO_TYPES.includes(mimeType)) throw new ApiError('upload_photo_format');
