@@ -44,6 +44,13 @@ describe('what is accepted', () => {
     });
   });
 
+  test('a name that a phone sends percent-encoded reads as it was written', async () => {
+    const name = 'Atestado médico 100%.pdf';
+    for (const sent of [name, encodeURIComponent(name)])
+      expect(await upload(sent, pdfBytes())).toMatchObject({ name });
+    expect(await upload('a%00b.pdf', pdfBytes())).toMatchObject({ name: 'ab.pdf' });
+  });
+
   test('a PDF may start with blank lines', async () => {
     const bytes = Buffer.concat([Buffer.from('\r\n\r\n'), pdfBytes()]);
     expect(await upload('certidão.pdf', bytes)).toMatchObject({
