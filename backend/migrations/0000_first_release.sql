@@ -160,6 +160,7 @@ CREATE TABLE "people" (
 	"cpf" text,
 	"schedule_id" uuid,
 	"site_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"former_sites" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"hired_on" date,
 	"active" boolean DEFAULT true NOT NULL,
 	"inactive_periods" jsonb DEFAULT '[]'::jsonb NOT NULL,

@@ -94,6 +94,23 @@ describe('holidays', () => {
     };
     await expect(hr.api.createHoliday({ body: foreign })).rejects.toMatchObject({ code: 'unknown_site' });
   });
+
+  test('that are past stay as they were when someone moves or their site is deleted', async () => {
+    server.clock.set(moment(8, '12:00'));
+    const { hr, site, addEmployee } = await createCompany(server);
+    const branch = await hr.api.createSite({ body: { name: 'Filial', ...SITE_CENTRE, radiusM: 100 } });
+    for (const [index, { id }] of [site, branch, site, branch].entries())
+      await hr.api.createHoliday({ body: { date: december(7 + index), name: 'Local', siteIds: [id] } });
+    const ana = await addEmployee({ siteIds: [] });
+    await hr.api.updatePerson({ params: { id: ana.id }, body: { siteIds: [site.id] } });
+    server.clock.set(moment(9, '12:00'));
+    await hr.api.updatePerson({ params: { id: ana.id }, body: { siteIds: [branch.id] } });
+    server.clock.set(moment(14, '12:00'));
+    await hr.api.deleteSite({ params: branch });
+
+    const { items } = await ana.api.listDays({ query: { from: december(7), to: december(10) } });
+    expect(items.map(({ status }) => status)).toEqual(['off', 'absent', 'absent', 'off']);
+  });
 });
 
 describe('the dashboard', () => {

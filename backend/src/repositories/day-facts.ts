@@ -8,7 +8,7 @@ import type { PersonRow } from './people.ts';
 
 export type Worker = Pick<
   PersonRow,
-  'id' | 'name' | 'pis' | 'cpf' | 'siteIds' | 'hiredOn' | 'inactivePeriods'
+  'id' | 'name' | 'pis' | 'cpf' | 'siteIds' | 'formerSites' | 'hiredOn' | 'inactivePeriods'
 >;
 
 /** Reads the punches of some people between two moments: one list for each person, in the order asked. */
@@ -31,9 +31,9 @@ export const idArray = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`
 
 /** Everyone who can have punches, deactivated or not, by PIS. Those who have none come last, by CPF. */
 export function findWorkers(db: Database, companyId: string): Promise<Worker[]> {
-  const { id, name, pis, cpf, siteIds, hiredOn, inactivePeriods } = people;
+  const { id, name, pis, cpf, siteIds, formerSites, hiredOn, inactivePeriods } = people;
   return db
-    .select({ id, name, pis, cpf, siteIds, hiredOn, inactivePeriods })
+    .select({ id, name, pis, cpf, siteIds, formerSites, hiredOn, inactivePeriods })
     .from(people)
     .where(
       and(

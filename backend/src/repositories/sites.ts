@@ -44,9 +44,18 @@ export async function updateSite(
   return site;
 }
 
-export async function removeSiteFromPeople(db: Database, companyId: string, id: string): Promise<void> {
+export async function removeSiteFromPeople(
+  db: Database,
+  companyId: string,
+  id: string,
+  today: string,
+): Promise<void> {
+  const former = sql`jsonb_build_object('siteIds', ${people.siteIds}, 'until', ${today}::text)`;
   await db
     .update(people)
-    .set({ siteIds: sql`array_remove(${people.siteIds}, ${id})` })
+    .set({
+      siteIds: sql`array_remove(${people.siteIds}, ${id})`,
+      formerSites: sql`${people.formerSites} || ${former}`,
+    })
     .where(and(eq(people.companyId, companyId), arrayContains(people.siteIds, [id])));
 }

@@ -2,10 +2,11 @@ import {
   ApiError,
   type Holiday,
   type HolidayRule,
-  holidaysAt,
+  holidaysOf,
   nationalHolidays,
   type NewHoliday,
   type Page,
+  type Posting,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import type { Database } from '../db/connection.ts';
@@ -23,16 +24,14 @@ export async function loadHolidays(
   return [...nationalHolidays(from, to), ...(await findHolidays(db, companyId, from, to))];
 }
 
-/** The dates from `from` to `to` that are holidays for someone who works at these sites. */
+/** The dates from `from` to `to` that are holidays for a person. */
 export async function holidayDates(
   db: Database,
-  person: { companyId: string; siteIds: string[] },
+  person: Posting & { companyId: string },
   from: string,
   to: string,
 ): Promise<string[]> {
-  return holidaysAt(await loadHolidays(db, person.companyId, from, to), person.siteIds).map(
-    ({ date }) => date,
-  );
+  return holidaysOf(await loadHolidays(db, person.companyId, from, to), person).map(({ date }) => date);
 }
 
 export async function listHolidays(

@@ -1,6 +1,7 @@
 import {
   ApiError,
   canClockIn,
+  formerSitesAfterMove,
   type NewPerson,
   type Page,
   type PeopleQuery,
@@ -106,12 +107,13 @@ export function changePerson(
     if (role !== 'hr' && before.role === 'hr') await requireAnotherHr(context, actor, before);
     await requireOwnSites(context, actor, changes.siteIds);
 
-    const hiredOn =
-      role === 'candidate' ? null : (changes.hiredOn ?? before.hiredOn ?? todayAt(context, actor.company));
+    const today = todayAt(context, actor.company);
+    const hiredOn = role === 'candidate' ? null : (changes.hiredOn ?? before.hiredOn ?? today);
+    const formerSites = formerSitesAfterMove(before, changes.siteIds ?? before.siteIds, today);
     // Whoever held the old address must not stay signed in.
     const newAddress = changes.email !== undefined && changes.email !== before.email;
     const sessionEpoch = before.sessionEpoch + Number(newAddress && id !== actor.id);
-    const after = await updatePerson(context.db, id, { ...changes, hiredOn, sessionEpoch });
+    const after = await updatePerson(context.db, id, { ...changes, hiredOn, formerSites, sessionEpoch });
 
     // Earlier punches go into the legal files under this number, so it can be corrected but not removed.
     if (!canClockIn(after) && (role === 'employee' || canClockIn(before)))

@@ -1,7 +1,7 @@
 import type { MapTiles, Page, Site, SiteFields } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../context.ts';
 import { findSites, insertSite, removeSiteFromPeople, updateSite } from '../repositories/sites.ts';
-import { found } from './access.ts';
+import { found, todayAt } from './access.ts';
 import { endCompanionsOfSite } from './qr-companions.ts';
 
 export function mapTiles({ settings }: Context): MapTiles {
@@ -28,7 +28,7 @@ export async function changeSite(
 export function archiveSite(context: Context, actor: Actor, id: string): Promise<void> {
   return inTransaction(context, async (context) => {
     found(await updateSite(context.db, actor.companyId, id, { archived: true }));
-    await removeSiteFromPeople(context.db, actor.companyId, id);
+    await removeSiteFromPeople(context.db, actor.companyId, id, todayAt(context, actor.company));
     await endCompanionsOfSite(context, actor, id);
   });
 }

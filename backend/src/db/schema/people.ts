@@ -1,4 +1,4 @@
-import { LANGUAGES, ROLES } from '@batente/domain';
+import { LANGUAGES, type Posting, ROLES } from '@batente/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -33,6 +33,7 @@ export const people = pgTable(
     /** The schedule given last. `schedule_assignments` says which one held on which date. */
     scheduleId: uuid(),
     siteIds: uuid().array().notNull().default([]),
+    formerSites: jsonb().$type<Posting['formerSites']>().notNull().default([]),
     hiredOn: date(),
     active: boolean().notNull().default(true),
     /** From each deactivation up to, and not including, the day of return. No absences fall in them. */

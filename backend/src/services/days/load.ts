@@ -6,7 +6,7 @@ import {
   type DayFacts,
   dayOfDate,
   type DayPunch,
-  holidaysAt,
+  holidaysOf,
   MINUTE_MS,
   minuteOf,
   sharedCalendars,
@@ -73,7 +73,7 @@ export async function* loadDays<P extends DayPunch>(
       worker,
       calendar: calendarFor(
         termsOf(worker.id),
-        holidaysAt(holidays, worker.siteIds).map(({ date }) => date),
+        holidaysOf(holidays, worker).map(({ date }) => date),
       ),
     }));
     const startsOf = (day: number): number[] =>

@@ -5,7 +5,7 @@ import {
   dayOfDate,
   type DayQuery,
   type DayRecord,
-  holidaysAt,
+  holidaysOf,
   MAX_TIMELINE_DAYS,
   type Page,
 } from '@batente/domain';
@@ -77,7 +77,7 @@ export async function listDays(context: Context, actor: Actor, query: DayQuery):
     { from, to, people },
     findDetailedPunches,
   )) {
-    const ownHolidays = holidaysAt(holidays, person.siteIds);
+    const ownHolidays = holidaysOf(holidays, person);
     const own = justifications.filter(({ personId }) => personId === person.id);
     for (const day of days) {
       items.push({
