@@ -5,6 +5,15 @@ import type { OutgoingFile, ReceiveFile } from './controller.ts';
 
 const MULTIPART_FRAMING_BYTES = 16_384;
 
+/** React Native sends a file's name percent-encoded, and a browser as it is. */
+function asWritten(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
 export function fileReceiver(request: FastifyRequest): ReceiveFile {
   return async (maxBytes) => {
     if (Number(request.headers['content-length']) > maxBytes + MULTIPART_FRAMING_BYTES) {
@@ -26,7 +35,7 @@ export function fileReceiver(request: FastifyRequest): ReceiveFile {
       }
       if (receivedBytes > maxBytes) throw new ApiError('too_large');
     }
-    const name = part.filename.replace(/\p{C}/gu, '').slice(-200);
+    const name = asWritten(part.filename).replace(/\p{C}/gu, '').slice(-200);
     return { name, chunks: withinLimit(part.file) };
   };
 }

@@ -25,24 +25,12 @@ async function redrawn(bytes: Buffer): Promise<Buffer> {
     .catch(refuseAsDamaged);
 }
 
-/** React Native sends a file's name percent-encoded, and a browser as it is. */
-function asWritten(name: string): string {
-  try {
-    return decodeURIComponent(name).replace(/\p{C}/gu, '');
-  } catch {
-    return name;
-  }
-}
-
 /** What is stored of a file. Its content decides its type, and its name's ending is made to agree. */
 export async function fitForStorage(
   name: string,
   bytes: Buffer,
 ): Promise<Pick<Upload, 'name' | 'mimeType'> & { content: Buffer }> {
-  const stem =
-    asWritten(name)
-      .replace(/\.[a-z]\w{1,3}$/i, '')
-      .trim() || 'file';
+  const stem = name.replace(/\.[a-z]\w{1,3}$/i, '').trim() || 'file';
   // Some portals send blank lines ahead of a PDF, which every reader passes over.
   const start = Math.max(bytes.toString('latin1', 0, 1024).search(/\S/), 0);
   const mimeType = (await fileTypeFromBuffer(bytes.subarray(start)).catch(() => undefined))?.mime ?? '';
