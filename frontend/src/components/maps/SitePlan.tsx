@@ -42,6 +42,7 @@ export function SitePlan({ site, fix, style }: Props): ReactNode {
   };
   const [across, down] = [extentOf(east), extentOf(south)];
   const scale = Math.min((width - 2 * MARGIN) / across.span, (height - 2 * MARGIN) / down.span);
+  const barMetres = Number(((2 * GRID_STEP) / scale).toPrecision(1));
   const person = { cx: east * scale, cy: south * scale };
 
   return (
@@ -88,20 +89,20 @@ export function SitePlan({ site, fix, style }: Props): ReactNode {
             )}
           </G>
           <Path
-            d={`M16 ${height - 18}v6h${2 * GRID_STEP}v-6`}
+            d={`M16 ${height - 18}v6h${barMetres * scale}v-6`}
             fill="none"
             stroke={colors.onSurfaceVariant}
             strokeWidth={1.5}
           />
           <Text
-            x={16 + GRID_STEP}
+            x={16 + (barMetres * scale) / 2}
             y={height - 18}
             textAnchor="middle"
             fontSize={12}
             fontFamily={fonts.semibold}
             fill={colors.onSurfaceVariant}
           >
-            {distance((2 * GRID_STEP) / scale)}
+            {distance(barMetres)}
           </Text>
         </Svg>
       )}
