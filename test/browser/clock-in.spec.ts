@@ -77,3 +77,19 @@ test('acceptance check 5: outside geofence', async ({ server, open }) => {
   await openFromDrawer(hrPage, 'Dashboard');
   await expect(hrPage.getByRole('button', { name: /Ana Souza.*outside site/ })).toBeVisible();
 });
+
+test('the next event counts a forgotten entry that HR approved', async ({ server, open }) => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  server.clock.set('2026-12-07T12:00:00-03:00');
+  const forgotten = await ana.api.createJustification({
+    body: { date: '2026-12-07', reason: 'personal', addedTime: '08:00' },
+  });
+  await hr.api.approveJustification({ params: forgotten, body: {} });
+
+  const page = await open(ana);
+  await expect(text(page, /^Break$/)).toBeVisible();
+  await button(page, 'Clock').click();
+  await button(page, 'Done').click();
+  await expect(text(page, 'Back from break')).toBeVisible();
+});

@@ -135,6 +135,7 @@ export function createFakeServer() {
     getClockSetup: ({ caller }) => ({
       terms: [{ effectiveOn: SINCE_ALWAYS, hours }],
       holidays: [],
+      corrections: [],
       sites: [site],
       faceGate,
       recentPunches: punchesOf(caller),

@@ -10,6 +10,7 @@ import {
   startOfDate,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
+import { findApprovals } from '../repositories/day-facts.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { findSites } from '../repositories/sites.ts';
 import { found, requireOwnerOrHr, todayAt, visiblePerson } from './access.ts';
@@ -43,11 +44,12 @@ export async function readReceipt(context: Context, actor: Actor, punchId: strin
 export async function readClockSetup(context: Context, actor: Actor): Promise<ClockSetup> {
   const { db } = context;
   const today = todayAt(context, actor.company);
-  const [termsOf, holidays, sites, recent] = await Promise.all([
+  const [termsOf, holidays, sites, recent, corrections] = await Promise.all([
     loadScheduleTerms(db, actor.companyId, actor.id),
     holidayDates(db, actor, addDays(today, -2), addDays(today, 60)),
     findSites(db, actor.companyId),
     pageOfPunches(db, actor.companyId, { personId: actor.id, limit: 20 }),
+    findApprovals(db, [actor.id], addDays(today, -1), today),
   ]);
   return {
     terms: termsOf(actor.id),
@@ -55,5 +57,6 @@ export async function readClockSetup(context: Context, actor: Actor): Promise<Cl
     sites: allowedSites(sites, actor.siteIds),
     faceGate: faceGateOf(actor),
     recentPunches: recent.items,
+    corrections,
   };
 }

@@ -40,11 +40,12 @@ export function DaySummary({ setup, punches, zone, correctionMs }: Props): React
   );
 
   const standing = punches.filter((punch) => punch.state !== 'failed');
-  const next = nextEvent(
-    calendar,
-    standing.map((punch) => minuteOf(punch.at)),
-    minuteOf(now),
-  );
+  const disregarded = setup.corrections.map((correction) => correction.disregardedPunchId);
+  const minutes = [
+    ...standing.filter(({ id }) => !disregarded.includes(id)).map(({ at }) => minuteOf(at)),
+    ...setup.corrections.flatMap(({ addedMinute }) => addedMinute ?? []),
+  ];
+  const next = nextEvent(calendar, minutes, minuteOf(now));
   const [last] = standing;
 
   /** The time, after its day and month unless it is today's. */

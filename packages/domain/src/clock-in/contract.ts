@@ -121,6 +121,8 @@ const clockSetup = z.object({
   sites: z.array(site),
   faceGate,
   recentPunches: z.array(punch),
+  /** What approved justifications of yesterday and today add or disregard. */
+  corrections: z.array(z.object({ addedMinute: z.number().nullable(), disregardedPunchId: id.nullable() })),
 });
 export type ClockSetup = z.output<typeof clockSetup>;
 
