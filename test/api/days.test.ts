@@ -172,7 +172,11 @@ describe('the dashboard', () => {
       const { items } = await hr.api.listAttendance({ query: { figure } });
       expect(items.map(({ date, personName }) => `${date.slice(8)} ${personName}`)).toEqual(lines);
     }
-    const { nextCursor } = await hr.api.listAttendance({ query: { figure: 'present', limit: 2 } });
+    const first = await hr.api.listAttendance({ query: { figure: 'present', limit: 1 } });
+    const { items, nextCursor } = await hr.api.listAttendance({
+      query: { figure: 'present', limit: 1, cursor: first.nextCursor! },
+    });
+    expect([...first.items, ...items]).toMatchObject([{ personName: 'Ana' }, { personName: 'Bruno' }]);
     expect(await hr.api.listAttendance({ query: { figure: 'present', cursor: nextCursor! } })).toMatchObject({
       items: [{ personName: 'Érica', times: ['22:00'] }],
       nextCursor: null,

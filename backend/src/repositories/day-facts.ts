@@ -29,8 +29,18 @@ export const minuteAt = (moment: SQLWrapper): SQL<number | null> =>
   sql`floor(date_part('epoch', ${moment}) / 60)::int`;
 export const idArray = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
 
-/** Everyone who can have punches, deactivated or not, by PIS. Those who have none come last, by CPF. */
-export function findWorkers(db: Database, companyId: string): Promise<Worker[]> {
+const WORKER_ORDERS = {
+  name: sql`sort_name, id`,
+  // Those who have no PIS come last, by CPF.
+  pis: sql`pis collate "C" nulls last, cpf collate "C"`,
+};
+
+/** Everyone who can have punches, deactivated or not. */
+export function findWorkers(
+  db: Database,
+  companyId: string,
+  order: 'name' | 'pis' = 'pis',
+): Promise<Worker[]> {
   const { id, name, pis, cpf, siteIds, formerSites, hiredOn, inactivePeriods } = people;
   return db
     .select({ id, name, pis, cpf, siteIds, formerSites, hiredOn, inactivePeriods })
@@ -42,7 +52,7 @@ export function findWorkers(db: Database, companyId: string): Promise<Worker[]> 
         sql`coalesce(${pis}, ${cpf}) is not null`,
       ),
     )
-    .orderBy(sql`${pis} collate "C" nulls last`, sql`${cpf} collate "C"`);
+    .orderBy(WORKER_ORDERS[order]);
 }
 
 /** One row for each person rather than each punch, which spares the driver most of its work. */

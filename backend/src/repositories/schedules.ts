@@ -1,5 +1,5 @@
 import type { Schedule, ScheduleAssignment, ScheduleVersion } from '@batente/domain';
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { people } from '../db/schema/people.ts';
 import { scheduleAssignments, schedules, scheduleVersions } from '../db/schema/schedules.ts';
@@ -86,20 +86,19 @@ export function findVersions(
     .orderBy(scheduleVersions.effectiveOn);
 }
 
-/** In date order, for one person or for the whole company. */
-export function findAssignments(
+/** Each distinct history of assignments, in date order, with who has it. For one person or the whole company. */
+export async function findHistories(
   db: Database,
   companyId: string,
   personId?: string,
-): Promise<(ScheduleAssignment & { personId: string })[]> {
-  return db
-    .select({
-      personId: people.id,
-      effectiveOn: scheduleAssignments.effectiveOn,
-      scheduleId: scheduleAssignments.scheduleId,
-    })
-    .from(scheduleAssignments)
-    .innerJoin(people, eq(people.id, scheduleAssignments.personId))
-    .where(and(eq(people.companyId, companyId), personId ? eq(people.id, personId) : undefined))
-    .orderBy(scheduleAssignments.effectiveOn);
+): Promise<{ assignments: ScheduleAssignment[]; personIds: string[] }[]> {
+  const { rows } = await db.execute<{ assignments: ScheduleAssignment[]; personIds: string[] }>(sql`
+    select history::json as assignments, json_agg(person_id) as "personIds" from (
+      select person_id,
+        json_agg(json_build_object('effectiveOn', effective_on, 'scheduleId', assignment.schedule_id) order by effective_on)::text as history
+      from ${scheduleAssignments} as assignment join ${people} on ${people.id} = person_id
+      where ${and(eq(people.companyId, companyId), personId ? eq(people.id, personId) : undefined)}
+      group by person_id
+    ) as histories group by history`);
+  return rows;
 }

@@ -13,7 +13,7 @@ import { type Actor, type Context, inTransaction } from '../context.ts';
 import type { Database } from '../db/connection.ts';
 import type { PersonRow } from '../repositories/people.ts';
 import {
-  findAssignments,
+  findHistories,
   findSchedules,
   findVersions,
   insertSchedule,
@@ -67,7 +67,7 @@ export async function assignSchedule(
   const schedules = await findSchedules(context.db, actor.companyId);
   if (scheduleId && !schedules.some((schedule) => schedule.id === scheduleId))
     throw new ApiError('unknown_schedule');
-  const isFirst = (await findAssignments(context.db, actor.companyId, id)).length === 0;
+  const isFirst = (await findHistories(context.db, actor.companyId, id)).length === 0;
   const effectiveOn = isFirst ? SINCE_ALWAYS : (from ?? todayAt(context, actor.company));
   await putAssignment(context.db, id, { effectiveOn, scheduleId });
 }
@@ -82,17 +82,11 @@ export async function loadScheduleTerms(
   personId?: string,
 ): Promise<(personId: string) => ScheduleTerm[]> {
   const versions = await findVersions(db, companyId);
-  const histories = new Map<string, ScheduleAssignment[]>();
-  for (const { personId: id, ...assignment } of await findAssignments(db, companyId, personId)) {
-    histories.set(id, [...(histories.get(id) ?? []), assignment]);
+  const termsByPerson = new Map<string, ScheduleTerm[]>();
+  for (const { assignments, personIds } of await findHistories(db, companyId, personId)) {
+    const terms = scheduleTerms(assignments, versions);
+    for (const id of personIds) termsByPerson.set(id, terms);
   }
-
-  const termsByHistory = new Map<string, ScheduleTerm[]>();
-  return (id) => {
-    const history = histories.get(id) ?? [];
-    const key = JSON.stringify(history);
-    const terms = termsByHistory.get(key) ?? scheduleTerms(history, versions);
-    termsByHistory.set(key, terms);
-    return terms;
-  };
+  const noTerms: ScheduleTerm[] = [];
+  return (id) => termsByPerson.get(id) ?? noTerms;
 }

@@ -17,7 +17,7 @@ import {
 import type { Actor, Context } from '../../context.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { countFlaggedPunches } from '../../repositories/dashboard.ts';
-import { findPunchMinutes } from '../../repositories/day-facts.ts';
+import { findPunchMinutes, findWorkers, type Worker } from '../../repositories/day-facts.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
 import { found, todayAt } from '../access.ts';
@@ -38,9 +38,18 @@ function lastDays(context: Context, company: CompanyRow, count: number): Period 
 }
 
 /** Everyone, each with the one day that they are on. */
-async function* currentDays(context: Context, company: CompanyRow): AsyncGenerator<PersonDays> {
+async function* currentDays(
+  context: Context,
+  company: CompanyRow,
+  people?: Worker[],
+): AsyncGenerator<PersonDays> {
   const now = minuteOf(context.clock.now());
-  for await (const loaded of loadDays(context, company, lastDays(context, company, 2), findPunchMinutes))
+  for await (const loaded of loadDays(
+    context,
+    company,
+    { ...lastDays(context, company, 2), people },
+    findPunchMinutes,
+  ))
     yield { ...loaded, days: [found(currentDay(loaded.days, now))] };
 }
 
@@ -80,22 +89,29 @@ export async function readRecentAttendance(context: Context, { company }: Actor)
   return { from, to, flaggedPunches, days };
 }
 
-const alphabet = new Intl.Collator('pt');
-
 export async function listAttendance(
   context: Context,
   { company }: Actor,
   { figure, cursor: start = 0, limit }: AttendanceQuery,
 ): Promise<Page<AttendanceEntry>> {
+  const people = await findWorkers(context.db, company.id, 'name');
+  const recently = lastDays(context, company, RECENT_DAYS);
   const everyone = TODAY_FIGURES.some((each) => each === figure)
-    ? currentDays(context, company)
-    : loadDays(context, company, lastDays(context, company, RECENT_DAYS), findPunchMinutes);
+    ? currentDays(context, company, people)
+    : loadDays(context, company, { ...recently, people }, findPunchMinutes);
   const counted = [];
-  for await (const { person, days } of everyone)
-    for (const day of days.filter(COUNTS_AS[figure])) counted.push({ person, day });
+  let countedToday = 0;
+  for await (const { person, days } of everyone) {
+    for (const day of days.filter(COUNTS_AS[figure])) {
+      counted.push({ person, day });
+      if (day.date === recently.to) countedToday++;
+    }
+    // Today's entries come first, so once they fill the page nobody later in the alphabet can be on it.
+    if (countedToday > start + limit) break;
+  }
 
   const items = counted
-    .sort((a, b) => b.day.day - a.day.day || alphabet.compare(a.person.name, b.person.name))
+    .sort((a, b) => b.day.day - a.day.day)
     .slice(start, start + limit)
     .map(({ person, day }) => ({
       ...outlineOf(person, day),
