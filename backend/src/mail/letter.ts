@@ -30,7 +30,7 @@ function htmlOf({
   const rows = facts.map(
     ({ label, value }) =>
       `<tr><td style="padding:6px 16px 6px 0;color:#4a5a66;vertical-align:top">${escapeHtml(label)}</td>` +
-      `<td style="padding:6px 0;font-weight:700;word-break:break-word">${escapeHtml(value)}</td></tr>`,
+      `<td style="min-width:96px;padding:6px 0;font-weight:700;vertical-align:top;word-break:break-word">${escapeHtml(value)}</td></tr>`,
   );
   const parts = [
     `<h1 style="margin:0 0 16px;font-size:20px;color:${BLUE}">${escapeHtml(heading)}</h1>`,

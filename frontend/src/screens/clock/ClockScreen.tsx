@@ -39,6 +39,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
   const lastStanding = punches.find((punch) => punch.state !== 'failed');
   const otherUnsent = punches.filter((punch) => punch.state !== 'synced' && punch !== lastStanding);
   const locationDenied = !company.allowNoLocation && whereabouts?.status === 'denied';
+  const onlyByQr = status !== 'ready' && status !== 'loading';
 
   return (
     <View style={styles.clock}>
@@ -52,23 +53,26 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
       <SiteStatus sites={setup.sites} whereabouts={whereabouts} />
       <LiveClock zone={zone} correctionMs={correctionMs} />
       <DaySummary setup={setup} punches={punches} zone={zone} correctionMs={correctionMs} />
-      <Button
-        large
-        icon="face-recognition"
-        busy={status === 'loading'}
-        disabled={locationDenied || (status !== 'ready' && status !== 'loading')}
-        onPress={() => navigation.navigate('FaceCheck')}
-      >
-        {t('clock')}
-      </Button>
-      <Button
-        kind="outlined"
-        icon="qrcode-scan"
-        disabled={locationDenied}
-        onPress={() => navigation.navigate('ScanQr')}
-      >
-        {t('scanQr')}
-      </Button>
+      <View style={{ gap: 12, flexDirection: onlyByQr ? 'column-reverse' : 'column' }}>
+        <Button
+          large={!onlyByQr}
+          icon="face-recognition"
+          busy={status === 'loading'}
+          disabled={locationDenied || onlyByQr}
+          onPress={() => navigation.navigate('FaceCheck')}
+        >
+          {t('clock')}
+        </Button>
+        <Button
+          large={onlyByQr}
+          kind={onlyByQr ? 'filled' : 'outlined'}
+          icon="qrcode-scan"
+          disabled={locationDenied}
+          onPress={() => navigation.navigate('ScanQr')}
+        >
+          {t('scanQr')}
+        </Button>
+      </View>
       {otherUnsent.length > 0 && <Text variant="titleMedium">{t('unsent')}</Text>}
       {otherUnsent.map((punch) => (
         <OwnPunchCard key={punch.id} punch={punch} zone={zone} showDate />

@@ -25,7 +25,7 @@ export const dayScreens: Screens<DayParams> = {
     title: 'timeline:title',
     component: TimelineScreen,
     access: STAFF,
-    drawer: { group: 'personal', order: 20, icon: 'timeline-clock-outline' },
+    drawer: { group: 'personal', order: 20, icon: 'calendar-month-outline' },
   },
   Day: {
     path: 'timeline/:personId/:date',

@@ -20,7 +20,7 @@ export const documentScreens: Screens<DocumentParams> = {
     title: 'documents:mine.title',
     component: MyDocumentsScreen,
     access: ROLES,
-    drawer: { group: 'personal', order: 40, icon: 'card-account-details-outline' },
+    drawer: { group: 'personal', order: 40, icon: 'file-document-outline' },
   },
   MyDocument: {
     path: 'my-documents/:id',
