@@ -14,4 +14,4 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/components/setup.ts'],
 });
 
-export default { projects: ['android', 'ios'].map(projectFor), testTimeout: 180_000 };
+export default { projects: ['android', 'ios'].map(projectFor), maxWorkers: 2, testTimeout: 180_000 };

@@ -1,5 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 export const projectPath = (...parts: string[]): string => join(import.meta.dirname, '..', ...parts);
@@ -15,8 +16,10 @@ export function runExpo(project: string, args: string[]): ChildProcess {
 /** Exports a project into its `dist/<platform>`, and returns that folder. */
 export async function exportApp(project: string, platform: 'web' | 'android' | 'ios'): Promise<string> {
   const folder = join(project, 'dist', platform);
+  // Metro would use only one core of two.
+  const workers = String(Math.min(availableParallelism(), 8));
   const [exitCode] = await once(
-    runExpo(project, ['export', '--platform', platform, '--output-dir', folder]),
+    runExpo(project, ['export', '--platform', platform, '--output-dir', folder, '--max-workers', workers]),
     'exit',
   );
   if (exitCode !== 0) throw new Error(`The ${platform} export of ${project} failed.`);
