@@ -201,3 +201,9 @@ test.each([
 ])('the database refuses "%s"', async (statement) => {
   await expect(pool.query(statement)).rejects.toThrow('Punches are never changed or deleted.');
 });
+
+test('a punch that says nothing of a fake location is taken, and moves the company’s counter', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  await sync(server, await addEmployee(), [facePunch(new Date(), { mockLocation: null })]);
+  expect(await hr.api.getCompany({})).toMatchObject({ nsrCounter: 1 });
+});

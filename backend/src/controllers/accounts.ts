@@ -6,6 +6,7 @@ import {
   changePreferences,
   checkHealth,
   foundCompany,
+  readCompany,
 } from '../services/accounts.ts';
 import { sendCode, sessionFor, signIn } from '../services/sign-in.ts';
 
@@ -17,6 +18,6 @@ export const accountController: Controller<typeof accountRoutes> = {
   getAccount: ({ context, actor }) => accountOf(context, actor),
   updatePreferences: ({ context, actor, body }) => changePreferences(context, actor, body),
   createCompany: ({ context, actor, body }) => foundCompany(context, actor, body),
-  getCompany: ({ actor }) => actor.company,
+  getCompany: ({ context, actor }) => readCompany(context, actor),
   updateCompany: ({ context, actor, body }) => changeCompany(context, actor, body),
 };

@@ -29,3 +29,7 @@ export async function updateCompany(db: Database, id: string, changes: CompanyCh
 export async function lockCompany(db: Database, id: string): Promise<void> {
   await db.select({ id: companies.id }).from(companies).where(eq(companies.id, id)).for('no key update');
 }
+
+export async function findLastNsr(db: Database, id: string): Promise<number> {
+  return onlyRow(await db.select().from(nsrCounters).where(eq(nsrCounters.companyId, id))).lastNsr;
+}

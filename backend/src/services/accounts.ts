@@ -7,7 +7,7 @@ import {
   type Preferences,
 } from '@batente/domain';
 import { type AccountHolder, type Actor, type Context, inTransaction } from '../context.ts';
-import { insertCompany, updateCompany } from '../repositories/companies.ts';
+import { findLastNsr, insertCompany, updateCompany } from '../repositories/companies.ts';
 import { lockPerson, updatePerson } from '../repositories/people.ts';
 import { todayAt } from './access.ts';
 import { toPerson } from './people.ts';
@@ -50,6 +50,13 @@ export function foundCompany(
     });
     return company;
   });
+}
+
+export async function readCompany(
+  context: Context,
+  { company }: Actor,
+): Promise<Company & { nsrCounter: number }> {
+  return { ...company, nsrCounter: await findLastNsr(context.db, company.id) };
 }
 
 export function changeCompany(context: Context, actor: Actor, changes: CompanyChanges): Promise<Company> {

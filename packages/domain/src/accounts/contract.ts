@@ -119,8 +119,8 @@ export const accountRoutes = defineRoutes({
     method: 'GET',
     path: '/company',
     access: ROLES,
-    summary: "The caller's company",
-    response: company,
+    summary: "The caller's company, with the last NSR that it gave out",
+    response: company.extend({ nsrCounter: z.number() }),
   },
   updateCompany: {
     method: 'PUT',

@@ -34,7 +34,7 @@ export const devicePunch = z.object({
   offline: z.boolean().default(false),
   deviceId: line(100),
   qrCode: line(300).nullish(),
-  mockLocation: z.boolean().optional(),
+  mockLocation: z.boolean().nullish(),
   /** The server's clock minus the device's, as last known when the punch was made. */
   clockOffsetMs: z.int().optional(),
   /** The device's clock read earlier than a time that the app had already seen. */
