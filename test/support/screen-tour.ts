@@ -3,6 +3,7 @@ import { PROFILE_STEPS } from '@batente/domain';
 import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
 import { TEST_LOGINS } from '../../dev/standins/world.ts';
 import { projectPath } from '../../scripts/expo.ts';
+import { afd, clockFile, INES } from './clock-files.ts';
 import { actingAs } from './company.ts';
 import type { TestServer } from './server.ts';
 
@@ -35,6 +36,14 @@ export async function screenTour(server: TestServer) {
   const finalists = (await hr.api.listCandidates({ query: { state: 'complete', limit: 3 } })).items.map(
     ({ personId }) => personId,
   );
+  const preview = await hr.api.previewImport({
+    body: clockFile([
+      afd.header(),
+      afd.employee(1, INES),
+      afd.punch(2, '07 08:00', `0${INES.pis}`),
+      afd.punch(3, '07 08:05'),
+    ]),
+  });
   await candidate.api.saveMyProfile({ body: { noticeAccepted: true } });
 
   return {
@@ -97,6 +106,7 @@ export async function screenTour(server: TestServer) {
         'holidays',
         'holidays/new',
         'files',
+        `files/imports/${preview.id}`,
         'settings',
         'settings/company',
       ],

@@ -2,7 +2,6 @@ import {
   ApiError,
   type Page,
   type Schedule,
-  type ScheduleAssignment,
   type ScheduleFields,
   type ScheduleTerm,
   scheduleTerms,
