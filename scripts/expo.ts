@@ -18,8 +18,19 @@ export async function exportApp(project: string, platform: 'web' | 'android' | '
   const folder = join(project, 'dist', platform);
   // Metro would use only one core of two.
   const workers = String(Math.min(availableParallelism(), 8));
+  // Hermes ships no compiler for Linux on Arm.
+  const plainJavaScript = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const [exitCode] = await once(
-    runExpo(project, ['export', '--platform', platform, '--output-dir', folder, '--max-workers', workers]),
+    runExpo(project, [
+      'export',
+      '--platform',
+      platform,
+      '--output-dir',
+      folder,
+      '--max-workers',
+      workers,
+      ...plainJavaScript,
+    ]),
     'exit',
   );
   if (exitCode !== 0) throw new Error(`The ${platform} export of ${project} failed.`);
