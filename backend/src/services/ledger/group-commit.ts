@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ApiError } from '@batente/domain';
 import { databaseErrorIn } from '../../db/connection.ts';
 
@@ -22,6 +23,17 @@ const causedByData = (error: unknown): boolean =>
   error instanceof TypeError ||
   /^2[23]/.test(databaseErrorIn(error)?.code ?? '');
 
+const ANSWERS_PER_TURN = 4;
+
+/** Written all at once, the replies would leave the database idle until the last. This lets the next commit go on between them. */
+async function answer<Result>(batch: Waiter<unknown, Result>[], results: (Result | Error)[]): Promise<void> {
+  for (const [index, result] of results.entries()) {
+    if (index > 0 && index % ANSWERS_PER_TURN === 0) await nextTurn();
+    if (result instanceof Error) batch[index]?.reject(result);
+    else batch[index]?.resolve(result);
+  }
+}
+
 /**
  * Keeps one commit in flight for each key. Whatever arrives meanwhile forms the next batch,
  * so a lone request never waits and a rush shares its round trips and its flush to disk.
@@ -37,9 +49,7 @@ export function createGroupCommit<Item, Result>(
         key,
         batch.map((waiter) => waiter.item),
       );
-      results.forEach((result, index) =>
-        result instanceof Error ? batch[index]?.reject(result) : batch[index]?.resolve(result),
-      );
+      void answer(batch, results);
     } catch (error) {
       if (batch.length === 1 || !causedByData(error)) return batch.forEach((waiter) => waiter.reject(error));
       // One item's data must not fail the others: halve the batch until that item stands alone.
