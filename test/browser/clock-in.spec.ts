@@ -38,6 +38,10 @@ test('acceptance check 3: offline punch', async ({ server, open }) => {
   await page.context().setOffline(true);
   await button(page, 'Clock').click();
   await expect(text(page, 'pending sync')).toBeVisible();
+  // The badge shows before the first try has failed, and only that failure makes the punch an offline one.
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain('"offline":true');
   expect((await ana.api.listPunches({ query: {} })).items).toEqual([]);
 
   await page.context().setOffline(false);
