@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { STAND_IN_ENGINE } from '../dev/standins/world.ts';
 import { projectPath } from '../scripts/expo.ts';
 
-const DEV_MARKERS = [STAND_IN_ENGINE, '@batente.test', 'Dev panel', 'dev-scene', '/dev/sign-in'];
+const DEV_MARKERS = [STAND_IN_ENGINE, '@batente.test', 'Dev panel', 'dev-scene', 'scanQrCode'];
 
 function markersIn(project: string, platform: string) {
   const folder = projectPath(project, 'dist', platform);
