@@ -48,7 +48,7 @@ interface ReadOptions {
   refetchInterval?: number | false;
 }
 
-function call<Name extends RouteName>(
+export function callRoute<Name extends RouteName>(
   api: Api,
   name: Name,
   input: RouteInput<Name>,
@@ -68,7 +68,7 @@ export function useApiQuery<Name extends RouteName>(
   const isFile = 'response' in route && (route.response as unknown) === 'file';
   return useQuery({
     queryKey: [name, input],
-    queryFn: ({ signal }) => call(api, name, input, { signal }),
+    queryFn: ({ signal }) => callRoute(api, name, input, { signal }),
     ...(isFile ? { staleTime: 'static', gcTime: 60_000 } : { meta: { keepOffline: true } }),
     ...options,
   });
@@ -86,7 +86,7 @@ export function useApiList<Name extends PagedRoute>(
     initialPageParam: undefined as string | undefined,
     queryFn({ pageParam: cursor, signal }) {
       const query = { ...(input as { query?: object }).query, cursor };
-      const page: Promise<unknown> = call(api, name, { ...input, query }, { signal });
+      const page: Promise<unknown> = callRoute(api, name, { ...input, query }, { signal });
       return page as Promise<Page<ItemOf<Name>>>;
     },
     getNextPageParam: (page) => page.nextCursor,
@@ -137,7 +137,7 @@ export function useApiMutation<Name extends RouteName>(
     });
 
   return useMutation({
-    mutationFn: (input) => call(api, name, input),
+    mutationFn: (input) => callRoute(api, name, input),
     onSuccess: refresh,
     onError(error) {
       const { status, fields } = error instanceof ApiError ? error : { status: 0, fields: undefined };

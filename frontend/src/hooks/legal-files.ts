@@ -21,6 +21,7 @@ import {
   useApiMutation,
   useApiQuery,
 } from './api';
+import { type Download, useDownload } from './download';
 
 const POLL_MS = 1000;
 const EXPORT_ROUTES = { afd: 'exportAfd', afdt: 'exportAfdt', acjef: 'exportAcjef' } as const;
@@ -49,17 +50,8 @@ export function useExportSummary(kind: LegalFileKind, period: ExportPeriod): Loa
   });
 }
 
-export function useExportFile(): UseMutationResult<
-  void,
-  Error,
-  { kind: LegalFileKind; period: ExportPeriod }
-> {
-  const { api } = usePersonRuntime();
-  const { files } = useAppRuntime().services;
-  return useMutation({
-    mutationFn: async ({ kind, period }) => files.share(await api[EXPORT_ROUTES[kind]]({ query: period })),
-  });
-}
+export const useExportFile = (kind: LegalFileKind): Download<(typeof EXPORT_ROUTES)[LegalFileKind]> =>
+  useDownload(EXPORT_ROUTES[kind]);
 
 interface Sending {
   fileName: string;

@@ -107,8 +107,3 @@ export const useRevokeCandidateInvitation = (): Mutation<'revokeCandidateInvitat
 export const useReopenQuestionnaire = (): Mutation<'reopenQuestionnaire'> =>
   useApiMutation('reopenQuestionnaire');
 export const useEraseCandidate = (): Mutation<'eraseCandidate'> => useApiMutation('eraseCandidate');
-
-export const useProfilePdf = (): Mutation<'getProfilePdf'> =>
-  useApiMutation('getProfilePdf', { refreshes: [] });
-export const useMyData = (): Mutation<'downloadMyData'> =>
-  useApiMutation('downloadMyData', { refreshes: [] });

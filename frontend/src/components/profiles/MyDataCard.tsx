@@ -1,8 +1,9 @@
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDownload } from '../../hooks/download';
 import { useMessages } from '../../hooks/messages';
-import { useEraseCandidate, useMyData, useProfileDraft } from '../../hooks/profiles';
+import { useEraseCandidate, useProfileDraft } from '../../hooks/profiles';
 import { useAccount, useAppRuntime } from '../../runtime/contexts';
 import { carryOn } from '../../services/storage';
 import { Card } from '../layouts/Card';
@@ -12,10 +13,10 @@ import { Quiet } from '../Quiet';
 export function MyDataCard(): ReactNode {
   const { t } = useTranslation('profile');
   const { person, company } = useAccount();
-  const { services, session } = useAppRuntime();
-  const { confirm, showToast, showError } = useMessages();
+  const { session } = useAppRuntime();
+  const { confirm, showToast } = useMessages();
   const draft = useProfileDraft();
-  const download = useMyData();
+  const download = useDownload('downloadMyData');
   const erase = useEraseCandidate();
   const isCandidate = person.role === 'candidate';
 
@@ -43,9 +44,7 @@ export function MyDataCard(): ReactNode {
           kind="outlined"
           icon="download-outline"
           busy={download.isPending}
-          onPress={() =>
-            download.mutate({}, { onSuccess: (file) => services.files.share(file).catch(showError) })
-          }
+          onPress={() => download.mutate({})}
         >
           {t('data.download')}
         </Button>

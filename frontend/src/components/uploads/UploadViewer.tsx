@@ -3,7 +3,8 @@ import { Button, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { useShareUpload, useStoredPhoto } from '../../hooks/uploads';
+import { useDownload } from '../../hooks/download';
+import { useStoredPhoto } from '../../hooks/uploads';
 import { QueryView } from '../layouts/QueryView';
 import { Quiet } from '../Quiet';
 import { Enlargeable } from './Enlargeable';
@@ -36,8 +37,8 @@ interface Props {
 export function UploadViewer({ upload, compact }: Props): ReactNode {
   const { t } = useTranslation('uploads');
   const sizeOf = useFileSize();
-  const share = useShareUpload(upload.id);
-  const { name, size } = upload;
+  const download = useDownload('getUpload');
+  const { id, name, size } = upload;
   return (
     <View style={styles.viewer}>
       {isPhoto(upload) && !compact && <StoredPhoto {...upload} />}
@@ -45,7 +46,12 @@ export function UploadViewer({ upload, compact }: Props): ReactNode {
         name={name}
         preview={{ icon: isPhoto(upload) ? 'image-outline' : 'file-document-outline' }}
         actions={
-          <Button kind="text" label={t('openFile', { name })} busy={share.isPending} onPress={share.mutate}>
+          <Button
+            kind="text"
+            label={t('openFile', { name })}
+            busy={download.isPending}
+            onPress={() => download.mutate({ params: { id } })}
+          >
             {t('open')}
           </Button>
         }

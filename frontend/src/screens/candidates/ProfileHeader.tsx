@@ -6,11 +6,10 @@ import { Card } from '../../components/layouts/Card';
 import { PageOpening } from '../../components/layouts/Page';
 import { Row } from '../../components/layouts/Row';
 import { Fact } from '../../components/lists/Fact';
-import { useMessages } from '../../hooks/messages';
-import { useProfilePdf } from '../../hooks/profiles';
+import { useDownload } from '../../hooks/download';
 import { useLanguage } from '../../i18n/formats';
 import { useScreenNavigation } from '../../navigation/screen';
-import { useAccount, useServices } from '../../runtime/contexts';
+import { useAccount } from '../../runtime/contexts';
 import { Standing } from './CandidateCard';
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
@@ -18,18 +17,11 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const language = useLanguage();
   const navigation = useScreenNavigation();
   const { company } = useAccount();
-  const { files } = useServices();
-  const { showError } = useMessages();
-  const pdf = useProfilePdf();
+  const pdf = useDownload('getProfilePdf');
   const { personId, role, state, position, email, phone, createdAt, completedAt } = profile;
   const name = profileName(profile);
   const date = formatDate(wallClock(company.timezone, completedAt ?? createdAt).date);
 
-  const download = (): void =>
-    pdf.mutate(
-      { params: { personId }, query: { language } },
-      { onSuccess: (file) => files.share(file).catch(showError) },
-    );
   return (
     <Card>
       <PageOpening heading={name} intro={position ?? t(`common:roles.${role}`)} />
@@ -55,7 +47,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
           style={{ flexGrow: 1 }}
           label={t('downloadPdf')}
           busy={pdf.isPending}
-          onPress={download}
+          onPress={() => pdf.mutate({ params: { personId }, query: { language } })}
         >
           PDF
         </Button>

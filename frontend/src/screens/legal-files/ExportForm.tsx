@@ -6,7 +6,6 @@ import { Fieldset } from '../../components/layouts/Fieldset';
 import { Row } from '../../components/layouts/Row';
 import { monthUpTo, PeriodFilter } from '../../components/lists/PeriodFilter';
 import { useExportFile } from '../../hooks/legal-files';
-import { useMessages } from '../../hooks/messages';
 import { useToday } from '../../hooks/time';
 import { useLanguage } from '../../i18n/formats';
 import { useAccount } from '../../runtime/contexts';
@@ -16,11 +15,10 @@ import { KindCards } from './KindCards';
 export function ExportForm(): ReactNode {
   const { t } = useTranslation('legalFiles');
   const language = useLanguage();
-  const { showError } = useMessages();
   const { company } = useAccount();
   const [period, setPeriod] = useState(monthUpTo(useToday()));
   const [kind, setKind] = useState<LegalFileKind>('afd');
-  const exportFile = useExportFile();
+  const exportFile = useExportFile(kind);
   const periodFault = exportPeriod.safeParse(period).error?.issues[0]?.message;
 
   return (
@@ -40,7 +38,7 @@ export function ExportForm(): ReactNode {
         icon="tray-arrow-down"
         busy={exportFile.isPending}
         disabled={Boolean(periodFault)}
-        onPress={() => exportFile.mutate({ kind, period }, { onError: showError })}
+        onPress={() => exportFile.mutate({ query: period })}
       >
         {t('export.action', { kind: kind.toUpperCase() })}
       </Button>
