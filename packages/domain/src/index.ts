@@ -24,4 +24,5 @@ export * from './schedules/terms.ts';
 export * from './sites/index.ts';
 export * from './time/calendar.ts';
 export * from './time/zones.ts';
+export * from './timesheet/index.ts';
 export * from './uploads/index.ts';

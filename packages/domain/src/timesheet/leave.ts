@@ -1,0 +1,42 @@
+/**
+ * What leave does to the planned time that it covers.
+ * - `paid`: it is excused.
+ * - `suspended`: the contract is, so nothing is expected.
+ * - `deducted`: it is missing, and a whole day costs the week's rest pay.
+ * - `bank`: it is debited from the hour bank.
+ */
+export type LeaveEffect = 'paid' | 'suspended' | 'deducted' | 'bank';
+
+export const LEAVE_EFFECTS = {
+  vacation: 'paid',
+  sick: 'paid',
+  medical_visit: 'paid',
+  work_accident: 'paid',
+  maternity: 'paid',
+  paternity: 'paid',
+  bereavement: 'paid',
+  marriage: 'paid',
+  blood_donation: 'paid',
+  civic_duty: 'paid',
+  notice_period: 'paid',
+  other_paid: 'paid',
+  social_security: 'suspended',
+  unpaid: 'suspended',
+  suspension: 'deducted',
+  bank_day_off: 'bank',
+} as const satisfies Record<string, LeaveEffect>;
+
+export type LeaveKind = keyof typeof LEAVE_EFFECTS;
+export const LEAVE_KINDS = Object.keys(LEAVE_EFFECTS) as [LeaveKind, ...LeaveKind[]];
+
+/** Whole work dates or, with both times, some hours of each. After a night shift, "05:00" is the next morning. */
+export interface TimeOff {
+  from: string;
+  to: string;
+  fromTime: string | null;
+  toTime: string | null;
+}
+
+export interface LeavePeriod extends TimeOff {
+  kind: LeaveKind;
+}
