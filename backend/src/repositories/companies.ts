@@ -1,7 +1,8 @@
 import type { CompanyChanges } from '@batente/domain';
 import { eq } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { companies } from '../db/schema/companies.ts';
+import { companies, establishments } from '../db/schema/companies.ts';
+import { payRules } from '../db/schema/pay-rules.ts';
 import { nsrCounters } from '../db/schema/punches.ts';
 
 export type CompanyRow = typeof companies.$inferSelect;
@@ -11,18 +12,24 @@ export async function insertCompany(
   values: typeof companies.$inferInsert,
 ): Promise<CompanyRow> {
   const company = onlyRow(await db.insert(companies).values(values).returning());
+  const { id, legalName, cnpj } = company;
+  await db.insert(establishments).values({ id, companyId: id, legalName, cnpj });
+  await db.insert(payRules).values({ id, companyId: id, name: 'CLT' });
   await db.insert(nsrCounters).values({ companyId: company.id });
   return company;
 }
 
 export async function updateCompany(db: Database, id: string, changes: CompanyChanges): Promise<CompanyRow> {
-  return onlyRow(
+  const company = onlyRow(
     await db
       .update(companies)
       .set({ id, ...changes })
       .where(eq(companies.id, id))
       .returning(),
   );
+  const { legalName, cnpj } = company;
+  await db.update(establishments).set({ legalName, cnpj }).where(eq(establishments.id, id));
+  return company;
 }
 
 /** Makes changes that must see each other, such as two HR deactivating one another, take turns. */

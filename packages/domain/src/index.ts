@@ -10,6 +10,7 @@ export * from './clock-in/receipt.ts';
 export * from './clock-in/seal.ts';
 export * from './days/index.ts';
 export * from './documents/index.ts';
+export * from './employment/index.ts';
 export * from './face/index.ts';
 export * from './identifiers.ts';
 export * from './language.ts';

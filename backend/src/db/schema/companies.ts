@@ -1,10 +1,27 @@
-import { boolean, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { CompanyZones } from '@batente/domain';
+import { boolean, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 
 export const companies = pgTable('companies', {
   id: uuid().primaryKey().defaultRandom(),
   legalName: text().notNull(),
   cnpj: text().notNull(),
   timezone: text().notNull(),
+  formerZones: jsonb().$type<CompanyZones['formerZones']>().notNull().default([]),
   allowNoLocation: boolean().notNull().default(true),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
+
+/** The company is its own first establishment, which has the company's id, name and CNPJ. */
+export const establishments = pgTable(
+  'establishments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    legalName: text().notNull(),
+    cnpj: text().notNull(),
+    address: text().notNull().default(''),
+  },
+  (table) => [unique('cnpj_taken').on(table.companyId, table.cnpj)],
+);

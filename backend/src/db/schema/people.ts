@@ -30,6 +30,9 @@ export const people = pgTable(
     email: text(),
     pis: text(),
     cpf: text(),
+    employeeNumber: text(),
+    jobTitle: text(),
+    phone: text(),
     /** The schedule given last. `schedule_assignments` says which one held on which date. */
     scheduleId: uuid(),
     siteIds: uuid().array().notNull().default([]),
@@ -60,6 +63,7 @@ export const people = pgTable(
     unique('email_taken').on(table.email, table.companyId),
     unique('pis_taken').on(table.companyId, table.pis),
     unique('cpf_taken').on(table.companyId, table.cpf),
+    unique('employee_number_taken').on(table.companyId, table.employeeNumber),
     index('people_by_name').on(table.companyId, table.sortName, table.id),
     index('people_by_role_and_date').on(table.companyId, table.role, table.createdAt, table.id),
   ],

@@ -1,0 +1,2 @@
+export * from './company-zone.ts';
+export * from './terms.ts';
