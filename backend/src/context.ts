@@ -4,6 +4,7 @@ import type { Database } from './db/connection.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { CompanyRow } from './repositories/companies.ts';
 import type { PersonRow } from './repositories/people.ts';
+import type { Scope } from './repositories/scope.ts';
 import type { Tokens } from './security/tokens.ts';
 import type { Vault } from './security/vault.ts';
 import type { Settings } from './settings.ts';
@@ -34,6 +35,8 @@ export interface AccountHolder extends PersonRow {
 export interface Actor extends AccountHolder {
   companyId: string;
   company: CompanyRow;
+  /** Whose records the permission of this request covers. */
+  scope: Scope;
 }
 
 /** Runs `work` with a context whose `db` is one transaction. */

@@ -4,6 +4,7 @@ import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import type { Actor, Context } from '../../backend/src/context.ts';
 import { insertCompany } from '../../backend/src/repositories/companies.ts';
 import { findAccountHolder, insertPerson } from '../../backend/src/repositories/people.ts';
+import { actorWith, orNotFound } from '../../backend/src/services/access.ts';
 import { todayAt } from '../../backend/src/services/access.ts';
 import { enrollFace } from '../../backend/src/services/faces.ts';
 import { addPerson } from '../../backend/src/services/people.ts';
@@ -37,7 +38,7 @@ const STAFF = [
 export const emailOf = (name: string): string => `${foldForSearch(name).replaceAll(' ', '.')}@batente.test`;
 
 export async function actorOf(context: Context, personId: string): Promise<Actor> {
-  return (await findAccountHolder(context.db, personId)) as Actor;
+  return actorWith(context, orNotFound(await findAccountHolder(context.db, personId)), 'company.read');
 }
 
 export async function seedCompany(context: Context): Promise<Demo> {

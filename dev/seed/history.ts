@@ -12,7 +12,7 @@ import {
 import sharp from 'sharp';
 import type { Actor, Context } from '../../backend/src/context.ts';
 import { updatePerson } from '../../backend/src/repositories/people.ts';
-import { found, todayAt } from '../../backend/src/services/access.ts';
+import { orNotFound, todayAt } from '../../backend/src/services/access.ts';
 import { streamCompanyDays } from '../../backend/src/services/days/load.ts';
 import { timeAt } from '../../backend/src/services/days/time-at.ts';
 import { addHoliday } from '../../backend/src/services/holidays.ts';
@@ -154,7 +154,7 @@ export async function seedHistory(context: Context, { hr, employees, sites }: De
     const position = employees.findIndex(({ id }) => id === person.id);
     const employee = employees[position];
     if (!employee) continue;
-    const site = found(sites.find(({ id }) => employee.siteIds.includes(id)));
+    const site = orNotFound(sites.find(({ id }) => employee.siteIds.includes(id)));
     const scheduled = days.flatMap((day) =>
       day.plan.shift && day.employed ? { day, shift: day.plan.shift } : [],
     );

@@ -3,9 +3,11 @@ import {
   type Api,
   ApiError,
   createApi,
+  isPermission,
   judgePunch,
   OPEN_GATE,
   type Person,
+  reachOf,
   type Receipt,
   refusalOf,
   routes,
@@ -155,8 +157,7 @@ export function createFakeServer() {
       if (!handle || line.state === 'down') throw new ApiError('unreachable');
       const caller = people.find(({ id }) => currentToken()?.endsWith(id));
       if (route.access !== 'public' && !caller) throw new ApiError('signed_out');
-      if (Array.isArray(route.access) && !route.access.includes(caller?.role))
-        throw new ApiError('forbidden');
+      if (isPermission(route.access) && !reachOf(route.access, caller.role)) throw new ApiError('forbidden');
       const answer = handle({
         caller,
         params,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import { findAccountHolder, insertPerson } from '../../backend/src/repositories/people.ts';
+import { actorWith } from '../../backend/src/services/access.ts';
 import { EMPLOYEE_FACE, SITE_CENTRE } from '../../dev/standins/world.ts';
 import { apiAt } from './client.ts';
 import type { TestServer } from './server.ts';
@@ -24,7 +25,8 @@ export const weekdays = (start = '08:00', end = '17:00') => ({
 
 /** A person with an `api` of their own. Its token is made at each call, so it survives a change of the clock. */
 export async function actingAs(server: TestServer, personId: string) {
-  const row = (await findAccountHolder(server.context.db, personId))!;
+  const holder = (await findAccountHolder(server.context.db, personId))!;
+  const row = holder.company ? await actorWith(server.context, holder, 'company.read') : holder;
   const token = () => server.context.tokens.forPerson(row);
   return { ...row, email: row.email!, token, api: apiAt(server.url, token) };
 }

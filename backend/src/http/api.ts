@@ -6,8 +6,8 @@ import type { FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context.ts';
 import { controllers } from '../controllers/index.ts';
+import type { OutgoingFile } from '../files.ts';
 import { authorize } from './authorize.ts';
-import type { OutgoingFile } from './controller.ts';
 import { fileReceiver, sendFile } from './files.ts';
 import { schemaOf, serveOpenApi } from './openapi.ts';
 

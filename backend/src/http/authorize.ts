@@ -1,6 +1,7 @@
 import { type Access, ApiError } from '@batente/domain';
 import type { Context } from '../context.ts';
 import { findAccountHolder } from '../repositories/people.ts';
+import { actorWith } from '../services/access.ts';
 import type { CallerFor } from './controller.ts';
 
 /** Decides from the token and the database, never from what the request says about itself. */
@@ -16,8 +17,5 @@ export async function authorize(context: Context, access: Access, header = ''): 
   if (holder?.sessionEpoch !== claims.epoch) throw new ApiError('signed_out');
   if (!holder.active) throw new ApiError('person_inactive');
   if (access === 'account') return holder;
-
-  if (!access.includes(holder.role)) throw new ApiError('forbidden');
-  if (!holder.company) throw new ApiError('company_missing');
-  return holder;
+  return actorWith(context, holder, access);
 }

@@ -1,22 +1,7 @@
-import type { Readable } from 'node:stream';
 import type { Access, Routes, TokenClaims } from '@batente/domain';
 import type { z } from 'zod';
 import type { AccountHolder, Actor, Context } from '../context.ts';
-
-export interface IncomingFile {
-  name: string;
-  /** Throws `too_large` instead of ending early when the file passes the limit. */
-  chunks: AsyncIterable<Buffer>;
-}
-
-/** The body of a `file` route. The service states its own size limit. */
-export type ReceiveFile = (maxBytes: number) => Promise<IncomingFile>;
-
-export interface OutgoingFile {
-  name: string;
-  contentType: string;
-  content: Buffer | Readable;
-}
+import type { OutgoingFile, ReceiveFile } from '../files.ts';
 
 export type CallerFor<A extends Access> = A extends 'public'
   ? null

@@ -1,7 +1,7 @@
 import { ApiError } from '@batente/domain';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { OutgoingFile, ReceiveFile } from './controller.ts';
+import type { OutgoingFile, ReceiveFile } from '../files.ts';
 
 const MULTIPART_FRAMING_BYTES = 16_384;
 

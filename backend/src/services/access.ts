@@ -1,23 +1,45 @@
-import { ApiError, wallClock } from '@batente/domain';
-import type { Actor, Context } from '../context.ts';
+import { ApiError, type Permission, reachOf, wallClock } from '@batente/domain';
+import type { AccountHolder, Actor, Context } from '../context.ts';
 import { findPerson, type PersonRow } from '../repositories/people.ts';
+import { companyScope, covers, personScope, type Scope } from '../repositories/scope.ts';
+
+/** The caller with the scope that a permission gives them. Refuses one who does not have it. */
+export async function actorWith(
+  _context: Context,
+  holder: AccountHolder,
+  permission: Permission,
+): Promise<Actor> {
+  const reach = reachOf(permission, holder.role);
+  if (!reach) throw new ApiError('forbidden');
+  const { company } = holder;
+  if (!company) throw new ApiError('company_missing');
+  const scope = reach === 'company' ? companyScope(company.id) : personScope(company.id, holder.id);
+  return { ...holder, companyId: company.id, company, scope };
+}
 
 /** Queries are always limited to the caller's company, so another company's record is simply missing. */
-export function found<T>(record: T | undefined | null): T {
+export function orNotFound<T>(record: T | undefined | null): T {
   if (record == null) throw new ApiError('not_found');
   return record;
 }
 
-export function requireOwnerOrHr(actor: Actor, ownerId: string): void {
-  if (actor.id !== ownerId && actor.role !== 'hr') throw new ApiError('forbidden');
+export function requireInScope(actor: Actor, personId: string): void {
+  if (!covers(actor.scope, personId)) throw new ApiError('forbidden');
 }
 
-/** A person whose records the caller may see: themselves or, for HR, anyone in the company. */
+/** A person whom the caller's scope covers. */
 export async function visiblePerson(context: Context, actor: Actor, personId: string): Promise<PersonRow> {
-  if (personId === actor.id) return actor;
-  const person = found(await findPerson(context.db, actor.companyId, personId));
-  requireOwnerOrHr(actor, person.id);
+  const person =
+    personId === actor.id ? actor : orNotFound(await findPerson(context.db, actor.companyId, personId));
+  requireInScope(actor, person.id);
   return person;
+}
+
+/** The caller's scope, narrowed to one person when the request names one. */
+export async function narrowScope(context: Context, actor: Actor, personId?: string): Promise<Scope> {
+  if (!personId) return actor.scope;
+  await visiblePerson(context, actor, personId);
+  return { ...actor.scope, personIds: [personId] };
 }
 
 /** The date in the company's zone, which is never the server's. */

@@ -24,14 +24,14 @@ import {
   updateChecklist,
 } from '../repositories/checklists.ts';
 import { closeRequests, openRequests } from '../repositories/document-requests.ts';
-import { found } from './access.ts';
+import { orNotFound } from './access.ts';
 
 export async function listChecklists(context: Context, actor: Actor): Promise<Page<Checklist>> {
   return { items: await findChecklists(context.db, actor.companyId), nextCursor: null };
 }
 
 async function readChecklist(context: Context, actor: Actor, id: string): Promise<Checklist> {
-  return found((await findChecklists(context.db, actor.companyId, id))[0]);
+  return orNotFound((await findChecklists(context.db, actor.companyId, id))[0]);
 }
 
 export async function listChecklistPeople(
@@ -51,7 +51,7 @@ function changingChecklist<T>(
   change: (context: Context) => Promise<T>,
 ): Promise<T> {
   return inTransaction(context, async (context) => {
-    found((await lockChecklists(context.db, actor.companyId, id))[0]);
+    orNotFound((await lockChecklists(context.db, actor.companyId, id))[0]);
     return change(context);
   });
 }

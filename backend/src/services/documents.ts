@@ -31,7 +31,7 @@ import {
   saveDecision,
   saveStanding,
 } from '../repositories/document-requests.ts';
-import { found, requireOwnerOrHr, todayAt, visiblePerson } from './access.ts';
+import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
 import { claimUploads, describeUploads } from './uploads.ts';
 
 const dayOf = (context: Context, { companyId, company }: Actor): CompanyDay => ({
@@ -54,7 +54,7 @@ async function withFiles(context: Context, { today }: CompanyDay, row: RequestRo
     rows.map((file) => file.uploadId),
   );
   const files = rows.map(({ state, ocrFields, submittedAt, expiresOn, comment }, index): DocumentFile => ({
-    upload: found(uploads[index]),
+    upload: orNotFound(uploads[index]),
     state: state !== 'rejected' && hasExpired(expiresOn, today) ? 'expired' : state,
     ocrFields,
     submittedAt: submittedAt.toISOString(),
@@ -94,8 +94,8 @@ export async function countDocuments(
 
 export async function readDocument(context: Context, actor: Actor, id: string): Promise<DocumentDetail> {
   const day = dayOf(context, actor);
-  const request = found(await findRequest(context.db, day, id));
-  requireOwnerOrHr(actor, request.personId);
+  const request = orNotFound(await findRequest(context.db, day, id));
+  requireInScope(actor, request.personId);
   return withFiles(context, day, request);
 }
 
@@ -118,7 +118,7 @@ function changingFiles(
   const day = dayOf(context, actor);
   return inTransaction(context, async (context) => {
     await lockRequest(context.db, actor.companyId, id);
-    await change(context, found(await findRequest(context.db, day, id)), day.today);
+    await change(context, orNotFound(await findRequest(context.db, day, id)), day.today);
     await saveStanding(context.db, id, documentStanding(await findFiles(context.db, id), day.today));
     return readDocument(context, actor, id);
   });

@@ -21,7 +21,7 @@ import {
   putTemplate,
 } from '../repositories/faces.ts';
 import { findActiveHr, lockPerson, type PersonRow, updatePerson } from '../repositories/people.ts';
-import { found, visiblePerson } from './access.ts';
+import { orNotFound, visiblePerson } from './access.ts';
 
 export function faceGateOf(person: PersonRow): FaceGate {
   return { mismatches: person.faceMismatches, blockedUntil: person.faceBlockedUntil?.toISOString() ?? null };
@@ -60,7 +60,7 @@ export async function readFaceTemplate(
 ): Promise<FaceTemplate> {
   await visiblePerson(context, actor, personId);
   if (personId !== actor.id) throw new ApiError('forbidden');
-  const { encryptedVector, engine, consentedAt } = found(await findTemplate(context.db, personId));
+  const { encryptedVector, engine, consentedAt } = orNotFound(await findTemplate(context.db, personId));
   return {
     vector: context.vault.decrypt(encryptedVector) as FaceVector,
     engine,

@@ -12,7 +12,7 @@ import type { Actor, Context } from '../context.ts';
 import type { Database } from '../db/connection.ts';
 import { deleteHoliday, findHolidays, insertHoliday } from '../repositories/holidays.ts';
 import { findSites } from '../repositories/sites.ts';
-import { found, todayAt } from './access.ts';
+import { orNotFound, todayAt } from './access.ts';
 
 /** The national holidays of a period, then the company's own, which have an id. */
 export async function loadHolidays(
@@ -60,5 +60,5 @@ export async function addHoliday(
 }
 
 export async function removeHoliday({ db }: Context, actor: Actor, id: string): Promise<void> {
-  found(await deleteHoliday(db, actor.companyId, id));
+  orNotFound(await deleteHoliday(db, actor.companyId, id));
 }

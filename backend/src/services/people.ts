@@ -22,7 +22,7 @@ import {
   updatePerson,
 } from '../repositories/people.ts';
 import { findSites } from '../repositories/sites.ts';
-import { found, todayAt, visiblePerson } from './access.ts';
+import { orNotFound, todayAt, visiblePerson } from './access.ts';
 import { assignSchedule } from './schedules.ts';
 
 export function toPerson(row: PersonRow): Person {
@@ -52,7 +52,7 @@ function changing<T>(
 ): Promise<T> {
   return inTransaction(context, async (context) => {
     await lockCompany(context.db, actor.companyId);
-    return change(context, found(await findPerson(context.db, actor.companyId, id)));
+    return change(context, orNotFound(await findPerson(context.db, actor.companyId, id)));
   });
 }
 

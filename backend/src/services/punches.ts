@@ -13,7 +13,7 @@ import type { Actor, Context } from '../context.ts';
 import { findApprovals } from '../repositories/day-facts.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { findSites } from '../repositories/sites.ts';
-import { found, requireOwnerOrHr, todayAt, visiblePerson } from './access.ts';
+import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
 import { faceGateOf } from './faces.ts';
 import { holidayDates } from './holidays.ts';
 import { loadScheduleTerms } from './schedules.ts';
@@ -36,8 +36,8 @@ export async function listPunches(context: Context, actor: Actor, query: PunchQu
 
 export async function readReceipt(context: Context, actor: Actor, punchId: string): Promise<Receipt> {
   const stored = await findReceipt(context.db, punchId, context.settings.RECORDER_NUMBER);
-  const receipt = found(stored?.receipt.companyId === actor.companyId ? stored.receipt : undefined);
-  requireOwnerOrHr(actor, receipt.personId);
+  const receipt = orNotFound(stored?.receipt.companyId === actor.companyId ? stored.receipt : undefined);
+  requireInScope(actor, receipt.personId);
   return receipt;
 }
 

@@ -21,7 +21,7 @@ import {
   takeOffer,
 } from '../repositories/qr-companions.ts';
 import { holdSite } from '../repositories/sites.ts';
-import { found } from './access.ts';
+import { orNotFound } from './access.ts';
 
 export async function offerPairing(
   context: Context,
@@ -33,7 +33,7 @@ export async function offerPairing(
   const expiresAt = new Date(now.getTime() + PAIRING_MINUTES * MINUTE_MS);
   await deleteExpiredOffers(context.db, now);
   const offer = await inTransaction(context, async ({ db, vault }) => {
-    found(await holdSite(db, companyId, siteId));
+    orNotFound(await holdSite(db, companyId, siteId));
     return insertOffer(db, { companyId, siteId, codeDigest: vault.digest(code), expiresAt });
   });
   return {
@@ -65,7 +65,7 @@ export async function listCompanions({ db, clock }: Context, actor: Actor): Prom
 
 export async function revokeCompanion({ db, clock }: Context, actor: Actor, id: string): Promise<void> {
   const [revoked] = await revokeCompanions(db, actor.companyId, { id }, clock.now());
-  found(revoked);
+  orNotFound(revoked);
 }
 
 export async function endCompanionsOfSite(

@@ -20,7 +20,7 @@ import {
   putVersion,
   updateSchedule,
 } from '../repositories/schedules.ts';
-import { found, todayAt } from './access.ts';
+import { orNotFound, todayAt } from './access.ts';
 
 function hoursOf({ days, breakMin, toleranceMin, timezone = null }: ScheduleFields): WorkingHours {
   return { days: days.toSorted((a, b) => a.weekday - b.weekday), breakMin, toleranceMin, timezone };
@@ -46,14 +46,14 @@ export function changeSchedule(
 ): Promise<Schedule> {
   const effectiveOn = fields.effectiveOn ?? todayAt(context, actor.company);
   return inTransaction(context, async ({ db }) => {
-    const { name } = found(await updateSchedule(db, actor.companyId, id, { name: fields.name }));
+    const { name } = orNotFound(await updateSchedule(db, actor.companyId, id, { name: fields.name }));
     await putVersion(db, id, { effectiveOn, hours: hoursOf(fields) });
     return { id, name, effectiveOn, ...hoursOf(fields) };
   });
 }
 
 export async function archiveSchedule(context: Context, actor: Actor, id: string): Promise<void> {
-  found(await updateSchedule(context.db, actor.companyId, id, { archived: true }));
+  orNotFound(await updateSchedule(context.db, actor.companyId, id, { archived: true }));
 }
 
 /** Records from when a person follows their `scheduleId`. A first schedule also covers all earlier days. */

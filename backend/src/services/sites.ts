@@ -1,7 +1,8 @@
 import type { MapTiles, Page, Site, SiteFields } from '@batente/domain';
-import { type Actor, type Context, inTransaction } from '../context.ts';
+import type { Actor, Context } from '../context.ts';
 import { findSites, insertSite, removeSiteFromPeople, updateSite } from '../repositories/sites.ts';
-import { found, todayAt } from './access.ts';
+import { orNotFound, todayAt } from './access.ts';
+import { audited } from './audit.ts';
 import { endCompanionsOfSite } from './qr-companions.ts';
 
 export function mapTiles({ settings }: Context): MapTiles {
@@ -13,22 +14,27 @@ export async function listSites(context: Context, actor: Actor): Promise<Page<Si
 }
 
 export function addSite(context: Context, actor: Actor, fields: SiteFields): Promise<Site> {
-  return insertSite(context.db, actor.companyId, fields);
+  return audited(context, actor, async ({ db }, record) => {
+    const site = await insertSite(db, actor.companyId, fields);
+    record({ action: 'site.created', subject: site.name, after: site });
+    return site;
+  });
 }
 
-export async function changeSite(
-  context: Context,
-  actor: Actor,
-  id: string,
-  fields: SiteFields,
-): Promise<Site> {
-  return found(await updateSite(context.db, actor.companyId, id, fields));
+export function changeSite(context: Context, actor: Actor, id: string, fields: SiteFields): Promise<Site> {
+  return audited(context, actor, async ({ db }, record) => {
+    const before = (await findSites(db, actor.companyId)).find((site) => site.id === id);
+    const after = orNotFound(await updateSite(db, actor.companyId, id, fields));
+    record({ action: 'site.changed', subject: after.name, before, after });
+    return after;
+  });
 }
 
 export function archiveSite(context: Context, actor: Actor, id: string): Promise<void> {
-  return inTransaction(context, async (context) => {
-    found(await updateSite(context.db, actor.companyId, id, { archived: true }));
+  return audited(context, actor, async (context, record) => {
+    const site = orNotFound(await updateSite(context.db, actor.companyId, id, { archived: true }));
     await removeSiteFromPeople(context.db, actor.companyId, id, todayAt(context, actor.company));
     await endCompanionsOfSite(context, actor, id);
+    record({ action: 'site.deleted', subject: site.name, before: site });
   });
 }

@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { ApiError, DAY_MS, MAX_UPLOAD_BYTES, type Upload } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import type { OutgoingFile, ReceiveFile } from '../http/controller.ts';
+import type { OutgoingFile, ReceiveFile } from '../files.ts';
 import * as uploads from '../repositories/uploads.ts';
-import { found, requireOwnerOrHr } from './access.ts';
+import { orNotFound, requireInScope } from './access.ts';
 import { fitForStorage } from './upload-content.ts';
 
 // The oldest gives way, so that abandoned forms never stop someone from sending a file.
@@ -31,8 +31,8 @@ export async function receiveUpload(context: Context, actor: Actor, receive: Rec
 }
 
 export async function readUpload({ db }: Context, actor: Actor, id: string): Promise<OutgoingFile> {
-  const { personId, name, mimeType, content } = found(await uploads.findUpload(db, actor.companyId, id));
-  requireOwnerOrHr(actor, personId);
+  const { personId, name, mimeType, content } = orNotFound(await uploads.findUpload(db, actor.companyId, id));
+  requireInScope(actor, personId);
   return { name, contentType: mimeType, content };
 }
 

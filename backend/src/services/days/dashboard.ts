@@ -20,7 +20,7 @@ import { countFlaggedPunches } from '../../repositories/dashboard.ts';
 import { findPunchMinutes, findWorkers, type Worker } from '../../repositories/day-facts.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
-import { found, todayAt } from '../access.ts';
+import { orNotFound, todayAt } from '../access.ts';
 import { loadDays, type PersonDays } from './load.ts';
 import { outlineOf } from './records.ts';
 import { timeAt } from './time-at.ts';
@@ -50,7 +50,7 @@ async function* currentDays(
     { ...lastDays(context, company, 2), people },
     findPunchMinutes,
   ))
-    yield { ...loaded, days: [found(currentDay(loaded.days, now))] };
+    yield { ...loaded, days: [orNotFound(currentDay(loaded.days, now))] };
 }
 
 /** The company's figures for each date of a period. Empty while nobody can clock in. */

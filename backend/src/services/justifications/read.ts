@@ -13,7 +13,7 @@ import {
   pageOfJustifications,
 } from '../../repositories/justifications.ts';
 import { findActiveHr } from '../../repositories/people.ts';
-import { found, visiblePerson } from '../access.ts';
+import { orNotFound, visiblePerson } from '../access.ts';
 import { timeAt } from '../days/time-at.ts';
 import { loadScheduleTerms } from '../schedules.ts';
 import { describeUploads } from '../uploads.ts';
@@ -57,7 +57,7 @@ export async function describeJustifications(
 
 export async function readJustification(context: Context, actor: Actor, id: string): Promise<Justification> {
   const rows = await findJustifications(context.db, { companyId: actor.companyId, id });
-  return found((await describeJustifications(context, actor, rows))[0]);
+  return orNotFound((await describeJustifications(context, actor, rows))[0]);
 }
 
 export async function listJustifications(

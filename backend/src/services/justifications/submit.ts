@@ -14,7 +14,7 @@ import { type Actor, type Context, inTransaction } from '../../context.ts';
 import { findDetailedPunches, type Worker } from '../../repositories/day-facts.ts';
 import { findJustifications, insertJustification } from '../../repositories/justifications.ts';
 import { lockPerson } from '../../repositories/people.ts';
-import { found, visiblePerson } from '../access.ts';
+import { orNotFound, visiblePerson } from '../access.ts';
 import { loadDays } from '../days/load.ts';
 import { claimUploads } from '../uploads.ts';
 import { readJustification } from './read.ts';
@@ -32,7 +32,7 @@ async function checkCorrections(
     { from: date, to: date, people: [person] },
     findDetailedPunches,
   );
-  const { calendar, days } = found((await loading.next()).value);
+  const { calendar, days } = orNotFound((await loading.next()).value);
   const standing = days.flatMap((day) => day.marks).filter((mark) => mark.kind !== 'disregarded');
   const wrong = standing.find(({ punch }) => punch && punch.id === disregardedPunchId);
   if (disregardedPunchId && !wrong) throw new ApiError('punch_outside_day');

@@ -12,7 +12,7 @@ import {
 } from '@batente/domain';
 import { type Heading, legalFileName, writeAcjef, writeAfd, writeAfdt } from '@batente/domain/legal-files';
 import type { Actor, Context } from '../../context.ts';
-import type { OutgoingFile } from '../../http/controller.ts';
+import type { OutgoingFile } from '../../files.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { findPunchMinutes } from '../../repositories/day-facts.ts';
 import { findNumberedPeople, surveyOwnPunches } from '../../repositories/legal-files.ts';

@@ -14,7 +14,7 @@ import {
 } from '../../repositories/imports.ts';
 import { insertNewcomers } from '../../repositories/legal-files.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
-import { found } from '../access.ts';
+import { orNotFound } from '../access.ts';
 import { reviewFile } from './review.ts';
 
 /** Each holds a connection for long, and requests need the others. */
@@ -31,8 +31,8 @@ async function tryToTakeTurn(db: Database, job: ImportRow): Promise<boolean> {
 
 async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date): Promise<void> {
   const db = databaseOn(client);
-  const sender = found(await findAccountHolder(db, job.senderId));
-  const { totals, lists, newcomers, sources } = await reviewFile(client, found(sender.company), job);
+  const sender = orNotFound(await findAccountHolder(db, job.senderId));
+  const { totals, lists, newcomers, sources } = await reviewFile(client, orNotFound(sender.company), job);
   if (job.state === 'reading')
     return moveImport(db, job.id, ['reading'], { state: 'preview', totals, lists });
 

@@ -9,7 +9,7 @@ import {
   type PageQuery,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import type { ReceiveFile } from '../../http/controller.ts';
+import type { ReceiveFile } from '../../files.ts';
 import { logFailure } from '../../logging.ts';
 import {
   findImport,
@@ -19,7 +19,7 @@ import {
   pageOfImports,
 } from '../../repositories/imports.ts';
 import { pageOfPeople } from '../../repositories/people.ts';
-import { found } from '../access.ts';
+import { orNotFound } from '../access.ts';
 import { tryToWorkOn } from './import-work.ts';
 import { storeUpload } from './pieces.ts';
 
@@ -45,7 +45,7 @@ function toSummary({
 }
 
 export async function readImport(context: Context, actor: Actor, id: string): Promise<ImportJob> {
-  const row = found(await findImport(context.db, actor.companyId, id));
+  const row = orNotFound(await findImport(context.db, actor.companyId, id));
   return { ...toSummary(row), ...row.lists };
 }
 
@@ -96,7 +96,7 @@ export async function previewImport(
 
 /** The file is read again, so whatever was imported since its preview is skipped rather than doubled. */
 export async function commitImport(context: Context, actor: Actor, id: string): Promise<ImportJob> {
-  const job = found(await findImport(context.db, actor.companyId, id));
+  const job = orNotFound(await findImport(context.db, actor.companyId, id));
   await moveImport(context.db, id, ['reading', 'preview'], { state: 'committing' });
   if (job.state !== 'committed' && job.state !== 'failed') await workPatiently(context, job);
   const result = await readImport(context, actor, id);

@@ -4,7 +4,7 @@ import { ApiError, MAX_LEGAL_FILE_BYTES } from '@batente/domain';
 import { refusalOfOpening } from '@batente/domain/legal-files';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
-import type { ReceiveFile } from '../../http/controller.ts';
+import type { ReceiveFile } from '../../files.ts';
 import { deletePieces, insertPiece, readPiece } from '../../repositories/imports.ts';
 
 /** Small enough to be read between two punches without either of them noticing. */

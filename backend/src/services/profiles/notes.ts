@@ -1,7 +1,7 @@
 import { ApiError, type Page, type ProfileNote } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { deleteNote, findNotes, insertNote } from '../../repositories/profile-notes.ts';
-import { found, visiblePerson } from '../access.ts';
+import { orNotFound, visiblePerson } from '../access.ts';
 import { changingProfile } from './profiles.ts';
 
 /** Someone who was hired into HR still may not read what was noted about them. */
@@ -42,5 +42,5 @@ export async function removeNote(
   personId: string,
   id: string,
 ): Promise<void> {
-  found(await deleteNote(context.db, { id, personId, authorId: actor.id }));
+  orNotFound(await deleteNote(context.db, { id, personId, authorId: actor.id }));
 }

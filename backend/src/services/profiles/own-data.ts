@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { justification, type Punch, routes, STATEMENTS } from '@batente/domain';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Actor, Context } from '../../context.ts';
-import type { OutgoingFile } from '../../http/controller.ts';
+import type { OutgoingFile } from '../../files.ts';
 import { todayAt } from '../access.ts';
 import { accountOf } from '../accounts.ts';
 import { ownDocuments } from '../documents.ts';

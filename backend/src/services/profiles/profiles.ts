@@ -24,7 +24,7 @@ import {
   putProfile,
   type StoredProfile,
 } from '../../repositories/profiles.ts';
-import { found, requireOwnerOrHr } from '../access.ts';
+import { orNotFound, requireInScope } from '../access.ts';
 
 export function toProfile({ person, saved, state }: StoredProfile): Profile {
   const content: ProfileContent = {
@@ -57,8 +57,8 @@ export function toProfile({ person, saved, state }: StoredProfile): Profile {
 }
 
 function visible(actor: Actor, stored: StoredProfile | undefined): StoredProfile {
-  const profile = found(stored);
-  requireOwnerOrHr(actor, profile.person.id);
+  const profile = orNotFound(stored);
+  requireInScope(actor, profile.person.id);
   return profile;
 }
 

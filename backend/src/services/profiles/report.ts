@@ -1,6 +1,6 @@
 import { foldForSearch, type Language, profileName } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import type { OutgoingFile } from '../../http/controller.ts';
+import type { OutgoingFile } from '../../files.ts';
 import { profilePdf } from '../../pdf/profile.ts';
 import { todayAt } from '../access.ts';
 import { readProfile } from './profiles.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { clearable, email, id, line } from '../api/fields.ts';
-import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { cnpj } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
 import { person, personName } from '../people/contract.ts';
@@ -118,14 +118,14 @@ export const accountRoutes = defineRoutes({
   getCompany: {
     method: 'GET',
     path: '/company',
-    access: ROLES,
+    access: 'company.read',
     summary: "The caller's company, with the last NSR that it gave out",
     response: company.extend({ nsrCounter: z.number() }),
   },
   updateCompany: {
     method: 'PUT',
     path: '/company',
-    access: HR,
+    access: 'company.manage',
     summary: "Change the company's details or its no-location setting",
     body: companyChanges,
     response: company,

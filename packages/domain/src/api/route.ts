@@ -1,10 +1,5 @@
 import type { z } from 'zod';
-
-export const ROLES = ['employee', 'hr', 'candidate'] as const;
-export type Role = (typeof ROLES)[number];
-
-export const HR = ['hr'] as const;
-export const STAFF = ['employee', 'hr'] as const;
+import type { Permission } from './permissions.ts';
 
 /**
  * Who may call a route.
@@ -12,9 +7,9 @@ export const STAFF = ['employee', 'hr'] as const;
  * - `token`: whoever holds a person's valid token; the service checks the person itself.
  * - `account`: any active person, even one who has not founded their company yet.
  * - `companion`: whoever holds a companion's token; the service checks that it is not revoked.
- * - a list of roles: an active member of a company with one of them.
+ * - a permission: an active member of a company who has it, within the scope that it gives them.
  */
-export type Access = 'public' | 'token' | 'account' | 'companion' | readonly Role[];
+export type Access = 'public' | 'token' | 'account' | 'companion' | Permission;
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, instant, isoDate, line, page, pageQuery, periodInOrder } from '../api/fields.ts';
-import { defineRoutes, HR, STAFF } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { FACE_VECTOR_LENGTH } from '../face/match.ts';
 import { scheduleTerm } from '../schedules/contract.ts';
 import { latitude, longitude, site } from '../sites/contract.ts';
@@ -142,7 +142,7 @@ export const punchRoutes = defineRoutes({
   getClockSetup: {
     method: 'GET',
     path: '/me/clock',
-    access: STAFF,
+    access: 'clock.use',
     summary: "The caller's schedule, sites, face-check state and latest punches",
     response: clockSetup,
   },
@@ -157,7 +157,7 @@ export const punchRoutes = defineRoutes({
   listPunches: {
     method: 'GET',
     path: '/punches',
-    access: STAFF,
+    access: 'days.read',
     summary: "Punches, latest first: the caller's own, or anyone's for HR",
     query: punchQuery,
     response: page(punch),
@@ -165,7 +165,7 @@ export const punchRoutes = defineRoutes({
   getReceipt: {
     method: 'GET',
     path: '/punches/:id',
-    access: STAFF,
+    access: 'receipts.read',
     summary: 'One punch with all that its receipt shows',
     params: idParams,
     response: receipt,
@@ -176,7 +176,7 @@ export const faceRoutes = defineRoutes({
   enrollFace: {
     method: 'PUT',
     path: '/people/:id/face',
-    access: STAFF,
+    access: 'faces.manage',
     summary: 'Store a face template: HR for anyone, or a person once for themselves when HR allowed it',
     params: idParams,
     body: enrollment,
@@ -185,7 +185,7 @@ export const faceRoutes = defineRoutes({
   getFaceTemplate: {
     method: 'GET',
     path: '/people/:id/face',
-    access: STAFF,
+    access: 'faces.manage',
     summary: 'A face template, for its owner alone',
     params: idParams,
     response: faceTemplate,
@@ -193,14 +193,14 @@ export const faceRoutes = defineRoutes({
   eraseFace: {
     method: 'DELETE',
     path: '/people/:id/face',
-    access: STAFF,
+    access: 'faces.manage',
     summary: 'Withdraw consent and erase the template',
     params: idParams,
   },
   reportFaceAttempts: {
     method: 'POST',
     path: '/me/face-attempts',
-    access: STAFF,
+    access: 'clock.use',
     summary: 'Report face checks, so that the count of mismatches holds on every device',
     body: attemptReport,
     response: faceGate,
@@ -208,7 +208,7 @@ export const faceRoutes = defineRoutes({
   unblockFace: {
     method: 'POST',
     path: '/people/:id/face/unblock',
-    access: HR,
+    access: 'punches.review',
     summary: 'Lift the block that three mismatches caused',
     params: idParams,
   },

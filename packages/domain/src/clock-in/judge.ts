@@ -2,7 +2,7 @@ import type { Site } from '../sites/contract.ts';
 import { type Fix, placeAmong } from '../sites/geofence.ts';
 import { MATCH_THRESHOLD } from '../face/match.ts';
 import { canClockIn, type Person } from '../people/contract.ts';
-import type { ErrorCode } from '../api/catalogue.ts';
+import type { ErrorCode } from '../catalogue.ts';
 import { type DevicePunch, PUNCH_FLAGS, type PunchFlag } from './contract.ts';
 
 const LONGEST_ONLINE_WAIT_MS = 60_000;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, line, page, pageQuery, paragraph } from '../api/fields.ts';
-import { defineRoutes, HR } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { foldForSearch } from '../language.ts';
 import { person } from '../people/contract.ts';
 
@@ -74,14 +74,14 @@ export const checklistRoutes = defineRoutes({
   listChecklists: {
     method: 'GET',
     path: '/checklists',
-    access: HR,
+    access: 'documents.manage',
     summary: "The company's checklists",
     response: page(checklist),
   },
   createChecklist: {
     method: 'POST',
     path: '/checklists',
-    access: HR,
+    access: 'documents.manage',
     status: 201,
     summary: 'Add a checklist',
     body: checklistFields,
@@ -90,7 +90,7 @@ export const checklistRoutes = defineRoutes({
   updateChecklist: {
     method: 'PUT',
     path: '/checklists/:id',
-    access: HR,
+    access: 'documents.manage',
     summary:
       'Change a checklist. A new item is asked of everyone assigned, and a removed one keeps its files',
     params: idParams,
@@ -100,14 +100,14 @@ export const checklistRoutes = defineRoutes({
   deleteChecklist: {
     method: 'DELETE',
     path: '/checklists/:id',
-    access: HR,
+    access: 'documents.manage',
     summary: 'Delete a checklist. The files sent for it stay',
     params: idParams,
   },
   listChecklistPeople: {
     method: 'GET',
     path: '/checklists/:id/people',
-    access: HR,
+    access: 'documents.manage',
     summary: 'The active people that a checklist is assigned to, by name',
     params: idParams,
     query: assigneesQuery,
@@ -116,7 +116,7 @@ export const checklistRoutes = defineRoutes({
   assignChecklist: {
     method: 'POST',
     path: '/checklists/:id/people',
-    access: HR,
+    access: 'documents.manage',
     summary: "Ask people for a checklist's documents. Those who have it already are left as they are",
     params: idParams,
     body: assignment,
@@ -125,7 +125,7 @@ export const checklistRoutes = defineRoutes({
   unassignChecklist: {
     method: 'DELETE',
     path: '/checklists/:id/people/:personId',
-    access: HR,
+    access: 'documents.manage',
     summary: "Stop asking a person for a checklist's documents. The files that they sent stay",
     params: idParams.extend({ personId: id }),
   },

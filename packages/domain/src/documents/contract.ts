@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { clearable, id, idParams, isoDate, line, page, pageQuery, paragraph } from '../api/fields.ts';
-import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { upload } from '../uploads/contract.ts';
 import { checklistErrors, checklistItem, checklistRoutes } from './checklist-contract.ts';
 
@@ -92,7 +92,7 @@ export const documentRoutes = defineRoutes({
   listDocuments: {
     method: 'GET',
     path: '/documents',
-    access: ROLES,
+    access: 'documents.own',
     summary: 'Requested documents by person, searched by person and type',
     query: documentsQuery,
     response: page(documentRequest),
@@ -100,7 +100,7 @@ export const documentRoutes = defineRoutes({
   countDocuments: {
     method: 'GET',
     path: '/documents/counts',
-    access: HR,
+    access: 'documents.manage',
     summary: 'How many documents are in each state, and how many expire within 30 days',
     query: documentScope,
     response: documentCounts,
@@ -108,7 +108,7 @@ export const documentRoutes = defineRoutes({
   getDocument: {
     method: 'GET',
     path: '/documents/:id',
-    access: ROLES,
+    access: 'documents.own',
     summary: 'A requested document with all the files sent for it',
     params: idParams,
     response: documentDetail,
@@ -116,7 +116,7 @@ export const documentRoutes = defineRoutes({
   submitDocument: {
     method: 'POST',
     path: '/documents/:id/submit',
-    access: ROLES,
+    access: 'documents.own',
     summary: "Send or renew one of the caller's own documents, with a file that they uploaded",
     params: idParams,
     body: documentSubmission,
@@ -125,7 +125,7 @@ export const documentRoutes = defineRoutes({
   acceptDocument: {
     method: 'POST',
     path: '/documents/:id/accept',
-    access: HR,
+    access: 'documents.manage',
     summary: 'Accept a submitted document',
     params: idParams,
     query: reviewedFile,
@@ -134,7 +134,7 @@ export const documentRoutes = defineRoutes({
   rejectDocument: {
     method: 'POST',
     path: '/documents/:id/reject',
-    access: HR,
+    access: 'documents.manage',
     summary: 'Reject a submitted document and mail the reason to its owner',
     params: idParams,
     query: reviewedFile,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, isoDate, page, pageQuery, periodInOrder } from '../api/fields.ts';
-import { defineRoutes, HR } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { dayOfDate } from '../time/calendar.ts';
 
 export const LEGAL_FILE_KINDS = ['afd', 'afdt', 'acjef'] as const;
@@ -107,7 +107,7 @@ export type ImportSummary = z.output<typeof importSummary>;
 const importJob = importSummary.extend(importLists.shape);
 export type ImportJob = z.output<typeof importJob>;
 
-const download = { method: 'GET', access: HR, query: exportPeriod, response: 'file' } as const;
+const download = { method: 'GET', access: 'files.manage', query: exportPeriod, response: 'file' } as const;
 
 export const legalFileRoutes = defineRoutes({
   exportAfd: { ...download, path: '/files/afd', summary: "The AFD: a period's own punches, in NSR order" },
@@ -116,7 +116,7 @@ export const legalFileRoutes = defineRoutes({
   summarizeExport: {
     method: 'GET',
     path: '/files/summary',
-    access: HR,
+    access: 'files.manage',
     summary: 'The punches and incomplete days in a file. Each page covers up to 31 days of the period',
     query: exportSummaryQuery,
     response: page(exportSummary),
@@ -124,7 +124,7 @@ export const legalFileRoutes = defineRoutes({
   previewImport: {
     method: 'POST',
     path: '/imports',
-    access: HR,
+    access: 'files.manage',
     status: 201,
     summary: 'Read an AFD, AFDT or ACJEF and say what it would add',
     body: 'file',
@@ -133,7 +133,7 @@ export const legalFileRoutes = defineRoutes({
   commitImport: {
     method: 'POST',
     path: '/imports/:id/commit',
-    access: HR,
+    access: 'files.manage',
     summary: 'Add all that a previewed file holds, or nothing. Harmless when repeated',
     params: idParams,
     response: importJob,
@@ -141,7 +141,7 @@ export const legalFileRoutes = defineRoutes({
   getImport: {
     method: 'GET',
     path: '/imports/:id',
-    access: HR,
+    access: 'files.manage',
     summary: 'One import. Ask again while its state is reading or committing',
     params: idParams,
     response: importJob,
@@ -149,7 +149,7 @@ export const legalFileRoutes = defineRoutes({
   listImports: {
     method: 'GET',
     path: '/imports',
-    access: HR,
+    access: 'files.manage',
     summary: 'Imports, latest first',
     query: pageQuery,
     response: page(importSummary),

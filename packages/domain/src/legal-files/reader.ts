@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../api/catalogue.ts';
+import type { ErrorCode } from '../catalogue.ts';
 import type { LegalFileKind } from './contract.ts';
 import type { Listener } from './entries.ts';
 import { headerIn, isGarbled, isNumbered, isTrailer, withoutPadding } from './records.ts';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { clearable, email, id, idParams, isoDate, line, page, pageQuery, paragraph } from '../api/fields.ts';
-import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { ROLES } from '../api/permissions.ts';
+import { defineRoutes } from '../api/route.ts';
 import { cpf, pis } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
 
@@ -74,7 +75,7 @@ export const peopleRoutes = defineRoutes({
   listPeople: {
     method: 'GET',
     path: '/people',
-    access: HR,
+    access: 'people.manage',
     summary: 'People by name, searched by name, e-mail, PIS or CPF',
     query: peopleQuery,
     response: page(person),
@@ -82,7 +83,7 @@ export const peopleRoutes = defineRoutes({
   getPerson: {
     method: 'GET',
     path: '/people/:id',
-    access: HR,
+    access: 'people.manage',
     summary: 'One person',
     params: idParams,
     response: person,
@@ -90,7 +91,7 @@ export const peopleRoutes = defineRoutes({
   createPerson: {
     method: 'POST',
     path: '/people',
-    access: HR,
+    access: 'people.manage',
     status: 201,
     summary: 'Add a person and mail their invitation',
     body: newPerson,
@@ -99,7 +100,7 @@ export const peopleRoutes = defineRoutes({
   updatePerson: {
     method: 'PUT',
     path: '/people/:id',
-    access: HR,
+    access: 'people.manage',
     summary: 'Change a person. Fields that are left out keep their value',
     params: idParams,
     body: personChanges,
@@ -108,28 +109,28 @@ export const peopleRoutes = defineRoutes({
   deactivatePerson: {
     method: 'DELETE',
     path: '/people/:id',
-    access: HR,
+    access: 'people.manage',
     summary: 'Deactivate a person and erase their face template. Their punches stay',
     params: idParams,
   },
   reactivatePerson: {
     method: 'POST',
     path: '/people/:id/reactivate',
-    access: HR,
+    access: 'people.manage',
     summary: 'Let a deactivated person back in',
     params: idParams,
   },
   resendInvitation: {
     method: 'POST',
     path: '/people/:id/invite',
-    access: HR,
+    access: 'people.manage',
     summary: "Mail a person's invitation again",
     params: idParams,
   },
   signOutEverywhere: {
     method: 'POST',
     path: '/people/:id/sign-out',
-    access: HR,
+    access: 'people.manage',
     summary: "End all of a person's sign-ins, as after a lost phone",
     params: idParams,
   },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, page } from '../api/fields.ts';
-import { defineRoutes, HR, ROLES } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { LANGUAGES } from '../language.ts';
 import { MAX_INVITATIONS } from './address-list.ts';
 import {
@@ -21,14 +21,14 @@ export const profileRoutes = defineRoutes({
   getMyProfile: {
     method: 'GET',
     path: '/profiles/me',
-    access: ROLES,
+    access: 'profiles.own',
     summary: "The caller's profile",
     response: profile,
   },
   saveMyProfile: {
     method: 'PUT',
     path: '/profiles/me',
-    access: ROLES,
+    access: 'profiles.own',
     summary: "Save any part of the caller's profile. Fields that are left out keep their value",
     body: profileChanges,
     response: profile,
@@ -36,21 +36,21 @@ export const profileRoutes = defineRoutes({
   submitMyProfile: {
     method: 'POST',
     path: '/profiles/me/submit',
-    access: ROLES,
+    access: 'profiles.own',
     summary: 'Score the 40 saved answers and fix them',
     response: profile,
   },
   downloadMyData: {
     method: 'GET',
     path: '/me/data',
-    access: ROLES,
+    access: 'profiles.own',
     summary: "A ZIP of all that is kept about the caller, apart from HR's notes",
     response: 'file',
   },
   listCandidates: {
     method: 'GET',
     path: '/profiles',
-    access: HR,
+    access: 'hiring.manage',
     summary: 'Candidates, newest first, searched by name, e-mail, CPF, city or skill',
     query: candidatesQuery,
     response: page(candidateSummary),
@@ -58,14 +58,14 @@ export const profileRoutes = defineRoutes({
   listPositions: {
     method: 'GET',
     path: '/profiles/positions',
-    access: HR,
+    access: 'hiring.manage',
     summary: 'The positions that candidates were invited for, the latest first',
     response: page(z.string()),
   },
   inviteCandidates: {
     method: 'POST',
     path: '/profiles/invitations',
-    access: HR,
+    access: 'hiring.manage',
     summary: 'Invite one address or a pasted list, and say what was skipped',
     body: candidateInvitations,
     response: invitationOutcome,
@@ -73,7 +73,7 @@ export const profileRoutes = defineRoutes({
   getProfile: {
     method: 'GET',
     path: '/profiles/:personId',
-    access: ROLES,
+    access: 'profiles.own',
     summary: 'A profile, for its owner and for HR',
     params,
     response: profile,
@@ -81,7 +81,7 @@ export const profileRoutes = defineRoutes({
   getProfilePdf: {
     method: 'GET',
     path: '/profiles/:personId/pdf',
-    access: HR,
+    access: 'hiring.manage',
     summary: "A profile with its analysis and interview questions, by default in the caller's language",
     params,
     query: z.object({ language: z.enum(LANGUAGES).optional() }),
@@ -90,35 +90,35 @@ export const profileRoutes = defineRoutes({
   eraseCandidate: {
     method: 'DELETE',
     path: '/profiles/:personId',
-    access: ROLES,
+    access: 'profiles.own',
     summary: 'Erase a candidate and all their data, at their own or at HR’s request',
     params,
   },
   resendCandidateInvitation: {
     method: 'POST',
     path: '/profiles/:personId/invitation',
-    access: HR,
+    access: 'hiring.manage',
     summary: "Mail a candidate's invitation again",
     params,
   },
   revokeCandidateInvitation: {
     method: 'DELETE',
     path: '/profiles/:personId/invitation',
-    access: HR,
+    access: 'hiring.manage',
     summary: 'Remove a candidate who has not started',
     params,
   },
   reopenQuestionnaire: {
     method: 'POST',
     path: '/profiles/:personId/reopen',
-    access: HR,
+    access: 'hiring.manage',
     summary: 'Let a person change their answers and submit again',
     params,
   },
   listProfileNotes: {
     method: 'GET',
     path: '/profiles/:personId/notes',
-    access: HR,
+    access: 'hiring.manage',
     summary: "HR's notes on someone else, newest first",
     params,
     response: page(profileNote),
@@ -126,7 +126,7 @@ export const profileRoutes = defineRoutes({
   addProfileNote: {
     method: 'POST',
     path: '/profiles/:personId/notes',
-    access: HR,
+    access: 'hiring.manage',
     status: 201,
     summary: 'Add a note that only HR sees',
     params,
@@ -136,7 +136,7 @@ export const profileRoutes = defineRoutes({
   deleteProfileNote: {
     method: 'DELETE',
     path: '/profiles/:personId/notes/:id',
-    access: HR,
+    access: 'hiring.manage',
     summary: "Delete one of the caller's own notes",
     params: params.extend({ id }),
   },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, line, pageQuery, paragraph } from '../api/fields.ts';
-import { ROLES } from '../api/route.ts';
+import { ROLES } from '../api/permissions.ts';
 import { MAX_ADDRESS_LIST_LENGTH, SKIP_REASONS } from './address-list.ts';
 import { PROFILE_PARTS } from './completion.ts';
 import { profileEdit } from './edits.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, instant, line, page } from '../api/fields.ts';
-import { defineRoutes, HR, STAFF } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { pairingCode } from './pairing-code.ts';
 
 const companion = z.object({
@@ -48,7 +48,7 @@ export const qrRoutes = defineRoutes({
   offerPairing: {
     method: 'POST',
     path: '/sites/:id/pairing-codes',
-    access: HR,
+    access: 'company.manage',
     status: 201,
     summary: 'A one-time code that pairs a companion device with the site',
     params: idParams,
@@ -66,14 +66,14 @@ export const qrRoutes = defineRoutes({
   listCompanions: {
     method: 'GET',
     path: '/companions',
-    access: HR,
+    access: 'company.manage',
     summary: "The devices paired with the company's sites",
     response: page(companion),
   },
   revokeCompanion: {
     method: 'DELETE',
     path: '/companions/:id',
-    access: HR,
+    access: 'company.manage',
     summary: 'Revoke a device. Codes that were scanned before now stay good',
     params: idParams,
   },
@@ -88,7 +88,7 @@ export const qrRoutes = defineRoutes({
   verifyQrCode: {
     method: 'POST',
     path: '/qr/verify',
-    access: STAFF,
+    access: 'clock.use',
     summary: 'Check a code that was just scanned. Only syncing a punch spends it',
     body: qrCheck,
     response: qrToken,

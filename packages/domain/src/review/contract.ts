@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, page, pageQuery } from '../api/fields.ts';
-import { defineRoutes, HR } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { PUNCH_METHODS } from '../clock-in/contract.ts';
 
 const blockedPerson = z.object({ id, name: z.string(), blockedUntil: z.string() });
@@ -51,7 +51,7 @@ export const reviewRoutes = defineRoutes({
   listBlockedPeople: {
     method: 'GET',
     path: '/blocked-people',
-    access: HR,
+    access: 'punches.review',
     summary: 'People whose face clock-in is blocked now, by name',
     query: pageQuery,
     response: page(blockedPerson),
@@ -59,7 +59,7 @@ export const reviewRoutes = defineRoutes({
   listRejectedPunches: {
     method: 'GET',
     path: '/rejected-punches',
-    access: HR,
+    access: 'punches.review',
     summary: 'Punches that the server refused and has not accepted since, latest first',
     query: pageQuery,
     response: page(rejectedPunch),
@@ -67,7 +67,7 @@ export const reviewRoutes = defineRoutes({
   verifyLedger: {
     method: 'GET',
     path: '/ledger/verification',
-    access: HR,
+    access: 'punches.review',
     summary: "Check the company's NSRs and seals, 50,000 punches a call, and name the first bad one",
     query: z.object({ after: z.coerce.number<number>().int().min(0).default(0) }),
     response: ledgerVerification,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { clearable, clockTime, id, idParams, isoDate, line, page } from '../api/fields.ts';
-import { defineRoutes, HR } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 import { DAY_MINUTES, minutesOfTime } from '../time/calendar.ts';
 import { timezone } from '../time/zones.ts';
 
@@ -53,14 +53,14 @@ export const scheduleRoutes = defineRoutes({
   listSchedules: {
     method: 'GET',
     path: '/schedules',
-    access: HR,
+    access: 'company.manage',
     summary: "All of the company's schedules, each with its latest hours",
     response: page(schedule),
   },
   createSchedule: {
     method: 'POST',
     path: '/schedules',
-    access: HR,
+    access: 'company.manage',
     status: 201,
     summary: 'Add a schedule. Weekday 0 is Sunday',
     body: scheduleFields,
@@ -69,7 +69,7 @@ export const scheduleRoutes = defineRoutes({
   updateSchedule: {
     method: 'PUT',
     path: '/schedules/:id',
-    access: HR,
+    access: 'company.manage',
     summary: 'Change a schedule from `effectiveOn` (today by default). Earlier days stay as they were',
     params: idParams,
     body: scheduleFields,
@@ -78,7 +78,7 @@ export const scheduleRoutes = defineRoutes({
   deleteSchedule: {
     method: 'DELETE',
     path: '/schedules/:id',
-    access: HR,
+    access: 'company.manage',
     summary: 'Archive a schedule. Whoever follows it keeps it until given another',
     params: idParams,
   },

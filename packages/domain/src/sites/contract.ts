@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, line, page } from '../api/fields.ts';
-import { defineRoutes, HR } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 
 export const latitude = z.number('invalid_latitude').min(-90).max(90);
 export const longitude = z.number('invalid_longitude').min(-180).max(180);
@@ -24,21 +24,21 @@ export const siteRoutes = defineRoutes({
   getMapTiles: {
     method: 'GET',
     path: '/map-tiles',
-    access: HR,
+    access: 'company.manage',
     summary: "Where the operator's street tiles are, if there are any",
     response: mapTiles,
   },
   listSites: {
     method: 'GET',
     path: '/sites',
-    access: HR,
+    access: 'company.manage',
     summary: "All of the company's sites",
     response: page(site),
   },
   createSite: {
     method: 'POST',
     path: '/sites',
-    access: HR,
+    access: 'company.manage',
     status: 201,
     summary: 'Add a site',
     body: siteFields,
@@ -47,7 +47,7 @@ export const siteRoutes = defineRoutes({
   updateSite: {
     method: 'PUT',
     path: '/sites/:id',
-    access: HR,
+    access: 'company.manage',
     summary: 'Change a site. Earlier punches keep the centre and radius that they were judged by',
     params: idParams,
     body: siteFields,
@@ -56,7 +56,7 @@ export const siteRoutes = defineRoutes({
   deleteSite: {
     method: 'DELETE',
     path: '/sites/:id',
-    access: HR,
+    access: 'company.manage',
     summary: 'Archive a site',
     params: idParams,
   },

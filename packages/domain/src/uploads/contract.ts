@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams } from '../api/fields.ts';
-import { defineRoutes, ROLES } from '../api/route.ts';
+import { defineRoutes } from '../api/route.ts';
 
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
@@ -27,7 +27,7 @@ export const uploadRoutes = defineRoutes({
   createUpload: {
     method: 'POST',
     path: '/uploads',
-    access: ROLES,
+    access: 'uploads.use',
     status: 201,
     summary: 'Store a photo or a PDF of up to 10 MB. It is deleted unless a record names it within a day',
     body: 'file',
@@ -36,7 +36,7 @@ export const uploadRoutes = defineRoutes({
   getUpload: {
     method: 'GET',
     path: '/uploads/:id',
-    access: ROLES,
+    access: 'uploads.use',
     summary: 'A stored file, for its owner and HR',
     params: idParams,
     response: 'file',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { page, pageQuery } from '../../api/fields.ts';
-import { defineRoutes, HR } from '../../api/route.ts';
+import { defineRoutes } from '../../api/route.ts';
 import { dayRecord } from './day-records.ts';
 
 export const TODAY_FIGURES = ['present', 'late', 'notYetIn'] as const;
@@ -49,21 +49,21 @@ export const dashboardRoutes = defineRoutes({
   getTodaysAttendance: {
     method: 'GET',
     path: '/dashboard/today',
-    access: HR,
+    access: 'dashboard.read',
     summary: 'How many people are present, late and not yet in',
     response: todaysAttendance,
   },
   getRecentAttendance: {
     method: 'GET',
     path: '/dashboard/recent',
-    access: HR,
+    access: 'dashboard.read',
     summary: 'The figures of each of the last 14 days',
     response: recentAttendance,
   },
   listAttendance: {
     method: 'GET',
     path: '/dashboard/days',
-    access: HR,
+    access: 'dashboard.read',
     summary: "The days behind one of the dashboard's figures, latest first and then by name",
     query: attendanceQuery,
     response: page(attendanceEntry),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../../api/errors.ts';
 import { id, isoDate, page, periodInOrder } from '../../api/fields.ts';
-import { defineRoutes, STAFF } from '../../api/route.ts';
+import { defineRoutes } from '../../api/route.ts';
 import { PUNCH_FLAGS, PUNCH_METHODS } from '../../clock-in/contract.ts';
 import { DAY_STATUSES, MARK_KINDS } from '../compute-days.ts';
 import { justification } from './justifications.ts';
@@ -66,7 +66,7 @@ export const dayRecordRoutes = defineRoutes({
   listDays: {
     method: 'GET',
     path: '/days',
-    access: STAFF,
+    access: 'days.read',
     summary: `Day records in date order, for up to ${MAX_TIMELINE_DAYS} days (this month by default): the caller's own, or anyone's for HR`,
     query: dayQuery,
     response: page(dayRecord),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../../api/errors.ts';
 import { id, idParams, isoDate, line, page } from '../../api/fields.ts';
-import { defineRoutes, HR } from '../../api/route.ts';
+import { defineRoutes } from '../../api/route.ts';
 
 const holiday = z.object({
   /** Null for a national holiday. */
@@ -24,7 +24,7 @@ export const holidayRoutes = defineRoutes({
   listHolidays: {
     method: 'GET',
     path: '/holidays',
-    access: HR,
+    access: 'company.manage',
     summary: "The national holidays and the company's own in a year, this one by default",
     query: z.object({ year: z.coerce.number<number>().int().min(1900).max(2199).optional() }),
     response: page(holiday),
@@ -32,7 +32,7 @@ export const holidayRoutes = defineRoutes({
   createHoliday: {
     method: 'POST',
     path: '/holidays',
-    access: HR,
+    access: 'company.manage',
     status: 201,
     summary: 'Add a holiday for everyone, or for the people of some sites',
     body: newHoliday,
@@ -41,7 +41,7 @@ export const holidayRoutes = defineRoutes({
   deleteHoliday: {
     method: 'DELETE',
     path: '/holidays/:id',
-    access: HR,
+    access: 'company.manage',
     summary: "Delete one of the company's own holidays",
     params: idParams,
   },

@@ -11,7 +11,7 @@ import {
   paragraph,
   periodInOrder,
 } from '../../api/fields.ts';
-import { defineRoutes, HR, STAFF } from '../../api/route.ts';
+import { defineRoutes } from '../../api/route.ts';
 import { dayOfDate } from '../../time/calendar.ts';
 import { upload } from '../../uploads/contract.ts';
 import { JUSTIFICATION_REASONS, JUSTIFICATION_STATES } from '../approval.ts';
@@ -94,7 +94,7 @@ export const justificationRoutes = defineRoutes({
   listJustifications: {
     method: 'GET',
     path: '/justifications',
-    access: STAFF,
+    access: 'days.read',
     summary:
       "Justifications, latest first and pending ones oldest first: the caller's own, or anyone's for HR",
     query: justificationQuery,
@@ -103,14 +103,14 @@ export const justificationRoutes = defineRoutes({
   countPendingJustifications: {
     method: 'GET',
     path: '/justifications/pending-count',
-    access: HR,
+    access: 'justifications.decide',
     summary: "How many justifications wait for the caller's decision",
     response: z.object({ count: z.number() }),
   },
   createJustification: {
     method: 'POST',
     path: '/justifications',
-    access: STAFF,
+    access: 'justifications.submit',
     status: 201,
     summary: 'Justify a day or a range of dates. Sending a pending one again changes nothing',
     body: newJustification,
@@ -119,7 +119,7 @@ export const justificationRoutes = defineRoutes({
   approveJustification: {
     method: 'POST',
     path: '/justifications/:id/approve',
-    access: HR,
+    access: 'justifications.decide',
     summary: 'Approve a pending justification, which makes its working days justified',
     params: idParams,
     body: approvalFields,
@@ -128,7 +128,7 @@ export const justificationRoutes = defineRoutes({
   rejectJustification: {
     method: 'POST',
     path: '/justifications/:id/reject',
-    access: HR,
+    access: 'justifications.decide',
     summary: 'Reject a pending justification, with a comment that says why',
     params: idParams,
     body: rejectionFields,

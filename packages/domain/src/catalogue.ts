@@ -1,17 +1,17 @@
-import { accountErrors, accountRoutes } from '../accounts/contract.ts';
-import { clockInErrors, faceRoutes, punchRoutes } from '../clock-in/contract.ts';
-import { dayErrors, dayRoutes } from '../days/contract.ts';
-import { documentErrors, documentRoutes } from '../documents/contract.ts';
-import type { Language } from '../language.ts';
-import { legalFileErrors, legalFileRoutes } from '../legal-files/contract.ts';
-import { peopleErrors, peopleRoutes } from '../people/contract.ts';
-import { profileErrors, profileRoutes } from '../profiles/contract.ts';
-import { qrErrors, qrRoutes } from '../qr/contract.ts';
-import { reviewRoutes } from '../review/contract.ts';
-import { scheduleErrors, scheduleRoutes } from '../schedules/contract.ts';
-import { siteErrors, siteRoutes } from '../sites/contract.ts';
-import { uploadErrors, uploadRoutes } from '../uploads/contract.ts';
-import { commonErrors } from './errors.ts';
+import { accountErrors, accountRoutes } from './accounts/contract.ts';
+import { commonErrors } from './api/errors.ts';
+import { clockInErrors, faceRoutes, punchRoutes } from './clock-in/contract.ts';
+import { dayErrors, dayRoutes } from './days/contract.ts';
+import { documentErrors, documentRoutes } from './documents/contract.ts';
+import type { Language } from './language.ts';
+import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
+import { peopleErrors, peopleRoutes } from './people/contract.ts';
+import { profileErrors, profileRoutes } from './profiles/contract.ts';
+import { qrErrors, qrRoutes } from './qr/contract.ts';
+import { reviewRoutes } from './review/contract.ts';
+import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
+import { siteErrors, siteRoutes } from './sites/contract.ts';
+import { uploadErrors, uploadRoutes } from './uploads/contract.ts';
 
 /** Every route of the API. The server, its OpenAPI page and the apps' clients are all built from this. */
 export const routes = {

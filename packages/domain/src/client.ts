@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { type RouteName, routes } from './catalogue.ts';
-import type { Route } from './route.ts';
+import type { Route } from './api/route.ts';
 
 /** A file on the device: the browser's own object, or a phone's address for it. */
 export interface LocalFile {

@@ -1,0 +1,64 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AuditAction } from '@batente/domain';
+import { type Context, inTransaction } from '../context.ts';
+import { type AuditDetails, insertAuditEntries } from '../repositories/audit.ts';
+
+export interface Change {
+  action: AuditAction;
+  /** Whom it concerns. The log shows their current name, and erasing them empties the entry. */
+  personId?: string;
+  /** What names the record, such as a site's name or a date. Never a person's name. */
+  subject?: string;
+  before?: object | null;
+  after?: object | null;
+}
+
+export type RecordChange = (change: Change) => void;
+
+/** An actor, or a job with a null id. */
+export interface Author {
+  id: string | null;
+  companyId: string;
+}
+
+const BOOKKEEPING_FIELDS = new Set(['id', 'companyId', 'personId', 'createdAt', 'sortName', 'searchText']);
+
+function fieldsThatDiffer(side: Change['after'], otherSide: Change['after']): Record<string, unknown> | null {
+  if (!side) return null;
+  const other: Record<string, unknown> = { ...otherSide };
+  return Object.fromEntries(
+    Object.entries(side).filter(
+      ([field, value]) =>
+        !BOOKKEEPING_FIELDS.has(field) && !isDeepStrictEqual(value ?? null, other[field] ?? null),
+    ),
+  );
+}
+
+function toDetails({ action, personId, subject, before, after }: Change): AuditDetails {
+  return {
+    action,
+    personId: personId ?? null,
+    subject: subject ?? null,
+    before: fieldsThatDiffer(before, after),
+    after: fieldsThatDiffer(after, before),
+  };
+}
+
+/**
+ * The path of every change by HR or a supervisor: runs `work` in one transaction, and appends what it
+ * recorded to the audit log in the same one. A change to many people records once for each of them.
+ */
+export function audited<T>(
+  context: Context,
+  { id: authorId, companyId }: Author,
+  work: (context: Context, record: RecordChange) => Promise<T>,
+): Promise<T> {
+  return inTransaction(context, async (context) => {
+    const entries: AuditDetails[] = [];
+    const result = await work(context, (change) => entries.push(toDetails(change)));
+    if (entries.length > 0) {
+      await insertAuditEntries(context.db, { companyId, authorId, at: context.clock.now() }, entries);
+    }
+    return result;
+  });
+}
