@@ -2,7 +2,8 @@ import { formatCnpj as formatAnyCnpj } from '@brazilian-utils/brazilian-utils/fo
 import { isValidCnpj } from '@brazilian-utils/brazilian-utils/is-valid-cnpj';
 import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 import { isValidPis } from '@brazilian-utils/brazilian-utils/is-valid-pis';
-import { z } from 'zod';
+import type { z } from 'zod';
+import { boundedText } from './api/fields.ts';
 
 export { formatCpf } from '@brazilian-utils/brazilian-utils/format-cpf';
 export { formatPis } from '@brazilian-utils/brazilian-utils/format-pis';
@@ -11,8 +12,7 @@ export { formatPis } from '@brazilian-utils/brazilian-utils/format-pis';
 const WITH_LETTERS = { version: 2 } as const;
 
 function identifier(shape: RegExp, hasCheckDigits: (value: string) => boolean, error: string): z.ZodString {
-  return z
-    .string()
+  return boundedText(60)
     .overwrite((text) => text.replace(/[\s./\-\u2010-\u2015]/g, '').toUpperCase())
     .min(1)
     .refine((value) => shape.test(value) && hasCheckDigits(value), error);

@@ -16,14 +16,25 @@ export const idParams = z.object({ id });
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
 
+// Normalising takes quadratic time in a run of accents. Unicode's own limit for real text is 30.
+const TOO_MANY_ACCENTS = /\p{M}{31}/u;
+
+/** The start of every text field. Longer text is refused before any other check or change runs on it. */
+export function boundedText(maxLength: number): z.ZodString {
+  return z.string().max(maxLength, { abort: true });
+}
+
 /** Free text of several lines, possibly empty. */
 export function paragraph(maxLength: number): z.ZodString {
-  return z
-    .string()
+  // Spaces around the text and accents typed apart from their letters do not count toward its length.
+  return boundedText(2 * maxLength + 100)
+    .refine((text) => !UNSTORABLE.test(text) && !TOO_MANY_ACCENTS.test(text), {
+      error: 'invalid_text',
+      abort: true,
+    })
     .trim()
     .normalize()
-    .max(maxLength)
-    .refine((text) => !UNSTORABLE.test(text), 'invalid_text');
+    .max(maxLength);
 }
 
 /** One required line of text. */
@@ -45,13 +56,18 @@ export function clearable<Output>(
     .optional();
 }
 
-export const email = z.string().trim().toLowerCase().max(254).min(1).regex(z.regexes.email, 'invalid_email');
+export const email = boundedText(400)
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .min(1)
+  .regex(z.regexes.email, 'invalid_email');
 
 export const isoDate = z.iso
   .date('invalid_date')
   .refine((date) => date >= '1900' && date < '2200', 'invalid_date');
 
-export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid_time');
+export const clockTime = boundedText(20).regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid_time');
 
 /** A moment. The range is wide because a phone whose clock was reset still makes real punches. */
 export const instant = z.iso
@@ -59,10 +75,13 @@ export const instant = z.iso
   .refine((text) => text >= '1970' && text < '2200', 'invalid_date');
 
 export const pageQuery = z.object({
-  cursor: z.string().max(2000).optional(),
+  cursor: boundedText(2000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(500).default(50),
 });
 export type PageQuery = z.output<typeof pageQuery>;
+
+export const spreadsheetFormat = z.enum(['xlsx', 'csv']);
+export type SpreadsheetFormat = z.output<typeof spreadsheetFormat>;
 
 export interface Page<Item> {
   items: Item[];

@@ -1,6 +1,6 @@
 import { getStates } from '@brazilian-utils/brazilian-utils/get-states';
 import { z } from 'zod';
-import { clearable, line, paragraph } from '../api/fields.ts';
+import { boundedText, clearable, line, paragraph } from '../api/fields.ts';
 import { cpf } from '../identifiers.ts';
 import { personName } from '../people/contract.ts';
 import { readYearMonth } from './months.ts';
@@ -21,18 +21,16 @@ export const PROFILE_LIST_LIMITS = { experience: 30, skills: 40, languages: 12 }
 
 /** Text that may be spelled in several ways and is stored in one. */
 function spelled(read: (text: string) => string | null, error: string): z.ZodString {
-  return z
-    .string()
-    .max(40, { abort: true })
+  return boundedText(40)
     .refine((text) => read(text) !== null, { error, abort: true })
     .overwrite((text) => read(text) ?? text);
 }
 
 const yearMonth = clearable(spelled(readYearMonth, 'invalid_year_month'));
 
-/** Another program may say more about a job. Its fields are kept for it, though no screen shows them. */
-const otherJobField = z.union([z.string(), z.number(), z.boolean()]).nullish();
 const MAX_JOB_LENGTH = 4000;
+/** Another program may say more about a job. Its fields are kept for it, though no screen shows them. */
+const otherJobField = z.union([boundedText(MAX_JOB_LENGTH), z.number(), z.boolean()]).nullish();
 
 /** A job's shape without its rules: as it is read back, or while it is being typed. */
 export const uncheckedJob = z
@@ -85,8 +83,7 @@ export const profileFields = z.object({
   cpf: clearable(cpf),
   city: clearable(line(80)),
   stateCode: clearable(
-    z
-      .string()
+    boundedText(20)
       .trim()
       .toUpperCase()
       .refine((typed) => BRAZILIAN_STATES.some(({ code }) => code === typed)),

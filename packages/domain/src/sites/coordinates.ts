@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boundedText } from '../api/fields.ts';
 import { siteFields } from './contract.ts';
 import type { Coordinates } from './geofence.ts';
 
@@ -57,11 +58,9 @@ function placeInText(typed: string): Coordinates | null {
 const point = siteFields.pick({ lat: true, lng: true });
 
 /** A point as people type or paste it: decimal degrees, degrees with minutes and seconds, or a link to a map. */
-export const typedCoordinates = z
-  .string()
+export const typedCoordinates = boundedText(2000)
   .trim()
   .min(1)
-  .max(2000)
   .transform((text, context): Coordinates => {
     const isLink = /^geo:|\.[a-z]{2,}\//i.test(text);
     const place = isLink ? placeInLink(text) : placeInText(text);

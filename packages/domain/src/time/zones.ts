@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { boundedText } from '../api/fields.ts';
 import { DAY_MINUTES, dayOfDate, MINUTE_MS, minuteOf } from './calendar.ts';
 
 function canonicalZone(name: string): string | null {
@@ -9,8 +9,7 @@ function canonicalZone(name: string): string | null {
   }
 }
 
-export const timezone = z
-  .string()
+export const timezone = boundedText(100)
   .trim()
   .min(1)
   .refine((name) => /^[a-z]/i.test(name) && canonicalZone(name) !== null, 'invalid_timezone')
