@@ -9,6 +9,7 @@ import { DateTimeInput } from './DateTimeInput';
 import type { Mask } from './masks';
 import { Select } from './Select';
 import { Toggle } from './Toggle';
+import { parseWholeNumber } from './whole-number';
 
 // Each of these ties one input to one value of a form.
 
@@ -57,11 +58,7 @@ export function TextField<V extends FieldValues, O>({
   );
 }
 
-function numberIn(text: string): number | null {
-  return text.trim() === '' ? null : Number(text.replace(',', '.').replace('−', '-'));
-}
-
-/** Takes a decimal comma as well as a point. An empty field is null. */
+/** For a whole number, which may be typed as "1.000". An empty field is null. */
 export function NumberField<V extends FieldValues, O>({
   control,
   name,
@@ -72,9 +69,9 @@ export function NumberField<V extends FieldValues, O>({
 
   function type(text: string): void {
     setTyped(text);
-    onChange(numberIn(text));
+    onChange(parseWholeNumber(text));
   }
-  const text = Object.is(numberIn(typed), value) ? typed : String(value ?? '');
+  const text = Object.is(parseWholeNumber(typed), value) ? typed : String(value ?? '');
   return (
     <TextInput ref={focusRef} inputMode="numeric" value={text} onChangeText={type} error={error} {...input} />
   );
