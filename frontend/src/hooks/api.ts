@@ -9,6 +9,7 @@ import {
   routes,
 } from '@batente/domain';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -18,6 +19,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { usePersonRuntime } from '../runtime/contexts';
+import { writeOnce } from './double-tap';
 import { useMessages } from './messages';
 
 export type Query<Name extends RouteName> = UseQueryResult<RouteOutput<Name>>;
@@ -137,7 +139,7 @@ export function useApiMutation<Name extends RouteName>(
     });
 
   return useMutation({
-    mutationFn: (input) => callRoute(api, name, input),
+    mutationFn: (input) => writeOnce(api, hashKey([name, input]), () => callRoute(api, name, input)),
     onSuccess: refresh,
     onError(error) {
       const { status, fields } = error instanceof ApiError ? error : { status: 0, fields: undefined };
