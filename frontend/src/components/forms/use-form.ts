@@ -1,5 +1,6 @@
 import { ApiError } from '@batente/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -12,11 +13,14 @@ import type { z } from 'zod';
 
 export type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   submit(): Promise<void>;
+  /** The record as it was last read, which may be newer than what the form opened with. */
+  stored: Input;
 };
 
 /**
  * A form that is checked by the same schema as the server uses.
  * What the server refuses appears beside its field, and what was typed stays.
+ * An edit form whose values include the record's `revision` also shows a conflict with someone else's edit.
  */
 export function useForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
@@ -33,13 +37,20 @@ export function useForm<Input extends FieldValues, Output>(
     if (ours.length === 0) form.setError('root', { message: code });
   }
 
-  const submit = form.handleSubmit(async (values) => {
+  const checkAndSave = form.handleSubmit(async (values) => {
     try {
       await save(values);
     } catch (error) {
       showRefusal(error);
     }
   });
-  const { isSubmitting } = form.formState;
-  return { ...form, submit: async () => void (isSubmitting || (await submit())) };
+
+  // Not the form's own state, since the second tap of a double tap can come before the next render.
+  const submitting = useRef(false);
+  async function submit(): Promise<void> {
+    if (submitting.current) return;
+    submitting.current = true;
+    await checkAndSave().finally(() => (submitting.current = false));
+  }
+  return { ...form, submit, stored: defaultValues as Input };
 }

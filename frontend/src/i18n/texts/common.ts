@@ -33,6 +33,16 @@ export const common = defineTexts(
     darkMode: 'Dark mode',
     lightMode: 'Light mode',
     fixFields: 'Check the fields marked in red.',
+    conflict: {
+      title: 'This was changed while you were editing',
+      separate: 'The other edit touched different fields. Bring it into the form, check it and save again.',
+      overlapping:
+        'Both edits changed some of the same fields. Choose whose values those keep, then save again.',
+      merge: 'Bring in the changes',
+      useTheirs: 'Use the saved values',
+      keepMine: 'Keep my values',
+      merged: 'The form is up to date. Check it and save.',
+    },
     discard: {
       title: 'Discard your changes?',
       text: 'What you typed has not been saved.',
@@ -106,6 +116,17 @@ export const common = defineTexts(
     darkMode: 'Modo escuro',
     lightMode: 'Modo claro',
     fixFields: 'Confira os campos marcados em vermelho.',
+    conflict: {
+      title: 'Houve uma alteração enquanto você editava',
+      separate:
+        'A outra edição mexeu em campos diferentes. Traga-a para o formulário, confira e salve de novo.',
+      overlapping:
+        'As duas edições mexeram nos mesmos campos. Escolha quais valores ficam neles e salve de novo.',
+      merge: 'Trazer as alterações',
+      useTheirs: 'Usar os valores salvos',
+      keepMine: 'Manter meus valores',
+      merged: 'Formulário atualizado. Confira e salve.',
+    },
     discard: {
       title: 'Descartar as alterações?',
       text: 'O que você digitou não foi salvo.',

@@ -59,6 +59,11 @@ export const commonErrors = defineErrors({
     pt: 'Esta conta foi desativada. Procure o RH.',
   },
   not_found: { status: 404, en: 'This record was not found.', pt: 'Este registro não foi encontrado.' },
+  edit_conflict: {
+    status: 409,
+    en: 'This record was changed while you were editing it. Nothing was saved.',
+    pt: 'Este registro foi alterado enquanto você o editava. Nada foi salvo.',
+  },
   too_large: { status: 413, en: 'The request is too large.', pt: 'O envio é grande demais.' },
   server_error: {
     status: 500,
