@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { clearable, email, id, line } from '../api/fields.ts';
+import { boundedText, clearable, email, id, line } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import { cnpj } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
@@ -10,8 +10,7 @@ import { timezone } from '../time/zones.ts';
 export const codeRequest = z.object({ email, language: z.enum(LANGUAGES).optional() });
 
 export const codeAnswer = codeRequest.extend({
-  code: z
-    .string()
+  code: boundedText(40)
     .overwrite((text) => text.replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, 'code_shape'),
   companyId: id.optional(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, line, pageQuery, paragraph } from '../api/fields.ts';
+import { boundedText, id, line, pageQuery, paragraph } from '../api/fields.ts';
 import { ROLES } from '../api/permissions.ts';
 import { MAX_ADDRESS_LIST_LENGTH, SKIP_REASONS } from './address-list.ts';
 import { PROFILE_PARTS } from './completion.ts';
@@ -92,7 +92,7 @@ export type CandidatesQuery = z.output<typeof candidatesQuery>;
 export const candidateInvitations = z.object({
   position: line(100),
   /** One address or a pasted list, with or without names. */
-  addresses: z.string().trim().min(1).max(MAX_ADDRESS_LIST_LENGTH),
+  addresses: boundedText(MAX_ADDRESS_LIST_LENGTH).trim().min(1),
 });
 export type CandidateInvitations = z.output<typeof candidateInvitations>;
 

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { line, routes } from '@batente/domain';
+import { expect, test } from 'vitest';
+import { send } from '../support/client.ts';
+import { createCompany } from '../support/company.ts';
+import { type InputField, inputFieldsOf, withValueAt } from '../support/input-fields.ts';
+import type { AccessRows } from './access/rows.ts';
+import { useServer } from './use-server.ts';
+
+const server = await useServer();
+const tables = import.meta.glob(['./access/*.ts', '!./access/rows.ts'], { eager: true, import: 'rows' });
+const rows: AccessRows = Object.assign({}, ...Object.values(tables));
+
+/** Normalising has to swap every accent of the first half with every accent of the second. */
+const pileOfAccents = (half: number) => '\u0301'.repeat(half) + '\u0316'.repeat(half);
+
+const AWKWARD = {
+  'a NUL': 'a\u0000b',
+  'half a surrogate pair': 'a\ud800',
+  'only spaces': ' \t\n\u00a0',
+  'a pile of accents': `a${pileOfAccents(18)}`,
+  'signs of SQL and patterns': `'"\\%_(*[$1{`,
+  'markup and a second line': '=<b>\r\nBcc: a@b.test',
+  'other scripts': '\u202e李ﷺİß👩🏽‍🍳',
+  "an object's own key": 'constructor',
+  'a thousand letters': 'a'.repeat(1001),
+};
+// Node refuses an address of this size before any route sees it.
+const OVERSIZED_IN_A_BODY = {
+  'a megabyte of accents': pileOfAccents(200_000),
+  'a megabyte of dots and spaces': `${'a.'.repeat(200_000)}${' '.repeat(400_000)}!`,
+};
+
+function isBounded({ def }: InputField) {
+  const checks = def.checks?.map((check) => check._zod.def) ?? [];
+  if (def.type === 'array')
+    return checks.some(({ check }) => ['max_length', 'length_equals'].includes(check));
+  return Boolean(def.format) || (checks[0]?.check === 'max_length' && checks[0].abort === true);
+}
+
+test('every text starts with `boundedText`, `line` or `paragraph`, and every list has a `max`', () => {
+  const unbounded = Object.entries(routes).flatMap(([name, route]) =>
+    inputFieldsOf(route).flatMap((field) => (isBounded(field) ? [] : `${name}: ${field.path.join('.')}`)),
+  );
+  expect(unbounded).toEqual([]);
+});
+
+test('a name of half a million accents is refused for its length, with no token', async () => {
+  const body = { code: 'AAAAA-AAAAA', name: pileOfAccents(260_000) };
+  await expect(server.api.pairCompanion({ body })).rejects.toMatchObject({
+    status: 400,
+    fields: { name: 'too_long' },
+  });
+});
+
+test('accents typed apart from their letters, and spaces around the text, do not count', () => {
+  expect(line(4).parse(`   ${'ação'.normalize('NFD')}   `)).toBe('ação');
+});
+
+const routesWithText = Object.entries(routes).flatMap(([name, route]) => {
+  const paths = inputFieldsOf(route).flatMap(({ path, def }) => (def.type === 'string' ? [path] : []));
+  return paths.length > 0 ? [{ name, route, paths }] : [];
+});
+
+test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
+  const company = await createCompany(server);
+  const owner = await company.addEmployee();
+  const validInput = await rows[name]?.input?.({ ...company, server, owner });
+  const tokens = [company.hr.token(), owner.token(), server.context.tokens.forCompanion(randomUUID())];
+
+  /** As the first caller whom the route admits. */
+  async function statusOf(input: object, [token, ...others] = tokens) {
+    const response = await send(server.url, token, { route, ...input });
+    await response.arrayBuffer();
+    return [401, 403].includes(response.status) && others.length > 0
+      ? statusOf(input, others)
+      : response.status;
+  }
+
+  const failures = [];
+  for (const path of paths) {
+    for (const [kind, text] of Object.entries({
+      ...AWKWARD,
+      ...(path[0] === 'body' && OVERSIZED_IN_A_BODY),
+    })) {
+      const sendable = path[0] === 'body' ? text : text.toWellFormed();
+      const status = await statusOf(withValueAt(validInput, path, sendable));
+      if (status >= 500) failures.push(`${path.join('.')} with ${kind}: ${status}`);
+    }
+  }
+  expect(failures).toEqual([]);
+});
