@@ -1,7 +1,7 @@
 import type { Language, SpreadsheetFormat } from '@batente/domain';
 import { stringify } from 'csv-stringify/sync';
 import writeExcelFile, { type Cell as ExcelCell } from 'write-excel-file/node';
-import type { OutgoingFile } from '../http/controller.ts';
+import type { OutgoingFile } from '../files.ts';
 
 /** A string is always text, never a formula. A date is written as `{ date: '2026-12-07' }`. */
 export type Cell = string | number | { date: string } | null | undefined;
