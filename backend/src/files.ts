@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 
 export interface IncomingFile {
   name: string;
@@ -13,4 +13,9 @@ export interface OutgoingFile {
   name: string;
   contentType: string;
   content: Buffer | Readable;
+}
+
+/** Node's own `buffer()` goes through a Blob, which copies the file twice more. */
+export async function wholeFile(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+  return Buffer.concat(await Readable.from(chunks).toArray());
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
 import { DAY_MS, MAX_PHOTO_SIDE, routes } from '@batente/domain';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -97,6 +96,18 @@ describe('what is accepted', () => {
       413,
       'upload_too_many_pixels',
     ],
+    [
+      'an interlaced PNG of 20 megapixels, which would be held whole',
+      () => plainPhoto(5000, 4000).png({ progressive: true, compressionLevel: 1 }).toBuffer(),
+      413,
+      'upload_too_many_pixels',
+    ],
+    [
+      'a photo 20,000 pixels wide',
+      () => plainPhoto(20_000, 10).png().toBuffer(),
+      413,
+      'upload_too_many_pixels',
+    ],
   ])('%s is refused', async (_what, bytes, status, code) => {
     await expect(upload('foto.jpg', await bytes(), 'image/jpeg')).rejects.toMatchObject({ status, code });
   });
@@ -154,9 +165,7 @@ describe('claiming', () => {
     for (const other of [anas, used, own, { id: randomUUID() }]) {
       await expect(claim(rui, own, other)).rejects.toMatchObject({ code: 'upload_unavailable' });
     }
-    expect(await Readable.from(ownUploads(server.context, rui)).toArray()).toMatchObject([
-      { ...used, content: pdfBytes() },
-    ]);
+    expect(await ownUploads(server.context, rui)).toMatchObject([used]);
     await claim(rui, own);
     expect(await remaining([used, own])).toEqual([used, own]);
   });

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { connect } from 'node:net';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { fileOf } from './client.ts';
@@ -24,6 +25,33 @@ export function hugePhotoBytes() {
 
 export const uploadPdf = (member: Member, name = 'atestado.pdf') =>
   member.api.createUpload({ body: fileOf(name, pdfBytes()) });
+
+function rawRequest(serverUrl: string, token: string, firstLine: string, rest: string[]) {
+  const { hostname, port } = new URL(serverUrl);
+  const socket = connect(Number(port), hostname).on('error', () => {});
+  socket.write(
+    [`${firstLine} HTTP/1.1`, 'Host: batente', `Authorization: Bearer ${token}`, ...rest].join('\r\n'),
+  );
+  return socket;
+}
+
+/** Sends most of a 10 MB file and then goes silent. The caller destroys the socket. */
+export function stallUpload(serverUrl: string, token: string, sent: Buffer) {
+  const socket = rawRequest(serverUrl, token, 'POST /api/uploads', [
+    'Content-Type: multipart/form-data; boundary=edge',
+    `Content-Length: ${10 * MB}`,
+    '',
+    '--edge',
+    'Content-Disposition: form-data; name="file"; filename="a.pdf"',
+    '\r\n',
+  ]);
+  socket.write(sent);
+  return socket;
+}
+
+/** Asks for a file and never reads it. */
+export const stallDownload = (serverUrl: string, token: string, path: string) =>
+  rawRequest(serverUrl, token, `GET /api${path}`, ['\r\n']);
 
 /** Picks a file in the `UploadPicker` that is showing. */
 export async function chooseFile(page: Page, name: string, mimeType: string, buffer: Buffer) {

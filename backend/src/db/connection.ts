@@ -14,7 +14,7 @@ export function databaseOn(client: pg.Pool | pg.PoolClient): Database {
 export function connect(
   url: string,
   log: FastifyBaseLogger,
-  options?: Pick<pg.PoolConfig, 'max' | 'query_timeout'>,
+  options?: Pick<pg.PoolConfig, 'min' | 'max' | 'query_timeout'>,
 ): { db: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: url,

@@ -4,6 +4,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { OutgoingFile, ReceiveFile } from '../files.ts';
 
 const MULTIPART_FRAMING_BYTES = 16_384;
+// A transfer that stalls is cut, so that it does not keep its place from the next one.
+const MAX_SILENCE_MS = 60_000;
 
 /** React Native sends a file's name percent-encoded, and a browser as it is. */
 function asWritten(name: string): string {
@@ -19,6 +21,7 @@ export function fileReceiver(request: FastifyRequest): ReceiveFile {
     if (Number(request.headers['content-length']) > maxBytes + MULTIPART_FRAMING_BYTES) {
       throw new ApiError('too_large');
     }
+    request.socket.setTimeout(MAX_SILENCE_MS);
     // The parser cuts a file at its limit without an error, so it is allowed one byte more than we are.
     const part = await request.file({ limits: { fileSize: maxBytes + 1 } }).catch(() => undefined);
     if (!part) throw new ApiError('invalid_request', { file: 'required' });
@@ -41,6 +44,7 @@ export function fileReceiver(request: FastifyRequest): ReceiveFile {
 }
 
 export function sendFile(reply: FastifyReply, file: OutgoingFile): FastifyReply {
+  reply.raw.setTimeout(MAX_SILENCE_MS);
   return reply
     .type(file.contentType)
     .header('content-disposition', contentDisposition(file.name))

@@ -6,8 +6,11 @@ import { uploads } from '../db/schema/uploads.ts';
 
 export interface StoredUpload extends Upload {
   personId: string;
-  content: Buffer;
+  /** Read from the database piece by piece, as it is consumed. */
+  content: AsyncIterable<Buffer>;
 }
+
+const PIECE_BYTES = 512 * 1024;
 
 // PostgreSQL knows a value's length without reading it.
 const description = {
@@ -16,11 +19,18 @@ const description = {
   mimeType: uploads.mimeType,
   size: sql<number>`octet_length(${uploads.content})`,
 };
-const whole = { ...description, personId: uploads.personId, content: uploads.content };
+const withOwner = { ...description, personId: uploads.personId };
 const unclaimed = not(uploads.claimed);
 
 export async function insertUpload(db: Database, values: typeof uploads.$inferInsert): Promise<Upload> {
   return onlyRow(await db.insert(uploads).values(values).returning(description));
+}
+
+async function* piecesOf(db: Database, { id, size }: Upload): AsyncIterable<Buffer> {
+  for (let start = 0; start < size; start += PIECE_BYTES) {
+    const piece = sql<Buffer>`substr(${uploads.content}, ${start + 1}, ${PIECE_BYTES})`;
+    yield onlyRow(await db.select({ piece }).from(uploads).where(eq(uploads.id, id))).piece;
+  }
 }
 
 export async function findUpload(
@@ -29,25 +39,24 @@ export async function findUpload(
   id: string,
 ): Promise<StoredUpload | undefined> {
   const [row] = await db
-    .select(whole)
+    .select(withOwner)
     .from(uploads)
     .innerJoin(people, eq(people.id, uploads.personId))
     .where(and(eq(uploads.id, id), eq(people.companyId, companyId)));
-  return row;
+  return row && { ...row, content: piecesOf(db, row) };
 }
 
 export function findDescriptions(db: Database, ids: string[]): Promise<Upload[]> {
   return db.select(description).from(uploads).where(inArray(uploads.id, ids));
 }
 
-/** One at a time, since years of them would not fit in memory. */
-export async function* eachClaimedUpload(db: Database, personId: string): AsyncIterable<StoredUpload> {
-  const claimed = await db
-    .select({ id: uploads.id })
+export async function findClaimedUploads(db: Database, personId: string): Promise<StoredUpload[]> {
+  const rows = await db
+    .select(withOwner)
     .from(uploads)
     .where(and(eq(uploads.personId, personId), uploads.claimed))
     .orderBy(uploads.createdAt);
-  for (const { id } of claimed) yield* await db.select(whole).from(uploads).where(eq(uploads.id, id));
+  return rows.map((row) => ({ ...row, content: piecesOf(db, row) }));
 }
 
 /** Returns how many of them were the uploader's and still free. */
@@ -72,8 +81,13 @@ export async function keepNewestUnclaimed(db: Database, personId: string, count:
     .where(and(eq(uploads.personId, personId), unclaimed))
     .orderBy(desc(uploads.createdAt))
     .offset(count);
-  // Asked again, so that a file claimed while this statement waits for it is spared.
-  await db.delete(uploads).where(and(inArray(uploads.id, older), unclaimed));
+  // A file that is being claimed, or deleted by another upload, is skipped: waiting for it could deadlock.
+  const free = db
+    .select({ id: uploads.id })
+    .from(uploads)
+    .where(and(inArray(uploads.id, older), unclaimed))
+    .for('update', { skipLocked: true });
+  await db.delete(uploads).where(inArray(uploads.id, free));
 }
 
 export async function deleteUnclaimedBefore(db: Database, moment: Date): Promise<void> {

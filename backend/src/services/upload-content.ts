@@ -4,8 +4,20 @@ import sharp from 'sharp';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
-// A small file can unpack to gigabytes.
+// A small file can unpack to gigabytes. Most photos are read a band of lines at a time, but an interlaced PNG,
+// a progressive JPEG or a WebP is held whole, at up to 8 bytes a pixel.
 const MAX_PIXELS = 70_000_000;
+const MAX_PIXELS_HELD_WHOLE = 17_000_000;
+const MAX_SIDE = 16_384;
+const MAX_DRAWING_SECONDS = 10;
+
+// No photo is read twice, and the cache would keep the last ones' pixels.
+sharp.cache(false);
+
+function isTooLarge({ width, height, format, isProgressive }: sharp.Metadata): boolean {
+  const maxPixels = isProgressive || format === 'webp' ? MAX_PIXELS_HELD_WHOLE : MAX_PIXELS;
+  return width * height > maxPixels || Math.max(width, height) > MAX_SIDE;
+}
 
 function refuseAsDamaged(): never {
   throw new ApiError('upload_damaged');
@@ -14,13 +26,13 @@ function refuseAsDamaged(): never {
 /** Only the pixels are carried over, turned upright, so GPS and every other tag are left behind. */
 async function redrawn(bytes: Buffer): Promise<Buffer> {
   const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await photo.metadata().catch(refuseAsDamaged);
-  if (width * height > MAX_PIXELS) throw new ApiError('upload_too_many_pixels');
+  if (isTooLarge(await photo.metadata().catch(refuseAsDamaged))) throw new ApiError('upload_too_many_pixels');
   return photo
     .autoOrient()
     .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
+    .timeout({ seconds: MAX_DRAWING_SECONDS })
     .toBuffer()
     .catch(refuseAsDamaged);
 }

@@ -1,39 +1,45 @@
-import { buffer } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
 import { ApiError, DAY_MS, MAX_UPLOAD_BYTES, type Upload } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import type { OutgoingFile, ReceiveFile } from '../files.ts';
+import { type OutgoingFile, type ReceiveFile, wholeFile } from '../files.ts';
 import * as uploads from '../repositories/uploads.ts';
+import { createWorkLimit } from '../work-limit.ts';
 import { orNotFound, requireInScope } from './access.ts';
 import { fitForStorage } from './upload-content.ts';
 
 // The oldest gives way, so that abandoned forms never stop someone from sending a file.
 const MAX_UNCLAIMED_PER_PERSON = 12;
 
+// One at a time leaves the other cores, the thread pool and the database's disk to punches.
+const storing = createWorkLimit({ total: 1, perCaller: 1, maxWaitMs: 8000 });
+
 interface Owner {
   id: string;
 }
 
-export async function storeUpload(
+export function storeUpload(
   { db, clock }: Context,
   owner: Owner,
   name: string,
   bytes: Buffer,
 ): Promise<Upload> {
-  const file = await fitForStorage(name, bytes);
-  const stored = await uploads.insertUpload(db, { ...file, personId: owner.id, createdAt: clock.now() });
-  await uploads.keepNewestUnclaimed(db, owner.id, MAX_UNCLAIMED_PER_PERSON);
-  return stored;
+  return storing(owner.id, async () => {
+    const file = await fitForStorage(name, bytes);
+    const stored = await uploads.insertUpload(db, { ...file, personId: owner.id, createdAt: clock.now() });
+    await uploads.keepNewestUnclaimed(db, owner.id, MAX_UNCLAIMED_PER_PERSON);
+    return stored;
+  });
 }
 
 export async function receiveUpload(context: Context, actor: Actor, receive: ReceiveFile): Promise<Upload> {
   const { name, chunks } = await receive(MAX_UPLOAD_BYTES);
-  return storeUpload(context, actor, name, await buffer(chunks));
+  return storeUpload(context, actor, name, await wholeFile(chunks));
 }
 
 export async function readUpload({ db }: Context, actor: Actor, id: string): Promise<OutgoingFile> {
   const { personId, name, mimeType, content } = orNotFound(await uploads.findUpload(db, actor.companyId, id));
   requireInScope(actor, personId);
-  return { name, contentType: mimeType, content };
+  return { name, contentType: mimeType, content: Readable.from(content, { objectMode: false }) };
 }
 
 /**
@@ -59,8 +65,8 @@ export async function describeUploads({ db }: Context, ids: string[]): Promise<U
 }
 
 /** The files that a person's records hold, for their data download. */
-export function ownUploads({ db }: Context, owner: Owner): AsyncIterable<uploads.StoredUpload> {
-  return uploads.eachClaimedUpload(db, owner.id);
+export function ownUploads({ db }: Context, owner: Owner): Promise<uploads.StoredUpload[]> {
+  return uploads.findClaimedUploads(db, owner.id);
 }
 
 export function purgeUnclaimedUploads({ db, clock }: Context): Promise<void> {

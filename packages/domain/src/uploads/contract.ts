@@ -60,8 +60,13 @@ export const uploadErrors = defineErrors({
   },
   upload_too_many_pixels: {
     status: 413,
-    en: 'This photo has more than 70 megapixels. Send a smaller one.',
-    pt: 'Esta foto tem mais de 70 megapixels. Envie uma menor.',
+    en: 'This photo has too many pixels. Send a smaller one.',
+    pt: 'A resolução desta foto é alta demais. Envie uma menor.',
+  },
+  server_busy: {
+    status: 429,
+    en: 'The server is busy with other files. Try again in a moment.',
+    pt: 'O servidor está ocupado com outros arquivos. Tente de novo em instantes.',
   },
   upload_unavailable: {
     en: 'One of the files is no longer available. Remove it and attach it again.',
