@@ -29,6 +29,8 @@ export interface Context {
 /** An active person who has signed in, with or without a company. */
 export interface AccountHolder extends PersonRow {
   company: CompanyRow | null;
+  /** A team names them as its supervisor. */
+  supervises: boolean;
 }
 
 /** The active member of a company who is making a request. */

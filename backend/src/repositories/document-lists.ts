@@ -3,7 +3,6 @@ import {
   type DocumentCounts,
   type DocumentFilter,
   type DocumentRequest,
-  type DocumentScope,
   type DocumentsQuery,
   EXPIRY_WARNING_DAYS,
   foldForSearch,
@@ -19,6 +18,7 @@ import {
   documentRequests as requests,
 } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
+import { inScope, type Scope } from './scope.ts';
 
 /** Expiry is judged as documents are read, so every read says whose they are and what day it is there. */
 export interface CompanyDay {
@@ -80,19 +80,13 @@ async function matchesWords(db: Database, companyId: string, search = ''): Promi
 }
 
 /** A person's file holds everything. The company's list leaves out what there is no reason to chase. */
-async function inScope(
-  db: Database,
-  { companyId, today }: CompanyDay,
-  { personId, search }: DocumentScope,
-): Promise<SQL | undefined> {
+async function listed(db: Database, scope: Scope, today: string, search?: string): Promise<SQL | undefined> {
   const { submitted, accepted } = filtersOn(today);
   return and(
-    eq(requests.companyId, companyId),
-    eq(people.companyId, companyId),
-    personId
-      ? eq(people.id, personId)
-      : and(eq(people.active, true), or(not(requests.archived), submitted, accepted)),
-    await matchesWords(db, companyId, search),
+    eq(requests.companyId, scope.companyId),
+    inScope(scope, people.companyId, people.id),
+    scope.personIds ? undefined : and(eq(people.active, true), or(not(requests.archived), submitted, accepted)),
+    await matchesWords(db, scope.companyId, search),
   );
 }
 
@@ -143,7 +137,8 @@ export async function findRequest(
 
 export async function pageOfRequests(
   db: Database,
-  day: CompanyDay,
+  scope: Scope,
+  today: string,
   query: DocumentsQuery,
 ): Promise<Page<RequestRow>> {
   const byPerson = [people.sortName, people.id];
@@ -151,25 +146,26 @@ export async function pageOfRequests(
   // The same position in terms of people alone, which their index can jump to.
   const fromPerson = keyset([...byPerson, sql`${Number.MAX_SAFE_INTEGER}::bigint`], 'asc', query).after;
   const condition = and(
-    await inScope(db, day, query),
-    query.state && filtersOn(day.today)[query.state],
+    await listed(db, scope, today, query.search),
+    query.state && filtersOn(today)[query.state],
     fromPerson,
     paging.after,
   );
-  const rows = await selectRequests(db, day.today, condition, paging);
+  const rows = await selectRequests(db, today, condition, paging);
   return paging.toPage(rows, (row) => [row.sortName, row.personId, row.sequence]);
 }
 
 export async function countRequests(
   db: Database,
-  day: CompanyDay,
-  scope: DocumentScope,
+  scope: Scope,
+  today: string,
+  search?: string,
 ): Promise<DocumentCounts> {
   const groups = await db
-    .select({ ...statusOn(day.today), size: count() })
+    .select({ ...statusOn(today), size: count() })
     .from(requests)
     .innerJoin(people, eq(people.id, requests.personId))
-    .where(await inScope(db, day, scope))
+    .where(await listed(db, scope, today, search))
     .groupBy(sql`1, 2`);
 
   const counts = { all: 0, pending: 0, submitted: 0, accepted: 0, expired: 0, expiring: 0 };

@@ -1,21 +1,24 @@
 import { type Page, type PeopleQuery, STAFF } from '@batente/domain';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, type SQL } from 'drizzle-orm';
 import type { AccountHolder } from '../context.ts';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import { companies } from '../db/schema/companies.ts';
 import { people } from '../db/schema/people.ts';
+import { teams } from '../db/schema/teams.ts';
+import { supervisedBy } from './supervisors.ts';
 
 export type PersonRow = typeof people.$inferSelect;
 type PersonValues = typeof people.$inferInsert;
 
 async function selectAccountHolders(db: Database, condition: SQL | undefined): Promise<AccountHolder[]> {
+  const ownTeams = db.select({ id: teams.id }).from(teams).where(supervisedBy(people.companyId, people.id));
   const rows = await db
-    .select()
+    .select({ person: people, company: companies, supervises: exists(ownTeams).mapWith(Boolean) })
     .from(people)
     .leftJoin(companies, eq(companies.id, people.companyId))
     .where(condition);
-  return rows.map((row) => ({ ...row.people, company: row.companies }));
+  return rows.map(({ person, ...account }) => ({ ...person, ...account }));
 }
 
 export async function findAccountHolder(db: Database, id: string): Promise<AccountHolder | undefined> {

@@ -82,11 +82,11 @@ export function revokeCompanions(
   companyId: string,
   which: { id: string } | { siteId: string },
   now: Date,
-): Promise<{ id: string }[]> {
+): Promise<{ name: string }[]> {
   const chosen = 'id' in which ? eq(companions.id, which.id) : eq(companions.siteId, which.siteId);
   return db
     .update(companions)
     .set({ revokedAt: now })
     .where(and(eq(companions.companyId, companyId), chosen, notRevoked))
-    .returning({ id: companions.id });
+    .returning({ name: companions.name });
 }

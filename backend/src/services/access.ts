@@ -1,20 +1,33 @@
 import { ApiError, type Permission, reachOf, wallClock } from '@batente/domain';
 import type { AccountHolder, Actor, Context } from '../context.ts';
+import type { CompanyRow } from '../repositories/companies.ts';
 import { findPerson, type PersonRow } from '../repositories/people.ts';
 import { companyScope, covers, personScope, type Scope } from '../repositories/scope.ts';
+import { findSupervisedIds } from '../repositories/supervisors.ts';
+
+async function teamScope(
+  context: Context,
+  company: CompanyRow,
+  supervisorId: string,
+  permission: Permission,
+): Promise<Scope> {
+  const personIds = await findSupervisedIds(context.db, company.id, supervisorId, todayAt(context, company));
+  // A supervisor who is not in the team keeps what any employee may do with their own records.
+  if (reachOf(permission, 'employee') && !personIds.includes(supervisorId)) personIds.push(supervisorId);
+  return { companyId: company.id, personIds, reach: 'team' };
+}
 
 /** The caller with the scope that a permission gives them. Refuses one who does not have it. */
-export async function actorWith(
-  _context: Context,
-  holder: AccountHolder,
-  permission: Permission,
-): Promise<Actor> {
-  const reach = reachOf(permission, holder.role);
+export async function actorWith(context: Context, holder: AccountHolder, permission: Permission): Promise<Actor> {
+  const reach = reachOf(permission, holder.role, holder.supervises);
   if (!reach) throw new ApiError('forbidden');
   const { company } = holder;
   if (!company) throw new ApiError('company_missing');
-  const scope = reach === 'company' ? companyScope(company.id) : personScope(company.id, holder.id);
-  return { ...holder, companyId: company.id, company, scope };
+
+  const member = { ...holder, companyId: company.id, company };
+  if (reach === 'company') return { ...member, scope: companyScope(company.id) };
+  if (reach === 'self') return { ...member, scope: personScope(company.id, holder.id) };
+  return { ...member, scope: await teamScope(context, company, holder.id, permission) };
 }
 
 /** Queries are always limited to the caller's company, so another company's record is simply missing. */

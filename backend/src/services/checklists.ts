@@ -8,7 +8,7 @@ import {
   matchChecklistItems,
   type Page,
 } from '@batente/domain';
-import { type Actor, type Context, inTransaction } from '../context.ts';
+import type { Actor, Context } from '../context.ts';
 import { documentsRequestedLetter } from '../mail/letters/documents.ts';
 import { queueLetters } from '../mail/outbox.ts';
 import {
@@ -24,7 +24,8 @@ import {
   updateChecklist,
 } from '../repositories/checklists.ts';
 import { closeRequests, openRequests } from '../repositories/document-requests.ts';
-import { orNotFound } from './access.ts';
+import { orNotFound, visiblePerson } from './access.ts';
+import { audited, type RecordChange } from './audit.ts';
 
 export async function listChecklists(context: Context, actor: Actor): Promise<Page<Checklist>> {
   return { items: await findChecklists(context.db, actor.companyId), nextCursor: null };
@@ -48,11 +49,11 @@ function changingChecklist<T>(
   context: Context,
   actor: Actor,
   id: string,
-  change: (context: Context) => Promise<T>,
+  change: (context: Context, record: RecordChange, checklist: Checklist) => Promise<T>,
 ): Promise<T> {
-  return inTransaction(context, async (context) => {
+  return audited(context, actor, async (context, record) => {
     orNotFound((await lockChecklists(context.db, actor.companyId, id))[0]);
-    return change(context);
+    return change(context, record, await readChecklist(context, actor, id));
   });
 }
 
@@ -76,9 +77,10 @@ export function addChecklist(
   actor: Actor,
   { name, items }: ChecklistFields,
 ): Promise<Checklist> {
-  return inTransaction(context, async (context) => {
+  return audited(context, actor, async (context, record) => {
     const id = await insertChecklist(context.db, actor.companyId, name);
     await replaceItems(context.db, id, matchChecklistItems(items, []));
+    record({ action: 'checklist.created', subject: name, after: { items } });
     return readChecklist(context, actor, id);
   });
 }
@@ -89,18 +91,26 @@ export function changeChecklist(
   id: string,
   { name, items }: ChecklistFields,
 ): Promise<Checklist> {
-  return changingChecklist(context, actor, id, async (context) => {
+  return changingChecklist(context, actor, id, async (context, record, before) => {
     const { db } = context;
     await updateChecklist(db, id, { name });
     await replaceItems(db, id, matchChecklistItems(items, await findItems(db, [id])));
     await closeRequests(db, actor.companyId, id);
     await askForDocuments(context, actor, id);
-    return readChecklist(context, actor, id);
+    const after = await readChecklist(context, actor, id);
+    record({
+      action: 'checklist.changed',
+      subject: name,
+      before: { name: before.name, items: before.items },
+      after: { name, items: after.items },
+    });
+    return after;
   });
 }
 
 export function archiveChecklist(context: Context, actor: Actor, id: string): Promise<void> {
-  return changingChecklist(context, actor, id, async ({ db }) => {
+  return changingChecklist(context, actor, id, async ({ db }, record, { name, items }) => {
+    record({ action: 'checklist.deleted', subject: name, before: { items } });
     await updateChecklist(db, id, { archived: true });
     await replaceItems(db, id, []);
     await closeRequests(db, actor.companyId, id);
@@ -113,12 +123,13 @@ export function assignChecklist(
   id: string,
   assignment: ChecklistAssignment,
 ): Promise<{ added: number }> {
-  return changingChecklist(context, actor, id, async (context) => {
+  return changingChecklist(context, actor, id, async (context, record, { name }) => {
     const chosen = new Set(await findAssignable(context.db, actor.companyId, assignment));
     if (!assignment.personIds.every((personId) => chosen.has(personId)))
       throw new ApiError('unknown_assignee');
     const added = await insertAssignments(context.db, id, [...chosen]);
     await askForDocuments(context, actor, id, added);
+    for (const personId of added) record({ action: 'checklist.assigned', personId, subject: name });
     return { added: added.length };
   });
 }
@@ -129,7 +140,10 @@ export function unassignChecklist(
   id: string,
   personId: string,
 ): Promise<void> {
-  return changingChecklist(context, actor, id, async ({ db }) => {
+  return changingChecklist(context, actor, id, async (context, record, { name }) => {
+    const { db } = context;
+    await visiblePerson(context, actor, personId);
+    record({ action: 'checklist.unassigned', personId, subject: name });
     await deleteAssignment(db, id, personId);
     await closeRequests(db, actor.companyId, id, personId);
   });

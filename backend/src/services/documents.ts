@@ -14,7 +14,7 @@ import {
   routes,
   routeUrl,
 } from '@batente/domain';
-import { type Actor, type Context, inTransaction } from '../context.ts';
+import type { Actor, Context } from '../context.ts';
 import { documentRejectedLetter } from '../mail/letters/documents.ts';
 import { queueLetters } from '../mail/outbox.ts';
 import {
@@ -31,7 +31,9 @@ import {
   saveDecision,
   saveStanding,
 } from '../repositories/document-requests.ts';
-import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
+import { personScope } from '../repositories/scope.ts';
+import { narrowScope, orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
+import { audited, type Change, type RecordChange } from './audit.ts';
 import { claimUploads, describeUploads } from './uploads.ts';
 
 const dayOf = (context: Context, { companyId, company }: Actor): CompanyDay => ({
@@ -64,32 +66,23 @@ async function withFiles(context: Context, { today }: CompanyDay, row: RequestRo
   return { ...toRequest(row), files };
 }
 
-async function whoseDocuments(
-  context: Context,
-  actor: Actor,
-  { personId }: DocumentScope,
-): Promise<string | undefined> {
-  if (personId) return (await visiblePerson(context, actor, personId)).id;
-  return actor.role === 'hr' ? undefined : actor.id;
-}
-
 export async function listDocuments(
   context: Context,
   actor: Actor,
   query: DocumentsQuery,
 ): Promise<Page<DocumentRequest>> {
-  const personId = await whoseDocuments(context, actor, query);
-  const page = await pageOfRequests(context.db, dayOf(context, actor), { ...query, personId });
+  const scope = await narrowScope(context, actor, query.personId);
+  const page = await pageOfRequests(context.db, scope, todayAt(context, actor.company), query);
   return { ...page, items: page.items.map(toRequest) };
 }
 
 export async function countDocuments(
   context: Context,
   actor: Actor,
-  scope: DocumentScope,
+  query: DocumentScope,
 ): Promise<DocumentCounts> {
-  const personId = await whoseDocuments(context, actor, scope);
-  return countRequests(context.db, dayOf(context, actor), { ...scope, personId });
+  const scope = await narrowScope(context, actor, query.personId);
+  return countRequests(context.db, scope, todayAt(context, actor.company), query.search);
 }
 
 export async function readDocument(context: Context, actor: Actor, id: string): Promise<DocumentDetail> {
@@ -102,7 +95,7 @@ export async function readDocument(context: Context, actor: Actor, id: string): 
 /** Everything that was asked of a person and that they sent, for their data download. */
 export async function ownDocuments(context: Context, person: Actor): Promise<DocumentDetail[]> {
   const day = dayOf(context, person);
-  const { items } = await pageOfRequests(context.db, day, { personId: person.id, limit: 100_000 });
+  const { items } = await pageOfRequests(context.db, personScope(person.companyId, person.id), day.today, { limit: 100_000 });
   const documents = [];
   for (const request of items) documents.push(await withFiles(context, day, request));
   return documents;
@@ -113,12 +106,12 @@ function changingFiles(
   context: Context,
   actor: Actor,
   id: string,
-  change: (context: Context, request: RequestRow, today: string) => Promise<void>,
+  change: (context: Context, request: RequestRow, today: string, record: RecordChange) => Promise<void>,
 ): Promise<DocumentDetail> {
   const day = dayOf(context, actor);
-  return inTransaction(context, async (context) => {
+  return audited(context, actor, async (context, record) => {
     await lockRequest(context.db, actor.companyId, id);
-    await change(context, orNotFound(await findRequest(context.db, day, id)), day.today);
+    await change(context, orNotFound(await findRequest(context.db, day, id)), day.today, record);
     await saveStanding(context.db, id, documentStanding(await findFiles(context.db, id), day.today));
     return readDocument(context, actor, id);
   });
@@ -152,18 +145,20 @@ export function submitDocument(
 async function decide(
   { db, clock }: Context,
   reviewer: Actor,
-  { state, uploadId }: RequestRow,
+  { state, uploadId, personId, docType }: RequestRow,
   reviewedId: string | undefined,
   comment: string | null,
-): Promise<void> {
+): Promise<Change> {
   if (state !== 'submitted' || !uploadId || (reviewedId && reviewedId !== uploadId))
     throw new ApiError('document_not_submitted');
+  const decision = comment === null ? 'accepted' : 'rejected';
   await saveDecision(db, uploadId, {
-    state: comment === null ? 'accepted' : 'rejected',
+    state: decision,
     comment,
     reviewerId: reviewer.id,
     reviewedAt: clock.now(),
   });
+  return { action: `document.${decision}`, personId, subject: docType, after: { comment } };
 }
 
 export function acceptDocument(
@@ -172,10 +167,10 @@ export function acceptDocument(
   id: string,
   reviewedId?: string,
 ): Promise<DocumentDetail> {
-  return changingFiles(context, actor, id, async (context, request, today) => {
+  return changingFiles(context, actor, id, async (context, request, today, record) => {
     if (request.state === 'submitted' && hasExpired(request.expiresOn, today))
       throw new ApiError('renewal_expired');
-    await decide(context, actor, request, reviewedId, null);
+    record(await decide(context, actor, request, reviewedId, null));
   });
 }
 
@@ -186,8 +181,8 @@ export function rejectDocument(
   comment: string,
   reviewedId?: string,
 ): Promise<DocumentDetail> {
-  return changingFiles(context, actor, id, async (context, request) => {
-    await decide(context, actor, request, reviewedId, comment);
+  return changingFiles(context, actor, id, async (context, request, _today, record) => {
+    record(await decide(context, actor, request, reviewedId, comment));
     const { email, language, active, notifyEmail } = await visiblePerson(context, actor, request.personId);
     if (!email || !active || !notifyEmail) return;
     await queueLetters(context, [

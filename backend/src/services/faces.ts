@@ -22,6 +22,7 @@ import {
 } from '../repositories/faces.ts';
 import { findActiveHr, lockPerson, type PersonRow, updatePerson } from '../repositories/people.ts';
 import { orNotFound, visiblePerson } from './access.ts';
+import { audited } from './audit.ts';
 
 export function faceGateOf(person: PersonRow): FaceGate {
   return { mismatches: person.faceMismatches, blockedUntil: person.faceBlockedUntil?.toISOString() ?? null };
@@ -35,9 +36,9 @@ export async function enrollFace(
 ): Promise<{ enrolledAt: string }> {
   await visiblePerson(context, actor, personId);
   const now = context.clock.now();
-  await inTransaction(context, async ({ db, vault }) => {
+  await audited(context, actor, async ({ db, vault }, record) => {
     const person = await lockPerson(db, personId);
-    if (actor.role !== 'hr' && !person.selfEnrollmentAllowed) throw new ApiError('enrollment_not_allowed');
+    if (actor.scope.reach === 'self' && !person.selfEnrollmentAllowed) throw new ApiError('enrollment_not_allowed');
     if (!person.active || !canClockIn(person)) throw new ApiError('cannot_clock_in');
     const encryptedVector = vault.encrypt(vector);
     await putTemplate(db, {
@@ -49,6 +50,7 @@ export async function enrollFace(
     });
     // The mismatches were against the template that this one replaces.
     await endBlocks(db, personId, now);
+    record({ action: 'face.created', personId });
   });
   return { enrolledAt: now.toISOString() };
 }
@@ -70,12 +72,18 @@ export async function readFaceTemplate(
 
 export async function eraseFace(context: Context, actor: Actor, personId: string): Promise<void> {
   await visiblePerson(context, actor, personId);
-  await inTransaction(context, ({ db }) => deleteTemplate(db, personId));
+  await audited(context, actor, async ({ db }, record) => {
+ await deleteTemplate(db, personId);
+ record({ action: 'face.erased', personId });
+});
 }
 
 export async function unblockFace(context: Context, actor: Actor, personId: string): Promise<void> {
   await visiblePerson(context, actor, personId);
-  await inTransaction(context, ({ db, clock }) => endBlocks(db, personId, clock.now()));
+  await audited(context, actor, async ({ db, clock }, record) => {
+ await endBlocks(db, personId, clock.now());
+ record({ action: 'face.unblocked', personId });
+});
 }
 
 async function tellHrOfBlock(context: Context, actor: Actor): Promise<void> {

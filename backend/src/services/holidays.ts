@@ -13,6 +13,7 @@ import type { Database } from '../db/connection.ts';
 import { deleteHoliday, findHolidays, insertHoliday } from '../repositories/holidays.ts';
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, todayAt } from './access.ts';
+import { audited } from './audit.ts';
 
 /** The national holidays of a period, then the company's own, which have an id. */
 export async function loadHolidays(
@@ -47,18 +48,20 @@ export async function listHolidays(
   return { items, nextCursor: null };
 }
 
-export async function addHoliday(
-  { db }: Context,
-  { companyId }: Actor,
-  fields: NewHoliday,
-): Promise<Holiday> {
-  const sites = await findSites(db, companyId);
-  const siteIds = sites.map(({ id }) => id).filter((id) => fields.siteIds.includes(id));
-  if (siteIds.length < new Set(fields.siteIds).size) throw new ApiError('unknown_site');
-  const everySite = siteIds.length === 0 || siteIds.length === sites.length;
-  return insertHoliday(db, { ...fields, companyId, siteIds, everySite });
+export function addHoliday(context: Context, actor: Actor, fields: NewHoliday): Promise<Holiday> {
+  return audited(context, actor, async ({ db }, record) => {
+    const sites = await findSites(db, actor.companyId);
+    const siteIds = sites.map(({ id }) => id).filter((id) => fields.siteIds.includes(id));
+    if (siteIds.length < new Set(fields.siteIds).size) throw new ApiError('unknown_site');
+    const everySite = siteIds.length === 0 || siteIds.length === sites.length;
+    record({ action: 'holiday.created', subject: fields.name, after: { date: fields.date, siteIds } });
+    return insertHoliday(db, { ...fields, companyId: actor.companyId, siteIds, everySite });
+  });
 }
 
-export async function removeHoliday({ db }: Context, actor: Actor, id: string): Promise<void> {
-  orNotFound(await deleteHoliday(db, actor.companyId, id));
+export function removeHoliday(context: Context, actor: Actor, id: string): Promise<void> {
+  return audited(context, actor, async ({ db }, record) => {
+    const { name, date, siteIds } = orNotFound(await deleteHoliday(db, actor.companyId, id));
+    record({ action: 'holiday.deleted', subject: name, before: { date, siteIds } });
+  });
 }

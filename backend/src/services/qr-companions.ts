@@ -22,18 +22,21 @@ import {
 } from '../repositories/qr-companions.ts';
 import { holdSite } from '../repositories/sites.ts';
 import { orNotFound } from './access.ts';
+import { audited } from './audit.ts';
 
 export async function offerPairing(
   context: Context,
-  { companyId }: Actor,
+  actor: Actor,
   siteId: string,
 ): Promise<PairingOffer> {
+  const { companyId } = actor;
   const now = context.clock.now();
   const code = newPairingCode((limit) => randomInt(limit));
   const expiresAt = new Date(now.getTime() + PAIRING_MINUTES * MINUTE_MS);
   await deleteExpiredOffers(context.db, now);
-  const offer = await inTransaction(context, async ({ db, vault }) => {
-    orNotFound(await holdSite(db, companyId, siteId));
+  const offer = await audited(context, actor, async ({ db, vault }, record) => {
+    const site = orNotFound(await holdSite(db, companyId, siteId));
+    record({ action: 'pairing_code.issued', subject: site.name });
     return insertOffer(db, { companyId, siteId, codeDigest: vault.digest(code), expiresAt });
   });
   return {
@@ -63,9 +66,11 @@ export async function listCompanions({ db, clock }: Context, actor: Actor): Prom
   return { items, nextCursor: null };
 }
 
-export async function revokeCompanion({ db, clock }: Context, actor: Actor, id: string): Promise<void> {
-  const [revoked] = await revokeCompanions(db, actor.companyId, { id }, clock.now());
-  orNotFound(revoked);
+export function revokeCompanion(context: Context, actor: Actor, id: string): Promise<void> {
+  return audited(context, actor, async ({ db, clock }, record) => {
+    const [revoked] = await revokeCompanions(db, actor.companyId, { id }, clock.now());
+    record({ action: 'companion.revoked', subject: orNotFound(revoked).name });
+  });
 }
 
 export async function endCompanionsOfSite(

@@ -20,6 +20,7 @@ import {
 } from '../../repositories/imports.ts';
 import { pageOfPeople } from '../../repositories/people.ts';
 import { orNotFound } from '../access.ts';
+import { audited } from '../audit.ts';
 import { tryToWorkOn } from './import-work.ts';
 import { storeUpload } from './pieces.ts';
 
@@ -97,7 +98,13 @@ export async function previewImport(
 /** The file is read again, so whatever was imported since its preview is skipped rather than doubled. */
 export async function commitImport(context: Context, actor: Actor, id: string): Promise<ImportJob> {
   const job = orNotFound(await findImport(context.db, actor.companyId, id));
-  await moveImport(context.db, id, ['reading', 'preview'], { state: 'committing' });
+  if (job.state === 'reading' || job.state === 'preview') {
+    await audited(context, actor, async ({ db }, record) => {
+      await moveImport(db, id, ['reading', 'preview'], { state: 'committing' });
+      const { from, to } = job.totals;
+      record({ action: 'clock_file.imported', subject: job.fileName, after: { from, to } });
+    });
+  }
   if (job.state !== 'committed' && job.state !== 'failed') await workPatiently(context, job);
   const result = await readImport(context, actor, id);
   if (result.state === 'failed') throw new ApiError('import_failed');
