@@ -31,7 +31,9 @@ function smallTargets() {
   ]
     .filter((control) => {
       const { width, height } = control.getBoundingClientRect();
-      return width > 0 && Math.min(width, height) < 43.5;
+      // A table's rows are lower where the only pointer is a mouse.
+      const least = control.closest('[role=row]') ? 35.5 : 43.5;
+      return width > 0 && Math.min(width, height) < least;
     })
     .map((control) => `Under 44 px: ${control.ariaLabel ?? control.textContent}`);
 }

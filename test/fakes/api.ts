@@ -127,7 +127,12 @@ export function createFakeServer() {
       if (!person || body.code !== FAKE_CODE) throw new ApiError('code_wrong');
       return { token: tokenOf(person), person };
     },
-    getAccount: ({ caller }) => ({ person: caller, company, serverTime: new Date().toISOString() }),
+    getAccount: ({ caller }) => ({
+      person: caller,
+      company,
+      supervises: false,
+      serverTime: new Date().toISOString(),
+    }),
     listPeople: ({ query }) => pageOf(people.filter(({ role }) => !query.role || role === query.role)),
     getPerson: ({ params }) => people.find(({ id }) => id === params.id),
     createPerson: ({ body }) => people[people.push(personWith(body)) - 1],

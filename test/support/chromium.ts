@@ -98,8 +98,10 @@ export async function signIn(
 
 export async function openFromDrawer(page: Page, item: string) {
   if (page.viewportSize()!.width < 768) await button(page, /^(Open menu|Abrir menu)$/).click();
-  await page
-    .getByRole('navigation')
-    .getByRole('link', { name: new RegExp(`^${item}( \\d+\\+?)?$`) })
-    .click();
+  const drawer = page.getByRole('navigation');
+  const link = drawer.getByRole('link', { name: new RegExp(`^${item}( \\d+\\+?)?$`) });
+  const foldedGroup = drawer.locator('[aria-expanded=false]').first();
+  await drawer.waitFor();
+  while (!(await link.isVisible()) && (await foldedGroup.isVisible())) await foldedGroup.click();
+  await link.click();
 }

@@ -11,6 +11,7 @@ import { qrController } from './qr.ts';
 import { reviewController } from './review.ts';
 import { scheduleController } from './schedules.ts';
 import { siteController } from './sites.ts';
+import { tableController } from './tables.ts';
 import { uploadController } from './uploads.ts';
 
 export const controllers: Controller<typeof routes> = {
@@ -24,6 +25,7 @@ export const controllers: Controller<typeof routes> = {
   ...profileController,
   ...dayController,
   ...uploadController,
+  ...tableController,
   ...documentController,
   ...legalFileController,
 };

@@ -18,6 +18,7 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
     method: route.method,
     url: `/api${route.path}`,
     schema: schemaOf(name),
+    bodyLimit: route.maxBodyBytes,
     // Access comes first: a stranger's body is never read.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');

@@ -85,7 +85,9 @@ async function listed(db: Database, scope: Scope, today: string, search?: string
   return and(
     eq(requests.companyId, scope.companyId),
     inScope(scope, people.companyId, people.id),
-    scope.personIds ? undefined : and(eq(people.active, true), or(not(requests.archived), submitted, accepted)),
+    scope.personIds
+      ? undefined
+      : and(eq(people.active, true), or(not(requests.archived), submitted, accepted)),
     await matchesWords(db, scope.companyId, search),
   );
 }

@@ -18,7 +18,11 @@ async function teamScope(
 }
 
 /** The caller with the scope that a permission gives them. Refuses one who does not have it. */
-export async function actorWith(context: Context, holder: AccountHolder, permission: Permission): Promise<Actor> {
+export async function actorWith(
+  context: Context,
+  holder: AccountHolder,
+  permission: Permission,
+): Promise<Actor> {
   const reach = reachOf(permission, holder.role, holder.supervises);
   if (!reach) throw new ApiError('forbidden');
   const { company } = holder;

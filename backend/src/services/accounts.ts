@@ -21,7 +21,12 @@ export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
 }
 
 export function accountOf(context: Context, holder: AccountHolder): Account {
-  return { person: toPerson(holder), company: holder.company, serverTime: context.clock.now().toISOString() };
+  return {
+    person: toPerson(holder),
+    company: holder.company,
+    supervises: holder.supervises,
+    serverTime: context.clock.now().toISOString(),
+  };
 }
 
 export async function changePreferences(

@@ -95,7 +95,9 @@ export async function readDocument(context: Context, actor: Actor, id: string): 
 /** Everything that was asked of a person and that they sent, for their data download. */
 export async function ownDocuments(context: Context, person: Actor): Promise<DocumentDetail[]> {
   const day = dayOf(context, person);
-  const { items } = await pageOfRequests(context.db, personScope(person.companyId, person.id), day.today, { limit: 100_000 });
+  const { items } = await pageOfRequests(context.db, personScope(person.companyId, person.id), day.today, {
+    limit: 100_000,
+  });
   const documents = [];
   for (const request of items) documents.push(await withFiles(context, day, request));
   return documents;

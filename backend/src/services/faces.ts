@@ -38,7 +38,8 @@ export async function enrollFace(
   const now = context.clock.now();
   await audited(context, actor, async ({ db, vault }, record) => {
     const person = await lockPerson(db, personId);
-    if (actor.scope.reach === 'self' && !person.selfEnrollmentAllowed) throw new ApiError('enrollment_not_allowed');
+    if (actor.scope.reach === 'self' && !person.selfEnrollmentAllowed)
+      throw new ApiError('enrollment_not_allowed');
     if (!person.active || !canClockIn(person)) throw new ApiError('cannot_clock_in');
     const encryptedVector = vault.encrypt(vector);
     await putTemplate(db, {
@@ -73,17 +74,17 @@ export async function readFaceTemplate(
 export async function eraseFace(context: Context, actor: Actor, personId: string): Promise<void> {
   await visiblePerson(context, actor, personId);
   await audited(context, actor, async ({ db }, record) => {
- await deleteTemplate(db, personId);
- record({ action: 'face.erased', personId });
-});
+    await deleteTemplate(db, personId);
+    record({ action: 'face.erased', personId });
+  });
 }
 
 export async function unblockFace(context: Context, actor: Actor, personId: string): Promise<void> {
   await visiblePerson(context, actor, personId);
   await audited(context, actor, async ({ db, clock }, record) => {
- await endBlocks(db, personId, clock.now());
- record({ action: 'face.unblocked', personId });
-});
+    await endBlocks(db, personId, clock.now());
+    record({ action: 'face.unblocked', personId });
+  });
 }
 
 async function tellHrOfBlock(context: Context, actor: Actor): Promise<void> {

@@ -24,11 +24,7 @@ import { holdSite } from '../repositories/sites.ts';
 import { orNotFound } from './access.ts';
 import { audited } from './audit.ts';
 
-export async function offerPairing(
-  context: Context,
-  actor: Actor,
-  siteId: string,
-): Promise<PairingOffer> {
+export async function offerPairing(context: Context, actor: Actor, siteId: string): Promise<PairingOffer> {
   const { companyId } = actor;
   const now = context.clock.now();
   const code = newPairingCode((limit) => randomInt(limit));

@@ -1,10 +1,10 @@
-import type { CompanyChoice } from '@batente/domain';
+import { type CompanyChoice, type Permission, type Reach, reachOf } from '@batente/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useLanguage } from '../i18n/formats';
-import { useAppRuntime, usePersonRuntime } from '../runtime/contexts';
+import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
 import { type Mutation, type Query, useApiMutation } from './api';
 import { useMessages } from './messages';
 
@@ -59,6 +59,12 @@ export function useAccountQuery(): Query<'getAccount'> {
     meta: { keepOffline: true },
     refetchInterval: 60_000,
   });
+}
+
+/** Whose records a permission gives the signed-in person. Undefined if they do not have it. */
+export function useReach(permission: Permission): Reach | undefined {
+  const { person, supervises } = useAccount();
+  return reachOf(permission, person.role, supervises);
 }
 
 export const useIsOnline = (): boolean =>

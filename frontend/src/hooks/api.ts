@@ -2,7 +2,9 @@ import {
   type Api,
   ApiError,
   type CallOptions,
+  MAX_TABLE_ROWS,
   type Page,
+  type PageQuery,
   type RouteInput,
   type RouteName,
   type RouteOutput,
@@ -40,6 +42,10 @@ export interface Loadable<Data> {
 export interface List<Item> extends Loadable<Item[]> {
   /** Present while another page follows. */
   loadMore?: () => void;
+  /** How many items all its pages have, where the route says. */
+  total?: number;
+  /** Fetches every page, for a selection or an export. */
+  readAll?: () => Promise<Item[]>;
 }
 
 type PagedRoute = { [Name in RouteName]: RouteOutput<Name> extends Page<unknown> ? Name : never }[RouteName];
@@ -83,14 +89,28 @@ export function useApiList<Name extends PagedRoute>(
   options?: ReadOptions,
 ): List<ItemOf<Name>> {
   const { api } = usePersonRuntime();
+
+  function readPage(position: Partial<PageQuery>, signal?: AbortSignal): Promise<Page<ItemOf<Name>>> {
+    const query = { ...(input as { query?: object }).query, ...position };
+    const page: Promise<unknown> = callRoute(api, name, { ...input, query }, { signal });
+    return page as Promise<Page<ItemOf<Name>>>;
+  }
+
+  async function readAll(): Promise<ItemOf<Name>[]> {
+    const all = [];
+    for (let cursor: string | null | undefined; cursor !== null;) {
+      const page = await readPage({ cursor, limit: 500 });
+      all.push(...page.items);
+      if ((page.total ?? all.length) > MAX_TABLE_ROWS) throw new ApiError('list_too_long');
+      cursor = page.nextCursor;
+    }
+    return all;
+  }
+
   const { data, error, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: [name, input, 'pages'],
     initialPageParam: undefined as string | undefined,
-    queryFn({ pageParam: cursor, signal }) {
-      const query = { ...(input as { query?: object }).query, cursor };
-      const page: Promise<unknown> = callRoute(api, name, { ...input, query }, { signal });
-      return page as Promise<Page<ItemOf<Name>>>;
-    },
+    queryFn: ({ pageParam: cursor, signal }) => readPage({ cursor }, signal),
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     meta: { keepOffline: true },
@@ -98,7 +118,7 @@ export function useApiList<Name extends PagedRoute>(
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
-  return { data: items, error, isFetching, refetch, loadMore };
+  return { data: items, error, isFetching, refetch, loadMore, readAll, total: data?.pages[0]?.total };
 }
 
 /** One item of a list that is read whole. */

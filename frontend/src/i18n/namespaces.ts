@@ -16,6 +16,7 @@ import { review } from './texts/review';
 import { schedules } from './texts/schedules';
 import { settings } from './texts/settings';
 import { sites } from './texts/sites';
+import { table } from './texts/table';
 import { timeline } from './texts/timeline';
 import { uploads } from './texts/uploads';
 
@@ -38,6 +39,7 @@ export const namespaces = {
   schedules,
   settings,
   sites,
+  table,
   timeline,
   uploads,
 };

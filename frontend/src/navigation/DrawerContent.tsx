@@ -1,45 +1,24 @@
-import { Icon, type IconName, layout, Logo, useIsDesktop, useTheme } from '@batente/ui';
+import { layout, Logo, useIsDesktop, useTheme } from '@batente/ui';
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignOut } from '../hooks/account';
+import { useAccount } from '../runtime/contexts';
 import { CountBadge } from './CountBadge';
+import { DrawerGroup, DrawerItem } from './DrawerItem';
 import { useOpenScreens } from './open-screens';
 
-interface ItemProps {
-  icon: IconName;
-  label: string;
-  role: 'link' | 'button';
-  active?: boolean;
-  onPress(): void;
-  children?: ReactNode;
-}
-
-function Item({ icon, label, role, active, onPress, children }: ItemProps): ReactNode {
-  const { colors } = useTheme();
-  const color = active ? colors.frame : colors.onFrame;
-  return (
-    <TouchableRipple
-      role={role}
-      aria-current={active ? 'page' : undefined}
-      borderless
-      onPress={onPress}
-      style={[styles.item, active && { backgroundColor: colors.onFrame }]}
-    >
-      <>
-        <Icon name={icon} size={22} color={color} />
-        <Text variant="labelLarge" style={[styles.label, { color }]}>
-          {label}
-        </Text>
-        {children}
-      </>
-    </TouchableRipple>
-  );
-}
+const FOLDING_GROUPS = [
+  ['attendance', 'clock-check-outline'],
+  ['payroll', 'calculator-variant-outline'],
+  ['people', 'account-multiple-outline'],
+  ['hiring', 'briefcase-search-outline'],
+  ['company', 'domain'],
+] as const;
 
 export function DrawerContent({
   state,
@@ -51,6 +30,8 @@ export function DrawerContent({
   const insets = useSafeAreaInsets();
   const signOut = useSignOut();
   const screens = useOpenScreens();
+  // A supervisor has too few items to fold.
+  const folds = useAccount().person.role === 'hr';
   const container = use(NavigationContainerRefContext);
   const isDesktop = useIsDesktop();
   const isShown = useDrawerStatus() === 'open' || isDesktop;
@@ -64,23 +45,44 @@ export function DrawerContent({
     container?.dispatch({ ...CommonActions.reset({ index: 0, routes: [{ name }] }), target: stackKey });
   }
 
-  const itemsOf = (group: string): ReactNode[] =>
-    screens
-      .flatMap(({ drawer, ...screen }) => (drawer?.group === group ? [{ ...screen, ...drawer }] : []))
-      .sort((a, b) => a.order - b.order)
-      .map(({ name, title, icon, useCount }) => (
-        <Item
-          key={name}
-          role="link"
-          icon={icon}
-          label={title}
-          active={name === activeName}
-          onPress={() => open(name)}
-        >
-          {useCount && <CountBadge useCount={useCount} />}
-        </Item>
-      ));
-  const management = itemsOf('management');
+  const items = screens
+    .flatMap(({ drawer, ...screen }) => (drawer ? [{ ...screen, ...drawer }] : []))
+    .sort((a, b) => a.order - b.order);
+  const activeGroup = items.find(({ name }) => name === activeName)?.group;
+  const itemsOf = (group: string): typeof items => items.filter((item) => item.group === group);
+
+  const linksOf = (group: string): ReactNode[] =>
+    itemsOf(group).map(({ name, title, icon, useCount }) => (
+      <DrawerItem
+        key={name}
+        role="link"
+        icon={icon}
+        label={title}
+        active={name === activeName}
+        onPress={() => open(name)}
+      >
+        {useCount && <CountBadge useCount={useCount} />}
+      </DrawerItem>
+    ));
+
+  const management = FOLDING_GROUPS.map(([group, icon]) => {
+    if (!folds) return linksOf(group);
+    const active = group === activeGroup;
+    const badges = itemsOf(group).map(
+      ({ name, useCount }) => useCount && <CountBadge key={name} useCount={useCount} />,
+    );
+    return (
+      <DrawerGroup
+        key={`${group} ${active}`}
+        icon={icon}
+        label={t(`drawerGroups.${group}`)}
+        active={active}
+        badges={badges}
+      >
+        {linksOf(group)}
+      </DrawerGroup>
+    );
+  });
 
   // A closed drawer is only slid aside, where a keyboard or a screen reader would still reach it.
   if (!isShown) return null;
@@ -95,16 +97,17 @@ export function DrawerContent({
           Batente
         </Text>
       </View>
-      {itemsOf('personal')}
-      {management.length > 0 && (
+      {linksOf('personal')}
+      {itemsOf('overview').length > 0 && (
         <Text variant="labelMedium" style={[styles.groupTitle, { color: colors.onFrame }]}>
           {t('management')}
         </Text>
       )}
+      {linksOf('overview')}
       {management}
       <View style={styles.spacer} />
-      {itemsOf('footer')}
-      <Item role="button" icon="logout" label={t('signOut')} onPress={signOut} />
+      {linksOf('footer')}
+      <DrawerItem role="button" icon="logout" label={t('signOut')} onPress={signOut} />
     </ScrollView>
   );
 }
@@ -112,15 +115,6 @@ export function DrawerContent({
 const styles = StyleSheet.create({
   drawer: { flexGrow: 1, paddingHorizontal: 12 },
   brand: { height: 64, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
-  item: {
-    minHeight: layout.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: layout.gap,
-    borderRadius: 22,
-  },
-  label: { flex: 1, fontSize: 15 },
   groupTitle: {
     paddingHorizontal: layout.gap,
     paddingTop: layout.gap,

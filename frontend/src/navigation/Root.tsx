@@ -22,8 +22,11 @@ function ReadyToClockInOffline(): null {
 
 function SignedIn(): ReactNode {
   const query = useAccountQuery();
-  const { person, company } = query.data ?? {};
-  const account = useMemo(() => (person && company ? { person, company } : null), [person, company]);
+  const { person, company, supervises = false } = query.data ?? {};
+  const account = useMemo(
+    () => (person && company ? { person, company, supervises } : null),
+    [person, company, supervises],
+  );
   const [justFounded, setJustFounded] = useState(false);
 
   if (!person) return <AccountLoadingScreen query={query} />;

@@ -1,4 +1,4 @@
-import type { Role } from '@batente/domain';
+import { reachOf, type Role } from '@batente/domain';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../runtime/contexts';
 import type { Screen, ScreenName } from './screen';
@@ -18,10 +18,13 @@ export interface OpenScreen extends Omit<Screen, 'title'> {
 /** The screens that the signed-in person may open, with their titles translated. */
 export function useOpenScreens(): OpenScreen[] {
   const { t } = useTranslation();
-  const { person } = useAccount();
+  const { person, supervises } = useAccount();
+
+  function mayOpen({ access }: Screen): boolean {
+    if (typeof access === 'string') return reachOf(access, person.role, supervises) !== undefined;
+    return typeof access === 'function' ? access(person) : access.includes(person.role);
+  }
   return (Object.entries(screens) as [ScreenName, Screen][])
-    .filter(([, { access }]) =>
-      typeof access === 'function' ? access(person) : access.includes(person.role),
-    )
+    .filter(([, screen]) => mayOpen(screen))
     .map(([name, screen]) => ({ ...screen, name, title: t(screen.title as never) }));
 }

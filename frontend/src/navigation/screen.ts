@@ -1,4 +1,4 @@
-import type { Person, Role } from '@batente/domain';
+import type { Permission, Person, Role } from '@batente/domain';
 import type { IconName } from '@batente/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -18,11 +18,11 @@ export interface Screen<Name extends ScreenName = ScreenName> {
   path: string;
   title: TextKey;
   component: ComponentType<ScreenProps<Name>>;
-  access: readonly Role[] | ((person: Person) => boolean);
+  access: Permission | readonly Role[] | ((person: Person) => boolean);
   /** Where Back leads when the screen was opened by its address. A screen has either this or a drawer item. */
   parent?: ScreenName;
   drawer?: {
-    group: 'personal' | 'management' | 'footer';
+    group: 'personal' | 'overview' | 'attendance' | 'payroll' | 'people' | 'hiring' | 'company' | 'footer';
     /** Lower comes first. */
     order: number;
     icon: IconName;

@@ -7,6 +7,7 @@ import type { PersonRuntime } from './person-runtime';
 interface Member {
   person: Person;
   company: Company;
+  supervises: boolean;
 }
 
 export const AppContext = createContext<AppRuntime | null>(null);

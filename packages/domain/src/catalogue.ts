@@ -11,6 +11,7 @@ import { qrErrors, qrRoutes } from './qr/contract.ts';
 import { reviewRoutes } from './review/contract.ts';
 import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
 import { siteErrors, siteRoutes } from './sites/contract.ts';
+import { tableErrors, tableRoutes } from './tables/contract.ts';
 import { uploadErrors, uploadRoutes } from './uploads/contract.ts';
 
 /** Every route of the API. The server, its OpenAPI page and the apps' clients are all built from this. */
@@ -26,6 +27,7 @@ export const routes = {
   ...profileRoutes,
   ...dayRoutes,
   ...uploadRoutes,
+  ...tableRoutes,
   ...documentRoutes,
   ...legalFileRoutes,
 };
@@ -42,6 +44,7 @@ export const errors = {
   ...profileErrors,
   ...dayErrors,
   ...uploadErrors,
+  ...tableErrors,
   ...documentErrors,
   ...legalFileErrors,
 };

@@ -25,6 +25,7 @@ export * from './review/contract.ts';
 export * from './schedules/contract.ts';
 export * from './schedules/terms.ts';
 export * from './sites/index.ts';
+export * from './tables/contract.ts';
 export * from './time/calendar.ts';
 export * from './time/zones.ts';
 export * from './timesheet/index.ts';

@@ -3,7 +3,14 @@ import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme as usePaperTheme }
 
 export const fonts = { regular: 'Nunito_400Regular', semibold: 'Nunito_600SemiBold', bold: 'Nunito_700Bold' };
 
-export const layout = { gap: 16, radius: 12, target: 44, columnWidth: 820, desktopFrom: 768 };
+export const layout = {
+  gap: 16,
+  radius: 12,
+  target: 44,
+  columnWidth: 820,
+  desktopFrom: 768,
+  tablesFrom: 1024,
+};
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error';
 

@@ -13,6 +13,10 @@ type Status = number | 'ok';
 export interface AccessRow {
   /** Signed out, an employee, a candidate, another company's HR, and last the company's own HR. */
   statuses: [Status, Status, Status, Status, Status];
+  /** The supervisor of another team, then of the owner's. By default both get what any employee gets. */
+  supervisors?: [Status, Status];
+  /** It is not a GET, yet has nothing to put in the audit log. */
+  changesNothing?: true;
   /** Makes whatever the call needs, in a company of its own, and returns its params, query and body. */
   input?(world: World): object | Promise<object>;
 }
@@ -26,3 +30,6 @@ export const ANY_STAFF: AccessRow['statuses'] = [401, 'ok', 403, 'ok', 'ok'];
 export const ANY_HR: AccessRow['statuses'] = [401, 403, 403, 'ok', 'ok'];
 /** One record of the company. */
 export const ITS_HR: AccessRow['statuses'] = [401, 403, 403, 404, 'ok'];
+
+export const ANY_SUPERVISOR: AccessRow['supervisors'] = ['ok', 'ok'];
+export const ITS_SUPERVISOR: AccessRow['supervisors'] = [403, 'ok'];

@@ -10,8 +10,8 @@ import { EmptyState, type EmptyStateProps } from '../layouts/EmptyState';
 import { column, type OpeningProps, PageOpening } from '../layouts/Page';
 import { Loading, QueryView } from '../layouts/QueryView';
 
-interface Props<Item> extends OpeningProps {
-  list: List<Item>;
+export interface ListPageProps<Item> extends OpeningProps {
+  list: Omit<List<Item>, 'readAll'>;
   keyOf(item: Item): string;
   renderItem(item: Item, previous: Item | undefined): ReactNode;
   empty: EmptyStateProps;
@@ -30,7 +30,7 @@ export function ListPage<Item>({
   add,
   children,
   ...opening
-}: Props<Item>): ReactNode {
+}: ListPageProps<Item>): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const view = useRef<FlashListRef<Item>>(null);

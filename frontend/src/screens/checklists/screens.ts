@@ -19,7 +19,7 @@ export const checklistScreens: Screens<ChecklistParams> = {
     title: 'checklists:title',
     component: ChecklistsScreen,
     access: HR,
-    drawer: { group: 'management', order: 70, icon: 'format-list-checks' },
+    drawer: { group: 'people', order: 40, icon: 'format-list-checks' },
   },
   NewChecklist: {
     ...belowList,

@@ -39,7 +39,7 @@ export const dayScreens: Screens<DayParams> = {
     title: 'dashboard:title',
     component: DashboardScreen,
     access: HR,
-    drawer: { group: 'management', order: 10, icon: 'view-dashboard-outline' },
+    drawer: { group: 'overview', order: 10, icon: 'view-dashboard-outline' },
   },
   Attendance: {
     path: 'dashboard/:figure',
@@ -54,8 +54,8 @@ export const dayScreens: Screens<DayParams> = {
     component: JustificationsScreen,
     access: HR,
     drawer: {
-      group: 'management',
-      order: 40,
+      group: 'attendance',
+      order: 10,
       icon: 'text-box-check-outline',
       useCount: usePendingJustificationCount,
     },
@@ -65,7 +65,7 @@ export const dayScreens: Screens<DayParams> = {
     title: 'holidays:title',
     component: HolidaysScreen,
     access: HR,
-    drawer: { group: 'management', order: 100, icon: 'calendar-star' },
+    drawer: { group: 'company', order: 30, icon: 'calendar-star' },
   },
   NewHoliday: {
     path: 'holidays/new',

@@ -34,7 +34,7 @@ export const documentScreens: Screens<DocumentParams> = {
     title: 'documents:title',
     component: DocumentsScreen,
     access: HR,
-    drawer: { group: 'management', order: 60, icon: 'folder-account-outline' },
+    drawer: { group: 'people', order: 30, icon: 'folder-account-outline' },
   },
   DocumentReview: {
     path: 'documents/:id',

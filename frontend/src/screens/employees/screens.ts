@@ -17,7 +17,7 @@ export const employeeScreens: Screens<EmployeeParams> = {
     title: 'employees:title',
     component: EmployeesScreen,
     access: HR,
-    drawer: { group: 'management', order: 20, icon: 'account-group-outline' },
+    drawer: { group: 'people', order: 10, icon: 'account-group-outline' },
   },
   NewEmployee: {
     path: 'employees/new',

@@ -11,7 +11,7 @@ export const legalFileScreens: Screens<LegalFileParams> = {
     title: 'legalFiles:title',
     component: FilesScreen,
     access: HR,
-    drawer: { group: 'management', order: 110, icon: 'file-swap-outline' },
+    drawer: { group: 'payroll', order: 30, icon: 'file-swap-outline' },
   },
   Import: {
     path: 'files/imports/:id',

@@ -41,7 +41,7 @@ export const profileScreens: Screens<ProfileParams> = {
     title: 'candidates:title',
     component: CandidatesScreen,
     access: HR,
-    drawer: { group: 'management', order: 50, icon: 'account-search-outline' },
+    drawer: { group: 'hiring', order: 20, icon: 'account-search-outline' },
   },
   InviteCandidates: {
     path: 'candidates/invite',

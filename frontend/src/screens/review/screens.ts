@@ -21,7 +21,7 @@ export const reviewScreens: Screens<ReviewParams> = {
     title: 'review:title',
     component: PunchHistoryScreen,
     access: HR,
-    drawer: { group: 'management', order: 30, icon: 'history', useCount: useBlockedCount },
+    drawer: { group: 'attendance', order: 40, icon: 'history', useCount: useBlockedCount },
   },
   BlockedPeople: {
     path: 'punches/blocked',

@@ -11,7 +11,7 @@ export const scheduleScreens: Screens<ScheduleParams> = {
     title: 'schedules:title',
     component: SchedulesScreen,
     access: HR,
-    drawer: { group: 'management', order: 80, icon: 'calendar-clock-outline' },
+    drawer: { group: 'company', order: 10, icon: 'calendar-clock-outline' },
   },
   NewSchedule: {
     path: 'schedules/new',

@@ -21,7 +21,7 @@ export const siteScreens: Screens<SiteParams> = {
     title: 'sites:title',
     component: SitesScreen,
     access: HR,
-    drawer: { group: 'management', order: 90, icon: 'map-marker-radius-outline' },
+    drawer: { group: 'company', order: 20, icon: 'map-marker-radius-outline' },
   },
   NewSite: { path: 'sites/new', title: 'sites:add', component: NewSiteScreen, ...belowSites },
   Site: { path: 'sites/:id', title: 'sites:site', component: SiteScreen, ...belowSites },

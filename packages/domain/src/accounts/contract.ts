@@ -52,7 +52,13 @@ export type NewCompany = z.output<typeof newCompany>;
 const companyChanges = companyDetails.extend({ allowNoLocation: z.boolean() }).partial();
 export type CompanyChanges = z.output<typeof companyChanges>;
 
-const account = z.object({ person, company: company.nullable(), serverTime: z.string() });
+const account = z.object({
+  person,
+  company: company.nullable(),
+  /** A team names them as its supervisor. */
+  supervises: z.boolean(),
+  serverTime: z.string(),
+});
 export type Account = z.output<typeof account>;
 
 const preferences = person.pick({ notifyEmail: true, language: true }).partial();

@@ -86,12 +86,18 @@ export type SpreadsheetFormat = z.output<typeof spreadsheetFormat>;
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
+  /** How many items all the pages have. Only some routes count, and only on their first page. */
+  total?: number;
 }
 
 export function page<Item extends z.ZodType>(
   item: Item,
-): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
-  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+): z.ZodObject<{
+  items: z.ZodArray<Item>;
+  nextCursor: z.ZodNullable<z.ZodString>;
+  total: z.ZodOptional<z.ZodNumber>;
+}> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable(), total: z.number().optional() });
 }
 
 /** For `.check()` on an object with the inclusive dates `from` and `to`. */

@@ -35,6 +35,7 @@ const GRANTS = {
   'dashboard.read': MANAGERS,
   'justifications.decide': MANAGERS,
   'rota.edit': MANAGERS,
+  'tables.export': MANAGERS,
   'teams.read': MANAGERS,
 
   'audit.read': HR_ONLY,

@@ -20,6 +20,8 @@ export interface Route {
   query?: z.ZodType;
   /** `file` is a multipart body with one part named "file". */
   body?: z.ZodType | 'file';
+  /** For a JSON body that may pass 1 MiB. */
+  maxBodyBytes?: number;
   /** `file` is a download. A route with no response answers 204. */
   response?: z.ZodType | 'file';
   status?: 201;

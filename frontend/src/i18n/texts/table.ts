@@ -1,0 +1,36 @@
+import { defineTexts } from '../define-texts';
+
+export const table = defineTexts(
+  {
+    count_one: '1 row',
+    count_other: '{{count, number}} rows',
+    select: 'Select {{name}}',
+    selectAll: 'Select all',
+    selected_one: '1 selected',
+    selected_other: '{{count, number}} selected',
+    clearSelection: 'Clear selection',
+    total: 'Total',
+    export: {
+      action: 'Export',
+      text: 'The file has every row that matches the filters, in the order shown.',
+      xlsx: 'Excel (.xlsx)',
+      csv: 'CSV',
+    },
+  },
+  {
+    count_one: '1 linha',
+    count_other: '{{count, number}} linhas',
+    select: 'Selecionar {{name}}',
+    selectAll: 'Selecionar todos',
+    selected_one: '1 selecionado',
+    selected_other: '{{count, number}} selecionados',
+    clearSelection: 'Limpar seleção',
+    total: 'Total',
+    export: {
+      action: 'Exportar',
+      text: 'O arquivo traz todas as linhas que atendem aos filtros, na ordem exibida.',
+      xlsx: 'Excel (.xlsx)',
+      csv: 'CSV',
+    },
+  },
+);
