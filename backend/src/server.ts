@@ -59,7 +59,7 @@ export async function buildServer({
     ...connect(settings.DATABASE_URL, http.log, { max: 5, query_timeout: LEDGER_STATEMENT_MS }),
   };
 
-  await migrateDatabase(pool).catch(blameSetting('DATABASE_URL'));
+  await migrateDatabase(pool, settings.RECORDER_NUMBER).catch(blameSetting('DATABASE_URL'));
   await checkSecret(context);
   const jobs = startJobs(context);
   http.addHook('onClose', async () => {

@@ -18,7 +18,8 @@ import { timeAt } from '../../backend/src/services/days/time-at.ts';
 import { addHoliday } from '../../backend/src/services/holidays.ts';
 import { decideJustification } from '../../backend/src/services/justifications/decide.ts';
 import { submitJustification } from '../../backend/src/services/justifications/submit.ts';
-import { commitBatch, type Submission } from '../../backend/src/services/ledger/batch.ts';
+import { commitBatch } from '../../backend/src/services/ledger/batch.ts';
+import type { Submission } from '../../backend/src/services/ledger/validate-batch.ts';
 import { storeUpload } from '../../backend/src/services/uploads.ts';
 import { TWO_KM_AWAY } from '../standins/world.ts';
 import type { Demo } from './company.ts';
@@ -81,7 +82,7 @@ async function syncAll(
       punches.map((punch): Submission => {
         const sentAt = Date.parse(punch.at) + (punch.offline ? 25 * MINUTE_MS : 800);
         return {
-          claims: { sub: employee.id, epoch: employee.sessionEpoch },
+          personId: employee.id,
           punches: [punch],
           sentAt,
           receivedAt: sentAt,

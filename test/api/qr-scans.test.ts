@@ -67,7 +67,7 @@ test('expiry is judged at the scan, even when the sync comes days later', async 
   expect(await outcomes(ana, scannedAfter(30_001))).toEqual(['qr_expired']);
   expect(await outcomes(ana, scannedAfter(30_000))).toEqual([1]);
   expect((await ana.api.listPunches({ query: {} })).items).toMatchObject([
-    { at: after(30_000).toISOString(), flags: ['offline'] },
+    { at: after(30_000).toISOString(), flags: ['offline', 'late_sync'] },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import { expect, test } from 'vitest';
 import { TWO_KM_AWAY } from '../../dev/standins/world.ts';
-import { createCompany, facePunch, sync } from '../support/company.ts';
+import { actingAs, createCompany, facePunch, sync } from '../support/company.ts';
 import { blockFace, tamper, verifyWholeLedger } from '../support/ledger.ts';
 import { useServer } from './use-server.ts';
 
@@ -76,7 +76,7 @@ test('a rejected punch is listed once, until it is accepted', async () => {
   expect(await errors()).toEqual(['id_conflict', 'invalid_punch', 'person_inactive']);
 
   await hr.api.reactivatePerson({ params: { id: ana.id } });
-  await sync(server, ana, punches);
+  await sync(server, await actingAs(server, ana.id), punches);
   expect(await errors()).toEqual(['id_conflict', 'invalid_punch']);
 });
 
@@ -116,6 +116,15 @@ test.each([
   ['the last punch is deleted', 'delete from punches where nsr = 5', 'missing', 5],
   ['a punch is passed off as imported', "update punches set method = 'import' where nsr = 3", 'missing', 3],
   ['a time is changed', "update punches set at = at - interval '1 minute' where nsr > 2", 'altered', 3],
+  ['a zone is changed', "update punches set timezone = 'America/Rio_Branco' where nsr = 2", 'altered', 2],
+  ['a zone is garbled', "update punches set timezone = 'nowhere' where nsr = 2", 'altered', 2],
+  [
+    'a punch is copied to an establishment that does not exist',
+    `insert into punches (company_id, establishment_id, nsr, person_id, at, timezone, method, device_id)
+     select company_id, gen_random_uuid(), nsr, person_id, at, timezone, method, device_id from punches where nsr = 1`,
+    'not_issued',
+    1,
+  ],
   ['a sync time is emptied', 'update punches set synced_at = null where nsr = 2', 'altered', 2],
   ['an offline mark is cleared', 'update punches set offline = false where nsr = 2', 'altered', 2],
   [
@@ -159,8 +168,8 @@ test('a long ledger is verified in steps, each linked to the last', async () => 
      ), counted as (
        update nsr_counters set last_nsr = nsr, last_seal = seal from chain where company_id = $1 and nsr = 50010
      )
-     insert into punches (person_id, nsr, at, synced_at, sealed_text, seal, company_id, timezone, method, offline, device_id)
-     select *, $1, 'America/Sao_Paulo', 'face', true, 'phone' from chain where nsr > 5`,
+     insert into punches (person_id, nsr, at, synced_at, sealed_text, seal, company_id, establishment_id, timezone, method, offline, device_id)
+     select *, $1, $1, 'America/Sao_Paulo', 'face', true, 'phone' from chain where nsr > 5`,
     [company.id],
   );
   expect(await hr.api.verifyLedger({ query: {} })).toMatchObject({

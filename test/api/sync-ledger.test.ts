@@ -83,7 +83,7 @@ test('after a dismissal a stored punch keeps its NSR, and a queued one is refuse
   ]);
 });
 
-test('a phone that was signed out stores nothing, and holds up nobody in its batch', async () => {
+test('a phone that was signed out takes no NSR, and holds up nobody in its batch', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const [ana, bruno] = await Promise.all([addEmployee(), addEmployee()]);
   await hr.api.signOutEverywhere({ params: { id: ana.id } });
@@ -92,7 +92,7 @@ test('a phone that was signed out stores nothing, and holds up nobody in its bat
   );
   expect(answers).toMatchObject([
     { status: 'fulfilled' },
-    { reason: { status: 401 } },
+    { value: [{ error: 'session_ended' }] },
     { status: 'fulfilled' },
   ]);
   expect(await verifyWholeLedger(hr)).toMatchObject({ lastNsr: 2, fault: null });
@@ -160,7 +160,7 @@ test('whatever a field holds, the punch gets an NSR or an error and the ledger s
   );
   let accepted = 0;
   await fc.assert(
-    fc.asyncProperty(fc.array(changes, { minLength: 20 }), moment, async (all, sentAt) => {
+    fc.asyncProperty(fc.array(changes, { minLength: 20, maxLength: 50 }), moment, async (all, sentAt) => {
       const punches = all.map(punchNow);
       const results = await sync(server, ana, punches, sentAt);
       expect(results.map(({ id }) => id)).toEqual(punches.map(({ id }) => id));

@@ -11,7 +11,7 @@ const ana = await addEmployee();
 const at = (time: string) => new Date(`2026-12-07T${time}-03:00`);
 const NO_FIX = { lat: null, lng: null, accuracyM: null };
 
-// A stopped clock, since how long a request takes counts as an error of the phone's.
+// A stopped clock, so that the times below are exact.
 beforeEach(() => {
   const { now } = server.clock;
   server.clock.now = () => at('08:40:00');
@@ -63,6 +63,34 @@ test.each([
     flags,
   });
 });
+
+test.each([
+  ['a right clock', '08:38:30', 0, null],
+  ['a clock that is 40 minutes slow', '07:58:30', 2_400_000, '07:58:30'],
+  ['a clock that is 10 minutes fast', '08:48:30', -600_000, '08:48:30'],
+])(
+  'a request that takes 90 s does not move the punch of %s',
+  async (_name, madeAt, clockOffsetMs, deviceAt) => {
+    expect(await stored(ana, facePunch(at(madeAt), { clockOffsetMs }), at(madeAt))).toMatchObject({
+      at: at('08:38:30').toISOString(),
+      deviceAt: deviceAt && at(deviceAt).toISOString(),
+      flags: deviceAt ? ['clock_suspect'] : [],
+    });
+  },
+);
+
+test.each([
+  ['set back', '08:00:00', { clockOffsetMs: 0, clockSetBack: true }],
+  ['set forward', '09:20:00', { clockOffsetMs: 0 }],
+  ['put right from fast', '08:40:00', { clockOffsetMs: -600_000 }],
+  ['put right from slow', '08:40:00', { clockOffsetMs: 2_400_000 }],
+])(
+  'an online punch gets the true time when its clock was %s since it was last compared',
+  async (_name, madeAt, changes) => {
+    const punch = await stored(ana, facePunch(at(madeAt), changes), at(madeAt));
+    expect(punch.at).toBe(at('08:40:00').toISOString());
+  },
+);
 
 test('a phone whose clock was reset to 1970 still clocks in', async () => {
   const punch = await stored(ana, facePunch(new Date(5000)), new Date(5000));

@@ -17,8 +17,8 @@ test('the queue of 1.0.0 opens whole and syncs', async () => {
   await app.sync();
 
   expect(server.punches.map(({ at, flags }) => [at.slice(0, 16), flags])).toEqual([
-    ['2026-12-07T16:00', ['offline']],
-    ['2026-12-07T20:00', ['offline', 'no_location']],
+    ['2026-12-07T16:00', ['offline', 'late_sync']],
+    ['2026-12-07T20:00', ['offline', 'no_location', 'late_sync']],
   ]);
   expect(app.entries().map(({ state }) => state)).toEqual(['synced', 'failed', 'synced', 'synced']);
 });

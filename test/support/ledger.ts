@@ -3,15 +3,23 @@ import type { Api } from '@batente/domain';
 import type pg from 'pg';
 import { inClientTransaction } from '../../backend/src/db/connection.ts';
 
+export const BRANCH = {
+  legalName: 'Padaria São João Filial',
+  cnpj: '11222333000262',
+  address: 'Rua B, 2, Campinas',
+};
+
+export const addBranch = ({ api }: { api: Api }) => api.createEstablishment({ body: BRANCH });
+
 /** Reports three mismatches, made just now. */
 export function blockFace({ api }: { api: Api }, now: Date) {
   const attempts = [1, 2, 3].map(() => ({ id: randomUUID(), at: now.toISOString(), matched: false }));
   return api.reportFaceAttempts({ body: { sentAt: now.toISOString(), attempts } });
 }
 
-export async function verifyWholeLedger({ api }: { api: Api }, after = 0) {
-  let step = await api.verifyLedger({ query: { after } });
-  while (!step.finished) step = await api.verifyLedger({ query: { after: step.soundUpTo } });
+export async function verifyWholeLedger({ api }: { api: Api }, after = 0, establishmentId?: string) {
+  let step = await api.verifyLedger({ query: { establishmentId, after } });
+  while (!step.finished) step = await api.verifyLedger({ query: { establishmentId, after: step.soundUpTo } });
   return step;
 }
 

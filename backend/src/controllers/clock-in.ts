@@ -13,6 +13,7 @@ import { listPunches, readClockSetup, readReceipt } from '../services/punches.ts
 export const clockInController: Controller<typeof punchRoutes & typeof faceRoutes> = {
   getClockSetup: ({ context, actor }) => readClockSetup(context, actor),
   syncPunches: ({ context, actor, body }) => syncPunches(context, actor, body),
+  issueHandInToken: ({ context, actor }) => ({ token: context.tokens.forHandIn(actor) }),
   listPunches: ({ context, actor, query }) => listPunches(context, actor, query),
   getReceipt: ({ context, actor, params }) => readReceipt(context, actor, params.id),
   enrollFace: ({ context, actor, params, body }) => enrollFace(context, actor, params.id, body),

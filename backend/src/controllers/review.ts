@@ -1,10 +1,14 @@
 import type { reviewRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
+import { acceptRejectedPunches, dismissRejectedPunches } from '../services/ledger/rejections.ts';
 import { verifyLedger } from '../services/ledger/verify.ts';
-import { listBlockedPeople, listRejectedPunches } from '../services/review.ts';
+import { countPunchReviews, listBlockedPeople, listRejectedPunches } from '../services/review.ts';
 
 export const reviewController: Controller<typeof reviewRoutes> = {
   listBlockedPeople: ({ context, actor, query }) => listBlockedPeople(context, actor, query),
   listRejectedPunches: ({ context, actor, query }) => listRejectedPunches(context, actor, query),
-  verifyLedger: ({ context, actor, query }) => verifyLedger(context, actor, query.after),
+  acceptRejectedPunches: ({ context, actor, body }) => acceptRejectedPunches(context, actor, body.punches),
+  dismissRejectedPunches: ({ context, actor, body }) => dismissRejectedPunches(context, actor, body.punches),
+  countPunchReviews: ({ context, actor }) => countPunchReviews(context, actor),
+  verifyLedger: ({ context, actor, query }) => verifyLedger(context, actor, query),
 };

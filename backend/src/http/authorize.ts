@@ -9,10 +9,9 @@ export async function authorize(context: Context, access: Access, header = ''): 
   if (access === 'public') return null;
   const token = header.replace(/^Bearer /i, '');
   if (access === 'companion') return { companionId: context.tokens.readCompanion(token) };
+  if (access === 'token') return context.tokens.readSender(token);
 
   const claims = context.tokens.readPerson(token);
-  if (access === 'token') return claims;
-
   const holder = await findAccountHolder(context.db, claims.sub);
   if (holder?.sessionEpoch !== claims.epoch) throw new ApiError('signed_out');
   if (!holder.active) throw new ApiError('person_inactive');

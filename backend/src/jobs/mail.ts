@@ -41,7 +41,7 @@ export const mailJobs = {
     async run(context, payload): Promise<void> {
       const { punchId } = receiptPayload.parse(payload);
       await giveWayToSyncs();
-      const found = await findReceipt(context.db, punchId, context.settings.RECORDER_NUMBER);
+      const found = await findReceipt(context.db, punchId);
       if (found?.email) await deliver(context, receiptLetter(found.email, found.language, found.receipt));
     },
   },

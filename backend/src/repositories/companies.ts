@@ -15,7 +15,7 @@ export async function insertCompany(
   const { id, legalName, cnpj } = company;
   await db.insert(establishments).values({ id, companyId: id, legalName, cnpj });
   await db.insert(payRules).values({ id, companyId: id, name: 'CLT' });
-  await db.insert(nsrCounters).values({ companyId: company.id });
+  await db.insert(nsrCounters).values({ companyId: id, establishmentId: id });
   return company;
 }
 
@@ -38,5 +38,5 @@ export async function lockCompany(db: Database, id: string): Promise<void> {
 }
 
 export async function findLastNsr(db: Database, id: string): Promise<number> {
-  return onlyRow(await db.select().from(nsrCounters).where(eq(nsrCounters.companyId, id))).lastNsr;
+  return onlyRow(await db.select().from(nsrCounters).where(eq(nsrCounters.establishmentId, id))).lastNsr;
 }

@@ -1,6 +1,7 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { punches } from '../db/schema/punches.ts';
+import { isFlaggedBetween } from './punches.ts';
 
 export function countFlaggedPunches(
   db: Database,
@@ -8,6 +9,5 @@ export function countFlaggedPunches(
   since: Date,
   before: Date,
 ): Promise<number> {
-  const inPeriod = and(gte(punches.at, since), lt(punches.at, before));
-  return db.$count(punches, and(eq(punches.companyId, companyId), inPeriod, sql`${punches.flags} <> '{}'`));
+  return db.$count(punches, and(eq(punches.companyId, companyId), isFlaggedBetween(since, before)));
 }

@@ -1,6 +1,6 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { faceAttempts, faceBlocks, faceTemplates } from '../db/schema/faces.ts';
+import { faceAttempts, faceBlocks, faceErasures, faceTemplates } from '../db/schema/faces.ts';
 import { updatePerson } from './people.ts';
 
 type TemplateRow = typeof faceTemplates.$inferSelect;
@@ -15,6 +15,10 @@ export async function putTemplate(db: Database, template: TemplateRow): Promise<
     .insert(faceTemplates)
     .values(template)
     .onConflictDoUpdate({ target: faceTemplates.personId, set: template });
+  await db
+    .update(faceErasures)
+    .set({ enrolledAgainAt: template.consentedAt })
+    .where(and(eq(faceErasures.personId, template.personId), isNull(faceErasures.enrolledAgainAt)));
   await updatePerson(db, template.personId, {
     faceEnrolledAt: template.consentedAt,
     everEnrolled: true,
@@ -22,9 +26,10 @@ export async function putTemplate(db: Database, template: TemplateRow): Promise<
   });
 }
 
-export async function deleteTemplate(db: Database, personId: string): Promise<void> {
+export async function deleteTemplate(db: Database, personId: string, erasedAt: Date): Promise<void> {
   await updatePerson(db, personId, { faceEnrolledAt: null, selfEnrollmentAllowed: false });
-  await db.delete(faceTemplates).where(eq(faceTemplates.personId, personId));
+  const { rowCount } = await db.delete(faceTemplates).where(eq(faceTemplates.personId, personId));
+  if (rowCount) await db.insert(faceErasures).values({ personId, erasedAt });
 }
 
 /** Returns the ids that had not been reported before. */

@@ -1,8 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
 import type pg from 'pg';
-import { type Database, onlyRow } from '../db/connection.ts';
-import { people } from '../db/schema/people.ts';
-import { sealedWorkerIds } from '../db/schema/punches.ts';
 import type { ChainEnd } from './ledger.ts';
 
 /** A punch as it is stored now. Someone who went round the server may have emptied any of its columns. */
@@ -12,6 +8,7 @@ export interface StoredLink {
   nsr: number;
   at: number;
   storedAt: number;
+  zone: string;
   offline: boolean;
   sealedText: string;
   seal: string;
@@ -22,46 +19,55 @@ interface Counter extends ChainEnd {
   stray: { id: string; nsr: number | null } | null;
 }
 
-/** One statement, so that a punch which is committed meanwhile is not taken for a stray. */
-export async function readCounter(pool: pg.Pool, companyId: string): Promise<Counter> {
+export interface Chain {
+  companyId: string;
+  establishmentId: string;
+}
+
+const OWN_PUNCHES = "punches where company_id = $1 and method <> 'import'";
+
+const STRAYS = [
+  'establishment_id = $2 and nsr > coalesce(last_nsr, 0)',
+  'establishment_id = $2 and nsr < 1',
+  'establishment_id = $2 and nsr is null',
+  'establishment_id is null',
+  'establishment_id = (select id from named except select id from establishments where company_id = $1 order by id limit 1)',
+];
+
+/**
+ * Undefined for an establishment of another company. One statement, so that a punch which is committed meanwhile is
+ * not taken for a stray. `named` hops through the index to each establishment that a punch names.
+ */
+export async function readCounter(pool: pg.Pool, chain: Chain): Promise<Counter | undefined> {
   const firstWhere = (condition: string): string =>
-    `(select json_build_object('id', id, 'nsr', nsr) from punches
-      where company_id = $1 and method <> 'import' and ${condition} order by nsr limit 1)`;
+    `(select json_build_object('id', id, 'nsr', nsr) from ${OWN_PUNCHES} and ${condition} order by nsr limit 1)`;
   const { rows } = await pool.query<Counter>(
-    `select last_nsr as nsr, last_seal as seal,
-       coalesce(${['nsr > last_nsr', 'nsr < 1', 'nsr is null'].map(firstWhere).join()}) as stray
-     from nsr_counters where company_id = $1`,
-    [companyId],
+    `with recursive named (id) as (
+       (select establishment_id from ${OWN_PUNCHES} order by establishment_id limit 1)
+       union all
+       select (select establishment_id from ${OWN_PUNCHES} and establishment_id > named.id order by establishment_id limit 1)
+       from named where id is not null
+     )
+     select coalesce(last_nsr, 0) as nsr, coalesce(last_seal, '') as seal, coalesce(${STRAYS.map(firstWhere).join()}) as stray
+     from establishments left join nsr_counters on establishment_id = id
+     where establishments.company_id = $1 and id = $2`,
+    [chain.companyId, chain.establishmentId],
   );
-  return onlyRow(rows);
+  return rows[0];
 }
 
 export async function readLinks(
   pool: pg.Pool,
-  companyId: string,
+  chain: Chain,
   firstNsr: number,
   lastNsr: number,
 ): Promise<StoredLink[]> {
   const { rows } = await pool.query<StoredLink>(
-    `select id, person_id as "personId", nsr, offline, date_part('epoch', at) * 1000 as at,
+    `select id, person_id as "personId", nsr, offline, timezone as zone, date_part('epoch', at) * 1000 as at,
        coalesce(date_part('epoch', synced_at) * 1000, 0) as "storedAt",
        coalesce(sealed_text, '') as "sealedText", coalesce(seal, '') as seal
-     from punches where company_id = $1 and method <> 'import' and nsr between $2 and $3 order by nsr`,
-    [companyId, firstNsr, lastNsr],
+     from ${OWN_PUNCHES} and establishment_id = $2 and nsr between $3 and $4 order by nsr`,
+    [chain.companyId, chain.establishmentId, firstNsr, lastNsr],
   );
   return rows;
-}
-
-/** By person: their CPF and PIS, and any earlier one under which they punched. */
-export async function readWorkerIds(db: Database, companyId: string): Promise<Map<string, string[]>> {
-  const rows = await db
-    .select({
-      personId: people.id,
-      ids: sql<string[]>`to_json(array_remove(array[cpf, pis] || array_agg(worker_id), null))`,
-    })
-    .from(people)
-    .leftJoin(sealedWorkerIds, eq(sealedWorkerIds.personId, people.id))
-    .where(eq(people.companyId, companyId))
-    .groupBy(people.id);
-  return new Map(rows.map(({ personId, ids }) => [personId, ids]));
 }

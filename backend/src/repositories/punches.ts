@@ -1,15 +1,20 @@
 import type { Language, Page, PageQuery, Punch, PunchQuery, Receipt } from '@batente/domain';
-import { and, arrayContains, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gte, lt, or, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/connection.ts';
 import { keyset } from '../db/paging.ts';
 import { companies } from '../db/schema/companies.ts';
 import { people } from '../db/schema/people.ts';
 import { punches } from '../db/schema/punches.ts';
+import { identityOfPunch } from './sealed-identities.ts';
 
 interface PunchFilter extends PageQuery, Pick<PunchQuery, 'personId' | 'flag'> {
   since?: Date;
   before?: Date;
 }
+
+const isBetween = (column: PgColumn, since?: Date, before?: Date): SQL | undefined =>
+  and(since && gte(column, since), before && lt(column, before));
 
 function toPunch(row: typeof punches.$inferSelect, personName: string): Punch {
   return {
@@ -17,8 +22,16 @@ function toPunch(row: typeof punches.$inferSelect, personName: string): Punch {
     personName,
     siteId: row.site?.id ?? null,
     at: row.at.toISOString(),
+    deviceAt: row.deviceAt?.toISOString() ?? null,
     syncedAt: row.syncedAt?.toISOString() ?? null,
   };
+}
+
+/** A punch that arrived days late also counts on the day that it arrived, since nobody looks at its own day any more. */
+export function isFlaggedBetween(since: Date | undefined, before: Date | undefined): SQL | undefined {
+  const arrivedLate = and(sql`${punches.flags} @> '{late_sync}'`, isBetween(punches.syncedAt, since, before));
+  const madeThen = and(sql`${punches.flags} <> '{}'`, isBetween(punches.at, since, before));
+  return since ? or(madeThen, arrivedLate) : madeThen;
 }
 
 export async function pageOfPunches(
@@ -36,9 +49,7 @@ export async function pageOfPunches(
       and(
         eq(punches.companyId, companyId),
         personId ? eq(punches.personId, personId) : undefined,
-        since && gte(punches.at, since),
-        before && lt(punches.at, before),
-        flag && sql`${punches.flags} <> '{}'`,
+        flag ? isFlaggedBetween(since, before) : isBetween(punches.at, since, before),
         flag && flag !== 'any' ? arrayContains(punches.flags, [flag]) : undefined,
         paging.after,
       ),
@@ -54,32 +65,45 @@ export async function pageOfPunches(
 export async function findReceipt(
   db: Database,
   punchId: string,
-  recorderNumber: string,
 ): Promise<{ receipt: Receipt; email: string | null; language: Language } | undefined> {
   const [row] = await db
     .select({
       punch: punches,
       worker: {
-        name: people.name,
+        personName: people.name,
         pis: people.pis,
         cpf: people.cpf,
         email: people.email,
         language: people.language,
       },
-      employer: { legalName: companies.legalName, cnpj: companies.cnpj },
+      company: { employerName: companies.legalName, cnpj: companies.cnpj },
+      sealed: identityOfPunch(),
     })
     .from(punches)
     .innerJoin(people, eq(people.id, punches.personId))
     .innerJoin(companies, eq(companies.id, punches.companyId))
     .where(eq(punches.id, punchId));
   if (!row) return undefined;
-  const { punch, employer } = row;
-  const { name, pis, cpf, email, language } = row.worker;
-  // An imported punch's device is the recorder that made it.
-  const recorder = punch.method === 'import' ? punch.deviceId : recorderNumber;
+  const { punch, worker, company } = row;
+  // An imported punch was sealed by nobody here, and its device is the recorder that made it.
+  const {
+    personName,
+    pis,
+    cpf,
+    employerName: legalName,
+    cnpj,
+    address,
+    recorderNumber,
+  } = row.sealed ?? { ...worker, ...company, address: '', recorderNumber: punch.deviceId };
   return {
-    receipt: { ...toPunch(punch, name), employer, pis, cpf, recorderNumber: recorder },
-    email,
-    language,
+    receipt: {
+      ...toPunch(punch, personName),
+      employer: { legalName, cnpj, address },
+      pis,
+      cpf,
+      recorderNumber,
+    },
+    email: worker.email,
+    language: worker.language,
   };
 }

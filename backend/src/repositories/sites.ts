@@ -4,29 +4,42 @@ import { type Database, onlyRow } from '../db/connection.ts';
 import { people } from '../db/schema/people.ts';
 import { sites } from '../db/schema/sites.ts';
 
+const siteColumns = {
+  id: sites.id,
+  name: sites.name,
+  lat: sites.lat,
+  lng: sites.lng,
+  radiusM: sites.radiusM,
+};
+
 const inUseBy = (companyId: string): SQL | undefined =>
   and(eq(sites.companyId, companyId), eq(sites.archived, false));
 
 export function findSites(db: Database, companyId: string): Promise<Site[]> {
-  return db.select().from(sites).where(inUseBy(companyId)).orderBy(sites.name);
+  return db.select(siteColumns).from(sites).where(inUseBy(companyId)).orderBy(sites.name);
 }
 
 /** The site cannot be archived until the transaction ends. */
 export async function holdSite(db: Database, companyId: string, id: string): Promise<Site | undefined> {
   const [site] = await db
-    .select()
+    .select(siteColumns)
     .from(sites)
     .where(and(inUseBy(companyId), eq(sites.id, id)))
     .for('share');
   return site;
 }
 
-export async function insertSite(db: Database, companyId: string, fields: SiteFields): Promise<Site> {
+export async function insertSite(
+  db: Database,
+  companyId: string,
+  fields: SiteFields,
+  createdAt: Date,
+): Promise<Site> {
   return onlyRow(
     await db
       .insert(sites)
-      .values({ ...fields, companyId })
-      .returning(),
+      .values({ ...fields, companyId, createdAt })
+      .returning(siteColumns),
   );
 }
 
@@ -35,12 +48,15 @@ export async function updateSite(
   companyId: string,
   id: string,
   changes: SiteFields | { archived: true },
+  now: Date,
 ): Promise<Site | undefined> {
+  const formerVersions = sql`former_versions || jsonb_build_object(
+    'name', name, 'lat', lat, 'lng', lng, 'radiusM', radius_m, 'until', ${now.getTime()}::int8)`;
   const [site] = await db
     .update(sites)
-    .set(changes)
+    .set({ ...changes, formerVersions })
     .where(and(inUseBy(companyId), eq(sites.id, id)))
-    .returning();
+    .returning(siteColumns);
   return site;
 }
 

@@ -6,10 +6,16 @@ import type { Vault } from './vault.ts';
 
 const LIFETIME_SECONDS = 30 * 24 * 3600;
 
+type TokenHolder = Pick<PersonRow, 'id' | 'role' | 'companyId' | 'sessionEpoch'>;
+
 /** People's and companions' tokens are signed with different keys, so neither passes for the other. */
 export interface Tokens {
-  forPerson(person: Pick<PersonRow, 'id' | 'role' | 'companyId' | 'sessionEpoch'>): string;
+  forPerson(person: TokenHolder): string;
   readPerson(token: string): TokenClaims;
+  /** A person's token that only `readSender` takes. */
+  forHandIn(person: TokenHolder): string;
+  /** For sync, which takes any token of a person and judges its expiry itself. */
+  readSender(token: string): TokenClaims;
   forCompanion(companionId: string): string;
   readCompanion(token: string): string;
 }
@@ -34,16 +40,21 @@ export function createTokens(vault: Vault, clock: Clock): Tokens {
       },
     };
   }
-  const people = codec<TokenClaims>('person tokens');
+  const people = codec<TokenClaims & { handInOnly?: true }>('person tokens');
   const companions = codec<{ sub: string }>('companion tokens');
 
+  function claimsOf({ id, role, companyId, sessionEpoch }: TokenHolder): TokenClaims {
+    const iat = nowInSeconds();
+    return { sub: id, role, companyId, epoch: sessionEpoch, iat, exp: iat + LIFETIME_SECONDS };
+  }
+
   return {
-    forPerson({ id, role, companyId, sessionEpoch }) {
-      const iat = nowInSeconds();
-      return people.sign({ sub: id, role, companyId, epoch: sessionEpoch, iat, exp: iat + LIFETIME_SECONDS });
-    },
+    forPerson: (person) => people.sign(claimsOf(person)),
+    forHandIn: (person) => people.sign({ ...claimsOf(person), handInOnly: true }),
+    readSender: people.read,
     readPerson(token) {
       const claims = people.read(token);
+      if (claims.handInOnly) throw new ApiError('signed_out');
       if (claims.exp <= nowInSeconds()) throw new ApiError('session_expired');
       return claims;
     },

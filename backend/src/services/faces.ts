@@ -74,7 +74,7 @@ export async function readFaceTemplate(
 export async function eraseFace(context: Context, actor: Actor, personId: string): Promise<void> {
   await visiblePerson(context, actor, personId);
   await audited(context, actor, async ({ db }, record) => {
-    await deleteTemplate(db, personId);
+    await deleteTemplate(db, personId, context.clock.now());
     record({ action: 'face.erased', personId });
   });
 }

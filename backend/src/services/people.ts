@@ -135,7 +135,7 @@ export function deactivatePerson(context: Context, actor: Actor, id: string): Pr
       { from: todayAt(context, actor.company), until: null },
     ];
     await updatePerson(context.db, id, { active: false, inactivePeriods });
-    await deleteTemplate(context.db, id);
+    await deleteTemplate(context.db, id, context.clock.now());
   });
 }
 
@@ -146,7 +146,11 @@ export function reactivatePerson(context: Context, actor: Actor, id: string): Pr
       from,
       until: until ?? today,
     }));
-    await updatePerson(context.db, id, { active: true, inactivePeriods });
+    await updatePerson(context.db, id, {
+      active: true,
+      inactivePeriods,
+      sessionEpoch: person.sessionEpoch + Number(!person.active),
+    });
   });
 }
 

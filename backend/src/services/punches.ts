@@ -35,7 +35,7 @@ export async function listPunches(context: Context, actor: Actor, query: PunchQu
 }
 
 export async function readReceipt(context: Context, actor: Actor, punchId: string): Promise<Receipt> {
-  const stored = await findReceipt(context.db, punchId, context.settings.RECORDER_NUMBER);
+  const stored = await findReceipt(context.db, punchId);
   const receipt = orNotFound(stored?.receipt.companyId === actor.companyId ? stored.receipt : undefined);
   requireInScope(actor, receipt.personId);
   return receipt;

@@ -1,6 +1,14 @@
-import type { BlockedPerson, Page, PageQuery, RejectedPunch } from '@batente/domain';
+import type {
+  BlockedPerson,
+  Page,
+  PageQuery,
+  RejectedPunch,
+  RejectedPunchQuery,
+  ReviewCounts,
+} from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import { pageOfBlockedPeople, pageOfRejectedPunches } from '../repositories/review.ts';
+import { countWaitingRejections, pageOfRejectedPunches } from '../repositories/rejected-punches.ts';
+import { countBlockedPeople, pageOfBlockedPeople } from '../repositories/review.ts';
 
 export function listBlockedPeople(
   context: Context,
@@ -13,7 +21,14 @@ export function listBlockedPeople(
 export function listRejectedPunches(
   context: Context,
   actor: Actor,
-  query: PageQuery,
+  query: RejectedPunchQuery,
 ): Promise<Page<RejectedPunch>> {
   return pageOfRejectedPunches(context.db, actor.companyId, query);
+}
+
+export async function countPunchReviews({ db, clock }: Context, { companyId }: Actor): Promise<ReviewCounts> {
+  return {
+    blockedPeople: await countBlockedPeople(db, companyId, clock.now()),
+    rejectedPunches: await countWaitingRejections(db, companyId),
+  };
 }

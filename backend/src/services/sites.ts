@@ -14,17 +14,17 @@ export async function listSites(context: Context, actor: Actor): Promise<Page<Si
 }
 
 export function addSite(context: Context, actor: Actor, fields: SiteFields): Promise<Site> {
-  return audited(context, actor, async ({ db }, record) => {
-    const site = await insertSite(db, actor.companyId, fields);
+  return audited(context, actor, async ({ db, clock }, record) => {
+    const site = await insertSite(db, actor.companyId, fields, clock.now());
     record({ action: 'site.created', subject: site.name, after: site });
     return site;
   });
 }
 
 export function changeSite(context: Context, actor: Actor, id: string, fields: SiteFields): Promise<Site> {
-  return audited(context, actor, async ({ db }, record) => {
+  return audited(context, actor, async ({ db, clock }, record) => {
     const before = (await findSites(db, actor.companyId)).find((site) => site.id === id);
-    const after = orNotFound(await updateSite(db, actor.companyId, id, fields));
+    const after = orNotFound(await updateSite(db, actor.companyId, id, fields, clock.now()));
     record({ action: 'site.changed', subject: after.name, before, after });
     return after;
   });
@@ -32,7 +32,9 @@ export function changeSite(context: Context, actor: Actor, id: string, fields: S
 
 export function archiveSite(context: Context, actor: Actor, id: string): Promise<void> {
   return audited(context, actor, async (context, record) => {
-    const site = orNotFound(await updateSite(context.db, actor.companyId, id, { archived: true }));
+    const site = orNotFound(
+      await updateSite(context.db, actor.companyId, id, { archived: true }, context.clock.now()),
+    );
     await removeSiteFromPeople(context.db, actor.companyId, id, todayAt(context, actor.company));
     await endCompanionsOfSite(context, actor, id);
     record({ action: 'site.deleted', subject: site.name, before: site });

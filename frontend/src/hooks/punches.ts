@@ -1,6 +1,6 @@
 import { type ClockSetup, hoursOn, type Punch, type RouteInput } from '@batente/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, usePersonRuntime } from '../runtime/contexts';
 import type { QueueEntry } from '../stores/punch-storage';
@@ -43,7 +43,9 @@ export interface OwnPunch
 
 /** The punches on this device merged into those that the server listed, latest first. */
 export function useOwnPunches(listed?: Punch[]): OwnPunch[] {
-  const entries = useStore(usePersonRuntime().queue.store, (queue) => queue.entries);
+  const { queue } = usePersonRuntime();
+  const entries = useStore(queue.store, (state) => state.entries);
+  useEffect(() => void queue.confirm(listed ?? []), [queue, listed, entries]);
   return useMemo(() => {
     const byId = new Map<string, OwnPunch>();
     for (const { punch, state, nsr = null, error } of entries)

@@ -1,15 +1,32 @@
-import type { BlockedPerson, LedgerVerification, RejectedPunch } from '@batente/domain';
+import type {
+  BlockedPerson,
+  LedgerVerification,
+  RejectedPunch,
+  ReviewCounts,
+  RouteInput,
+} from '@batente/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { usePersonRuntime } from '../runtime/contexts';
-import { type List, useApiList } from './api';
+import { type List, type Mutation, useApiList, useApiMutation, useApiQuery } from './api';
 
 export const useBlockedPeople = (): List<BlockedPerson> =>
   useApiList('listBlockedPeople', { query: { limit: 100 } }, { refetchInterval: 60_000 });
 
-export const useBlockedCount = (): number | undefined => useBlockedPeople().data?.length;
+const useReviewCounts = (): ReviewCounts | undefined =>
+  useApiQuery('countPunchReviews', {}, { refetchInterval: 60_000 }).data;
 
-export const useRejectedPunches = (): List<RejectedPunch> => useApiList('listRejectedPunches', { query: {} });
+export const useBlockedCount = (): number => useReviewCounts()?.blockedPeople ?? 0;
+export const useRejectedCount = (): number => useReviewCounts()?.rejectedPunches ?? 0;
+export const useReviewCount = (): number => useBlockedCount() + useRejectedCount();
+
+export const useRejectedPunches = (query: RouteInput<'listRejectedPunches'>['query']): List<RejectedPunch> =>
+  useApiList('listRejectedPunches', { query });
+
+export const useAcceptRejectedPunches = (): Mutation<'acceptRejectedPunches'> =>
+  useApiMutation('acceptRejectedPunches');
+export const useDismissRejectedPunches = (): Mutation<'dismissRejectedPunches'> =>
+  useApiMutation('dismissRejectedPunches');
 
 interface LedgerCheck {
   /** The last step that the server answered. */
@@ -21,7 +38,7 @@ interface LedgerCheck {
 }
 
 /** A verdict is never cached: it says how the ledger is now. */
-export function useLedgerCheck(): LedgerCheck {
+export function useLedgerCheck(establishmentId?: string): LedgerCheck {
   const { api } = usePersonRuntime();
   const [progress, setProgress] = useState<LedgerVerification>();
   const running = useRef<AbortController>(null);
@@ -33,7 +50,7 @@ export function useLedgerCheck(): LedgerCheck {
       let step = progress?.finished ? undefined : progress;
       setProgress(step);
       while (!step?.finished && !signal.aborted) {
-        step = await api.verifyLedger({ query: { after: step?.soundUpTo } }, { signal });
+        step = await api.verifyLedger({ query: { establishmentId, after: step?.soundUpTo } }, { signal });
         setProgress(step);
       }
     },

@@ -6,9 +6,11 @@ import { createI18n } from '../i18n';
 import type { Services } from '../services/services';
 import { carryOn } from '../services/storage';
 import { type DeviceClock, loadDeviceClock } from '../stores/device-clock';
+import type { HandIn } from '../stores/hand-in';
 import { createMessagesStore, type MessagesState } from '../stores/messages';
 import { loadPreferences, type Preferences } from '../stores/preferences';
 import { createSessionStore, type SessionStore } from '../stores/session';
+import { startHandIn } from './hand-in-loop';
 
 /** What lives for as long as the app is open, whoever is signed in. */
 export interface AppRuntime {
@@ -17,6 +19,7 @@ export interface AppRuntime {
   preferences: StoreApi<Preferences>;
   messages: StoreApi<MessagesState>;
   clock: DeviceClock;
+  handIn: HandIn;
   deviceId: string;
   i18n: I18n;
 }
@@ -48,5 +51,6 @@ export async function startApp(services: Services): Promise<AppRuntime> {
   const i18n = await createI18n(languageOf(preferences.getState()));
   preferences.subscribe((state) => void i18n.changeLanguage(languageOf(state)));
 
-  return { services, session, preferences, messages: createMessagesStore(), clock, deviceId, i18n };
+  const handIn = startHandIn(services, session);
+  return { services, session, preferences, messages: createMessagesStore(), clock, handIn, deviceId, i18n };
 }

@@ -1,5 +1,6 @@
 import { type Api, ApiError, type CallOptions } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { carryOn } from '../services/storage';
 import { forgetTemplate } from '../stores/face-template';
 import type { AppRuntime } from './app-runtime';
 
@@ -12,7 +13,7 @@ export interface Connection {
 
 /** The API with one person's token. It follows what each answer says about the connection and the sign-in. */
 export function createPersonApi(
-  { services, session }: AppRuntime,
+  { services, session, handIn }: AppRuntime,
   personId: string,
 ): { api: Api; connection: StoreApi<Connection> } {
   const connection = createStore<Connection>(() => ({ online: true, lockedOut: null }));
@@ -20,9 +21,13 @@ export function createPersonApi(
   const ownToken = (): string | null =>
     session.getState().claims?.sub === personId ? session.getState().token : null;
 
-  function noteRefusal({ code }: ApiError): void {
+  function noteRefusal({ code }: ApiError, token: string): void {
     connection.setState({ online: code !== 'unreachable' });
-    if (code === 'signed_out') void session.getState().signOut();
+    if (code === 'signed_out') {
+      // The server now takes this token for nothing but handing in the queue.
+      void handIn.keepToken(personId, token).catch(carryOn);
+      void session.getState().signOut();
+    }
     if (code === 'person_inactive') void forgetTemplate(services.secrets);
     if (code === 'session_expired' || code === 'person_inactive') connection.setState({ lockedOut: code });
   }
@@ -35,7 +40,8 @@ export function createPersonApi(
         connection.setState({ online: true, ...(name === 'getAccount' && { lockedOut: null }) });
         return answer;
       } catch (error) {
-        if (error instanceof ApiError && ownToken()) noteRefusal(error);
+        const token = ownToken();
+        if (error instanceof ApiError && token) noteRefusal(error, token);
         throw error;
       }
     },

@@ -51,7 +51,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     refreshReads();
     const refusal = answered.find((entry) => entry.error)?.error;
     if (!refusal) return;
-    const reason = errorText(refusal, i18n.language as Language);
+    const reason = errorText(refusal, i18n.language as Language, 'refused');
     messages.getState().showToast(i18n.t('punchRefused', { ns: 'clock', reason }), 'error');
   }
 
@@ -73,9 +73,11 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
 
   // Refreshed by the loop and not on each answer, or one route that keeps failing would start a storm.
   let missedReads = false;
+  let hasHandInToken = false;
   const loop = createSyncLoop(async () => {
     void session.getState().restore();
     clock.observe();
+    if (!hasHandInToken) void fetchHandInToken().catch(() => (hasHandInToken = false));
     await Promise.all([queue.sync(), faceGate.report(), profileDraft.send()]);
     if (!connection.getState().online) await api.checkHealth({});
     if (missedReads) refreshReads();
@@ -83,6 +85,12 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     await renewAgedToken(app, api).catch(carryOn);
     return { finished: queue.store.getState().entries.every((entry) => entry.state !== 'pending') };
   });
+
+  /** Ahead of time, since the person may sign out with no network. */
+  async function fetchHandInToken(): Promise<void> {
+    hasHandInToken = true;
+    await app.handIn.keepToken(personId, (await api.issueHandInToken({})).token);
+  }
 
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
@@ -111,6 +119,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
   ];
   const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());
 
+  void queue.resume().catch(carryOn);
   loop.runNow();
   return { personId, api, connection, queries, queue, faceGate, profileDraft, syncNow: loop.runNow, stop };
 }

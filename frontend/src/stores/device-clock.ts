@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
 
 const KEY = 'device-clock';
-/** An answer that took longer says too little about when the server read its clock. */
-const SLOWEST_USEFUL_ANSWER_MS = 6000;
+/** After a longer wait, the middle of it is too rough a guess at when the server read its clock. */
+const MAX_QUICK_ANSWER_MS = 6000;
 /** Networks nudge a clock back by a few seconds now and then. */
 const HARMLESS_STEP_BACK_MS = 30_000;
 
@@ -34,11 +34,15 @@ export async function loadDeviceClock(storage: KeyValueStorage): Promise<DeviceC
     store,
     compareWithServer(serverTime, askedAt) {
       const now = Date.now();
-      if (Math.abs(now - askedAt) > SLOWEST_USEFUL_ANSWER_MS) return;
+      if (now < askedAt) return;
       const serverNow = Date.parse(serverTime);
       // A clock that once ran ahead and was put right must not look set back for ever.
       const latestSeen = Math.max(now, Math.min(store.getState().latestSeen, serverNow));
-      store.setState({ offsetMs: Math.round(serverNow - (askedAt + now) / 2), latestSeen });
+      // A slow answer only gives limits for the offset. What was known stands if it is within them.
+      const [least, most] = [serverNow - now, serverNow - askedAt];
+      const guess =
+        now - askedAt > MAX_QUICK_ANSWER_MS ? (store.getState().offsetMs ?? 0) : (least + most) / 2;
+      store.setState({ offsetMs: Math.round(Math.min(Math.max(guess, least), most)), latestSeen });
     },
     observe() {
       const { latestSeen } = store.getState();

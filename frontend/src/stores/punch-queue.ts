@@ -1,4 +1,4 @@
-import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
+import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC, type Punch } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { carryOn } from '../services/storage';
 import { wasSetBackSince } from './device-clock';
@@ -19,15 +19,19 @@ export interface PunchQueue {
   /** Sends what is pending, oldest first. Rejects when it should be tried again. */
   sync(): Promise<void>;
   retry(punchId: string): Promise<void>;
+  /** Sends again what was refused only because an earlier session had ended. */
+  resume(): Promise<void>;
+  /** Takes note of punches that the server lists, since HR may have accepted one that had failed. */
+  confirm(listed: Pick<Punch, 'id' | 'nsr'>[]): Promise<void>;
 }
 
 interface Options {
   storage: PunchStorage;
   api: Pick<Api, 'syncPunches'>;
   /** Frees space on the device for a punch that did not fit. */
-  makeRoom(): Promise<void>;
-  onReadyToSend(): void;
-  onAnswered(entries: QueueEntry[]): void;
+  makeRoom?(): Promise<void>;
+  onReadyToSend?(): void;
+  onAnswered?(entries: QueueEntry[]): void;
 }
 
 const oldestFirst = (a: QueueEntry, b: QueueEntry): number => Date.parse(a.punch.at) - Date.parse(b.punch.at);
@@ -106,7 +110,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
       throw error;
     });
     await update(answered);
-    onAnswered(answered);
+    onAnswered?.(answered);
     if (ready.length > answered.length) await sendPending(ids);
   }
 
@@ -132,7 +136,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     const answered = await send([...stillHeld, entry]);
     const taken = answered.at(-1)?.state === 'synced';
     await update(taken ? answered : answered.slice(0, -1));
-    onAnswered(answered);
+    onAnswered?.(answered);
     if (!taken) throw new Error('Neither the device nor the server took the punch.');
   }
 
@@ -142,7 +146,14 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     if (entry?.state !== 'pending') return;
     const inTime = stillAwaitsFix(entry) ? position : null;
     await update([{ ...entry, punch: { ...entry.punch, ...inTime }, awaitingFix: false }]);
-    onReadyToSend();
+    onReadyToSend?.();
+  }
+
+  async function requeue(isChosen: (entry: QueueEntry) => boolean): Promise<void> {
+    const chosen = inState('failed').filter(isChosen);
+    if (chosen.length === 0) return;
+    await update(chosen.map((entry) => ({ ...entry, state: 'pending', error: undefined })));
+    onReadyToSend?.();
   }
 
   return {
@@ -151,19 +162,24 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     async add(punch, lateFix) {
       const entry: QueueEntry = { format: 1, punch, state: 'pending', awaitingFix: Boolean(lateFix) };
       try {
-        await storage.write(entry).catch(() => makeRoom().then(() => storage.write(entry)));
+        await storage
+          .write(entry)
+          .catch(() => Promise.resolve(makeRoom?.()).then(() => storage.write(entry)));
       } catch {
         return saveOnServerAlone(entry);
       }
       mirror([known.get(punch.id) ?? entry]);
       if (lateFix) void attachFix(punch.id, lateFix);
-      onReadyToSend();
+      onReadyToSend?.();
     },
-    async retry(punchId) {
-      const entry = known.get(punchId);
-      if (entry?.state !== 'failed') return;
-      await update([{ ...entry, state: 'pending', error: undefined }]);
-      onReadyToSend();
+    retry: (punchId) => requeue(({ punch }) => punch.id === punchId),
+    resume: () => inTurn(reload).then(() => requeue(({ error }) => error === 'session_ended')),
+    async confirm(listed) {
+      const accepted = inState('failed').flatMap(({ format, punch }): QueueEntry[] => {
+        const nsr = listed.find(({ id }) => id === punch.id)?.nsr;
+        return nsr ? [{ format, punch, state: 'synced', nsr }] : [];
+      });
+      if (accepted.length > 0) await update(accepted);
     },
   };
 }

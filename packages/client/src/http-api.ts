@@ -31,8 +31,11 @@ function fileIn({ data, headers }: AxiosResponse<ArrayBuffer>): DownloadedFile {
 /** Whatever does not answer in our own words, such as a proxy or a captive portal, is not our server. */
 function refusalIn({ data, status }: AxiosResponse): ApiError {
   try {
-    const { code, fields } = data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
+    const { code, message, fields } =
+      data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
     if (isErrorCode(code)) return new ApiError(code, fields);
+    // A server that is newer than the app.
+    if (/^[a-z][a-z\d_]*$/.test(code ?? '') && typeof message === 'string') return new ApiError('refused');
   } catch {
     // Not JSON.
   }
@@ -61,7 +64,7 @@ export function createHttpApi(serverUrl: string, currentToken: () => string | nu
         url: routeUrl(route, params),
         params: query,
         signal: call.signal,
-        // A phone stops the app's timers in a pocket, and a punch that arrived minutes late would be moved by as much.
+        // A phone stops the app's timers in a pocket, but not the request's own.
         timeout: route.body === 'file' || route.response === 'file' ? 0 : TIMEOUT_MS,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),

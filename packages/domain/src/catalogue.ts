@@ -8,7 +8,7 @@ import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
 import { peopleErrors, peopleRoutes } from './people/contract.ts';
 import { profileErrors, profileRoutes } from './profiles/contract.ts';
 import { qrErrors, qrRoutes } from './qr/contract.ts';
-import { reviewRoutes } from './review/contract.ts';
+import { reviewErrors, reviewRoutes } from './review/contract.ts';
 import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
 import { siteErrors, siteRoutes } from './sites/contract.ts';
 import { tableErrors, tableRoutes } from './tables/contract.ts';
@@ -41,6 +41,7 @@ export const errors = {
   ...scheduleErrors,
   ...clockInErrors,
   ...qrErrors,
+  ...reviewErrors,
   ...profileErrors,
   ...dayErrors,
   ...uploadErrors,
@@ -54,8 +55,9 @@ export function isErrorCode(code: unknown): code is ErrorCode {
   return typeof code === 'string' && Object.hasOwn(errors, code);
 }
 
-export function errorText(code: string, language: Language): string {
-  return errors[isErrorCode(code) ? code : 'invalid'][language];
+/** `fallback` stands in for a code that this version does not know. */
+export function errorText(code: string, language: Language, fallback: ErrorCode = 'invalid'): string {
+  return errors[isErrorCode(code) ? code : fallback][language];
 }
 
 /** A refusal. The server throws it, and the apps' clients throw it again on their side. */

@@ -8,6 +8,7 @@ export * from './client.ts';
 export * from './clock-in/contract.ts';
 export * from './clock-in/face-gate.ts';
 export * from './clock-in/judge.ts';
+export * from './clock-in/punch-time.ts';
 export * from './clock-in/receipt.ts';
 export * from './clock-in/seal.ts';
 export * from './days/index.ts';

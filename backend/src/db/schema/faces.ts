@@ -38,3 +38,16 @@ export const faceBlocks = pgTable(
   },
   (table) => [index('face_blocks_by_person').on(table.personId)],
 );
+
+/** While a person had no template. Another device may still hold a copy, and its face punches of that time are refused. */
+export const faceErasures = pgTable(
+  'face_erasures',
+  {
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    erasedAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+    enrolledAgainAt: timestamp({ withTimezone: true, precision: 3 }),
+  },
+  (table) => [index('face_erasures_by_person').on(table.personId)],
+);

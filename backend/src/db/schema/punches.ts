@@ -1,4 +1,4 @@
-import { PUNCH_FLAGS, PUNCH_METHODS, type PunchFlag, type Site } from '@batente/domain';
+import { type JudgedPunch, PUNCH_FLAGS, PUNCH_METHODS, type PunchFlag, type Site } from '@batente/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -13,13 +13,16 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { companies } from './companies.ts';
+import { companies, establishments } from './companies.ts';
 import { people } from './people.ts';
 
-/** The end of a company's chain of punches. Whoever appends to the chain locks this row first. */
+/** The end of an establishment's chain. A branch gets its row with its first record. */
 export const nsrCounters = pgTable('nsr_counters', {
-  companyId: uuid()
+  establishmentId: uuid()
     .primaryKey()
+    .references(() => establishments.id),
+  companyId: uuid()
+    .notNull()
     .references(() => companies.id),
   lastNsr: integer().notNull().default(0),
   lastSeal: text().notNull().default(''),
@@ -34,8 +37,12 @@ export const punches = pgTable(
     personId: uuid()
       .notNull()
       .references(() => people.id),
+    /** Null for an imported punch. */
+    establishmentId: uuid(),
     nsr: integer(),
     at: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+    /** What the device's clock read, when the server corrected it. */
+    deviceAt: timestamp({ withTimezone: true, precision: 3 }),
     timezone: text().notNull(),
     method: text({ enum: PUNCH_METHODS }).notNull(),
     lat: doublePrecision(),
@@ -56,7 +63,7 @@ export const punches = pgTable(
   },
   (table) => [
     uniqueIndex('punches_by_nsr')
-      .on(table.companyId, table.nsr)
+      .on(table.companyId, table.establishmentId, table.nsr)
       .where(sql`method <> 'import'`),
     uniqueIndex('imported_punches_by_nsr')
       .on(table.recorder, table.nsr, table.companyId)
@@ -67,6 +74,9 @@ export const punches = pgTable(
     index('flagged_punches_by_time')
       .on(table.companyId, table.at)
       .where(sql`flags <> '{}'`),
+    index('late_punches_by_arrival')
+      .on(table.companyId, table.syncedAt)
+      .where(sql`flags @> '{late_sync}'`),
     // A rare flag would otherwise be looked for among all the offline punches.
     ...PUNCH_FLAGS.map((flag) =>
       index(`${flag}_punches_by_time`)
@@ -76,17 +86,38 @@ export const punches = pgTable(
   ],
 );
 
-/** Each CPF or PIS under which a person's punches were sealed, so that correcting one does not look like tampering. */
-export const sealedWorkerIds = pgTable(
-  'sealed_worker_ids',
+/**
+ * The names and numbers on a person's punches in one establishment, from an NSR until the next row.
+ * Receipts and files read these, so no later edit changes them. Append-only, like the punches.
+ */
+export const sealedIdentities = pgTable(
+  'sealed_identities',
   {
     personId: uuid()
       .notNull()
       .references(() => people.id),
-    workerId: text().notNull(),
+    establishmentId: uuid().notNull(),
+    fromNsr: integer().notNull(),
+    personName: text().notNull(),
+    pis: text(),
+    cpf: text(),
+    employerName: text().notNull(),
+    cnpj: text().notNull(),
+    address: text().notNull(),
+    recorderNumber: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.personId, table.workerId] })],
+  (table) => [
+    primaryKey({ columns: [table.personId, table.establishmentId, table.fromNsr] }),
+    index('sealed_identities_by_establishment').on(table.establishmentId),
+  ],
 );
+
+/** How many new punches a person has sent in the 24 hours from `since`. */
+export const punchIntakes = pgTable('punch_intakes', {
+  personId: uuid().primaryKey(),
+  since: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+  count: integer().notNull(),
+});
 
 export const rejectedPunches = pgTable(
   'rejected_punches',
@@ -103,6 +134,9 @@ export const rejectedPunches = pgTable(
     at: timestamp({ withTimezone: true }),
     method: text({ enum: PUNCH_METHODS }),
     receivedAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+    /** The punch as it will be sealed if HR accepts it. Null when HR cannot. */
+    judged: jsonb().$type<JudgedPunch>(),
+    dismissedAt: timestamp({ withTimezone: true }),
   },
   (table) => [
     primaryKey({ columns: [table.personId, table.id] }),

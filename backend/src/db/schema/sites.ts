@@ -1,4 +1,15 @@
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { SiteHistory } from '@batente/domain';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 
 export const sites = pgTable(
@@ -13,6 +24,9 @@ export const sites = pgTable(
     lng: doublePrecision().notNull(),
     radiusM: integer().notNull(),
     archived: boolean().notNull().default(false),
+    createdAt: timestamp({ withTimezone: true, precision: 3 }),
+    /** A punch that arrives late is judged by the site as it was when the punch was made. */
+    formerVersions: jsonb().$type<SiteHistory['formerVersions']>().notNull().default([]),
   },
   (table) => [index('sites_by_company').on(table.companyId)],
 );

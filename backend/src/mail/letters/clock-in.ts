@@ -36,3 +36,34 @@ export function faceBlockLetter(
   };
   return { to, language, ...words[language] };
 }
+
+const MAX_NAMES_LISTED = 20;
+
+export function rejectedPunchesLetter(
+  to: string,
+  language: Language,
+  names: string[],
+  publicUrl: string,
+): Letter {
+  const url = `${publicUrl}/punches/rejected`;
+  const list = names.slice(0, MAX_NAMES_LISTED).join('\n') + (names.length > MAX_NAMES_LISTED ? '\n…' : '');
+  const words = {
+    en: {
+      subject: `Rejected punches from ${names.length === 1 ? names[0] : `${names.length} people`}`,
+      paragraphs: [
+        'These people’s punches were refused when they arrived, and count only if you accept them:',
+        list,
+      ],
+      action: { label: 'Review the punches', url },
+    },
+    pt: {
+      subject: `Marcações recusadas de ${names.length === 1 ? names[0] : `${names.length} pessoas`}`,
+      paragraphs: [
+        'As marcações destas pessoas foram recusadas ao chegar e só valem se você as aceitar:',
+        list,
+      ],
+      action: { label: 'Ver as marcações', url },
+    },
+  };
+  return { to, language, ...words[language] };
+}

@@ -1,126 +1,25 @@
-import {
-  allowedSites,
-  ApiError,
-  type ErrorCode,
-  refusalOf,
-  type SyncRequest,
-  type SyncResult,
-  type TokenClaims,
-} from '@batente/domain';
+import { type ApiError, mayBeAccepted, type SyncResult } from '@batente/domain';
 import type { Context } from '../../context.ts';
 import { databaseOn, inClientTransaction } from '../../db/connection.ts';
-import {
-  appendPunches,
-  type BatchFacts,
-  keepRejections,
-  lockChainEnd,
-  type NewPunch,
-  readBatchFacts,
-  type Rejection,
-} from '../../repositories/ledger.ts';
+import { readBatchFacts } from '../../repositories/ledger-facts.ts';
+import { appendPunches, lockLedger } from '../../repositories/ledger.ts';
+import type { Rejection } from '../../repositories/rejected-punches.ts';
 import { spendQrCodes } from '../qr-scans.ts';
-import { type Admitted, linkPunch } from './chain.ts';
+import { linkPunches } from './chain.ts';
+import { recordRejections } from './rejections.ts';
+import { type Submission, validateBatch, type Verdict, verdictKey } from './validate-batch.ts';
 
-/** One call to sync. */
-export interface Submission {
-  claims: Pick<TokenClaims, 'sub' | 'epoch'>;
-  punches: SyncRequest['punches'];
-  sentAt: number;
-  receivedAt: number;
-}
-
-type SentPunch = Submission['punches'][number];
-
-interface Screening {
-  /** By punch id, in the order of arrival. */
-  admitted: Map<string, Admitted>;
-  /** By the sender's id followed by the punch's. */
-  refusals: Map<string, ErrorCode>;
-  refusedSenders: Map<Submission, ApiError>;
-}
-
-function screen(submissions: Submission[], facts: BatchFacts): Screening {
-  const workers = new Map(facts.workers.map((worker) => [worker.id, worker]));
-  const storedIds = new Set(facts.storedPunches.map((punch) => punch.id));
-  const screening: Screening = { admitted: new Map(), refusals: new Map(), refusedSenders: new Map() };
-
-  for (const submission of submissions) {
-    const { claims, punches, sentAt, receivedAt } = submission;
-    const worker = workers.get(claims.sub);
-    if (worker?.sessionEpoch !== claims.epoch || worker.role === 'candidate') {
-      screening.refusedSenders.set(
-        submission,
-        new ApiError(worker?.role === 'candidate' ? 'forbidden' : 'signed_out'),
-      );
-      continue;
-    }
-    const { everEnrolled, blocks, siteIds } = worker;
-    const circumstances = {
-      person: worker,
-      everEnrolled,
-      blocks,
-      allowedSites: allowedSites(facts.sites, siteIds),
-      sentAt,
-      receivedAt,
-    };
-    const oldestFirst = punches
-      .filter((punch) => 'at' in punch)
-      .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-    for (const punch of oldestFirst) {
-      // A stored punch keeps its NSR whatever has happened to its owner since.
-      if (storedIds.has(punch.id) || screening.admitted.has(punch.id)) continue;
-      const refusal = refusalOf(punch, circumstances);
-      if (refusal) screening.refusals.set(worker.id + punch.id, refusal);
-      else screening.admitted.set(punch.id, { punch, worker, circumstances });
-    }
+/** Of two people who send the same id, the first gets it. */
+function admittedAmong(verdicts: Iterable<Verdict>): Iterable<Verdict> {
+  const admitted = new Map<string, Verdict>();
+  for (const verdict of verdicts) {
+    if (!verdict.refusal && !admitted.has(verdict.punch.id)) admitted.set(verdict.punch.id, verdict);
   }
-  return screening;
-}
-
-async function screenQrCodes(
-  inBatch: () => Context,
-  companyId: string,
-  { admitted, refusals }: Screening,
-): Promise<void> {
-  const scanned = [...admitted.values()].filter(({ punch }) => punch.method === 'qr');
-  if (scanned.length === 0) return;
-  const scans = scanned.map(({ punch, worker, circumstances: { sentAt, receivedAt } }) => ({
-    punchId: punch.id,
-    personId: worker.id,
-    code: punch.qrCode ?? '',
-    scannedAt: Date.parse(punch.at) + (punch.clockOffsetMs ?? receivedAt - sentAt),
-  }));
-  const verdicts = await spendQrCodes(inBatch(), companyId, scans);
-  scanned.forEach((entry, index) => {
-    const verdict = verdicts[index] ?? { error: 'invalid_punch' };
-    if ('siteId' in verdict) {
-      entry.scan = verdict;
-    } else {
-      admitted.delete(entry.punch.id);
-      refusals.set(entry.worker.id + entry.punch.id, verdict.error);
-    }
-  });
-}
-
-function rejectionOf(
-  companyId: string,
-  { claims, receivedAt }: Submission,
-  punch: SentPunch,
-  error: string,
-): Rejection {
-  const details = 'at' in punch && { at: new Date(punch.at), method: punch.method };
-  return {
-    companyId,
-    personId: claims.sub,
-    id: punch.id,
-    error,
-    receivedAt: new Date(receivedAt),
-    ...details,
-  };
+  return admitted.values();
 }
 
 /**
- * Stores several calls' punches in one transaction, under the lock on the company's counter.
+ * Stores several calls' punches in one transaction, under the lock on the company's ledger.
  * That lock, the primary key and the unique NSR keep the ledger right, however many processes run.
  */
 export function commitBatch(
@@ -129,38 +28,45 @@ export function commitBatch(
   submissions: Submission[],
 ): Promise<(SyncResult[] | ApiError)[]> {
   return inClientTransaction(context.pool, async (client) => {
-    const chainEnd = await lockChainEnd(client, companyId);
-    const personIds = submissions.map(({ claims }) => claims.sub);
+    const inBatch = (): Context => ({ ...context, db: databaseOn(client) });
+    await lockLedger(client, companyId);
+    const personIds = submissions.map(({ personId }) => personId);
     const punchIds = submissions.flatMap(({ punches }) =>
       punches.filter((punch) => 'at' in punch).map(({ id }) => id),
     );
     const facts = await readBatchFacts(client, companyId, personIds, punchIds);
+    const { verdicts, refusedCalls, intakes } = await validateBatch(submissions, facts, (scans) =>
+      spendQrCodes(inBatch(), companyId, scans),
+    );
+    const added = linkPunches(admittedAmong(verdicts.values()), facts, context.settings.RECORDER_NUMBER);
+    await appendPunches(client, companyId, added, intakes);
 
-    const screening = screen(submissions, facts);
-    await screenQrCodes(() => ({ ...context, db: databaseOn(client) }), companyId, screening);
-
-    const added: NewPunch[] = [];
-    for (const entry of screening.admitted.values())
-      added.push(linkPunch(added.at(-1) ?? chainEnd, entry, facts));
-    await appendPunches(client, companyId, added);
-
-    const stored = new Map([...facts.storedPunches, ...added].map((punch) => [punch.id, punch]));
+    const stored = new Map([...facts.storedPunches, ...added.punches].map((punch) => [punch.id, punch]));
     const rejections: Rejection[] = [];
-    function resultOf(submission: Submission, punch: SentPunch): SyncResult {
-      const { personId, nsr } = stored.get(punch.id) ?? {};
-      if (personId === submission.claims.sub && nsr) return { id: punch.id, nsr };
-      const error = personId
-        ? 'id_conflict'
-        : (screening.refusals.get(submission.claims.sub + punch.id) ?? 'invalid_punch');
-      rejections.push(rejectionOf(companyId, submission, punch, error));
-      return { id: punch.id, error };
+    function resultOf({ personId, receivedAt }: Submission, sent: Submission['punches'][number]): SyncResult {
+      const { id } = sent;
+      const holder = stored.get(id);
+      if (holder?.personId === personId && holder.nsr) return { id, nsr: holder.nsr };
+      const { punch, refusal } = verdicts.get(verdictKey(personId, id)) ?? {};
+      const error = holder ? 'id_conflict' : (refusal ?? 'invalid_punch');
+      const details = 'at' in sent && { at: new Date(punch?.at ?? sent.at), method: sent.method };
+      const judged = mayBeAccepted(error) ? punch : null;
+      rejections.push({
+        companyId,
+        personId,
+        id,
+        error,
+        judged,
+        receivedAt: new Date(receivedAt),
+        ...details,
+      });
+      return { id, error };
     }
     const results = submissions.map(
       (submission) =>
-        screening.refusedSenders.get(submission) ??
-        submission.punches.map((punch) => resultOf(submission, punch)),
+        refusedCalls.get(submission) ?? submission.punches.map((punch) => resultOf(submission, punch)),
     );
-    await keepRejections(client, rejections);
+    if (rejections.length > 0) await recordRejections(inBatch(), companyId, rejections, facts.owners);
     return results;
   });
 }

@@ -1,63 +1,61 @@
 import { hash } from 'node:crypto';
-import {
-  type DevicePunch,
-  hoursOn,
-  judgePunch,
-  type PunchContext,
-  scheduleTerms,
-  sealedText,
-  wallClock,
-} from '@batente/domain';
-import type { BatchFacts, ChainEnd, NewPunch, Worker } from '../../repositories/ledger.ts';
+import { isDeepStrictEqual } from 'node:util';
+import { type JudgedPunch, sealedText } from '@batente/domain';
+import type { BatchFacts, PunchOwner } from '../../repositories/ledger-facts.ts';
+import type { LedgerAdditions } from '../../repositories/ledger.ts';
+import { orNotFound } from '../access.ts';
+import { postingAt } from './posting.ts';
 
-/** A punch that no rule refuses. */
+/** A punch that is about to get its NSR. */
 export interface Admitted {
-  punch: DevicePunch;
-  worker: Worker;
-  circumstances: PunchContext;
-  /** Where and when a QR punch's code was shown. */
-  scan?: { siteId: string; issuedAt: number };
+  punch: JudgedPunch;
+  owner: PunchOwner;
+  storedAt: number;
+  /** A lower one is mailed first. */
+  receiptPriority: number;
 }
 
 export function sealOf(text: string, previousSeal: string): string {
   return hash('sha256', text + previousSeal);
 }
 
-/** Gives a punch the next NSR and seals it to the punch before. */
-export function linkPunch(
-  previous: ChainEnd,
-  { punch, worker, circumstances, scan }: Admitted,
+/** Gives each punch the next NSR of its owner's establishment on its date, and seals it to the punch before. */
+export function linkPunches(
+  admitted: Iterable<Admitted>,
   facts: BatchFacts,
-): NewPunch {
-  const { at, offline, site, outsideSite, flags } = judgePunch(punch, circumstances, scan?.issuedAt);
-  const terms = scheduleTerms(worker.assignments, facts.versions);
-  const zone = hoursOn(terms, wallClock(facts.companyZone, at).date)?.timezone ?? facts.companyZone;
-  const nsr = previous.nsr + 1;
-  const storedAt = circumstances.receivedAt;
-  const workerId = worker.cpf ?? worker.pis ?? '';
-  const text = sealedText({ nsr, at, storedAt, zone, workerId, collector: punch.collector, offline });
-  const { id, method, lat, lng, accuracyM, livenessPassed, matchScore, deviceId } = punch;
-  return {
-    id,
-    method,
-    lat,
-    lng,
-    accuracyM,
-    livenessPassed,
-    matchScore,
-    deviceId,
-    nsr,
-    offline,
-    outsideSite,
-    flags,
-    workerId,
-    personId: worker.id,
-    at: new Date(at),
-    timezone: zone,
-    site: site ?? facts.sites.find(({ id }) => id === scan?.siteId) ?? null,
-    syncedAt: new Date(storedAt),
-    sealedText: text,
-    seal: sealOf(text, previous.seal),
-    sendReceipt: worker.notifyEmail,
-  };
+  recorderNumber: string,
+): LedgerAdditions {
+  const chains = new Map(
+    facts.establishments.map((establishment) => [establishment.id, { ...establishment }]),
+  );
+  const additions: LedgerAdditions = { punches: [], identities: [] };
+
+  for (const { punch, owner, storedAt, receiptPriority } of admitted) {
+    const { id: personId, name: personName, pis, cpf } = owner;
+    const { at, collector, offline } = punch;
+    const { zone, establishmentId } = postingAt(owner, facts, at);
+    const chain = orNotFound(chains.get(establishmentId));
+    const nsr = ++chain.nsr;
+    const text = sealedText({ nsr, at, storedAt, zone, workerId: cpf ?? pis ?? '', collector, offline });
+    chain.seal = sealOf(text, chain.seal);
+    additions.punches.push({
+      ...punch,
+      personId,
+      establishmentId,
+      nsr,
+      timezone: zone,
+      syncedAt: storedAt,
+      sealedText: text,
+      seal: chain.seal,
+      receiptPriority: owner.wantsReceipts ? receiptPriority : null,
+    });
+
+    const { legalName: employerName, cnpj, address } = chain;
+    const identity = { establishmentId, personName, pis, cpf, employerName, cnpj, address, recorderNumber };
+    const lastSealed = owner.identities.findLast((each) => each.establishmentId === establishmentId);
+    if (isDeepStrictEqual(identity, lastSealed)) continue;
+    owner.identities.push(identity);
+    additions.identities.push({ ...identity, personId, fromNsr: nsr });
+  }
+  return additions;
 }

@@ -7,9 +7,10 @@ import {
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
-import { commitBatch, type Submission } from './batch.ts';
+import { commitBatch } from './batch.ts';
 import { createGroupCommit } from './group-commit.ts';
 import { withRightOfWay } from './right-of-way.ts';
+import type { Submission } from './validate-batch.ts';
 
 const MAX_WAITING_CALLS = 10_000;
 
@@ -30,15 +31,32 @@ function ledgerOf(context: Context): Ledger {
   return ledger;
 }
 
+/** Submissions that are made one after another are numbered in that order. */
+export function submitPunches(
+  context: Context,
+  companyId: string,
+  submission: Submission,
+): Promise<SyncResult[]> {
+  return withRightOfWay(ledgerOf(context)(companyId, submission));
+}
+
+export function submissionOf(
+  claims: TokenClaims,
+  { punches, sentAt }: SyncRequest,
+  receivedAt: number,
+): Submission {
+  const session = { epoch: claims.epoch, expiresAt: claims.exp * 1000 };
+  return { personId: claims.sub, session, punches, sentAt: Date.parse(sentAt), receivedAt };
+}
+
 export async function syncPunches(
   context: Context,
   claims: TokenClaims,
   request: SyncRequest,
 ): Promise<{ results: SyncResult[] }> {
-  const receivedAt = context.clock.now().getTime();
+  const submission = submissionOf(claims, request, context.clock.now().getTime());
   // A founder's token is older than their company.
   const companyId = claims.companyId ?? (await findAccountHolder(context.db, claims.sub))?.companyId;
   if (!companyId) throw new ApiError('company_missing');
-  const submission = { claims, punches: request.punches, sentAt: Date.parse(request.sentAt), receivedAt };
-  return { results: await withRightOfWay(ledgerOf(context)(companyId, submission)) };
+  return { results: await submitPunches(context, companyId, submission) };
 }

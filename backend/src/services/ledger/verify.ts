@@ -1,7 +1,14 @@
-import { agreesWithSealedText, type LedgerFault, type LedgerVerification } from '@batente/domain';
+import {
+  agreesWithSealedText,
+  type LedgerFault,
+  type LedgerQuery,
+  type LedgerVerification,
+} from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { readCounter, readLinks, readWorkerIds, type StoredLink } from '../../repositories/ledger-audit.ts';
+import { readCounter, readLinks, type StoredLink } from '../../repositories/ledger-audit.ts';
 import type { ChainEnd } from '../../repositories/ledger.ts';
+import { loadSealedNumbers, type SealedNumbers } from '../../repositories/sealed-identities.ts';
+import { orNotFound } from '../access.ts';
 import { sealOf } from './chain.ts';
 
 // A call stays far below the app's time limit, and a read is too short to delay a punch.
@@ -11,30 +18,31 @@ const PUNCHES_PER_READ = 500;
 function faultOf(
   link: StoredLink | undefined,
   previous: ChainEnd,
-  workerIds: Map<string, string[]>,
+  numbers?: SealedNumbers,
 ): LedgerFault | null {
   const nsr = previous.nsr + 1;
   if (link?.nsr !== nsr) return { kind: 'missing', nsr, punchId: null };
   if (link.seal !== sealOf(link.sealedText, previous.seal))
     return { kind: 'broken_seal', nsr, punchId: link.id };
-  return agreesWithSealedText(link, workerIds.get(link.personId) ?? [])
+  return agreesWithSealedText({ ...link, workerId: numbers?.cpf ?? numbers?.pis ?? '' }, link.sealedText)
     ? null
     : { kind: 'altered', nsr, punchId: link.id };
 }
 
-/** Walks the chain from the NSR after `after`. It keeps no state, so any process can answer the next call. */
+/** Walks an establishment's chain from the NSR after `after`. It keeps no state, so any process can answer the next call. */
 export async function verifyLedger(
   { db, pool }: Context,
   { companyId }: Actor,
-  after: number,
+  { after, establishmentId = companyId }: LedgerQuery,
 ): Promise<LedgerVerification> {
-  const counter = await readCounter(pool, companyId);
-  const workerIds = await readWorkerIds(db, companyId);
+  const chain = { companyId, establishmentId };
+  const counter = orNotFound(await readCounter(pool, chain));
+  const numbersOf = await loadSealedNumbers(db, establishmentId);
   const start = Math.min(after, counter.nsr);
   const goal = Math.min(start + PUNCHES_PER_CALL, counter.nsr);
 
   let sound: ChainEnd & { id: string | null } = (
-    await readLinks(pool, companyId, Math.max(start, 1), start)
+    await readLinks(pool, chain, Math.max(start, 1), start)
   )[0] ?? {
     id: null,
     nsr: start,
@@ -50,12 +58,12 @@ export async function verifyLedger(
 
   while (sound.nsr < goal) {
     const readUpTo = Math.min(sound.nsr + PUNCHES_PER_READ, goal);
-    for (const link of await readLinks(pool, companyId, sound.nsr + 1, readUpTo)) {
-      const fault = faultOf(link, sound, workerIds);
+    for (const link of await readLinks(pool, chain, sound.nsr + 1, readUpTo)) {
+      const fault = faultOf(link, sound, numbersOf(link));
       if (fault) return report(fault);
       sound = link;
     }
-    if (sound.nsr < readUpTo) return report(faultOf(undefined, sound, workerIds));
+    if (sound.nsr < readUpTo) return report(faultOf(undefined, sound));
   }
 
   if (goal < counter.nsr) return report(null);

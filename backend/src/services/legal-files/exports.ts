@@ -10,23 +10,23 @@ import {
   type LegalFileKind,
   type Page,
 } from '@batente/domain';
-import { type Heading, legalFileName, writeAcjef, writeAfd, writeAfdt } from '@batente/domain/legal-files';
+import { type Heading, legalFileName, writeAcjef, writeAfdt } from '@batente/domain/legal-files';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { findPunchMinutes } from '../../repositories/day-facts.ts';
-import { findNumberedPeople, surveyOwnPunches } from '../../repositories/legal-files.ts';
+import { findNumberedPeople } from '../../repositories/legal-files.ts';
+import { surveyPunches } from '../../repositories/ledger-records.ts';
 import { loadDays, streamCompanyDays } from '../days/load.ts';
 import { loadScheduleTerms } from '../schedules.ts';
-import { streamOwnPunches } from './own-punches.ts';
+import { openAfd1510 } from './afd.ts';
 
 const DAYS_PER_SUMMARY = 31;
 const MOST_INCOMPLETE_DAYS_LISTED = 200;
 
 type Writer = (context: Context, heading: Heading & { company: CompanyRow }) => AsyncIterable<Uint8Array>;
 
-const WRITERS: Record<LegalFileKind, Writer> = {
-  afd: (context, heading) => writeAfd(heading, streamOwnPunches(context.db, heading.company, heading)),
+const WRITERS: Record<'afdt' | 'acjef', Writer> = {
   afdt: (context, heading) => writeAfdt(heading, streamCompanyDays(context, heading.company, heading)),
   async *acjef(context, heading) {
     const [people, termsOf] = await Promise.all([
@@ -43,18 +43,22 @@ async function* takingTurns(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<U
   for await (const piece of pieces) yield await setImmediate(piece);
 }
 
-export function exportFile(
+export async function exportFile(
   context: Context,
   { company }: Actor,
   kind: LegalFileKind,
   period: ExportPeriod,
-): OutgoingFile {
+): Promise<OutgoingFile> {
   const recorderNumber = context.settings.RECORDER_NUMBER;
   const heading = { ...period, company, recorderNumber, now: context.clock.now() };
+  const { name, pieces } =
+    kind === 'afd'
+      ? await openAfd1510(context.db, { companyId: company.id, establishmentId: company.id }, heading)
+      : { name: legalFileName(kind, heading), pieces: WRITERS[kind](context, heading) };
   return {
-    name: legalFileName(kind, heading),
+    name,
     contentType: 'text/plain; charset=iso-8859-1',
-    content: Readable.from(takingTurns(WRITERS[kind](context, heading)), { objectMode: false }),
+    content: Readable.from(takingTurns(pieces), { objectMode: false }),
   };
 }
 
@@ -85,6 +89,10 @@ export async function summarizeExport(
   const nextCursor = following <= last ? following : null;
   const period = { from, to: nextCursor ? addDays(nextCursor, -1) : last };
   if (kind !== 'afd') return { items: [await summarizeDays(context, company, period)], nextCursor };
-  const { count } = await surveyOwnPunches(context.db, company.id, period);
+  const { count } = await surveyPunches(
+    context.db,
+    { companyId: company.id, establishmentId: company.id },
+    period,
+  );
   return { items: [{ punches: count, incompleteCount: 0, incompleteDays: [] }], nextCursor };
 }

@@ -1,6 +1,5 @@
 import { formatDate, type Punch, wallClock } from '@batente/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../layouts/Card';
 import { Row } from '../layouts/Row';
@@ -14,12 +13,11 @@ export function PunchCard({ punch, onPress }: { punch: Punch; onPress(): void })
   const { date, time } = wallClock(punch.timezone, punch.at);
   return (
     <Card onPress={onPress}>
-      <ItemHeading icon={METHOD_ICONS[punch.method]} title={punch.personName} subtitle={punch.site?.name}>
-        <View style={{ alignItems: 'flex-end' }}>
-          <Text variant="titleLarge">{time}</Text>
-          <Text variant="bodySmall">{formatDate(date)}</Text>
-        </View>
-      </ItemHeading>
+      <ItemHeading icon={METHOD_ICONS[punch.method]} title={punch.personName} subtitle={punch.site?.name} />
+      <Row style={{ alignItems: 'baseline' }}>
+        <Text variant="titleLarge">{time}</Text>
+        <Text variant="bodyMedium">{formatDate(date)}</Text>
+      </Row>
       <Row>
         <SyncChip punch={{ ...punch, state: 'synced' }} />
         <PunchFlags punch={punch} />

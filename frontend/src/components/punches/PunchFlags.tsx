@@ -13,6 +13,12 @@ const LOOKS: Record<PunchFlag, { tone: Tone; icon: IconName }> = {
   mock_location: { tone: 'error', icon: 'map-marker-remove-outline' },
   clock_suspect: { tone: 'error', icon: 'clock-alert-outline' },
   face_blocked: { tone: 'warning', icon: 'lock-outline' },
+  face_misses: { tone: 'warning', icon: 'head-question-outline' },
+  face_abrupt: { tone: 'error', icon: 'head-alert-outline' },
+  badge_only: { tone: 'warning', icon: 'badge-account-alert-outline' },
+  site_not_allowed: { tone: 'error', icon: 'store-alert-outline' },
+  late_sync: { tone: 'error', icon: 'calendar-alert' },
+  accepted_by_hr: { tone: 'info', icon: 'account-check-outline' },
 };
 
 /** A punch's chips, for a `Row`. Where a sound location put it inside a site, one chip says so. */
@@ -24,9 +30,13 @@ export function PunchFlags({
   const { t } = useTranslation('clock');
   const { duration } = useFormats();
   const delayMin = punch.syncedAt ? minuteOf(punch.syncedAt) - minuteOf(punch.at) : 0;
+  // A newer server may raise flags that this app has no words for.
+  const knownFlags = punch.flags.filter((flag) => flag in LOOKS);
   const isInside =
     Boolean(punch.siteId) &&
-    !punch.flags.some((flag) => flag === 'outside_site' || flag.endsWith('_location'));
+    !punch.flags.some(
+      (flag) => flag === 'outside_site' || flag === 'site_not_allowed' || flag.endsWith('_location'),
+    );
   return (
     <>
       {isInside && (
@@ -34,7 +44,7 @@ export function PunchFlags({
           {t('insideSite')}
         </StatusChip>
       )}
-      {punch.flags.map((flag) => (
+      {knownFlags.map((flag) => (
         <StatusChip key={flag} {...LOOKS[flag]}>
           {flag === 'offline' && delayMin > 0
             ? t('offlineFor', { delay: duration(delayMin) })

@@ -23,9 +23,25 @@ export const clock = defineTexts(
         'Your company needs a location with each punch. Turn on location, and allow it for Batente in the settings.',
       browser:
         'Your company needs a location with each punch. Click the icon beside the address bar, allow Location, and try again.',
-      noFix:
-        'Your company needs a location with each punch, and none was found. Check that location is on, move near a window and try again.',
     },
+    noFix: {
+      title: 'Your location was not found in time',
+      text: 'No punch was made, since your company needs a location with each one. Move near a window or outdoors, and try again.',
+    },
+    approximate: {
+      title: 'Your location is approximate',
+      text: 'It may be {{accuracy}} off, so the punch will be flagged. Allow precise location for Batente, or move near a window.',
+    },
+    checkAgain: 'Check again',
+    nothingChanged: 'Nothing has changed yet.',
+    faceReady: 'You can clock in by face now',
+    refusal: {
+      hrDecides: 'HR has received it, and it will count if they accept it.',
+      justify: 'It does not count. Clock in again, or add its time with a justification.',
+    },
+    left_one: 'A punch was left on this device',
+    left_other: '{{count}} punches were left on this device',
+    gotIt: 'Got it',
     openSettings: 'Open settings',
     wrongClock:
       'This device’s clock is {{difference}} off. Turn on automatic time, since offline punches use it.',
@@ -45,6 +61,12 @@ export const clock = defineTexts(
       mock_location: 'fake location',
       clock_suspect: 'suspect clock',
       face_blocked: 'face blocked',
+      face_misses: 'missed turns',
+      face_abrupt: 'abrupt turns',
+      badge_only: 'badge without face',
+      site_not_allowed: 'site not allowed',
+      late_sync: 'arrived late',
+      accepted_by_hr: 'accepted by HR',
     },
     offlineFor: 'offline for {{delay}}',
     insideSite: 'inside site',
@@ -89,9 +111,25 @@ export const clock = defineTexts(
         'Sua empresa exige a localização em cada marcação. Ative a localização e permita o acesso do Batente nos ajustes.',
       browser:
         'Sua empresa exige a localização em cada marcação. Clique no ícone ao lado da barra de endereço, permita a Localização e tente de novo.',
-      noFix:
-        'Sua empresa exige a localização em cada marcação, e ela não foi encontrada. Confira se está ativada, aproxime-se de uma janela e tente de novo.',
     },
+    noFix: {
+      title: 'Sua localização não foi encontrada a tempo',
+      text: 'Nenhuma marcação foi feita, pois sua empresa exige a localização. Aproxime-se de uma janela ou vá para uma área aberta e tente de novo.',
+    },
+    approximate: {
+      title: 'Sua localização é aproximada',
+      text: 'O erro pode chegar a {{accuracy}}, então a marcação será sinalizada. Permita a localização precisa para o Batente ou aproxime-se de uma janela.',
+    },
+    checkAgain: 'Verificar de novo',
+    nothingChanged: 'Nada mudou por enquanto.',
+    faceReady: 'Você já pode bater o ponto com a biometria facial',
+    refusal: {
+      hrDecides: 'O RH recebeu a marcação, e ela passa a valer se for aceita.',
+      justify: 'Ela não vale. Bata o ponto de novo ou inclua o horário por uma justificativa.',
+    },
+    left_one: 'Uma marcação ficou neste aparelho',
+    left_other: '{{count}} marcações ficaram neste aparelho',
+    gotIt: 'Entendi',
     openSettings: 'Abrir ajustes',
     wrongClock:
       'O relógio deste aparelho está errado em {{difference}}. Ative a hora automática, pois as marcações offline usam esse relógio.',
@@ -111,6 +149,12 @@ export const clock = defineTexts(
       mock_location: 'localização simulada',
       clock_suspect: 'relógio suspeito',
       face_blocked: 'rosto bloqueado',
+      face_misses: 'giros errados',
+      face_abrupt: 'giros bruscos',
+      badge_only: 'crachá sem biometria',
+      site_not_allowed: 'local não permitido',
+      late_sync: 'envio tardio',
+      accepted_by_hr: 'aceita pelo RH',
     },
     offlineFor: 'offline por {{delay}}',
     insideSite: 'dentro do local',

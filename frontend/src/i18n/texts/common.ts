@@ -23,9 +23,9 @@ export const common = defineTexts(
     signOut: 'Sign out',
     unsentPunches: {
       title: 'Sign out with unsent punches?',
-      text_one: 'One punch is still on this device. It stays here and is sent when you sign in again.',
+      text_one: 'One punch is still on this device. It is sent as soon as the app is open with a connection.',
       text_other:
-        '{{count}} punches are still on this device. They stay here and are sent when you sign in again.',
+        '{{count}} punches are still on this device. They are sent as soon as the app is open with a connection.',
     },
     menu: 'Open menu',
     accountMenu: 'My account',
@@ -113,9 +113,9 @@ export const common = defineTexts(
     unsentPunches: {
       title: 'Sair com marcações não enviadas?',
       text_one:
-        'Uma marcação ainda está neste aparelho. Ela fica guardada e será enviada quando você entrar de novo.',
+        'Uma marcação ainda está neste aparelho. Ela será enviada assim que o aplicativo estiver aberto e com conexão.',
       text_other:
-        '{{count}} marcações ainda estão neste aparelho. Elas ficam guardadas e serão enviadas quando você entrar de novo.',
+        '{{count}} marcações ainda estão neste aparelho. Elas serão enviadas assim que o aplicativo estiver aberto e com conexão.',
     },
     menu: 'Abrir menu',
     accountMenu: 'Minha conta',

@@ -7,7 +7,8 @@ export const qr = defineTexts(
       hint: 'It is on the screen of your site’s device. The punch is made as soon as it is read.',
       checking: 'Checking the code…',
       tryCurrent: 'No punch was made. Point at the code that your site’s device shows now.',
-      tryAnother: 'No punch was made. Use another device, or clock in with your face.',
+      tryAnother: 'No punch was made. Scan another device’s code. If there is none, tell HR the time.',
+      tryAnotherOrFace: 'No punch was made. Use another device, or clock in with your face.',
       used: 'That punch stands, and no second one was made. To clock again, scan a new code.',
       failedTitle: 'The scanner did not start',
       failed: 'Close other apps that use the camera, check your connection and try again.',
@@ -48,7 +49,9 @@ export const qr = defineTexts(
       checking: 'Conferindo o código…',
       tryCurrent:
         'Nenhuma marcação foi feita. Aponte para o código que o aparelho do seu local mostra agora.',
-      tryAnother: 'Nenhuma marcação foi feita. Use outro aparelho ou bata o ponto com o rosto.',
+      tryAnother:
+        'Nenhuma marcação foi feita. Leia o código de outro aparelho. Se não houver outro, informe o horário ao RH.',
+      tryAnotherOrFace: 'Nenhuma marcação foi feita. Use outro aparelho ou bata o ponto com o rosto.',
       used: 'Aquela marcação continua valendo, e não foi feita outra. Para bater de novo, leia um novo código.',
       failedTitle: 'O leitor não abriu',
       failed: 'Feche outros aplicativos que usam a câmera, confira sua conexão e tente de novo.',

@@ -23,6 +23,13 @@ export const review = defineTexts(
       clock_suspect:
         'The device’s clock was wrong or had been changed. The server corrects the time of an online punch, but not of an offline one.',
       face_blocked: 'It was made by QR code while face clock-in was blocked after three mismatches.',
+      face_misses: 'The face check was passed only after turns to the wrong side.',
+      face_abrupt: 'The head jumped between positions in the face check, as in a slide show.',
+      badge_only: 'It was made with the badge alone, though the person has a face enrolled.',
+      site_not_allowed: 'The QR code was of a site that is not one of this person’s.',
+      late_sync:
+        'It arrived over 3 days after its time, so it may change a day that you had already reviewed.',
+      accepted_by_hr: 'The server had refused it, and HR accepted it. The audit log says who.',
     },
     place: {
       title: 'Place',
@@ -30,6 +37,7 @@ export const review = defineTexts(
       outside: 'Outside {{site}}, the nearest allowed site.',
       withinAccuracy: 'Beyond the radius of {{site}}, but within the location’s margin of error.',
       scannedOnly: 'The QR code was shown at {{site}}. The device gave no location.',
+      scannedAway: 'The QR code was shown at {{site}}, but the device was outside it.',
       unknown: 'The device gave no location.',
       noSites: 'There was no site to compare it with.',
       distance: 'From the centre',
@@ -46,6 +54,7 @@ export const review = defineTexts(
       liveness: 'Liveness',
       passed: 'Passed',
       madeAt: 'Made on',
+      deviceAt: 'Device’s clock',
       receivedAt: 'Received on',
       delay: 'Sync delay',
       datedAhead: 'Dated {{span}} after it arrived',
@@ -64,10 +73,24 @@ export const review = defineTexts(
     rejected: {
       title: 'Rejected punches',
       intro:
-        'These have no NSR and do not count. Once the cause is fixed the employee can send one again, or a justification can add its time.',
+        'These have no NSR, and count only if you accept them. One whose face check or QR code failed needs a justification instead.',
       empty: 'No rejected punches',
       person_inactive: 'The person had been deactivated.',
-      face_blocked: 'Face clock-in was blocked.',
+      companion_revoked: 'The shared device had been revoked.',
+      reason: 'Reason',
+      state: 'Status',
+      all: 'All',
+      onlyWaiting: 'Waiting',
+      states: { waiting: 'waiting for you', dismissed: 'dismissed', unacceptable: 'cannot be accepted' },
+      accept: 'Accept',
+      acceptQuestion_one: 'Accept this punch?',
+      acceptQuestion_other: 'Accept {{count}} punches?',
+      acceptText: 'An accepted punch gets an NSR and counts in the timesheet. It can never be deleted.',
+      accepted_one: 'Punch accepted',
+      accepted_other: '{{count}} punches accepted',
+      dismiss: 'Dismiss',
+      dismissed_one: 'Punch dismissed. You can still accept it.',
+      dismissed_other: '{{count}} punches dismissed. You can still accept them.',
       qr_revoked: 'The device that showed the QR code had been revoked.',
     },
     check: {
@@ -77,7 +100,10 @@ export const review = defineTexts(
       covers: 'What is checked',
       sequence: 'NSRs run from 1 to the latest, with none missing or extra.',
       seals: 'Each seal follows from the one before.',
-      contents: 'Each punch still has the time and the worker that were sealed.',
+      contents:
+        'Each punch still has the minute, time zone, worker’s CPF or PIS, time of storage and offline mark that were sealed.',
+      notSealed:
+        'Seconds, names, location, method, score and flags are not part of the seal, and are not checked.',
       notImported: 'Imported punches belong to other recorders and are left out.',
       start: 'Verify now',
       running: 'Verifying…',
@@ -95,7 +121,7 @@ export const review = defineTexts(
       faults: {
         missing: 'This punch is missing.',
         broken_seal: 'Its seal does not follow from the one before, so one of the two punches was changed.',
-        altered: 'Its time, worker or offline mark is not what was sealed.',
+        altered: 'Its time, time zone, worker or offline mark is not what was sealed.',
         not_issued: 'Batente has no record of numbering this punch.',
         wrong_end: 'Its seal is not the last one that Batente made.',
       },
@@ -127,6 +153,14 @@ export const review = defineTexts(
       clock_suspect:
         'O relógio do aparelho estava errado ou foi alterado. O servidor corrige o horário de uma marcação online, mas não o de uma offline.',
       face_blocked: 'Foi feita por QR code enquanto o ponto por rosto estava bloqueado após três tentativas.',
+      face_misses: 'A prova de vida só foi concluída depois de giros para o lado errado.',
+      face_abrupt:
+        'A cabeça saltou de uma posição para outra na prova de vida, como numa sequência de fotos.',
+      badge_only: 'Foi feita só com o crachá, embora a pessoa tenha biometria facial.',
+      site_not_allowed: 'O QR code era de um local que não está entre os permitidos para esta pessoa.',
+      late_sync:
+        'Chegou mais de 3 dias depois do horário marcado e pode alterar um dia que você já havia conferido.',
+      accepted_by_hr: 'O servidor a havia recusado, e o RH a aceitou. O registro de alterações mostra quem.',
     },
     place: {
       title: 'Local',
@@ -134,6 +168,7 @@ export const review = defineTexts(
       outside: 'Fora do local permitido mais próximo, {{site}}.',
       withinAccuracy: 'Além do raio do local {{site}}, mas dentro da margem de erro da localização.',
       scannedOnly: 'O QR code foi exibido no local {{site}}. O aparelho não informou a localização.',
+      scannedAway: 'O QR code foi exibido no local {{site}}, mas o aparelho estava fora dele.',
       unknown: 'O aparelho não informou a localização.',
       noSites: 'Não havia local cadastrado para comparar.',
       distance: 'Distância do centro',
@@ -150,6 +185,7 @@ export const review = defineTexts(
       liveness: 'Prova de vida',
       passed: 'Aprovada',
       madeAt: 'Feita em',
+      deviceAt: 'Relógio do aparelho',
       receivedAt: 'Recebida em',
       delay: 'Demora no envio',
       datedAhead: 'Datada de {{span}} após a chegada',
@@ -169,10 +205,25 @@ export const review = defineTexts(
     rejected: {
       title: 'Marcações recusadas',
       intro:
-        'Elas não têm NSR e não contam. Resolvida a causa, o funcionário pode reenviar a marcação, ou uma justificativa pode incluir o horário.',
+        'Elas não têm NSR e só valem se você as aceitar. Se a biometria facial ou o QR code falhou, o horário entra por uma justificativa.',
       empty: 'Nenhuma marcação recusada',
       person_inactive: 'A pessoa estava desativada.',
-      face_blocked: 'O ponto por rosto estava bloqueado.',
+      companion_revoked: 'O aparelho compartilhado estava revogado.',
+      reason: 'Motivo',
+      state: 'Situação',
+      all: 'Todas',
+      onlyWaiting: 'Aguardando',
+      states: { waiting: 'aguardando decisão', dismissed: 'descartada', unacceptable: 'não pode ser aceita' },
+      accept: 'Aceitar',
+      acceptQuestion_one: 'Aceitar esta marcação?',
+      acceptQuestion_other: 'Aceitar {{count}} marcações?',
+      acceptText:
+        'Uma marcação aceita recebe NSR e entra no espelho de ponto. Ela não pode ser excluída depois.',
+      accepted_one: 'Marcação aceita',
+      accepted_other: '{{count}} marcações aceitas',
+      dismiss: 'Descartar',
+      dismissed_one: 'Marcação descartada. Você ainda pode aceitá-la.',
+      dismissed_other: '{{count}} marcações descartadas. Você ainda pode aceitá-las.',
       qr_revoked: 'O aparelho que mostrou o QR code estava revogado.',
     },
     check: {
@@ -182,7 +233,10 @@ export const review = defineTexts(
       covers: 'O que é verificado',
       sequence: 'Os NSRs vão de 1 até o último, sem faltar nem sobrar nenhum.',
       seals: 'Cada selo confere com o anterior.',
-      contents: 'Cada marcação mantém o horário e o trabalhador que foram selados.',
+      contents:
+        'Cada marcação mantém o que foi selado: minuto, fuso horário, CPF ou PIS, hora de gravação e indicação de offline.',
+      notSealed:
+        'Segundos, nomes, localização, método, semelhança e alertas não fazem parte do selo e não são verificados.',
       notImported: 'As marcações importadas são de outros registradores e ficam de fora.',
       start: 'Verificar agora',
       running: 'Verificando…',
@@ -200,7 +254,7 @@ export const review = defineTexts(
       faults: {
         missing: 'Esta marcação está faltando.',
         broken_seal: 'O selo não confere com o anterior, então uma das duas marcações foi alterada.',
-        altered: 'O horário, o trabalhador ou a indicação de offline não é o que foi selado.',
+        altered: 'O horário, o fuso, o trabalhador ou a indicação de offline não é o que foi selado.',
         not_issued: 'O Batente não tem registro de ter numerado esta marcação.',
         wrong_end: 'O selo não é o último que o Batente gerou.',
       },

@@ -9,6 +9,7 @@ import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useSignIn } from '../../hooks/account';
 import { useMessages } from '../../hooks/messages';
+import { LeftPunches } from '../clock/LeftPunches';
 
 function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
   const { t } = useTranslation('account');
@@ -91,6 +92,7 @@ export function SignInScreen({ invitedEmail = '' }: { invitedEmail?: string }): 
       ) : (
         <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, codeSent: true })} />
       )}
+      <LeftPunches />
     </WelcomeLayout>
   );
 }

@@ -43,16 +43,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
 
   return (
     <View style={styles.clock}>
-      {locationDenied && <LocationNotice />}
-      <FaceNotice status={status} />
-      {correctionMs !== 0 && (
-        <Notice tone="warning">
-          {t('wrongClock', { difference: duration(Math.round(Math.abs(correctionMs) / MINUTE_MS)) })}
-        </Notice>
-      )}
-      <SiteStatus sites={setup.sites} whereabouts={whereabouts} />
       <LiveClock zone={zone} correctionMs={correctionMs} />
-      <DaySummary setup={setup} punches={punches} zone={zone} correctionMs={correctionMs} />
       <View style={{ gap: 12, flexDirection: onlyByQr ? 'column-reverse' : 'column' }}>
         <Button
           large={!onlyByQr}
@@ -73,6 +64,15 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
           {t('scanQr')}
         </Button>
       </View>
+      {locationDenied && <LocationNotice />}
+      <FaceNotice status={status} />
+      {correctionMs !== 0 && (
+        <Notice tone="warning">
+          {t('wrongClock', { difference: duration(Math.round(Math.abs(correctionMs) / MINUTE_MS)) })}
+        </Notice>
+      )}
+      <DaySummary setup={setup} punches={punches} zone={zone} correctionMs={correctionMs} />
+      <SiteStatus sites={setup.sites} whereabouts={whereabouts} />
       {otherUnsent.length > 0 && <Text variant="titleMedium">{t('unsent')}</Text>}
       {otherUnsent.map((punch) => (
         <OwnPunchCard key={punch.id} punch={punch} zone={zone} showDate />
@@ -92,7 +92,6 @@ export function ClockScreen(): ReactNode {
 const styles = StyleSheet.create({
   clock: {
     flexGrow: 1,
-    justifyContent: 'center',
     gap: 12,
     width: '100%',
     maxWidth: 560,

@@ -75,6 +75,7 @@ export function DaySummary({ setup, punches, zone, correctionMs }: Props): React
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: 12 },
-  half: { flex: 1, gap: 2, padding: 12 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  // With large text a card outgrows its half, and the other goes below it.
+  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: 2, padding: 12 },
 });

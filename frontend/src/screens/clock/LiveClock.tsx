@@ -10,7 +10,7 @@ export function LiveClock({ zone, correctionMs }: { zone: string; correctionMs: 
   const { longDate } = useFormats();
   const { date, timeWithSeconds } = wallClock(zone, useNow(1000) + correctionMs);
   return (
-    <View style={{ alignItems: 'center' }}>
+    <View style={{ alignItems: 'center', justifyContent: 'center', flexGrow: 1, maxHeight: 220 }}>
       <Text
         role="timer"
         variant="displayLarge"
@@ -19,7 +19,9 @@ export function LiveClock({ zone, correctionMs }: { zone: string; correctionMs: 
       >
         {timeWithSeconds}
       </Text>
-      <Text variant="bodyLarge">{longDate(date)}</Text>
+      <Text variant="bodyLarge" style={{ textAlign: 'center' }}>
+        {longDate(date)}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { errorText, type Receipt, RECEIPT_TITLE, receiptLines, wallClock } from '@batente/domain';
+import { type Receipt, RECEIPT_TITLE, receiptLines, wallClock } from '@batente/domain';
 import { Button, Icon, layout, Notice, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { type OwnPunch, useOwnPunches, useOwnZone, useReceipt } from '../../hook
 import { useFormats, useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
 import { usePersonRuntime } from '../../runtime/contexts';
+import { useRefusalText } from './punch-problems';
 
 const VERDICTS = {
   synced: { tone: 'success', icon: 'check-circle', title: 'receipt.recorded' },
@@ -67,7 +68,7 @@ export function ReceiptScreen({
   },
 }: ScreenProps<'Receipt'>): ReactNode {
   const { t } = useTranslation('clock');
-  const language = useLanguage();
+  const refusalText = useRefusalText();
   const { queue, syncNow } = usePersonRuntime();
   const onDevice = useOwnPunches().find((punch) => punch.id === id);
   const query = useReceipt(id, !onDevice || onDevice.state === 'synced');
@@ -82,9 +83,16 @@ export function ReceiptScreen({
       );
     if (state === 'failed') {
       return (
-        <Notice tone="error" action={{ label: t('receipt.sendAgain'), onPress: () => queue.retry(id) }}>
-          {errorText(error, language)}
-        </Notice>
+        <>
+          <Notice tone="error" action={{ label: t('receipt.sendAgain'), onPress: () => queue.retry(id) }}>
+            {refusalText(error)}
+          </Notice>
+          {error === 'face_not_enrolled' && (
+            <Button icon="qrcode-scan" onPress={() => navigation.replace('ScanQr')}>
+              {t('scanQr')}
+            </Button>
+          )}
+        </>
       );
     }
     return query.error ? <Notice>{t('receipt.restOnline')}</Notice> : <Loading />;

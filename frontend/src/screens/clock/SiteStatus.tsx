@@ -1,11 +1,11 @@
-import { placeAmong, type Site } from '@batente/domain';
-import { useTheme } from '@batente/ui';
+import { isImprecise, placeAmong, type Site } from '@batente/domain';
+import { Notice, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { SitePlan } from '../../components/maps/SitePlan';
 import { useFormats } from '../../i18n/formats';
-import { useAccount } from '../../runtime/contexts';
+import { useAccount, useServices } from '../../runtime/contexts';
 import type { Whereabouts } from '../../services/services';
 
 export function SiteStatus({
@@ -19,6 +19,7 @@ export function SiteStatus({
   const { tones } = useTheme();
   const formats = useFormats();
   const { allowNoLocation } = useAccount().company;
+  const { openSettings } = useServices();
   const fix = whereabouts?.status === 'found' ? whereabouts.fix : null;
   const placement = fix && placeAmong(sites, fix);
   const site = placement?.site ?? sites[0];
@@ -36,13 +37,24 @@ export function SiteStatus({
 
   return (
     <>
-      {site && <SitePlan site={site} fix={fix} style={{ flexGrow: 1, maxHeight: 300 }} />}
-      <Text
-        variant="labelLarge"
-        style={{ textAlign: 'center', color: tones[willBeFlagged ? 'warning' : 'neutral'].ink }}
-      >
-        {sentence()}
-      </Text>
+      {fix && isImprecise(fix) && !placement?.outside ? (
+        <Notice
+          tone="warning"
+          icon="map-marker-question-outline"
+          title={t('approximate.title')}
+          action={openSettings && { label: t('openSettings'), onPress: openSettings }}
+        >
+          {t('approximate.text', { accuracy: formats.distance(fix.accuracyM) })}
+        </Notice>
+      ) : (
+        <Text
+          variant="labelLarge"
+          style={{ textAlign: 'center', color: tones[willBeFlagged ? 'warning' : 'neutral'].ink }}
+        >
+          {sentence()}
+        </Text>
+      )}
+      {site && <SitePlan site={site} fix={fix} style={{ flexGrow: 1, maxHeight: 240 }} />}
     </>
   );
 }

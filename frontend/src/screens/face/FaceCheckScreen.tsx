@@ -2,15 +2,15 @@ import { type FaceVector, MATCH_THRESHOLD, matchScore, MAX_MISMATCHES } from '@b
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/layouts/Page';
-import { Loading, QueryView } from '../../components/layouts/QueryView';
+import { QueryView } from '../../components/layouts/QueryView';
 import { useFaceReadiness } from '../../hooks/faces';
 import { useClockSetup } from '../../hooks/punches';
 import { useRecordPunch } from '../../hooks/record-punch';
 import type { ScreenProps } from '../../navigation/screen';
 import { usePersonRuntime, useServices } from '../../runtime/contexts';
-import { LocationNotice, usePunchProblems } from '../clock/punch-problems';
+import { FaceCheckGate } from '../clock/FaceCheckGate';
+import { usePunchProblems } from '../clock/punch-problems';
 import { FaceAttempts, type Setback } from './FaceAttempts';
-import { FaceNotice } from './FaceNotice';
 
 export function FaceCheckScreen({ navigation }: ScreenProps<'FaceCheck'>): ReactNode {
   const { t } = useTranslation('face');
@@ -42,14 +42,15 @@ export function FaceCheckScreen({ navigation }: ScreenProps<'FaceCheck'>): React
   }
 
   function content(): ReactNode {
-    if (readiness.status === 'loading') return <Loading />;
-    if (readiness.status !== 'ready') return <FaceNotice status={readiness.status} />;
-    if (locationDenied) return <LocationNotice />;
     return (
-      <FaceAttempts
-        photosToEmbed="firstAndLast"
-        onLiveFace={(vectors) => clockIn(readiness.template.vector, vectors)}
-      />
+      <FaceCheckGate status={readiness.status} locationDenied={locationDenied}>
+        {readiness.status === 'ready' && (
+          <FaceAttempts
+            photosToEmbed="firstAndLast"
+            onLiveFace={(vectors) => clockIn(readiness.template.vector, vectors)}
+          />
+        )}
+      </FaceCheckGate>
     );
   }
   return (

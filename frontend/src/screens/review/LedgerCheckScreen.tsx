@@ -58,7 +58,7 @@ export function LedgerCheckScreen(): ReactNode {
         <Fact icon="format-list-numbered">{t('check.sequence')}</Fact>
         <Fact icon="link-variant">{t('check.seals')}</Fact>
         <Fact icon="account-clock-outline">{t('check.contents')}</Fact>
-        <Quiet>{t('check.notImported')}</Quiet>
+        <Quiet>{`${t('check.notSealed')} ${t('check.notImported')}`}</Quiet>
       </Card>
       <Button
         icon="shield-search"

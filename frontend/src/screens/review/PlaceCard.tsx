@@ -18,8 +18,10 @@ export function PlaceCard({ punch }: { punch: Punch }): ReactNode {
   function verdict(): string {
     if (!fix) return site ? t('place.scannedOnly', { site: site.name }) : t('place.unknown');
     if (!placement) return t('place.noSites');
+    if (punch.method === 'qr' && placement.outside)
+      return t('place.scannedAway', { site: placement.site.name });
     const beyondRadius = placement.distanceM > placement.site.radiusM;
-    const where = punch.outsideSite ? 'outside' : beyondRadius ? 'withinAccuracy' : 'inside';
+    const where = placement.outside ? 'outside' : beyondRadius ? 'withinAccuracy' : 'inside';
     return t(`place.${where}`, { site: placement.site.name });
   }
   return (

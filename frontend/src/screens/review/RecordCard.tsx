@@ -35,6 +35,12 @@ export function RecordCard({ punch }: { punch: Punch }): ReactNode {
         <DetailRow label={t('record.liveness')} value={t('record.passed')} />
       )}
       <DetailRow label={t('record.madeAt')} value={momentText(timezone, at, 'timeWithSeconds')} />
+      {punch.deviceAt && (
+        <DetailRow
+          label={t('record.deviceAt')}
+          value={momentText(timezone, punch.deviceAt, 'timeWithSeconds')}
+        />
+      )}
       {method !== 'import' && syncedAt && (
         <>
           <DetailRow

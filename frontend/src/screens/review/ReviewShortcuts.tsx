@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
-import { useBlockedCount } from '../../hooks/review';
+import { useBlockedCount, useRejectedCount } from '../../hooks/review';
 import { CountBadge } from '../../navigation/CountBadge';
 import { useScreenNavigation } from '../../navigation/screen';
 
@@ -30,6 +30,7 @@ export function ReviewShortcuts(): ReactNode {
           <View style={styles.mark}>
             <Icon name={icon} size={24} color={color} />
             {screen === 'BlockedPeople' && <CountBadge useCount={useBlockedCount} />}
+            {screen === 'RejectedPunches' && <CountBadge useCount={useRejectedCount} />}
           </View>
           <Text variant="labelLarge" style={[styles.label, { color }]}>
             {t(title)}

@@ -1,5 +1,5 @@
 import { HR } from '@batente/domain';
-import { useBlockedCount } from '../../hooks/review';
+import { useReviewCount } from '../../hooks/review';
 import type { Screens } from '../../navigation/screen';
 import { BlockedPeopleScreen } from './BlockedPeopleScreen';
 import { LedgerCheckScreen } from './LedgerCheckScreen';
@@ -21,7 +21,7 @@ export const reviewScreens: Screens<ReviewParams> = {
     title: 'review:title',
     component: PunchHistoryScreen,
     access: HR,
-    drawer: { group: 'attendance', order: 40, icon: 'history', useCount: useBlockedCount },
+    drawer: { group: 'attendance', order: 40, icon: 'history', useCount: useReviewCount },
   },
   BlockedPeople: {
     path: 'punches/blocked',

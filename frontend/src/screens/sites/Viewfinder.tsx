@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 import { Quiet } from '../../components/Quiet';
+import { useFaceReadiness } from '../../hooks/faces';
 import { useLanguage } from '../../i18n/formats';
 import { useServices } from '../../runtime/contexts';
 import type { QrScannerProps } from '../../services/services';
@@ -25,6 +26,7 @@ export function Viewfinder({ status, ...scanner }: Props): ReactNode {
   const { QrScanner } = useServices();
   const maxWidth = Math.max(useWindowDimensions().height - ROOM_FOR_WORDS, 200);
   const checking = status === 'checking';
+  const otherWay = useFaceReadiness().status === 'ready' ? 'scan.tryAnotherOrFace' : 'scan.tryAnother';
 
   return (
     <View style={styles.column}>
@@ -57,7 +59,7 @@ export function Viewfinder({ status, ...scanner }: Props): ReactNode {
         <Quiet centered>{t('scan.hint')}</Quiet>
       ) : (
         <Notice tone="error" title={errorText(status, language)}>
-          {t(status === 'qr_revoked' ? 'scan.tryAnother' : 'scan.tryCurrent')}
+          {t(status === 'qr_revoked' ? otherWay : 'scan.tryCurrent')}
         </Notice>
       )}
     </View>

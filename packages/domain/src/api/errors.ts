@@ -58,6 +58,10 @@ export const commonErrors = defineErrors({
     en: 'This account was deactivated. Contact HR.',
     pt: 'Esta conta foi desativada. Procure o RH.',
   },
+  refused: {
+    en: 'The server refused this. If it goes on, update the app or contact HR.',
+    pt: 'O servidor recusou o envio. Se continuar, atualize o aplicativo ou procure o RH.',
+  },
   not_found: { status: 404, en: 'This record was not found.', pt: 'Este registro não foi encontrado.' },
   edit_conflict: {
     status: 409,

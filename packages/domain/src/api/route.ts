@@ -4,7 +4,7 @@ import type { Permission } from './permissions.ts';
 /**
  * Who may call a route.
  * - `public`: anyone.
- * - `token`: whoever holds a person's valid token; the service checks the person itself.
+ * - `token`: whoever holds any token of a person, even an expired or a hand-in one; the service decides the rest.
  * - `account`: any active person, even one who has not founded their company yet.
  * - `companion`: whoever holds a companion's token; the service checks that it is not revoked.
  * - a permission: an active member of a company who has it, within the scope that it gives them.

@@ -11,6 +11,7 @@ export const AUDIT_VERBS = {
   closed: { en: 'Closed', pt: 'Fechou' },
   created: { en: 'Added', pt: 'Cadastrou' },
   deleted: { en: 'Deleted', pt: 'Excluiu' },
+  dismissed: { en: 'Dismissed', pt: 'Descartou' },
   ended: { en: 'Ended', pt: 'Encerrou' },
   erased: { en: 'Erased', pt: 'Apagou' },
   hired: { en: 'Hired', pt: 'Admitiu' },

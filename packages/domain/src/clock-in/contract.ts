@@ -16,10 +16,18 @@ export const PUNCH_FLAGS = [
   'mock_location',
   'clock_suspect',
   'face_blocked',
+  'face_misses',
+  'face_abrupt',
+  'badge_only',
+  'site_not_allowed',
+  'late_sync',
+  'accepted_by_hr',
 ] as const;
 export type PunchFlag = (typeof PUNCH_FLAGS)[number];
 
 export const MAX_PUNCHES_PER_SYNC = 500;
+/** New punches of one person in 24 hours, refused ones included. */
+export const MAX_PUNCHES_PER_DAY = 2000;
 
 /** A punch as the device recorded it. */
 export const devicePunch = z.object({
@@ -31,6 +39,8 @@ export const devicePunch = z.object({
   accuracyM: z.number().min(0).nullable().default(null),
   livenessPassed: z.boolean().default(false),
   matchScore: z.number().min(0).max(1).nullable().default(null),
+  /** How the liveness prompt went. */
+  faceCheck: z.object({ misses: z.int().min(0).max(1000), abruptTurns: z.boolean() }).optional(),
   offline: z.boolean().default(false),
   deviceId: line(100),
   qrCode: line(300).nullish(),
@@ -58,14 +68,20 @@ const syncResult = z.union([
 ]);
 export type SyncResult = z.output<typeof syncResult>;
 
+export const syncResults = z.object({ results: z.array(syncResult) });
+
 const punch = z.object({
   id,
   companyId: id,
   personId: id,
   personName: z.string(),
+  /** Whose sequence the NSR is in. Null for an imported punch. */
+  establishmentId: id.nullable(),
   /** An imported punch keeps its own recorder's NSR, or has none. */
   nsr: z.number().nullable(),
   at: z.string(),
+  /** What the device's clock read, when the server corrected it. */
+  deviceAt: z.string().nullable(),
   /** The person's zone when the punch was made. */
   timezone: z.string(),
   method: z.enum(PUNCH_METHODS),
@@ -73,7 +89,7 @@ const punch = z.object({
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
   siteId: id.nullable(),
-  /** The site that the punch was judged against, as it was then. */
+  /** The site whose code was scanned, or else the one that the location was judged against, as it was then. */
   site: site.nullable(),
   outsideSite: z.boolean(),
   livenessPassed: z.boolean(),
@@ -86,8 +102,9 @@ const punch = z.object({
 });
 export type Punch = z.output<typeof punch>;
 
+/** Names and numbers are those of the moment that the punch was sealed. */
 const receipt = punch.extend({
-  employer: z.object({ legalName: z.string(), cnpj: z.string() }),
+  employer: z.object({ legalName: z.string(), cnpj: z.string(), address: z.string() }),
   pis: z.string().nullable(),
   cpf: z.string().nullable(),
   recorderNumber: z.string(),
@@ -152,7 +169,14 @@ export const punchRoutes = defineRoutes({
     access: 'token',
     summary: "Store the caller's queue, oldest first. A repeated id gets the same NSR",
     body: syncRequest,
-    response: z.object({ results: z.array(syncResult) }),
+    response: syncResults,
+  },
+  issueHandInToken: {
+    method: 'POST',
+    path: '/auth/hand-in-token',
+    access: 'account',
+    summary: 'A token that can only sync, with which a device hands in its queue after sign-out',
+    response: z.object({ token: z.string() }),
   },
   listPunches: {
     method: 'GET',
@@ -230,14 +254,23 @@ export const clockInErrors = defineErrors({
     pt: 'Só bate ponto um funcionário ativo, com PIS ou CPF.',
   },
   face_not_enrolled: {
-    en: 'No face is enrolled for this person.',
-    pt: 'Esta pessoa não tem rosto cadastrado.',
+    en: 'No face was enrolled when this punch was made.',
+    pt: 'Não havia biometria facial cadastrada quando esta marcação foi feita.',
   },
   face_mismatch: { en: 'The face did not match.', pt: 'O rosto não confere.' },
   liveness_failed: { en: 'The liveness check did not pass.', pt: 'A prova de vida não foi concluída.' },
   face_blocked: {
-    en: 'Face clock-in is blocked after three mismatches. Contact HR.',
-    pt: 'O ponto por rosto foi bloqueado após três tentativas. Procure o RH.',
+    en: 'Face clock-in was blocked when this punch was made.',
+    pt: 'A biometria facial estava bloqueada quando esta marcação foi feita.',
+  },
+  session_ended: {
+    en: 'The session on the device was ended before this punch was sent.',
+    pt: 'A sessão do aparelho foi encerrada antes do envio desta marcação.',
+  },
+  too_many_punches: {
+    status: 429,
+    en: 'Too many punches were sent in one day. The rest stay on the device and are sent later.',
+    pt: 'Foram enviadas marcações demais em um dia. As restantes ficam no aparelho e serão enviadas depois.',
   },
   consent_required: {
     en: "Enrolling a face needs the person's consent.",

@@ -24,6 +24,7 @@ const contextOf = (changes: Partial<PunchContext> = {}): PunchContext => ({
   person: { role: 'employee', active: true, pis: '12345678900', cpf: null },
   everEnrolled: true,
   blocks: [],
+  erasures: [],
   allowedSites: [{ id: 'site', name: 'Matriz', ...CENTRE, radiusM: 100 }],
   sentAt: NOW,
   receivedAt: NOW,
@@ -63,6 +64,17 @@ test('an offline punch keeps its device time, and an online one ends within 30 s
   );
 });
 
+test('no trip moves the punch of a clock that is known to be right or slow', () => {
+  fc.assert(
+    fc.property(span, fc.nat(20 * 60_000), (clockOffsetMs, trip) => {
+      const sentAt = NOW - clockOffsetMs;
+      const punch = punchOf({ at: new Date(sentAt).toISOString(), clockOffsetMs });
+      const { at, deviceAt } = judgePunch(punch, contextOf({ sentAt, receivedAt: NOW + trip }));
+      expect([at, deviceAt]).toEqual(clockOffsetMs > 30_000 ? [NOW, sentAt] : [sentAt, null]);
+    }),
+  );
+});
+
 test('a clock over two minutes off is always suspect, and one within 30 s never is', () => {
   fc.assert(
     fc.property(timing, ({ error, punch, context }) => {
@@ -76,7 +88,8 @@ test('a clock over two minutes off is always suspect, and one within 30 s never 
 test('a QR punch is suspect when its time is over two minutes from its code', () => {
   fc.assert(
     fc.property(span, fc.constantFrom(1, -1), (apart, sign) => {
-      const { flags } = judgePunch(punchOf({ method: 'qr' }), contextOf(), NOW + apart * sign);
+      const scan = { site: contextOf().allowedSites[0], issuedAt: NOW + apart * sign };
+      const { flags } = judgePunch(punchOf({ method: 'qr' }), contextOf(), scan);
       expect(flags).toEqual(apart > 120_000 ? ['clock_suspect'] : []);
     }),
   );

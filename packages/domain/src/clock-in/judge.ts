@@ -1,77 +1,86 @@
-import type { Site } from '../sites/contract.ts';
-import { type Fix, placeAmong } from '../sites/geofence.ts';
+import type { ErrorCode } from '../catalogue.ts';
 import { MATCH_THRESHOLD } from '../face/match.ts';
 import { canClockIn, type Person } from '../people/contract.ts';
-import type { ErrorCode } from '../catalogue.ts';
+import type { Site } from '../sites/contract.ts';
+import { type Fix, placeAmong } from '../sites/geofence.ts';
 import { type DevicePunch, PUNCH_FLAGS, type PunchFlag } from './contract.ts';
+import { type Delivery, timeOfPunch, type TimeSpan, wasMadeDuring } from './punch-time.ts';
 
-const LONGEST_ONLINE_WAIT_MS = 60_000;
-const CLOCK_TOLERANCE_MS = 30_000;
-const SUSPECT_CLOCK_MS = 120_000;
 const IMPRECISE_ACCURACY_M = 100;
+const DOUBTFUL_MISSES = 2;
 
-/** A time during which face punches were blocked, in milliseconds. */
-export interface FaceBlock {
-  from: number;
-  until: number;
-}
+/** The punch's proof was good, and only the standing of its owner or device was not. */
+const ACCEPTABLE_REFUSALS: string[] = [
+  'person_inactive',
+  'session_ended',
+  'companion_revoked',
+  'cannot_clock_in',
+  'face_not_enrolled',
+  'face_blocked',
+] satisfies ErrorCode[];
 
-export interface PunchContext {
+export interface PunchContext extends Delivery {
   person: Pick<Person, 'role' | 'active' | 'pis' | 'cpf'>;
+  /** Set when the session or the device that sent the punch has ended. */
+  senderRefusal?: ErrorCode;
   everEnrolled: boolean;
-  blocks: FaceBlock[];
+  /** From each erasure of the person's face template until their next enrolment. */
+  erasures: TimeSpan[];
+  blocks: TimeSpan[];
+  /** As they were when the punch was made. */
   allowedSites: Site[];
-  /** The device's clock when it sent the punch, and the server's when it arrived. */
-  sentAt: number;
-  receivedAt: number;
 }
 
-export interface Judgement {
+/** Where a QR punch's code was shown, and when the server made it. */
+export interface Scan {
+  site: Site;
+  issuedAt: number;
+}
+
+/** A punch with the time, place and flags that are frozen on it. */
+export interface JudgedPunch extends Pick<
+  DevicePunch,
+  'id' | 'method' | 'lat' | 'lng' | 'accuracyM' | 'livenessPassed' | 'matchScore' | 'deviceId' | 'collector'
+> {
   at: number;
+  deviceAt: number | null;
   offline: boolean;
   site: Site | null;
   outsideSite: boolean;
   flags: PunchFlag[];
 }
 
-/** The part of a clock's error that is corrected: none while it is within the legal 30 seconds. */
-export function clockCorrection(offsetMs: number): number {
-  return Math.abs(offsetMs) > CLOCK_TOLERANCE_MS ? offsetMs : 0;
-}
-
 export function fixOf({ lat, lng, accuracyM }: Pick<DevicePunch, 'lat' | 'lng' | 'accuracyM'>): Fix | null {
   return lat === null || lng === null ? null : { lat, lng, accuracyM: accuracyM ?? 0 };
 }
 
-/** A small difference may be the clock's error or the request's trip, so a block must hold either way. */
-function madeDuringBlock(punch: DevicePunch, { blocks, sentAt, receivedAt }: PunchContext): boolean {
-  const offset = receivedAt - sentAt;
-  const moments = [offset, clockCorrection(offset)].map((shift) => Date.parse(punch.at) + shift);
-  return blocks.some(({ from, until }) => moments.every((moment) => moment >= from && moment < until));
+export function isImprecise(fix: Fix): boolean {
+  return fix.accuracyM > IMPRECISE_ACCURACY_M;
+}
+
+/** Whether HR can still accept a punch that was refused with this error. */
+export function mayBeAccepted(error: string): boolean {
+  return ACCEPTABLE_REFUSALS.includes(error);
 }
 
 /** Why the server does not take a punch. Neither its place nor its hour is ever a reason. */
 export function refusalOf(punch: DevicePunch, context: PunchContext): ErrorCode | null {
-  if (!context.person.active) return 'person_inactive';
-  if (!canClockIn(context.person)) return 'cannot_clock_in';
+  const byFace = punch.method === 'face';
+  // A failed proof comes first, so that it never hides behind a reason that HR can overrule.
   if (punch.method === 'import') return 'method_not_allowed';
-  if (punch.method === 'qr') return null;
-  if (!context.everEnrolled) return 'face_not_enrolled';
-  if (!punch.livenessPassed) return 'liveness_failed';
-  if ((punch.matchScore ?? 0) < MATCH_THRESHOLD) return 'face_mismatch';
-  return madeDuringBlock(punch, context) ? 'face_blocked' : null;
+  if (byFace && !punch.livenessPassed) return 'liveness_failed';
+  if (byFace && (punch.matchScore ?? 0) < MATCH_THRESHOLD) return 'face_mismatch';
+
+  if (!context.person.active) return 'person_inactive';
+  if (context.senderRefusal) return context.senderRefusal;
+  if (!canClockIn(context.person)) return 'cannot_clock_in';
+  if (!byFace) return null;
+  if (!context.everEnrolled || wasMadeDuring(context.erasures, punch, context)) return 'face_not_enrolled';
+  return wasMadeDuring(context.blocks, punch, context) ? 'face_blocked' : null;
 }
 
-/**
- * The time, place and flags that are frozen on an accepted punch.
- * `codeIssuedAt` is when the server made the QR code that was scanned, which no phone's clock can change.
- */
-export function judgePunch(punch: DevicePunch, context: PunchContext, codeIssuedAt?: number): Judgement {
-  const deviceTime = Date.parse(punch.at);
-  const clockOffset = context.receivedAt - context.sentAt;
-  const offline = punch.offline || context.sentAt - deviceTime > LONGEST_ONLINE_WAIT_MS;
-  const at = offline ? deviceTime : deviceTime + clockCorrection(clockOffset);
-
+export function judgePunch(punch: DevicePunch, context: PunchContext, scan?: Scan): JudgedPunch {
+  const { at, deviceAt, offline, isLate, isClockSuspect } = timeOfPunch(punch, context, scan?.issuedAt);
   const fix = fixOf(punch);
   const placement = fix && placeAmong(context.allowedSites, fix);
   const outsideSite = placement?.outside ?? false;
@@ -80,20 +89,32 @@ export function judgePunch(punch: DevicePunch, context: PunchContext, codeIssued
     offline,
     outside_site: outsideSite,
     no_location: !fix,
-    imprecise_location: (fix?.accuracyM ?? 0) > IMPRECISE_ACCURACY_M,
+    imprecise_location: fix !== null && isImprecise(fix),
     mock_location: punch.mockLocation === true,
-    clock_suspect:
-      Math.abs(clockOffset) > SUSPECT_CLOCK_MS ||
-      (offline && Math.abs(punch.clockOffsetMs ?? 0) > SUSPECT_CLOCK_MS) ||
-      at > context.receivedAt + CLOCK_TOLERANCE_MS ||
-      Math.abs(at - (codeIssuedAt ?? at)) > SUSPECT_CLOCK_MS ||
-      punch.clockSetBack === true,
-    face_blocked: madeDuringBlock(punch, context),
+    clock_suspect: isClockSuspect,
+    face_blocked: wasMadeDuring(context.blocks, punch, context),
+    face_misses: (punch.faceCheck?.misses ?? 0) >= DOUBTFUL_MISSES,
+    face_abrupt: punch.faceCheck?.abruptTurns === true,
+    badge_only: false,
+    site_not_allowed: scan !== undefined && !context.allowedSites.some(({ id }) => id === scan.site.id),
+    late_sync: isLate,
+    accepted_by_hr: false,
   };
+  const { id, method, lat, lng, accuracyM, livenessPassed, matchScore, deviceId, collector } = punch;
   return {
+    id,
+    method,
+    lat,
+    lng,
+    accuracyM,
+    livenessPassed,
+    matchScore,
+    deviceId,
+    collector,
     at,
+    deviceAt,
     offline,
-    site: placement?.site ?? null,
+    site: scan?.site ?? placement?.site ?? null,
     outsideSite,
     flags: PUNCH_FLAGS.filter((flag) => raised[flag]),
   };

@@ -21,10 +21,15 @@ export interface ReceiptLine {
 /** What a receipt says, on screen and by mail alike. */
 export function receiptLines(receipt: Receipt, language: Language): ReceiptLine[] {
   const { date, timeWithSeconds } = wallClock(receipt.timezone, receipt.at);
+  const device = receipt.deviceAt ? wallClock(receipt.timezone, receipt.deviceAt) : null;
   const lines: [string | Translated, string | null | undefined][] = [
     ['NSR', receipt.nsr?.toString()],
     [{ en: 'Date', pt: 'Data' }, formatDate(date)],
     [{ en: 'Time', pt: 'Hora' }, timeWithSeconds],
+    [
+      { en: 'Device’s clock', pt: 'Relógio do aparelho' },
+      device && `${formatDate(device.date)} ${device.timeWithSeconds}`,
+    ],
     [{ en: 'Method', pt: 'Método' }, METHOD_NAMES[receipt.method][language]],
     [{ en: 'Worker', pt: 'Trabalhador' }, receipt.personName],
     ['PIS', receipt.pis && formatPis(receipt.pis)],
@@ -32,6 +37,7 @@ export function receiptLines(receipt: Receipt, language: Language): ReceiptLine[
     [{ en: 'Employer', pt: 'Empregador' }, receipt.employer.legalName],
     ['CNPJ', formatCnpj(receipt.employer.cnpj)],
     [{ en: 'Workplace', pt: 'Local de trabalho' }, receipt.site?.name ?? receipt.employer.legalName],
+    [{ en: 'Address', pt: 'Endereço' }, receipt.employer.address],
     [{ en: 'Recorder', pt: 'Registrador' }, receipt.recorderNumber],
     ['SHA-256', receipt.seal],
   ];

@@ -54,18 +54,20 @@ const facts = fc.record({
 test('a punch agrees with its own sealed text, and with no change to what was sealed', () => {
   fc.assert(
     fc.property(facts, (sealed) => {
-      const punch = { ...sealed, sealedText: sealedText(sealed) };
-      expect(punch.sealedText).toHaveLength(73);
-      expect(agreesWithSealedText(punch, ['99999999999', sealed.workerId])).toBe(true);
-      expect(agreesWithSealedText(punch, [`1${sealed.workerId}`])).toBe(false);
+      const text = sealedText(sealed);
+      expect(text).toHaveLength(73);
+      expect(agreesWithSealedText({ ...sealed, collector: undefined }, text)).toBe(true);
+      expect(agreesWithSealedText(sealed, '')).toBe(false);
       for (const change of [
-        { nsr: punch.nsr + 1 },
-        { at: punch.at - 60_000 },
-        { storedAt: punch.storedAt + 60_000 },
-        { offline: !punch.offline },
-        { sealedText: '' },
+        { nsr: sealed.nsr + 1 },
+        { at: sealed.at - 60_000 },
+        { storedAt: sealed.storedAt + 60_000 },
+        { offline: !sealed.offline },
+        { workerId: `1${sealed.workerId}` },
+        { zone: 'Asia/Tokyo' },
+        { zone: 'nowhere' },
       ]) {
-        expect(agreesWithSealedText({ ...punch, ...change }, [sealed.workerId])).toBe(false);
+        expect(agreesWithSealedText({ ...sealed, ...change }, text)).toBe(false);
       }
     }),
   );

@@ -9,7 +9,7 @@ export interface SealedFacts {
   zone: string;
   /** The worker's CPF or, where there is none, their PIS. */
   workerId: string;
-  collector: DevicePunch['collector'];
+  collector?: DevicePunch['collector'];
   offline: boolean;
 }
 
@@ -37,23 +37,14 @@ export function sealedText(facts: SealedFacts): string {
   ].join('');
 }
 
-const SEALED_FIELDS = /^(\d{9})7(.{22})(\d\d)(\d{12})(.{22})(\d\d)\d\d([01])$/;
+/** The collector is kept nowhere but in the sealed text. */
+const withoutCollector = (text: string): string => text.slice(0, 70) + text.slice(72);
 
-/**
- * Whether a stored punch still says what was sealed, given every CPF and PIS that its owner has had.
- * Times are compared as moments, so a later change to a zone's rules raises no alarm.
- */
-export function agreesWithSealedText(
-  punch: Pick<SealedFacts, 'nsr' | 'at' | 'storedAt' | 'offline'> & { sealedText: string },
-  workerIds: string[],
-): boolean {
-  const [, nsr, at, atOffsetMinutes, worker, storedAt, storedOffsetMinutes, offline] =
-    SEALED_FIELDS.exec(punch.sealedText) ?? [];
-  return (
-    Number(nsr) === punch.nsr &&
-    minuteOf(`${at}:${atOffsetMinutes}`) === minuteOf(punch.at) &&
-    minuteOf(`${storedAt}:${storedOffsetMinutes}`) === minuteOf(punch.storedAt) &&
-    (offline === '1') === punch.offline &&
-    workerIds.some((workerId) => workerField(workerId) === worker)
-  );
+/** Whether a stored punch would be sealed again to the same text. One with a zone that does not exist would not. */
+export function agreesWithSealedText(punch: Omit<SealedFacts, 'collector'>, text: string): boolean {
+  try {
+    return withoutCollector(sealedText(punch)) === withoutCollector(text);
+  } catch {
+    return false;
+  }
 }

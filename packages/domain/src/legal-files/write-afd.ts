@@ -1,12 +1,11 @@
-import { toWallMinute } from '../time/zones.ts';
 import { headerOf, type Heading } from './heading.ts';
 import { Sheet } from './layout.ts';
 import { AFD_1510 } from './layouts.ts';
 
 export interface RawPunch {
   nsr: number;
-  minute: number;
-  zone: string;
+  /** A wall-clock minute. */
+  at: number;
   worker: string;
 }
 
@@ -19,8 +18,7 @@ export async function* writeAfd(
   sheet.add(AFD_1510.header, { ...headerOf(heading), recorder: heading.recorderNumber });
   yield sheet.take();
   for await (const punches of batches) {
-    for (const { nsr, minute, zone, worker } of punches)
-      sheet.add(AFD_1510.punch, { nsr, at: toWallMinute(zone, minute), worker });
+    for (const punch of punches) sheet.add(AFD_1510.punch, punch);
     if (sheet.isFull) yield sheet.take();
   }
   sheet.add(AFD_1510.trailer, { type2: 0, type3: sheet.lineCount - 1, type4: 0, type5: 0 });

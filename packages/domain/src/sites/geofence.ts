@@ -18,7 +18,7 @@ export interface Placement {
 }
 
 /** A person with no sites chosen is allowed all of the company's. */
-export function allowedSites(companySites: Site[], chosenIds: string[]): Site[] {
+export function allowedSites<S extends Site>(companySites: S[], chosenIds: string[]): S[] {
   return chosenIds.length === 0 ? companySites : companySites.filter((site) => chosenIds.includes(site.id));
 }
 
