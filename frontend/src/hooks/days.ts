@@ -50,11 +50,14 @@ function useLatestPunches(): (OwnPunch & { date: string })[] {
   }, [punches, terms, timezone]);
 }
 
-/** A person's days, latest first. Offline, a period that was never read is pieced together from those that were. */
+/**
+ * A person's days, latest first. Offline, a period that was never read is pieced together from those that were,
+ * and may lack days: only one that `isWhole` can be added up.
+ */
 export function useDays(
   personId: string | undefined,
   { from, to }: { from: string; to: string },
-): Loadable<TimelineDay[]> {
+): Loadable<TimelineDay[]> & { isWhole: boolean } {
   const { queries } = usePersonRuntime();
   const { id, name } = useAccount().person;
   const online = useIsOnline();
@@ -80,5 +83,11 @@ export function useDays(
       .map((day) => ({ ...day, unlisted: unlisted.filter(({ date }) => date === day.date) }));
   }, [data, from, id, name, online, ownLatest, personId, queries, timezone, to]);
 
-  return { data: data || (!online && days.length > 0) ? days : undefined, error, isFetching, refetch };
+  return {
+    data: data || (!online && days.length > 0) ? days : undefined,
+    isWhole: Boolean(data),
+    error,
+    isFetching,
+    refetch,
+  };
 }

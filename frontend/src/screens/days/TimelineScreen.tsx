@@ -73,7 +73,7 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
             <PeriodFilter value={period} onChange={(dates) => navigation.setParams(dates)} />
           </Row>
         )}
-        {days && days.length > 0 && <PeriodTotals days={days} />}
+        {listed.isWhole && days && days.length > 0 && <PeriodTotals days={days} />}
       </ListPage>
       {picking && (
         <PersonPicker
