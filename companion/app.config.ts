@@ -17,12 +17,19 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: mark, monochromeImage: mark, backgroundColor },
   },
   web: { output: 'single', favicon: icon, themeColor: backgroundColor },
   // The server that serves the app at its root serves the companion here.
   experiments: { baseUrl: '/companion' },
   plugins: [
+    // Built with Xcode 27, an app without a scene manifest closes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: mark, imageWidth: 200, backgroundColor }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -44,11 +44,14 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACTIVITY_RECOGNITION'],
     adaptiveIcon: { foregroundImage: art('mark'), monochromeImage: art('mark'), backgroundColor: BLUE },
   },
   web: { output: 'single', favicon: art('icon'), lang: 'pt-BR', themeColor: BLUE },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
+    // Built with Xcode 27, an app without a scene manifest closes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: art('mark'), imageWidth: 200, backgroundColor: BLUE }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { exportApp, projectPath } from './expo.ts';
-import { packEnginePages } from './vendor/engines.ts';
+import { packEnginePages, pinEngines } from './vendor/engines.ts';
 import { vendorInto } from './vendor/index.ts';
 
 /** The server sends these as they are, instead of compressing the same file for every phone. */
@@ -20,7 +20,8 @@ async function precompress(folder: string): Promise<void> {
   );
 }
 
-async function addServiceWorker(folder: string): Promise<void> {
+/** `base` is the address that the folder is served at. */
+async function addServiceWorker(folder: string, base: string): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: folder,
     swDest: join(folder, 'sw.js'),
@@ -28,8 +29,8 @@ async function addServiceWorker(folder: string): Promise<void> {
     // OCR serves an upload, which needs the network anyway.
     globIgnores: ['metadata.json', 'vendor/ocr/**'],
     maximumFileSizeToCacheInBytes: 30e6,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|companion)\b/],
+    navigateFallback: `${base}index.html`,
+    navigateFallbackDenylist: base === '/' ? [/^\/(api|companion)\b/] : [],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     skipWaiting: true,
@@ -42,11 +43,14 @@ const targets: Record<string, () => Promise<void>> = {
   async web() {
     await vendorInto(projectPath('frontend'));
     const folder = await exportApp(projectPath('frontend'), 'web');
-    await addServiceWorker(folder);
+    await pinEngines(folder);
+    await addServiceWorker(folder, '/');
     await precompress(folder);
   },
   async companion() {
-    await precompress(await exportApp(projectPath('companion'), 'web'));
+    const folder = await exportApp(projectPath('companion'), 'web');
+    await addServiceWorker(folder, '/companion/');
+    await precompress(folder);
   },
   engines: packEnginePages,
   async phones() {

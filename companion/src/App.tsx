@@ -1,5 +1,5 @@
 import { announceLanguage, deviceLanguage } from '@batente/client';
-import { LANGUAGES } from '@batente/domain';
+import { type ErrorCode, LANGUAGES } from '@batente/domain';
 import { Button, Notice, ThemeProvider } from '@batente/ui';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -12,13 +12,13 @@ import { useStored } from './use-stored';
 function Screens({ services }: { services: Services }): ReactNode {
   const token = useStored(services.secrets, 'token');
   const chosenLanguage = useStored(services.secrets, 'language');
-  const [wasRevoked, setWasRevoked] = useState(false);
+  const [revokedFor, setRevokedFor] = useState<ErrorCode>();
   const language = LANGUAGES.find((each) => each === chosenLanguage.value) ?? deviceLanguage();
   useEffect(() => announceLanguage(language), [language]);
   if (token.value === undefined || chosenLanguage.value === undefined) return null;
 
-  function unpair(): void {
-    setWasRevoked(true);
+  function unpair(reason: ErrorCode): void {
+    setRevokedFor(reason);
     token.set(null);
   }
   const otherLanguage = language === 'pt' ? 'en' : 'pt';
@@ -41,7 +41,7 @@ function Screens({ services }: { services: Services }): ReactNode {
           {languageSwitch}
         </CodeScreen>
       ) : (
-        <PairingScreen services={services} wasRevoked={wasRevoked} onPaired={token.set}>
+        <PairingScreen services={services} revokedFor={revokedFor} onPaired={token.set}>
           {languageSwitch}
         </PairingScreen>
       )}

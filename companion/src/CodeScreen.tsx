@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@batente/domain';
 import { layout, Logo, useTheme } from '@batente/ui';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,15 +7,15 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { CodeTile } from './CodeTile';
 import { Countdown } from './Countdown';
 import type { Services } from './services';
+import { StayAwake } from './StayAwake';
 import { useTexts } from './texts';
 import { useRotatingCode } from './use-rotating-code';
-import { useStayAwake } from './use-stay-awake';
 import { WallClock } from './WallClock';
 
 interface Props {
   services: Services;
   token: string;
-  onRevoked(): void;
+  onRevoked(reason: ErrorCode): void;
   /** Stands below the instruction. */
   children: ReactNode;
 }
@@ -26,12 +27,12 @@ export function CodeScreen({ services, token, onRevoked, children }: Props): Rea
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const { state, place } = useRotatingCode(services, token);
-  useStayAwake();
 
   const leave = useEffectEvent(onRevoked);
+  const revokedFor = state.status === 'revoked' ? state.reason : null;
   useEffect(() => {
-    if (state.status === 'revoked') leave();
-  }, [state.status]);
+    if (revokedFor) leave(revokedFor);
+  }, [revokedFor]);
 
   const landscape = width > height;
   const large = Math.min(width, height) >= TABLET_FROM;
@@ -72,6 +73,7 @@ export function CodeScreen({ services, token, onRevoked, children }: Props): Rea
           >
             {state.status === 'offline' ? words.meanwhile : words.howTo}
           </Text>
+          <StayAwake />
           {children}
         </ScrollView>
       </SafeAreaView>

@@ -1,4 +1,5 @@
-import { ApiError, errorText, pairingRequest } from '@batente/domain';
+import { createResender } from '@batente/client';
+import { ApiError, type ErrorCode, errorText, pairingRequest } from '@batente/domain';
 import { Button, Notice, TextInput, type TextInputProps, WelcomeLayout } from '@batente/ui';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, use, useState } from 'react';
@@ -8,21 +9,24 @@ import { LanguageContext, useTexts } from './texts';
 
 interface Props {
   services: Services;
-  wasRevoked: boolean;
+  /** Why the last pairing ended. */
+  revokedFor: ErrorCode | undefined;
   onPaired(token: string): void;
   children: ReactNode;
 }
 
-export function PairingScreen({ services, wasRevoked, onPaired, children }: Props): ReactNode {
+export function PairingScreen({ services, revokedFor, onPaired, children }: Props): ReactNode {
   const language = use(LanguageContext);
   const words = useTexts();
   const [typed, setTyped] = useState({});
   const values = { code: '', name: words.suggestedName, ...typed };
 
+  const [send] = useState(() => createResender(services.newKey));
   const pairing = useMutation({
     async mutationFn() {
       const { data: body, error } = pairingRequest.safeParse(values);
-      if (body) return services.createApi(null).pairCompanion({ body });
+      if (body)
+        return send(body.code, (options) => services.createApi(null).pairCompanion({ body }, options));
       // Reversed, so that a field's first fault is the one that stays.
       const faults = error.issues.map(({ path, message }) => [path[0], message]).reverse();
       throw new ApiError('invalid_request', Object.fromEntries(faults));
@@ -49,7 +53,7 @@ export function PairingScreen({ services, wasRevoked, onPaired, children }: Prop
 
   return (
     <WelcomeLayout tagline={words.tagline} icon="qrcode" title={words.pairTitle}>
-      {wasRevoked && <Notice tone="warning">{errorText('companion_revoked', language)}</Notice>}
+      {revokedFor && <Notice tone="warning">{errorText(revokedFor, language)}</Notice>}
       <Text variant="bodyMedium" style={{ textAlign: 'center' }}>
         {words.pairIntro}
       </Text>

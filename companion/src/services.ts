@@ -5,4 +5,5 @@ import type { Api } from '@batente/domain';
 export interface Services {
   createApi(token: string | null): Pick<Api, 'pairCompanion' | 'issueQrCode'>;
   secrets: SecretStore;
+  newKey(): string;
 }

@@ -19,6 +19,8 @@ const en = {
   offlineTitle: 'No connection',
   offline: 'The code comes back by itself when the server can be reached.',
   meanwhile: 'Meanwhile, clock in with your face or contact HR.',
+  tapToStayAwake: 'Tap to keep the screen on',
+  cannotStayAwake: 'This browser cannot keep the screen on. Turn off auto-lock in the device’s settings.',
   notKept: 'This device could not store its pairing, and will need a new one if it restarts.',
 };
 
@@ -40,6 +42,9 @@ const pt: typeof en = {
   offlineTitle: 'Sem conexão',
   offline: 'O código volta sozinho assim que o servidor responder.',
   meanwhile: 'Enquanto isso, bata o ponto com o rosto ou procure o RH.',
+  tapToStayAwake: 'Toque para manter a tela acesa',
+  cannotStayAwake:
+    'Este navegador não consegue manter a tela acesa. Desative o bloqueio automático nos ajustes do aparelho.',
   notKept: 'Este aparelho não conseguiu guardar o pareamento e vai precisar de outro se reiniciar.',
 };
 

@@ -1,14 +1,16 @@
-import { ApiError, QR_LIFETIME_MS, QR_ROTATION_MS } from '@batente/domain';
+import { ApiError, type ErrorCode, QR_LIFETIME_MS, QR_ROTATION_MS } from '@batente/domain';
 import { useNow } from '@batente/ui';
 import { useQuery } from '@tanstack/react-query';
 import type { Services } from './services';
 
 const RETRY_MS = 2000;
 /** While its successor is late, a code stays up only as long as there is ample time left to scan it. */
-const LONGEST_SHOWN_MS = QR_LIFETIME_MS - QR_ROTATION_MS;
+const MAX_SHOWN_MS = QR_LIFETIME_MS - QR_ROTATION_MS;
 
 export type CodeState =
-  { status: 'loading' | 'offline' | 'revoked' } | { status: 'showing'; code: string; secondsLeft: number };
+  | { status: 'loading' | 'offline' }
+  | { status: 'revoked'; reason: ErrorCode }
+  | { status: 'showing'; code: string; secondsLeft: number };
 
 export interface Place {
   siteName: string;
@@ -36,10 +38,12 @@ export function useRotatingCode({ createApi }: Services, token: string): { state
   const now = useNow(250);
 
   function currentState(): CodeState {
-    if (error) return { status: error instanceof ApiError && error.status === 401 ? 'revoked' : 'offline' };
+    if (error instanceof ApiError && error.status === 401)
+      return { status: 'revoked', reason: error.code === 'signed_out' ? 'companion_revoked' : error.code };
+    if (error) return { status: 'offline' };
     if (!data) return { status: errorUpdateCount > 0 ? 'offline' : 'loading' };
     const ageMs = Math.abs(now - data.askedAt);
-    if (ageMs > LONGEST_SHOWN_MS) return { status: 'offline' };
+    if (ageMs > MAX_SHOWN_MS) return { status: 'offline' };
     return {
       status: 'showing',
       code: data.code,

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import { build } from 'esbuild';
 import { FACE_FILES } from '../../packages/engines/src/face/files.ts';
@@ -34,6 +34,26 @@ export async function vendorEngines(folder: string): Promise<void> {
       await cp(projectPath('node_modules', source), join(folder, engine, name));
     await writeFile(join(folder, engine, 'engine.js'), await scriptOf(engine));
   }
+}
+
+/**
+ * Moves each engine of an exported web app into a folder named by its content, and tells the page where.
+ * A page that stays open through an upgrade then cannot load the next version's engine.
+ */
+export async function pinEngines(webApp: string): Promise<void> {
+  const pagePath = join(webApp, 'index.html');
+  let page = await readFile(pagePath, 'utf8');
+  for (const [engine] of ENGINES) {
+    const folder = join(webApp, 'vendor', engine);
+    const names = (await readdir(folder)).sort();
+    const hash = createHash('sha256');
+    for (const name of names) hash.update(await readFile(join(folder, name)));
+    const version = hash.digest('hex').slice(0, 16);
+    await mkdir(join(folder, version));
+    for (const name of names) await rename(join(folder, name), join(folder, version, name));
+    page = page.replace('</head>', `<meta name="${engine}-engine" content="${version}/"></head>`);
+  }
+  await writeFile(pagePath, page);
 }
 
 async function inlined([name, source]: [string, string]): Promise<string> {

@@ -76,6 +76,15 @@ export async function touchCompanion(
   return place;
 }
 
+export async function wasSiteDeleted(db: Database, companionId: string): Promise<boolean> {
+  const [site] = await db
+    .select({ archived: sites.archived })
+    .from(companions)
+    .innerJoin(sites, eq(sites.id, companions.siteId))
+    .where(eq(companions.id, companionId));
+  return site?.archived ?? false;
+}
+
 /** Revokes one companion or all of a site's, and answers with those that were still paired. */
 export function revokeCompanions(
   db: Database,

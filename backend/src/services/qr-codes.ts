@@ -8,7 +8,7 @@ import {
   writeQrCode,
 } from '@batente/domain';
 import type { Context } from '../context.ts';
-import { touchCompanion } from '../repositories/qr-companions.ts';
+import { touchCompanion, wasSiteDeleted } from '../repositories/qr-companions.ts';
 
 function signedCode({ vault }: Context, companyId: string, claims: QrClaims): string {
   return writeQrCode(companyId, claims, (text) =>
@@ -29,7 +29,10 @@ export function genuineClaims(context: Context, companyId: string, code: string)
 export async function issueQrCode(context: Context, companionId: string): Promise<QrDisplay> {
   const now = context.clock.now();
   const place = await touchCompanion(context.db, companionId, now);
-  if (!place) throw new ApiError('companion_revoked');
+  if (!place)
+    throw new ApiError(
+      (await wasSiteDeleted(context.db, companionId)) ? 'companion_site_deleted' : 'companion_revoked',
+    );
   const expiresAt = now.getTime() + QR_LIFETIME_MS;
   return {
     ...place,

@@ -37,6 +37,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** The share of an upload that has been sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** A write that is sent again with the same key is made once, and gets the same answer. */
+  idempotencyKey?: string;
 }
 
 /** The server as the apps see it: one method for each route. A refusal is thrown as an `ApiError`. */

@@ -134,6 +134,11 @@ export const qrErrors = defineErrors({
     en: 'This code is wrong, used or expired. Ask HR for a new one.',
     pt: 'Este código está errado, já foi usado ou expirou. Peça outro ao RH.',
   },
+  companion_site_deleted: {
+    status: 401,
+    en: 'The site of this device was deleted. Pair it with another site to show codes.',
+    pt: 'O local deste aparelho foi excluído. Pareie com outro local para mostrar os códigos.',
+  },
   companion_revoked: {
     status: 401,
     en: 'This device was revoked. Pair it again to show codes.',
