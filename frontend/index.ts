@@ -1,11 +1,12 @@
+import { installForOfflineUse } from '@batente/client';
 import { createEngines } from '@batente/engines';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { deviceServices } from './src/services/device';
-import { keepAppForOfflineUse } from './src/services/device/offline-install';
 
-const services = { ...deviceServices, ...createEngines() };
+const services = { ...deviceServices, ...createEngines(), newVersion: installForOfflineUse('/sw.js') };
 
-keepAppForOfflineUse();
+// Without this, a browser that is short of space may clear the queue of punches.
+void services.askForLastingStorage();
 registerRootComponent(() => createElement(App, { services }));

@@ -2,7 +2,7 @@ import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { projectPath } from '../../scripts/expo.ts';
-import { field, openDevice, signIn, text } from '../support/chromium.ts';
+import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany, facePunch } from '../support/company.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 
@@ -48,11 +48,16 @@ test('Sign-in needs under 1 MB of compressed JavaScript, and no engine', async (
   await page.context().close();
 });
 
-test('a new web version replaces the cached one and keeps the queue', async ({ browser }) => {
+test('an open page keeps to its own engine, offers a new version, and keeps the queue through it', async ({
+  browser,
+}) => {
   const ana = await (await createCompany(server)).addEmployee();
   const { page, faults } = await openDevice(browser, server.url);
-  await page.goto('/receipts');
+  const engineStarted = page.waitForEvent('worker', { timeout: 0 });
+  await page.goto('/');
   await signIn(page, server, ana.email);
+  expect((await engineStarted).url()).toMatch(/\/vendor\/face\/[0-9a-f]{16}\/engine\.js$/);
+  await page.goto('/receipts');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await page.context().route('**/punches/sync', (route) => route.abort());
@@ -64,10 +69,10 @@ test('a new web version replaces the cached one and keeps the queue', async ({ b
 
   await rewrite('index.html', /<head>/, '<head><meta name="newer-version">');
   await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, '$1newer');
-  await expect(async () => {
-    await page.reload();
-    await expect(page.locator('meta[name=newer-version]')).toBeAttached({ timeout: 3000 });
-  }).toPass();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(text(page, 'A new version is ready')).toBeVisible();
+  await button(page, 'Reload').click();
+  await expect(page.locator('meta[name=newer-version]')).toBeAttached();
   await expect(text(page, 'pending sync')).toBeVisible();
 
   await page.context().unrouteAll();

@@ -1,7 +1,5 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { namespaces } from '../../frontend/src/i18n/namespaces';
-import { screens } from '../../frontend/src/navigation/screens';
 import { FAKE_CODE } from '../fakes/api.ts';
 import { startPhone } from './phone';
 
@@ -51,16 +49,4 @@ test("HR adds an employee with the phone's own dropdown", async () => {
   await press('Save and send invitation');
   await screen.findByText('Invitation sent');
   expect(server.people.at(-1)).toMatchObject({ cpf: '11144477735', scheduleId: server.schedules[0].id });
-});
-
-describe('every screen opens from its link', () => {
-  test.each(Object.entries(screens))('%s', async (_name, { path, title, access }) => {
-    const [namespace, key] = title.split(':');
-    const words = key.split('.').reduce((texts, part) => texts[part], namespaces[namespace].en);
-    await startPhone(typeof access === 'function' || access.includes('employee') ? 'employee' : 'hr', {
-      path,
-    });
-    expect(await screen.findAllByRole('heading', { name: words })).not.toHaveLength(0);
-    expect(screen.queryByText(namespaces.common.en.crashed.title)).toBeNull();
-  });
 });

@@ -6,6 +6,19 @@ import type { Services } from '../../frontend/src/services/services';
 import { createFakeServer } from '../fakes/api.ts';
 import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
 
+export const ENGLISH = { preferences: JSON.stringify({ language: 'en', appearance: 'light' }) };
+
+export const installedStorage = () => createFakeStorage({ ...ENGLISH, 'device-id': 'phone-1' });
+
+export const fakeFiles: Services['files'] = {
+  pick: async () => null,
+  recoverPhoto: async () => null,
+  shrinkPhoto: async (file) => file,
+  share: async () => undefined,
+  open: async () => undefined,
+  eraseCopies: () => undefined,
+};
+
 /** Starts the whole app on the in-memory server, as `role` or signed out, and as if opened by a link to `path`. */
 export async function startPhone(
   role: 'employee' | 'hr' | null,
@@ -17,7 +30,9 @@ export async function startPhone(
   const photo = { uri: 'data:,' };
   const services: Services = {
     createApi: server.connect,
-    storage: createFakeStorage({ preferences: JSON.stringify({ language: 'en', appearance: 'light' }) }),
+    storage: installedStorage(),
+    askForLastingStorage: async () => true,
+    description: 'Jest',
     secrets: createFakeSecrets(role ? { token: server.tokenOf(server[role]) } : {}),
     newId: () => crypto.randomUUID(),
     collector: 'phone',
@@ -27,7 +42,7 @@ export async function startPhone(
     openSettings: () => undefined,
     camera: { requestAccess: async () => 'granted', FacePreview: () => null },
     QrScanner: () => null,
-    files: { pick: async () => null, shrinkPhoto: async (file) => file, share: async () => undefined },
+    files: fakeFiles,
     faceEngine: {
       name: 'fake',
       warmUp: async () => undefined,
@@ -37,8 +52,7 @@ export async function startPhone(
     ocrEngine: { read: async () => '' },
     ...overrides,
   };
-  Linking.getInitialURL = async () =>
-    `batente://${path.replace(/:\w*id/gi, server.employee.id).replace(':date', '2026-12-07')}`;
+  Linking.getInitialURL = async () => `batente://${path}`;
   await renderAsync(<App services={services} />);
   return server;
 }

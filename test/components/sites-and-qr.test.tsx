@@ -2,7 +2,7 @@ import { ApiError } from '@batente/domain';
 import { ThemeProvider } from '@batente/ui';
 import { expect, jest, test } from '@jest/globals';
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { App as Companion } from '../../companion/src/App';
@@ -11,7 +11,10 @@ import { createI18n } from '../../frontend/src/i18n';
 import { createFakeSecrets } from '../fakes/storage.ts';
 import { startPhone } from './phone';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: async () => undefined,
+}));
 
 test('the site form draws a plan in place of the map only on Android, which has no maps key here', async () => {
   await startPhone('hr', { path: 'sites/new' });
@@ -45,7 +48,11 @@ test("the phone's map draws the radius and reports a tap", async () => {
 
 async function startCompanion(secrets, issueQrCode) {
   const pairCompanion = jest.fn(async () => ({ token: 'paired' }));
-  await renderAsync(<Companion services={{ secrets, createApi: () => ({ pairCompanion, issueQrCode }) }} />);
+  await renderAsync(
+    <Companion
+      services={{ secrets, newKey: () => 'key', createApi: () => ({ pairCompanion, issueQrCode }) }}
+    />,
+  );
   return pairCompanion;
 }
 
@@ -67,8 +74,11 @@ test('a companion that cannot store its pairing still works, stays awake and say
   await screen.findByRole('heading', { name: 'Matriz' });
   await screen.findByText(/^08:0\d:\d\d$/);
   await screen.findByText(/could not store its pairing/);
-  expect(pairCompanion).toHaveBeenCalledWith({ body: { code: 'ABCDE-FGHJK', name: 'Entrance' } });
-  expect(useKeepAwake).toHaveBeenCalled();
+  expect(pairCompanion).toHaveBeenCalledWith(
+    { body: { code: 'ABCDE-FGHJK', name: 'Entrance' } },
+    { idempotencyKey: 'key' },
+  );
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
 });
 
 test('a revoked companion forgets its token and leaves the sign-in of the app alone', async () => {

@@ -6,11 +6,16 @@ export function fileOf(name: string, content: BlobPart, mimeType = 'application/
 }
 
 /** One call over real HTTP, answered with the raw response. */
-export function send(serverUrl: string, token: string | null, { route, params, query = {}, body }: Call) {
+export function send(
+  serverUrl: string,
+  token: string | null,
+  { route, params, query = {}, body, idempotencyKey }: Call,
+) {
   const search = new URLSearchParams(
     Object.entries(query).flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)]])),
   );
   const headers = new Headers(token ? { authorization: `Bearer ${token}` } : {});
+  if (idempotencyKey) headers.set('idempotency-key', idempotencyKey);
   let payload;
   if (route.body === 'file' && body) {
     payload = new FormData();

@@ -7,6 +7,7 @@ import { useLanguage } from '../i18n/formats';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
 import { type Mutation, type Query, useApiMutation } from './api';
 import { useMessages } from './messages';
+import { useResending } from './resending';
 
 interface SignInActions {
   requestCode(email: string): Promise<unknown>;
@@ -18,10 +19,13 @@ export function useSignIn(): SignInActions {
   const { services, session } = useAppRuntime();
   const language = useLanguage();
   const api = useMemo(() => services.createApi(() => null), [services]);
+  const send = useResending();
   return {
     requestCode: (email) => api.requestCode({ body: { email, language } }),
     async verifyCode(answer) {
-      const result = await api.verifyCode({ body: { ...answer, language } });
+      const result = await send('verifyCode', answer, (options) =>
+        api.verifyCode({ body: { ...answer, language } }, options),
+      );
       if ('companies' in result) return result;
       await session.getState().signIn(result.token);
       return null;

@@ -23,6 +23,7 @@ import { useMemo, useState } from 'react';
 import { usePersonRuntime } from '../runtime/contexts';
 import { writeOnce } from './double-tap';
 import { useMessages } from './messages';
+import { useResending } from './resending';
 
 export type Query<Name extends RouteName> = UseQueryResult<RouteOutput<Name>>;
 export type Mutation<Name extends RouteName> = UseMutationResult<
@@ -144,22 +145,28 @@ interface WriteOptions {
   refreshes?: RouteName[];
   /** For a caller that shows every failure itself. */
   silent?: boolean;
+  /** The Idempotency-Key of a form that was kept through a restart. */
+  firstKey?: string;
 }
 
 /** Writes through a route. A failure shows a toast, unless it is bad input that a form shows beside its field. */
 export function useApiMutation<Name extends RouteName>(
   name: Name,
-  { refreshes, silent }: WriteOptions = {},
+  { refreshes, silent, firstKey }: WriteOptions = {},
 ): Mutation<Name> {
   const { api, queries } = usePersonRuntime();
   const { showError } = useMessages();
+  const send = useResending(firstKey);
   const refresh = (): void =>
     void queries.invalidateQueries({
       predicate: ({ queryKey }) => refreshes?.includes(queryKey[0] as RouteName) ?? true,
     });
 
   return useMutation({
-    mutationFn: (input) => writeOnce(api, hashKey([name, input]), () => callRoute(api, name, input)),
+    mutationFn: (input) =>
+      writeOnce(api, hashKey([name, input]), () =>
+        send(name, (input as { params?: object }).params, (options) => callRoute(api, name, input, options)),
+      ),
     onSuccess: refresh,
     onError(error) {
       const { status, fields } = error instanceof ApiError ? error : { status: 0, fields: undefined };

@@ -11,8 +11,8 @@ export const useJustifications = (state: Justification['state']): List<Justifica
 export const usePendingJustificationCount = (): number | undefined =>
   useApiQuery('countPendingJustifications', {}, EVERY_MINUTE).data?.count;
 
-export const useCreateJustification = (): Mutation<'createJustification'> =>
-  useApiMutation('createJustification');
+export const useCreateJustification = (firstKey?: string): Mutation<'createJustification'> =>
+  useApiMutation('createJustification', { firstKey });
 
 export const useDecideJustification = (decision: Decision): Mutation<`${Decision}Justification`> =>
   useApiMutation(`${decision}Justification`);

@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
 import { useServices } from '../runtime/contexts';
 import type { Whereabouts } from '../services/services';
 
-/** Where the device is, followed only while the screen is in front. No screen gets a position that another one read. */
+/**
+ * Where the device is, followed only while the screen is in front. A fix can take over ten seconds, so a
+ * screen opened from Clock starts with Clock's. `dataUpdatedAt` tells how old it is.
+ */
 export function useWhereabouts(): UseQueryResult<Whereabouts> {
   const { locate } = useServices();
   return useQuery({
-    queryKey: ['whereabouts', useId()],
+    queryKey: ['whereabouts'],
     queryFn: () => locate(),
     enabled: useIsFocused(),
     refetchInterval: 10_000,

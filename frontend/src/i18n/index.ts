@@ -10,10 +10,22 @@ declare module 'i18next' {
   }
 }
 
+/** Browsers put 0 with the singular in Portuguese, and phones, which lack the rules, with the plural. */
+function withPluralZero(texts: object): object {
+  const entries = Object.entries(texts);
+  const zeros = entries.flatMap(([key, text]) =>
+    key.endsWith('_other') ? [[key.replace(/other$/, 'zero'), text]] : [],
+  );
+  const written = entries.map(([key, text]) => [key, typeof text === 'string' ? text : withPluralZero(text)]);
+  return Object.fromEntries([...zeros, ...written]);
+}
+
 export async function createI18n(language: Language): Promise<I18n> {
   const resources = LANGUAGES.map((each) => [
     each,
-    Object.fromEntries(Object.entries(namespaces).map(([name, texts]) => [name, texts[each]])),
+    Object.fromEntries(
+      Object.entries(namespaces).map(([name, texts]) => [name, withPluralZero(texts[each])]),
+    ),
   ]);
   const i18n = createInstance();
   i18n.on('languageChanged', announceLanguage);

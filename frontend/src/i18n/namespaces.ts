@@ -4,6 +4,7 @@ import { checklists } from './texts/checklists';
 import { clock } from './texts/clock';
 import { common } from './texts/common';
 import { dashboard } from './texts/dashboard';
+import { device } from './texts/device';
 import { documents } from './texts/documents';
 import { employees } from './texts/employees';
 import { face } from './texts/face';
@@ -27,6 +28,7 @@ export const namespaces = {
   clock,
   common,
   dashboard,
+  device,
   documents,
   employees,
   face,

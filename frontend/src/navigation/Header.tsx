@@ -12,6 +12,7 @@ import { useAccount } from '../runtime/contexts';
 import { AccountMenu } from './AccountMenu';
 import { ConnectionBanner } from './ConnectionBanner';
 import { CountBadge } from './CountBadge';
+import { NewVersionBanner } from './NewVersionBanner';
 import { HOME_SCREENS, useOpenScreens } from './open-screens';
 
 export function Header({ navigation, route, options, back }: NativeStackHeaderProps): ReactNode {
@@ -33,7 +34,10 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
   return (
     <View role="banner">
       <View
-        style={[styles.bar, { backgroundColor: colors.frame, paddingTop: top, height: HEADER_HEIGHT + top }]}
+        style={[
+          styles.bar,
+          { backgroundColor: colors.frame, paddingTop: top, minHeight: HEADER_HEIGHT + top },
+        ]}
       >
         {back || parent ? (
           <IconButton icon="arrow-left" label={t('back')} color={colors.onFrame} onPress={goBack} />
@@ -50,23 +54,19 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
             </View>
           )
         )}
-        <Text
-          role="heading"
-          variant="titleLarge"
-          numberOfLines={1}
-          style={[styles.title, { color: colors.onFrame }]}
-        >
+        <Text role="heading" variant="titleLarge" style={[styles.title, { color: colors.onFrame }]}>
           {options.title}
         </Text>
         <AccountMenu />
       </View>
       <ConnectionBanner />
+      <NewVersionBanner />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
-  title: { flex: 1, paddingHorizontal: 8, fontSize: 20 },
+  title: { flex: 1, paddingHorizontal: 8, paddingVertical: 4, fontSize: 20 },
   count: { position: 'absolute', top: 0, left: 24, pointerEvents: 'none' },
 });

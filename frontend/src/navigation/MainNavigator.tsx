@@ -5,6 +5,7 @@ import {
   type LinkingOptions,
   NavigationContainer,
   type NavigatorScreenParams,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
@@ -17,6 +18,7 @@ import { HOME_SCREENS, useOpenScreens } from './open-screens';
 import { takeOpeningAddress } from './opening-address';
 import type { ScreenName } from './screen';
 import { type ScreenParams, screens } from './screens';
+import { useBackToHome } from './use-phone-navigation';
 
 type DrawerParams = { Main: NavigatorScreenParams<ScreenParams> };
 
@@ -56,9 +58,12 @@ export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): Re
   const isDesktop = useIsDesktop();
   const home = HOME_SCREENS[useAccount().person.role];
   const [openingState] = useState(() => getStateFromPath(takeOpeningAddress() ?? '', linking.config));
+  const container = useNavigationContainerRef<DrawerParams>();
+  useBackToHome(container);
 
   return (
     <NavigationContainer
+      ref={container}
       theme={useNavigationTheme()}
       linking={linking}
       initialState={firstScreen ? undefined : openingState}

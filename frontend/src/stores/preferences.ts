@@ -8,6 +8,7 @@ const KEY = 'preferences';
 const preferences = z.object({
   language: z.enum([...LANGUAGES, 'system']),
   appearance: z.enum(['system', 'light', 'dark']),
+  installHintSeen: z.boolean().optional(),
 });
 export type Preferences = z.output<typeof preferences>;
 

@@ -15,7 +15,7 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
+import { carryOn, type KeyValueStorage, parseStored, removeByPrefix } from '../services/storage';
 import { createTurns } from './turns';
 
 const TYPING_PAUSE_MS = 600;
@@ -98,6 +98,11 @@ function isFinal(error: unknown): error is ApiError {
   );
 }
 
+const prefixOf = (personId: string): string => `profile-draft:${personId}:`;
+
+export const forgetProfileDraft = (storage: KeyValueStorage, personId: string): Promise<void> =>
+  removeByPrefix(storage, prefixOf(personId));
+
 /**
  * The changes to a person's profile that the server does not have yet. Each field and each entry of a list has a
  * storage key of its own and is sent only if it changed here, so that tabs and devices do not undo each other.
@@ -110,7 +115,7 @@ export async function loadProfileDraft({
   onReadyToSend,
   onRefused,
 }: Options): Promise<ProfileDraft> {
-  const prefix = `profile-draft:${personId}:`;
+  const prefix = prefixOf(personId);
   const keys = (await storage.getAllKeys().catch(carryOn))?.filter((key) => key.startsWith(prefix)) ?? [];
   const stored = await Promise.all(keys.map((key) => storage.getItem(key).catch(carryOn)));
   const store = createStore<DraftState>(() => ({

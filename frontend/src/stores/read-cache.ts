@@ -7,13 +7,15 @@ const FORMAT = 1;
 // Storage holds about 5 MB in all, and the queue of punches must always find room.
 const MAX_CHARACTERS = 800_000;
 const WRITE_DELAY_MS = 200;
-const NEEDED_TO_CLOCK_IN: unknown[] = ['getAccount', 'getClockSetup'];
+const NEEDED_TO_CLOCK_IN: unknown[] = ['getAccount', 'getClockSetup', 'faceTemplate', 'whereabouts'];
+
+export const isNeededToClockIn = ([name]: readonly unknown[]): boolean => NEEDED_TO_CLOCK_IN.includes(name);
 
 type CachedRead = DehydratedState['queries'][number];
 
 function withinBudget(reads: CachedRead[]): CachedRead[] {
   const rank = (read: CachedRead): number =>
-    NEEDED_TO_CLOCK_IN.includes(read.queryKey[0]) ? Number.MAX_SAFE_INTEGER : read.state.dataUpdatedAt;
+    isNeededToClockIn(read.queryKey) ? Number.MAX_SAFE_INTEGER : read.state.dataUpdatedAt;
   let used = 0;
   return reads
     .sort((a, b) => rank(b) - rank(a))
@@ -52,7 +54,7 @@ export function keepReads(storage: KeyValueStorage, queries: QueryClient, person
   }
 
   const unsubscribe = queries.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success')
+    if (event.type === 'updated' && ['success', 'setState'].includes(event.action.type))
       timer ??= setTimeout(write, WRITE_DELAY_MS);
   });
   return () => {

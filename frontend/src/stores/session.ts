@@ -10,6 +10,8 @@ const TOKEN_KEY = 'token';
 interface SessionState {
   token: string | null;
   claims: TokenClaims | null;
+  /** The last session ended because its person was deactivated. */
+  wasDeactivated: boolean;
   /** Takes up the stored token: at the start, and after another tab may have signed in or out. */
   restore(): Promise<void>;
   signIn(token: string): Promise<void>;
@@ -27,7 +29,11 @@ export function createSessionStore(secrets: SecretStore): SessionStore {
 
   return createStore<SessionState>((set, get) => {
     const hold = (token: string | null): void =>
-      set({ token, claims: token ? jwtDecode<TokenClaims>(token) : null });
+      set(
+        token
+          ? { token, claims: jwtDecode<TokenClaims>(token), wasDeactivated: false }
+          : { token, claims: null },
+      );
 
     async function restore(): Promise<void> {
       if (!heldInMemory) await secrets.read(TOKEN_KEY).then(hold).catch(carryOn);
@@ -43,6 +49,7 @@ export function createSessionStore(secrets: SecretStore): SessionStore {
     return {
       token: null,
       claims: null,
+      wasDeactivated: false,
       restore: () => inTurn(restore),
       signIn: (token) => inTurn(() => keep(token)),
       signOut: () => inTurn(() => keep(null)),

@@ -36,6 +36,7 @@ export interface UploadTray {
     | null;
   /** A tray for one file replaces it. */
   add(source: FileSource): Promise<void>;
+  addFile(file: LocalFile): Promise<void>;
   remove(file: LocalFile): void;
   retry(file: LocalFile): void;
   /** Waits for the files on their way, and sends again those that failed. Rejects if any does not arrive. */
@@ -45,7 +46,11 @@ export interface UploadTray {
 const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && [400, 413, 415].includes(error.status);
 
-export function createUploadTray(api: Api, files: DeviceFiles, max: number): StoreApi<UploadTray> {
+export function createUploadTray(
+  api: Api,
+  files: Pick<DeviceFiles, 'pick' | 'shrinkPhoto'>,
+  max: number,
+): StoreApi<UploadTray> {
   return createStore<UploadTray>((set, get) => {
     const transfers = new Map<LocalFile, AbortController>();
     let preparation = Promise.resolve();
@@ -109,8 +114,9 @@ export function createUploadTray(api: Api, files: DeviceFiles, max: number): Sto
         const picked = await files
           .pick(source)
           .catch((error: unknown) => set({ problem: { kind: 'picking', error } }));
-        if (picked) await (preparation = prepareAndSend(picked));
+        if (picked) await get().addFile(picked);
       },
+      addFile: (file) => (preparation = prepareAndSend(file)),
       remove,
       retry: (file) => update(file, send(file)),
       async uploadIds() {

@@ -37,7 +37,7 @@ interface Props {
 export function UploadViewer({ upload, compact }: Props): ReactNode {
   const { t } = useTranslation('uploads');
   const sizeOf = useFileSize();
-  const download = useDownload('getUpload');
+  const download = useDownload('getUpload', 'open');
   const { id, name, size } = upload;
   return (
     <View style={styles.viewer}>

@@ -12,6 +12,7 @@ import { DateField, SelectField, TextField, TimeField } from '../../components/f
 import { FormBody } from '../../components/forms/FormBody';
 import { Toggle } from '../../components/forms/Toggle';
 import { useForm } from '../../components/forms/use-form';
+import { type FormDraft, useFormDraft, useKeptInDraft } from '../../components/forms/use-form-draft';
 import { Fieldset } from '../../components/layouts/Fieldset';
 import { UploadPicker } from '../../components/uploads/UploadPicker';
 import { useCreateJustification } from '../../hooks/justifications';
@@ -19,12 +20,22 @@ import { useMessages } from '../../hooks/messages';
 import { useUploadTray } from '../../hooks/uploads';
 import { useAccount } from '../../runtime/contexts';
 
-function JustifyForm({ day, onSent }: { day: DayRecord; onSent(): void }): ReactNode {
+function JustifyForm({
+  day,
+  draft,
+  onSent,
+}: {
+  day: DayRecord;
+  draft: FormDraft;
+  onSent(): void;
+}): ReactNode {
   const { t } = useTranslation('justifications');
   const { showToast } = useMessages();
   const tray = useUploadTray(MAX_ATTACHMENTS);
-  const createJustification = useCreateJustification();
-  const [mending, setMending] = useState(endedIncomplete(day));
+  const createJustification = useCreateJustification(draft.idempotencyKey);
+  const [mending, setMending] = useState(
+    endedIncomplete(day) || Boolean(draft.values?.addedTime || draft.values?.disregardedPunchId),
+  );
   const form = useForm(
     newJustification,
     { personId: day.personId, date: day.date, text: '', endDate: '', addedTime: '', disregardedPunchId: '' },
@@ -32,8 +43,10 @@ function JustifyForm({ day, onSent }: { day: DayRecord; onSent(): void }): React
       await createJustification.mutateAsync({ body: { ...fields, attachments: await tray.uploadIds() } });
       showToast(t('form.sent'));
       onSent();
+      void draft.discard();
     },
   );
+  useKeptInDraft(form, draft);
   const { control } = form;
   const reasons = JUSTIFICATION_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }));
   const punches = day.marks.flatMap(({ time, kind, punch }) =>
@@ -74,8 +87,10 @@ export function Justify({ day }: { day: DayRecord }): ReactNode {
   const isOwn = useAccount().person.id === day.personId;
   const amiss = day.status === 'absent' || day.status === 'late' || endedIncomplete(day);
   const [open, setOpen] = useState(isOwn && amiss && day.justifications.length === 0);
+  const draft = useFormDraft(`justification:${day.personId}:${day.date}`);
 
-  if (open) return <JustifyForm day={day} onSent={() => setOpen(false)} />;
+  if (!draft) return null;
+  if (open || draft.values) return <JustifyForm day={day} draft={draft} onSent={() => setOpen(false)} />;
   return (
     <Button kind="outlined" icon="text-box-plus-outline" onPress={() => setOpen(true)}>
       {t('form.title')}

@@ -19,7 +19,7 @@ import { EraseFaceButton } from '../face/EraseFaceButton';
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'device']);
   const { person, company } = useAccount();
   const { preferences, i18n } = useAppRuntime();
   const { language, appearance } = useStore(preferences);
@@ -76,6 +76,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           onChange={(choice) => preferences.setState({ appearance: choice })}
           options={APPEARANCES.map((value) => ({ value, label: t(value) }))}
         />
+        <Row>
+          <Button kind="outlined" icon="cellphone-check" onPress={() => navigation.navigate('DeviceCheck')}>
+            {t('device:title')}
+          </Button>
+        </Row>
       </Card>
       {person.faceEnrolledAt && (
         <Card title={t('face')}>

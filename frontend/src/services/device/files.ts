@@ -1,16 +1,26 @@
 import type { LocalFile } from '@batente/domain';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import type { DeviceFiles } from '../services';
-import { localFileAt, saveSmallerJpeg, share } from './local-files';
+import { eraseCopies, localFileAt, open, saveSmallerJpeg, share } from './local-files';
 
 export class CameraDenied extends Error {}
+
+async function photoIn({ assets }: ImagePickerResult): Promise<LocalFile | null> {
+  const [photo] = assets ?? [];
+  return photo ? localFileAt(photo.uri, photo.fileName ?? 'photo.jpg', photo.mimeType ?? 'image/jpeg') : null;
+}
 
 async function pickPhoto(source: 'camera' | 'library'): Promise<LocalFile | null> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw new CameraDenied();
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const [photo] = (await launch({ mediaTypes: 'images', quality: 0.9 })).assets ?? [];
-  return photo ? localFileAt(photo.uri, photo.fileName ?? 'photo.jpg', photo.mimeType ?? 'image/jpeg') : null;
+  return photoIn(await launch({ mediaTypes: 'images', quality: 0.9 }));
 }
 
 export const files: DeviceFiles = {
@@ -27,5 +37,11 @@ export const files: DeviceFiles = {
       'image/jpeg',
     );
   },
+  async recoverPhoto() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? photoIn(result) : null;
+  },
   share,
+  open,
+  eraseCopies,
 };

@@ -1,8 +1,17 @@
 import type { DownloadedFile, LocalFile } from '@batente/domain';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const DOWNLOADS = 'Downloads';
+/** The cache's folders that we, the pickers and the camera write to. */
+const FOLDERS_WITH_COPIES = [DOWNLOADS, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Camera'];
+/** Android unpacks the fonts and the engines' pages into the cache under this name. */
+const APP_ASSET = /^ExponentAsset-/;
+const GRANT_READ_URI_PERMISSION = 1;
 
 export async function localFileAt(uri: string, name: string, mimeType: string): Promise<LocalFile> {
   return { uri, name, mimeType, size: new File(uri).size };
@@ -17,8 +26,8 @@ export async function saveSmallerJpeg(uri: string, maxSide: number, quality: num
 }
 
 function writeToCache(name: string, bytes: Uint8Array): File {
-  const file = new File(Paths.cache, name.replace(/[/\\]/g, '-'));
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, DOWNLOADS, name.replace(/[/\\]/g, '-'));
+  file.create({ overwrite: true, intermediates: true });
   file.write(bytes);
   return file;
 }
@@ -37,4 +46,29 @@ export function lendAddress({ bytes }: DownloadedFile): { uri: string; release()
 
 export async function share({ name, mimeType, bytes }: DownloadedFile): Promise<void> {
   await shareAsync(writeToCache(name, bytes).uri, { mimeType });
+}
+
+/** An iPhone's share sheet previews a file, while Android's only offers apps that send it on. */
+export async function open(file: DownloadedFile): Promise<void> {
+  if (Platform.OS !== 'android') return share(file);
+  const intent = {
+    data: writeToCache(file.name, file.bytes).contentUri,
+    type: file.mimeType,
+    flags: GRANT_READ_URI_PERMISSION,
+  };
+  // It is refused on a phone that has no viewer for the type.
+  await startActivityAsync('android.intent.action.VIEW', intent).catch(() => share(file));
+}
+
+export function eraseCopies(spared?: LocalFile): void {
+  const folders = [Paths.cache, ...FOLDERS_WITH_COPIES.map((name) => new Directory(Paths.cache, name))];
+  for (const folder of folders) {
+    try {
+      for (const entry of folder.exists ? folder.list() : [])
+        if (entry instanceof File && !APP_ASSET.test(entry.name) && !spared?.uri.endsWith(entry.name))
+          entry.delete();
+    } catch {
+      // The system may be emptying the cache at this moment. The next start tries again.
+    }
+  }
 }

@@ -35,3 +35,9 @@ export async function share(file: DownloadedFile): Promise<void> {
   link.click();
   setTimeout(release, TIME_TO_START_DOWNLOAD_MS);
 }
+
+export const open = (file: DownloadedFile): Promise<void> => share(file);
+
+export function eraseCopies(): void {
+  // A page holds its files in memory only.
+}

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Whereabouts } from '../services';
 
 // On the web the last two reach the browser, which would otherwise answer with an old position.
@@ -35,4 +35,18 @@ export async function locate(): Promise<Whereabouts> {
       status: (error as { code?: unknown }).code === BROWSER_PERMISSION_DENIED ? 'denied' : 'unavailable',
     };
   }
+}
+
+/** Leads to whatever keeps a phone from giving a precise position. */
+export async function askForLocation(): Promise<void> {
+  // The app's own page in Android's settings does not have the location switch.
+  if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync()))
+    return Location.enableNetworkProviderAsync().catch(() => undefined);
+
+  const isPrecise = ({ android, ios, granted }: Location.LocationPermissionResponse): boolean =>
+    granted && android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
+  // Android offers "precise" again in a dialog, while an iPhone asks only once.
+  const wasPrecise = isPrecise(await Location.getForegroundPermissionsAsync());
+  if (wasPrecise || !isPrecise(await Location.requestForegroundPermissionsAsync()))
+    await Linking.openSettings();
 }

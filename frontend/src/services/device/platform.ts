@@ -1,13 +1,18 @@
+import Constants from 'expo-constants';
 import { Gyroscope } from 'expo-sensors';
-import { Linking } from 'react-native';
-import type { Services } from '../services';
+import { Linking, Platform } from 'react-native';
+import type { PlatformServices } from '../services';
+import { askForLocation } from './location';
 
 // A hand's tremor stays well below this; swinging the phone round a still face does not.
 const SWING_RADIANS_PER_SECOND = 0.8;
 
-export const platformServices: Pick<Services, 'collector' | 'watchMotion' | 'openSettings'> = {
+export const platformServices: PlatformServices = {
   collector: 'phone',
   openSettings: () => void Linking.openSettings(),
+  description: `Batente ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}`,
+  askForLocation,
+  askForLastingStorage: async () => true,
   watchMotion(onSwing) {
     const subscription = Gyroscope.isAvailableAsync().then((available) => {
       if (!available) return null;

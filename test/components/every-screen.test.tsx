@@ -1,0 +1,94 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { ApiError, type Call, createApi, routeUrl } from '@batente/domain';
+import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { namespaces } from '../../frontend/src/i18n/namespaces';
+import { screens } from '../../frontend/src/navigation/screens';
+import { createFakeSecrets } from '../fakes/storage.ts';
+import { startPhone } from './phone';
+
+const { crashed, loadFailed, loading, offline } = namespaces.common.en;
+
+let serverProcess: ChildProcess;
+let tour: { url: string; visits: { path: string; token: string }[] };
+
+beforeAll(async () => {
+  serverProcess = fork('test/support/serve-tour.ts', { execArgv: ['--import', 'tsx'] });
+  [tour] = await Promise.race([once(serverProcess, 'message'), once(serverProcess, 'exit')]);
+});
+afterAll(async () => {
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+});
+
+/** Through Node's own client, since jest-expo replaces `fetch`. */
+async function callServer(token: string | null, { route, params, query = {}, body }: Call) {
+  const search = new URLSearchParams(JSON.parse(JSON.stringify(query)));
+  const sent = request(`${tour.url}/api${routeUrl(route, params)}?${search}`, {
+    method: route.method,
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+  }).end(JSON.stringify(body));
+  const [response] = await once(sent, 'response');
+  const bytes = await buffer(response);
+  if (response.statusCode >= 300) throw new ApiError(JSON.parse(String(bytes)).code);
+  if (route.response === 'file') return { name: 'file', mimeType: response.headers['content-type'], bytes };
+  return route.response && JSON.parse(String(bytes));
+}
+
+/** Opens the app on the demo company, and waits until the screen has all its answers. */
+async function visit({ path, token }: (typeof tour.visits)[number], services = {}) {
+  const failures: string[] = [];
+  let unanswered = 0;
+  const connect = (currentToken: () => string | null) =>
+    createApi(async (call) => {
+      unanswered++;
+      try {
+        return await callServer(currentToken(), call);
+      } catch (error) {
+        failures.push(`${call.route.path}: ${error}`);
+        throw error;
+      } finally {
+        // React draws an answer a moment after it came.
+        setTimeout(() => unanswered--, 20);
+      }
+    });
+  await startPhone(null, {
+    path,
+    createApi: connect,
+    secrets: createFakeSecrets({ token }),
+    // The face prompt would otherwise pass at once and leave its screen.
+    camera: { requestAccess: async () => 'denied', FacePreview: () => null },
+    ...services,
+  });
+  await waitFor(() => {
+    expect(unanswered).toBe(0);
+    expect(screen.queryAllByRole('heading')).not.toHaveLength(0);
+    expect(screen.queryAllByLabelText(loading)).toHaveLength(0);
+  });
+  return failures;
+}
+
+test.each(Object.entries(screens))('%s draws the demo company', async (_name, { path: pattern, title }) => {
+  const fixedPaths = Object.values(screens).map(({ path }) => path);
+  const address = new RegExp(`^${pattern.replace(/:\w+/g, '[^/]+')}$`);
+  const stop = tour.visits.find(
+    ({ path }) => path === pattern || (address.test(path) && !fixedPaths.includes(path)),
+  );
+  if (!stop) throw new Error(`Add "${pattern}" to test/support/screen-tour.ts.`);
+
+  expect(await visit(stop)).toEqual([]);
+  const [namespace, key] = title.split(':');
+  const words = key.split('.').reduce((texts, part) => texts[part], namespaces[namespace].en);
+  expect(screen.queryAllByRole('heading', { name: words })).not.toHaveLength(0);
+  expect([crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length)).toEqual(
+    [],
+  );
+});
+
+test('a list draws its rows', async () => {
+  await visit(tour.visits.find(({ path }) => path === 'receipts')!);
+  expect(screen.queryAllByText(/NSR \d+/)).not.toHaveLength(0);
+});
