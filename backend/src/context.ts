@@ -1,3 +1,4 @@
+import { TransactionRollbackError } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import type { Database } from './db/connection.ts';
@@ -44,4 +45,18 @@ export interface Actor extends AccountHolder {
 /** Runs `work` with a context whose `db` is one transaction. */
 export function inTransaction<T>(context: Context, work: (context: Context) => Promise<T>): Promise<T> {
   return context.db.transaction((db) => work({ ...context, db }));
+}
+
+/** Runs `work` in a transaction that is rolled back, to see what it would do. */
+export async function withoutSaving<T>(context: Context, work: (context: Context) => Promise<T>): Promise<T> {
+  let result!: T;
+  await context.db
+    .transaction(async (db) => {
+      result = await work({ ...context, db });
+      db.rollback();
+    })
+    .catch((error: unknown) => {
+      if (!(error instanceof TransactionRollbackError)) throw error;
+    });
+  return result;
 }

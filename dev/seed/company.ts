@@ -1,13 +1,14 @@
-import { addDays, foldForSearch, type Schedule, type Site } from '@batente/domain';
+import { addDays, firstPeriod, foldForSearch, type Schedule, type Site } from '@batente/domain';
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import type { Actor, Context } from '../../backend/src/context.ts';
 import { insertCompany } from '../../backend/src/repositories/companies.ts';
+import { replaceEmploymentHistories } from '../../backend/src/repositories/employment.ts';
 import { findAccountHolder, insertPerson } from '../../backend/src/repositories/people.ts';
 import { actorWith, orNotFound } from '../../backend/src/services/access.ts';
 import { todayAt } from '../../backend/src/services/access.ts';
 import { enrollFace } from '../../backend/src/services/faces.ts';
-import { addPerson } from '../../backend/src/services/people.ts';
+import { addPerson } from '../../backend/src/services/people/people.ts';
 import { addSchedule } from '../../backend/src/services/schedules.ts';
 import { addSite } from '../../backend/src/services/sites.ts';
 import { EMPLOYEE_FACE, SITE_CENTRE, STAND_IN_ENGINE } from '../standins/world.ts';
@@ -54,8 +55,9 @@ export async function seedCompany(context: Context): Promise<Demo> {
     role: 'hr',
     name,
     email: emailOf(name),
-    hiredOn: addDays(today, -900),
   });
+  const contract = firstPeriod(company.id, { hiredOn: addDays(today, -900) });
+  await replaceEmploymentHistories(context.db, company.id, new Map([[manager.id, [contract]]]));
   const hr = await actorOf(context, manager.id);
 
   const office = await addSite(context, hr, { name: 'Matriz Paulista', ...SITE_CENTRE, radiusM: 100 });

@@ -14,7 +14,7 @@ import {
   rejectDocument,
   submitDocument,
 } from '../../backend/src/services/documents.ts';
-import { listPeople } from '../../backend/src/services/people.ts';
+import { listPeople } from '../../backend/src/services/people/read.ts';
 import { storeUpload } from '../../backend/src/services/uploads.ts';
 import { actorOf, type Demo } from './company.ts';
 import { drawDocument } from './draw-document.ts';

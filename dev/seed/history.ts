@@ -13,6 +13,7 @@ import sharp from 'sharp';
 import type { Actor, Context } from '../../backend/src/context.ts';
 import { updatePerson } from '../../backend/src/repositories/people.ts';
 import { orNotFound, todayAt } from '../../backend/src/services/access.ts';
+import { describePerson } from '../../backend/src/services/people/read.ts';
 import { streamCompanyDays } from '../../backend/src/services/days/load.ts';
 import { timeAt } from '../../backend/src/services/days/time-at.ts';
 import { addHoliday } from '../../backend/src/services/holidays.ts';
@@ -155,7 +156,8 @@ export async function seedHistory(context: Context, { hr, employees, sites }: De
     const position = employees.findIndex(({ id }) => id === person.id);
     const employee = employees[position];
     if (!employee) continue;
-    const site = orNotFound(sites.find(({ id }) => employee.siteIds.includes(id)));
+    const { siteIds } = await describePerson(context, employee.company, employee);
+    const site = orNotFound(sites.find(({ id }) => siteIds.includes(id)));
     const scheduled = days.flatMap((day) =>
       day.plan.shift && day.employed ? { day, shift: day.plan.shift } : [],
     );

@@ -1,7 +1,7 @@
 import { DAY_MS, type ProfileChanges, STATEMENTS, TRAITS } from '@batente/domain';
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import type { Actor, Context } from '../../backend/src/context.ts';
-import { changePerson, deactivatePerson } from '../../backend/src/services/people.ts';
+import { changePerson, deactivatePerson } from '../../backend/src/services/people/people.ts';
 import { inviteCandidates } from '../../backend/src/services/profiles/candidates.ts';
 import { addNote } from '../../backend/src/services/profiles/notes.ts';
 import { saveProfile, submitProfile } from '../../backend/src/services/profiles/profiles.ts';

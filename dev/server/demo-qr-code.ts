@@ -2,6 +2,7 @@ import { allowedSites, QR_LIFETIME_MS } from '@batente/domain';
 import type { Context } from '../../backend/src/context.ts';
 import { findSites } from '../../backend/src/repositories/sites.ts';
 import { orNotFound } from '../../backend/src/services/access.ts';
+import { describePerson } from '../../backend/src/services/people/read.ts';
 import { issueQrCode } from '../../backend/src/services/qr-codes.ts';
 import { listCompanions, offerPairing, pairCompanion } from '../../backend/src/services/qr-companions.ts';
 import { actorOf } from '../seed/company.ts';
@@ -15,7 +16,8 @@ export async function demoQrCode(
   expired: boolean,
 ): Promise<{ code: string }> {
   const person = await actorOf(context, personId);
-  const site = orNotFound(allowedSites(await findSites(context.db, person.companyId), person.siteIds)[0]);
+  const { siteIds } = await describePerson(context, person.company, person);
+  const site = orNotFound(allowedSites(await findSites(context.db, person.companyId), siteIds)[0]);
 
   async function pairDevice(): Promise<string> {
     const { code, companionId } = await offerPairing(context, person, site.id);

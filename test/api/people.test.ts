@@ -141,7 +141,18 @@ test.each([
     { days: 'repeated_weekday' },
   ],
   [{ breakMin: -1 }, { breakMin: 'invalid_break' }],
-  [weekdays('08:00', '09:00'), { breakMin: 'break_fills_shift' }],
+  [{ ...weekdays('08:00', '15:00'), breakMin: 420 }, { breakMin: 'break_fills_shift' }],
+  [
+    { days: [{ weekday: 1, start: '08:00', end: '09:00', breakMin: 60 }] },
+    { 'days.0.breakMin': 'break_fills_shift' },
+  ],
+  [
+    { days: [{ weekday: 1, start: '08:00', end: '17:00', breakMin: 120, breakStart: '16:00' }] },
+    { 'days.0.breakStart': 'break_outside_shift' },
+  ],
+  [{ cycle: [{ start: '07:00', end: '19:00' }, null] }, { cycle: 'days_and_cycle' }],
+  [{ days: [], cycle: [null, null] }, { cycle: 'no_work_days' }],
+  [{ days: [], cycle: Array(85).fill({ start: '07:00', end: '19:00' }) }, { cycle: 'invalid_cycle' }],
   [{ timezone: 'Brasília' }, { timezone: 'invalid_timezone' }],
 ])('a schedule with %j is refused', async (changes, fields) => {
   const { hr } = await createCompany(server);

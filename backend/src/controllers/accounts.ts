@@ -5,7 +5,7 @@ import {
   changeCompany,
   changePreferences,
   checkHealth,
-  foundCompany,
+  createCompany,
   readCompany,
 } from '../services/accounts.ts';
 import { sendCode, sessionFor, signIn } from '../services/sign-in.ts';
@@ -17,7 +17,7 @@ export const accountController: Controller<typeof accountRoutes> = {
   renewToken: ({ context, actor }) => sessionFor(context, actor),
   getAccount: ({ context, actor }) => accountOf(context, actor),
   updatePreferences: ({ context, actor, body }) => changePreferences(context, actor, body),
-  createCompany: ({ context, actor, body }) => foundCompany(context, actor, body),
+  createCompany: ({ context, actor, body }) => createCompany(context, actor, body),
   getCompany: ({ context, actor }) => readCompany(context, actor),
   updateCompany: ({ context, actor, body }) => changeCompany(context, actor, body),
 };

@@ -4,7 +4,9 @@ import { accountController } from './accounts.ts';
 import { clockInController } from './clock-in.ts';
 import { dayController } from './days.ts';
 import { documentController } from './documents.ts';
+import { employmentController } from './employment.ts';
 import { legalFileController } from './legal-files.ts';
+import { organizationController } from './organization.ts';
 import { peopleController } from './people.ts';
 import { profileController } from './profiles.ts';
 import { qrController } from './qr.ts';
@@ -17,6 +19,8 @@ import { uploadController } from './uploads.ts';
 export const controllers: Controller<typeof routes> = {
   ...accountController,
   ...peopleController,
+  ...employmentController,
+  ...organizationController,
   ...siteController,
   ...scheduleController,
   ...clockInController,

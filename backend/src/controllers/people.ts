@@ -1,10 +1,11 @@
 import type { peopleRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
-import * as people from '../services/people.ts';
+import * as people from '../services/people/people.ts';
+import { listPeople, readPerson } from '../services/people/read.ts';
 
 export const peopleController: Controller<typeof peopleRoutes> = {
-  listPeople: ({ context, actor, query }) => people.listPeople(context, actor, query),
-  getPerson: ({ context, actor, params }) => people.readPerson(context, actor, params.id),
+  listPeople: ({ context, actor, query }) => listPeople(context, actor, query),
+  getPerson: ({ context, actor, params }) => readPerson(context, actor, params.id),
   createPerson: ({ context, actor, body }) => people.addPerson(context, actor, body),
   updatePerson: ({ context, actor, params, body }) => people.changePerson(context, actor, params.id, body),
   deactivatePerson: ({ context, actor, params }) => people.deactivatePerson(context, actor, params.id),

@@ -6,6 +6,7 @@ import { connect } from '../db/connection.ts';
 import { causeOf, logFailure } from '../logging.ts';
 import { dayJobs } from './days.ts';
 import { documentJobs } from './documents.ts';
+import { employmentJobs } from './employment.ts';
 import type { Jobs } from './job.ts';
 import { legalFileJobs } from './legal-files.ts';
 import { hurryMail, mailJobs } from './mail.ts';
@@ -14,7 +15,14 @@ import { uploadJobs } from './uploads.ts';
 const REPEAT_MS = 5000;
 const WORKERS_BESIDES_MAIL = 2;
 
-const jobs: Jobs = { ...mailJobs, ...dayJobs, ...uploadJobs, ...documentJobs, ...legalFileJobs };
+const jobs: Jobs = {
+  ...mailJobs,
+  ...dayJobs,
+  ...employmentJobs,
+  ...uploadJobs,
+  ...documentJobs,
+  ...legalFileJobs,
+};
 
 /** Works the queue until told to stop, or until the queue gives up because a connection broke under it. */
 async function workQueue(context: Context, stopped: Promise<unknown>): Promise<void> {

@@ -1,9 +1,9 @@
-import type { CompanyChanges } from '@batente/domain';
+import { firstVersion, LEGAL_PAY_RULES } from '@batente/domain';
 import { eq } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { companies, establishments } from '../db/schema/companies.ts';
-import { payRules } from '../db/schema/pay-rules.ts';
 import { nsrCounters } from '../db/schema/punches.ts';
+import { savePayRules } from './pay-rules.ts';
 
 export type CompanyRow = typeof companies.$inferSelect;
 
@@ -14,12 +14,20 @@ export async function insertCompany(
   const company = onlyRow(await db.insert(companies).values(values).returning());
   const { id, legalName, cnpj } = company;
   await db.insert(establishments).values({ id, companyId: id, legalName, cnpj });
-  await db.insert(payRules).values({ id, companyId: id, name: 'CLT' });
+  await savePayRules(db, id, { id, name: 'CLT', archived: false, versions: [firstVersion(LEGAL_PAY_RULES)] });
   await db.insert(nsrCounters).values({ companyId: id, establishmentId: id });
   return company;
 }
 
-export async function updateCompany(db: Database, id: string, changes: CompanyChanges): Promise<CompanyRow> {
+export async function findCompany(db: Database, id: string): Promise<CompanyRow> {
+  return onlyRow(await db.select().from(companies).where(eq(companies.id, id)));
+}
+
+export async function updateCompany(
+  db: Database,
+  id: string,
+  changes: Partial<CompanyRow>,
+): Promise<CompanyRow> {
   const company = onlyRow(
     await db
       .update(companies)

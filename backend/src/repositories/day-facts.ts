@@ -6,10 +6,7 @@ import { people } from '../db/schema/people.ts';
 import { punches } from '../db/schema/punches.ts';
 import type { PersonRow } from './people.ts';
 
-export type Worker = Pick<
-  PersonRow,
-  'id' | 'name' | 'pis' | 'cpf' | 'siteIds' | 'formerSites' | 'hiredOn' | 'inactivePeriods'
->;
+export type Worker = Pick<PersonRow, 'id' | 'name' | 'pis' | 'cpf'>;
 
 /** Reads the punches of some people between two moments: one list for each person, in the order asked. */
 export type PunchFinder<P extends DayPunch> = (
@@ -41,9 +38,9 @@ export function findWorkers(
   companyId: string,
   order: 'name' | 'pis' = 'pis',
 ): Promise<Worker[]> {
-  const { id, name, pis, cpf, siteIds, formerSites, hiredOn, inactivePeriods } = people;
+  const { id, name, pis, cpf } = people;
   return db
-    .select({ id, name, pis, cpf, siteIds, formerSites, hiredOn, inactivePeriods })
+    .select({ id, name, pis, cpf })
     .from(people)
     .where(
       and(

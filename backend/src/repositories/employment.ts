@@ -1,7 +1,9 @@
 import type { EmploymentPeriod } from '@batente/domain';
-import { and, arrayContains, eq, gt, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, lt, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { companies } from '../db/schema/companies.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
+import { people } from '../db/schema/people.ts';
 
 /** Selects the one row of `employment_terms` that each person has on a date. */
 export function termsInForceOn(date: string | SQLWrapper): SQL {
@@ -60,4 +62,59 @@ export async function findEmploymentHistories(
     else histories.set(personId, [period]);
   }
   return histories;
+}
+
+/** Empty for a candidate. */
+export async function findEmploymentHistory(
+  db: Database,
+  companyId: string,
+  personId: string,
+): Promise<EmploymentPeriod[]> {
+  return (await findEmploymentHistories(db, companyId, { personIds: [personId] })).get(personId) ?? [];
+}
+
+/** Replaces the whole history of each of these people, in two statements however many they are. */
+export async function replaceEmploymentHistories(
+  db: Database,
+  companyId: string,
+  histories: Map<string, EmploymentPeriod[]>,
+): Promise<void> {
+  if (histories.size === 0) return;
+  const rows = [...histories].flatMap(([personId, history]) =>
+    history.map((period, index) => ({
+      ...period,
+      personId,
+      until: history[index + 1]?.effectiveOn ?? 'infinity',
+    })),
+  );
+  await db
+    .delete(employmentTerms)
+    .where(sql`${employmentTerms.personId} = any(${sql.param([...histories.keys()])}::uuid[])`);
+  await db.execute(sql`
+    insert into ${employmentTerms} (company_id, person_id, effective_on, until, changed, hired_on, last_day,
+      deactivated, kind, establishment_id, team_id, site_ids, schedule_id, cycle_starts_on, pay_rules_id)
+    select ${companyId}, * from json_to_recordset(${JSON.stringify(rows)}) as period ("personId" uuid,
+      "effectiveOn" date, until date, changed text[], "hiredOn" date, "lastDay" date, deactivated bool, kind text,
+      "establishmentId" uuid, "teamId" uuid, "siteIds" uuid[], "scheduleId" uuid, "cycleStartsOn" date,
+      "payRulesId" uuid)`);
+}
+
+/** Who, in any company, is still active although their last day was over at that moment. */
+export function findActivePastLastDay(
+  db: Database,
+  moment: Date,
+): Promise<{ companyId: string; personId: string; lastDay: string | null }[]> {
+  const { companyId, personId, until, lastDay } = employmentTerms;
+  return db
+    .select({ companyId, personId, lastDay })
+    .from(employmentTerms)
+    .innerJoin(people, eq(people.id, personId))
+    .innerJoin(companies, eq(companies.id, companyId))
+    .where(
+      and(
+        eq(until, 'infinity'),
+        lt(lastDay, sql`(${moment.toISOString()}::timestamptz at time zone ${companies.timezone})::date`),
+        eq(people.active, true),
+      ),
+    );
 }

@@ -39,10 +39,7 @@ export interface BatchFacts {
 const ms = (column: string): string => `floor(extract(epoch from ${column}) * 1000)`;
 
 const READ_BATCH_FACTS = `
-  with terms as (
-    select id as person_id, coalesce(effective_on, '0001-01-01') as effective_on, schedule_assignments.schedule_id,
-      company_id as establishment_id, site_ids
-    from people left join schedule_assignments on person_id = id where id = any($2))
+  with terms as (select * from employment_terms where person_id = any($2))
   select
     json_build_object('timezone', timezone, 'formerZones', former_zones, 'createdAt', ${ms('created_at')}) as company,
     to_json(array(
@@ -73,7 +70,7 @@ const READ_BATCH_FACTS = `
         'terms', array(
           select json_build_object('effectiveOn', effective_on, 'scheduleId', schedule_id,
             'establishmentId', establishment_id, 'siteIds', site_ids)
-          from terms where person_id = people.id order by effective_on),
+          from employment_terms where person_id = people.id order by effective_on),
         'identities', array(
           select json_build_object('establishmentId', establishment_id, 'personName', person_name, 'pis', pis, 'cpf', cpf,
             'employerName', employer_name, 'cnpj', cnpj, 'address', address, 'recorderNumber', recorder_number)

@@ -5,6 +5,7 @@ import { type Database, onlyRow } from '../db/connection.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import { companies } from '../db/schema/companies.ts';
 import { people } from '../db/schema/people.ts';
+import { hasTermsOn } from './employment.ts';
 import { teams } from '../db/schema/teams.ts';
 import { supervisedBy } from './supervisors.ts';
 
@@ -57,6 +58,7 @@ export async function pageOfPeople(
   db: Database,
   companyId: string,
   query: PeopleQuery,
+  today: string,
 ): Promise<Page<PersonRow>> {
   const paging = keyset([people.sortName, people.id], 'asc', query);
   const rows = await db
@@ -68,6 +70,11 @@ export async function pageOfPeople(
         query.role === 'any' ? undefined : inArray(people.role, query.role ? [query.role] : STAFF),
         query.state && eq(people.active, query.state === 'active'),
         matchesSearch(people.searchText, query.search),
+        hasTermsOn(people.id, today, {
+          ...query,
+          teamIds: query.teamId ? [query.teamId] : undefined,
+          scheduleId: query.scheduleId === 'none' ? null : query.scheduleId,
+        }),
         paging.after,
       ),
     )

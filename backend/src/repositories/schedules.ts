@@ -1,104 +1,47 @@
-import type { Schedule, ScheduleAssignment, ScheduleVersion } from '@batente/domain';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
-import { type Database, onlyRow } from '../db/connection.ts';
-import { people } from '../db/schema/people.ts';
-import { scheduleAssignments, schedules, scheduleVersions } from '../db/schema/schedules.ts';
+import type { Dated, ScheduleCycle } from '@batente/domain';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { schedules, scheduleVersions } from '../db/schema/schedules.ts';
 
-type ScheduleRow = typeof schedules.$inferSelect;
+export interface ScheduleHistory {
+  id: string;
+  name: string;
+  archived: boolean;
+  versions: Dated<ScheduleCycle>[];
+}
 
-export async function findSchedules(db: Database, companyId: string): Promise<Schedule[]> {
-  const rows = await db
-    .selectDistinctOn([schedules.name, schedules.id], {
+/** By name, archived ones included. */
+export function findSchedules(db: Database, companyId: string, id?: string): Promise<ScheduleHistory[]> {
+  const { hours, effectiveOn, changed } = scheduleVersions;
+  return db
+    .select({
       id: schedules.id,
       name: schedules.name,
-      effectiveOn: scheduleVersions.effectiveOn,
-      hours: scheduleVersions.hours,
+      archived: schedules.archived,
+      versions: sql<Dated<ScheduleCycle>[]>`jsonb_agg(
+        ${hours} || jsonb_build_object('effectiveOn', ${effectiveOn}, 'changed', ${changed}) order by ${effectiveOn})`,
     })
     .from(schedules)
     .innerJoin(scheduleVersions, eq(scheduleVersions.scheduleId, schedules.id))
-    .where(and(eq(schedules.companyId, companyId), eq(schedules.archived, false)))
-    .orderBy(schedules.name, schedules.id, desc(scheduleVersions.effectiveOn));
-  return rows.map(({ hours, ...schedule }) => ({ ...schedule, ...hours }));
+    .where(and(eq(schedules.companyId, companyId), id ? eq(schedules.id, id) : undefined))
+    .groupBy(schedules.id)
+    .orderBy(schedules.name, schedules.id);
 }
 
-export async function insertSchedule(db: Database, companyId: string, name: string): Promise<ScheduleRow> {
-  return onlyRow(await db.insert(schedules).values({ companyId, name }).returning());
-}
-
-export async function updateSchedule(
+/** Adds the schedule, or replaces it and all its versions. */
+export async function saveSchedule(
   db: Database,
   companyId: string,
-  id: string,
-  changes: { name: string } | { archived: true },
-): Promise<ScheduleRow | undefined> {
-  const [schedule] = await db
-    .update(schedules)
-    .set(changes)
-    .where(and(eq(schedules.companyId, companyId), eq(schedules.id, id), eq(schedules.archived, false)))
-    .returning();
-  return schedule;
-}
-
-/** The version holds from its date on, in place of any that were to start then or later. */
-export async function putVersion(db: Database, scheduleId: string, version: ScheduleVersion): Promise<void> {
-  await db
-    .delete(scheduleVersions)
-    .where(
-      and(
-        eq(scheduleVersions.scheduleId, scheduleId),
-        gte(scheduleVersions.effectiveOn, version.effectiveOn),
-      ),
-    );
-  await db.insert(scheduleVersions).values({ scheduleId, ...version });
-}
-
-/** The assignment holds from its date on, in place of any that were to start then or later. */
-export async function putAssignment(
-  db: Database,
-  personId: string,
-  assignment: ScheduleAssignment,
+  { id, versions, ...details }: ScheduleHistory,
 ): Promise<void> {
   await db
-    .delete(scheduleAssignments)
-    .where(
-      and(
-        eq(scheduleAssignments.personId, personId),
-        gte(scheduleAssignments.effectiveOn, assignment.effectiveOn),
-      ),
+    .insert(schedules)
+    .values({ id, companyId, ...details })
+    .onConflictDoUpdate({ target: schedules.id, set: details });
+  await db.delete(scheduleVersions).where(eq(scheduleVersions.scheduleId, id));
+  await db
+    .insert(scheduleVersions)
+    .values(
+      versions.map(({ effectiveOn, changed, ...hours }) => ({ scheduleId: id, effectiveOn, changed, hours })),
     );
-  await db.insert(scheduleAssignments).values({ personId, ...assignment });
-}
-
-/** In date order, archived schedules included. */
-export function findVersions(
-  db: Database,
-  companyId: string,
-): Promise<(ScheduleVersion & { scheduleId: string })[]> {
-  return db
-    .select({
-      scheduleId: schedules.id,
-      effectiveOn: scheduleVersions.effectiveOn,
-      hours: scheduleVersions.hours,
-    })
-    .from(scheduleVersions)
-    .innerJoin(schedules, eq(schedules.id, scheduleVersions.scheduleId))
-    .where(eq(schedules.companyId, companyId))
-    .orderBy(scheduleVersions.effectiveOn);
-}
-
-/** Each distinct history of assignments, in date order, with who has it. For one person or the whole company. */
-export async function findHistories(
-  db: Database,
-  companyId: string,
-  personId?: string,
-): Promise<{ assignments: ScheduleAssignment[]; personIds: string[] }[]> {
-  const { rows } = await db.execute<{ assignments: ScheduleAssignment[]; personIds: string[] }>(sql`
-    select history::json as assignments, json_agg(person_id) as "personIds" from (
-      select person_id,
-        json_agg(json_build_object('effectiveOn', effective_on, 'scheduleId', assignment.schedule_id) order by effective_on)::text as history
-      from ${scheduleAssignments} as assignment join ${people} on ${people.id} = person_id
-      where ${and(eq(people.companyId, companyId), personId ? eq(people.id, personId) : undefined)}
-      group by person_id
-    ) as histories group by history`);
-  return rows;
 }

@@ -1,7 +1,6 @@
 import type { Site, SiteFields } from '@batente/domain';
-import { and, arrayContains, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { people } from '../db/schema/people.ts';
 import { sites } from '../db/schema/sites.ts';
 
 const siteColumns = {
@@ -58,20 +57,4 @@ export async function updateSite(
     .where(and(inUseBy(companyId), eq(sites.id, id)))
     .returning(siteColumns);
   return site;
-}
-
-export async function removeSiteFromPeople(
-  db: Database,
-  companyId: string,
-  id: string,
-  today: string,
-): Promise<void> {
-  const former = sql`jsonb_build_object('siteIds', ${people.siteIds}, 'until', ${today}::text)`;
-  await db
-    .update(people)
-    .set({
-      siteIds: sql`array_remove(${people.siteIds}, ${id})`,
-      formerSites: sql`${people.formerSites} || ${former}`,
-    })
-    .where(and(eq(people.companyId, companyId), arrayContains(people.siteIds, [id])));
 }

@@ -3,14 +3,26 @@ import {
   ApiError,
   type Company,
   type CompanyChanges,
+  companyZoneOn,
+  firstPeriod,
   type NewCompany,
   type Preferences,
+  withCompanyZone,
 } from '@batente/domain';
 import { type AccountHolder, type Actor, type Context, inTransaction } from '../context.ts';
-import { findLastNsr, insertCompany, updateCompany } from '../repositories/companies.ts';
+import {
+  type CompanyRow,
+  findCompany,
+  findLastNsr,
+  insertCompany,
+  lockCompany,
+  updateCompany,
+} from '../repositories/companies.ts';
+import { replaceEmploymentHistories } from '../repositories/employment.ts';
 import { lockPerson, updatePerson } from '../repositories/people.ts';
 import { todayAt } from './access.ts';
-import { toPerson } from './people.ts';
+import { audited } from './audit.ts';
+import { describePerson } from './people/read.ts';
 import { mayFoundCompany } from './sign-in.ts';
 
 export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
@@ -20,9 +32,9 @@ export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
   return { status: 'ok' };
 }
 
-export function accountOf(context: Context, holder: AccountHolder): Account {
+export async function accountOf(context: Context, holder: AccountHolder): Promise<Account> {
   return {
-    person: toPerson(holder),
+    person: await describePerson(context, holder.company, holder),
     company: holder.company,
     supervises: holder.supervises,
     serverTime: context.clock.now().toISOString(),
@@ -37,7 +49,7 @@ export async function changePreferences(
   return accountOf(context, { ...holder, ...(await updatePerson(context.db, holder.id, preferences)) });
 }
 
-export function foundCompany(
+export function createCompany(
   context: Context,
   holder: AccountHolder,
   { founderName, ...details }: NewCompany,
@@ -51,8 +63,9 @@ export function foundCompany(
     await updatePerson(context.db, founder.id, {
       companyId: company.id,
       name: founderName ?? founder.name,
-      hiredOn: todayAt(context, company),
     });
+    const contract = firstPeriod(company.id, { hiredOn: todayAt(context, company) });
+    await replaceEmploymentHistories(context.db, company.id, new Map([[founder.id, [contract]]]));
     return company;
   });
 }
@@ -64,6 +77,29 @@ export async function readCompany(
   return { ...company, nsrCounter: await findLastNsr(context.db, company.id) };
 }
 
-export function changeCompany(context: Context, actor: Actor, changes: CompanyChanges): Promise<Company> {
-  return updateCompany(context.db, actor.companyId, changes);
+export function changeCompany(
+  context: Context,
+  actor: Actor,
+  { timezone, timezoneEffectiveOn, ...changes }: CompanyChanges,
+): Promise<Company> {
+  return audited(context, actor, async (context, record) => {
+    await lockCompany(context.db, actor.companyId);
+    const before = await findCompany(context.db, actor.companyId);
+    const today = todayAt(context, before);
+    const effectiveOn = timezoneEffectiveOn ?? today;
+    if (effectiveOn > today) throw new ApiError('zone_change_ahead');
+
+    const zones = timezone ? withCompanyZone(before, effectiveOn, timezone) : {};
+    const after = await updateCompany(context.db, actor.companyId, { ...changes, ...zones });
+    const describe = ({ formerZones, ...company }: CompanyRow): object => ({
+      ...company,
+      timezone: companyZoneOn({ ...company, formerZones }, effectiveOn),
+    });
+    record({
+      action: 'company.changed',
+      before: describe(before),
+      after: { ...describe(after), effectiveOn: timezoneEffectiveOn },
+    });
+    return after;
+  });
 }

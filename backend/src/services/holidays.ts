@@ -6,10 +6,10 @@ import {
   nationalHolidays,
   type NewHoliday,
   type Page,
-  type Posting,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import type { Database } from '../db/connection.ts';
+import { findEmploymentHistory } from '../repositories/employment.ts';
 import { deleteHoliday, findHolidays, insertHoliday } from '../repositories/holidays.ts';
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, todayAt } from './access.ts';
@@ -28,11 +28,12 @@ export async function loadHolidays(
 /** The dates from `from` to `to` that are holidays for a person. */
 export async function holidayDates(
   db: Database,
-  person: Posting & { companyId: string },
+  person: { id: string; companyId: string },
   from: string,
   to: string,
 ): Promise<string[]> {
-  return holidaysOf(await loadHolidays(db, person.companyId, from, to), person).map(({ date }) => date);
+  const history = await findEmploymentHistory(db, person.companyId, person.id);
+  return holidaysOf(await loadHolidays(db, person.companyId, from, to), history).map(({ date }) => date);
 }
 
 export async function listHolidays(

@@ -8,9 +8,11 @@ import {
   type PunchQuery,
   type Receipt,
   startOfDate,
+  termsOn,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import { findApprovals } from '../repositories/day-facts.ts';
+import { findEmploymentHistory } from '../repositories/employment.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
@@ -54,7 +56,10 @@ export async function readClockSetup(context: Context, actor: Actor): Promise<Cl
   return {
     terms: termsOf(actor.id),
     holidays,
-    sites: allowedSites(sites, actor.siteIds),
+    sites: allowedSites(
+      sites,
+      termsOn(await findEmploymentHistory(db, actor.companyId, actor.id), today).siteIds,
+    ),
     faceGate: faceGateOf(actor),
     recentPunches: recent.items,
     corrections,

@@ -1,91 +1,69 @@
 import {
-  ApiError,
   type Page,
   type Schedule,
+  type ScheduleCycle,
   type ScheduleFields,
   type ScheduleTerm,
-  scheduleTerms,
-  SINCE_ALWAYS,
-  type WorkingHours,
+  toScheduleCycle,
+  toScheduleVersion,
+  versionOn,
+  withScheduleChange,
 } from '@batente/domain';
-import { type Actor, type Context, inTransaction } from '../context.ts';
+import type { Actor, Context } from '../context.ts';
 import type { Database } from '../db/connection.ts';
-import type { PersonRow } from '../repositories/people.ts';
-import {
-  findHistories,
-  findSchedules,
-  findVersions,
-  insertSchedule,
-  putAssignment,
-  putVersion,
-  updateSchedule,
-} from '../repositories/schedules.ts';
-import { orNotFound, todayAt } from './access.ts';
+import { findCompany } from '../repositories/companies.ts';
+import { findSchedules, saveSchedule, type ScheduleHistory } from '../repositories/schedules.ts';
+import { todayAt } from './access.ts';
+import { planTermsLoader } from './people/plan-terms.ts';
+import { revisionOf } from './revisions.ts';
+import { versionedRecords } from './versioned-records.ts';
 
-function hoursOf({ days, breakMin, toleranceMin, timezone = null }: ScheduleFields): WorkingHours {
-  return { days: days.toSorted((a, b) => a.weekday - b.weekday), breakMin, toleranceMin, timezone };
+const schedules = versionedRecords<ScheduleCycle>('schedule', findSchedules, saveSchedule);
+
+function toSchedule(schedule: ScheduleHistory, date: string): Schedule {
+  const versions = schedule.versions.map(toScheduleVersion);
+  return { ...schedule, ...versionOn(versions, date), versions, revision: revisionOf(schedule) };
 }
 
 export async function listSchedules(context: Context, actor: Actor): Promise<Page<Schedule>> {
-  return { items: await findSchedules(context.db, actor.companyId), nextCursor: null };
+  const today = todayAt(context, actor.company);
+  const items = (await schedules.list(context, actor)).map((schedule) => toSchedule(schedule, today));
+  return { items, nextCursor: null };
 }
 
-export function addSchedule(context: Context, actor: Actor, fields: ScheduleFields): Promise<Schedule> {
-  return inTransaction(context, async ({ db }) => {
-    const { id, name } = await insertSchedule(db, actor.companyId, fields.name);
-    await putVersion(db, id, { effectiveOn: SINCE_ALWAYS, hours: hoursOf(fields) });
-    return { id, name, effectiveOn: SINCE_ALWAYS, ...hoursOf(fields) };
-  });
+export async function addSchedule(context: Context, actor: Actor, fields: ScheduleFields): Promise<Schedule> {
+  const schedule = await schedules.add(context, actor, fields.name, toScheduleCycle(fields));
+  return toSchedule(schedule, todayAt(context, actor.company));
 }
 
-export function changeSchedule(
+export async function changeSchedule(
   context: Context,
   actor: Actor,
   id: string,
   fields: ScheduleFields,
 ): Promise<Schedule> {
   const effectiveOn = fields.effectiveOn ?? todayAt(context, actor.company);
-  return inTransaction(context, async ({ db }) => {
-    const { name } = orNotFound(await updateSchedule(db, actor.companyId, id, { name: fields.name }));
-    await putVersion(db, id, { effectiveOn, hours: hoursOf(fields) });
-    return { id, name, effectiveOn, ...hoursOf(fields) };
-  });
+  const schedule = await schedules.change(context, actor, { ...fields, id, effectiveOn }, (versions) =>
+    withScheduleChange(versions, effectiveOn, toScheduleCycle(fields)),
+  );
+  return toSchedule(schedule, effectiveOn);
 }
 
-export async function archiveSchedule(context: Context, actor: Actor, id: string): Promise<void> {
-  orNotFound(await updateSchedule(context.db, actor.companyId, id, { archived: true }));
-}
+export const { archive: archiveSchedule, removeVersion: removeScheduleVersion } = schedules;
 
-/** Records from when a person follows their `scheduleId`. A first schedule also covers all earlier days. */
-export async function assignSchedule(
-  context: Context,
-  actor: Actor,
-  { id, scheduleId }: PersonRow,
-  from?: string | null,
-): Promise<void> {
-  const schedules = await findSchedules(context.db, actor.companyId);
-  if (scheduleId && !schedules.some((schedule) => schedule.id === scheduleId))
-    throw new ApiError('unknown_schedule');
-  const isFirst = (await findHistories(context.db, actor.companyId, id)).length === 0;
-  const effectiveOn = isFirst ? SINCE_ALWAYS : (from ?? todayAt(context, actor.company));
-  await putAssignment(context.db, id, { effectiveOn, scheduleId });
-}
-
-/**
- * Looks up the terms of one person, or of anyone in the company.
- * People with the same history get the same array, so that they can share a work calendar.
- */
+/** Looks up the weekly hours of one person, or of anyone in the company. */
 export async function loadScheduleTerms(
   db: Database,
   companyId: string,
   personId?: string,
 ): Promise<(personId: string) => ScheduleTerm[]> {
-  const versions = await findVersions(db, companyId);
-  const termsByPerson = new Map<string, ScheduleTerm[]>();
-  for (const { assignments, personIds } of await findHistories(db, companyId, personId)) {
-    const terms = scheduleTerms(assignments, versions);
-    for (const id of personIds) termsByPerson.set(id, terms);
-  }
-  const noTerms: ScheduleTerm[] = [];
-  return (id) => termsByPerson.get(id) ?? noTerms;
+  const load = await planTermsLoader(db, await findCompany(db, companyId));
+  const termsOf = await load(personId ? [personId] : undefined);
+  return (id) =>
+    termsOf(id)
+      .filter(({ schedule }, index, all) => schedule !== (all[index - 1]?.schedule ?? null))
+      .map(({ effectiveOn, schedule }) => ({
+        effectiveOn,
+        hours: schedule && toScheduleVersion({ ...schedule, effectiveOn }),
+      }));
 }

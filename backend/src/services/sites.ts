@@ -1,8 +1,9 @@
 import type { MapTiles, Page, Site, SiteFields } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import { findSites, insertSite, removeSiteFromPeople, updateSite } from '../repositories/sites.ts';
-import { orNotFound, todayAt } from './access.ts';
+import { findSites, insertSite, updateSite } from '../repositories/sites.ts';
+import { orNotFound } from './access.ts';
 import { audited } from './audit.ts';
+import { changeEveryonesTerms } from './people/contracts.ts';
 import { endCompanionsOfSite } from './qr-companions.ts';
 
 export function mapTiles({ settings }: Context): MapTiles {
@@ -35,7 +36,9 @@ export function archiveSite(context: Context, actor: Actor, id: string): Promise
     const site = orNotFound(
       await updateSite(context.db, actor.companyId, id, { archived: true }, context.clock.now()),
     );
-    await removeSiteFromPeople(context.db, actor.companyId, id, todayAt(context, actor.company));
+    await changeEveryonesTerms(context, actor, record, ({ siteIds }) => ({
+      siteIds: siteIds.filter((siteId) => siteId !== id),
+    }));
     await endCompanionsOfSite(context, actor, id);
     record({ action: 'site.deleted', subject: site.name, before: site });
   });

@@ -3,8 +3,10 @@ import { commonErrors } from './api/errors.ts';
 import { clockInErrors, faceRoutes, punchRoutes } from './clock-in/contract.ts';
 import { dayErrors, dayRoutes } from './days/contract.ts';
 import { documentErrors, documentRoutes } from './documents/contract.ts';
+import { employmentErrors, employmentRoutes } from './employment/contract.ts';
 import type { Language } from './language.ts';
 import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
+import { organizationErrors, organizationRoutes } from './organization/contract.ts';
 import { peopleErrors, peopleRoutes } from './people/contract.ts';
 import { profileErrors, profileRoutes } from './profiles/contract.ts';
 import { qrErrors, qrRoutes } from './qr/contract.ts';
@@ -18,6 +20,8 @@ import { uploadErrors, uploadRoutes } from './uploads/contract.ts';
 export const routes = {
   ...accountRoutes,
   ...peopleRoutes,
+  ...employmentRoutes,
+  ...organizationRoutes,
   ...siteRoutes,
   ...scheduleRoutes,
   ...faceRoutes,
@@ -37,6 +41,8 @@ export const errors = {
   ...commonErrors,
   ...accountErrors,
   ...peopleErrors,
+  ...employmentErrors,
+  ...organizationErrors,
   ...siteErrors,
   ...scheduleErrors,
   ...clockInErrors,

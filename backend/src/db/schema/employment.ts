@@ -1,4 +1,4 @@
-import { EMPLOYMENT_KINDS, type TermName } from '@batente/domain';
+import { type CycleShift, EMPLOYEE_KINDS, type TermName } from '@batente/domain';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { establishments } from './companies.ts';
@@ -25,7 +25,7 @@ export const employmentTerms = pgTable(
     hiredOn: date(),
     lastDay: date(),
     deactivated: boolean().notNull().default(false),
-    kind: text({ enum: EMPLOYMENT_KINDS }).notNull().default('regular'),
+    kind: text({ enum: EMPLOYEE_KINDS }).notNull().default('regular'),
     establishmentId: uuid()
       .notNull()
       .references(() => establishments.id),
@@ -54,7 +54,7 @@ export const shiftOverrides = pgTable(
       .notNull()
       .references(() => people.id),
     date: date().notNull(),
-    shift: jsonb().$type<{ start: string; end: string; breakMin: number }>(),
+    shift: jsonb().$type<CycleShift>(),
   },
   (table) => [primaryKey({ columns: [table.personId, table.date] })],
 );

@@ -1,3 +1,4 @@
+import type { PayRules } from '@batente/domain';
 import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 
@@ -15,7 +16,6 @@ export const payRules = pgTable(
   (table) => [index('pay_rules_by_company').on(table.companyId)],
 );
 
-/** Before their first version, pay rules are the law's. */
 export const payRuleVersions = pgTable(
   'pay_rule_versions',
   {
@@ -23,7 +23,8 @@ export const payRuleVersions = pgTable(
       .notNull()
       .references(() => payRules.id),
     effectiveOn: date().notNull(),
-    rules: jsonb().notNull(),
+    rules: jsonb().$type<PayRules>().notNull(),
+    changed: text().array().$type<(keyof PayRules)[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.payRulesId, table.effectiveOn] })],
 );

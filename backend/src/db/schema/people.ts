@@ -1,17 +1,6 @@
-import { LANGUAGES, type Posting, ROLES } from '@batente/domain';
+import { LANGUAGES, ROLES } from '@batente/domain';
 import { sql } from 'drizzle-orm';
-import {
-  boolean,
-  date,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  text,
-  timestamp,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 
 // What `foldForSearch` does to the words that are searched for.
@@ -33,14 +22,7 @@ export const people = pgTable(
     employeeNumber: text(),
     jobTitle: text(),
     phone: text(),
-    /** The schedule given last. `schedule_assignments` says which one held on which date. */
-    scheduleId: uuid(),
-    siteIds: uuid().array().notNull().default([]),
-    formerSites: jsonb().$type<Posting['formerSites']>().notNull().default([]),
-    hiredOn: date(),
     active: boolean().notNull().default(true),
-    /** From each deactivation up to, and not including, the day of return. No absences fall in them. */
-    inactivePeriods: jsonb().$type<{ from: string; until: string | null }[]>().notNull().default([]),
     notifyEmail: boolean().notNull().default(true),
     language: text({ enum: LANGUAGES }).notNull().default('pt'),
     sessionEpoch: integer().notNull().default(0),
@@ -55,7 +37,7 @@ export const people = pgTable(
     searchText: text()
       .notNull()
       .generatedAlwaysAs(
-        sql`${foldedName} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '')`,
+        sql`${foldedName} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '') || ' ' || lower(coalesce(employee_number, ''))`,
       ),
   },
   // A unique constraint that is named after an error code is answered with that error.

@@ -1,7 +1,6 @@
-import type { WorkingHours } from '@batente/domain';
+import type { ScheduleCycle } from '@batente/domain';
 import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
-import { people } from './people.ts';
 
 export const schedules = pgTable(
   'schedules',
@@ -23,19 +22,8 @@ export const scheduleVersions = pgTable(
       .notNull()
       .references(() => schedules.id),
     effectiveOn: date().notNull(),
-    hours: jsonb().$type<WorkingHours>().notNull(),
+    hours: jsonb().$type<ScheduleCycle>().notNull(),
+    changed: text().array().$type<(keyof ScheduleCycle)[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.scheduleId, table.effectiveOn] })],
-);
-
-export const scheduleAssignments = pgTable(
-  'schedule_assignments',
-  {
-    personId: uuid()
-      .notNull()
-      .references(() => people.id, { onDelete: 'cascade' }),
-    effectiveOn: date().notNull(),
-    scheduleId: uuid().references(() => schedules.id),
-  },
-  (table) => [primaryKey({ columns: [table.personId, table.effectiveOn] })],
 );

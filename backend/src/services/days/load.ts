@@ -6,6 +6,8 @@ import {
   type DayFacts,
   dayOfDate,
   type DayPunch,
+  type EmploymentPeriod,
+  firstPeriod,
   holidaysOf,
   MINUTE_MS,
   minuteOf,
@@ -23,6 +25,7 @@ import {
   type RecordedPunch,
   type Worker,
 } from '../../repositories/day-facts.ts';
+import { findEmploymentHistories } from '../../repositories/employment.ts';
 import { loadHolidays } from '../holidays.ts';
 import { loadScheduleTerms } from '../schedules.ts';
 
@@ -34,6 +37,7 @@ type Employer = Pick<CompanyRow, 'id' | 'timezone'>;
 
 export interface PersonDays<P extends DayPunch = DayPunch> {
   person: Worker;
+  employment: EmploymentPeriod[];
   calendar: WorkCalendar;
   /** Every date of the period, in order. */
   days: ComputedDay<P>[];
@@ -67,13 +71,15 @@ export async function* loadDays<P extends DayPunch>(
   ]);
   const calendarFor = sharedCalendars(company.timezone, firstDay, lastDay);
 
-  async function loadFacts(group: Worker[]): Promise<(DayFacts<P> & { employment: Worker })[]> {
+  async function loadFacts(group: Worker[]): Promise<(DayFacts<P> & { person: Worker })[]> {
     if (group.length === 0) return [];
+    const histories = await findEmploymentHistories(db, company.id, { personIds: group.map(({ id }) => id) });
+    const historyOf = ({ id }: Worker): EmploymentPeriod[] => histories.get(id) ?? [firstPeriod(company.id)];
     const members = group.map((worker) => ({
       worker,
       calendar: calendarFor(
         termsOf(worker.id),
-        holidaysOf(holidays, worker).map(({ date }) => date),
+        holidaysOf(holidays, historyOf(worker)).map(({ date }) => date),
       ),
     }));
     const startsOf = (day: number): number[] =>
@@ -92,7 +98,8 @@ export async function* loadDays<P extends DayPunch>(
     ]);
     return members.map(({ worker, calendar }, index) => ({
       calendar,
-      employment: worker,
+      person: worker,
+      employment: historyOf(worker),
       punches: punches[index] ?? [],
       approvals: approvalsOf(worker.id),
       importedTotals: totalsOf(worker.id),
@@ -110,7 +117,8 @@ export async function* loadDays<P extends DayPunch>(
     await setImmediate();
     for (const facts of group)
       yield {
-        person: facts.employment,
+        person: facts.person,
+        employment: facts.employment,
         calendar: facts.calendar,
         days: computeDays(facts, firstDay, lastDay, now),
       };

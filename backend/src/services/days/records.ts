@@ -71,13 +71,13 @@ export async function listDays(context: Context, actor: Actor, query: DayQuery):
   ]);
 
   const items: DayRecord[] = [];
-  for await (const { person, days } of loadDays(
+  for await (const { person, employment, days } of loadDays(
     context,
     company,
     { from, to, people },
     findDetailedPunches,
   )) {
-    const ownHolidays = holidaysOf(holidays, person);
+    const ownHolidays = holidaysOf(holidays, employment);
     const own = justifications.filter(({ personId }) => personId === person.id);
     for (const day of days) {
       items.push({

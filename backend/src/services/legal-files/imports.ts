@@ -19,7 +19,7 @@ import {
   pageOfImports,
 } from '../../repositories/imports.ts';
 import { pageOfPeople } from '../../repositories/people.ts';
-import { orNotFound } from '../access.ts';
+import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import { tryToWorkOn } from './import-work.ts';
 import { storeUpload } from './pieces.ts';
@@ -79,7 +79,12 @@ export async function previewImport(
   // Behind a proxy that buffers uploads, the app is already waiting while the file is stored.
   const answerBy = performance.now() + PATIENCE_MS;
   const upload = await storeUpload(context, id, receive);
-  const employees = await pageOfPeople(context.db, actor.companyId, { role: 'employee', limit: 1 });
+  const employees = await pageOfPeople(
+    context.db,
+    actor.companyId,
+    { role: 'employee', limit: 1 },
+    todayAt(context, actor.company),
+  );
   const job = await insertImport(context.db, {
     ...upload,
     id,

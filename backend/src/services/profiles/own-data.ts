@@ -22,7 +22,7 @@ async function ownPunches(context: Context, actor: Actor, cursor?: string): Prom
 
 /** Records pass through their route's schema, which drops the columns that are only the server's. */
 async function* entriesOf(context: Context, actor: Actor): AsyncIterable<ZipEntry> {
-  yield jsonEntry('account', routes.getAccount.response.parse(accountOf(context, actor)));
+  yield jsonEntry('account', routes.getAccount.response.parse(await accountOf(context, actor)));
   yield jsonEntry('profile', {
     ...routes.getProfile.response.parse(await readProfile(context, actor, actor.id)),
     statements: STATEMENTS.map((statement) => statement[actor.language]),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { boundedText, clearable, email, id, line } from '../api/fields.ts';
+import { boundedText, clearable, email, id, isoDate, line } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import { cnpj } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
@@ -49,7 +49,13 @@ export const companyDetails = z.object({ legalName: line(150), cnpj, timezone })
 export const newCompany = companyDetails.extend({ founderName: clearable(personName) });
 export type NewCompany = z.output<typeof newCompany>;
 
-const companyChanges = companyDetails.extend({ allowNoLocation: z.boolean() }).partial();
+export const companyChanges = companyDetails
+  .extend({
+    allowNoLocation: z.boolean(),
+    /** From when a new `timezone` holds: today by default, and never later. */
+    timezoneEffectiveOn: clearable(isoDate),
+  })
+  .partial();
 export type CompanyChanges = z.output<typeof companyChanges>;
 
 const account = z.object({
@@ -149,6 +155,11 @@ export const accountErrors = defineErrors({
     status: 429,
     en: 'Too many codes were asked for this address. Wait 15 minutes.',
     pt: 'Muitos códigos foram pedidos para este endereço. Aguarde 15 minutos.',
+  },
+  zone_change_ahead: {
+    field: 'timezoneEffectiveOn',
+    en: 'A new time zone starts today or earlier.',
+    pt: 'O novo fuso horário começa hoje ou antes.',
   },
   company_exists: { status: 409, en: 'You already have a company.', pt: 'Você já tem uma empresa.' },
   company_missing: { status: 403, en: 'Set up your company first.', pt: 'Cadastre sua empresa primeiro.' },

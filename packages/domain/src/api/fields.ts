@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SINCE_ALWAYS } from '../time/dated.ts';
 
 // Every validation message is an error code, which the server and the forms translate alike.
 z.config({
@@ -44,6 +45,13 @@ export function line(maxLength: number): z.ZodString {
     .overwrite((text) => text.replace(/\s+/g, ' '));
 }
 
+/** Text that may be spelled in several ways and is stored in one. */
+export function spelled(read: (text: string) => string | null, error: string): z.ZodString {
+  return boundedText(40)
+    .refine((text) => read(text) !== null, { error, abort: true })
+    .overwrite((text) => read(text) ?? text);
+}
+
 /** A field that may be left out, or cleared with null or with the empty text of a form. */
 export function clearable<Output>(
   field: z.ZodType<Output, string>,
@@ -66,6 +74,9 @@ export const email = boundedText(400)
 export const isoDate = z.iso
   .date('invalid_date')
   .refine((date) => date >= '1900' && date < '2200', 'invalid_date');
+
+/** The date of a version. That of the first one covers all earlier days. */
+export const versionDate = z.union([isoDate, z.literal(SINCE_ALWAYS)], 'invalid_date');
 
 export const clockTime = boundedText(20).regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid_time');
 

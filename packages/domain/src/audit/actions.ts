@@ -10,6 +10,7 @@ export const AUDIT_VERBS = {
   checked: { en: 'Checked', pt: 'Conferiu' },
   closed: { en: 'Closed', pt: 'Fechou' },
   created: { en: 'Added', pt: 'Cadastrou' },
+  deactivated: { en: 'Deactivated', pt: 'Desativou' },
   deleted: { en: 'Deleted', pt: 'Excluiu' },
   dismissed: { en: 'Dismissed', pt: 'Descartou' },
   ended: { en: 'Ended', pt: 'Encerrou' },

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { firstPeriod, withDeactivated } from '../employment/index.ts';
 import type { ScheduleTerm } from '../schedules/contract.ts';
-import { SINCE_ALWAYS } from '../schedules/terms.ts';
+import { SINCE_ALWAYS } from '../time/dated.ts';
 import { dateOfDay, DAY_MINUTES, dayOfDate, minuteOf, timeOfMinutes } from '../time/calendar.ts';
 import type { Approval } from './approval.ts';
 import { currentDay, noticesDue, periodTotals } from './attendance.ts';
@@ -30,7 +31,7 @@ const nights = createWorkCalendar([weekdays('22:00', '06:00')], ZONE);
 
 const NOTHING: DayFacts = {
   calendar: office,
-  employment: { hiredOn: '2018-01-01', inactivePeriods: [] },
+  employment: [firstPeriod('', { hiredOn: '2018-01-01' })],
   punches: [],
   approvals: [],
   importedTotals: [],
@@ -79,7 +80,11 @@ describe('a day', () => {
   });
 
   test('is no absence from a deactivation until the return', () => {
-    const employment = { hiredOn: date(1), inactivePeriods: [{ from: date(8), until: date(10) }] };
+    const employment = withDeactivated(
+      withDeactivated([firstPeriod('', { hiredOn: date(1) })], date(8), true),
+      date(10),
+      false,
+    );
     expect(daysOf({ employment }, 7, 10).map(({ status }) => status)).toEqual([
       'absent',
       'off',

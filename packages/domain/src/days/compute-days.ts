@@ -1,3 +1,4 @@
+import { type EmploymentPeriod, isEmployedOn, termsOn } from '../employment/terms.ts';
 import { type Approval, excusesTime } from './approval.ts';
 import { type Pairing, pairInTimeOrder } from './pairing.ts';
 import { type DayPlan, momentOnWorkDay, type WorkCalendar } from './work-calendar.ts';
@@ -37,15 +38,10 @@ export interface ImportedTotals {
   acjefColumns: string;
 }
 
-export interface Employment {
-  hiredOn: string | null;
-  inactivePeriods: { from: string; until: string | null }[];
-}
-
 /** What is known about one person. The lists may come in any order. */
 export interface DayFacts<P extends DayPunch = DayPunch> {
   calendar: WorkCalendar;
-  employment: Employment;
+  employment: EmploymentPeriod[];
   punches: P[];
   approvals: Approval[];
   importedTotals: ImportedTotals[];
@@ -70,10 +66,10 @@ export interface ComputedDay<P extends DayPunch = DayPunch> extends Pairing {
   importedTotals: ImportedTotals | null;
 }
 
-function employedOn({ hiredOn, inactivePeriods }: Employment, date: string, worked: boolean): boolean {
+function employedOn(history: EmploymentPeriod[], date: string, worked: boolean): boolean {
+  const terms = termsOn(history, date);
   // Imported history is often older than the day on which its people were added.
-  if (!worked && (hiredOn === null || date < hiredOn)) return false;
-  return !inactivePeriods.some(({ from, until }) => from <= date && (until === null || date < until));
+  return isEmployedOn(worked ? { ...terms, hiredOn: date } : terms, date);
 }
 
 /** Every mark starts as a repeat, until its day counts it. */

@@ -1,4 +1,5 @@
 import { getHolidays } from '@brazilian-utils/brazilian-utils/get-holidays';
+import { type EmploymentPeriod, termsOn } from '../employment/terms.ts';
 import { dateOfDay, DAY_MS } from '../time/calendar.ts';
 
 export interface HolidayRule {
@@ -26,29 +27,12 @@ export function nationalHolidays(from: string, to: string): HolidayRule[] {
     .filter(({ date }) => from <= date && date <= to);
 }
 
-export interface Posting {
-  siteIds: string[];
-  /** Oldest first. Each held up to, and not including, its date. */
-  formerSites: { siteIds: string[]; until: string }[];
-}
-
 /** Someone with no sites chosen may work at any, so only a holiday at all of them is theirs. */
-export function holidaysOf<H extends HolidayRule>(holidays: H[], person: Posting): H[] {
+export function holidaysOf<H extends HolidayRule>(holidays: H[], history: EmploymentPeriod[]): H[] {
   return holidays.filter((holiday) => {
-    const { siteIds } = person.formerSites.find(({ until }) => holiday.date < until) ?? person;
+    const { siteIds } = termsOn(history, holiday.date);
     return siteIds.length === 0 || holiday.siteIds.length === 0
       ? holiday.everySite
       : holiday.siteIds.some((id) => siteIds.includes(id));
   });
-}
-
-/** A move leaves earlier holidays as they were. A person's first sites also cover their earlier days. */
-export function formerSitesAfterMove(
-  before: Posting,
-  siteIds: string[],
-  today: string,
-): Posting['formerSites'] {
-  const isFirst = before.siteIds.length + before.formerSites.length === 0;
-  if (isFirst || siteIds.join() === before.siteIds.join()) return before.formerSites;
-  return [...before.formerSites, { siteIds: before.siteIds, until: today }];
 }

@@ -1,5 +1,6 @@
 import type { ScheduleTerm } from '../schedules/contract.ts';
-import { hoursOn, SINCE_ALWAYS } from '../schedules/terms.ts';
+import { hoursOn } from '../schedules/terms.ts';
+import { SINCE_ALWAYS } from '../time/dated.ts';
 import { dateOfDay } from '../time/calendar.ts';
 import { BORROWING_DAYS, createWorkCalendar, type WorkCalendar } from './work-calendar.ts';
 

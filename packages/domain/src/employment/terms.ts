@@ -1,8 +1,5 @@
-import { SINCE_ALWAYS } from '../schedules/terms.ts';
-
-/** `exempt` is exempt from time-keeping, as managers are. */
-export const EMPLOYMENT_KINDS = ['regular', 'apprentice', 'intern', 'exempt'] as const;
-export type EmploymentKind = (typeof EMPLOYMENT_KINDS)[number];
+import { type Dated, firstVersion, versionOn } from '../time/dated.ts';
+import type { EmployeeKind } from '../timesheet/plan.ts';
 
 /** All that can differ in a person's employment from one date to another. */
 export interface EmploymentTerms {
@@ -10,7 +7,7 @@ export interface EmploymentTerms {
   hiredOn: string | null;
   lastDay: string | null;
   deactivated: boolean;
-  kind: EmploymentKind;
+  kind: EmployeeKind;
   establishmentId: string;
   teamId: string | null;
   /** Empty allows every site of the company. */
@@ -21,19 +18,11 @@ export interface EmploymentTerms {
   payRulesId: string;
 }
 export type TermName = keyof EmploymentTerms;
-
-/** The terms from one date until the next period begins. */
-export interface EmploymentPeriod extends EmploymentTerms {
-  effectiveOn: string;
-  /** The terms that were set on this date. The others carry over from the period before. */
-  changed: TermName[];
-}
+export type EmploymentPeriod = Dated<EmploymentTerms>;
 
 /** A company's own establishment and default pay rules have the company's id. */
 export function firstPeriod(companyId: string, terms: Partial<EmploymentTerms> = {}): EmploymentPeriod {
-  return {
-    effectiveOn: SINCE_ALWAYS,
-    changed: [],
+  return firstVersion({
     hiredOn: terms.hiredOn ?? null,
     lastDay: terms.lastDay ?? null,
     deactivated: terms.deactivated ?? false,
@@ -44,14 +33,20 @@ export function firstPeriod(companyId: string, terms: Partial<EmploymentTerms> =
     scheduleId: terms.scheduleId ?? null,
     cycleStartsOn: terms.cycleStartsOn ?? null,
     payRulesId: terms.payRulesId ?? companyId,
-  };
+  });
 }
 
-/** The terms in force on a date, from a history in date order. Everyone but a candidate has one. */
-export function termsOn<Period extends { effectiveOn: string }>(history: Period[], date: string): Period {
-  const period = history.findLast(({ effectiveOn }) => effectiveOn <= date) ?? history[0];
-  if (!period) throw new Error('The person has no employment terms.');
-  return period;
+/** The terms in force on a date. Everyone but a candidate has a history. */
+export function termsOn<Period extends Pick<EmploymentPeriod, 'effectiveOn'>>(
+  history: Period[],
+  date: string,
+): Period {
+  return versionOn(history, date);
+}
+
+/** The terms once every planned change has come about. They have the latest contract. */
+export function latestTerms(history: EmploymentPeriod[]): EmploymentPeriod {
+  return versionOn(history, '9999-12-31');
 }
 
 /** Whether the date falls inside a contract, and not while the person was deactivated. */
@@ -60,4 +55,10 @@ export function isEmployedOn(
   date: string,
 ): boolean {
   return !deactivated && hiredOn !== null && hiredOn <= date && (lastDay === null || date <= lastDay);
+}
+
+/** People may sign in before their first day, and up to their last. */
+export function maySignIn(history: EmploymentPeriod[], today: string): boolean {
+  const { deactivated, lastDay } = latestTerms(history);
+  return !deactivated && (lastDay === null || today <= lastDay);
 }

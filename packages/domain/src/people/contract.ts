@@ -3,8 +3,11 @@ import { defineErrors } from '../api/errors.ts';
 import { clearable, email, id, idParams, isoDate, line, page, pageQuery, paragraph } from '../api/fields.ts';
 import { ROLES } from '../api/permissions.ts';
 import { defineRoutes } from '../api/route.ts';
+import { revision } from '../api/revision.ts';
 import { cpf, pis } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
+import { phone } from '../profiles/phone.ts';
+import { EMPLOYEE_KINDS } from '../timesheet/plan.ts';
 
 export const personName = line(120);
 
@@ -13,13 +16,22 @@ export const person = z.object({
   companyId: id.nullable(),
   role: z.enum(ROLES),
   name: z.string(),
-  /** Null for someone who came from an imported file: they cannot sign in until HR adds one. */
   email: z.string().nullable(),
   pis: z.string().nullable(),
   cpf: z.string().nullable(),
-  scheduleId: id.nullable(),
+  employeeNumber: z.string().nullable(),
+  jobTitle: z.string().nullable(),
+  phone: z.string().nullable(),
+  // Today's terms, and the latest contract. A candidate has neither.
+  kind: z.enum(EMPLOYEE_KINDS),
+  establishmentId: id.nullable(),
+  teamId: id.nullable(),
   siteIds: z.array(id),
+  scheduleId: id.nullable(),
+  cycleStartsOn: z.string().nullable(),
+  payRulesId: id.nullable(),
   hiredOn: z.string().nullable(),
+  lastDay: z.string().nullable(),
   active: z.boolean(),
   notifyEmail: z.boolean(),
   language: z.enum(LANGUAGES),
@@ -27,6 +39,7 @@ export const person = z.object({
   selfEnrollmentAllowed: z.boolean(),
   faceBlockedUntil: z.string().nullable(),
   createdAt: z.string(),
+  revision,
 });
 export type Person = z.output<typeof person>;
 
@@ -39,28 +52,52 @@ export function canClockIn(someone: {
   return someone.role !== 'candidate' && Boolean(someone.pis ?? someone.cpf);
 }
 
-const personFields = z.object({
-  role: z.enum(ROLES),
-  name: personName,
-  email,
-  pis: clearable(pis),
-  cpf: clearable(cpf),
-  scheduleId: clearable(id),
-  /** When a change of schedule starts; today by default. A first schedule also covers all earlier days. */
-  scheduleEffectiveOn: clearable(isoDate),
+/** The terms that HR changes from a date on. */
+export const termChanges = z.object({
+  kind: z.enum(EMPLOYEE_KINDS).optional(),
+  /** Null is the company's own. */
+  establishmentId: clearable(id),
+  teamId: clearable(id),
   /** Empty allows every site of the company. */
   siteIds: z.array(id).max(500).optional(),
+  scheduleId: clearable(id),
+  /** A first day of the schedule's cycle; by default, the day on which the person starts on it. */
+  cycleStartsOn: clearable(isoDate),
+  /** Null is the company's default. */
+  payRulesId: clearable(id),
+  /** When the change starts. Without it that is today, but a first schedule or site also covers all earlier days. */
+  effectiveOn: clearable(isoDate),
+});
+export type TermChanges = z.output<typeof termChanges>;
+
+const personFields = termChanges.extend({
+  role: z.enum(ROLES),
+  name: personName,
+  email: clearable(email),
+  pis: clearable(pis),
+  cpf: clearable(cpf),
+  employeeNumber: clearable(line(20)),
+  jobTitle: clearable(line(100)),
+  phone: clearable(phone),
+  /** `effectiveOn` for a change from one schedule to another, apart from the other terms. */
+  scheduleEffectiveOn: clearable(isoDate),
+  /** The first day of the latest contract. A date after that contract ended begins another. */
   hiredOn: clearable(isoDate),
   selfEnrollmentAllowed: z.boolean().optional(),
 });
 
-export const newPerson = personFields.refine((fields) => fields.role !== 'employee' || canClockIn(fields), {
-  error: 'pis_or_cpf_required',
-  path: ['pis'],
-});
+export const newPerson = personFields
+  .refine((fields) => fields.role !== 'employee' || canClockIn(fields), {
+    error: 'pis_or_cpf_required',
+    path: ['pis'],
+  })
+  .refine((fields) => fields.role === 'employee' || fields.email, {
+    error: 'email_required',
+    path: ['email'],
+  });
 export type NewPerson = z.output<typeof newPerson>;
 
-const personChanges = personFields.partial();
+export const personChanges = personFields.partial().extend({ revision });
 export type PersonChanges = z.output<typeof personChanges>;
 
 const peopleQuery = pageQuery.extend({
@@ -68,6 +105,10 @@ const peopleQuery = pageQuery.extend({
   /** Employees and HR when absent. */
   role: z.enum([...ROLES, 'any']).optional(),
   state: z.enum(['active', 'inactive']).optional(),
+  teamId: id.optional(),
+  siteId: id.optional(),
+  establishmentId: id.optional(),
+  scheduleId: z.literal('none').or(id).optional(),
 });
 export type PeopleQuery = z.output<typeof peopleQuery>;
 
@@ -76,7 +117,8 @@ export const peopleRoutes = defineRoutes({
     method: 'GET',
     path: '/people',
     access: 'people.manage',
-    summary: 'People by name, searched by name, e-mail, PIS or CPF',
+    summary:
+      'People by name, searched by name, e-mail, PIS, CPF or number, and filtered by their terms of today',
     query: peopleQuery,
     response: page(person),
   },
@@ -93,7 +135,7 @@ export const peopleRoutes = defineRoutes({
     path: '/people',
     access: 'people.manage',
     status: 201,
-    summary: 'Add a person and mail their invitation',
+    summary: 'Add a person, and mail their invitation if they have an e-mail',
     body: newPerson,
     response: person,
   },
@@ -159,6 +201,17 @@ export const peopleErrors = defineErrors({
     field: 'cpf',
     en: 'Someone in the company already has this CPF.',
     pt: 'Alguém na empresa já tem este CPF.',
+  },
+  employee_number_taken: {
+    status: 409,
+    field: 'employeeNumber',
+    en: 'Someone in the company already has this number.',
+    pt: 'Alguém na empresa já tem esta matrícula.',
+  },
+  email_required: {
+    field: 'email',
+    en: 'HR managers and candidates need an e-mail.',
+    pt: 'Quem é do RH ou candidato precisa de e-mail.',
   },
   unknown_schedule: {
     field: 'scheduleId',

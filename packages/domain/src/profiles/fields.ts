@@ -1,10 +1,10 @@
 import { getStates } from '@brazilian-utils/brazilian-utils/get-states';
 import { z } from 'zod';
-import { boundedText, clearable, line, paragraph } from '../api/fields.ts';
+import { boundedText, clearable, line, paragraph, spelled } from '../api/fields.ts';
 import { cpf } from '../identifiers.ts';
 import { personName } from '../people/contract.ts';
 import { readYearMonth } from './months.ts';
-import { readPhone } from './phone.ts';
+import { phone } from './phone.ts';
 
 export const EDUCATION_LEVELS = [
   'primary',
@@ -18,13 +18,6 @@ export const LANGUAGE_LEVELS = ['basic', 'intermediate', 'advanced', 'fluent'] a
 export const BRAZILIAN_STATES: { code: string; name: string }[] = getStates();
 
 export const PROFILE_LIST_LIMITS = { experience: 30, skills: 40, languages: 12 };
-
-/** Text that may be spelled in several ways and is stored in one. */
-function spelled(read: (text: string) => string | null, error: string): z.ZodString {
-  return boundedText(40)
-    .refine((text) => read(text) !== null, { error, abort: true })
-    .overwrite((text) => read(text) ?? text);
-}
 
 const yearMonth = clearable(spelled(readYearMonth, 'invalid_year_month'));
 
@@ -79,7 +72,7 @@ export const profileFields = z.object({
   noticeAccepted: z.boolean().optional(),
   name: personName.nullish(),
   socialName: clearable(personName),
-  phone: clearable(spelled(readPhone, 'invalid_phone')),
+  phone: clearable(phone),
   cpf: clearable(cpf),
   city: clearable(line(80)),
   stateCode: clearable(

@@ -1,4 +1,5 @@
 import { isValidPhone } from '@brazilian-utils/brazilian-utils/is-valid-phone';
+import { spelled } from '../api/fields.ts';
 
 // The country code, the long-distance 0, and that 0 with a carrier's code.
 const DIALLING_PREFIXES = [/^/, /^(00)?550?/, /^0/, /^0\d\d/];
@@ -14,6 +15,8 @@ export function readPhone(text: string): string | null {
   );
   return readings.find((number) => number.length <= 11 && isValidPhone(number)) ?? null;
 }
+
+export const phone = spelled(readPhone, 'invalid_phone');
 
 /** "(11) 98765-4321". A foreign number stays as it is. */
 export function formatPhone(phone: string): string {

@@ -1,20 +1,48 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { clearable, clockTime, id, idParams, isoDate, line, page } from '../api/fields.ts';
+import { clearable, clockTime, id, idParams, isoDate, line, page, versionDate } from '../api/fields.ts';
+import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
-import { DAY_MINUTES, minutesOfTime } from '../time/calendar.ts';
 import { timezone } from '../time/zones.ts';
+import {
+  breakOfShift,
+  type CycleShift,
+  MAX_CYCLE_DAYS,
+  minutesBetween,
+  REGIMES,
+} from '../timesheet/cycle.ts';
 
-const shift = z.object({ weekday: z.int().min(0).max(6), start: clockTime, end: clockTime });
+const breakMin = z.int('invalid_break').min(0).max(480);
+
+const shiftTimes = z.object({
+  start: clockTime,
+  end: clockTime,
+  breakMin: breakMin.nullish(),
+  breakStart: clockTime.nullish(),
+});
+
+const breakFitsShift = [
+  z.refine<CycleShift>(({ start, end, breakMin }) => !breakMin || !(minutesBetween(start, end) <= breakMin), {
+    error: 'break_fills_shift',
+    path: ['breakMin'],
+  }),
+  z.refine<CycleShift>(
+    ({ start, end, breakMin, breakStart }) =>
+      !breakStart || (breakMin && minutesBetween(start, breakStart) + breakMin < minutesBetween(start, end)),
+    { error: 'break_outside_shift', path: ['breakStart'] },
+  ),
+];
+
+export const cycleShift = shiftTimes.check(...breakFitsShift);
+
+const shift = shiftTimes.extend({ weekday: z.int().min(0).max(6) }).check(...breakFitsShift);
 export type Shift = z.output<typeof shift>;
 
-/** A shift whose end is not after its start ends the next day. */
-export function shiftLength({ start, end }: Pick<Shift, 'start' | 'end'>): number {
-  const length = minutesOfTime(end) - minutesOfTime(start);
-  return length > 0 ? length : length + DAY_MINUTES;
-}
+export const shiftLength = ({ start, end }: Pick<Shift, 'start' | 'end'>): number =>
+  minutesBetween(start, end);
 
 const workingHours = z.object({
+  /** Empty for a schedule that has a `cycle`. */
   days: z.array(shift),
   breakMin: z.number(),
   toleranceMin: z.number(),
@@ -27,26 +55,59 @@ export type WorkingHours = z.output<typeof workingHours>;
 export const scheduleTerm = z.object({ effectiveOn: z.string(), hours: workingHours.nullable() });
 export type ScheduleTerm = z.output<typeof scheduleTerm>;
 
-const schedule = workingHours.extend({ id, name: z.string(), effectiveOn: z.string() });
+const scheduleVersion = workingHours.extend({
+  effectiveOn: z.string(),
+  regime: z.enum(REGIMES),
+  /** Null for a weekly schedule. */
+  cycle: z.array(shiftTimes.nullable()).nullable(),
+  breakPreassigned: z.boolean(),
+  worksHolidays: z.boolean(),
+});
+export type ScheduleVersion = z.output<typeof scheduleVersion>;
+
+const schedule = scheduleVersion.extend({
+  id,
+  name: z.string(),
+  versions: z.array(scheduleVersion),
+  revision,
+});
 export type Schedule = z.output<typeof schedule>;
 
 export const scheduleFields = z
   .object({
     name: line(100),
+    regime: z.enum(REGIMES).optional(),
     days: z
       .array(shift)
-      .min(1, 'no_work_days')
       .max(7)
-      .refine((days) => new Set(days.map((day) => day.weekday)).size === days.length, 'repeated_weekday'),
-    breakMin: z.int('invalid_break').min(0).max(480),
+      .refine((days) => new Set(days.map((day) => day.weekday)).size === days.length, 'repeated_weekday')
+      .optional(),
+    /** In place of `days`. Null is a rest day. */
+    cycle: z
+      .array(cycleShift.nullable())
+      .max(MAX_CYCLE_DAYS, 'invalid_cycle')
+      .refine((cycle) => cycle.some(Boolean), 'no_work_days')
+      .nullish(),
+    /** For the shifts of over 6 hours that have none of their own. */
+    breakMin,
+    breakPreassigned: z.boolean().optional(),
+    /** By default only 12x36 does. */
+    worksHolidays: z.boolean().optional(),
     toleranceMin: z.int('invalid_tolerance').min(0).max(120),
     timezone: clearable(timezone),
-    effectiveOn: clearable(isoDate),
+    effectiveOn: clearable(versionDate),
+    revision,
   })
-  .refine(({ days, breakMin }) => !days.some((day) => shiftLength(day) <= breakMin), {
-    error: 'break_fills_shift',
-    path: ['breakMin'],
-  });
+  .refine(({ days, cycle }) => cycle || days?.length, { error: 'no_work_days', path: ['days'] })
+  .refine(({ days, cycle }) => !(cycle && days?.length), { error: 'days_and_cycle', path: ['cycle'] })
+  .refine(
+    ({ days = [], cycle, breakMin }) =>
+      !(cycle ?? days).some(
+        (day) =>
+          day && day.breakMin == null && minutesBetween(day.start, day.end) <= breakOfShift(day, breakMin),
+      ),
+    { error: 'break_fills_shift', path: ['breakMin'] },
+  );
 export type ScheduleFields = z.output<typeof scheduleFields>;
 
 export const scheduleRoutes = defineRoutes({
@@ -54,7 +115,7 @@ export const scheduleRoutes = defineRoutes({
     method: 'GET',
     path: '/schedules',
     access: 'company.manage',
-    summary: "All of the company's schedules, each with its latest hours",
+    summary: "All of the company's schedules, each with today's hours and its versions",
     response: page(schedule),
   },
   createSchedule: {
@@ -62,7 +123,7 @@ export const scheduleRoutes = defineRoutes({
     path: '/schedules',
     access: 'company.manage',
     status: 201,
-    summary: 'Add a schedule. Weekday 0 is Sunday',
+    summary: 'Add a schedule of weekdays, where 0 is Sunday, or of a cycle',
     body: scheduleFields,
     response: schedule,
   },
@@ -70,7 +131,7 @@ export const scheduleRoutes = defineRoutes({
     method: 'PUT',
     path: '/schedules/:id',
     access: 'company.manage',
-    summary: 'Change a schedule from `effectiveOn` (today by default). Earlier days stay as they were',
+    summary: 'Change a schedule from `effectiveOn` (today by default). Earlier days and later changes stay',
     params: idParams,
     body: scheduleFields,
     response: schedule,
@@ -82,11 +143,27 @@ export const scheduleRoutes = defineRoutes({
     summary: 'Archive a schedule. Whoever follows it keeps it until given another',
     params: idParams,
   },
+  deleteScheduleVersion: {
+    method: 'DELETE',
+    path: '/schedules/:id/versions/:date',
+    access: 'company.manage',
+    summary: 'Remove the version that starts on a date, so that the one before goes on',
+    params: idParams.extend({ date: isoDate }),
+  },
 });
 
 export const scheduleErrors = defineErrors({
   no_work_days: { en: 'Choose at least one working day.', pt: 'Escolha pelo menos um dia de trabalho.' },
   repeated_weekday: { en: 'A weekday appears twice.', pt: 'Um dia da semana aparece duas vezes.' },
+  invalid_cycle: { en: 'A cycle has 1 to 84 days.', pt: 'Um ciclo tem de 1 a 84 dias.' },
+  days_and_cycle: {
+    en: 'A schedule has either weekdays or a cycle.',
+    pt: 'Uma escala tem dias da semana ou um ciclo, não os dois.',
+  },
+  break_outside_shift: {
+    en: 'A break at a fixed time needs a length, and must fall inside the shift.',
+    pt: 'O intervalo com hora marcada precisa de duração e deve caber na jornada.',
+  },
   invalid_break: { en: 'The break lasts 0 to 480 minutes.', pt: 'O intervalo dura de 0 a 480 minutos.' },
   invalid_tolerance: { en: 'The tolerance is 0 to 120 minutes.', pt: 'A tolerância é de 0 a 120 minutos.' },
   break_fills_shift: {

@@ -1,0 +1,93 @@
+import {
+  ApiError,
+  type EmploymentPeriod,
+  type EmploymentTerms,
+  MINUTE_MS,
+  type Person,
+  withLastDay,
+  withoutTermsChange,
+  withRehiring,
+  withTermsFrom,
+} from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import { findActivePastLastDay } from '../../repositories/employment.ts';
+import { orNotFound, todayAt } from '../access.ts';
+import { audited, type RecordChange } from '../audit.ts';
+import { withActive, withHistory } from './edit.ts';
+import { updatePersonRecord } from './people.ts';
+import { readPerson } from './read.ts';
+import { lockPersonRecords, savePeople } from './save.ts';
+
+/** A night shift that starts on the last day ends on the next, and its exit must still be punched. */
+const LAST_SHIFT_MS = 12 * 60 * MINUTE_MS;
+
+function changeHistory(
+  context: Context,
+  actor: Actor,
+  id: string,
+  change: (history: EmploymentPeriod[]) => EmploymentPeriod[],
+): Promise<void> {
+  return updatePersonRecord(context, actor, id, (person, today) => {
+    if (person.role === 'candidate') throw new ApiError('not_hired');
+    return withHistory(person, change(person.history), today);
+  });
+}
+
+export async function terminatePerson(
+  context: Context,
+  actor: Actor,
+  id: string,
+  lastDay: string,
+): Promise<Person> {
+  await changeHistory(context, actor, id, (history) => withLastDay(history, lastDay));
+  return readPerson(context, actor, id);
+}
+
+export function cancelTermination(context: Context, actor: Actor, id: string): Promise<void> {
+  return changeHistory(context, actor, id, (history) => withLastDay(history, null));
+}
+
+export async function rehirePerson(
+  context: Context,
+  actor: Actor,
+  id: string,
+  hiredOn: string,
+): Promise<Person> {
+  await changeHistory(context, actor, id, (history) => withRehiring(history, hiredOn));
+  return readPerson(context, actor, id);
+}
+
+export function undoTermsChange(context: Context, actor: Actor, id: string, date: string): Promise<void> {
+  return changeHistory(context, actor, id, (history) =>
+    withoutTermsChange(history, orNotFound(history.find(({ effectiveOn }) => effectiveOn === date))),
+  );
+}
+
+/** Rewrites everyone's terms from today on, planned ones included, as when a site or a team is deleted. */
+export async function changeEveryonesTerms(
+  context: Context,
+  actor: Actor,
+  record: RecordChange,
+  change: (terms: EmploymentTerms) => Partial<EmploymentTerms>,
+): Promise<void> {
+  const today = todayAt(context, actor.company);
+  const edits = (await lockPersonRecords(context, actor.companyId)).map((before) => ({
+    before,
+    after: { ...before, history: withTermsFrom(before.history, today, change) },
+  }));
+  await savePeople(context, actor.companyId, record, edits);
+}
+
+export async function deactivateAfterLastDay(context: Context): Promise<void> {
+  const moment = new Date(context.clock.now().getTime() - LAST_SHIFT_MS);
+  for (const { companyId, personId, lastDay } of await findActivePastLastDay(context.db, moment)) {
+    await audited(context, { id: null, companyId }, async (context, record) => {
+      const people = await lockPersonRecords(context, companyId, [personId]);
+      const edits = people
+        // HR may have changed the last day meanwhile.
+        .filter(({ history }) => history.at(-1)?.lastDay === lastDay)
+        .map((before) => ({ before, after: withActive(before, false) }));
+      await savePeople(context, companyId, record, edits);
+    });
+  }
+}

@@ -1,0 +1,172 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError, type EmploymentPeriod, latestTerms, SINCE_ALWAYS, termsOn } from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import { invitationLetter } from '../../mail/letters/accounts.ts';
+import { queueLetters } from '../../mail/outbox.ts';
+import { lockCompany } from '../../repositories/companies.ts';
+import { findEmploymentHistories, replaceEmploymentHistories } from '../../repositories/employment.ts';
+import { findEstablishments } from '../../repositories/establishments.ts';
+import { deleteTemplate } from '../../repositories/faces.ts';
+import { findPayRules } from '../../repositories/pay-rules.ts';
+import { lockPeople, type PersonDetails, upsertPeople } from '../../repositories/people-bulk.ts';
+import { findActiveHr } from '../../repositories/people.ts';
+import { findSchedules } from '../../repositories/schedules.ts';
+import { findSites } from '../../repositories/sites.ts';
+import { findTeams } from '../../repositories/teams.ts';
+import { todayAt } from '../access.ts';
+import type { Change, RecordChange } from '../audit.ts';
+import type { PeopleRules, PersonRecord } from './edit.ts';
+
+/** `before` is null for someone new. */
+export interface PersonEdit {
+  before: PersonRecord | null;
+  after: PersonRecord;
+}
+
+const idsOf = (rows: { id: string }[]): Set<string> => new Set(rows.map(({ id }) => id));
+
+export async function loadPeopleRules(context: Context, actor: Actor): Promise<PeopleRules> {
+  const { db } = context;
+  const { companyId } = actor;
+  const schedules = (await findSchedules(db, companyId)).filter(({ archived }) => !archived);
+  return {
+    companyId,
+    today: todayAt(context, actor.company),
+    author: actor,
+    schedules: new Map(schedules.map((schedule) => [schedule.id, schedule])),
+    siteIds: idsOf(await findSites(db, companyId)),
+    teamIds: idsOf(await findTeams(db, companyId)),
+    establishmentIds: idsOf(await findEstablishments(db, companyId)),
+    payRulesIds: idsOf((await findPayRules(db, companyId)).filter(({ archived }) => !archived)),
+  };
+}
+
+/**
+ * Reads some people, or all, in order to change them. A company's people change one transaction at a time, so that
+ * two HR managers cannot each remove the other.
+ */
+export async function lockPersonRecords(
+  { db }: Context,
+  companyId: string,
+  personIds?: string[],
+): Promise<PersonRecord[]> {
+  await lockCompany(db, companyId);
+  const rows = await lockPeople(db, companyId, personIds);
+  const histories = await findEmploymentHistories(db, companyId, { personIds });
+  return rows.map((row) => ({ ...row, history: histories.get(row.id) ?? [] }));
+}
+
+const staysInHr = (person: Pick<PersonRecord, 'role' | 'active' | 'history'> | null): boolean =>
+  person?.role === 'hr' && person.active && !person.history.at(-1)?.lastDay;
+
+async function requireLastingHr({ db }: Context, companyId: string): Promise<void> {
+  const managers = await findActiveHr(db, companyId);
+  const histories = await findEmploymentHistories(db, companyId, { personIds: [...idsOf(managers)] });
+  if (!managers.some((manager) => staysInHr({ ...manager, history: histories.get(manager.id) ?? [] })))
+    throw new ApiError('last_hr');
+}
+
+function actionOf({ before, after }: PersonEdit): Change['action'] {
+  const record = after.role === 'candidate' ? 'candidate' : 'person';
+  if (!before) return `${record}.created`;
+  if (before.role === 'candidate' && after.role !== 'candidate') return 'person.hired';
+  const [was, is] = [before.history.at(-1), after.history.at(-1)];
+  if (is?.lastDay && !was?.lastDay && is.hiredOn === was?.hiredOn) return 'person.terminated';
+  if (was?.lastDay && !is?.lastDay && is?.hiredOn !== was.hiredOn) return 'person.rehired';
+  if (before.active !== after.active) return `${record}.${after.active ? 'reactivated' : 'deactivated'}`;
+  return `${record}.changed`;
+}
+
+function termsIn(history: EmploymentPeriod[], date: string): object {
+  if (history.length === 0) return {};
+  const {
+    effectiveOn: _from,
+    changed: _changed,
+    deactivated: _deactivated,
+    ...terms
+  } = termsOn(history, date);
+  const { hiredOn, lastDay } = latestTerms(history);
+  return { ...terms, hiredOn, lastDay };
+}
+
+/** The log shows the terms as of the last date on which a change was made or undone. */
+function changeOf(edit: PersonEdit): Change {
+  const { before, after } = edit;
+  const setOn = (history: EmploymentPeriod[], date: string): unknown => {
+    const period = history.find(({ effectiveOn }) => effectiveOn === date);
+    return period?.changed.map((name) => [name, period[name]]);
+  };
+  const former = before?.history ?? [];
+  const effectiveOn = [...former, ...after.history]
+    .map((period) => period.effectiveOn)
+    .sort()
+    .findLast((date) => !isDeepStrictEqual(setOn(former, date) ?? [], setOn(after.history, date) ?? []));
+  const describe = ({
+    history,
+    sessionEpoch: _epoch,
+    language: _language,
+    ...details
+  }: PersonRecord): object => ({
+    ...details,
+    ...termsIn(history, effectiveOn ?? SINCE_ALWAYS),
+  });
+  return {
+    action: actionOf(edit),
+    personId: after.id,
+    before: before && describe(before),
+    after: { ...describe(after), effectiveOn },
+  };
+}
+
+const detailsOf = ({ history: _history, ...details }: PersonRecord): PersonDetails => details;
+
+/**
+ * Stores what `draftPerson` and `editPerson` gave, in a few statements however many people there are. Call it inside
+ * `audited`, with people read by `lockPersonRecords`. Returns the edits that changed something.
+ */
+export async function savePeople(
+  context: Context,
+  companyId: string,
+  record: RecordChange,
+  allEdits: PersonEdit[],
+): Promise<PersonEdit[]> {
+  const { db, clock } = context;
+  const newDetails = allEdits.filter(
+    ({ before, after }) => !before || !isDeepStrictEqual(detailsOf(before), detailsOf(after)),
+  );
+  const newHistories = allEdits.filter(({ before, after }) => before?.history !== after.history);
+  const edits = [...new Set([...newDetails, ...newHistories])];
+
+  await upsertPeople(
+    db,
+    companyId,
+    newDetails.map(({ after }) => detailsOf(after)),
+    clock.now(),
+  );
+  await replaceEmploymentHistories(
+    db,
+    companyId,
+    new Map(newHistories.map(({ after }) => [after.id, after.history])),
+  );
+  if (edits.some(({ before, after }) => staysInHr(before) && !staysInHr(after)))
+    await requireLastingHr(context, companyId);
+  for (const edit of edits) {
+    if (edit.before?.active && !edit.after.active) await deleteTemplate(db, edit.after.id, clock.now());
+    record(changeOf(edit));
+  }
+  return edits;
+}
+
+/** Mails an invitation to those of them who are active and have an e-mail. */
+export async function invitePeople(
+  context: Context,
+  { company }: Actor,
+  people: Pick<PersonDetails, 'email' | 'language' | 'active'>[],
+): Promise<void> {
+  const letters = people.flatMap(({ email, language, active }) =>
+    email && active
+      ? [invitationLetter(email, language, company.legalName, context.settings.PUBLIC_URL)]
+      : [],
+  );
+  await queueLetters(context, letters);
+}

@@ -1,0 +1,42 @@
+import { addDays } from '../time/calendar.ts';
+import { versionOn } from '../time/dated.ts';
+import type { ScheduleCycle } from '../timesheet/cycle.ts';
+import { LEGAL_PAY_RULES, type PayRules } from '../timesheet/pay-rules.ts';
+import type { PlanTerms } from '../timesheet/plan.ts';
+import { companyZoneOn, type CompanyZones } from './company-zone.ts';
+import { type EmploymentPeriod, isEmployedOn } from './terms.ts';
+
+/** All that is dated in a company. Versions are in date order, under the id of their schedule or pay rules. */
+export interface CompanyHistory extends CompanyZones {
+  schedules: Map<string, (ScheduleCycle & { effectiveOn: string })[]>;
+  payRules: Map<string, (PayRules & { effectiveOn: string })[]>;
+}
+
+/** Merges a person's employment with what their schedules, their pay rules and the company's zone said on each date. */
+export function planTermsOf(history: EmploymentPeriod[], company: CompanyHistory): PlanTerms[] {
+  return history.flatMap((period, index) => {
+    const until = history[index + 1]?.effectiveOn ?? '9999-12-31';
+    const schedules = period.scheduleId ? company.schedules.get(period.scheduleId) : undefined;
+    const payRules = company.payRules.get(period.payRulesId);
+    const laterDates = [
+      period.hiredOn,
+      period.lastDay && addDays(period.lastDay, 1),
+      ...[...(schedules ?? []), ...(payRules ?? [])].map(({ effectiveOn }) => effectiveOn),
+      ...company.formerZones.map((zone) => zone.until),
+    ].filter((date): date is string => date !== null && period.effectiveOn < date && date < until);
+
+    return [period.effectiveOn, ...new Set(laterDates.sort())].map((effectiveOn) => {
+      const schedule = schedules ? versionOn(schedules, effectiveOn) : null;
+      return {
+        effectiveOn,
+        employed: isEmployedOn(period, effectiveOn),
+        kind: period.kind,
+        zone: schedule?.timezone ?? companyZoneOn(company, effectiveOn),
+        siteIds: period.siteIds,
+        schedule,
+        cycleStartsOn: period.cycleStartsOn,
+        payRules: payRules ? versionOn(payRules, effectiveOn) : LEGAL_PAY_RULES,
+      };
+    });
+  });
+}
