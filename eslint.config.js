@@ -17,7 +17,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{frontend,companion,packages/ui,packages/engines,dev/app}/**/*.{ts,tsx}'],
+    files: ['{frontend,companion,packages/ui,packages/camera,packages/engines,dev/app}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },

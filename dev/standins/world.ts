@@ -21,3 +21,5 @@ const faceOf = (seed: number): FaceVector =>
 export const STAND_IN_ENGINE = 'stand-in face engine';
 export const EMPLOYEE_FACE = faceOf(1);
 export const STRANGER_FACE = faceOf(2);
+/** The employee on another day, which scores about 0.9. */
+export const EMPLOYEE_AT_CAMERA = faceOf(3).map((noise, index) => (EMPLOYEE_FACE[index] ?? 0) + 0.22 * noise);

@@ -47,7 +47,10 @@ export async function startPhone(
       name: 'fake',
       warmUp: async () => undefined,
       embed: async () => EMPLOYEE_FACE,
-      liveness: async ({ onFrontalPhotos }) => (onFrontalPhotos([photo, photo, photo]), true),
+      async liveness({ challenge: { misses }, onPass }) {
+        onPass({ photos: [photo, photo, photo], check: { misses, abruptTurns: false }, mirrored: false });
+        return true;
+      },
     },
     ocrEngine: { read: async () => '' },
     ...overrides,

@@ -69,6 +69,7 @@ function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
             options={[
               { value: 'employee', label: 'The employee' },
               { value: 'stranger', label: 'A stranger' },
+              { value: 'slideShow', label: 'Photos of the employee' },
               { value: 'nobody', label: 'Nobody' },
               { value: 'denied', label: 'Camera denied' },
             ]}

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** What the stand-ins pretend is in front of the device. */
 export interface Scene {
-  atCamera: 'employee' | 'stranger' | 'nobody' | 'denied';
+  atCamera: 'employee' | 'stranger' | 'slideShow' | 'nobody' | 'denied';
   place: 'onSite' | 'farAway' | 'denied' | 'noAnswer' | 'mocked';
   /** Use the real camera, engines and GPS. */
   real: boolean;

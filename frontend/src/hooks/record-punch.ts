@@ -1,4 +1,4 @@
-import type { DevicePunch } from '@batente/domain';
+import type { DevicePunch, FaceCheck } from '@batente/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useWhereabouts } from './whereabouts';
 /** A phone that slept with the screen open may wake somewhere else. */
 const OLDEST_USABLE_FIX_MS = 30_000;
 
-type Proof = { method: 'face'; matchScore: number } | { method: 'qr'; qrCode: string };
+type Proof = { method: 'face'; matchScore: number; faceCheck: FaceCheck } | { method: 'qr'; qrCode: string };
 
 export type PunchProblem = 'noFix' | 'notSaved';
 

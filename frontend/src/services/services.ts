@@ -1,25 +1,9 @@
+import type { Camera, QrScannerProps } from '@batente/camera';
 import type { SecretStore } from '@batente/client';
 import type { Api, DevicePunch, DownloadedFile, Fix, LocalFile } from '@batente/domain';
-import type { ComponentType, Ref } from 'react';
-import type { FaceEngine, OcrEngine, Photo } from './engines';
+import type { FaceEngine, OcrEngine } from '@batente/engines';
+import type { ComponentType } from 'react';
 import type { KeyValueStorage } from './storage';
-
-export interface CameraHandle {
-  takePhoto(): Promise<Photo>;
-}
-
-export interface Camera {
-  requestAccess(): Promise<'granted' | 'denied' | 'unavailable'>;
-  /** The front camera's picture. Like the scanner, it fills its parent and is on for as long as it is mounted. */
-  FacePreview: ComponentType<{ ref: Ref<CameraHandle> }>;
-}
-
-export interface QrScannerProps {
-  /** May be called many times for one code. */
-  onCode(code: string): void;
-  /** The camera or the decoder did not start. */
-  onFailure(): void;
-}
 
 export type Whereabouts =
   { status: 'found'; fix: Fix; mocked: boolean } | { status: 'denied' | 'unavailable' };

@@ -14,11 +14,21 @@ import { carryOn, type KeyValueStorage, parseStored } from '../services/storage'
 import type { DeviceClock } from './device-clock';
 import { createTurns } from './turns';
 
-const gateState = z.object({ gate: faceGate, unreported: z.array(faceAttempt) });
+const gateState = z.object({
+  gate: faceGate,
+  unreported: z.array(faceAttempt),
+  /** The liveness prompt's misses since the last face punch. */
+  misses: z.number().default(0),
+  /** Whether this device's camera mirrored its frames at the last face punch or enrolment. */
+  mirrored: z.boolean().default(false),
+});
 
 export interface FaceGateKeeper {
   store: StoreApi<z.output<typeof gateState>>;
   count(attempt: { id: string; matched: boolean }): void;
+  keepMisses(misses: number): void;
+  /** A saved face punch has taken the misses with it. */
+  notePunch(mirrored: boolean): void;
   /** Takes the server's count, which covers other devices and HR's unblocking. */
   adopt(gate: FaceGate): void;
   report(): Promise<void>;
@@ -31,11 +41,13 @@ interface Options {
   personId: string;
 }
 
-/** The device's own count of mismatches. Like the queue, it belongs to its person and outlives sign-out. */
+/** The device's own counts of mismatches and misses. Like the queue, it belongs to its person and outlives sign-out. */
 export async function loadFaceGate({ storage, api, clock, personId }: Options): Promise<FaceGateKeeper> {
   const key = `face-gate:${personId}`;
   const stored = parseStored(gateState, await storage.getItem(key).catch(carryOn));
-  const store: FaceGateKeeper['store'] = createStore(() => stored ?? { gate: OPEN_GATE, unreported: [] });
+  const store: FaceGateKeeper['store'] = createStore(
+    () => stored ?? gateState.parse({ gate: OPEN_GATE, unreported: [] }),
+  );
   store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)).catch(carryOn));
   const inTurn = createTurns();
 
@@ -43,9 +55,18 @@ export async function loadFaceGate({ storage, api, clock, personId }: Options): 
     if (store.getState().unreported.length === 0) store.setState({ gate });
   }
 
+  function keepMisses(misses: number): void {
+    if (misses !== store.getState().misses) store.setState({ misses });
+  }
+
   return {
     store,
     adopt,
+    keepMisses,
+    notePunch(mirrored) {
+      keepMisses(0);
+      store.setState({ mirrored });
+    },
     count({ id, matched }) {
       const { gate, unreported } = store.getState();
       if (matched && gate.mismatches === 0) return;

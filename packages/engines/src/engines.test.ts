@@ -1,5 +1,6 @@
 import { expose } from 'comlink';
 import { afterEach, expect, test, vi } from 'vitest';
+import { EMPLOYEE_FACE, STRANGER_FACE } from '../../../dev/standins/world.ts';
 import { createFramePlayer } from '../../../test/support/frame-player.ts';
 import { enginesOn } from './engines.ts';
 import type { Host } from './host/link.ts';
@@ -14,14 +15,14 @@ const scriptedAnalyser = () => ({
       y: 0.5,
       size: 0.4,
       aspect: 0.75,
-      yaw: uri.endsWith('turned') ? 0.35 : 0,
+      yaw: uri.endsWith('turned') ? -0.35 : 0,
       openness: uri.endsWith('closed') ? 0.1 : 0.35,
     },
     region: { x: 240, y: 240, side: 190, angle: 0 },
     rival: 0,
     light: 0.8,
   })),
-  embed: vi.fn(async (uri: string) => Array(128).fill(uri.startsWith('ana') ? 0.1 : 0.2)),
+  embed: vi.fn(async (uri: string) => (uri.startsWith('ana') ? EMPLOYEE_FACE : STRANGER_FACE)),
 });
 
 function hostOf(engine: object) {
@@ -43,7 +44,8 @@ function hostOf(engine: object) {
 
 const RATE = 5;
 const seconds = (...uris: string[]) => uris.flatMap((uri) => Array.from({ length: RATE }, () => ({ uri })));
-const anasPrompt = () => seconds('ana', 'ana turned', 'ana', 'ana closed', 'ana');
+const PROMPT = ['ana', 'ana turned', 'ana', 'ana turned', 'ana', 'ana closed', 'ana'];
+const anasPrompt = () => seconds(...PROMPT);
 
 afterEach(() => vi.useRealTimers());
 
@@ -54,7 +56,7 @@ test('the frontal photos are already embedded when the prompt passes', async () 
   expect({ passed, photos }).toEqual({ passed: true, photos: Array(3).fill({ uri: 'ana' }) });
 
   analyser.embed.mockClear();
-  for (const photo of photos) expect(await faceEngine.embed(photo)).toHaveLength(128);
+  for (const photo of photos!) expect(await faceEngine.embed(photo)).toHaveLength(128);
   expect(analyser.embed).not.toHaveBeenCalled();
 });
 
@@ -64,11 +66,30 @@ test('the face is searched for once, and followed from then on', async () => {
   expect(analyser.observe.mock.calls.filter(([, lastRegion]) => !lastRegion)).toHaveLength(1);
 });
 
-test('someone else closing their eyes between two showings of Ana restarts the prompt', async () => {
-  const { play } = createFramePlayer(hostOf(scriptedAnalyser()).host);
-  const swapped = seconds('ana', 'bruno turned', 'ana', 'bruno closed', 'ana');
-  expect(await play(swapped, RATE)).toMatchObject({ passed: false, hints: ['onePerson'] });
-  expect(await play([...swapped, ...anasPrompt()], RATE)).toMatchObject({ passed: true });
+test.each([1, 2, 3, 4, 5, 6])(
+  'someone else standing in for step %i restarts the prompt, as a miss',
+  async (step) => {
+    const { play } = createFramePlayer(hostOf(scriptedAnalyser()).host);
+    const swapped = seconds(...PROMPT.with(step, PROMPT[step].replace('ana', 'bruno')));
+    expect(await play(swapped, RATE)).toMatchObject({ passed: false, hints: ['onePerson'] });
+    const again = seconds('ana', 'ana', 'ana', 'ana turned', ...PROMPT);
+    expect(await play([...swapped, ...again], RATE)).toMatchObject({ passed: true, check: { misses: 1 } });
+  },
+);
+
+test.each([0, 7])('a camera that stalls after %i frames fails the prompt', async (frames) => {
+  vi.useFakeTimers();
+  let taken = 0;
+  const prompt = enginesOn(hostOf(scriptedAnalyser()).host).faceEngine.liveness({
+    signal: new AbortController().signal,
+    challenge: { misses: 0, mirrored: false, drawSide: () => 'left' },
+    nextFrame: () => (taken++ < frames ? Promise.resolve({ uri: 'ana' }) : new Promise(() => {})),
+    phoneMoved: () => false,
+    onProgress: () => {},
+    onPass: () => {},
+  });
+  const outcome = Promise.race([prompt, vi.advanceTimersByTimeAsync(11_000)]);
+  await expect(outcome).rejects.toThrow('The camera gave no frame.');
 });
 
 test('after a failed load, the next prompt loads the engine again', async () => {

@@ -1,6 +1,6 @@
-import type { FaceEngine, OcrEngine } from '../../../frontend/src/services/engines.ts';
 import { createFaceEngine } from './face/engine.ts';
 import { type Host, linkTo } from './host/link.ts';
+import type { FaceEngine, OcrEngine } from './interfaces.ts';
 
 export interface Engines {
   faceEngine: FaceEngine;

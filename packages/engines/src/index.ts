@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { type Engines, enginesOn } from './engines.ts';
 import { createHost } from './host/platform';
 
+export type { FaceEngine, LivenessPass, OcrEngine, Photo } from './interfaces.ts';
+
 /** The real engines: in Web Workers in a browser, and in hidden WebViews on a phone. */
 export function createEngines(): Engines & { EngineHost?: ComponentType } {
   const host = createHost();

@@ -1,6 +1,6 @@
+import type { QrScannerProps } from '@batente/camera';
 import { useMessages } from '@batente/frontend/src/hooks/messages';
 import { usePersonRuntime } from '@batente/frontend/src/runtime/contexts';
-import type { QrScannerProps } from '@batente/frontend/src/services/services';
 import { Button, useTheme } from '@batente/ui';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,10 +1,10 @@
-import type { Camera } from '@batente/frontend/src/services/services';
-import { type ComponentProps, type ReactNode, useImperativeHandle } from 'react';
+import type { Camera, FacePreviewProps } from '@batente/camera';
+import { type ReactNode, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { useScene } from '../scene';
 
-function FacePreview({ ref }: ComponentProps<Camera['FacePreview']>): ReactNode {
+function FacePreview({ ref }: FacePreviewProps): ReactNode {
   const atCamera = useScene((scene) => scene.atCamera);
   useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: useScene.getState().atCamera }) }), []);
   return (

@@ -1,5 +1,5 @@
 import { addDays, formatDate } from '@batente/domain';
-import type { OcrEngine } from '@batente/frontend/src/services/engines';
+import type { OcrEngine } from '@batente/engines';
 import { useScene } from '../scene';
 
 function sampleText(): string {

@@ -4,26 +4,10 @@ export const face = defineTexts(
   {
     checkTitle: 'Face Check',
     enrollmentTitle: 'Face Enrollment',
-    starting: 'Starting the camera…',
-    checking: 'Checking…',
-    steps: {
-      lookAhead: 'Look straight at the camera',
-      turnHead: 'Turn your head well to one side',
-      lookBack: 'Look at the camera again',
-      closeEyes: 'Close your eyes for a second',
-      openEyes: 'Open your eyes',
-    },
-    turnProgress: 'Head turn',
-    hints: {
-      noFace: 'Put your face inside the oval',
-      moreLight: 'Find more light',
-      comeCloser: 'Come closer',
-      onePerson: 'Only one person at a time',
-      holdStill: 'Hold the phone still',
-    },
+    cannotTurn: 'Can’t turn your head? Use Scan QR',
     unfinished: {
       title: 'The check was not finished',
-      text: 'This does not count as an attempt. Face the light and follow each instruction.',
+      text: 'This does not count as an attempt. Face the light, wait for each arrow and turn your head well to that side. If you cannot turn your head, clock in by QR code.',
     },
     broken: {
       title: 'The face check could not run',
@@ -51,13 +35,14 @@ export const face = defineTexts(
       deniedTitle: 'Batente needs the camera',
       why: 'The camera confirms that it is really you, and reads the site’s QR code. No photo is kept.',
       phoneSteps: 'Allow it in the settings.',
-      browserSteps: 'Click the icon beside the address bar, allow Camera, and try again.',
+      browserSteps: 'Allow the camera for this site in your browser’s settings, and try again.',
       unavailableTitle: 'No camera was found',
       unavailable: 'Connect a camera, or use a device that has one.',
     },
     consent: {
       title: 'Before we start',
-      purpose: 'Your face confirms that it is you who clocks in. It is used for nothing else.',
+      purpose:
+        'Your face confirms that it is you who clocks in. It is also compared once with your colleagues’, so that nobody enrolls for someone else.',
       stored:
         'The camera takes 3 photos and turns them into a template of numbers. The photos are discarded, and the template is stored encrypted.',
       rights:
@@ -82,26 +67,10 @@ export const face = defineTexts(
   {
     checkTitle: 'Conferência facial',
     enrollmentTitle: 'Cadastro do rosto',
-    starting: 'Ligando a câmera…',
-    checking: 'Conferindo…',
-    steps: {
-      lookAhead: 'Olhe de frente para a câmera',
-      turnHead: 'Vire bem a cabeça para um lado',
-      lookBack: 'Olhe de novo para a câmera',
-      closeEyes: 'Feche os olhos por um segundo',
-      openEyes: 'Abra os olhos',
-    },
-    turnProgress: 'Giro da cabeça',
-    hints: {
-      noFace: 'Coloque o rosto dentro do oval',
-      moreLight: 'Procure mais luz',
-      comeCloser: 'Chegue mais perto',
-      onePerson: 'Uma pessoa de cada vez',
-      holdStill: 'Mantenha o celular parado',
-    },
+    cannotTurn: 'Não consegue virar a cabeça? Use o QR code',
     unfinished: {
       title: 'A conferência não foi concluída',
-      text: 'Isso não conta como tentativa. Fique de frente para a luz e siga cada instrução.',
+      text: 'Isso não conta como tentativa. Fique de frente para a luz, espere cada seta e vire bem a cabeça para aquele lado. Se não consegue virar a cabeça, bata o ponto por QR code.',
     },
     broken: {
       title: 'Não foi possível fazer a conferência',
@@ -129,13 +98,14 @@ export const face = defineTexts(
       deniedTitle: 'O Batente precisa da câmera',
       why: 'A câmera confirma que é mesmo você e lê o QR code do local. Nenhuma foto é guardada.',
       phoneSteps: 'Permita o acesso nos ajustes.',
-      browserSteps: 'Clique no ícone ao lado da barra de endereço, permita a Câmera e tente de novo.',
+      browserSteps: 'Permita a câmera para este site nas configurações do navegador e tente de novo.',
       unavailableTitle: 'Nenhuma câmera encontrada',
       unavailable: 'Conecte uma câmera ou use um aparelho que tenha uma.',
     },
     consent: {
       title: 'Antes de começar',
-      purpose: 'Seu rosto confirma que é você quem bate o ponto. Ele não é usado para mais nada.',
+      purpose:
+        'Seu rosto confirma que é você quem bate o ponto. Ele também é comparado uma vez com o dos colegas, para que ninguém se cadastre no lugar de outra pessoa.',
       stored:
         'A câmera tira 3 fotos e as transforma em um modelo numérico. As fotos são descartadas, e o modelo fica guardado com criptografia.',
       rights:

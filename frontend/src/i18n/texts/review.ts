@@ -23,7 +23,8 @@ export const review = defineTexts(
       clock_suspect:
         'The device’s clock was wrong or had been changed. The server corrects the time of an online punch, but not of an offline one.',
       face_blocked: 'It was made by QR code while face clock-in was blocked after three mismatches.',
-      face_misses: 'The face check was passed only after turns to the wrong side.',
+      face_misses:
+        'Before this punch, the face check was answered to the wrong side, interrupted or left at least twice. People do that now and then; a recording does it most of the time.',
       face_abrupt: 'The head jumped between positions in the face check, as in a slide show.',
       badge_only: 'It was made with the badge alone, though the person has a face enrolled.',
       site_not_allowed: 'The QR code was of a site that is not one of this person’s.',
@@ -153,7 +154,8 @@ export const review = defineTexts(
       clock_suspect:
         'O relógio do aparelho estava errado ou foi alterado. O servidor corrige o horário de uma marcação online, mas não o de uma offline.',
       face_blocked: 'Foi feita por QR code enquanto o ponto por rosto estava bloqueado após três tentativas.',
-      face_misses: 'A prova de vida só foi concluída depois de giros para o lado errado.',
+      face_misses:
+        'Antes desta marcação, a prova de vida teve giro para o lado errado, foi interrompida ou abandonada pelo menos duas vezes. Com pessoas isso acontece de vez em quando; com uma gravação, na maioria das vezes.',
       face_abrupt:
         'A cabeça saltou de uma posição para outra na prova de vida, como numa sequência de fotos.',
       badge_only: 'Foi feita só com o crachá, embora a pessoa tenha biometria facial.',

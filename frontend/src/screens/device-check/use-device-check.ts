@@ -1,6 +1,6 @@
+import type { CameraHandle } from '@batente/camera';
 import { type RefCallback, useEffect, useRef, useState } from 'react';
 import { usePersonRuntime, useServices } from '../../runtime/contexts';
-import type { CameraHandle } from '../../services/services';
 import { CHECK_NAMES, type CheckName, type CheckTools, type Finding, runCheck } from './checks';
 
 /** These measure the processor or ask for a permission, so they take turns. The others run meanwhile. */

@@ -1,4 +1,5 @@
-import { type FaceVector, templateFrom } from '@batente/domain';
+import type { LiveFace } from '@batente/camera';
+import { templateFrom } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,14 @@ import { useEnrollFace, useWarmFaceEngine } from '../../hooks/faces';
 import { useMessages } from '../../hooks/messages';
 import { usePerson } from '../../hooks/people';
 import type { ScreenProps } from '../../navigation/screen';
-import { useAccount, useServices } from '../../runtime/contexts';
+import { useAccount, usePersonRuntime, useServices } from '../../runtime/contexts';
 import { FaceAttempts, type Setback } from './FaceAttempts';
 
 export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnrollment'>): ReactNode {
   const { t } = useTranslation('face');
   const { showToast, describe } = useMessages();
   const { faceEngine } = useServices();
+  const { faceGate } = usePersonRuntime();
   const enrollFace = useEnrollFace();
   const [consented, setConsented] = useState(false);
   useWarmFaceEngine(true);
@@ -26,8 +28,8 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
   const leave = (): void =>
     employeeId ? navigation.popTo('Employee', { id: employeeId }) : navigation.popTo('Clock');
 
-  async function enroll(vectors: FaceVector[]): Promise<Setback | undefined> {
-    const vector = templateFrom(vectors);
+  async function enroll({ faces, mirrored }: LiveFace): Promise<Setback | undefined> {
+    const vector = templateFrom(faces);
     if (!vector)
       return {
         icon: 'account-multiple-outline',
@@ -42,6 +44,7 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
     } catch (error) {
       return { icon: 'alert-circle-outline', title: t('enrollmentFailed'), text: describe(error) };
     }
+    if ((employeeId ?? self.id) === self.id) faceGate.store.setState({ mirrored });
     showToast(t('enrolled'));
     leave();
   }
@@ -49,7 +52,7 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
   if (consented) {
     return (
       <Page>
-        <FaceAttempts photosToEmbed="all" onLiveFace={enroll} />
+        <FaceAttempts start={{ misses: 0, mirrored: null }} onLiveFace={enroll} />
       </Page>
     );
   }

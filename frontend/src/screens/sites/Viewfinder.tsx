@@ -1,3 +1,4 @@
+import type { QrScannerProps } from '@batente/camera';
 import { errorText, type QrRefusal } from '@batente/domain';
 import { layout, Notice, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { Quiet } from '../../components/Quiet';
 import { useFaceReadiness } from '../../hooks/faces';
 import { useLanguage } from '../../i18n/formats';
 import { useServices } from '../../runtime/contexts';
-import type { QrScannerProps } from '../../services/services';
 
 const CORNERS = 'M14 28v-9q0-5 5-5h9M72 14h9q5 0 5 5v9M86 72v9q0 5-5 5h-9M28 86h-9q-5 0-5-5v-9';
 const ROOM_FOR_WORDS = 280;

@@ -1,14 +1,13 @@
+import { camera, QrScanner } from '@batente/camera';
 import { secureStore } from '@batente/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { createApi } from '../api';
 import type { Services } from '../services';
-import { camera } from './camera';
 import { files } from './files';
 import { locate } from './location';
 import { platformServices } from './platform';
-import { QrScanner } from './QrScanner';
 
 /** The real services of a phone or a browser, all but the engines. */
 export const deviceServices: Omit<Services, 'faceEngine' | 'ocrEngine'> = {

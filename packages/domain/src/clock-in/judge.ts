@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../catalogue.ts';
+import { FLAGGED_MISSES } from '../face/challenge.ts';
 import { MATCH_THRESHOLD } from '../face/match.ts';
 import { canClockIn, type Person } from '../people/contract.ts';
 import type { Site } from '../sites/contract.ts';
@@ -7,7 +8,6 @@ import { type DevicePunch, PUNCH_FLAGS, type PunchFlag } from './contract.ts';
 import { type Delivery, timeOfPunch, type TimeSpan, wasMadeDuring } from './punch-time.ts';
 
 const IMPRECISE_ACCURACY_M = 100;
-const DOUBTFUL_MISSES = 2;
 
 /** The punch's proof was good, and only the standing of its owner or device was not. */
 const ACCEPTABLE_REFUSALS: string[] = [
@@ -93,7 +93,7 @@ export function judgePunch(punch: DevicePunch, context: PunchContext, scan?: Sca
     mock_location: punch.mockLocation === true,
     clock_suspect: isClockSuspect,
     face_blocked: wasMadeDuring(context.blocks, punch, context),
-    face_misses: (punch.faceCheck?.misses ?? 0) >= DOUBTFUL_MISSES,
+    face_misses: (punch.faceCheck?.misses ?? 0) >= FLAGGED_MISSES,
     face_abrupt: punch.faceCheck?.abruptTurns === true,
     badge_only: false,
     site_not_allowed: scan !== undefined && !context.allowedSites.some(({ id }) => id === scan.site.id),

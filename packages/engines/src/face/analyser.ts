@@ -2,7 +2,7 @@ import type { FaceVector, FrameMeasures } from '@batente/domain';
 import { embedFace } from './embed.ts';
 import { findFace, rivalOf } from './find.ts';
 import type { Region } from './geometry.ts';
-import { measureFace, measureLight } from './measure.ts';
+import { measureEyes, measureLight, measurePose } from './measure.ts';
 import { loadModels, type LocateFaceFile, type Models } from './models.ts';
 
 export interface Observation extends FrameMeasures {
@@ -13,8 +13,12 @@ export interface Observation extends FrameMeasures {
 /** The part of the engine that runs in the host. It remembers no frame, so a new one can take over at any call. */
 export interface FaceAnalyser {
   load(): Promise<void>;
-  /** `rival` is 0 unless `lookAround` is set, which doubles the time taken. */
-  observe(uri: string, lastRegion: Region | null, lookAround: boolean): Promise<Observation>;
+  /** `rival` and `openness` are 0 unless they are wanted, since each takes about as long as all the rest. */
+  observe(
+    uri: string,
+    lastRegion: Region | null,
+    wanted: { rivals: boolean; eyes: boolean },
+  ): Promise<Observation>;
   embed(uri: string, region: Region | null): Promise<FaceVector | null>;
 }
 
@@ -37,13 +41,16 @@ export function createFaceAnalyser(locate: LocateFaceFile): FaceAnalyser {
 
   return {
     load: async () => void (await loaded()),
-    observe: (uri, lastRegion, lookAround) =>
+    observe: (uri, lastRegion, wanted) =>
       study(uri, (models, photo) => {
         const face = findFace(models, photo, lastRegion);
         return {
-          face: face && measureFace(models, photo, face),
+          face: face && {
+            ...measurePose(photo, face),
+            openness: wanted.eyes ? measureEyes(models, photo, face) : 0,
+          },
           region: face && face.region,
-          rival: face && lookAround ? rivalOf(models, photo, face) : 0,
+          rival: face && wanted.rivals ? rivalOf(models, photo, face) : 0,
           light: measureLight(photo),
         };
       }),

@@ -30,7 +30,14 @@ function opennessOf(
   return mean(EYELID_PAIRS.map(span)) / span(EYE_CORNERS);
 }
 
-export function measureFace(models: Models, photo: ImageBitmap, { at, region }: Face): FaceMeasures {
+/** The model knows one eye, and sees the other in a mirror. */
+export const measureEyes = (models: Models, photo: ImageBitmap, { at }: Face): number =>
+  mean([
+    opennessOf(models, photo, [at('leftEyeOuter'), at('leftEyeInner')], false),
+    opennessOf(models, photo, [at('rightEyeInner'), at('rightEyeOuter')], true),
+  ]);
+
+export function measurePose(photo: ImageBitmap, { at, region }: Face): Omit<FaceMeasures, 'openness'> {
   const eyes = centreOf([at('leftEyeOuter'), at('rightEyeOuter')]);
   const across = minus(at('rightEyeOuter'), at('leftEyeOuter'));
   const down = minus(centreOf([at('mouthLeft'), at('mouthRight')]), eyes);
@@ -43,11 +50,6 @@ export function measureFace(models: Models, photo: ImageBitmap, { at, region }: 
     // Along the face's own axes, which slant with a flat photo however it is held.
     yaw: cross(minus(at('noseTip'), eyes), down) / area,
     aspect: area / (across.x ** 2 + across.y ** 2),
-    // The model knows one eye, and sees the other in a mirror.
-    openness: mean([
-      opennessOf(models, photo, [at('leftEyeOuter'), at('leftEyeInner')], false),
-      opennessOf(models, photo, [at('rightEyeInner'), at('rightEyeOuter')], true),
-    ]),
   };
 }
 

@@ -1,13 +1,9 @@
+import type { Photo } from '@batente/engines';
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import type { Photo } from '../engines';
 
 const FRAME_SHORT_SIDE = 480;
-
-export async function hasCamera(): Promise<boolean> {
-  return true;
-}
 
 /** The smallest still that is large enough, since a full-size one takes a cheap phone about a second. */
 export async function quickestPictureSize(camera: CameraView): Promise<string | undefined> {

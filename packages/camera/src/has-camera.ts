@@ -1,0 +1,1 @@
+export const hasCamera = async (): Promise<boolean> => true;
