@@ -10,6 +10,7 @@ import type { OutgoingFile } from '../files.ts';
 import { authorize } from './authorize.ts';
 import { fileReceiver, sendFile } from './files.ts';
 import { schemaOf, serveOpenApi } from './openapi.ts';
+import { withTransferLimit } from './transfers.ts';
 
 function serveRoute(http: FastifyInstance, context: Context, name: RouteName): void {
   const route: Route = routes[name];
@@ -27,9 +28,10 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
       if (!route.body && !Number(request.headers['content-length'])) delete request.headers['content-type'];
     },
     async handler(request, reply) {
-      const { params, query } = request;
+      const { params, query, ip } = request;
       const body = route.body === 'file' ? fileReceiver(request) : request.body;
-      const answer = await handle({ context, actor: request.getDecorator('actor'), params, query, body });
+      const call = { context, actor: request.getDecorator('actor'), ip, params, query, body };
+      const answer = await withTransferLimit(route, reply, () => handle(call));
       if (route.response === 'file') return sendFile(reply, answer as OutgoingFile);
       return route.response ? reply.code(route.status ?? 200).send(answer) : reply.code(204).send();
     },

@@ -31,6 +31,8 @@ export type Controller<T extends Routes> = {
   [Name in keyof T]: (request: {
     context: Context;
     actor: CallerFor<T[Name]['access']>;
+    /** The caller's address, as a trusted proxy reports it. */
+    ip: string;
     params: Parsed<T[Name], 'params'>;
     query: Parsed<T[Name], 'query'>;
     body: Parsed<T[Name], 'body'>;
