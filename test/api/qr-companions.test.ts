@@ -89,7 +89,7 @@ test('deleting a site ends its companions and its pairing codes', async () => {
   const { code } = await offerAt(company);
   await hr.api.deleteSite({ params: { id: site.id } });
 
-  await expect(companion.nextCode()).rejects.toMatchObject(REVOKED);
+  await expect(companion.nextCode()).rejects.toMatchObject({ status: 401, code: 'companion_site_deleted' });
   await expect(pairWith(code)).rejects.toMatchObject(WRONG_CODE);
   await expect(offerAt(company)).rejects.toMatchObject({ status: 404 });
   expect((await hr.api.listCompanions({})).items).toMatchObject([{ id: elsewhere.id }]);

@@ -9,6 +9,7 @@ import { controllers } from '../controllers/index.ts';
 import type { OutgoingFile } from '../files.ts';
 import { authorize } from './authorize.ts';
 import { fileReceiver, sendFile } from './files.ts';
+import { handleOnce } from './idempotency.ts';
 import { schemaOf, serveOpenApi } from './openapi.ts';
 import { withTransferLimit } from './transfers.ts';
 

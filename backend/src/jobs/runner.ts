@@ -7,6 +7,7 @@ import { causeOf, logFailure } from '../logging.ts';
 import { dayJobs } from './days.ts';
 import { documentJobs } from './documents.ts';
 import { employmentJobs } from './employment.ts';
+import { idempotencyJobs } from './idempotency.ts';
 import type { Jobs } from './job.ts';
 import { legalFileJobs } from './legal-files.ts';
 import { hurryMail, mailJobs } from './mail.ts';
@@ -21,7 +22,7 @@ const jobs: Jobs = {
   ...employmentJobs,
   ...uploadJobs,
   ...documentJobs,
-  ...legalFileJobs,
+  ...legalFileJobs, ...idempotencyJobs,
 };
 
 /** Works the queue until told to stop, or until the queue gives up because a connection broke under it. */

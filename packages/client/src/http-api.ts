@@ -45,7 +45,15 @@ function refusalIn({ data, status }: AxiosResponse): ApiError {
 export function createHttpApi(serverUrl: string, currentToken: () => string | null): Api {
   const http = axios.create({ baseURL: `${serverUrl}/api`, validateStatus: null });
 
-  async function exchange({ route, params, query, body, signal, onProgress }: Call): Promise<AxiosResponse> {
+  async function exchange({
+    route,
+    params,
+    query,
+    body,
+    signal,
+    onProgress,
+    idempotencyKey,
+  }: Call): Promise<AxiosResponse> {
     const token = currentToken();
     const call = new AbortController();
     signal?.addEventListener('abort', () => call.abort());
@@ -68,6 +76,7 @@ export function createHttpApi(serverUrl: string, currentToken: () => string | nu
         timeout: route.body === 'file' || route.response === 'file' ? 0 : TIMEOUT_MS,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
+          ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
           ...(route.body === 'file' && { 'content-type': 'multipart/form-data' }),
         },
         ...(route.body === 'file'

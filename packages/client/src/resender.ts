@@ -1,7 +1,7 @@
-import { ApiError, type CallOptions } from '@batente/domain';
+import { ApiError, type CallOptions, type ErrorCode } from '@batente/domain';
 
 /** After these the person has been told about their earlier send, and the next one is meant as a new write. */
-const ENDS_A_KEY = ['earlier_send_saved', 'earlier_send_unconfirmed'];
+const ENDS_A_KEY: ErrorCode[] = ['earlier_send_saved', 'earlier_send_unconfirmed'];
 
 /** `subject` tells apart the writes of one sender, such as the rows of a list that share a button. */
 export type Resender = <Answer>(

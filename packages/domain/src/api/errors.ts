@@ -68,6 +68,21 @@ export const commonErrors = defineErrors({
     en: 'This record was changed while you were editing it. Nothing was saved.',
     pt: 'Este registro foi alterado enquanto você o editava. Nada foi salvo.',
   },
+  earlier_send_saved: {
+    status: 409,
+    en: 'Your earlier try did arrive and was saved, without what you changed since. Check it before sending again.',
+    pt: 'Sua tentativa anterior chegou e foi salva, sem o que você alterou depois. Confira antes de enviar de novo.',
+  },
+  earlier_send_running: {
+    status: 409,
+    en: 'Your earlier try is still being saved. Try again in a moment.',
+    pt: 'Sua tentativa anterior ainda está sendo salva. Tente de novo em instantes.',
+  },
+  earlier_send_unconfirmed: {
+    status: 409,
+    en: 'Your earlier try may have been saved. Check before sending again.',
+    pt: 'Sua tentativa anterior pode ter sido salva. Confira antes de enviar de novo.',
+  },
   too_large: { status: 413, en: 'The request is too large.', pt: 'O envio é grande demais.' },
   server_error: {
     status: 500,

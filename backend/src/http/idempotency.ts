@@ -1,0 +1,25 @@
+import { ApiError, type Route } from '@batente/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context.ts';
+import { answerOnce } from '../services/idempotency.ts';
+
+/** Long enough not to be guessed, since on a public route the key is all that tells senders apart. */
+const KEY = /^[\w-]{16,128}$/;
+
+/** Runs a route's handler. A write that comes again with the same Idempotency-Key gets its first answer instead. */
+export async function handleOnce(
+  context: Context,
+  { method, path, body, response }: Route,
+  request: FastifyRequest,
+  handle: () => unknown,
+): Promise<unknown> {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined || method === 'GET' || body === 'file' || response === 'file') return handle();
+  if (typeof key !== 'string' || !KEY.test(key))
+    throw new ApiError('invalid_request', { 'idempotency-key': 'invalid' });
+
+  const caller = request.getDecorator<{ id?: string; sub?: string; companionId?: string } | null>('actor');
+  const scope = [method, path, caller?.companionId ?? caller?.sub ?? caller?.id].join(' ');
+  const input = [request.params, request.query, request.body];
+  return answerOnce(context, { key, scope, input }, async () => handle());
+}
