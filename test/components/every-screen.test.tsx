@@ -4,11 +4,11 @@ import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { ApiError, type Call, createApi, routeUrl } from '@batente/domain';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { namespaces } from '../../frontend/src/i18n/namespaces';
 import { screens } from '../../frontend/src/navigation/screens';
 import { createFakeSecrets } from '../fakes/storage.ts';
-import { startPhone } from './phone';
+import { fakeFiles, installedStorage, startPhone } from './phone';
 
 const { crashed, loadFailed, loading, offline } = namespaces.common.en;
 
@@ -91,4 +91,21 @@ test.each(Object.entries(screens))('%s draws the demo company', async (_name, { 
 test('a list draws its rows', async () => {
   await visit(tour.visits.find(({ path }) => path === 'receipts')!);
   expect(screen.queryAllByText(/NSR \d+/)).not.toHaveLength(0);
+});
+
+test('a photo that was taken while the system closed the app returns to its form', async () => {
+  const stop = tour.visits.find(({ path }) => path.startsWith('my-documents/'))!;
+  const storage = installedStorage();
+  await visit(stop, { storage, files: { ...fakeFiles, pick: () => new Promise(() => undefined) } });
+  await fireEventAsync.press(screen.getByRole('button', { name: namespaces.uploads.en.sources.camera }));
+  await screen.unmountAsync();
+
+  const photo = {
+    uri: 'file:///cache/ImagePicker/1.jpg',
+    name: 'cnh.jpg',
+    mimeType: 'image/jpeg',
+    size: 900,
+  };
+  await visit({ ...stop, path: '' }, { storage, files: { ...fakeFiles, recoverPhoto: async () => photo } });
+  expect(await screen.findAllByText(/cnh\.jpg/)).not.toHaveLength(0);
 });

@@ -62,6 +62,7 @@ export async function screenTour(server: TestServer) {
         `my-documents/${ownDocument.id}`,
         'profile',
         'settings',
+        'settings/device',
       ],
     },
     candidate: {

@@ -12,7 +12,15 @@ import { ocrEngine } from './standins/ocr-engine';
 import { QrScanner } from './standins/QrScanner';
 
 const realServices: Services = { ...deviceServices, ...createEngines() };
-const standInServices: Services = { ...deviceServices, camera, QrScanner, locate, faceEngine, ocrEngine };
+const standInServices: Services = {
+  ...deviceServices,
+  camera,
+  QrScanner,
+  locate,
+  faceEngine,
+  ocrEngine,
+  askForLastingStorage: async () => true,
+};
 
 export function DevApp(): ReactNode {
   const real = useScene((scene) => scene.real);

@@ -18,7 +18,7 @@ import { HOME_SCREENS, useOpenScreens } from './open-screens';
 import { takeOpeningAddress } from './opening-address';
 import type { ScreenName } from './screen';
 import { type ScreenParams, screens } from './screens';
-import { useBackToHome } from './use-phone-navigation';
+import { useBackToHome, useResumeInterruptedPick } from './use-phone-navigation';
 
 type DrawerParams = { Main: NavigatorScreenParams<ScreenParams> };
 
@@ -64,6 +64,7 @@ export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): Re
   return (
     <NavigationContainer
       ref={container}
+      onReady={useResumeInterruptedPick(container)}
       theme={useNavigationTheme()}
       linking={linking}
       initialState={firstScreen ? undefined : openingState}

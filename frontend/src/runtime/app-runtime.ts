@@ -6,10 +6,12 @@ import { createI18n } from '../i18n';
 import type { Services } from '../services/services';
 import { carryOn } from '../services/storage';
 import { type DeviceClock, loadDeviceClock } from '../stores/device-clock';
+import { forgetTemplate } from '../stores/face-template';
 import type { HandIn } from '../stores/hand-in';
+import { type InterruptedPick, recoverInterruptedPick } from '../stores/interrupted-pick';
 import { createMessagesStore, type MessagesState } from '../stores/messages';
 import { loadPreferences, type Preferences } from '../stores/preferences';
-import { createSessionStore, type SessionStore } from '../stores/session';
+import { createSessionStore, forgetToken, type SessionStore } from '../stores/session';
 import { startHandIn } from './hand-in-loop';
 
 /** What lives for as long as the app is open, whoever is signed in. */
@@ -20,6 +22,7 @@ export interface AppRuntime {
   messages: StoreApi<MessagesState>;
   clock: DeviceClock;
   handIn: HandIn;
+  interruptedPick: InterruptedPick;
   deviceId: string;
   i18n: I18n;
 }
@@ -29,22 +32,25 @@ export function describeError(error: unknown, language: Language): string {
 }
 
 /** A name for this installation, by which HR can tell that two people use one phone. */
-async function loadDeviceId({ storage, collector, newId }: Services): Promise<string> {
-  const stored = await storage.getItem('device-id').catch(carryOn);
+async function loadDeviceId({ storage, secrets, collector, newId }: Services): Promise<string> {
+  const stored = await storage.getItem('device-id').catch(() => undefined);
   if (stored) return stored;
+  // An iPhone's keychain outlives the app, so a new install may find the last one's secrets. A failed read is not one.
+  if (stored === null) await Promise.all([forgetToken(secrets), forgetTemplate(secrets)]);
   const deviceId = `${collector}-${newId().slice(0, 13)}`;
-  await storage.setItem('device-id', deviceId).catch(carryOn);
+  if (stored === null) await storage.setItem('device-id', deviceId).catch(carryOn);
   return deviceId;
 }
 
 export async function startApp(services: Services): Promise<AppRuntime> {
   const session = createSessionStore(services.secrets);
-  const [deviceId, preferences, clock] = await Promise.all([
+  const [deviceId, preferences, clock, interruptedPick] = await Promise.all([
     loadDeviceId(services),
     loadPreferences(services.storage),
     loadDeviceClock(services.storage),
-    session.getState().restore(),
+    recoverInterruptedPick(services),
   ]);
+  await session.getState().restore();
 
   const languageOf = ({ language }: Preferences): Language =>
     language === 'system' ? deviceLanguage() : language;
@@ -52,5 +58,15 @@ export async function startApp(services: Services): Promise<AppRuntime> {
   preferences.subscribe((state) => void i18n.changeLanguage(languageOf(state)));
 
   const handIn = startHandIn(services, session);
-  return { services, session, preferences, messages: createMessagesStore(), clock, handIn, deviceId, i18n };
+  return {
+    services,
+    session,
+    preferences,
+    messages: createMessagesStore(),
+    clock,
+    handIn,
+    interruptedPick,
+    deviceId,
+    i18n,
+  };
 }

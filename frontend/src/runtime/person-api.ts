@@ -1,14 +1,13 @@
 import { type Api, ApiError, type CallOptions } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { carryOn } from '../services/storage';
-import { forgetTemplate } from '../stores/face-template';
 import type { AppRuntime } from './app-runtime';
 
 export interface Connection {
   /** Whether the server answered last time, or the device has since said that the network is gone. */
   online: boolean;
-  /** Neither closes the app, so that the person can still see the punches that are on the device. */
-  lockedOut: 'session_expired' | 'person_inactive' | null;
+  /** This does not close the app, so that the person can still clock in. */
+  sessionExpired: boolean;
 }
 
 /** The API with one person's token. It follows what each answer says about the connection and the sign-in. */
@@ -16,20 +15,20 @@ export function createPersonApi(
   { services, session, handIn }: AppRuntime,
   personId: string,
 ): { api: Api; connection: StoreApi<Connection> } {
-  const connection = createStore<Connection>(() => ({ online: true, lockedOut: null }));
+  const connection = createStore<Connection>(() => ({ online: true, sessionExpired: false }));
   // A late retry must never go out with the token of whoever signed in next.
   const ownToken = (): string | null =>
     session.getState().claims?.sub === personId ? session.getState().token : null;
 
   function noteRefusal({ code }: ApiError, token: string): void {
     connection.setState({ online: code !== 'unreachable' });
-    if (code === 'signed_out') {
+    if (code === 'signed_out' || code === 'person_inactive') {
       // The server now takes this token for nothing but handing in the queue.
       void handIn.keepToken(personId, token).catch(carryOn);
+      if (code === 'person_inactive') session.setState({ wasDeactivated: true });
       void session.getState().signOut();
     }
-    if (code === 'person_inactive') void forgetTemplate(services.secrets);
-    if (code === 'session_expired' || code === 'person_inactive') connection.setState({ lockedOut: code });
+    if (code === 'session_expired') connection.setState({ sessionExpired: true });
   }
 
   const methods = Object.entries(services.createApi(ownToken)).map(([name, call]) => [
@@ -37,7 +36,7 @@ export function createPersonApi(
     async (input: never, options?: CallOptions) => {
       try {
         const answer = await call(input, options);
-        connection.setState({ online: true, ...(name === 'getAccount' && { lockedOut: null }) });
+        connection.setState({ online: true, ...(name === 'getAccount' && { sessionExpired: false }) });
         return answer;
       } catch (error) {
         const token = ownToken();

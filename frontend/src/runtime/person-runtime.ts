@@ -4,13 +4,13 @@ import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand/vanilla';
 import { carryOn } from '../services/storage';
 import { type FaceGateKeeper, loadFaceGate } from '../stores/face-gate';
-import { forgetTemplate } from '../stores/face-template';
 import { loadProfileDraft, type ProfileDraft } from '../stores/profile-draft';
 import { createPunchQueue, type PunchQueue } from '../stores/punch-queue';
 import { createPunchStorage, type QueueEntry } from '../stores/punch-storage';
 import { forgetReads, keepReads, restoreReads } from '../stores/read-cache';
 import { createSyncLoop } from '../stores/sync-loop';
 import { type AppRuntime, describeError } from './app-runtime';
+import { eraseOnLostRights, eraseSession } from './erasure';
 import { type Connection, createPersonApi } from './person-api';
 
 /** What lives from one person's sign-in to their sign-out. Nothing in it is shared with the next person. */
@@ -35,7 +35,7 @@ async function renewAgedToken({ session, clock }: AppRuntime, api: Api): Promise
 
 export async function startPerson(app: AppRuntime, personId: string): Promise<PersonRuntime> {
   const { services, session, messages, clock, i18n } = app;
-  const { storage, secrets } = services;
+  const { storage } = services;
   const { api, connection } = createPersonApi(app, personId);
 
   // Calls go out whatever the device says about its network, because what it says can stick.
@@ -101,6 +101,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     loop.stop,
     () => foreground.remove(),
     keepReads(storage, queries, personId),
+    eraseOnLostRights(services, queries, connection),
     () => queries.clear(),
     connection.subscribe((now, before) => {
       if (now.online === before.online) return;
@@ -111,10 +112,10 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
       if (!connected) connection.setState({ online: false });
       loop.runNow();
     }),
-    session.subscribe(({ claims }) => {
+    session.subscribe(({ claims, wasDeactivated }) => {
       if (claims?.sub === personId) return;
       stop();
-      void Promise.all([forgetReads(storage), forgetTemplate(secrets)]);
+      void eraseSession(services, personId, wasDeactivated);
     }),
   ];
   const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());

@@ -22,7 +22,7 @@ export const clock = defineTexts(
       phone:
         'Your company needs a location with each punch. Turn on location, and allow it for Batente in the settings.',
       browser:
-        'Your company needs a location with each punch. Click the icon beside the address bar, allow Location, and try again.',
+        'Your company needs a location with each punch. Allow Location for Batente in the settings of the browser or the device, and try again.',
     },
     noFix: {
       title: 'Your location was not found in time',
@@ -110,7 +110,7 @@ export const clock = defineTexts(
       phone:
         'Sua empresa exige a localização em cada marcação. Ative a localização e permita o acesso do Batente nos ajustes.',
       browser:
-        'Sua empresa exige a localização em cada marcação. Clique no ícone ao lado da barra de endereço, permita a Localização e tente de novo.',
+        'Sua empresa exige a localização em cada marcação. Permita a Localização para o Batente nos ajustes do navegador ou do aparelho e tente de novo.',
     },
     noFix: {
       title: 'Sua localização não foi encontrada a tempo',

@@ -1,7 +1,8 @@
-import { codeAnswer, codeRequest, type CompanyChoice } from '@batente/domain';
-import { Button, WelcomeLayout } from '@batente/ui';
+import { codeAnswer, codeRequest, type CompanyChoice, errorText } from '@batente/domain';
+import { Button, Notice, WelcomeLayout } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { ChoiceField, TextField } from '../../components/forms/fields';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useForm } from '../../components/forms/use-form';
@@ -9,6 +10,8 @@ import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useSignIn } from '../../hooks/account';
 import { useMessages } from '../../hooks/messages';
+import { useLanguage } from '../../i18n/formats';
+import { useAppRuntime } from '../../runtime/contexts';
 import { LeftPunches } from '../clock/LeftPunches';
 
 function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
@@ -78,6 +81,12 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): vo
   );
 }
 
+function DeactivationNotice(): ReactNode {
+  const language = useLanguage();
+  const wasDeactivated = useStore(useAppRuntime().session, (session) => session.wasDeactivated);
+  return wasDeactivated && <Notice tone="warning">{errorText('person_inactive', language)}</Notice>;
+}
+
 export function SignInScreen({ invitedEmail = '' }: { invitedEmail?: string }): ReactNode {
   const { t } = useTranslation('account');
   const [{ email, codeSent }, setStep] = useState({ email: invitedEmail, codeSent: false });
@@ -87,6 +96,7 @@ export function SignInScreen({ invitedEmail = '' }: { invitedEmail?: string }): 
       icon={codeSent ? 'email-check-outline' : 'clock-check-outline'}
       title={t('signIn')}
     >
+      <DeactivationNotice />
       {codeSent ? (
         <CodeStep email={email} onChangeEmail={() => setStep({ email, codeSent: false })} />
       ) : (

@@ -19,7 +19,7 @@ export function SiteStatus({
   const { tones } = useTheme();
   const formats = useFormats();
   const { allowNoLocation } = useAccount().company;
-  const { openSettings } = useServices();
+  const { askForLocation } = useServices();
   const fix = whereabouts?.status === 'found' ? whereabouts.fix : null;
   const placement = fix && placeAmong(sites, fix);
   const site = placement?.site ?? sites[0];
@@ -42,7 +42,7 @@ export function SiteStatus({
           tone="warning"
           icon="map-marker-question-outline"
           title={t('approximate.title')}
-          action={openSettings && { label: t('openSettings'), onPress: openSettings }}
+          action={askForLocation && { label: t('openSettings'), onPress: askForLocation }}
         >
           {t('approximate.text', { accuracy: formats.distance(fix.accuracyM) })}
         </Notice>

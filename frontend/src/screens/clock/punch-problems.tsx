@@ -27,15 +27,15 @@ export function useRefusalText(): (error: string) => string {
 /** How to turn location on, for a company that takes no punch without it. */
 export function LocationNotice(): ReactNode {
   const { t } = useTranslation('clock');
-  const { openSettings } = useServices();
+  const { askForLocation } = useServices();
   return (
     <Notice
       tone="error"
       icon="map-marker-off-outline"
       title={t('needsLocation.title')}
-      action={openSettings && { label: t('openSettings'), onPress: openSettings }}
+      action={askForLocation && { label: t('openSettings'), onPress: askForLocation }}
     >
-      {t(openSettings ? 'needsLocation.phone' : 'needsLocation.browser')}
+      {t(askForLocation ? 'needsLocation.phone' : 'needsLocation.browser')}
     </Notice>
   );
 }

@@ -17,7 +17,7 @@ import { Fieldset } from '../../components/layouts/Fieldset';
 import { UploadPicker } from '../../components/uploads/UploadPicker';
 import { useCreateJustification } from '../../hooks/justifications';
 import { useMessages } from '../../hooks/messages';
-import { useUploadTray } from '../../hooks/uploads';
+import { useHasRecoveredPhoto, useUploadTray } from '../../hooks/uploads';
 import { useAccount } from '../../runtime/contexts';
 
 function JustifyForm({
@@ -86,7 +86,8 @@ export function Justify({ day }: { day: DayRecord }): ReactNode {
   const { t } = useTranslation('justifications');
   const isOwn = useAccount().person.id === day.personId;
   const amiss = day.status === 'absent' || day.status === 'late' || endedIncomplete(day);
-  const [open, setOpen] = useState(isOwn && amiss && day.justifications.length === 0);
+  const hasPhoto = useHasRecoveredPhoto();
+  const [open, setOpen] = useState(hasPhoto || (isOwn && amiss && day.justifications.length === 0));
   const draft = useFormDraft(`justification:${day.personId}:${day.date}`);
 
   if (!draft) return null;

@@ -1,0 +1,69 @@
+import { type Account, ApiError } from '@batente/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Services } from '../services/services';
+import { forgetTemplate } from '../stores/face-template';
+import { forgetDrafts } from '../stores/form-drafts';
+import { forgetProfileDraft } from '../stores/profile-draft';
+import { forgetReads, isNeededToClockIn } from '../stores/read-cache';
+import type { Connection } from './person-api';
+
+/** At the end of a session. Unsent punches stay, and so do unsent profile changes of someone who can come back. */
+export async function eraseSession(
+  { storage, secrets, files }: Services,
+  personId: string,
+  wasDeactivated: boolean,
+): Promise<void> {
+  files.eraseCopies();
+  await Promise.all([
+    forgetReads(storage),
+    forgetTemplate(secrets),
+    forgetDrafts(storage),
+    wasDeactivated && forgetProfileDraft(storage, personId),
+  ]);
+}
+
+const hasLostRights = (before: Account, now: Account): boolean =>
+  now.person.role !== 'hr' && (before.person.role === 'hr' || (before.supervises && !now.supervises));
+
+/** Erases what the person was once shown and may no longer see. Returns how to stop. */
+export function eraseOnLostRights(
+  { files }: Services,
+  queries: QueryClient,
+  connection: StoreApi<Connection>,
+): () => void {
+  function eraseAllButClockIn(): void {
+    files.eraseCopies();
+    // A reset would bring back the answers that were restored from the device.
+    for (const query of queries.getQueryCache().getAll())
+      if (!isNeededToClockIn(query.queryKey)) query.setState({ data: undefined, status: 'pending' });
+    void queries.refetchQueries({
+      type: 'active',
+      predicate: ({ queryKey }) => !isNeededToClockIn(queryKey),
+    });
+  }
+
+  const currentAccount = (): Account | undefined => queries.getQueryData(['getAccount']);
+  let account = currentAccount();
+  const stops = [
+    queries.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated') return;
+      const { action, query } = event;
+      if (
+        action.type === 'error' &&
+        action.error instanceof ApiError &&
+        [403, 404].includes(action.error.status)
+      )
+        query.setState({ data: undefined });
+
+      const before = account;
+      account = currentAccount();
+      if (before && account && hasLostRights(before, account)) eraseAllButClockIn();
+    }),
+    // The server says no more about an expired sign-in, whose owner may have been dismissed since.
+    connection.subscribe(
+      (now, before) => now.sessionExpired && !before.sessionExpired && eraseAllButClockIn(),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

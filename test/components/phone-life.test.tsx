@@ -1,0 +1,78 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { createI18n } from '../../frontend/src/i18n';
+import { createFakeServer } from '../fakes/api.ts';
+import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
+import { ENGLISH, fakeFiles, startPhone } from './phone';
+
+function keychainOfEarlierInstall() {
+  const server = createFakeServer();
+  return createFakeSecrets({ token: server.tokenOf(server.employee), 'face-template': '{}' });
+}
+
+test('a new install erases the token and the template that the keychain kept', async () => {
+  const secrets = keychainOfEarlierInstall();
+  const server = await startPhone(null, { secrets, storage: createFakeStorage(ENGLISH) });
+  server.line.state = 'down';
+  await screen.findByLabelText('E-mail');
+  expect([...secrets.items.keys()]).toEqual([]);
+});
+
+test('storage that cannot be read is not taken for a new install', async () => {
+  const secrets = keychainOfEarlierInstall();
+  const storage = createFakeStorage();
+  storage.faults.failingReads = 100;
+  const server = createFakeServer();
+  server.line.state = 'down';
+  await startPhone(null, { secrets, storage, createApi: server.connect });
+  await screen.findByText('This could not be loaded');
+  expect([...secrets.items.keys()]).toEqual(['token', 'face-template']);
+});
+
+test('copies of files are erased at the start and at sign-out', async () => {
+  const eraseCopies = jest.fn();
+  await startPhone('employee', { path: 'settings', files: { ...fakeFiles, eraseCopies } });
+  const signOut = await screen.findByRole('button', { name: 'Sign out' });
+  expect(eraseCopies).toHaveBeenCalledTimes(1);
+  await fireEventAsync.press(signOut);
+  await waitFor(() => expect(eraseCopies).toHaveBeenCalledTimes(2));
+});
+
+test("a punch uses Clock's position while the next one is slow", async () => {
+  const locate = jest.fn(() => new Promise<never>(() => undefined));
+  locate.mockResolvedValueOnce({
+    status: 'found',
+    fix: { lat: -23.5617, lng: -46.6556, accuracyM: 9 },
+    mocked: false,
+  } as never);
+  const server = await startPhone('employee', { locate });
+  await screen.findByText(/You are at Matriz/);
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Clock', disabled: false }));
+  await waitFor(() => expect(server.punches).toHaveLength(1));
+  expect(server.punches[0]).toMatchObject({ accuracyM: 9, flags: [] });
+});
+
+if (Platform.OS === 'android') {
+  test('Back goes up to the home screen before it leaves the app', async () => {
+    const handlers = new Set<() => unknown>();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
+      handlers.add(handler);
+      return { remove: () => void handlers.delete(handler) };
+    });
+    const staysInApp = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+
+    await startPhone('hr', { path: 'settings/company' });
+    await screen.findByRole('heading', { name: 'Edit company' });
+    for (const name of ['Settings', 'Dashboard']) {
+      expect(await staysInApp()).toBe(true);
+      await screen.findByRole('heading', { name });
+    }
+    expect(await staysInApp()).toBe(false);
+  });
+}
+
+test('a count of zero is plural in Portuguese, whatever plural rules the device has', async () => {
+  const i18n = await createI18n('pt');
+  expect(i18n.t('device:troubles', { count: 0 })).toBe('0 itens precisam de atenção.');
+});
