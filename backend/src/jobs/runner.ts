@@ -22,7 +22,8 @@ const jobs: Jobs = {
   ...employmentJobs,
   ...uploadJobs,
   ...documentJobs,
-  ...legalFileJobs, ...idempotencyJobs,
+  ...legalFileJobs,
+  ...idempotencyJobs,
 };
 
 /** Works the queue until told to stop, or until the queue gives up because a connection broke under it. */
