@@ -32,7 +32,9 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
       const { params, query, ip } = request;
       const body = route.body === 'file' ? fileReceiver(request) : request.body;
       const call = { context, actor: request.getDecorator('actor'), ip, params, query, body };
-      const answer = await withTransferLimit(route, reply, () => handle(call));
+      const answer = await withTransferLimit(route, reply, () =>
+        handleOnce(context, route, request, () => handle(call)),
+      );
       if (route.response === 'file') return sendFile(reply, answer as OutgoingFile);
       return route.response ? reply.code(route.status ?? 200).send(answer) : reply.code(204).send();
     },

@@ -10,6 +10,7 @@ import {
 } from '@batente/domain';
 import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
 import { parse as parseContentDisposition } from 'content-disposition';
+import { retryWhileBusy } from './retry';
 
 const TIMEOUT_MS = 20_000;
 
@@ -91,10 +92,12 @@ export function createHttpApi(serverUrl: string, currentToken: () => string | nu
     }
   }
 
-  return createApi(async (call) => {
+  async function send(call: Call): Promise<unknown> {
     const response = await exchange(call);
     if (response.status >= 300 || (typeof response.data === 'string' && response.status !== 204))
       throw refusalIn(response);
     return call.route.response === 'file' ? fileIn(response) : call.route.response && response.data;
-  });
+  }
+
+  return createApi((call) => retryWhileBusy(() => send(call), call.signal));
 }
