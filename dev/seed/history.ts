@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import {
   addDays,
-  type ComputedDay,
+  type TimesheetDay,
   type DevicePunch,
   formatDate,
   MAX_PUNCHES_PER_SYNC,
@@ -14,7 +14,7 @@ import type { Actor, Context } from '../../backend/src/context.ts';
 import { updatePerson } from '../../backend/src/repositories/people.ts';
 import { orNotFound, todayAt } from '../../backend/src/services/access.ts';
 import { describePerson } from '../../backend/src/services/people/read.ts';
-import { streamCompanyDays } from '../../backend/src/services/days/load.ts';
+import { readTimesheet, wholeCompany } from '../../backend/src/services/timesheet/read.ts';
 import { timeAt } from '../../backend/src/services/days/time-at.ts';
 import { addHoliday } from '../../backend/src/services/holidays.ts';
 import { decideJustification } from '../../backend/src/services/justifications/decide.ts';
@@ -30,7 +30,7 @@ const HISTORY_DAYS = 61;
 
 interface WorkedShift {
   employee: Actor;
-  day: ComputedDay;
+  day: TimesheetDay;
   shift: Span;
   story: Story | undefined;
 }
@@ -149,7 +149,7 @@ export async function seedHistory(context: Context, { hr, employees, sites }: De
   });
 
   const shifts = [];
-  for await (const { person, days } of streamCompanyDays(context, hr.company, {
+  for await (const { person, days } of readTimesheet(context, await wholeCompany(context, hr.company), {
     from: addDays(today, -HISTORY_DAYS),
     to: today,
   })) {

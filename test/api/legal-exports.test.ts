@@ -182,8 +182,8 @@ test('the ACJEF codes each set of hours, keeps a night whole, and its totals sur
     '000000003200022200040000000000',
   ]);
   expect(shiftsOf(acjef)).toEqual([
-    `12122026220000000000000000480500N${UNUSED.repeat(3)}000010000`,
-    `11122026220000020000065100300500D01090500N${UNUSED.repeat(2)}000010000`,
+    `12122026220000000000000000481000N${UNUSED.repeat(3)}000010000`,
+    `11122026220000020000065101430500N${UNUSED.repeat(3)}000010000`,
   ]);
 
   const other = (await createEmptyCompany(server)).hr;

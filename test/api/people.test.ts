@@ -124,12 +124,13 @@ test('new hours and a new schedule start on their dates and leave earlier days a
   });
   await hr.api.deleteSchedule({ params: schedule });
 
-  const { terms } = await ana.api.getClockSetup({});
-  expect(terms.map(({ effectiveOn, hours }) => [effectiveOn, hours?.days[0].start])).toEqual([
-    ['0001-01-01', '08:00'],
-    ['2026-12-10', '07:00'],
-    ['2026-12-21', '22:00'],
-  ]);
+  const { days } = await ana.api.getClockSetup({});
+  const starts = days
+    .filter(({ date }) => /12-(09|10|18|21)/.test(date))
+    .map(({ shift }) => new Date(shift.start * 60_000));
+  expect(starts).toEqual(
+    ['09T08', '10T07', '18T07', '21T22'].map((start) => new Date(`2026-12-${start}:00-03:00`)),
+  );
   expect((await hr.api.listSchedules({})).items).toEqual([night]);
 });
 

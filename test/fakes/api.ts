@@ -152,9 +152,7 @@ export function createFakeServer() {
     listSchedules: () => pageOf(schedules),
     createSchedule: ({ body }) => schedules[schedules.push({ id: crypto.randomUUID(), ...body }) - 1],
     getClockSetup: ({ caller }) => ({
-      terms: [{ effectiveOn: SINCE_ALWAYS, hours }],
-      holidays: [],
-      corrections: [],
+      days: [],
       sites: [site],
       faceGate,
       recentPunches: punchesOf(caller),

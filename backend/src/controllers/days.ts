@@ -1,6 +1,7 @@
 import type { dayRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
-import { listAttendance, readRecentAttendance, readTodaysAttendance } from '../services/days/dashboard.ts';
+import { listAttendance } from '../services/days/attendance-lists.ts';
+import { readRecentAttendance, readTodaysAttendance } from '../services/days/dashboard.ts';
 import { listDays } from '../services/days/records.ts';
 import { addHoliday, listHolidays, removeHoliday } from '../services/holidays.ts';
 import { decideJustification } from '../services/justifications/decide.ts';

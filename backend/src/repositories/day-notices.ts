@@ -1,11 +1,11 @@
 import type { Language } from '@batente/domain';
 import { and, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import { companies } from '../db/schema/companies.ts';
 import { dayNotices } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
 import type { CompanyRow } from './companies.ts';
-import { idArray } from './day-facts.ts';
 
 type Notice = typeof dayNotices.$inferSelect;
 

@@ -2,11 +2,11 @@ import type { JustificationQuery, Page, PageQuery } from '@batente/domain';
 import { and, eq, getTableColumns, gte, inArray, lte, ne, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { minuteAt } from '../db/expressions.ts';
 import { keyset } from '../db/paging.ts';
 import { justifications } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
 import { punches } from '../db/schema/punches.ts';
-import { minuteAt } from './day-facts.ts';
 
 type Stored = typeof justifications.$inferSelect;
 

@@ -1,49 +1,18 @@
-import {
-  ApiError,
-  type Holiday,
-  type HolidayRule,
-  holidaysOf,
-  nationalHolidays,
-  type NewHoliday,
-  type Page,
-} from '@batente/domain';
+import { ApiError, type Holiday, nationalHolidays, type NewHoliday, type Page } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import type { Database } from '../db/connection.ts';
-import { findEmploymentHistory } from '../repositories/employment.ts';
 import { deleteHoliday, findHolidays, insertHoliday } from '../repositories/holidays.ts';
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, todayAt } from './access.ts';
 import { audited } from './audit.ts';
-
-/** The national holidays of a period, then the company's own, which have an id. */
-export async function loadHolidays(
-  db: Database,
-  companyId: string,
-  from: string,
-  to: string,
-): Promise<(HolidayRule & { id?: string })[]> {
-  return [...nationalHolidays(from, to), ...(await findHolidays(db, companyId, from, to))];
-}
-
-/** The dates from `from` to `to` that are holidays for a person. */
-export async function holidayDates(
-  db: Database,
-  person: { id: string; companyId: string },
-  from: string,
-  to: string,
-): Promise<string[]> {
-  const history = await findEmploymentHistory(db, person.companyId, person.id);
-  return holidaysOf(await loadHolidays(db, person.companyId, from, to), history).map(({ date }) => date);
-}
 
 export async function listHolidays(
   context: Context,
   actor: Actor,
   askedYear?: number,
 ): Promise<Page<Holiday>> {
-  const year = askedYear ?? todayAt(context, actor.company).slice(0, 4);
-  const holidays = await loadHolidays(context.db, actor.companyId, `${year}-01-01`, `${year}-12-31`);
-  const items = holidays
+  const year = askedYear ?? Number(todayAt(context, actor.company).slice(0, 4));
+  const items = [...nationalHolidays(year), ...(await findHolidays(context.db, actor.companyId))]
+    .filter(({ date }) => date.startsWith(String(year)))
     .map((holiday) => ({ id: null, ...holiday }))
     .sort((a, b) => a.date.localeCompare(b.date));
   return { items, nextCursor: null };

@@ -2,7 +2,7 @@ import {
   addDays,
   allowedSites,
   type ClockSetup,
-  hoursOn,
+  dayOfDate,
   type Page,
   type Punch,
   type PunchQuery,
@@ -11,23 +11,22 @@ import {
   termsOn,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import { findApprovals } from '../repositories/day-facts.ts';
 import { findEmploymentHistory } from '../repositories/employment.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
 import { faceGateOf } from './faces.ts';
-import { holidayDates } from './holidays.ts';
-import { loadScheduleTerms } from './schedules.ts';
+import { loadCalendars } from './timesheet/calendars.ts';
+import { readClockDays } from './timesheet/clock-days.ts';
 
 export async function listPunches(context: Context, actor: Actor, query: PunchQuery): Promise<Page<Punch>> {
   const personId = query.personId ?? (actor.role === 'hr' ? undefined : actor.id);
   if (personId) await visiblePerson(context, actor, personId);
 
   // One person's dates are read in their own zone, and the whole company's in its zone.
-  const terms = personId ? (await loadScheduleTerms(context.db, actor.companyId, personId))(personId) : [];
+  const calendar = personId ? (await loadCalendars(context.db, actor.company, [personId]))(personId) : null;
   const startOf = (date: string): Date =>
-    startOfDate(hoursOn(terms, date)?.timezone ?? actor.company.timezone, date);
+    startOfDate(calendar ? calendar(dayOfDate(date)).zone : actor.company.timezone, date);
   return pageOfPunches(context.db, actor.companyId, {
     ...query,
     personId,
@@ -46,22 +45,16 @@ export async function readReceipt(context: Context, actor: Actor, punchId: strin
 export async function readClockSetup(context: Context, actor: Actor): Promise<ClockSetup> {
   const { db } = context;
   const today = todayAt(context, actor.company);
-  const [termsOf, holidays, sites, recent, corrections] = await Promise.all([
-    loadScheduleTerms(db, actor.companyId, actor.id),
-    holidayDates(db, actor, addDays(today, -2), addDays(today, 60)),
+  const [history, sites, recent] = await Promise.all([
+    findEmploymentHistory(db, actor.companyId, actor.id),
     findSites(db, actor.companyId),
     pageOfPunches(db, actor.companyId, { personId: actor.id, limit: 20 }),
-    findApprovals(db, [actor.id], addDays(today, -1), today),
   ]);
   return {
-    terms: termsOf(actor.id),
-    holidays,
-    sites: allowedSites(
-      sites,
-      termsOn(await findEmploymentHistory(db, actor.companyId, actor.id), today).siteIds,
-    ),
+    // Read last, because the phone takes every recent punch to be in its day already.
+    days: await readClockDays(context, actor.company, actor),
+    sites: allowedSites(sites, termsOn(history, today).siteIds),
     faceGate: faceGateOf(actor),
     recentPunches: recent.items,
-    corrections,
   };
 }

@@ -3,18 +3,14 @@ import {
   type Schedule,
   type ScheduleCycle,
   type ScheduleFields,
-  type ScheduleTerm,
   toScheduleCycle,
   toScheduleVersion,
   versionOn,
   withScheduleChange,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import type { Database } from '../db/connection.ts';
-import { findCompany } from '../repositories/companies.ts';
 import { findSchedules, saveSchedule, type ScheduleHistory } from '../repositories/schedules.ts';
 import { todayAt } from './access.ts';
-import { planTermsLoader } from './people/plan-terms.ts';
 import { revisionOf } from './revisions.ts';
 import { versionedRecords } from './versioned-records.ts';
 
@@ -50,20 +46,3 @@ export async function changeSchedule(
 }
 
 export const { archive: archiveSchedule, removeVersion: removeScheduleVersion } = schedules;
-
-/** Looks up the weekly hours of one person, or of anyone in the company. */
-export async function loadScheduleTerms(
-  db: Database,
-  companyId: string,
-  personId?: string,
-): Promise<(personId: string) => ScheduleTerm[]> {
-  const load = await planTermsLoader(db, await findCompany(db, companyId));
-  const termsOf = await load(personId ? [personId] : undefined);
-  return (id) =>
-    termsOf(id)
-      .filter(({ schedule }, index, all) => schedule !== (all[index - 1]?.schedule ?? null))
-      .map(({ effectiveOn, schedule }) => ({
-        effectiveOn,
-        hours: schedule && toScheduleVersion({ ...schedule, effectiveOn }),
-      }));
-}

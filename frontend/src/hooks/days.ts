@@ -1,4 +1,12 @@
-import { createWorkCalendar, dateOfDay, type DayRecord, minuteOf, type Page } from '@batente/domain';
+import {
+  dateOfDay,
+  type DayRecord,
+  markOwnDates,
+  minuteOf,
+  NO_EXPLANATION,
+  NO_HOURS,
+  type Page,
+} from '@batente/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount, usePersonRuntime } from '../runtime/contexts';
@@ -23,6 +31,14 @@ const UNREAD_DAY: Omit<DayRecord, 'personId' | 'personName' | 'date' | 'timezone
   excused: false,
   imported: false,
   shift: null,
+  flexible: false,
+  hasSchedule: true,
+  hours: NO_HOURS,
+  explanation: NO_EXPLANATION,
+  alerts: [],
+  leave: [],
+  likelyRepeatPunchId: null,
+  closed: false,
   holiday: null,
   marks: [],
   justifications: [],
@@ -39,15 +55,15 @@ function savedDays(queries: QueryClient, personId: string | undefined): DayRecor
 
 /** The signed-in person's queued and latest punches, oldest first, each with its work date. */
 function useLatestPunches(): (OwnPunch & { date: string })[] {
-  const { timezone } = useAccount().company;
-  const { terms, recentPunches } = useClockSetup().data ?? {};
+  const zone = useOwnZone();
+  const { days, recentPunches } = useClockSetup().data ?? {};
   const punches = useOwnPunches(recentPunches);
   return useMemo(() => {
-    const calendar = createWorkCalendar(terms ?? [], timezone);
-    return punches
-      .map((punch) => ({ ...punch, date: dateOfDay(calendar.workDayOf(minuteOf(punch.at))) }))
-      .reverse();
-  }, [punches, terms, timezone]);
+    const newPunches = punches.map((punch) => ({ ...punch, minute: minuteOf(punch.at) }));
+    return markOwnDates({ days: days ?? [], zone, newPunches }).flatMap(({ day, marks }) =>
+      marks.flatMap(({ punch }) => (punch ? { ...punch, date: dateOfDay(day) } : [])),
+    );
+  }, [days, punches, zone]);
 }
 
 /**

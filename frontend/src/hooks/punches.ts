@@ -1,4 +1,4 @@
-import { type ClockSetup, hoursOn, type Punch, type RouteInput } from '@batente/domain';
+import { type ClockSetup, minuteOf, type OwnClock, type Punch, type RouteInput } from '@batente/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -29,10 +29,11 @@ export function useClockSetup(): UseQueryResult<ClockSetup> {
   });
 }
 
-/** The signed-in person's zone: their schedule's, else the company's. */
+/** The signed-in person's zone today. */
 export function useOwnZone(): string {
   const { company } = useAccount();
-  return hoursOn(useClockSetup().data?.terms ?? [], useToday())?.timezone ?? company.timezone;
+  const today = useToday();
+  return useClockSetup().data?.days.findLast(({ date }) => date <= today)?.zone ?? company.timezone;
 }
 
 /** One of the person's own punches, whether the server has it or only this device. */
@@ -53,4 +54,20 @@ export function useOwnPunches(listed?: Punch[]): OwnPunch[] {
     for (const punch of listed ?? []) byId.set(punch.id, { ...punch, state: 'synced' });
     return [...byId.values()].sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
   }, [entries, listed]);
+}
+
+/** The server's days of the signed-in person, with the punches that only this device has. */
+export function useOwnClock(): OwnClock<OwnPunch & { minute: number }> {
+  const { days, recentPunches } = useClockSetup().data ?? {};
+  const punches = useOwnPunches(recentPunches);
+  const zone = useOwnZone();
+  return useMemo(() => {
+    const isNew = ({ id, state }: OwnPunch): boolean =>
+      state !== 'failed' && !recentPunches?.some((listed) => listed.id === id);
+    return {
+      days: days ?? [],
+      zone,
+      newPunches: punches.filter(isNew).map((punch) => ({ ...punch, minute: minuteOf(punch.at) })),
+    };
+  }, [days, punches, recentPunches, zone]);
 }

@@ -3,7 +3,7 @@ import { carryOn, type KeyValueStorage } from '../services/storage';
 
 const KEY = 'cached-reads';
 /** Raise this when an answer changes shape, so that a new app does not draw an old one. */
-const FORMAT = 1;
+const FORMAT = 2;
 // Storage holds about 5 MB in all, and the queue of punches must always find room.
 const MAX_CHARACTERS = 800_000;
 const WRITE_DELAY_MS = 200;
@@ -22,6 +22,16 @@ function withinBudget(reads: CachedRead[]): CachedRead[] {
     .filter((read) => (used += JSON.stringify(read).length) <= MAX_CHARACTERS);
 }
 
+/** A phone that is updated and then opened offline must still clock in. Its first format had no days. */
+function keptOfFirstFormat(reads: CachedRead[]): CachedRead[] {
+  return reads
+    .filter((read) => NEEDED_TO_CLOCK_IN.includes(read.queryKey[0]))
+    .map((read) => ({
+      ...read,
+      state: { ...read.state, data: { ...(read.state.data as object), days: [] } },
+    }));
+}
+
 export async function restoreReads(
   storage: KeyValueStorage,
   queries: QueryClient,
@@ -29,7 +39,9 @@ export async function restoreReads(
 ): Promise<void> {
   try {
     const stored = JSON.parse((await storage.getItem(KEY)) ?? '{}');
-    if (stored.personId === personId && stored.format === FORMAT) hydrate(queries, { queries: stored.reads });
+    if (stored.personId !== personId) return;
+    if (stored.format === FORMAT) hydrate(queries, { queries: stored.reads });
+    if (stored.format === 1) hydrate(queries, { queries: keptOfFirstFormat(stored.reads) });
   } catch {
     // The reads are fetched again.
   }

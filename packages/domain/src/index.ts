@@ -25,7 +25,6 @@ export * from './profiles/index.ts';
 export * from './qr/index.ts';
 export * from './review/contract.ts';
 export * from './schedules/contract.ts';
-export * from './schedules/terms.ts';
 export * from './schedules/versions.ts';
 export * from './sites/index.ts';
 export * from './tables/contract.ts';

@@ -1,14 +1,10 @@
 import {
   addDays,
-  addToCounts,
   type AttendanceCounts,
-  type AttendanceEntry,
-  type AttendanceQuery,
+  cameToWork,
   COUNTS_AS,
   currentDay,
   minuteOf,
-  noAttendance,
-  type Page,
   type RecentAttendance,
   startOfDate,
   TODAY_FIGURES,
@@ -17,105 +13,85 @@ import {
 import type { Actor, Context } from '../../context.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { countFlaggedPunches } from '../../repositories/dashboard.ts';
-import { findPunchMinutes, findWorkers, type Worker } from '../../repositories/day-facts.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
+import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { orNotFound, todayAt } from '../access.ts';
-import { loadDays, type PersonDays } from './load.ts';
-import { outlineOf } from './records.ts';
-import { timeAt } from './time-at.ts';
+import type { Period } from '../timesheet/groups.ts';
+import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
 
-const RECENT_DAYS = 14;
+export const RECENT_DAYS = 14;
+/** Today's figures include those who are still on last night's shift. */
+export const CURRENT_DAYS = 2;
 
-interface Period {
-  from: string;
-  to: string;
-}
-
-function lastDays(context: Context, company: CompanyRow, count: number): Period {
+export function lastDays(context: Context, company: CompanyRow, count: number): Period {
   const today = todayAt(context, company);
   return { from: addDays(today, 1 - count), to: today };
 }
 
-/** Everyone, each with the one day that they are on. */
-async function* currentDays(
-  context: Context,
-  company: CompanyRow,
-  people?: Worker[],
-): AsyncGenerator<PersonDays> {
-  const now = minuteOf(context.clock.now());
-  for await (const loaded of loadDays(
-    context,
-    company,
-    { ...lastDays(context, company, 2), people },
-    findPunchMinutes,
-  ))
-    yield { ...loaded, days: [orNotFound(currentDay(loaded.days, now))] };
-}
-
-/** The company's figures for each date of a period. Empty while nobody can clock in. */
+/** The figures of each date of a period. Empty while nobody can clock in. */
 export async function countAttendance(
   context: Context,
-  company: CompanyRow,
+  scope: TimesheetScope<Employee>,
   period: Period,
 ): Promise<AttendanceCounts[]> {
-  const counts: AttendanceCounts[] = [];
-  for await (const { days } of loadDays(context, company, period, findPunchMinutes))
-    days.forEach((day, index) => addToCounts((counts[index] ??= noAttendance(day.date)), day));
-  return counts;
+  const now = minuteOf(context.clock.now());
+  const byDate: AttendanceCounts[] = [];
+  for await (const { days } of readAttendance(context, scope, period)) {
+    days.forEach((day, index) => {
+      const counts = (byDate[index] ??= {
+        date: day.date,
+        present: 0,
+        late: 0,
+        notYetIn: 0,
+        absent: 0,
+        incomplete: 0,
+      });
+      if (cameToWork(day)) counts.present++;
+      if (COUNTS_AS.late(day, now)) counts.late++;
+      if (COUNTS_AS.notYetIn(day, now)) counts.notYetIn++;
+      if (COUNTS_AS.absent(day, now)) counts.absent++;
+      if (COUNTS_AS.incomplete(day, now)) counts.incomplete++;
+    });
+  }
+  return byDate;
 }
 
-export async function readTodaysAttendance(context: Context, { company }: Actor): Promise<TodaysAttendance> {
-  const [sites, schedules] = await Promise.all([
+export async function readTodaysAttendance(
+  context: Context,
+  { company, scope }: Actor,
+): Promise<TodaysAttendance> {
+  const now = minuteOf(context.clock.now());
+  const period = lastDays(context, company, CURRENT_DAYS);
+  const [sites, schedules, people] = await Promise.all([
     findSites(context.db, company.id),
     findSchedules(context.db, company.id),
+    findEmployees(context.db, scope),
   ]);
-  const setUp = { sites: sites.length > 0, schedules: schedules.length > 0, employees: false };
-  const counts = noAttendance(todayAt(context, company));
-  for await (const { days } of currentDays(context, company)) {
-    setUp.employees = true;
-    for (const day of days) addToCounts(counts, day);
+  const counts = { present: 0, late: 0, notYetIn: 0, notYetDue: 0, left: 0, missed: 0 };
+  for await (const { days } of readAttendance(context, { company, people }, period)) {
+    const day = orNotFound(currentDay(days, now));
+    for (const figure of TODAY_FIGURES) if (COUNTS_AS[figure](day, now)) counts[figure]++;
   }
-  return { ...counts, setUp };
+  const setUp = {
+    sites: sites.length > 0,
+    schedules: schedules.some(({ archived }) => !archived),
+    employees: people.length > 0,
+  };
+  return { ...counts, date: period.to, setUp };
 }
 
-export async function readRecentAttendance(context: Context, { company }: Actor): Promise<RecentAttendance> {
+export async function readRecentAttendance(
+  context: Context,
+  { company, scope }: Actor,
+): Promise<RecentAttendance> {
   const { from, to } = lastDays(context, company, RECENT_DAYS);
   const startOf = (date: string): Date => startOfDate(company.timezone, date);
   const [days, flaggedPunches] = await Promise.all([
-    countAttendance(context, company, { from, to }),
-    countFlaggedPunches(context.db, company.id, startOf(from), startOf(addDays(to, 1))),
+    findEmployees(context.db, scope).then((people) =>
+      countAttendance(context, { company, people }, { from, to }),
+    ),
+    countFlaggedPunches(context.db, scope, startOf(from), startOf(addDays(to, 1))),
   ]);
   return { from, to, flaggedPunches, days };
-}
-
-export async function listAttendance(
-  context: Context,
-  { company }: Actor,
-  { figure, cursor: start = 0, limit }: AttendanceQuery,
-): Promise<Page<AttendanceEntry>> {
-  const people = await findWorkers(context.db, company.id, 'name');
-  const recently = lastDays(context, company, RECENT_DAYS);
-  const everyone = TODAY_FIGURES.some((each) => each === figure)
-    ? currentDays(context, company, people)
-    : loadDays(context, company, { ...recently, people }, findPunchMinutes);
-  const counted = [];
-  let countedToday = 0;
-  for await (const { person, days } of everyone) {
-    for (const day of days.filter(COUNTS_AS[figure])) {
-      counted.push({ person, day });
-      if (day.date === recently.to) countedToday++;
-    }
-    // Today's entries come first, so once they fill the page nobody later in the alphabet can be on it.
-    if (countedToday > start + limit) break;
-  }
-
-  const items = counted
-    .sort((a, b) => b.day.day - a.day.day)
-    .slice(start, start + limit)
-    .map(({ person, day }) => ({
-      ...outlineOf(person, day),
-      times: day.counted.map((minute) => timeAt(day.plan.zone, minute)),
-    }));
-  return { items, nextCursor: start + limit < counted.length ? String(start + limit) : null };
 }

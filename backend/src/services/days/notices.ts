@@ -22,8 +22,9 @@ import {
 import { countJustifications, findJustifications } from '../../repositories/justifications.ts';
 import { findActiveHr } from '../../repositories/people.ts';
 import { todayAt } from '../access.ts';
+import { byPerson } from '../timesheet/groups.ts';
+import { readAttendance, wholeCompany } from '../timesheet/read.ts';
 import { countAttendance } from './dashboard.ts';
-import { byPerson, streamCompanyDays } from './load.ts';
 
 /** Enough to catch up after a weekend's outage. Anything older is history, and nobody is mailed about it. */
 const DAYS_BACK = 3;
@@ -56,14 +57,15 @@ async function notifyEmployees(context: Context, company: CompanyRow): Promise<v
     await findJustifications(context.db, { companyId: company.id, state: 'pending', ...period }),
   );
 
+  const everyone = await wholeCompany(context, company);
   const due = [];
-  for await (const { person, days } of streamCompanyDays(context, company, period)) {
+  for await (const { person, days } of readAttendance(context, everyone, period, ['method'])) {
     for (const day of days) {
       const { date, lateMin, marks, plan } = day;
       const explained = pendingOf(person.id).some(
         (pending) => pending.date <= date && date <= pending.endDate,
       );
-      const imported = marks.some(({ punch }) => punch?.recorder != null);
+      const imported = marks.some(({ punch }) => punch?.method === 'import');
       if (explained || imported) continue;
       for (const kind of noticesDue(day, now))
         due.push({ personId: person.id, date, kind, lateMin, shiftStart: plan.shift?.start ?? now });
@@ -83,7 +85,7 @@ async function summariseYesterday(context: Context, company: CompanyRow): Promis
 
   const date = addDays(today, -1);
   const [[counts], pending, managers] = await Promise.all([
-    countAttendance(context, company, { from: date, to: date }),
+    countAttendance(context, await wholeCompany(context, company), { from: date, to: date }),
     countJustifications(context.db, { companyId: company.id, state: 'pending' }),
     findActiveHr(context.db, company.id),
   ]);

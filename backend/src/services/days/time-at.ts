@@ -1,4 +1,7 @@
-import { MINUTE_MS, wallClock } from '@batente/domain';
+import { DAY_MINUTES, type Instant, timeOfMinutes, toWallMinute } from '@batente/domain';
 
 /** "08:25" */
-export const timeAt = (zone: string, minute: number): string => wallClock(zone, minute * MINUTE_MS).time;
+export function timeAt(zone: string, minute: Instant): string {
+  const wallMinute = toWallMinute(zone, minute);
+  return timeOfMinutes(wallMinute - Math.floor(wallMinute / DAY_MINUTES) * DAY_MINUTES);
+}

@@ -1,6 +1,6 @@
 import {
+  dayOfDate,
   excusesTime,
-  hoursOn,
   type Justification,
   type JustificationQuery,
   type Page,
@@ -15,7 +15,7 @@ import {
 import { findActiveHr } from '../../repositories/people.ts';
 import { orNotFound, visiblePerson } from '../access.ts';
 import { timeAt } from '../days/time-at.ts';
-import { loadScheduleTerms } from '../schedules.ts';
+import { loadCalendars } from '../timesheet/calendars.ts';
 import { describeUploads } from '../uploads.ts';
 
 /** Whose justifications an HR manager may not decide: their own, while the company has another. */
@@ -29,10 +29,9 @@ export async function describeJustifications(
   rows: JustificationRow[],
 ): Promise<Justification[]> {
   if (rows.length === 0) return [];
-  const [firstPersonId, ...otherPeople] = new Set(rows.map((row) => row.personId));
   const isHr = actor.role === 'hr';
-  const [termsOf, files, barred] = await Promise.all([
-    loadScheduleTerms(context.db, actor.companyId, otherPeople.length === 0 ? firstPersonId : undefined),
+  const [calendarOf, files, barred] = await Promise.all([
+    loadCalendars(context.db, actor.company, [...new Set(rows.map((row) => row.personId))]),
     describeUploads(
       context,
       rows.flatMap((row) => row.attachments),
@@ -40,7 +39,7 @@ export async function describeJustifications(
     isHr && barredPersonId(context, actor),
   ]);
   return rows.map((row) => {
-    const zone = hoursOn(termsOf(row.personId), row.date)?.timezone ?? actor.company.timezone;
+    const { zone } = calendarOf(row.personId)(dayOfDate(row.date));
     const timeOf = (minute: number | null): string | null => (minute === null ? null : timeAt(zone, minute));
     return {
       ...row,

@@ -2,20 +2,18 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
   canClockIn,
-  dayOfDate,
   type Justification,
   MINUTE_MS,
   minuteOf,
-  momentOnWorkDay,
+  momentOnWorkDate,
   type NewJustification,
   REPEAT_WINDOW_MIN,
 } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../../context.ts';
-import { findDetailedPunches, type Worker } from '../../repositories/day-facts.ts';
 import { findJustifications, insertJustification } from '../../repositories/justifications.ts';
 import { lockPerson } from '../../repositories/people.ts';
 import { orNotFound, visiblePerson } from '../access.ts';
-import { loadDays } from '../days/load.ts';
+import { readOneTimesheet } from '../timesheet/read.ts';
 import { claimUploads } from '../uploads.ts';
 import { readJustification } from './read.ts';
 
@@ -23,22 +21,23 @@ import { readJustification } from './read.ts';
 async function checkCorrections(
   context: Context,
   actor: Actor,
-  person: Worker,
+  person: { id: string },
   { date, addedTime, disregardedPunchId }: NewJustification,
 ): Promise<Date | null> {
-  const loading = loadDays(
+  const { calendar, days } = await readOneTimesheet(
     context,
     actor.company,
-    { from: date, to: date, people: [person] },
-    findDetailedPunches,
+    person,
+    { from: date, to: date },
+    ['id'],
   );
-  const { calendar, days } = orNotFound((await loading.next()).value);
-  const standing = days.flatMap((day) => day.marks).filter((mark) => mark.kind !== 'disregarded');
+  const day = orNotFound(days[0]);
+  const standing = day.marks.filter((mark) => mark.kind !== 'disregarded');
   const wrong = standing.find(({ punch }) => punch && punch.id === disregardedPunchId);
   if (disregardedPunchId && !wrong) throw new ApiError('punch_outside_day');
   if (!addedTime) return null;
 
-  const minute = momentOnWorkDay(calendar, dayOfDate(date), addedTime);
+  const minute = momentOnWorkDate(calendar, day, addedTime);
   if (minute === null) throw new ApiError('time_outside_day');
   if (minute > minuteOf(context.clock.now())) throw new ApiError('time_in_future');
   if (standing.some((mark) => mark !== wrong && Math.abs(mark.minute - minute) <= REPEAT_WINDOW_MIN))

@@ -14,27 +14,30 @@ import { type Heading, legalFileName, writeAcjef, writeAfdt } from '@batente/dom
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
-import { findPunchMinutes } from '../../repositories/day-facts.ts';
-import { findNumberedPeople } from '../../repositories/legal-files.ts';
 import { surveyPunches } from '../../repositories/ledger-records.ts';
-import { loadDays, streamCompanyDays } from '../days/load.ts';
-import { loadScheduleTerms } from '../schedules.ts';
+import { streamCalendars } from '../timesheet/calendars.ts';
+import { readAttendance, readTimesheet, wholeCompany } from '../timesheet/read.ts';
 import { openAfd1510 } from './afd.ts';
 
 const DAYS_PER_SUMMARY = 31;
-const MOST_INCOMPLETE_DAYS_LISTED = 200;
+const MAX_INCOMPLETE_DAYS_LISTED = 200;
 
 type Writer = (context: Context, heading: Heading & { company: CompanyRow }) => AsyncIterable<Uint8Array>;
 
 const WRITERS: Record<'afdt' | 'acjef', Writer> = {
-  afdt: (context, heading) => writeAfdt(heading, streamCompanyDays(context, heading.company, heading)),
+  async *afdt(context, heading) {
+    const everyone = await wholeCompany(context, heading.company);
+    yield* writeAfdt(heading, readTimesheet(context, everyone, heading, ['recorder']));
+  },
   async *acjef(context, heading) {
-    const [people, termsOf] = await Promise.all([
-      findNumberedPeople(context.db, heading.company.id),
-      loadScheduleTerms(context.db, heading.company.id),
-    ]);
-    const allTerms = new Set(people.map((person) => termsOf(person.id)));
-    yield* writeAcjef(heading, allTerms, streamCompanyDays(context, heading.company, heading));
+    const everyone = await wholeCompany(context, heading.company);
+    const calendars = streamCalendars(
+      context.db,
+      heading.company,
+      everyone.people.map(({ id }) => id),
+      heading,
+    );
+    yield* writeAcjef(heading, calendars, readTimesheet(context, everyone, heading));
   },
 };
 
@@ -68,10 +71,14 @@ async function summarizeDays(
   period: ExportPeriod,
 ): Promise<ExportSummary> {
   const summary: ExportSummary = { punches: 0, incompleteCount: 0, incompleteDays: [] };
-  for await (const { person, days } of loadDays(context, company, period, findPunchMinutes)) {
+  for await (const { person, days } of readAttendance(
+    context,
+    await wholeCompany(context, company),
+    period,
+  )) {
     for (const day of days) {
       for (const mark of day.marks) if (mark.punch) summary.punches++;
-      if (endedIncomplete(day) && summary.incompleteCount++ < MOST_INCOMPLETE_DAYS_LISTED)
+      if (endedIncomplete(day) && summary.incompleteCount++ < MAX_INCOMPLETE_DAYS_LISTED)
         summary.incompleteDays.push({ personId: person.id, name: person.name, date: day.date });
     }
   }

@@ -1,6 +1,7 @@
 import {
   ApiError,
   DAY_MINUTES,
+  dayByPlan,
   fromWallMinute,
   type LineError,
   type LineWarning,
@@ -79,7 +80,7 @@ export class Intake implements Listener, StagedFile {
     }
 
     const isMoment = entry.type === 'punch' && entry.isMoment;
-    const { zone } = calendar.planOn(Math.floor(entry.minute / DAY_MINUTES));
+    const { zone } = calendar(Math.floor(entry.minute / DAY_MINUTES));
     const minute = isMoment ? entry.minute : fromWallMinute(zone, entry.minute);
     this.noteDay(worker, Math.floor((isMoment ? toWallMinute(zone, minute) : entry.minute) / DAY_MINUTES));
     if (entry.type === 'punch')
@@ -95,7 +96,7 @@ export class Intake implements Listener, StagedFile {
 
     const { type, reason, recorderNumber } = entry;
     if (type === 'added' || type === 'disregarded')
-      this.keep({ line, type, personId, minute, day: calendar.workDayOf(minute), details: { reason } });
+      this.keep({ line, type, personId, minute, day: dayByPlan(calendar, minute), details: { reason } });
     if (type === 'added') return;
     const source = this.sourceNamed(recorderNumber, null, recorderNumber);
     this.keep({ line, type: 'punch', personId, minute, zone, source, counted: type === 'counted' });

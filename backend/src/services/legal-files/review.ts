@@ -7,7 +7,7 @@ import { removeDuplicates, removeRecordsOf } from '../../repositories/import-rem
 import { countStaged, createStaging, stage, type StagedRecord } from '../../repositories/import-staging.ts';
 import type { ImportRow } from '../../repositories/imports.ts';
 import { findNumberedPeople, type Newcomer } from '../../repositories/legal-files.ts';
-import { loadScheduleTerms } from '../schedules.ts';
+import { loadCalendars } from '../timesheet/calendars.ts';
 import { Intake } from './intake.ts';
 import { textOfPiece } from './pieces.ts';
 import { Roster } from './roster.ts';
@@ -31,7 +31,12 @@ export async function reviewFile(
 ): Promise<Review> {
   const db = databaseOn(client);
   const people = await findNumberedPeople(db, company.id);
-  const roster = new Roster(people, await loadScheduleTerms(db, company.id), company.timezone, job.movingIn);
+  const calendarOf = await loadCalendars(
+    db,
+    company,
+    people.map(({ id }) => id),
+  );
+  const roster = new Roster(people, calendarOf, job.movingIn);
   const intake = new Intake(roster, company.cnpj);
   const { errors, warnings, sources } = intake;
   const reader = new LegalFileReader(intake);

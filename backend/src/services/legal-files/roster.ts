@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  ApiError,
-  createWorkCalendar,
-  dateOfDay,
-  describeWorkerNumber,
-  type ScheduleTerm,
-  type WorkCalendar,
-} from '@batente/domain';
+import { ApiError, dateOfDay, describeWorkerNumber, type WorkCalendar } from '@batente/domain';
 import { workerColumn, workerIn, type WorkerNumbers } from '@batente/domain/legal-files';
 import type { Newcomer, NumberedPerson } from '../../repositories/legal-files.ts';
 
@@ -26,12 +19,10 @@ export interface Worker extends WorkerNumbers {
 export class Roster {
   private readonly people = new Map<string, NumberedPerson>();
   private readonly workers = new Map<string, Worker>();
-  private readonly calendars = new Map<ScheduleTerm[], WorkCalendar>();
 
   constructor(
     people: NumberedPerson[],
-    private readonly termsOf: (personId: string) => ScheduleTerm[],
-    private readonly companyZone: string,
+    private readonly calendarOf: (personId: string) => WorkCalendar,
     private readonly movingIn: boolean,
   ) {
     for (const person of people) {
@@ -81,9 +72,7 @@ export class Roster {
     const person = this.people.get(workerColumn(numbers));
     // A new id is twenty small strings until it is copied, and it is written out for every record.
     const id = person?.id ?? structuredClone(randomUUID());
-    const terms = this.termsOf(id);
-    const calendar = this.calendars.get(terms) ?? createWorkCalendar(terms, this.companyZone);
-    this.calendars.set(terms, calendar);
+    const calendar = this.calendarOf(id);
     const ifKnown = person?.role === 'candidate' ? 'candidate' : 'staff';
     const ifNew = this.movingIn ? 'newcomer' : 'unknown';
     const { pis, cpf } = numbers;

@@ -71,7 +71,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
           {t('wrongClock', { difference: duration(Math.round(Math.abs(correctionMs) / MINUTE_MS)) })}
         </Notice>
       )}
-      <DaySummary setup={setup} punches={punches} zone={zone} correctionMs={correctionMs} />
+      <DaySummary punches={punches} zone={zone} correctionMs={correctionMs} />
       <SiteStatus sites={setup.sites} whereabouts={whereabouts} />
       {otherUnsent.length > 0 && <Text variant="titleMedium">{t('unsent')}</Text>}
       {otherUnsent.map((punch) => (

@@ -1,14 +1,6 @@
-import {
-  type ClockSetup,
-  createWorkCalendar,
-  formatDate,
-  MINUTE_MS,
-  minuteOf,
-  nextEvent,
-  wallClock,
-} from '@batente/domain';
+import { formatDate, MINUTE_MS, minuteOf, nextEvent, wallClock } from '@batente/domain';
 import { useNow } from '@batente/ui';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -16,12 +8,10 @@ import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { SyncChip } from '../../components/punches/SyncChip';
 import { Quiet } from '../../components/Quiet';
-import type { OwnPunch } from '../../hooks/punches';
+import { type OwnPunch, useOwnClock } from '../../hooks/punches';
 import { useScreenNavigation } from '../../navigation/screen';
-import { useAccount } from '../../runtime/contexts';
 
 interface Props {
-  setup: ClockSetup;
   /** Latest first. */
   punches: OwnPunch[];
   zone: string;
@@ -29,24 +19,12 @@ interface Props {
 }
 
 /** The next expected event beside the last punch. */
-export function DaySummary({ setup, punches, zone, correctionMs }: Props): ReactNode {
+export function DaySummary({ punches, zone, correctionMs }: Props): ReactNode {
   const { t } = useTranslation('clock');
   const navigation = useScreenNavigation();
-  const { company } = useAccount();
   const now = useNow(MINUTE_MS) + correctionMs;
-  const calendar = useMemo(
-    () => createWorkCalendar(setup.terms, company.timezone, setup.holidays),
-    [setup, company.timezone],
-  );
-
-  const standing = punches.filter((punch) => punch.state !== 'failed');
-  const disregarded = setup.corrections.map((correction) => correction.disregardedPunchId);
-  const minutes = [
-    ...standing.filter(({ id }) => !disregarded.includes(id)).map(({ at }) => minuteOf(at)),
-    ...setup.corrections.flatMap(({ addedMinute }) => addedMinute ?? []),
-  ];
-  const next = nextEvent(calendar, minutes, minuteOf(now));
-  const [last] = standing;
+  const next = nextEvent(useOwnClock(), minuteOf(now));
+  const last = punches.find((punch) => punch.state !== 'failed');
 
   /** The time, after its day and month unless it is today's. */
   function when(moment: number | string): string {

@@ -14,7 +14,10 @@ type FigureName = AttendanceFigure | 'flagged';
 const LOOKS: Record<FigureName, { tone: Tone; icon: IconName }> = {
   present: { tone: 'success', icon: 'account-check-outline' },
   late: { tone: 'warning', icon: 'clock-alert-outline' },
-  notYetIn: { tone: 'neutral', icon: 'account-clock-outline' },
+  notYetIn: { tone: 'warning', icon: 'account-clock-outline' },
+  notYetDue: { tone: 'neutral', icon: 'timer-sand' },
+  left: { tone: 'neutral', icon: 'logout' },
+  missed: { tone: 'error', icon: 'account-remove-outline' },
   absent: { tone: 'error', icon: 'close-circle-outline' },
   incomplete: { tone: 'warning', icon: 'alert-outline' },
   flagged: { tone: 'info', icon: 'flag-outline' },

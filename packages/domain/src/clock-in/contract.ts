@@ -3,8 +3,8 @@ import { defineErrors } from '../api/errors.ts';
 import { id, idParams, instant, isoDate, line, page, pageQuery, periodInOrder } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import { FACE_VECTOR_LENGTH } from '../face/match.ts';
-import { scheduleTerm } from '../schedules/contract.ts';
 import { latitude, longitude, site } from '../sites/contract.ts';
+import { clockDay } from '../timesheet/contract.ts';
 
 export const PUNCH_METHODS = ['face', 'qr', 'import'] as const;
 
@@ -132,14 +132,11 @@ export type AttemptReport = z.output<typeof attemptReport>;
 
 /** All that a device keeps in order to take punches with no network. */
 const clockSetup = z.object({
-  terms: z.array(scheduleTerm),
-  /** The person's holidays in the weeks around today. */
-  holidays: z.array(z.string()),
+  /** The last few days and the coming weeks. */
+  days: z.array(clockDay),
   sites: z.array(site),
   faceGate,
   recentPunches: z.array(punch),
-  /** What approved justifications of yesterday and today add or disregard. */
-  corrections: z.array(z.object({ addedMinute: z.number().nullable(), disregardedPunchId: id.nullable() })),
 });
 export type ClockSetup = z.output<typeof clockSetup>;
 

@@ -1,39 +1,60 @@
-import type { ComputedDay } from './compute-days.ts';
-import type { AttendanceCounts, AttendanceFigure } from './contracts/dashboard.ts';
+import type { AttendanceDay } from '../timesheet/day.ts';
+import type { Instant } from '../timesheet/spans.ts';
+import { endedIncomplete, unexcusedLateMin } from '../timesheet/totals.ts';
+import type { AttendanceFigure } from './contracts/dashboard.ts';
 
-type DayOutcome = Pick<ComputedDay, 'status' | 'lateMin' | 'workedMin' | 'incomplete' | 'ended' | 'excused'>;
+type DayOutcome = Pick<
+  AttendanceDay,
+  'status' | 'lateMin' | 'workedMin' | 'incomplete' | 'ended' | 'excused'
+>;
 
-/** The late minutes that no approval forgives. */
-export const unexcusedLateMin = (day: DayOutcome): number => (day.excused ? 0 : day.lateMin);
-
-export const endedIncomplete = (day: DayOutcome): boolean => day.incomplete && day.ended;
+/** How far a pause may run past the planned break before the person is taken to have gone home. */
+const OVERSTAYED_BREAK_MIN = 60;
 
 const isAbsence = (day: DayOutcome): boolean => day.status === 'absent';
 
+export const cameToWork = (day: AttendanceDay): boolean => day.counted.length > 0 || day.workedMin > 0;
+
+function hasLeft(day: AttendanceDay, now: Instant): boolean {
+  const { shift } = day.plan;
+  const exit = day.counted.at(-1);
+  if (!cameToWork(day) || day.incomplete) return false;
+  return (
+    !shift || exit === undefined || now >= Math.min(shift.end, exit + shift.breakMin + OVERSTAYED_BREAK_MIN)
+  );
+}
+
+/** How far the shift of someone who has not come has got. */
+function awaitedShift(
+  { status, plan: { shift } }: AttendanceDay,
+  now: Instant,
+): 'ahead' | 'running' | 'over' | null {
+  if (!shift || (status !== null && status !== 'absent')) return null;
+  if (now < shift.start) return 'ahead';
+  return now < shift.end ? 'running' : 'over';
+}
+
 /** Which days each of the dashboard's figures counts and lists. */
-export const COUNTS_AS: Record<AttendanceFigure, (day: ComputedDay) => boolean> = {
-  present: (day) => day.counted.length > 0 || day.workedMin > 0,
+export const COUNTS_AS: Record<AttendanceFigure, (day: AttendanceDay, now: Instant) => boolean> = {
+  present: (day, now) => cameToWork(day) && !hasLeft(day, now),
   late: (day) => unexcusedLateMin(day) > 0,
-  notYetIn: (day) => day.status === null,
+  notYetIn: (day, now) => awaitedShift(day, now) === 'running',
+  notYetDue: (day, now) => awaitedShift(day, now) === 'ahead',
+  left: hasLeft,
+  missed: (day, now) => awaitedShift(day, now) === 'over',
   absent: isAbsence,
   incomplete: endedIncomplete,
 };
 
-export function noAttendance(date: string): AttendanceCounts {
-  return { date, present: 0, late: 0, notYetIn: 0, absent: 0, incomplete: 0 };
-}
-
-export function addToCounts(counts: AttendanceCounts, day: ComputedDay): void {
-  if (COUNTS_AS.present(day)) counts.present++;
-  if (COUNTS_AS.late(day)) counts.late++;
-  if (COUNTS_AS.notYetIn(day)) counts.notYetIn++;
-  if (COUNTS_AS.absent(day)) counts.absent++;
-  if (COUNTS_AS.incomplete(day)) counts.incomplete++;
-}
-
-/** Of a person's days up to today, the one that they are on: last night's while its shift still runs. */
-export function currentDay(days: ComputedDay[], now: number): ComputedDay | undefined {
-  return days.find(({ plan }) => plan.shift && now < plan.shift.end) ?? days.at(-1);
+/** Of a person's days up to today, the one that they are on: last night's while its shift runs or they work on. */
+export function currentDay<Day extends AttendanceDay>(days: Day[], now: Instant): Day | undefined {
+  const today = days.at(-1);
+  if (today && cameToWork(today)) return today;
+  return (
+    days.find(
+      ({ plan, incomplete, ended }) => (incomplete && !ended) || (plan.shift && now < plan.shift.end),
+    ) ?? today
+  );
 }
 
 export function periodTotals(
@@ -53,9 +74,9 @@ export type DayNotice = 'late' | 'absent' | 'incomplete';
 export const NOTICE_GRACE_MIN = 10 * 60;
 
 /** What a person should have been told about a day by the minute `now`. */
-export function noticesDue(day: ComputedDay, now: number): DayNotice[] {
+export function noticesDue(day: AttendanceDay, now: Instant): DayNotice[] {
   if (day.status === 'justified' || day.importedTotals) return [];
   const settled = now >= day.plan.endsAt + NOTICE_GRACE_MIN;
   const candidates: DayNotice[] = settled ? ['late', 'absent', 'incomplete'] : ['late'];
-  return candidates.filter((notice) => COUNTS_AS[notice](day));
+  return candidates.filter((notice) => COUNTS_AS[notice](day, now));
 }

@@ -3,6 +3,6 @@ export { type Entry, type Listener, recorderOf, type Source } from './entries.ts
 export { type Heading, legalFileName } from './heading.ts';
 export { LegalFileReader, refusalOfOpening } from './reader.ts';
 export { workerColumn, workerIn, type WorkerNumbers } from './worker-number.ts';
-export { writeAcjef } from './write-acjef.ts';
+export { hoursInAcjef, writeAcjef } from './write-acjef.ts';
 export { type RawPunch, writeAfd } from './write-afd.ts';
 export { writeAfdt } from './write-afdt.ts';

@@ -1,122 +1,164 @@
-import { createWorkCalendar, type DayPlan, type Span } from '../days/work-calendar.ts';
-import type { ScheduleTerm } from '../schedules/contract.ts';
-import { DAY_MINUTES, dayOfDate, minuteOf } from '../time/calendar.ts';
+import { DAY_MINUTES, dayOfDate } from '../time/calendar.ts';
 import { toWallMinute } from '../time/zones.ts';
+import { usualBreak } from '../timesheet/breaks.ts';
+import type { WorkCalendar } from '../timesheet/calendars.ts';
+import type { OvertimeAtRate } from '../timesheet/contract.ts';
+import type { ImportedTotals, TimesheetDay } from '../timesheet/day.ts';
+import { NIGHT_FACTOR } from '../timesheet/night.ts';
+import { addOvertime } from '../timesheet/overtime.ts';
+import type { PlannedShift } from '../timesheet/plan.ts';
 import type { Heading } from './heading.ts';
-import { centredBreak, labourHours } from './labour-code.ts';
 import type { Sheet, Written } from './layout.ts';
 import { ACJEF } from './layouts.ts';
-import { finishTreated, startTreated, type TreatedDay, type Workforce } from './write-treated.ts';
+import { finishTreated, startTreated, type Workforce } from './write-treated.ts';
 
 type ShiftRecord = Written<typeof ACJEF.shift>;
+type ScheduleTimes = Record<'start' | 'end' | 'breakStart' | 'breakEnd', number>;
 
-/** Article 59's least premium, 50%, in tenths of a percent. */
-const OVERTIME_PREMIUM = 500;
 const UNSCHEDULED = 0;
+/** The file gives premiums in tenths of a percent. */
+const TENTHS = 10;
+const UNUSED_GROUP = { minutes: 0, premium: 0, mode: 'D' } as const;
+const [BALANCE_OVER, BALANCE_UNDER] = [1, 2];
 
-/** A shift's hours as minutes of its own date, which are the same from one week to the next. */
-function wallHours(day: number, zone: string, { start, end }: Span): Span {
-  const midnight = day * DAY_MINUTES;
-  return { start: toWallMinute(zone, start) - midnight, end: toWallMinute(zone, end) - midnight };
+function timesOf(zone: string, shift: PlannedShift): ScheduleTimes {
+  const timeOf = (minute: number): number => toWallMinute(zone, minute) % DAY_MINUTES;
+  const pause = shift.breakMin > 0 ? usualBreak(shift) : null;
+  return {
+    start: timeOf(shift.start),
+    end: timeOf(shift.end),
+    breakStart: pause ? timeOf(pause.start) : 0,
+    breakEnd: pause ? timeOf(pause.end) : 0,
+  };
 }
 
-const keyOf = ({ start, end }: Span, breakMin: number): number =>
-  (end * DAY_MINUTES + start) * DAY_MINUTES + breakMin;
-
 /** Gives a code and a record to each set of hours that anyone is to work in the period. */
-function addSchedules(
+async function addSchedules(
   sheet: Sheet,
-  { company, from, to }: Heading,
-  allTerms: Iterable<ScheduleTerm[]>,
-): (day: number, plan: DayPlan) => number {
-  const codes = new Map<number, number>();
-  const calendars = [...allTerms].map((terms) => createWorkCalendar(terms, company.timezone));
-  for (let day = dayOfDate(from); day <= dayOfDate(to); day++) {
-    for (const { zone, shift, breakMin } of calendars.map((calendar) => calendar.planOn(day))) {
-      const hours = shift && wallHours(day, zone, shift);
-      if (!hours || codes.has(keyOf(hours, breakMin))) continue;
-      codes.set(keyOf(hours, breakMin), codes.size + 1);
-      const pause = breakMin > 0 ? centredBreak(hours, breakMin) : { start: 0, end: 0 };
+  { from, to }: Heading,
+  calendars: AsyncIterable<WorkCalendar>,
+): Promise<(zone: string, shift: PlannedShift) => number> {
+  const codes = new Map<string, number>();
+  // Many people share each planned shift.
+  const keys = new WeakMap<PlannedShift, string>();
+  function keyOf(zone: string, shift: PlannedShift): string {
+    let key = keys.get(shift);
+    if (!key) keys.set(shift, (key = Object.values(timesOf(zone, shift)).join()));
+    return key;
+  }
+
+  const [firstDay, lastDay] = [dayOfDate(from), dayOfDate(to)];
+  for await (const calendar of calendars) {
+    for (let day = firstDay; day <= lastDay; day++) {
+      const { zone, shift } = calendar(day);
+      if (!shift || codes.has(keyOf(zone, shift))) continue;
+      codes.set(keyOf(zone, shift), codes.size + 1);
       sheet.add(ACJEF.schedule, {
         lineNumber: sheet.lineCount + 1,
         scheduleCode: codes.size,
-        ...hours,
-        breakStart: pause.start,
-        breakEnd: pause.end,
+        ...timesOf(zone, shift),
       });
     }
   }
-  return (day, { zone, shift, breakMin }) => {
-    const code = shift ? codes.get(keyOf(wallHours(day, zone, shift), breakMin)) : UNSCHEDULED;
+  return (zone, shift) => {
+    const code = codes.get(keyOf(zone, shift));
     if (code === undefined) throw new Error('A schedule changed while its ACJEF was being written.');
     return code;
   };
+}
+
+/** Day and night overtime never share a group. */
+function groupsOf(overtime: OvertimeAtRate[]): { minutes: number; premium: number; mode: 'D' | 'N' }[] {
+  return overtime
+    .flatMap(({ percent, day, night }) => [
+      { minutes: day, premium: percent * TENTHS, mode: 'D' as const },
+      { minutes: night, premium: percent * TENTHS, mode: 'N' as const },
+    ])
+    .filter(({ minutes }) => minutes > 0);
 }
 
 function shiftRecord(
   lineNumber: number,
   worker: string,
   scheduleCode: number,
-  day: TreatedDay,
-  now: number,
+  day: TimesheetDay,
 ): ShiftRecord {
-  // Someone who is still at work has missed nothing since their last entry.
-  const openEntry = day.incomplete && !day.ended ? day.counted.at(-1) : undefined;
-  const { ordinary, overtime, missingMin } = labourHours(day, openEntry ?? now);
+  const { hours, basis } = day;
   const [firstEntry] = day.counted;
-  // Day and night overtime never share a group, and the groups are filled from the first.
-  const onlyNight = overtime.dayMin === 0 && overtime.nightMin > 0;
-  const [first, second] = onlyNight ? [overtime.nightMin, 0] : [overtime.dayMin, overtime.nightMin];
+  const [first = UNUSED_GROUP, second = UNUSED_GROUP, third = UNUSED_GROUP, fourth = UNUSED_GROUP] = groupsOf(
+    hours.overtime,
+  );
+  const balance = hours.bankCredit - hours.bankDebit;
   return {
     lineNumber,
     worker,
     day: day.day,
     firstEntry: firstEntry === undefined ? null : toWallMinute(day.plan.zone, firstEntry),
     scheduleCode,
-    dayMin: ordinary.dayMin,
-    nightMin: ordinary.nightMin,
-    overtime1: first,
-    premium1: first && OVERTIME_PREMIUM,
-    mode1: onlyNight ? 'N' : 'D',
-    overtime2: second,
-    premium2: second && OVERTIME_PREMIUM,
-    mode2: second > 0 ? 'N' : 'D',
-    overtime3: 0,
-    premium3: 0,
-    mode3: 'D',
-    overtime4: 0,
-    premium4: 0,
-    mode4: 'D',
-    missingMin: day.excused || !day.employed ? 0 : missingMin,
-    balanceSign: 1,
-    balanceMin: 0,
+    dayMin: hours.normal - basis.normalNightMin,
+    nightMin: basis.normalNightMin,
+    overtime1: first.minutes,
+    premium1: first.premium,
+    mode1: first.mode,
+    overtime2: second.minutes,
+    premium2: second.premium,
+    mode2: second.mode,
+    overtime3: third.minutes,
+    premium3: third.premium,
+    mode3: third.mode,
+    overtime4: fourth.minutes,
+    premium4: fourth.premium,
+    mode4: fourth.mode,
+    missingMin: hours.missing,
+    balanceSign: balance < 0 ? BALANCE_UNDER : BALANCE_OVER,
+    balanceMin: Math.abs(balance),
   };
 }
 
+/** The hours in a shift record of another system's file. */
+export function hoursInAcjef(columns: string): ImportedTotals['hours'] {
+  const record = ACJEF.shift.read(columns);
+  const overtime: OvertimeAtRate[] = [];
+  for (const group of [1, 2, 3, 4] as const) {
+    const minutes = record[`overtime${group}`] ?? 0;
+    const night = record[`mode${group}`] === 'N' ? minutes : 0;
+    addOvertime(overtime, {
+      percent: (record[`premium${group}`] ?? 0) / TENTHS,
+      day: minutes - night,
+      night,
+    });
+  }
+  const nightReduced = overtime.reduce((sum, { night }) => sum + night, record.nightMin ?? 0);
+  const normal = (record.dayMin ?? 0) + (record.nightMin ?? 0);
+  return { normal, overtime, nightReduced, nightClock: Math.round(nightReduced / NIGHT_FACTOR) };
+}
+
 /** Another system's figures go out as they came in, but for missed hours that were excused since. */
-function withImportedFigures(record: ShiftRecord, { importedTotals, excused }: TreatedDay): ShiftRecord {
+function withImportedFigures(record: ShiftRecord, { importedTotals }: TimesheetDay): ShiftRecord {
   if (!importedTotals) return record;
-  const { lineNumber, worker, scheduleCode, ...imported } = ACJEF.shift.read(importedTotals.acjefColumns);
-  if (excused) imported.missingMin = 0;
+  const { lineNumber, worker, scheduleCode, missingMin, ...imported } = ACJEF.shift.read(
+    importedTotals.acjefColumns,
+  );
   return { ...record, ...Object.fromEntries(Object.entries(imported).filter(([, value]) => value !== null)) };
 }
 
 /** A record stands for a shift that was worked or missed. */
-function hasRecord({ status, counted }: TreatedDay): boolean {
-  return counted.length > 0 || (status !== null && status !== 'off');
+function hasRecord({ status, counted, hours }: TimesheetDay): boolean {
+  return counted.length > 0 || hours.missing > 0 || (status !== null && status !== 'off');
 }
 
-export function writeAcjef(
+/** The file lists its schedules before its days, so it takes everyone's `calendars` first. */
+export async function* writeAcjef(
   heading: Heading,
-  allTerms: Iterable<ScheduleTerm[]>,
-  workforce: Workforce,
+  calendars: AsyncIterable<WorkCalendar>,
+  workforce: Workforce<TimesheetDay>,
 ): AsyncGenerator<Uint8Array> {
-  const now = minuteOf(heading.now);
   const sheet = startTreated(heading);
-  const codeOf = addSchedules(sheet, heading, allTerms);
-  return finishTreated(sheet, workforce, (worker, day) => {
+  const codeOf = await addSchedules(sheet, heading, calendars);
+  yield* finishTreated(sheet, workforce, (worker, day) => {
     if (!hasRecord(day)) return;
-    const record = shiftRecord(sheet.lineCount + 1, worker, codeOf(day.day, day.plan), day, now);
+    const { zone, shift } = day.plan;
+    const record = shiftRecord(sheet.lineCount + 1, worker, shift ? codeOf(zone, shift) : UNSCHEDULED, day);
     sheet.add(ACJEF.shift, withImportedFigures(record, day));
   });
 }

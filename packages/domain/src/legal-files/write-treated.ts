@@ -1,14 +1,10 @@
-import type { ComputedDay, DayPunch } from '../days/compute-days.ts';
 import { headerOf, type Heading } from './heading.ts';
 import { Sheet } from './layout.ts';
 import { TREATED } from './layouts.ts';
 import { workerColumn, type WorkerNumbers } from './worker-number.ts';
 
-/** A day whose imported punches say which recorder made them. */
-export type TreatedDay = ComputedDay<DayPunch & { recorder: string | null }>;
-
 /** In the order of their numbers. */
-export type Workforce = AsyncIterable<{ person: WorkerNumbers; days: TreatedDay[] }>;
+export type Workforce<Day> = AsyncIterable<{ person: WorkerNumbers; days: Day[] }>;
 
 export function startTreated(heading: Heading): Sheet {
   const sheet = new Sheet();
@@ -17,10 +13,10 @@ export function startTreated(heading: Heading): Sheet {
 }
 
 /** Adds everyone's days and the trailer to an AFDT or an ACJEF, and gives it out piece by piece. */
-export async function* finishTreated(
+export async function* finishTreated<Day>(
   sheet: Sheet,
-  workforce: Workforce,
-  addDay: (worker: string, day: TreatedDay) => void,
+  workforce: Workforce<Day>,
+  addDay: (worker: string, day: Day) => void,
 ): AsyncGenerator<Uint8Array> {
   yield sheet.take();
   for await (const { person, days } of workforce) {

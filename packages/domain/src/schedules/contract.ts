@@ -41,21 +41,13 @@ export type Shift = z.output<typeof shift>;
 export const shiftLength = ({ start, end }: Pick<Shift, 'start' | 'end'>): number =>
   minutesBetween(start, end);
 
-const workingHours = z.object({
+const scheduleVersion = z.object({
   /** Empty for a schedule that has a `cycle`. */
   days: z.array(shift),
   breakMin: z.number(),
   toleranceMin: z.number(),
   /** Null follows the company's. */
   timezone: z.string().nullable(),
-});
-export type WorkingHours = z.output<typeof workingHours>;
-
-/** The hours that hold for a person from a date on; null while they have no schedule. */
-export const scheduleTerm = z.object({ effectiveOn: z.string(), hours: workingHours.nullable() });
-export type ScheduleTerm = z.output<typeof scheduleTerm>;
-
-const scheduleVersion = workingHours.extend({
   effectiveOn: z.string(),
   regime: z.enum(REGIMES),
   /** Null for a weekly schedule. */

@@ -18,6 +18,14 @@ export function addDays(isoDate: string, days: number): string {
   return dateOfDay(dayOfDate(isoDate) + days);
 }
 
+/** A date that the later month lacks becomes its last: a month after 31 January is 28 February. */
+export function addMonths(isoDate: string, months: number): string {
+  const [year, month, day] = isoDate.split('-').map(Number) as [number, number, number];
+  return dateOfDay(
+    Math.min(Date.UTC(year, month - 1 + months, day), Date.UTC(year, month + months, 0)) / DAY_MS,
+  );
+}
+
 /** 0 is Sunday. */
 export function weekdayOf(day: number): number {
   return (((day + 4) % 7) + 7) % 7;

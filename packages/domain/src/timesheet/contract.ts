@@ -82,3 +82,18 @@ export const dayFigures = z.object({
   closed: z.boolean(),
 });
 export type DayFigures = z.output<typeof dayFigures>;
+
+/** A work date as a phone keeps it, so that it needs no schedule. Moments are in minutes since 1970. */
+export const clockDay = z.object({
+  date: z.string(),
+  zone: z.string(),
+  startsAt: z.number(),
+  /** Null when no work is expected, as on leave. */
+  shift: z
+    .object({ start: z.number(), end: z.number(), breakMin: z.number(), breakStart: z.number().nullable() })
+    .nullable(),
+  flexible: z.boolean(),
+  /** The entries and exits so far, after corrections. */
+  counted: z.array(z.number()),
+});
+export type ClockDay = z.output<typeof clockDay>;

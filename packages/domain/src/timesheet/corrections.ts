@@ -1,4 +1,4 @@
-import type { JustificationReason } from '../days/approval.ts';
+import { type Approval, excusesTime, type JustificationReason } from '../days/approval.ts';
 import type { TimeOff } from './leave.ts';
 import type { Instant } from './spans.ts';
 
@@ -21,3 +21,22 @@ export type Correction = CorrectionCause &
     | { type: 'move'; punchId: string; minute: Instant; date: string }
     | ({ type: 'excuse' } & TimeOff)
   );
+
+export function correctionsOf(approval: Approval): Correction[] {
+  const { date, endDate, reason, text, imported, addedMinute, disregardedPunchId, disregardedMinute } =
+    approval;
+  const corrections: Correction[] = [];
+  if (addedMinute !== null)
+    corrections.push({ type: 'add', minute: addedMinute, date: imported ? null : date, reason, text });
+  if (disregardedPunchId !== null && disregardedMinute !== null)
+    corrections.push({
+      type: 'disregard',
+      punchId: disregardedPunchId,
+      minute: disregardedMinute,
+      reason,
+      text,
+    });
+  if (excusesTime(approval))
+    corrections.push({ type: 'excuse', from: date, to: endDate, fromTime: null, toTime: null, reason, text });
+  return corrections;
+}

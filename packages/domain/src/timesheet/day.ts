@@ -1,29 +1,35 @@
-import type { DayPunch, DayStatus, ImportedTotals, MARK_KINDS } from '../days/compute-days.ts';
-import type { Span } from '../days/work-calendar.ts';
 import type { DayAlert, DayExplanation, DayHours } from './contract.ts';
-import type { CorrectionCause } from './corrections.ts';
-import type { LeaveKind, LeavePeriod } from './leave.ts';
+import type { LeavePeriod } from './leave.ts';
+import type { DayPunch, TimeMark } from './marks.ts';
 import type { DatePlan } from './plan.ts';
-import type { Instant, Minutes } from './spans.ts';
+import type { Instant, Minutes, Span, Spans } from './spans.ts';
 
-/** A time on a day: a punch, or a forgotten time that a justification added. */
-export interface TimeMark<P extends DayPunch = DayPunch> {
-  minute: Instant;
-  /** Only entries and exits are counted. */
-  kind: (typeof MARK_KINDS)[number];
-  /** Null for an added time. */
-  punch: P | null;
-  /** Why it was added or disregarded. */
-  cause: CorrectionCause | null;
-  /** A correction put this punch on this date. */
-  moved: boolean;
+export const DAY_STATUSES = ['ok', 'late', 'absent', 'justified', 'off'] as const;
+export type DayStatus = (typeof DAY_STATUSES)[number];
+
+/** A day's totals from another system's ACJEF. */
+export interface ImportedTotals {
+  date: string;
+  /** "08:25" */
+  firstEntry: string | null;
+  /** Overtime included. */
+  workedMin: Minutes;
+  /** Absence and lateness. */
+  missingMin: Minutes;
+  hours: Pick<DayHours, 'normal' | 'overtime' | 'nightClock' | 'nightReduced'>;
+  /** As the file gave them, to be written back on export. */
+  acjefColumns: string;
 }
 
 type Stretches = 'overtime' | 'missing' | 'excused' | 'night';
 
 /** `DayExplanation`, with moments in place of times. */
 export type HoursBasis = Omit<DayExplanation, Stretches | 'preassignedBreak'> &
-  Record<Stretches, readonly Span[]> & { preassignedBreak: Span | null };
+  Record<Stretches, Spans> & {
+    preassignedBreak: Span | null;
+    /** The part of `hours.normal` that is night work, reduced. */
+    normalNightMin: Minutes;
+  };
 
 export interface TimesheetDay<P extends DayPunch = DayPunch> {
   day: number;
@@ -57,17 +63,8 @@ export interface TimesheetDay<P extends DayPunch = DayPunch> {
   closed: boolean;
 }
 
-/** The sums of one person's days. */
-export interface TimesheetTotals {
-  hours: DayHours;
-  workedMin: Minutes;
-  /** Those that nothing forgives. */
-  lateMin: Minutes;
-  /** Whole days to deduct, and how much of `hours.missing` they are. */
-  absentDates: string[];
-  absentMin: Minutes;
-  incompleteDates: string[];
-  lostRestDates: string[];
-  /** `dates` are whole calendar days, and `minutes` the planned time covered by leave of some hours. */
-  leave: { kind: LeaveKind; dates: string[]; minutes: Minutes }[];
-}
+/** A day without its payroll hours, which is all that a count of who came needs. */
+export type AttendanceDay<P extends DayPunch = DayPunch> = Omit<
+  TimesheetDay<P>,
+  'hours' | 'basis' | 'alerts' | 'losesWeeklyRest'
+>;

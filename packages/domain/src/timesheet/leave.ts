@@ -1,3 +1,9 @@
+import { DAY_MINUTES, dayOfDate, minutesOfTime } from '../time/calendar.ts';
+import { fromWallMinute } from '../time/zones.ts';
+import { minutesBetween } from './cycle.ts';
+import type { DatePlan } from './plan.ts';
+import { intersectSpans, lengthOfSpans, type Span } from './spans.ts';
+
 /**
  * What leave does to the planned time that it covers.
  * - `paid`: it is excused.
@@ -39,4 +45,24 @@ export interface TimeOff {
 
 export interface LeavePeriod extends TimeOff {
   kind: LeaveKind;
+}
+
+/** The stretch that time off covers on one work date. A whole date's reaches past any shift that the date can have. */
+export function spanOfTimeOff(
+  { fromTime, toTime }: TimeOff,
+  { date, zone, shift, startsAt }: DatePlan,
+): Span {
+  if (fromTime === null || toTime === null)
+    return { start: startsAt - DAY_MINUTES, end: startsAt + 3 * DAY_MINUTES };
+
+  const spanOn = (day: number): Span => {
+    const start = day * DAY_MINUTES + minutesOfTime(fromTime);
+    return {
+      start: fromWallMinute(zone, start),
+      end: fromWallMinute(zone, start + minutesBetween(fromTime, toTime)),
+    };
+  };
+  const overlap = (span: Span): number => (shift ? lengthOfSpans(intersectSpans([span], [shift])) : 0);
+  const [sameDay, nextDay] = [spanOn(dayOfDate(date)), spanOn(dayOfDate(date) + 1)];
+  return overlap(nextDay) > overlap(sameDay) ? nextDay : sameDay;
 }

@@ -1,7 +1,15 @@
-import type { Span } from '../days/work-calendar.ts';
-import type { CycleShift, Regime, ScheduleCycle } from './cycle.ts';
+import { dateOfDay, DAY_MINUTES, minutesOfTime } from '../time/calendar.ts';
+import { fromWallMinute } from '../time/zones.ts';
+import {
+  breakOfShift,
+  type CycleShift,
+  minutesBetween,
+  type Regime,
+  type ScheduleCycle,
+  shiftInCycle,
+} from './cycle.ts';
 import type { PayRules } from './pay-rules.ts';
-import type { Instant, Minutes } from './spans.ts';
+import type { Instant, Minutes, Span } from './spans.ts';
 
 /** Someone who is `exempt` from time-keeping has no planned hours and no payroll hours. */
 export const EMPLOYEE_KINDS = ['regular', 'apprentice', 'intern', 'exempt'] as const;
@@ -45,10 +53,61 @@ export interface DatePlan {
   holiday: string | null;
   overridden: boolean;
   employed: boolean;
+  /** No contract has begun yet. */
+  beforeHiring: boolean;
   kind: EmployeeKind;
-  breakPreassigned: boolean;
+  /** What is deducted when no break is punched, on a rest day too. */
+  preassignedBreakMin: Minutes;
   toleranceMin: Minutes;
   payRules: PayRules;
+  /** The date's midnight. */
+  startsAt: Instant;
   /** When both the date and its shift are over. */
   endsAt: Instant;
+}
+
+function placeShift(shift: CycleShift, scheduleBreakMin: Minutes, zone: string, day: number): PlannedShift {
+  const start = day * DAY_MINUTES + minutesOfTime(shift.start);
+  const momentOf = (time: string): Instant => fromWallMinute(zone, start + minutesBetween(shift.start, time));
+  return {
+    start: fromWallMinute(zone, start),
+    end: momentOf(shift.end),
+    breakMin: breakOfShift(shift, scheduleBreakMin),
+    breakStart: shift.breakStart ? momentOf(shift.breakStart) : null,
+  };
+}
+
+export function planDate(
+  terms: PlanTerms & { beforeHiring: boolean },
+  day: number,
+  holiday: string | null,
+  override?: ShiftOverride,
+): DatePlan {
+  const { zone, employed, beforeHiring, kind, payRules } = terms;
+  const schedule = kind === 'exempt' ? null : terms.schedule;
+  const overridden = override !== undefined && kind !== 'exempt';
+  const usual =
+    schedule && (holiday === null || schedule.worksHolidays)
+      ? shiftInCycle(schedule, terms.cycleStartsOn, day)
+      : null;
+  const hours = overridden ? override.shift : usual;
+  const scheduleBreakMin = schedule?.breakMin ?? 0;
+  const shift = hours && placeShift(hours, scheduleBreakMin, zone, day);
+  const nextMidnight = fromWallMinute(zone, (day + 1) * DAY_MINUTES);
+  return {
+    date: dateOfDay(day),
+    zone,
+    shift,
+    regime: schedule?.regime ?? (overridden ? 'fixed' : null),
+    holiday,
+    overridden,
+    employed,
+    beforeHiring,
+    kind,
+    preassignedBreakMin: schedule?.breakPreassigned === false ? 0 : (shift?.breakMin ?? scheduleBreakMin),
+    toleranceMin: schedule?.toleranceMin ?? 0,
+    payRules,
+    startsAt: fromWallMinute(zone, day * DAY_MINUTES),
+    endsAt: Math.max(nextMidnight, shift?.end ?? nextMidnight),
+  };
 }

@@ -3,7 +3,7 @@ import { page, pageQuery } from '../../api/fields.ts';
 import { defineRoutes } from '../../api/route.ts';
 import { dayRecord } from './day-records.ts';
 
-export const TODAY_FIGURES = ['present', 'late', 'notYetIn'] as const;
+export const TODAY_FIGURES = ['present', 'late', 'notYetIn', 'notYetDue', 'left', 'missed'] as const;
 export const RECENT_FIGURES = ['absent', 'incomplete'] as const;
 
 export const attendanceFigure = z.enum([...TODAY_FIGURES, ...RECENT_FIGURES]);
@@ -20,7 +20,16 @@ const attendanceCounts = z.object({
 });
 export type AttendanceCounts = z.output<typeof attendanceCounts>;
 
-const todaysAttendance = attendanceCounts.omit({ absent: true, incomplete: true }).extend({
+const todaysAttendance = z.object({
+  date: z.string(),
+  /** At work or on a break, whether they came late or not. */
+  present: z.number(),
+  late: z.number(),
+  /** With no punch, while their shift is running, is still ahead, or is over. */
+  notYetIn: z.number(),
+  notYetDue: z.number(),
+  missed: z.number(),
+  left: z.number(),
   /** Whether the company has any of each yet. */
   setUp: z.object({ sites: z.boolean(), schedules: z.boolean(), employees: z.boolean() }),
 });
@@ -35,14 +44,11 @@ const recentAttendance = z.object({
 export type RecentAttendance = z.output<typeof recentAttendance>;
 
 const attendanceEntry = dayRecord
-  .omit({ holiday: true, marks: true, justifications: true })
+  .omit({ holiday: true, marks: true, justifications: true, explanation: true, likelyRepeatPunchId: true })
   .extend({ times: z.array(z.string()) });
 export type AttendanceEntry = z.output<typeof attendanceEntry>;
 
-const attendanceQuery = pageQuery.extend({
-  figure: attendanceFigure,
-  cursor: z.coerce.number<string>().int().min(0).optional(),
-});
+const attendanceQuery = pageQuery.extend({ figure: attendanceFigure });
 export type AttendanceQuery = z.output<typeof attendanceQuery>;
 
 export const dashboardRoutes = defineRoutes({
@@ -50,7 +56,7 @@ export const dashboardRoutes = defineRoutes({
     method: 'GET',
     path: '/dashboard/today',
     access: 'dashboard.read',
-    summary: 'How many people are present, late and not yet in',
+    summary: 'How many people are at work, late, awaited, gone home or missing',
     response: todaysAttendance,
   },
   getRecentAttendance: {

@@ -3,7 +3,9 @@ import { defineErrors } from '../../api/errors.ts';
 import { id, isoDate, page, periodInOrder } from '../../api/fields.ts';
 import { defineRoutes } from '../../api/route.ts';
 import { PUNCH_FLAGS, PUNCH_METHODS } from '../../clock-in/contract.ts';
-import { DAY_STATUSES, MARK_KINDS } from '../compute-days.ts';
+import { dayFigures } from '../../timesheet/contract.ts';
+import { DAY_STATUSES } from '../../timesheet/day.ts';
+import { MARK_KINDS } from '../../timesheet/marks.ts';
 import { justification } from './justifications.ts';
 
 export const MAX_TIMELINE_DAYS = 366;
@@ -22,13 +24,17 @@ export type MarkedPunch = z.output<typeof markedPunch>;
 const dayMark = z.object({
   /** "08:25", in the day's zone. */
   time: z.string(),
+  /** 1 for a time on the calendar date after the work date, and -1 for one before. */
+  dayOffset: z.number(),
   kind: z.enum(MARK_KINDS),
+  /** A correction put this punch on this date. */
+  moved: z.boolean(),
   /** Null for a time that a justification added. */
   punch: markedPunch.nullable(),
 });
 export type DayMark = z.output<typeof dayMark>;
 
-export const dayRecord = z.object({
+export const dayRecord = dayFigures.extend({
   personId: id,
   personName: z.string(),
   date: z.string(),
@@ -45,7 +51,11 @@ export const dayRecord = z.object({
   /** The minutes are an imported ACJEF's totals. */
   imported: z.boolean(),
   timezone: z.string(),
-  shift: z.object({ start: z.string(), end: z.string() }).nullable(),
+  shift: z.object({ start: z.string(), end: z.string(), breakMin: z.number() }).nullable(),
+  /** Only the shift's length counts. */
+  flexible: z.boolean(),
+  /** With none, the first 8 hours are normal and nothing is missing. */
+  hasSchedule: z.boolean(),
   holiday: z.string().nullable(),
   marks: z.array(dayMark),
   justifications: z.array(justification),

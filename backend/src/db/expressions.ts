@@ -1,0 +1,7 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+// date_part works in floating point, several times faster than extract's exact numbers.
+export const minuteAt = (moment: SQLWrapper): SQL<number | null> =>
+  sql`floor(date_part('epoch', ${moment}) / 60)::int`;
+
+export const idArray = (ids: string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;

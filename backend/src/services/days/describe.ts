@@ -1,0 +1,86 @@
+import {
+  type AttendanceEntry,
+  DAY_MINUTES,
+  type DayExplanation,
+  type DayRecord,
+  likelyRepeat,
+  type MarkedPunch,
+  type Span,
+  type TimesheetDay,
+  toWallMinute,
+} from '@batente/domain';
+import type { Actor } from '../../context.ts';
+import type { Employee, PunchWith } from '../../repositories/timesheet-facts.ts';
+import { timeAt } from './time-at.ts';
+
+export const SHOWN_PUNCH_FIELDS = ['id', 'nsr', 'at', 'syncedAt', 'method', 'siteId', 'flags'] as const;
+
+export function outlineOf(
+  viewer: Actor,
+  person: Employee,
+  day: TimesheetDay,
+): Omit<AttendanceEntry, 'times'> {
+  const { date, status, lateMin, workedMin, incomplete, ended, employed, excused, hours, alerts, closed } =
+    day;
+  const { zone, shift, regime } = day.plan;
+  const { preassignedBreak } = day.basis;
+  // Most kinds of leave tell of someone's health or family, which is not for their supervisor.
+  const seesEveryKind = viewer.id === person.id || viewer.scope.reach === 'company';
+  return {
+    ...{ date, status, lateMin, workedMin, incomplete, ended, employed, excused, hours, alerts, closed },
+    personId: person.id,
+    personName: person.name,
+    deductedBreakMin: preassignedBreak ? preassignedBreak.end - preassignedBreak.start : 0,
+    imported: day.importedTotals !== null,
+    timezone: zone,
+    shift: shift && {
+      start: timeAt(zone, shift.start),
+      end: timeAt(zone, shift.end),
+      breakMin: shift.breakMin,
+    },
+    flexible: regime === 'flexible',
+    hasSchedule: regime !== null,
+    leave: day.leave.map(({ kind, fromTime, toTime }) => ({
+      kind: seesEveryKind || kind === 'vacation' ? kind : null,
+      fromTime,
+      toTime,
+    })),
+  };
+}
+
+function explanationOf({ basis, plan: { zone } }: TimesheetDay): DayExplanation {
+  const stretchOf = ({ start, end }: Span): DayExplanation['night'][number] => ({
+    start: timeAt(zone, start),
+    end: timeAt(zone, end),
+    minutes: end - start,
+  });
+  return {
+    ...basis,
+    preassignedBreak: basis.preassignedBreak && stretchOf(basis.preassignedBreak),
+    overtime: basis.overtime.map(stretchOf),
+    missing: basis.missing.map(stretchOf),
+    excused: basis.excused.map(stretchOf),
+    night: basis.night.map(stretchOf),
+  };
+}
+
+export function describeDay(
+  viewer: Actor,
+  person: Employee,
+  day: TimesheetDay<PunchWith<keyof MarkedPunch>>,
+): Omit<DayRecord, 'justifications'> {
+  const { zone, holiday } = day.plan;
+  return {
+    ...outlineOf(viewer, person, day),
+    holiday,
+    explanation: explanationOf(day),
+    likelyRepeatPunchId: likelyRepeat(day)?.id ?? null,
+    marks: day.marks.map(({ minute, kind, moved, punch }) => ({
+      time: timeAt(zone, minute),
+      dayOffset: Math.floor(toWallMinute(zone, minute) / DAY_MINUTES) - day.day,
+      kind,
+      moved,
+      punch,
+    })),
+  };
+}

@@ -1,0 +1,84 @@
+import { MAX_WORK_WITHOUT_BREAK_MIN } from './cycle.ts';
+import type { DatePlan, PlannedShift } from './plan.ts';
+import {
+  firstMinutesOf,
+  type Instant,
+  intersectSpans,
+  lastMinutesOf,
+  lengthOfSpans,
+  type Minutes,
+  type Span,
+  type Spans,
+  subtractSpans,
+} from './spans.ts';
+
+/** From 0, the stretches between each entry and its exit. From 1, the pauses between them. */
+export function spansBetween(counted: readonly Instant[], from: 0 | 1): Spans {
+  const spans: Span[] = [];
+  for (let index = from; index + 1 < counted.length; index += 2)
+    spans.push({ start: counted[index] as Instant, end: counted[index + 1] as Instant });
+  return spans;
+}
+
+export const plannedMinutes = ({ start, end, breakMin }: PlannedShift): Minutes =>
+  Math.max(0, end - start - breakMin);
+
+function centredIn({ start, end }: Span, length: Minutes): Span {
+  const breakStart = start + Math.floor((end - start - length) / 2);
+  return { start: breakStart, end: breakStart + length };
+}
+
+/** Only a split shift's break has an hour, so any other stands in the middle. */
+export function usualBreak(shift: PlannedShift): Span {
+  const { breakStart, breakMin } = shift;
+  return breakStart === null ? centredIn(shift, breakMin) : { start: breakStart, end: breakStart + breakMin };
+}
+
+/**
+ * The break that is deducted from a day of just two marks. It never takes the day under 6 hours, or under a shorter
+ * planned day, so that staying longer never counts less.
+ */
+export function preassignedBreak(
+  { shift, preassignedBreakMin }: DatePlan,
+  counted: readonly Instant[],
+): Span | null {
+  if (counted.length !== 2) return null;
+  const [start, end] = counted as [Instant, Instant];
+  const keptMin = Math.min(MAX_WORK_WITHOUT_BREAK_MIN, shift ? plannedMinutes(shift) : Infinity);
+  const length = Math.min(preassignedBreakMin, end - start - keptMin);
+  if (length <= 0) return null;
+  const usualStart = shift ? usualBreak(shift).start : start;
+  const fits = start < usualStart && usualStart + length < end;
+  return fits ? { start: usualStart, end: usualStart + length } : centredIn({ start, end }, length);
+}
+
+/**
+ * The shift less its break. The break is judged by its length and not its hour, so it goes where the person really
+ * paused, and only what is left of it falls on time that was worked.
+ */
+export function plannedWork(shift: PlannedShift, worked: Spans, allPauses: Spans, timeOff: Spans): Spans {
+  const usual = usualBreak(shift);
+  if (shift.breakMin === 0) return [{ start: shift.start, end: shift.end }];
+  if (shift.breakStart !== null) return subtractSpans([shift], [usual]);
+
+  let planned: Spans = [shift];
+  let leftMin = shift.breakMin;
+  /** Answers whether the whole break has been placed. */
+  function placeIn(spans: Spans, take = firstMinutesOf): boolean {
+    const taken = take(intersectSpans(spans, planned), leftMin);
+    planned = subtractSpans(planned, taken);
+    leftMin -= lengthOfSpans(taken);
+    return leftMin === 0;
+  }
+
+  // A visit to the doctor in mid-morning is not the lunch break.
+  if (placeIn(subtractSpans(allPauses, timeOff)) || placeIn(allPauses)) return planned;
+  if (placeIn(subtractSpans([usual], worked))) return planned;
+
+  const [firstPause] = intersectSpans(allPauses, [shift]);
+  const later = [{ start: firstPause?.end ?? usual.start, end: shift.end }];
+  if (!firstPause && !placeIn(subtractSpans(later, worked)))
+    placeIn(subtractSpans([shift], worked), lastMinutesOf);
+  if (!placeIn(later)) placeIn([shift], lastMinutesOf);
+  return planned;
+}

@@ -1,0 +1,66 @@
+import { weekdayOf } from '../time/calendar.ts';
+import { alertsOf } from './alerts.ts';
+import type { DayHours } from './contract.ts';
+import type { AttendanceDay, ImportedTotals, TimesheetDay } from './day.ts';
+import { computeHours, type Cover, NO_HOURS } from './hours.ts';
+import type { DayPunch } from './marks.ts';
+import type { Instant } from './spans.ts';
+import { coversOn, daysWithStatuses, type TimesheetFacts } from './statuses.ts';
+import { isWholeAbsence } from './totals.ts';
+
+/** How many days before a date its weekly rules look at. */
+export const WEEKLY_RULES_DAYS = 6;
+
+function hoursOfImported({ hours, missingMin }: ImportedTotals, excused: boolean): DayHours {
+  const expected = hours.normal + missingMin;
+  return { ...NO_HOURS, ...hours, expected, [excused ? 'excused' : 'missing']: missingMin };
+}
+
+/** Who came, and when. It costs a fraction of `computeTimesheet`. */
+export const computeAttendance: <P extends DayPunch>(
+  facts: TimesheetFacts<P>,
+  firstDay: number,
+  lastDay: number,
+  now: Instant,
+) => AttendanceDay<P>[] = daysWithStatuses;
+
+/**
+ * One person's days from `firstDay` to `lastDay`, as they stand at the minute `now`. The facts must reach
+ * `WEEKLY_RULES_DAYS` further back.
+ */
+export function computeTimesheet<P extends DayPunch>(
+  facts: TimesheetFacts<P>,
+  firstDay: number,
+  lastDay: number,
+  now: Instant,
+): TimesheetDay<P>[] {
+  const days = daysWithStatuses(facts, firstDay - WEEKLY_RULES_DAYS, lastDay, now);
+  let daysInARow = 0;
+  let absentThisWeek = false;
+
+  days.forEach((day, index) => {
+    const { plan, counted, importedTotals } = day;
+    const worked = counted.length > 0 || day.workedMin > 0;
+    daysInARow = worked ? daysInARow + 1 : 0;
+    // Before the period, hours matter only where they can show an absence.
+    const needsHours = worked ? day.day >= firstDay : plan.shift !== null && day.employed;
+
+    if (importedTotals) day.hours = hoursOfImported(importedTotals, day.excused);
+    else if (needsHours && plan.kind !== 'exempt') {
+      // Work after the last day is paid, and nothing more is expected.
+      const covers: Cover[] =
+        !day.employed && plan.shift ? [{ ...plan.shift, effect: 'suspended' }] : coversOn(facts, plan);
+      const { hours, basis } = computeHours(day, covers, days[index - 1]?.counted.at(-1), now);
+      day.hours = hours;
+      day.basis = basis;
+      day.alerts = alertsOf(day, daysInARow);
+    }
+
+    absentThisWeek ||= isWholeAbsence(day);
+    if (weekdayOf(day.day) === 0) {
+      day.losesWeeklyRest = absentThisWeek && plan.employed && plan.kind !== 'intern';
+      absentThisWeek = false;
+    }
+  });
+  return days.slice(WEEKLY_RULES_DAYS);
+}

@@ -1,0 +1,128 @@
+import { preassignedBreak, spansBetween } from './breaks.ts';
+import type { WorkCalendar } from './calendars.ts';
+import type { Correction } from './corrections.ts';
+import type { AttendanceDay, DayStatus, ImportedTotals, TimesheetDay } from './day.ts';
+import { type Cover, NO_BASIS, NO_HOURS } from './hours.ts';
+import { LEAVE_EFFECTS, type LeavePeriod, spanOfTimeOff, type TimeOff } from './leave.ts';
+import { type DayPunch, markDates } from './marks.ts';
+import { usesBank } from './overtime.ts';
+import type { DatePlan } from './plan.ts';
+import { type Instant, intersectSpans, lengthOfSpans, mergeSpans } from './spans.ts';
+import { exitAwaitedUntil, momentOnWorkDate } from './work-dates.ts';
+
+/** What is known about one person. The lists may come in any order. */
+export interface TimesheetFacts<P extends DayPunch = DayPunch> {
+  calendar: WorkCalendar;
+  punches: readonly P[];
+  corrections: readonly Correction[];
+  leaves: readonly LeavePeriod[];
+  importedTotals: readonly ImportedTotals[];
+}
+
+const includesDate = ({ from, to }: TimeOff, date: string): boolean => from <= date && date <= to;
+
+/** What leave and excuses cover on a date. */
+export function coversOn({ corrections, leaves }: TimesheetFacts, plan: DatePlan): Cover[] {
+  const covers: Cover[] = [];
+  for (const leave of leaves) {
+    if (!includesDate(leave, plan.date)) continue;
+    const effect = LEAVE_EFFECTS[leave.kind];
+    // With no bank to take it from, a day off that HR granted is simply paid.
+    covers.push({
+      ...spanOfTimeOff(leave, plan),
+      effect: effect === 'bank' && !usesBank(plan) ? 'paid' : effect,
+    });
+  }
+  for (const excuse of corrections) {
+    if (excuse.type === 'excuse' && includesDate(excuse, plan.date))
+      covers.push({ ...spanOfTimeOff(excuse, plan), effect: 'paid' });
+  }
+  return covers;
+}
+
+function statusBeforeApproval(day: AttendanceDay): DayStatus | null {
+  const attended = day.lateMin > 0 ? 'late' : 'ok';
+  if (day.importedTotals) {
+    if (day.workedMin > 0) return attended;
+    return day.importedTotals.missingMin > 0 ? 'absent' : 'off';
+  }
+  if (!day.plan.shift) return 'off';
+  if (day.counted.length > 0) return attended;
+  if (!day.employed) return 'off';
+  return day.ended ? 'absent' : null;
+}
+
+/** Covers forgive a day that they span whole, and a late arrival if they span as long as it was late. */
+function isExcused({ plan, lateMin }: AttendanceDay, covers: Cover[]): boolean {
+  const forgiven = mergeSpans(covers.filter(({ effect }) => effect !== 'deducted'));
+  const { start, end } = plan.shift ?? { start: plan.startsAt, end: plan.endsAt };
+  const forgivenUntil = (until: Instant): number =>
+    lengthOfSpans(intersectSpans(forgiven, [{ start, end: until }]));
+  return (
+    forgivenUntil(end) === end - start ||
+    (lateMin > 0 && forgivenUntil(start + plan.toleranceMin + lateMin) >= lateMin)
+  );
+}
+
+/** One person's days at the minute `now`, with their marks and statuses. Their hours are still zero. */
+export function daysWithStatuses<P extends DayPunch>(
+  facts: TimesheetFacts<P>,
+  firstDay: number,
+  lastDay: number,
+  now: Instant,
+): TimesheetDay<P>[] {
+  const { calendar } = facts;
+  const markedDates = markDates(calendar, facts.punches, facts.corrections);
+  const totalsByDate = new Map(facts.importedTotals.map((totals) => [totals.date, totals]));
+
+  const days: TimesheetDay<P>[] = [];
+  for (let number = firstDay; number <= lastDay; number++) {
+    const plan = calendar(number);
+    const { date, shift } = plan;
+    const { marks = [], counted = [] } = markedDates.get(number) ?? {};
+    const importedTotals = marks.length === 0 ? (totalsByDate.get(date) ?? null) : null;
+    // Some programs write 00:00 as the first entry of a day with no work.
+    const arrival =
+      importedTotals?.firstEntry && importedTotals.workedMin > 0
+        ? momentOnWorkDate(calendar, { day: number, counted }, importedTotals.firstEntry)
+        : (counted[0] ?? null);
+    const canBeLate = shift !== null && arrival !== null && plan.regime !== 'flexible';
+    const deducted = preassignedBreak(plan, counted);
+    const openEntry = counted.length % 2 === 1 ? counted[counted.length - 1] : undefined;
+    // Imported history is often older than the day on which its people were added.
+    const employed = plan.employed || (plan.beforeHiring && counted.length > 0);
+
+    const day: TimesheetDay<P> = {
+      day: number,
+      date,
+      plan,
+      marks,
+      counted,
+      status: null,
+      lateMin: canBeLate ? Math.max(0, arrival - shift.start - plan.toleranceMin) : 0,
+      workedMin:
+        importedTotals?.workedMin ??
+        lengthOfSpans(spansBetween(counted, 0)) - (deducted ? deducted.end - deducted.start : 0),
+      incomplete: openEntry !== undefined,
+      ended: now >= plan.endsAt && (openEntry === undefined || now >= exitAwaitedUntil(plan, openEntry)),
+      employed,
+      excused: false,
+      leave: facts.leaves.filter((leave) => employed && includesDate(leave, date)),
+      importedTotals,
+      hours: NO_HOURS,
+      basis: NO_BASIS,
+      alerts: [],
+      losesWeeklyRest: false,
+      closed: false,
+    };
+    day.status = statusBeforeApproval(day);
+    if (day.status !== 'off' || (shift !== null && employed)) {
+      const covers = coversOn(facts, plan);
+      if (covers.length > 0 || marks.some(({ cause, moved }) => cause !== null || moved))
+        day.status = 'justified';
+      day.excused = covers.length > 0 && isExcused(day, covers);
+    }
+    days.push(day);
+  }
+  return days;
+}

@@ -1,0 +1,82 @@
+import type { DayHours } from './contract.ts';
+import { minutesBetween } from './cycle.ts';
+import type { TimesheetDay } from './day.ts';
+import { NO_HOURS } from './hours.ts';
+import type { LeaveKind } from './leave.ts';
+import { addOvertime } from './overtime.ts';
+import type { Minutes } from './spans.ts';
+
+/** The sums of one person's days. */
+export interface TimesheetTotals {
+  hours: DayHours;
+  workedMin: Minutes;
+  /** Those that nothing forgives. */
+  lateMin: Minutes;
+  /** Whole days to deduct, and how much of `hours.missing` they are. */
+  absentDates: string[];
+  absentMin: Minutes;
+  incompleteDates: string[];
+  lostRestDates: string[];
+  /** `dates` are whole calendar days, and `minutes` the length of the leave that took only some hours. */
+  leave: { kind: LeaveKind; dates: string[]; minutes: Minutes }[];
+}
+
+/** The late minutes that no approval forgives. */
+export const unexcusedLateMin = (day: Pick<TimesheetDay, 'excused' | 'lateMin'>): Minutes =>
+  day.excused ? 0 : day.lateMin;
+
+export const endedIncomplete = (day: Pick<TimesheetDay, 'incomplete' | 'ended'>): boolean =>
+  day.incomplete && day.ended;
+
+/** All of a working day is to be deducted: an absence, or a day of disciplinary suspension. */
+export function isWholeAbsence({ ended, counted, workedMin, hours }: TimesheetDay): boolean {
+  return (
+    ended && counted.length === 0 && workedMin === 0 && hours.missing > 0 && hours.missing === hours.expected
+  );
+}
+
+export function sumHours(all: readonly DayHours[]): DayHours {
+  const sum: DayHours = { ...NO_HOURS, overtime: [] };
+  for (const hours of all) {
+    sum.expected += hours.expected;
+    sum.normal += hours.normal;
+    sum.nightClock += hours.nightClock;
+    sum.nightReduced += hours.nightReduced;
+    sum.missing += hours.missing;
+    sum.excused += hours.excused;
+    sum.breakShort += hours.breakShort;
+    sum.restShort += hours.restShort;
+    sum.bankCredit += hours.bankCredit;
+    sum.bankDebit += hours.bankDebit;
+    for (const rate of hours.overtime) addOvertime(sum.overtime, rate);
+  }
+  return sum;
+}
+
+function sumLeave(days: readonly TimesheetDay[]): TimesheetTotals['leave'] {
+  const byKind = new Map<LeaveKind, TimesheetTotals['leave'][number]>();
+  for (const { date, leave } of days) {
+    for (const { kind, fromTime, toTime } of leave) {
+      const total = byKind.get(kind) ?? { kind, dates: [], minutes: 0 };
+      byKind.set(kind, total);
+      if (fromTime !== null && toTime !== null) total.minutes += minutesBetween(fromTime, toTime);
+      else if (total.dates.at(-1) !== date) total.dates.push(date);
+    }
+  }
+  return [...byKind.values()];
+}
+
+export function timesheetTotals(days: readonly TimesheetDay[]): TimesheetTotals {
+  const datesOf = (some: TimesheetDay[]): string[] => some.map(({ date }) => date);
+  const absences = days.filter(isWholeAbsence);
+  return {
+    hours: sumHours(days.map(({ hours }) => hours)),
+    workedMin: days.reduce((sum, day) => sum + day.workedMin, 0),
+    lateMin: days.reduce((sum, day) => sum + unexcusedLateMin(day), 0),
+    absentDates: datesOf(absences),
+    absentMin: absences.reduce((sum, day) => sum + day.hours.missing, 0),
+    incompleteDates: datesOf(days.filter(endedIncomplete)),
+    lostRestDates: datesOf(days.filter((day) => day.losesWeeklyRest)),
+    leave: sumLeave(days),
+  };
+}
