@@ -29,12 +29,20 @@ interface Piece {
   text: string;
 }
 
+interface Entry {
+  address: string;
+  /** The cells beside it that could be names. */
+  names: string[];
+}
+
 // Commas, semicolons and tabs divide cells, except between quotes.
 const CELL = /(?:"[^"@]{0,200}"|[^,;\t|])+/g;
 // An address, or what is left of one whose "@" was mistyped.
 const ADDRESS_LIKE = /@|\w\.(com|net|org|br)\b/i;
 // A mail header's label, or a sentence that introduces the list.
 const LEAD_IN = /^(de|para|cco?|from|to|bcc|[^@]*e-?mails):/i;
+const COLUMN_HEADINGS = /[,;\t|].{0,20}e-?mail|e-?mail\W{0,2}[,;\t|]/i;
+const SURNAME_HEADING = /sobre ?nome|[uú]ltimo nome|surname|(last|family)[ _]?name/i;
 const LIST_WORD = /^(e|and|[-–—•*]|\d+[.)])$/;
 
 const bareAddress = (word: string): string =>
@@ -62,16 +70,34 @@ function piecesOf(cell: string): Piece[] {
   return [...pieces, ...namePiece(words)];
 }
 
-/** A name stands before its address, unless the line starts with an address and ends with a name. */
-function entriesOf(line: string): { address: string; name: string | null }[] {
-  const pieces = (line.trim().replace(LEAD_IN, '').match(CELL) ?? []).flatMap(piecesOf);
+const cellsOf = (line: string): string[] => line.trim().replace(LEAD_IN, '').match(CELL) ?? [];
+
+/** Names stand before their address, unless the line starts with an address and ends with a name. */
+function entriesOf(line: string): Entry[] {
+  const pieces = cellsOf(line).flatMap(piecesOf);
   const namesFollow = pieces[0]?.kind === 'address' && pieces.at(-1)?.kind === 'name';
-  let afterLastAddress = 0;
-  return pieces.flatMap(({ kind, text }, index) => {
-    if (kind === 'name') return [];
-    const neighbour = pieces[namesFollow ? index + 1 : afterLastAddress];
-    afterLastAddress = index + 1;
-    return [{ address: text, name: neighbour?.kind === 'name' ? neighbour.text : null }];
+  const namesBetween: string[][] = [[]];
+  const addresses: string[] = [];
+  for (const { kind, text } of pieces) {
+    if (kind === 'name') namesBetween.at(-1)?.push(text);
+    else {
+      addresses.push(text);
+      namesBetween.push([]);
+    }
+  }
+  return addresses.map((address, index) => ({ address, names: namesBetween[index + Number(namesFollow)] ?? [] }));
+}
+
+/**
+ * Whether the column after the name holds surnames, and not cities or the like. A heading settles it. With none,
+ * it does where the two and the address are all of a row, or where some row's first column is a single word.
+ */
+function hasSurnameColumn(lines: { line: string; entries: Entry[] }[]): boolean {
+  const heading = lines.find(({ line, entries }) => entries.length === 0 && COLUMN_HEADINGS.test(line));
+  if (heading) return SURNAME_HEADING.test(heading.line);
+  return lines.some(({ line, entries: [entry, ...others] }) => {
+    const [first = '', second] = others.length === 0 && entry ? entry.names : [];
+    return second && (!first.includes(' ') || cellsOf(line).length === 3);
   });
 }
 
@@ -83,10 +109,13 @@ export function readAddressList(text: string): { invitees: Invitee[]; skipped: S
     skipped.push({ text: what.slice(0, 120), reason });
 
   // Chat apps wrap what is copied from them in invisible direction marks.
-  for (const line of text.replace(/\p{Cf}/gu, '').match(/[^\r\n]+/g) ?? []) {
-    const entries = entriesOf(line);
+  const lines = (text.replace(/\p{Cf}/gu, '').match(/[^\r\n]+/g) ?? []).map((line) => ({ line, entries: entriesOf(line) }));
+  const withSurnames = hasSurnameColumn(lines);
+  for (const { line, entries } of lines) {
     if (entries.length === 0 && /[\p{L}\d]/u.test(line)) skip(line.replace(/\s+/g, ' ').trim(), 'no_address');
-    for (const { address, name } of entries) {
+    for (const { address, names } of entries) {
+      const fullName = names.slice(0, withSurnames && entries.length === 1 ? 2 : 1).join(' ');
+      const name = personName.safeParse(fullName).data ?? null;
       const { data } = email.safeParse(address);
       if (!data) skip(address, 'invalid_address');
       else if (invitees.has(data)) skip(data, 'repeated');

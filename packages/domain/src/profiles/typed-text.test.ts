@@ -55,6 +55,8 @@ test.each([
   'Oi, seguem os e-mails: Ana Souza ana@x.com e João D’Ávila joao@y.com.br, obrigada!',
   'Ana Souza (ana@x.com) e João D’Ávila (joao@y.com.br).',
   '07/12/2026 10:15\tAna Souza\tSantos\tana@x.com\n07/12/2026 10:20\tJoão D’Ávila\tRecife\tjoao@y.com.br',
+  'Ana\tSouza\tana@x.com\nJoão\tD’Ávila\tjoao@y.com.br',
+  'ana@x.com,Ana,Souza,Santos\njoao@y.com.br,João,D’Ávila,Recife',
 ])('names and addresses are read from %j', (text) => {
   expect(readAddressList(text)).toEqual({
     invitees: [
@@ -63,6 +65,14 @@ test.each([
     ],
     skipped: [],
   });
+});
+
+test.each([
+  ['Ana Paula;de Souza;ana@x.com', 'Ana Paula de Souza'],
+  ['Nome;Sobrenome;Cidade;E-mail\nAna Paula;Souza;Santos;ana@x.com', 'Ana Paula Souza'],
+  ['Nome;Cidade;E-mail\nAna;Santos;ana@x.com', 'Ana'],
+])('the name in %j is %s', (text, name) => {
+  expect(readAddressList(text).invitees).toEqual([{ name, email: 'ana@x.com' }]);
 });
 
 test('what is skipped is named with its reason', () => {
