@@ -1,7 +1,7 @@
 import { foldForSearch } from '../language.ts';
 
-// More than a dense page. It bounds the work on text that is no document at all.
-const MAX_CHARACTERS = 20_000;
+// More than a document's pages hold. It bounds the work on text that is no document at all.
+const MAX_CHARACTERS = 40_000;
 
 /** A stretch of a page's text. `start` and `end` count from the top of the page. */
 export interface Span {
@@ -26,7 +26,9 @@ export interface TextPage {
 }
 
 export function textPage(rawText: string): TextPage {
-  const text = foldForSearch(rawText.slice(0, MAX_CHARACTERS))
+  // A cut inside a line could make "12/03/20" of "12/03/2028".
+  const end = rawText.length > MAX_CHARACTERS ? rawText.lastIndexOf('\n', MAX_CHARACTERS) + 1 : undefined;
+  const text = foldForSearch(rawText.slice(0, end))
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]/g, ' ')
     .replace(/[\u2010-\u2015]/g, '-');

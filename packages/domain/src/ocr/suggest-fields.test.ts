@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { suggestFields } from './suggest-fields.ts';
+import { suggestFields, suggestFromPages } from './suggest-fields.ts';
 
 const TODAY = '2027-01-07';
 const BLANK = { number: null, issuedOn: null, expiresOn: null };
@@ -206,3 +206,20 @@ test.each([
   '01/02/2026 '.repeat(50_000),
   'validade nº '.repeat(50_000),
 ])('empty or garbled text %# leaves the fields blank', (text) => expect(suggest(text)).toEqual(BLANK));
+
+describe('several pages', () => {
+  const front = 'CARTEIRA DE IDENTIDADE\nNome / Name\nANA SOUZA\nValidade: 18/10/2034';
+  const back = `Emissão: 18/10/2024\nCPF ${CPF}`;
+
+  test('the two sides of a card give what neither gives alone, in either order', () => {
+    const whole = { number: CPF, issuedOn: '2024-10-18', expiresOn: '2034-10-18' };
+    expect([suggest(front).number, suggest(back).number]).toEqual([null, null]);
+    expect(suggestFromPages([front, '', back], TODAY)).toEqual(whole);
+    expect(suggestFromPages([back, front, front], TODAY)).toEqual(whole);
+  });
+
+  test('a label does not reach the next page, and pages that disagree leave a blank', () => {
+    expect(suggestFromPages(['EMISSÃO', '04/07/2020'], TODAY)).toEqual(BLANK);
+    expect(suggestFromPages([front, 'Validade: 01/02/2031'], TODAY)).toEqual(BLANK);
+  });
+});

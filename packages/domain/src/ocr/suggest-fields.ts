@@ -19,3 +19,11 @@ export function suggestFields(text: string, today: string): SuggestedFields {
     ...documentDates(page, kind, today),
   };
 }
+
+// Far enough apart that a label at the foot of one page does not head a value on the next.
+const PAGE_BREAK = '\n'.repeat(5);
+
+/** Pages are read as one text, since a card names its kind on one side and may print its number on the other. */
+export function suggestFromPages(pages: string[], today: string): SuggestedFields {
+  return suggestFields(pages.filter(Boolean).join(PAGE_BREAK), today);
+}
