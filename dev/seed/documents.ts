@@ -8,12 +8,8 @@ import {
 import type { Actor, Context } from '../../backend/src/context.ts';
 import { todayAt } from '../../backend/src/services/access.ts';
 import { addChecklist, assignChecklist } from '../../backend/src/services/checklists.ts';
-import {
-  acceptDocument,
-  listDocuments,
-  rejectDocument,
-  submitDocument,
-} from '../../backend/src/services/documents.ts';
+import { acceptDocument, rejectDocument, submitDocument } from '../../backend/src/services/document-files.ts';
+import { listDocuments } from '../../backend/src/services/documents.ts';
 import { listPeople } from '../../backend/src/services/people/read.ts';
 import { storeUpload } from '../../backend/src/services/uploads.ts';
 import { actorOf, type Demo } from './company.ts';

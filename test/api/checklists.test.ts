@@ -121,3 +121,98 @@ test.each([
   const saving = hr.api.createChecklist({ body: { name: 'Admissão', items } });
   await expect(saving).rejects.toMatchObject({ status: 400, fields });
 });
+
+test('renaming an item that has files is a spelling fix or a new request, as HR chooses', async () => {
+  const { ana, checklist, requests, saveItems } = await setUp();
+  const [rg, cpf] = checklist.items;
+  const { id } = await sendDocument(ana, requests[0]);
+  const rename = (docType, askAgain?) =>
+    saveItems([
+      { ...rg, docType, askAgain },
+      { ...cpf, docType: 'PIS' },
+    ]);
+
+  await expect(rename('Identidade')).rejects.toMatchObject({
+    fields: { 'items.0.docType': 'rename_choice_needed' },
+  });
+  await rename('Identidad', false);
+  await rename('Identidade');
+  expect(await documentsOf(ana)).toMatchObject([
+    { id, docType: 'Identidade', archived: false },
+    { docType: 'PIS' },
+  ]);
+
+  await rename('Comprovante de residência', true);
+  expect(await documentsOf(ana)).toMatchObject([
+    { id, docType: 'Identidade', state: 'submitted', archived: true },
+    { docType: 'PIS' },
+    { docType: 'Comprovante de residência', state: 'pending' },
+  ]);
+});
+
+test('a change based on an older revision is refused, but assigning people makes no new revision', async () => {
+  const { hr, checklist, params } = await setUp();
+  const save = (changes) => hr.api.updateChecklist({ params, body: { ...checklist, ...changes } });
+  await save({ items: [...checklist.items, { docType: 'CNH' }] });
+  await expect(save({ name: 'Contratação' })).rejects.toMatchObject({ status: 409, code: 'edit_conflict' });
+  expect((await hr.api.listChecklists({})).items[0].items).toHaveLength(3);
+});
+
+test('rejecting the file of a removed item does not ask for another', async () => {
+  const { hr, ana, requests, saveItems } = await setUp();
+  const { id } = await sendDocument(ana, requests[0]);
+  await saveItems(ITEMS.slice(1));
+  await hr.api.rejectDocument({ params: { id }, query: {}, body: { comment: 'Blurred' } });
+  const { text } = await server.takeMail(ana.email, /rejected/);
+  expect(text).toContain('no longer asked for');
+  expect(text).not.toContain('send another');
+});
+
+test('a search finds an expired file of a removed item, even once its owner has left', async () => {
+  const { hr, ana, requests, saveItems } = await setUp();
+  const { id } = await sendDocument(ana, requests[0], { expiresOn: '2020-01-01' });
+  await saveItems(ITEMS.slice(1));
+  await hr.api.deactivatePerson({ params: { id: ana.id } });
+  const query = { search: 'ana rg' };
+  expect((await hr.api.listDocuments({ query })).items).toMatchObject([{ id, state: 'expired' }]);
+  expect(await hr.api.countDocuments({ query })).toMatchObject({ all: 1, expired: 1 });
+  expect((await hr.api.countDocuments({ query: {} })).all).toBe(0);
+});
+
+test('the grid shows who owes a required document, and they are reminded once a day', async () => {
+  server.clock.set('2026-12-07T12:00:00-03:00');
+  const { hr, ana, addEmployee, assign, params, checklist, requests } = await setUp();
+  const [bruno, carla] = [await addEmployee({ name: 'Bruno' }), await addEmployee({ name: 'Carla' })];
+  await assign({ personIds: [bruno.id, carla.id] });
+  await sendDocument(ana, requests[0], { expiresOn: '2026-12-06' });
+  const { id } = await sendDocument(bruno, (await documentsOf(bruno))[0]);
+  await hr.api.acceptDocument({ params: { id }, query: {} });
+  await carla.api.updatePreferences({ body: { notifyEmail: false } });
+
+  const rgId = checklist.items[0].id;
+  const grid = async (query) =>
+    (await hr.api.listChecklistPeople({ params, query })).items.map(({ name, owes, requests }) => [
+      name,
+      requests.find(({ itemId }) => itemId === rgId).state,
+      owes,
+    ]);
+  const [first, second, third] = [
+    ['Ana Souza', 'expired', true],
+    ['Bruno', 'accepted', false],
+    ['Carla', 'pending', true],
+  ];
+  expect(await grid({})).toEqual([first, second, third]);
+  expect(await grid({ show: 'owing' })).toEqual([first, third]);
+  expect(await hr.api.getChecklistProgress({ params })).toEqual({ owing: 2, accepted: { [rgId]: 1 } });
+
+  const remind = async (body = {}) => Object.values(await hr.api.remindOfChecklist({ params, body }));
+  expect(await remind({ personIds: [bruno.id] })).toEqual([0, 0, 0]);
+  expect((await Promise.all([remind(), remind()])).sort()).toEqual([
+    [0, 1, 1],
+    [1, 0, 1],
+  ]);
+  const { text } = await server.takeMail(ana.email, /^Reminder/);
+  expect(text.match(/• .*/g)).toEqual(['• RG (was valid until 06/12/2026)']);
+  server.clock.set('2026-12-08T08:00:00-03:00');
+  expect(await remind()).toEqual([1, 0, 1]);
+});

@@ -109,11 +109,82 @@ test('a decision falls once, and only on the file that was looked at', async () 
   expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
 });
 
-test('sending the same file again changes nothing, and another must wait for the review', async () => {
-  const { ana, params, send } = await setUp();
-  const sent = await send();
-  expect(await ana.api.submitDocument({ params, body: { uploadId: sent.uploadId } })).toEqual(sent);
-  await expect(send()).rejects.toMatchObject({ status: 409, code: 'document_under_review' });
+test('sending the same file again changes nothing, and another replaces the one under review', async () => {
+  const { ana, params, send, accept } = await setUp();
+  const first = await send();
+  const repeatFirst = () => ana.api.submitDocument({ params, body: { uploadId: first.uploadId } });
+  expect(await repeatFirst()).toEqual(first);
+
+  const second = await send();
+  expect(second.files).toMatchObject([{ state: 'submitted' }, { state: 'replaced', underReview: false }]);
+  expect(await repeatFirst()).toEqual(second);
+  await expect(accept({ uploadId: first.uploadId })).rejects.toMatchObject({ status: 409 });
+});
+
+test('a renewal with a past expiry reads as expired, and either side can act on it', async () => {
+  const { send, accept, reject } = await setUp();
+  await send({ expiresOn: '2026-12-20' });
+  await accept();
+  expect(await send({ expiresOn: '2026-11-30' })).toMatchObject({ state: 'expired', expiring: false });
+  expect(await reject()).toMatchObject({ state: 'accepted', expiresOn: '2026-12-20' });
+  await send({ expiresOn: '2026-11-30' });
+  expect(await send({ expiresOn: '2027-11-30' })).toMatchObject({ state: 'submitted', expiring: false });
+});
+
+test('a document takes up to four pages, each once, and a refusal claims none of them', async () => {
+  const { ana, params } = await setUp();
+  const ids = [];
+  for (const page of [1, 2, 3, 4, 5]) ids.push((await uploadPdf(ana, `${page}.pdf`)).id);
+  const submit = ([uploadId, ...moreUploadIds]) =>
+    ana.api.submitDocument({ params, body: { uploadId, moreUploadIds } });
+
+  await expect(submit(ids)).rejects.toMatchObject({ fields: { moreUploadIds: 'too_many_pages' } });
+  await expect(submit([ids[0], ids[0]])).rejects.toMatchObject({ code: 'upload_unavailable' });
+  const [{ upload, moreUploads }] = (await submit(ids.slice(0, 4))).files;
+  expect([upload, ...moreUploads].map(({ name }) => name)).toEqual(['1.pdf', '2.pdf', '3.pdf', '4.pdf']);
+});
+
+test('HR sends a file for someone, corrects it and undoes its acceptance, each under their name', async () => {
+  const { hr, ana, params, read } = await setUp();
+  const { id: uploadId } = await uploadPdf(hr);
+  const ocrFields = { number: '4821', issuedOn: '2026-12-01' };
+  const sent = await hr.api.submitDocument({ params, body: { uploadId, ocrFields, accept: true } });
+  expect(sent).toMatchObject({ state: 'accepted', expiresOn: '2027-12-01' });
+  expect((await ana.api.getUpload({ params: { id: uploadId } })).bytes).toHaveLength(2000);
+
+  const body = { revision: sent.files[0].revision, ocrFields: { ...ocrFields, issuedOn: '2026-01-12' } };
+  expect(await hr.api.correctDocument({ params, body })).toMatchObject({
+    state: 'accepted',
+    expiresOn: '2027-01-12',
+  });
+  await expect(hr.api.correctDocument({ params, body })).rejects.toMatchObject({ code: 'edit_conflict' });
+
+  const reopen = () => hr.api.reopenDocument({ params, query: {} });
+  expect((await reopen()).state).toBe('submitted');
+  await expect(reopen()).rejects.toMatchObject({ status: 409, code: 'document_not_accepted' });
+  expect((await read()).files[0].events).toMatchObject(
+    ['sent', 'accepted', 'corrected', 'reopened'].map((action) => ({ action, authorName: 'Helena Prado' })),
+  );
+});
+
+test('nobody but HR accepts a file as they send it', async () => {
+  const { ana, params } = await setUp();
+  const body = { uploadId: (await uploadPdf(ana)).id, accept: true };
+  await expect(ana.api.submitDocument({ params, body })).rejects.toMatchObject({ status: 403 });
+});
+
+test('an acceptance can be undone after a renewal was rejected', async () => {
+  const { hr, params, send, accept, reject } = await setUp();
+  const { uploadId } = await send();
+  await accept();
+  await send();
+  await reject('Blurred');
+  expect(await hr.api.reopenDocument({ params, query: {} })).toMatchObject({
+    state: 'submitted',
+    uploadId,
+    comment: null,
+  });
+  expect(await reject('Not yours')).toMatchObject({ state: 'pending', comment: 'Not yours' });
 });
 
 test('dates that cannot be right are refused beside their field, and the upload stays usable', async () => {

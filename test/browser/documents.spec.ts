@@ -10,6 +10,7 @@ const ocrText = 'Nº 48213907\nData de emissão: 01/12/2026\nValidade: 20/11/202
 const photo = await drawDocument('Atestado de saúde', 'Ana Souza', FIELDS);
 
 const choosePhoto = (page) => chooseFile(page, 'atestado.jpg', 'image/jpeg', photo);
+const removeFile = (page) => button(page, /^Remove atestado/).click();
 const count = (page, name) => page.getByRole('radio', { name, exact: true });
 
 async function setUp(server) {
@@ -30,11 +31,12 @@ test('acceptance check 10: OCR and expiry', async ({ server, open }) => {
   await expect(button(page, /Atestado de saúde.*submitted/)).toBeVisible();
 
   const hrPage = await open(hr, { path: '/documents', viewport: DESKTOP });
-  await button(hrPage, /Ana Souza.*submitted/).click();
+  await button(hrPage.getByRole('row', { name: /submitted/ }), 'Ana Souza').click();
   await expect(button(hrPage, 'Enlarge atestado.jpg')).toBeVisible();
   await expect(text(hrPage, '48213907')).toBeVisible();
-  await button(hrPage, 'Accept').click();
+  await button(hrPage, 'Accept').evaluate((accept) => [accept.click(), accept.click()]);
   await expect(count(hrPage, 'Accepted: 1')).toBeVisible();
+  await expect(text(hrPage, 'Document accepted'), 'a double tap shows no error').toBeVisible();
   expect(await documentsOf(ana)).toMatchObject([{ state: 'accepted', validityDays: 365, ocrFields: FIELDS }]);
 
   server.clock.set('2027-11-20T23:30:00-03:00');
@@ -64,15 +66,18 @@ test('unreadable files leave the fields blank, and neither a suggestion nor a fa
   await choosePhoto(page);
   await expect.poll(values).toEqual(Object.values(FIELDS));
   for (const garbled of ['', '~~ l1|I 9/?4 §§ ;;']) {
-    await chooseFile(page, 'atestado.pdf', 'application/pdf', pdfBytes());
-    await expect(text(page, 'PDFs are not read')).toBeVisible();
-    await expect.poll(values).toEqual(['', '', '']);
     await setScene(page, { ocrText: garbled });
+    await removeFile(page);
+    await chooseFile(page, 'atestado.pdf', 'application/pdf', pdfBytes());
+    await expect(text(page, 'We could not read this PDF')).toBeVisible();
+    await expect.poll(values).toEqual(['', '', '']);
+    await removeFile(page);
     await choosePhoto(page);
     await expect(text(page, 'We could not read this photo')).toBeVisible();
     expect(await values()).toEqual(['', '', '']);
   }
 
+  await removeFile(page);
   await field(page, 'Document number').fill('AB-77');
   await field(page, 'Issue date').pressSequentially('03');
   await setScene(page, { ocrText });
@@ -129,7 +134,7 @@ test('HR starts from the hiring checklist, assigns it and edits it', async ({ se
   await button(page, 'Remove document 2').click();
   await button(page, 'Add a document').click();
   await field(page, 'Document type').last().fill('CNH');
-  await field(page, 'Validity in days').last().fill('1825');
+  await field(page, 'Validity in days').last().fill('1.825');
   await button(page, 'Save').click();
   await expect(text(page, 'valid for 1,825 days')).toBeVisible();
   expect(await documentsOf(caio)).toMatchObject([
@@ -142,4 +147,71 @@ test('HR starts from the hiring checklist, assigns it and edits it', async ({ se
   await button(page, 'Remove').click();
   await expect(text(page, 'Assigned to 2 people')).toBeVisible();
   expect(await documentsOf(ana)).toEqual([]);
+});
+
+test('from the grid, HR files both sides of a card, corrects it, undoes the acceptance and reminds the rest', async ({
+  server,
+  open,
+}) => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  const { checklist, params } = await askFor(hr, ana, [{ docType: 'RG' }, { docType: 'CPF' }]);
+  const scene = { ocrText: 'CARTEIRA DE IDENTIDADE' };
+  const page = await open(hr, { path: `/checklists/${checklist.id}`, viewport: DESKTOP, scene });
+  await button(page, 'RG of Ana Souza: pending').click();
+  await button(page, 'Attach a file').click();
+  await chooseFile(page, 'front.jpg', 'image/jpeg', photo);
+  await expect(text(page, 'We could not read this photo')).toBeVisible();
+  await setScene(page, { ocrText: '12.345.678-9\nExpedição: 05/06/2018' });
+  await chooseFile(page, 'back.jpg', 'image/jpeg', photo);
+  await expect(field(page, 'Document number')).toHaveValue('12.345.678-9');
+  await button(page, 'Confirm and send').click();
+  await expect(text(page, 'Accepted by Helena Prado')).toBeVisible();
+  await expect(button(page, 'Enlarge back.jpg')).toBeVisible();
+
+  await button(page, 'Correct the details').click();
+  await field(page, 'Document number').fill('12.345.678-X');
+  await button(page, 'Save').click();
+  await button(page, 'Undo the acceptance').click();
+  await button(page, 'Accept').click();
+  await expect(button(page, 'RG of Ana Souza: accepted')).toBeVisible();
+  expect((await ana.api.getDocument({ params })).ocrFields).toMatchObject({
+    number: '12.345.678-X',
+    issuedOn: '2018-06-05',
+  });
+
+  await button(page, 'Remind 1 person').click();
+  await button(page, 'Remind').click();
+  expect((await server.takeMail(ana.email, /^Reminder/)).text).toContain('• CPF');
+});
+
+test("a checklist form joins a colleague's edit, and asks what a renamed item's files mean", async ({
+  server,
+  open,
+}) => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  const { checklist, params } = await askFor(hr, ana, [{ docType: 'CNH' }]);
+  await sendDocument(ana, params);
+  const page = await open(hr, { path: `/checklists/${checklist.id}/edit` });
+  await field(page, 'Checklist name').fill('Motoristas');
+  await hr.api.updateChecklist({
+    params: checklist,
+    body: { ...checklist, items: [...checklist.items, { docType: 'CPF' }] },
+  });
+  await button(page, 'Save').click();
+  await button(page, 'Bring in the changes').click();
+  await expect(field(page, 'Document type').last()).toHaveValue('CPF');
+
+  await field(page, 'Document type').first().fill('Comprovante de residência');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Files were sent under the old name')).toBeVisible();
+  await page.getByRole('radio', { name: 'No, ask for it anew' }).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Pending: Comprovante de residência, CPF')).toBeVisible();
+  expect((await documentsOf(ana))[0]).toMatchObject({
+    checklistName: 'Motoristas',
+    docType: 'CNH',
+    archived: true,
+  });
 });

@@ -31,6 +31,8 @@ test('on the production build, the real engine fills the expiry date while the p
   for (const name of ['Document number', 'Issue date', 'Expiry date'])
     await expect(field(page, name)).toHaveValue('');
 
+  await button(page, 'Remove wall.jpg').click();
+
   // The engine is held back until the number has been typed.
   let release;
   const typed = new Promise((resolve) => (release = resolve));

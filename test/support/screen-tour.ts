@@ -93,6 +93,7 @@ export async function screenTour(server: TestServer) {
         `profiles/${finalists[0]}/hire`,
         'documents',
         `documents/${submitted.id}`,
+        `documents/${submitted.id}/send`,
         'checklists',
         'checklists/new',
         `checklists/${checklist.id}`,

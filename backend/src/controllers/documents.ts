@@ -1,6 +1,8 @@
 import type { documentRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
 import * as checklists from '../services/checklists.ts';
+import * as files from '../services/document-files.ts';
+import { remindOfChecklist } from '../services/document-reminders.ts';
 import * as documents from '../services/documents.ts';
 
 export const documentController: Controller<typeof documentRoutes> = {
@@ -11,6 +13,9 @@ export const documentController: Controller<typeof documentRoutes> = {
   deleteChecklist: ({ context, actor, params }) => checklists.archiveChecklist(context, actor, params.id),
   listChecklistPeople: ({ context, actor, params, query }) =>
     checklists.listChecklistPeople(context, actor, params.id, query),
+  getChecklistProgress: ({ context, actor, params }) => checklists.readProgress(context, actor, params.id),
+  remindOfChecklist: ({ context, actor, params, body }) =>
+    remindOfChecklist(context, actor, params.id, body.personIds),
   assignChecklist: ({ context, actor, params, body }) =>
     checklists.assignChecklist(context, actor, params.id, body),
   unassignChecklist: ({ context, actor, params }) =>
@@ -19,10 +24,13 @@ export const documentController: Controller<typeof documentRoutes> = {
   listDocuments: ({ context, actor, query }) => documents.listDocuments(context, actor, query),
   countDocuments: ({ context, actor, query }) => documents.countDocuments(context, actor, query),
   getDocument: ({ context, actor, params }) => documents.readDocument(context, actor, params.id),
-  submitDocument: ({ context, actor, params, body }) =>
-    documents.submitDocument(context, actor, params.id, body),
+  submitDocument: ({ context, actor, params, body }) => files.submitDocument(context, actor, params.id, body),
   acceptDocument: ({ context, actor, params, query }) =>
-    documents.acceptDocument(context, actor, params.id, query.uploadId),
+    files.acceptDocument(context, actor, params.id, query.uploadId),
   rejectDocument: ({ context, actor, params, query, body }) =>
-    documents.rejectDocument(context, actor, params.id, body.comment, query.uploadId),
+    files.rejectDocument(context, actor, params.id, body.comment, query.uploadId),
+  reopenDocument: ({ context, actor, params, query }) =>
+    files.reopenDocument(context, actor, params.id, query.uploadId),
+  correctDocument: ({ context, actor, params, body }) =>
+    files.correctDocument(context, actor, params.id, body),
 };

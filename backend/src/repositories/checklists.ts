@@ -2,19 +2,18 @@ import {
   type Checklist,
   type ChecklistAssignment,
   type ChecklistItemFields,
-  type ChecklistPeopleQuery,
-  type ChecklistPerson,
   foldForSearch,
-  type Page,
   STAFF,
 } from '@batente/domain';
-import { and, count, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { keyset, matchesSearch } from '../db/paging.ts';
 import { companies } from '../db/schema/companies.ts';
 import { checklistAssignments, checklistItems, checklists } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
 import type { CompanyRow } from './companies.ts';
+
+export type ChecklistRow = typeof checklists.$inferSelect;
+export type ItemRow = typeof checklistItems.$inferSelect & { hasFiles: boolean };
 
 const inUseBy = (companyId: string, id?: string): SQL | undefined =>
   and(
@@ -28,7 +27,12 @@ const activeAssignee = and(eq(people.id, checklistAssignments.personId), eq(peop
 /** All of a company's checklists, or the one with this id. */
 export async function findChecklists(db: Database, companyId: string, id?: string): Promise<Checklist[]> {
   const lists = await db
-    .select({ id: checklists.id, name: checklists.name, peopleCount: count(people.id) })
+    .select({
+      id: checklists.id,
+      name: checklists.name,
+      forNewHires: checklists.forNewHires,
+      peopleCount: count(people.id),
+    })
     .from(checklists)
     .leftJoin(checklistAssignments, eq(checklistAssignments.checklistId, checklists.id))
     .leftJoin(people, activeAssignee)
@@ -52,23 +56,22 @@ export function findCompaniesWithChecklists(db: Database): Promise<CompanyRow[]>
 }
 
 /** The removed ones too. */
-export function findItems(
-  db: Database,
-  checklistIds: string[],
-): Promise<(typeof checklistItems.$inferSelect)[]> {
+export function findItems(db: Database, checklistIds: string[]): Promise<ItemRow[]> {
+  const hasFiles = sql<boolean>`exists (
+    select from document_requests where item_id = checklist_items.id and has_files)`;
   return db
-    .select()
+    .select({ ...getTableColumns(checklistItems), hasFiles })
     .from(checklistItems)
     .where(inArray(checklistItems.checklistId, checklistIds))
     .orderBy(checklistItems.archived, checklistItems.position);
 }
 
-export async function insertChecklist(db: Database, companyId: string, name: string): Promise<string> {
-  return onlyRow(await db.insert(checklists).values({ companyId, name }).returning()).id;
+export async function insertChecklist(db: Database, values: typeof checklists.$inferInsert): Promise<string> {
+  return onlyRow(await db.insert(checklists).values(values).returning()).id;
 }
 
 /** All of a company's checklists, or the one with this id. */
-export function lockChecklists(db: Database, companyId: string, id?: string): Promise<object[]> {
+export function lockChecklists(db: Database, companyId: string, id?: string): Promise<ChecklistRow[]> {
   return db
     .select()
     .from(checklists)
@@ -80,7 +83,7 @@ export function lockChecklists(db: Database, companyId: string, id?: string): Pr
 export async function updateChecklist(
   db: Database,
   id: string,
-  changes: { name: string } | { archived: true },
+  changes: { name: string; forNewHires?: boolean } | { archived: true },
 ): Promise<void> {
   await db.update(checklists).set(changes).where(eq(checklists.id, id));
 }
@@ -92,7 +95,7 @@ export async function replaceItems(
   items: ChecklistItemFields[],
 ): Promise<void> {
   await db.update(checklistItems).set({ archived: true }).where(eq(checklistItems.checklistId, checklistId));
-  for (const [position, item] of items.entries()) {
+  for (const [position, { askAgain, ...item }] of items.entries()) {
     const set = { ...item, checklistId, position, searchText: foldForSearch(item.docType), archived: false };
     await db.insert(checklistItems).values(set).onConflictDoUpdate({ target: checklistItems.id, set });
   }
@@ -118,12 +121,11 @@ export async function insertAssignments(
   checklistId: string,
   personIds: string[],
 ): Promise<string[]> {
-  const rows = await db
-    .insert(checklistAssignments)
-    .select(sql`select ${checklistId}::uuid, unnest(${sql.param(personIds)}::uuid[])`)
-    .onConflictDoNothing()
-    .returning();
-  return rows.map((row) => row.personId);
+  const { rows } = await db.execute<{ id: string }>(sql`
+    insert into checklist_assignments (checklist_id, person_id)
+    select ${checklistId}, unnest(${sql.param(personIds)}::uuid[])
+    on conflict do nothing returning person_id as id`);
+  return rows.map((row) => row.id);
 }
 
 export async function deleteAssignment(db: Database, checklistId: string, personId: string): Promise<void> {
@@ -132,27 +134,4 @@ export async function deleteAssignment(db: Database, checklistId: string, person
     .where(
       and(eq(checklistAssignments.checklistId, checklistId), eq(checklistAssignments.personId, personId)),
     );
-}
-
-export async function pageOfAssignees(
-  db: Database,
-  { id, companyId }: Checklist,
-  query: ChecklistPeopleQuery,
-): Promise<Page<ChecklistPerson>> {
-  const paging = keyset([people.sortName, people.id], 'asc', query);
-  const rows = await db
-    .select({ id: people.id, name: people.name, role: people.role, sortName: people.sortName })
-    .from(checklistAssignments)
-    .innerJoin(people, activeAssignee)
-    .where(
-      and(
-        eq(checklistAssignments.checklistId, id),
-        eq(people.companyId, companyId),
-        matchesSearch(people.searchText, query.search),
-        paging.after,
-      ),
-    )
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.toPage(rows, (row) => [row.sortName, row.id]);
 }

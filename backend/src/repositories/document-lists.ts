@@ -8,7 +8,21 @@ import {
   foldForSearch,
   type Page,
 } from '@batente/domain';
-import { and, between, count, eq, gte, inArray, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import {
@@ -32,7 +46,7 @@ export interface RequestRow extends Omit<DocumentRequest, 'fileUrl' | 'submitted
   sequence: number;
 }
 
-function filtersOn(today: string): Record<DocumentFilter, SQL | undefined> {
+export function filtersOn(today: string): Record<DocumentFilter, SQL | undefined> {
   const valid = or(isNull(requests.validThrough), gte(requests.validThrough, today));
   return {
     pending: eq(requests.state, 'pending'),
@@ -46,7 +60,7 @@ function filtersOn(today: string): Record<DocumentFilter, SQL | undefined> {
   };
 }
 
-function statusOn(today: string): { state: SQL<DocumentRequest['state']>; expiring: SQL<boolean> } {
+export function statusOn(today: string): { state: SQL<DocumentRequest['state']>; expiring: SQL<boolean> } {
   const { expired, expiring } = filtersOn(today);
   return {
     state: sql`case when ${expired} then 'expired' else ${requests.state} end`,
@@ -79,15 +93,17 @@ async function matchesWords(db: Database, companyId: string, search = ''): Promi
   return and(...conditions);
 }
 
-/** A person's file holds everything. The company's list leaves out what there is no reason to chase. */
+/**
+ * A person's file holds everything. The company's list leaves out what there is no reason to chase,
+ * though a search of it still finds every file that is kept.
+ */
 async function listed(db: Database, scope: Scope, today: string, search?: string): Promise<SQL | undefined> {
   const { submitted, accepted } = filtersOn(today);
+  const worthChasing = and(eq(people.active, true), or(not(requests.archived), submitted, accepted));
   return and(
     eq(requests.companyId, scope.companyId),
     inScope(scope, people.companyId, people.id),
-    scope.personIds
-      ? undefined
-      : and(eq(people.active, true), or(not(requests.archived), submitted, accepted)),
+    scope.personIds ? undefined : or(worthChasing, search ? isNotNull(requests.uploadId) : undefined),
     await matchesWords(db, scope.companyId, search),
   );
 }

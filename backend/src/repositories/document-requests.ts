@@ -1,7 +1,8 @@
-import type { DocumentStanding, Language } from '@batente/domain';
+import type { DocumentAction, DocumentStanding, Language } from '@batente/domain';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { documentFiles, documentRequests } from '../db/schema/documents.ts';
+import { documentEvents, documentFiles, documentRequests } from '../db/schema/documents.ts';
+import { people } from '../db/schema/people.ts';
 
 export type FileRow = typeof documentFiles.$inferSelect;
 
@@ -12,7 +13,17 @@ export type Addressee = {
   documents: { docType: string; required: boolean; validThrough: string | null }[];
 };
 
-const takesNotices = sql`people.active and people.notify_email and people.email is not null`;
+export const takesNotices = sql`people.active and people.notify_email and people.email is not null`;
+
+export async function findNoticeReader(
+  db: Database,
+  personId: string,
+): Promise<Omit<Addressee, 'documents'> | undefined> {
+  const { rows } = await db.execute<Addressee>(
+    sql`select email, language from people where id = ${personId} and ${takesNotices}`,
+  );
+  return rows[0];
+}
 
 /** Runs a statement that changes requests, and gathers the changed ones by the person to be told. */
 async function changeAndAddress(db: Database, change: SQL): Promise<Addressee[]> {
@@ -118,10 +129,36 @@ export async function insertFile(db: Database, values: typeof documentFiles.$inf
   await db.insert(documentFiles).values(values);
 }
 
-export async function saveDecision(
+export async function updateFile(
   db: Database,
   uploadId: string,
-  decision: Pick<FileRow, 'state' | 'comment' | 'reviewerId' | 'reviewedAt'>,
+  changes: Partial<Pick<FileRow, 'state' | 'comment' | 'ocrFields' | 'expiresOn'>>,
 ): Promise<void> {
-  await db.update(documentFiles).set(decision).where(eq(documentFiles.uploadId, uploadId));
+  await db.update(documentFiles).set(changes).where(eq(documentFiles.uploadId, uploadId));
+}
+
+/** The file also becomes the latest of its request, as the one under review always is. */
+export async function returnFileToReview(db: Database, uploadId: string): Promise<void> {
+  await db.execute(
+    sql`update document_files set state = 'submitted', sequence = default where upload_id = ${uploadId}`,
+  );
+}
+
+export async function insertEvent(db: Database, event: typeof documentEvents.$inferInsert): Promise<void> {
+  await db.insert(documentEvents).values(event);
+}
+
+/** Oldest first. */
+export function findEvents(
+  db: Database,
+  requestId: string,
+): Promise<{ uploadId: string; action: DocumentAction; at: Date; authorName: string }[]> {
+  const { uploadId, action, at } = documentEvents;
+  return db
+    .select({ uploadId, action, at, authorName: people.name })
+    .from(documentEvents)
+    .innerJoin(documentFiles, eq(documentFiles.uploadId, uploadId))
+    .innerJoin(people, eq(people.id, documentEvents.authorId))
+    .where(eq(documentFiles.requestId, requestId))
+    .orderBy(documentEvents.id);
 }

@@ -5,12 +5,16 @@ import {
   type ChecklistFields,
   type ChecklistPeopleQuery,
   type ChecklistPerson,
+  type ChecklistItemFields,
+  type ChecklistProgress,
+  isRespelling,
   matchChecklistItems,
   type Page,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import { documentsRequestedLetter } from '../mail/letters/documents.ts';
 import { queueLetters } from '../mail/outbox.ts';
+import { findProgress, pageOfAssignees } from '../repositories/checklist-grid.ts';
 import {
   deleteAssignment,
   findAssignable,
@@ -19,20 +23,33 @@ import {
   insertAssignments,
   insertChecklist,
   lockChecklists,
-  pageOfAssignees,
   replaceItems,
   updateChecklist,
 } from '../repositories/checklists.ts';
 import { closeRequests, openRequests } from '../repositories/document-requests.ts';
-import { orNotFound, visiblePerson } from './access.ts';
+import { orNotFound, todayAt, visiblePerson } from './access.ts';
 import { audited, type RecordChange } from './audit.ts';
+import { requireRevision, revisionOf } from './revisions.ts';
+
+function editableFields({ name, forNewHires, items }: Checklist): ChecklistFields {
+  return {
+    name,
+    forNewHires,
+    items: items.map(({ id, docType, required, validityDays }) => ({ id, docType, required, validityDays })),
+  };
+}
+
+const withRevision = (checklist: Checklist): Checklist => ({
+  ...checklist,
+  revision: revisionOf(editableFields(checklist)),
+});
 
 export async function listChecklists(context: Context, actor: Actor): Promise<Page<Checklist>> {
-  return { items: await findChecklists(context.db, actor.companyId), nextCursor: null };
+  return { items: (await findChecklists(context.db, actor.companyId)).map(withRevision), nextCursor: null };
 }
 
 async function readChecklist(context: Context, actor: Actor, id: string): Promise<Checklist> {
-  return orNotFound((await findChecklists(context.db, actor.companyId, id))[0]);
+  return withRevision(orNotFound((await findChecklists(context.db, actor.companyId, id))[0]));
 }
 
 export async function listChecklistPeople(
@@ -41,11 +58,20 @@ export async function listChecklistPeople(
   id: string,
   query: ChecklistPeopleQuery,
 ): Promise<Page<ChecklistPerson>> {
-  return pageOfAssignees(context.db, await readChecklist(context, actor, id), query);
+  return pageOfAssignees(
+    context.db,
+    await readChecklist(context, actor, id),
+    todayAt(context, actor.company),
+    query,
+  );
+}
+
+export async function readProgress(context: Context, actor: Actor, id: string): Promise<ChecklistProgress> {
+  return findProgress(context.db, await readChecklist(context, actor, id), todayAt(context, actor.company));
 }
 
 /** A checklist's changes take turns, so that an item and a person who are added at once still meet. */
-function changingChecklist<T>(
+export function changingChecklist<T>(
   context: Context,
   actor: Actor,
   id: string,
@@ -75,34 +101,47 @@ async function askForDocuments(
 export function addChecklist(
   context: Context,
   actor: Actor,
-  { name, items }: ChecklistFields,
+  { name, forNewHires, items }: ChecklistFields,
 ): Promise<Checklist> {
   return audited(context, actor, async (context, record) => {
-    const id = await insertChecklist(context.db, actor.companyId, name);
+    const id = await insertChecklist(context.db, { companyId: actor.companyId, name, forNewHires });
     await replaceItems(context.db, id, matchChecklistItems(items, []));
     record({ action: 'checklist.created', subject: name, after: { items } });
     return readChecklist(context, actor, id);
   });
 }
 
+/** Otherwise renaming "CNH" to "Proof of address" would turn every accepted licence into one. */
+function requireRenameChoices(items: ChecklistItemFields[], stored: Checklist['items']): void {
+  const undecided = items.flatMap(({ id, docType, askAgain }, index) => {
+    const old = stored.find((item) => item.id === id);
+    const needsChoice = askAgain === undefined && old?.hasFiles && !isRespelling(old.docType, docType);
+    return needsChoice ? [[`items.${index}.docType`, 'rename_choice_needed']] : [];
+  });
+  if (undecided.length > 0) throw new ApiError('invalid_request', Object.fromEntries(undecided));
+}
+
 export function changeChecklist(
   context: Context,
   actor: Actor,
   id: string,
-  { name, items }: ChecklistFields,
+  { revision, name, forNewHires, items }: ChecklistFields,
 ): Promise<Checklist> {
   return changingChecklist(context, actor, id, async (context, record, before) => {
     const { db } = context;
-    await updateChecklist(db, id, { name });
-    await replaceItems(db, id, matchChecklistItems(items, await findItems(db, [id])));
+    requireRevision(before.revision, revision);
+    const stored = await findItems(db, [id]);
+    requireRenameChoices(items, stored);
+    await updateChecklist(db, id, { name, forNewHires });
+    await replaceItems(db, id, matchChecklistItems(items, stored));
     await closeRequests(db, actor.companyId, id);
     await askForDocuments(context, actor, id);
     const after = await readChecklist(context, actor, id);
     record({
       action: 'checklist.changed',
       subject: name,
-      before: { name: before.name, items: before.items },
-      after: { name, items: after.items },
+      before: editableFields(before),
+      after: editableFields(after),
     });
     return after;
   });

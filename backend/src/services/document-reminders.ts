@@ -1,10 +1,12 @@
-import { addDays, EXPIRY_WARNING_DAYS } from '@batente/domain';
-import { type Context, inTransaction } from '../context.ts';
-import { documentsExpiringLetter } from '../mail/letters/documents.ts';
+import { addDays, EXPIRY_WARNING_DAYS, type ReminderOutcome } from '@batente/domain';
+import { type Actor, type Context, inTransaction } from '../context.ts';
+import { documentsExpiringLetter, documentsOwedLetter } from '../mail/letters/documents.ts';
 import { queueLetters } from '../mail/outbox.ts';
+import { findOwingPeople, markReminded } from '../repositories/checklist-grid.ts';
 import { findCompaniesWithChecklists } from '../repositories/checklists.ts';
 import { claimReminders } from '../repositories/document-requests.ts';
 import { todayAt } from './access.ts';
+import { changingChecklist } from './checklists.ts';
 
 /** The mark and the mail are written together, so each expiry date is mailed once however many servers run this. */
 export async function remindOfExpiry(context: Context): Promise<void> {
@@ -23,4 +25,36 @@ export async function remindOfExpiry(context: Context): Promise<void> {
       );
     });
   }
+}
+
+export function remindOfChecklist(
+  context: Context,
+  actor: Actor,
+  id: string,
+  personIds?: string[],
+): Promise<ReminderOutcome> {
+  const today = todayAt(context, actor.company);
+  return changingChecklist(context, actor, id, async (context, record, checklist) => {
+    const owing = await findOwingPeople(context.db, checklist, today, personIds);
+    const reachable = owing.filter((person) => person.reachable);
+    const due = reachable.filter((person) => person.remindedOn !== today);
+
+    await markReminded(
+      context.db,
+      id,
+      due.map((person) => person.id),
+      today,
+    );
+    await queueLetters(
+      context,
+      due.map((to) => documentsOwedLetter(to, actor.company.legalName, context.settings.PUBLIC_URL)),
+    );
+    for (const person of due)
+      record({ action: 'reminder.sent', personId: person.id, subject: checklist.name });
+    return {
+      reminded: due.length,
+      alreadyRemindedToday: reachable.length - due.length,
+      unreachable: owing.length - reachable.length,
+    };
+  });
 }

@@ -13,3 +13,5 @@ export const useDocument = (id: string): Query<'getDocument'> =>
 export const useSubmitDocument = (): Mutation<'submitDocument'> => useApiMutation('submitDocument');
 export const useAcceptDocument = (): Mutation<'acceptDocument'> => useApiMutation('acceptDocument');
 export const useRejectDocument = (): Mutation<'rejectDocument'> => useApiMutation('rejectDocument');
+export const useReopenDocument = (): Mutation<'reopenDocument'> => useApiMutation('reopenDocument');
+export const useCorrectDocument = (): Mutation<'correctDocument'> => useApiMutation('correctDocument');

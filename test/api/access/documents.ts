@@ -25,6 +25,8 @@ export const rows: AccessRows = {
   updateChecklist: { statuses: ITS_HR, input: checklist(fields) },
   deleteChecklist: { statuses: ITS_HR, input: checklist() },
   listChecklistPeople: { statuses: ITS_HR, input: checklist() },
+  getChecklistProgress: { statuses: ITS_HR, input: checklist() },
+  remindOfChecklist: { statuses: ITS_HR, input: checklist({}) },
   assignChecklist: { statuses: ITS_HR, input: checklist({ allEmployees: true }) },
   unassignChecklist: { statuses: ITS_HR, input: checklist() },
 
@@ -32,12 +34,21 @@ export const rows: AccessRows = {
   countDocuments: { statuses: ITS_HR, input: submitted() },
   getDocument: { statuses: ITS_HR, input: submitted() },
   submitDocument: {
-    statuses: [401, 403, 403, 404, 403],
+    statuses: ITS_HR,
     input: async ({ hr, owner }) => ({
       params: (await askFor(hr, owner)).params,
       body: { uploadId: (await uploadPdf(owner)).id },
     }),
   },
   acceptDocument: { statuses: ITS_HR, input: submitted() },
+  correctDocument: { statuses: ITS_HR, input: submitted({ ocrFields: { number: '4821' } }) },
+  reopenDocument: {
+    statuses: ITS_HR,
+    async input(world) {
+      const input = await submitted()(world);
+      await world.hr.api.acceptDocument(input);
+      return input;
+    },
+  },
   rejectDocument: { statuses: ITS_HR, input: submitted({ comment: 'Blurred' }) },
 };

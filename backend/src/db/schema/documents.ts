@@ -1,4 +1,4 @@
-import type { DocumentFields } from '@batente/domain';
+import { DOCUMENT_ACTIONS, type DocumentFields } from '@batente/domain';
 import {
   bigint,
   boolean,
@@ -24,6 +24,7 @@ export const checklists = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
+    forNewHires: boolean().notNull().default(false),
     archived: boolean().notNull().default(false),
     companyId: uuid()
       .notNull()
@@ -58,6 +59,7 @@ export const checklistAssignments = pgTable(
     personId: uuid()
       .notNull()
       .references(() => people.id, { onDelete: 'cascade' }),
+    remindedOn: date(),
   },
   (table) => [primaryKey({ columns: [table.checklistId, table.personId] })],
 );
@@ -89,28 +91,44 @@ export const documentRequests = pgTable(
   (table) => [
     unique('document_requests_once').on(table.personId, table.itemId),
     index('document_requests_by_state').on(table.companyId, table.state, table.validThrough),
+    index('document_requests_by_item').on(table.itemId, table.hasFiles),
   ],
 );
 
 export const documentFiles = pgTable(
   'document_files',
   {
+    /** The first page. */
     uploadId: uuid()
       .primaryKey()
       .references(() => uploads.id, { onDelete: 'cascade' }),
+    moreUploadIds: uuid().array().notNull().default([]),
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     requestId: uuid()
       .notNull()
       .references(() => documentRequests.id, { onDelete: 'cascade' }),
-    state: text({ enum: ['submitted', 'accepted', 'rejected'] })
+    state: text({ enum: ['submitted', 'accepted', 'rejected', 'replaced'] })
       .notNull()
       .default('submitted'),
     ocrFields: jsonb().$type<DocumentFields>().notNull(),
     submittedAt: timestamp({ withTimezone: true }).notNull(),
     expiresOn: date(),
     comment: text(),
-    reviewerId: uuid(),
-    reviewedAt: timestamp({ withTimezone: true }),
   },
   (table) => [index('document_files_by_request').on(table.requestId)],
+);
+
+/** What HR did with a file. */
+export const documentEvents = pgTable(
+  'document_events',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    uploadId: uuid()
+      .notNull()
+      .references(() => documentFiles.uploadId, { onDelete: 'cascade' }),
+    action: text({ enum: DOCUMENT_ACTIONS }).notNull(),
+    authorId: uuid().notNull(),
+    at: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index('document_events_by_file').on(table.uploadId)],
 );

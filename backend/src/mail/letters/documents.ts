@@ -1,4 +1,4 @@
-import { formatDate } from '@batente/domain';
+import { type DocumentRequest, formatDate } from '@batente/domain';
 import type { Addressee } from '../../repositories/document-requests.ts';
 import type { Letter } from '../letter.ts';
 
@@ -31,21 +31,51 @@ export function documentsRequestedLetter(to: Addressee, company: string, publicU
   return { ...envelope(to, publicUrl), subject, paragraphs: [intro, lines.join('\n')] };
 }
 
+export function documentsOwedLetter(to: Addressee, company: string, publicUrl: string): Letter {
+  const { subject, intro, expiredOn } = {
+    en: {
+      subject: `Reminder: ${company} is waiting for your documents`,
+      intro: 'Please send a photo or a PDF of what is still missing:',
+      expiredOn: 'was valid until',
+    },
+    pt: {
+      subject: `Lembrete: ${company} aguarda seus documentos`,
+      intro: 'Por favor, envie uma foto ou um PDF do que ainda falta:',
+      expiredOn: 'era válido até',
+    },
+  }[to.language];
+  const lines = to.documents.map(
+    ({ docType, validThrough }) =>
+      `• ${docType}${validThrough ? ` (${expiredOn} ${formatDate(validThrough)})` : ''}`,
+  );
+  return { ...envelope(to, publicUrl), subject, paragraphs: [intro, lines.join('\n')] };
+}
+
 export function documentRejectedLetter(
   to: Reader,
-  docType: string,
+  { docType, archived }: Pick<DocumentRequest, 'docType' | 'archived'>,
   comment: string,
   publicUrl: string,
 ): Letter {
   const words = {
     en: {
       subject: `Document rejected: ${docType}`,
-      paragraphs: ['HR could not accept the file that you sent. Please send another.'],
+      paragraphs: [
+        'HR could not accept the file that you sent.',
+        archived
+          ? 'This document is no longer asked for, so you have nothing to do.'
+          : 'Please send another.',
+      ],
       facts: [{ label: 'Reason', value: comment }],
     },
     pt: {
       subject: `Documento rejeitado: ${docType}`,
-      paragraphs: ['O RH não pôde aceitar o arquivo que você enviou. Por favor, envie outro.'],
+      paragraphs: [
+        'O RH não pôde aceitar o arquivo que você enviou.',
+        archived
+          ? 'Este documento não é mais pedido, então você não precisa fazer nada.'
+          : 'Por favor, envie outro.',
+      ],
       facts: [{ label: 'Motivo', value: comment }],
     },
   };

@@ -19,6 +19,8 @@ import type { Sorting } from './TableHeader';
 
 interface Props<Item> extends TableProps<Item>, ListPageProps<Item> {
   list: List<Item>;
+  /** Stands above the search on a phone too, where `children` come below it. */
+  header?: ReactNode;
   search?: { label: string; value: string; onChange(text: string): void };
   filters?: ReactNode;
   /** Buttons for the whole list. */
@@ -56,6 +58,7 @@ function WideList<Item>(props: Props<Item>): ReactNode {
 
   return (
     <View role="main" style={[styles.page, { paddingBottom: bottom + 12 }]}>
+      {props.header}
       {props.children}
       {selection && selectedCount > 0 ? (
         <Row style={[styles.toolbar, styles.selectionBar, { backgroundColor: tones.info.fill }]}>
@@ -119,6 +122,7 @@ export function TablePage<Item>(props: Props<Item>): ReactNode {
   if (useShowsTables()) return <WideList {...props} />;
   return (
     <ListPage {...props}>
+      {props.header}
       {search && <SearchBar {...search} />}
       {filters || actions ? (
         <Row>

@@ -20,6 +20,7 @@ import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
 import { useLanguage } from '../../i18n/formats';
 import { useScreenNavigation } from '../../navigation/screen';
+import { RenameChoice } from './RenameChoice';
 
 const BLANK_ITEM = { docType: '', required: true, validityDays: null };
 
@@ -33,11 +34,15 @@ export function ChecklistForm({ checklist, save }: Props): ReactNode {
   const navigation = useScreenNavigation();
   const language = useLanguage();
   const { showToast } = useMessages();
-  const form = useForm(checklistFields, checklist ?? { name: '', items: [BLANK_ITEM] }, async (body) => {
-    const { id } = await save(body);
-    showToast(t('common:saved'));
-    navigation.popTo('Checklist', { id });
-  });
+  const form = useForm(
+    checklistFields,
+    checklist ?? { name: '', forNewHires: false, items: [BLANK_ITEM] },
+    async (body) => {
+      const { id } = await save(body);
+      showToast(t('common:saved'));
+      navigation.popTo('Checklist', { id });
+    },
+  );
   const { control } = form;
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'items' });
   const isBlank = fields.length === 1 && !form.watch('items.0.docType');
@@ -57,10 +62,24 @@ export function ChecklistForm({ checklist, save }: Props): ReactNode {
         </Button>
       )}
       <TextField control={control} name="name" label={t('name')} />
+      <ToggleField
+        control={control}
+        name="forNewHires"
+        label={t('forNewHires.label')}
+        hint={t('forNewHires.hint')}
+      />
       <Quiet>{t('validityHint')}</Quiet>
       {fields.map(({ id }, index) => (
         <Fieldset key={id} legend={t('item', { number: index + 1 })}>
           <TextField control={control} name={`items.${index}.docType`} label={t('docType')} />
+          {checklist && (
+            <RenameChoice
+              control={control}
+              index={index}
+              checklist={checklist}
+              onChosen={() => form.clearErrors(`items.${index}.docType`)}
+            />
+          )}
           <Row style={styles.terms}>
             <NumberField
               control={control}

@@ -1,165 +1,114 @@
-import type { Checklist, ChecklistAssignment, ChecklistPerson } from '@batente/domain';
+import { type Checklist, DOCUMENT_FILTERS } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { IconButton } from '../../components/IconButton';
-import { Card } from '../../components/layouts/Card';
+import { ChoiceChips } from '../../components/forms/Chips';
+import type { EmptyStateProps } from '../../components/layouts/EmptyState';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
-import { ItemHeading } from '../../components/lists/ItemHeading';
-import { ListPage } from '../../components/lists/ListPage';
-import { SearchBar } from '../../components/lists/SearchBar';
-import { PersonPicker } from '../../components/modals/PersonPicker';
-import { Quiet } from '../../components/Quiet';
+import { TablePage, useShowsTables } from '../../components/tables/TablePage';
+import { useSelection } from '../../components/tables/use-selection';
 import { itemOf } from '../../hooks/api';
-import {
-  useAssignChecklist,
-  useChecklistPeople,
-  useChecklists,
-  useUnassignChecklist,
-} from '../../hooks/checklists';
+import { useChecklistPeople, useChecklistProgress, useChecklists } from '../../hooks/checklists';
 import { useMessages } from '../../hooks/messages';
 import { useSettled } from '../../hooks/time';
-import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
+import { DocumentChip } from '../documents/statuses';
+import { AssigneeCard } from './AssigneeCard';
+import { ChecklistHeader } from './ChecklistHeader';
+import { MAX_ITEMS_WITH_WORDS, useGridColumns } from './grid-columns';
+import { useChecklistActions } from './use-checklist-actions';
 
 const SEARCH_FROM_PEOPLE = 8;
 
-function ItemsCard({ id, items }: Checklist): ReactNode {
+function Grid({ checklist }: { checklist: Checklist }): ReactNode {
   const { t } = useTranslation(['checklists', 'common']);
-  const navigation = useScreenNavigation();
-  return (
-    <Card title={t('itemCount', { count: items.length })}>
-      {items.map(({ docType, required, validityDays }) => (
-        <View key={docType}>
-          <Text variant="labelLarge">{docType}</Text>
-          <Quiet>
-            {t(required ? 'required' : 'optional')}
-            {validityDays !== null && ` · ${t('validFor', { count: validityDays })}`}
-          </Quiet>
-        </View>
-      ))}
-      <Row>
-        <Button
-          kind="outlined"
-          icon="pencil-outline"
-          onPress={() => navigation.navigate('EditChecklist', { id })}
-        >
-          {t('common:edit')}
-        </Button>
-      </Row>
-    </Card>
-  );
-}
-
-function AssignCard({ id, name, peopleCount }: Checklist): ReactNode {
-  const { t } = useTranslation('checklists');
-  const { showToast, confirm } = useMessages();
-  const [picking, setPicking] = useState(false);
-  const assignChecklist = useAssignChecklist();
-
-  function assign(body: Partial<ChecklistAssignment>, outcome: (added: number) => string): void {
-    assignChecklist.mutate({ params: { id }, body }, { onSuccess: ({ added }) => showToast(outcome(added)) });
-  }
-
-  async function askToAssignAll(): Promise<void> {
-    const question = { title: t('all.title', { name }), text: t('all.text'), confirmLabel: t('all.confirm') };
-    if (await confirm(question)) assign({ allEmployees: true }, (count) => t('all.done', { count }));
-  }
-
-  return (
-    <Card title={t('peopleCount', { count: peopleCount })}>
-      <Row>
-        <Button icon="account-plus-outline" onPress={() => setPicking(true)} style={{ flexGrow: 1 }}>
-          {t('assign')}
-        </Button>
-        <Button
-          kind="outlined"
-          icon="account-group-outline"
-          busy={assignChecklist.isPending && assignChecklist.variables.body.allEmployees}
-          onPress={askToAssignAll}
-          style={{ flexGrow: 1 }}
-        >
-          {t('all.button')}
-        </Button>
-      </Row>
-      {picking && (
-        <PersonPicker
-          role="any"
-          state="active"
-          onPick={(person) =>
-            assign({ personIds: [person.id] }, (added) =>
-              t(added ? 'assigned' : 'alreadyAssigned', { name: person.name }),
-            )
-          }
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </Card>
-  );
-}
-
-function AssigneeCard({ checklistId, person }: { checklistId: string; person: ChecklistPerson }): ReactNode {
-  const { t } = useTranslation(['checklists', 'documents', 'common']);
-  const navigation = useScreenNavigation();
   const { confirm } = useMessages();
-  const unassign = useUnassignChecklist();
-  const { id: personId, name } = person;
+  const { id, name, items, peopleCount } = checklist;
+  const [typed, setTyped] = useState('');
+  const [show, setShow] = useState<'all' | 'owing'>('all');
+  const filters = { search: useSettled(typed), show };
+  const people = useChecklistPeople(id, filters);
+  const progress = useChecklistProgress(id).data;
+  const selection = useSelection(filters);
+  const actions = useChecklistActions(id);
+  const columns = useGridColumns(checklist, progress, actions);
+  const needsLegend = useShowsTables() && items.length > MAX_ITEMS_WITH_WORDS && peopleCount > 0;
+  const remindAll = t('remind.all', { count: progress?.owing ?? 0 });
 
-  async function askToUnassign(): Promise<void> {
-    const question = {
-      title: t('unassign.title', { name }),
-      text: t('keepsFiles'),
-      confirmLabel: t('unassign.confirm'),
-    };
-    if (await confirm({ ...question, destructive: true }))
-      unassign.mutate({ params: { id: checklistId, personId } });
+  async function askToRemindAll(): Promise<void> {
+    const question = { title: `${remindAll}?`, text: t('remind.text'), confirmLabel: t('remind.confirm') };
+    if (await confirm(question)) actions.remind();
   }
+
+  function emptyState(): EmptyStateProps {
+    if (filters.search) return { icon: 'account-search-outline', title: t('common:noResults') };
+    if (peopleCount > 0) return { icon: 'check-all', title: t('grid.nobodyOwes') };
+    return { icon: 'account-plus-outline', title: t('nobody.title'), text: t('nobody.text') };
+  }
+
   return (
-    <Card style={{ paddingVertical: 10, paddingRight: 6 }}>
-      <ItemHeading title={name} subtitle={t(`common:roles.${person.role}`)}>
-        <View style={{ flexDirection: 'row' }}>
-          <IconButton
-            icon="folder-account-outline"
-            label={t('documents:review.wholeFile', { name })}
-            onPress={() => navigation.push('Documents', { personId })}
+    <TablePage
+      label={name}
+      header={<ChecklistHeader checklist={checklist} />}
+      list={filters.search ? people : { ...people, total: show === 'all' ? peopleCount : progress?.owing }}
+      keyOf={(person) => person.id}
+      columns={columns}
+      renderItem={(person) => <AssigneeCard checklist={checklist} person={person} actions={actions} />}
+      stripeOf={({ owes }) => (owes ? 'warning' : undefined)}
+      empty={emptyState()}
+      search={
+        peopleCount >= SEARCH_FROM_PEOPLE || typed
+          ? { label: t('searchPeople'), value: typed, onChange: setTyped }
+          : undefined
+      }
+      filters={
+        peopleCount > 0 && (
+          <ChoiceChips
+            hideLabel
+            label={t('grid.show')}
+            value={show}
+            onChange={setShow}
+            options={[
+              { value: 'all', label: t('grid.everyone') },
+              { value: 'owing', label: t('grid.owing') },
+            ]}
           />
-          <IconButton icon="close" label={t('unassign.button', { name })} onPress={askToUnassign} />
-        </View>
-      </ItemHeading>
-    </Card>
+        )
+      }
+      actions={
+        Boolean(progress?.owing) && (
+          <Button kind="outlined" icon="email-fast-outline" busy={actions.reminding} onPress={askToRemindAll}>
+            {remindAll}
+          </Button>
+        )
+      }
+      selection={selection}
+      selectionActions={
+        <Button
+          kind="text"
+          icon="email-fast-outline"
+          busy={actions.reminding}
+          onPress={() => actions.remind([...selection.keys])}
+        >
+          {t('remind.confirm')}
+        </Button>
+      }
+    >
+      {needsLegend && (
+        <Row>
+          {[...DOCUMENT_FILTERS, 'optional' as const].map((status) => (
+            <DocumentChip key={status} status={status} />
+          ))}
+        </Row>
+      )}
+    </TablePage>
   );
 }
 
 export function ChecklistScreen({ route: { params } }: ScreenProps<'Checklist'>): ReactNode {
-  const { t } = useTranslation(['checklists', 'common']);
-  const [search, setSearch] = useState('');
-  const people = useChecklistPeople(params.id, useSettled(search));
   const query = itemOf(useChecklists(), params.id);
   // A checklist that was just added is not missing: the list that holds it is still on its way.
   const error = query.isFetching ? null : query.error;
-  return (
-    <QueryView query={{ ...query, error }}>
-      {(checklist) => (
-        <ListPage
-          heading={checklist.name}
-          list={people}
-          keyOf={({ id }) => id}
-          renderItem={(person) => <AssigneeCard checklistId={checklist.id} person={person} />}
-          empty={
-            search
-              ? { icon: 'account-search-outline', title: t('common:noResults') }
-              : { icon: 'account-plus-outline', title: t('nobody.title'), text: t('nobody.text') }
-          }
-        >
-          <ItemsCard {...checklist} />
-          <AssignCard {...checklist} />
-          {(checklist.peopleCount >= SEARCH_FROM_PEOPLE || search !== '') && (
-            <SearchBar label={t('searchPeople')} value={search} onChange={setSearch} />
-          )}
-        </ListPage>
-      )}
-    </QueryView>
-  );
+  return <QueryView query={{ ...query, error }}>{(checklist) => <Grid checklist={checklist} />}</QueryView>;
 }

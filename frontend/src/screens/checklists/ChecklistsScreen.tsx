@@ -17,13 +17,14 @@ export function ChecklistsScreen({ navigation }: ScreenProps<'Checklists'>): Rea
       intro={t('intro')}
       list={checklists}
       keyOf={({ id }) => id}
-      renderItem={({ id, name, items, peopleCount }) => (
+      renderItem={({ id, name, items, peopleCount, forNewHires }) => (
         <Card onPress={() => navigation.navigate('Checklist', { id })}>
           <ItemHeading icon="format-list-checks" title={name}>
             <Icon name="chevron-right" />
           </ItemHeading>
           <Fact icon="file-document-outline">{t('itemCount', { count: items.length })}</Fact>
           <Fact icon="account-group-outline">{t('peopleCount', { count: peopleCount })}</Fact>
+          {forNewHires && <Fact icon="briefcase-check-outline">{t('forNewHires.label')}</Fact>}
         </Card>
       )}
       empty={{ icon: 'format-list-checks', title: t('empty.title'), text: t('empty.text'), action: add }}

@@ -1,5 +1,5 @@
 import { type DocumentDetail, type DocumentFile, formatDate, wallClock } from '@batente/domain';
-import { layout } from '@batente/ui';
+import { layout, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +7,21 @@ import { Divider } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { DetailRow } from '../../components/lists/DetailRow';
+import { Fact } from '../../components/lists/Fact';
 import { Quiet } from '../../components/Quiet';
 import { UploadViewer } from '../../components/uploads/UploadViewer';
 import { useAccount } from '../../runtime/contexts';
 import { DocumentChip } from './statuses';
 
-function FileFields({
-  file: { ocrFields, expiresOn, submittedAt, comment },
-}: {
-  file: DocumentFile;
-}): ReactNode {
+function FileFields({ file }: { file: DocumentFile }): ReactNode {
   const { t } = useTranslation('documents');
-  const sent = wallClock(useAccount().company.timezone, submittedAt);
+  const { timezone } = useAccount().company;
+  const { ocrFields, expiresOn, submittedAt, comment, events } = file;
+
+  function momentOf(instant: string): string {
+    const { date, time } = wallClock(timezone, instant);
+    return `${formatDate(date)} ${time}`;
+  }
   return (
     <>
       <DetailRow label={t('fields.number')} value={ocrFields.number ?? t('notGiven')} />
@@ -28,33 +31,45 @@ function FileFields({
       />
       <DetailRow label={t('fields.expiresOn')} value={expiresOn ? formatDate(expiresOn) : t('noExpiry')} />
       {expiresOn !== ocrFields.expiresOn && <Quiet>{t('countedExpiry')}</Quiet>}
-      <DetailRow label={t('sentOn')} value={`${formatDate(sent.date)} ${sent.time}`} />
+      <DetailRow label={t('sentOn')} value={momentOf(submittedAt)} />
       {comment && <DetailRow label={t('reason')} value={comment} />}
+      {events.map(({ action, authorName, at }, index) => (
+        <Fact key={index} icon="history">
+          {t(`events.${action}`, { name: authorName, moment: momentOf(at) })}
+        </Fact>
+      ))}
     </>
   );
 }
 
-/** The current file beside its fields and the `children` that act on it, and then every other file. */
-export function DocumentFiles({
-  document,
-  children,
-}: {
+function Pages({ file, compact }: { file: DocumentFile; compact?: boolean }): ReactNode {
+  return [file.upload, ...file.moreUploads].map((upload) => (
+    <UploadViewer key={upload.id} upload={upload} compact={compact} />
+  ));
+}
+
+interface Props {
   document: DocumentDetail;
-  children?: ReactNode;
-}): ReactNode {
+  actionsFor?(current: DocumentFile): ReactNode;
+}
+
+/** The current file beside its fields and actions, and then every other file. */
+export function DocumentFiles({ document, actionsFor }: Props): ReactNode {
   const { t } = useTranslation('documents');
   const current = document.files.find((file) => file.upload.id === document.uploadId);
   const others = document.files.filter((file) => file !== current);
+  const stillValid = current?.underReview && others.find((file) => file.state === 'accepted');
   return (
     <>
+      {stillValid && <Notice tone="neutral">{t('earlierStillValid')}</Notice>}
       {current && (
         <Card style={styles.sideBySide}>
-          <View style={styles.picture}>
-            <UploadViewer upload={current.upload} />
+          <View style={[styles.stack, styles.picture]}>
+            <Pages file={current} />
           </View>
           <View style={[styles.stack, styles.fields]}>
             <FileFields file={current} />
-            {children}
+            {actionsFor?.(current)}
           </View>
         </Card>
       )}
@@ -67,7 +82,7 @@ export function DocumentFiles({
                 <DocumentChip status={file.state} />
               </Row>
               <FileFields file={file} />
-              <UploadViewer compact upload={file.upload} />
+              <Pages compact file={file} />
             </View>
           ))}
         </Card>

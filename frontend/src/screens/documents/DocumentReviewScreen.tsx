@@ -1,84 +1,82 @@
-import { type DocumentDetail, documentRejection } from '@batente/domain';
+import { documentCorrection, type DocumentDetail, type DocumentFile } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/forms/fields';
+import { FormBody } from '../../components/forms/FormBody';
 import { useForm } from '../../components/forms/use-form';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
-import { Dialog } from '../../components/modals/Dialog';
 import { Quiet } from '../../components/Quiet';
-import { useAcceptDocument, useDocument, useRejectDocument } from '../../hooks/documents';
+import { useCorrectDocument, useDocument, useReopenDocument } from '../../hooks/documents';
 import { useMessages } from '../../hooks/messages';
-import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
-import { carryOn } from '../../services/storage';
+import type { ScreenProps } from '../../navigation/screen';
+import { DocumentDecision } from './DocumentDecision';
+import { DocumentFieldInputs } from './DocumentFieldInputs';
 import { DocumentFiles } from './DocumentFiles';
 import { RejectionInset, RequestChips } from './statuses';
 
-interface RejectProps {
-  name: string;
-  reject(body: { comment: string }): Promise<void>;
-  onClose(): void;
+interface FileProps {
+  document: DocumentDetail;
+  file: DocumentFile;
 }
 
-function RejectDialog({ name, reject, onClose }: RejectProps): ReactNode {
-  const { t } = useTranslation('documents');
-  const { control, submit, formState } = useForm(documentRejection, { comment: '' }, reject);
+/** It opens beside the picture, which a dialog would cover. */
+function CorrectionForm({ document, file, onClose }: FileProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useMessages();
+  const correct = useCorrectDocument();
+  const { revision, ocrFields } = file;
+  const form = useForm(documentCorrection, { revision, ocrFields }, async (body) => {
+    await correct.mutateAsync({ params: { id: document.id }, body });
+    showToast(t('saved'));
+    onClose();
+  });
   return (
-    <Dialog
-      title={t('review.rejectTitle')}
-      onClose={onClose}
-      action={{ label: t('review.reject'), tone: 'error', busy: formState.isSubmitting, onPress: submit }}
-    >
-      <Quiet>{t('review.rejectText', { name })}</Quiet>
-      <TextField control={control} name="comment" label={t('reason')} multiline autoFocus />
-    </Dialog>
+    <>
+      <FormBody form={form}>
+        <DocumentFieldInputs control={form.control} validityDays={document.validityDays} />
+      </FormBody>
+      <Button kind="text" onPress={onClose}>
+        {t('cancel')}
+      </Button>
+    </>
   );
 }
 
-function Decision({ document: { id, uploadId, personName } }: { document: DocumentDetail }): ReactNode {
+function FileActions({ document, file }: FileProps): ReactNode {
   const { t } = useTranslation('documents');
-  const navigation = useScreenNavigation();
   const { showToast } = useMessages();
-  const [rejecting, setRejecting] = useState(false);
-  const accept = useAcceptDocument();
-  const reject = useRejectDocument();
-  const file = { params: { id }, query: { uploadId: uploadId ?? undefined } };
+  const [correcting, setCorrecting] = useState(false);
+  const reopen = useReopenDocument();
 
-  function leave(outcome: 'accepted' | 'rejected'): void {
-    showToast(t(`review.${outcome}`));
-    if (navigation.isFocused()) navigation.popTo('Documents', undefined, { merge: true });
+  function undoAcceptance(): void {
+    const input = { params: { id: document.id }, query: { uploadId: file.upload.id } };
+    reopen.mutate(input, { onSuccess: () => showToast(t('review.reopened')) });
   }
+
+  if (correcting)
+    return <CorrectionForm document={document} file={file} onClose={() => setCorrecting(false)} />;
   return (
-    <Row style={{ marginTop: 6 }}>
-      <Button kind="outlined" tone="error" onPress={() => setRejecting(true)} style={{ flexGrow: 1 }}>
-        {t('review.reject')}
+    <>
+      {file.underReview && <DocumentDecision key={file.upload.id} document={document} file={file} />}
+      <Button kind="text" icon="pencil-outline" onPress={() => setCorrecting(true)}>
+        {t('review.correct')}
       </Button>
-      <Button
-        tone="success"
-        busy={accept.isPending}
-        onPress={() => accept.mutateAsync(file).then(() => leave('accepted'), carryOn)}
-        style={{ flexGrow: 1 }}
-      >
-        {t('review.accept')}
-      </Button>
-      {rejecting && (
-        <RejectDialog
-          name={personName}
-          reject={(body) => reject.mutateAsync({ ...file, body }).then(() => leave('rejected'))}
-          onClose={() => setRejecting(false)}
-        />
+      {!file.underReview && (
+        <Button kind="text" icon="undo" busy={reopen.isPending} onPress={undoAcceptance}>
+          {t('review.reopen')}
+        </Button>
       )}
-    </Row>
+    </>
   );
 }
 
 export function DocumentReviewScreen({ navigation, route }: ScreenProps<'DocumentReview'>): ReactNode {
   const { t } = useTranslation('documents');
+  const { id } = route.params;
   return (
     <Page>
-      <QueryView query={useDocument(route.params.id)}>
+      <QueryView query={useDocument(id)}>
         {(document) => (
           <>
             <PageOpening
@@ -90,9 +88,19 @@ export function DocumentReviewScreen({ navigation, route }: ScreenProps<'Documen
             {document.files.length === 0 && (
               <Quiet>{t('review.notSent', { name: document.personName })}</Quiet>
             )}
-            <DocumentFiles document={document}>
-              {document.state === 'submitted' && <Decision key={document.uploadId} document={document} />}
-            </DocumentFiles>
+            <DocumentFiles
+              document={document}
+              actionsFor={(file) => <FileActions document={document} file={file} />}
+            />
+            {!document.archived && (
+              <Button
+                kind={document.state === 'pending' ? 'filled' : 'outlined'}
+                icon="file-upload-outline"
+                onPress={() => navigation.navigate('FileDocument', { id })}
+              >
+                {t(document.uploadId ? 'filing.another' : 'filing.title')}
+              </Button>
+            )}
             <Button
               kind="text"
               icon="folder-account-outline"

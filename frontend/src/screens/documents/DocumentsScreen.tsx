@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '../../components/layouts/EmptyState';
-import { Row } from '../../components/layouts/Row';
-import { ListPage } from '../../components/lists/ListPage';
 import { PersonFilter } from '../../components/lists/PersonFilter';
-import { SearchBar } from '../../components/lists/SearchBar';
+import { TablePage } from '../../components/tables/TablePage';
 import { useDocumentCounts, useDocuments } from '../../hooks/documents';
 import { useSettled } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
+import { useRequestColumns } from './request-columns';
 import { RequestCard } from './RequestCard';
 import { type Shown, StatusCounts } from './StatusCounts';
 
@@ -21,6 +20,8 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
   const shown = chosen ?? (personId || search ? 'all' : 'submitted');
   const counts = useDocumentCounts({ personId, search }).data;
   const documents = useDocuments({ personId, search, state: shown === 'all' ? undefined : shown });
+  const columns = useRequestColumns();
+  const open = ({ id }: { id: string }): void => navigation.navigate('DocumentReview', { id });
 
   function emptyState(): EmptyStateProps {
     if (!search && counts?.all === 0) {
@@ -37,23 +38,24 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
   }
 
   return (
-    <ListPage
-      list={documents}
+    <TablePage
+      label={t('title')}
+      columns={columns}
+      onOpen={open}
+      search={{ label: t('search'), value: typed, onChange: setTyped }}
+      filters={<PersonFilter role="any" personId={personId} onChange={showPerson} />}
+      list={{ ...documents, total: counts?.[shown] }}
       keyOf={(request) => request.id}
       renderItem={(request) => (
         <RequestCard
           request={request}
           byPerson={request.personId !== personId}
-          onPress={() => navigation.navigate('DocumentReview', { id: request.id })}
+          onPress={() => open(request)}
         />
       )}
       empty={emptyState()}
     >
-      <SearchBar label={t('search')} value={typed} onChange={setTyped} />
-      <Row>
-        <PersonFilter role="any" personId={personId} onChange={showPerson} />
-      </Row>
       <StatusCounts counts={counts} value={shown} onChange={setChosen} />
-    </ListPage>
+    </TablePage>
   );
 }

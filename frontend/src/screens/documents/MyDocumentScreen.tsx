@@ -5,25 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { useDocument } from '../../hooks/documents';
-import type { ScreenProps } from '../../navigation/screen';
+import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { DocumentFiles } from './DocumentFiles';
 import { SendDocumentForm } from './SendDocumentForm';
 import { RejectionInset, RequestChips } from './statuses';
 
 function NextStep({ document }: { document: DocumentDetail }): ReactNode {
   const { t } = useTranslation('documents');
-  const [renewing, setRenewing] = useState(false);
-  if (document.archived) return null;
-  if (document.state === 'submitted') return <Notice>{t('mine.underReview')}</Notice>;
-  if (document.state !== 'accepted' || renewing) return <SendDocumentForm request={document} />;
+  const navigation = useScreenNavigation();
+  const [sendingAnother, setSendingAnother] = useState(false);
+  const { state, archived, expiring } = document;
+  if (archived) return null;
+  if (sendingAnother || state === 'pending' || state === 'expired')
+    return <SendDocumentForm request={document} onSent={() => navigation.popTo('MyDocuments')} />;
   return (
-    <Button
-      kind={document.expiring ? 'filled' : 'outlined'}
-      icon="autorenew"
-      onPress={() => setRenewing(true)}
-    >
-      {t('mine.renew')}
-    </Button>
+    <>
+      {state === 'submitted' && <Notice>{t('mine.underReview')}</Notice>}
+      <Button
+        kind={expiring ? 'filled' : 'outlined'}
+        icon="autorenew"
+        onPress={() => setSendingAnother(true)}
+      >
+        {t(state === 'submitted' ? 'mine.replace' : 'mine.renew')}
+      </Button>
+    </>
   );
 }
 

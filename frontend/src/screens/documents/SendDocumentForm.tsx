@@ -4,16 +4,18 @@ import {
   type DocumentRequest,
   formatDate,
   hasExpired,
+  isPhoto,
+  MAX_DOCUMENT_PAGES,
   type SuggestedFields,
 } from '@batente/domain';
 import { Notice } from '@batente/ui';
-import { type KeyboardEvent, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { z } from 'zod';
-import { DateField, TextField, useField } from '../../components/forms/fields';
+import { ToggleField, useField } from '../../components/forms/fields';
 import { FormBody } from '../../components/forms/FormBody';
 import { useForm } from '../../components/forms/use-form';
 import { Fieldset } from '../../components/layouts/Fieldset';
@@ -23,17 +25,22 @@ import { useSubmitDocument } from '../../hooks/documents';
 import { useMessages } from '../../hooks/messages';
 import { useToday } from '../../hooks/time';
 import { useUploadTray } from '../../hooks/uploads';
-import { useScreenNavigation } from '../../navigation/screen';
+import { useAccount } from '../../runtime/contexts';
+import { DocumentFieldInputs } from './DocumentFieldInputs';
 import { type Reading, useReading } from './use-reading';
 
 const FIELDS = ['number', 'issuedOn', 'expiresOn'] as const;
 
-const sendForm = z.object({ hasFile: z.boolean().refine(Boolean), ocrFields: documentFields });
+const sendForm = z.object({
+  hasFile: z.boolean().refine(Boolean),
+  ocrFields: documentFields,
+  accept: z.boolean(),
+});
 
 function ReadingNote({ reading }: { reading: Reading | null }): ReactNode {
   const { t } = useTranslation('documents');
   if (!reading) return <Quiet>{t('send.beforeReading')}</Quiet>;
-  if (reading !== 'reading')
+  if (reading !== 'reading' && reading !== 'readingPdf')
     return <Notice tone={reading === 'read' ? 'info' : 'neutral'}>{t(`send.${reading}`)}</Notice>;
   return (
     <View role="status" style={{ flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 }}>
@@ -43,42 +50,47 @@ function ReadingNote({ reading }: { reading: Reading | null }): ReactNode {
   );
 }
 
-export function SendDocumentForm({ request: { id, validityDays } }: { request: DocumentRequest }): ReactNode {
+interface Props {
+  request: DocumentRequest;
+  onSent(): void;
+}
+
+export function SendDocumentForm({ request: { id, personId, validityDays }, onSent }: Props): ReactNode {
   const { t } = useTranslation('documents');
-  const navigation = useScreenNavigation();
+  const { person } = useAccount();
   const { showToast } = useMessages();
   const submitDocument = useSubmitDocument();
-  const tray = useUploadTray(1);
-  const file = tray.items[0]?.file;
+  const tray = useUploadTray(MAX_DOCUMENT_PAGES);
+  const pages = tray.items.map((item) => item.file);
+  const hasFile = pages.length > 0;
+  const forSomeoneElse = personId !== person.id;
 
   const form = useForm(
     sendForm,
-    { hasFile: false, ocrFields: { number: '', issuedOn: '', expiresOn: '' } },
-    async ({ ocrFields }) => {
-      const [uploadId = ''] = await tray.uploadIds();
-      await submitDocument.mutateAsync({ params: { id }, body: { uploadId, ocrFields } });
-      showToast(t('send.sent'));
-      navigation.popTo('MyDocuments');
+    { hasFile: false, ocrFields: { number: '', issuedOn: '', expiresOn: '' }, accept: forSomeoneElse },
+    async ({ ocrFields, accept }) => {
+      const [uploadId = '', ...moreUploadIds] = await tray.uploadIds();
+      await submitDocument.mutateAsync({
+        params: { id },
+        body: { uploadId, moreUploadIds, ocrFields, accept },
+      });
+      showToast(t(person.role === 'hr' ? 'filing.done' : 'send.sent'));
+      onSent();
     },
   );
   const { control } = form;
   const { onChange: setHasFile, error: fileError } = useField({ control, name: 'hasFile' }, false);
-  useEffect(() => void setHasFile(Boolean(file)), [file, setHasFile]);
+  useEffect(() => void setHasFile(hasFile), [hasFile, setHasFile]);
 
   const lastSuggested = useRef<Partial<SuggestedFields>>({});
   const typedIn = useRef(new Set<string>());
-  const reading = useReading(file, (fields) => {
+  const reading = useReading(pages, (fields) => {
     for (const name of FIELDS) {
       const value = form.getValues(`ocrFields.${name}`);
       const theirs = typedIn.current.has(name) || (value && value !== lastSuggested.current[name]);
       if (!theirs) form.setValue(`ocrFields.${name}`, fields[name] ?? '', { shouldValidate: true });
     }
     lastSuggested.current = fields;
-  });
-
-  // A browser's date input has no value until it is complete, so a half-typed date is known only by its keys.
-  const watchKeys = (name: string): object => ({
-    onKeyDown: ({ key }: KeyboardEvent) => /^\d$/.test(key) && typedIn.current.add(name),
   });
 
   const today = useToday();
@@ -88,31 +100,28 @@ export function SendDocumentForm({ request: { id, validityDays } }: { request: D
   return (
     <FormBody form={form} submitLabel={t('send.submit')}>
       <UploadPicker tray={tray} label={t('send.file')} error={fileError && t('send.fileRequired')} />
+      {pages.length === 1 && pages.every(isPhoto) && <Quiet>{t('send.otherSide')}</Quiet>}
       <Fieldset legend={t('send.details')}>
         <ReadingNote reading={reading} />
-        <TextField
+        <DocumentFieldInputs
           control={control}
-          name="ocrFields.number"
-          label={t('fields.number')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          validityDays={validityDays}
+          onDateTyped={(name) => typedIn.current.add(name)}
         />
-        <View {...watchKeys('issuedOn')}>
-          <DateField control={control} name="ocrFields.issuedOn" label={t('fields.issuedOn')} />
-        </View>
-        <View {...watchKeys('expiresOn')}>
-          <DateField
-            control={control}
-            name="ocrFields.expiresOn"
-            label={t('fields.expiresOn')}
-            hint={validityDays ? t('send.validityHint', { count: validityDays }) : t('send.noValidityHint')}
-          />
-        </View>
       </Fieldset>
-      {expiry && hasExpired(expiry, today) && (
+      {expiry && hasExpired(expiry, today) ? (
         <Notice tone="warning" title={t('wasValidUntil', { date: formatDate(expiry) })}>
           {t('send.expired')}
         </Notice>
+      ) : (
+        forSomeoneElse && (
+          <ToggleField
+            control={control}
+            name="accept"
+            label={t('filing.accept')}
+            hint={t('filing.acceptHint')}
+          />
+        )
       )}
     </FormBody>
   );

@@ -3,6 +3,7 @@ import type { Screens } from '../../navigation/screen';
 import { type ChecklistParams, checklistScreens } from '../checklists/screens';
 import { DocumentReviewScreen } from './DocumentReviewScreen';
 import { DocumentsScreen } from './DocumentsScreen';
+import { FileDocumentScreen } from './FileDocumentScreen';
 import { MyDocumentScreen } from './MyDocumentScreen';
 import { MyDocumentsScreen } from './MyDocumentsScreen';
 
@@ -11,6 +12,7 @@ export type DocumentParams = ChecklistParams & {
   MyDocument: { id: string };
   Documents: { personId?: string } | undefined;
   DocumentReview: { id: string };
+  FileDocument: { id: string };
 };
 
 export const documentScreens: Screens<DocumentParams> = {
@@ -40,6 +42,13 @@ export const documentScreens: Screens<DocumentParams> = {
     path: 'documents/:id',
     title: 'documents:one',
     component: DocumentReviewScreen,
+    access: HR,
+    parent: 'Documents',
+  },
+  FileDocument: {
+    path: 'documents/:id/send',
+    title: 'documents:filing.title',
+    component: FileDocumentScreen,
     access: HR,
     parent: 'Documents',
   },

@@ -14,6 +14,7 @@ export const STATUS_LOOKS: Record<Status, { tone: Tone; icon: IconName }> = {
   submitted: { tone: 'info', icon: 'clock-outline' },
   accepted: { tone: 'success', icon: 'check-circle-outline' },
   rejected: { tone: 'error', icon: 'close-circle-outline' },
+  replaced: { tone: 'neutral', icon: 'file-replace-outline' },
   expired: { tone: 'error', icon: 'calendar-remove-outline' },
   expiring: { tone: 'warning', icon: 'calendar-alert-outline' },
   optional: { tone: 'neutral', icon: 'minus-circle-outline' },
@@ -28,7 +29,7 @@ export function DocumentChip({ status }: { status: Status }): ReactNode {
 export function RequestChips({ request }: { request: DocumentRequest }): ReactNode {
   return (
     <Row>
-      <DocumentChip status={request.state} />
+      {!(request.archived && request.state === 'pending') && <DocumentChip status={request.state} />}
       {request.expiring && <DocumentChip status="expiring" />}
       {request.archived ? (
         <DocumentChip status="archived" />

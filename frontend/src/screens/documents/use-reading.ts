@@ -1,40 +1,43 @@
-import { isPhoto, type LocalFile, type SuggestedFields, suggestFields } from '@batente/domain';
+import { isPhoto, type LocalFile, type SuggestedFields, suggestFromPages } from '@batente/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useToday } from '../../hooks/time';
 import { useServices } from '../../runtime/contexts';
 
-export type Reading = 'reading' | 'read' | 'unread' | 'pdf';
+export type Reading = 'reading' | 'readingPdf' | 'read' | 'unread' | 'unreadPdf';
 
-const NOTHING: SuggestedFields = { number: null, issuedOn: null, expiresOn: null };
-
-/** Reads each photo that is picked. `suggest` first gets blanks, since the last file's values no longer apply. */
-export function useReading(
-  file: LocalFile | undefined,
-  suggest: (fields: SuggestedFields) => void,
-): Reading | null {
+/**
+ * Reads the picked pages, each once and one at a time, since the engine takes much memory.
+ * `suggest` gets what the pages read so far say together, whenever that may have changed.
+ */
+export function useReading(pages: LocalFile[], suggest: (fields: SuggestedFields) => void): Reading | null {
   const { ocrEngine } = useServices();
   const today = useToday();
-  const [finished, setFinished] = useState<{ file: LocalFile; reading: Reading }>();
+  const [texts, setTexts] = useState<ReadonlyMap<LocalFile, string>>(new Map());
+  const [foundAny, setFoundAny] = useState(false);
 
-  const start = useEffectEvent(() => suggest(NOTHING));
-  const finish = useEffectEvent((photo: LocalFile, text: string) => {
-    const fields = suggestFields(text, today);
-    suggest(fields);
-    setFinished({ file: photo, reading: Object.values(fields).some(Boolean) ? 'read' : 'unread' });
-  });
-
+  const nextPage = pages.find((page) => !texts.has(page));
   useEffect(() => {
-    start();
-    if (!file || !isPhoto(file)) return;
-    let stillPicked = true;
-    void ocrEngine
-      .read({ uri: file.uri })
+    if (!nextPage) return;
+    const file = { uri: nextPage.uri };
+    void (isPhoto(nextPage) ? ocrEngine.read(file) : Promise.resolve(''))
       .catch(() => '')
-      .then((text) => stillPicked && finish(file, text));
-    return () => void (stillPicked = false);
-  }, [file, ocrEngine]);
+      .then((text) => setTexts((known) => new Map(known).set(nextPage, text)));
+  }, [nextPage, ocrEngine]);
 
-  if (!file) return null;
-  if (!isPhoto(file)) return 'pdf';
-  return finished?.file === file ? finished.reading : 'reading';
+  const readPages = pages.filter((page) => texts.has(page));
+  const suggestAgain = useEffectEvent(() => {
+    const fields = suggestFromPages(
+      readPages.map((page) => texts.get(page) ?? ''),
+      today,
+    );
+    suggest(fields);
+    setFoundAny(Object.values(fields).some(Boolean));
+  });
+  const readUris = readPages.map((page) => page.uri).join();
+  useEffect(() => suggestAgain(), [readUris]);
+
+  if (pages.length === 0) return null;
+  if (nextPage) return isPhoto(nextPage) ? 'reading' : 'readingPdf';
+  if (foundAny) return 'read';
+  return pages.some(isPhoto) ? 'unread' : 'unreadPdf';
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, line, page, pageQuery, paragraph } from '../api/fields.ts';
+import { ROLES } from '../api/permissions.ts';
+import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
 import { foldForSearch } from '../language.ts';
-import { person } from '../people/contract.ts';
+import { REQUEST_STATES } from './standing.ts';
 
 export const MAX_CHECKLIST_ITEMS = 50;
 
@@ -11,6 +13,8 @@ const itemFields = z.object({
   /** Given when the item exists already, so that it can be renamed. */
   id: id.optional(),
   docType: line(80),
+  /** For a renamed item that has files: true makes it another document, and false keeps them under the new name. */
+  askAgain: z.boolean().optional(),
   required: z.boolean().default(true),
   validityDays: z
     .int('invalid_validity_days')
@@ -22,7 +26,10 @@ const itemFields = z.object({
 export type ChecklistItemFields = z.output<typeof itemFields>;
 
 export const checklistFields = z.object({
+  revision,
   name: line(80),
+  /** Whether everyone hired from now on gets it. Left out, it stays as it is. */
+  forNewHires: z.boolean().optional(),
   items: z
     .array(itemFields)
     .min(1, 'checklist_size')
@@ -45,13 +52,14 @@ export const checklistItem = z.object({
   required: z.boolean(),
   validityDays: z.number().nullable(),
 });
-export type ChecklistItem = z.output<typeof checklistItem>;
 
 const checklist = z.object({
   id,
   companyId: id,
   name: z.string(),
-  items: z.array(checklistItem),
+  revision,
+  forNewHires: z.boolean(),
+  items: z.array(checklistItem.extend({ hasFiles: z.boolean() })),
   /** How many active people it is assigned to. */
   peopleCount: z.number(),
 });
@@ -64,11 +72,38 @@ const assignment = z.object({
 });
 export type ChecklistAssignment = z.output<typeof assignment>;
 
-const assigneesQuery = pageQuery.extend({ search: paragraph(120).optional() });
+const assigneesQuery = pageQuery.extend({
+  search: paragraph(120).optional(),
+  /** `owing` keeps those with a required document that is pending or expired. */
+  show: z.enum(['all', 'owing']).default('all'),
+});
 export type ChecklistPeopleQuery = z.output<typeof assigneesQuery>;
 
-const assignee = person.pick({ id: true, name: true, role: true });
+/** One row of a checklist's grid. */
+const assignee = z.object({
+  id,
+  name: z.string(),
+  role: z.enum(ROLES),
+  owes: z.boolean(),
+  remindedOn: z.string().nullable(),
+  requests: z.array(z.object({ id, itemId: id, state: z.enum(REQUEST_STATES), expiring: z.boolean() })),
+});
 export type ChecklistPerson = z.output<typeof assignee>;
+
+const checklistProgress = z.object({
+  owing: z.number(),
+  /** How many people have each item accepted and valid, by the item's id. */
+  accepted: z.record(z.string(), z.number()),
+});
+export type ChecklistProgress = z.output<typeof checklistProgress>;
+
+const reminderOutcome = z.object({
+  reminded: z.number(),
+  alreadyRemindedToday: z.number(),
+  /** They have no e-mail, or turned notices off. */
+  unreachable: z.number(),
+});
+export type ReminderOutcome = z.output<typeof reminderOutcome>;
 
 export const checklistRoutes = defineRoutes({
   listChecklists: {
@@ -108,10 +143,27 @@ export const checklistRoutes = defineRoutes({
     method: 'GET',
     path: '/checklists/:id/people',
     access: 'documents.manage',
-    summary: 'The active people that a checklist is assigned to, by name',
+    summary: 'The people that a checklist is assigned to, by name, with the state of each of its documents',
     params: idParams,
     query: assigneesQuery,
     response: page(assignee),
+  },
+  getChecklistProgress: {
+    method: 'GET',
+    path: '/checklists/:id/progress',
+    access: 'documents.manage',
+    summary: 'How many people owe a required document of a checklist, and how many have each one accepted',
+    params: idParams,
+    response: checklistProgress,
+  },
+  remindOfChecklist: {
+    method: 'POST',
+    path: '/checklists/:id/reminders',
+    access: 'documents.manage',
+    summary: 'Mail everyone who owes a required document, or only those named, at most once a day',
+    params: idParams,
+    body: z.object({ personIds: z.array(id).max(20_000).optional() }),
+    response: reminderOutcome,
   },
   assignChecklist: {
     method: 'POST',
@@ -143,6 +195,10 @@ export const checklistErrors = defineErrors({
   invalid_validity_days: {
     en: 'Type a whole number from 1 to 36500, or leave it empty.',
     pt: 'Digite um número inteiro de 1 a 36500, ou deixe vazio.',
+  },
+  rename_choice_needed: {
+    en: 'Files were sent under the old name. Say whether this is still the same document.',
+    pt: 'Há arquivos enviados com o nome antigo. Diga se ainda é o mesmo documento.',
   },
   unknown_assignee: {
     en: 'Only active people of the company can be assigned.',

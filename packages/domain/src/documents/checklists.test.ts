@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '../language.ts';
 import { checklistFields } from './checklist-contract.ts';
-import { hiringChecklist, matchChecklistItems } from './checklists.ts';
+import { hiringChecklist, isRespelling, matchChecklistItems } from './checklists.ts';
 
 const stored = [
   { id: 'a', docType: 'RG' },
@@ -27,4 +27,16 @@ test.each([
 
 test.each(LANGUAGES)('the hiring checklist can be saved as it is in %s', (language) => {
   expect(checklistFields.parse(hiringChecklist(language))).toEqual(hiringChecklist(language));
+});
+
+test.each([
+  ['Atestdo de saude', 'Atestado de saúde', true],
+  ['Comprovatne', 'Comprovante', true],
+  ['CNH', 'CNH (frente e verso)', true],
+  ['CNH', 'CNS', false],
+  ['RG', 'Declaração de cargo', false],
+  ['Treinamento NR-12', 'Treinamento NR-35', false],
+  ['Comprovante de residência', 'Comprovante de escolaridade', false],
+])('from "%s" to "%s" is a respelling: %s', (oldName, newName, expected) => {
+  expect([isRespelling(oldName, newName), isRespelling(newName, oldName)]).toEqual([expected, expected]);
 });

@@ -15,8 +15,22 @@ export function matchChecklistItems(
     [...unclaimed].find(([, type]) => type === foldForSearch(docType))?.[0];
 
   return edited
-    .map((item) => ({ ...item, id: claim(item.id) }))
+    .map((item) => ({ ...item, id: item.askAgain ? undefined : claim(item.id) }))
     .map((item) => ({ ...item, id: item.id ?? claim(ofSameType(item.docType)) }));
+}
+
+/**
+ * Whether a new name plainly means the same document: it only adds or drops words at an end, or changes a letter
+ * or two, as from "Atestdo" to "Atestado". Another digit makes another document, as from "NR-12" to "NR-35".
+ */
+export function isRespelling(oldName: string, newName: string): boolean {
+  const [a, b] = [foldForSearch(oldName), foldForSearch(newName)];
+  if (` ${a} `.includes(` ${b} `) || ` ${b} `.includes(` ${a} `)) return true;
+  const shortest = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < shortest && a[start] === b[start]) start++;
+  while (start + end < shortest && a.at(-1 - end) === b.at(-1 - end)) end++;
+  return start + end > 3 && [a, b].every((name) => /^\D{0,2}$/.test(name.slice(start, name.length - end)));
 }
 
 const HIRING_ITEMS: (Translated & { required: boolean; validityDays?: number })[] = [

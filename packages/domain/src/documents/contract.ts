@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { clearable, id, idParams, isoDate, line, page, pageQuery, paragraph } from '../api/fields.ts';
+import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
 import { upload } from '../uploads/contract.ts';
 import { checklistErrors, checklistItem, checklistRoutes } from './checklist-contract.ts';
+import { REQUEST_STATES } from './standing.ts';
 
-/** `rejected` is a state of the file only, since a rejection asks for the document again. */
-const REQUEST_STATES = ['submitted', 'pending', 'accepted', 'expired'] as const;
+export const MAX_DOCUMENT_PAGES = 4;
 
 export const DOCUMENT_FILTERS = [...REQUEST_STATES, 'expiring'] as const;
 export type DocumentFilter = (typeof DOCUMENT_FILTERS)[number];
@@ -21,8 +22,21 @@ export const documentFields = z
   .transform(({ number = null, issuedOn = null, expiresOn = null }) => ({ number, issuedOn, expiresOn }));
 export type DocumentFields = z.output<typeof documentFields>;
 
-const documentSubmission = z.object({ uploadId: id, ocrFields: documentFields.prefault({}) });
+const documentSubmission = z.object({
+  /** The first page, whose id also names the file as a whole. */
+  uploadId: id,
+  moreUploadIds: z
+    .array(id)
+    .max(MAX_DOCUMENT_PAGES - 1, 'too_many_pages')
+    .optional(),
+  ocrFields: documentFields.prefault({}),
+  /** Only for HR, who then need not review what they filed themselves. */
+  accept: z.boolean().optional(),
+});
 export type DocumentSubmission = z.output<typeof documentSubmission>;
+
+export const documentCorrection = z.object({ revision, ocrFields: documentFields });
+export type DocumentCorrection = z.output<typeof documentCorrection>;
 
 export const documentRejection = z.object({ comment: paragraph(500).min(1) });
 
@@ -32,9 +46,18 @@ const ocrFields = z.object({
   expiresOn: z.string().nullable(),
 });
 
+export const DOCUMENT_ACTIONS = ['sent', 'accepted', 'rejected', 'corrected', 'reopened'] as const;
+export type DocumentAction = (typeof DOCUMENT_ACTIONS)[number];
+
 const documentFile = z.object({
   upload,
-  state: z.enum(['submitted', 'accepted', 'rejected', 'expired']),
+  moreUploads: z.array(upload),
+  state: z.enum(['submitted', 'accepted', 'rejected', 'replaced', 'expired']),
+  /** Nobody has decided on it, though it may have expired. */
+  underReview: z.boolean(),
+  /** What HR did with it, oldest first. */
+  events: z.array(z.object({ action: z.enum(DOCUMENT_ACTIONS), authorName: z.string(), at: z.string() })),
+  revision,
   ocrFields,
   submittedAt: z.string(),
   expiresOn: z.string().nullable(),
@@ -117,7 +140,7 @@ export const documentRoutes = defineRoutes({
     method: 'POST',
     path: '/documents/:id/submit',
     access: 'documents.own',
-    summary: "Send or renew one of the caller's own documents, with a file that they uploaded",
+    summary: 'Send, replace or renew a document with files that the caller uploaded. HR may do so for anyone',
     params: idParams,
     body: documentSubmission,
     response: documentDetail,
@@ -141,6 +164,24 @@ export const documentRoutes = defineRoutes({
     body: documentRejection,
     response: documentDetail,
   },
+  reopenDocument: {
+    method: 'POST',
+    path: '/documents/:id/reopen',
+    access: 'documents.manage',
+    summary: 'Undo an acceptance, so that the file waits for a review again',
+    params: idParams,
+    query: reviewedFile,
+    response: documentDetail,
+  },
+  correctDocument: {
+    method: 'PUT',
+    path: '/documents/:id/fields',
+    access: 'documents.manage',
+    summary: "Correct the number and dates of a document's current file",
+    params: idParams,
+    body: documentCorrection,
+    response: documentDetail,
+  },
 });
 
 export const documentErrors = defineErrors({
@@ -154,15 +195,24 @@ export const documentErrors = defineErrors({
     en: 'The issue date cannot be in the future.',
     pt: 'A data de emissão não pode estar no futuro.',
   },
-  document_under_review: {
+  too_many_pages: {
+    en: `A document has up to ${MAX_DOCUMENT_PAGES} pages.`,
+    pt: `Um documento tem até ${MAX_DOCUMENT_PAGES} páginas.`,
+  },
+  document_not_accepted: {
     status: 409,
-    en: 'This document was already sent and is waiting for HR.',
-    pt: 'Este documento já foi enviado e aguarda o RH.',
+    en: 'This file is not the accepted one.',
+    pt: 'Este não é o arquivo aceito.',
+  },
+  document_has_no_file: {
+    status: 409,
+    en: 'This document has no file to correct.',
+    pt: 'Este documento não tem arquivo para corrigir.',
   },
   document_archived: {
     status: 409,
-    en: 'HR no longer asks for this document.',
-    pt: 'O RH não pede mais este documento.',
+    en: 'This document is no longer asked for.',
+    pt: 'Este documento não é mais pedido.',
   },
   document_not_submitted: {
     status: 409,
@@ -171,7 +221,7 @@ export const documentErrors = defineErrors({
   },
   renewal_expired: {
     status: 409,
-    en: 'This file has expired. Reject it to keep the earlier one.',
-    pt: 'Este arquivo está vencido. Rejeite-o para manter o anterior.',
+    en: 'This file has expired. Correct its dates, or reject it to keep the earlier one.',
+    pt: 'Este arquivo está vencido. Corrija as datas ou rejeite-o para manter o anterior.',
   },
 });

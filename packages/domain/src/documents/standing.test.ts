@@ -39,14 +39,12 @@ test('no number of rejected renewals loses a valid document', () => {
   );
 });
 
-test('a request with a renewal under review expires only when both files have', () => {
+test('a request with a renewal under review expires with that renewal', () => {
   fc.assert(
     fc.property(validFile, file('submitted'), expiry(0, 60), (valid, renewal, day) => {
       const standing = documentStanding([renewal, valid], TODAY);
       expect(standing).toMatchObject({ state: 'submitted', uploadId: renewal.uploadId });
-      expect(hasExpired(standing.validThrough, day)).toBe(
-        hasExpired(valid.expiresOn, day) && hasExpired(renewal.expiresOn, day),
-      );
+      expect(hasExpired(standing.validThrough, day)).toBe(hasExpired(renewal.expiresOn, day));
     }),
   );
 });

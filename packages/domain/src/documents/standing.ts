@@ -1,6 +1,9 @@
 import { addDays } from '../time/calendar.ts';
 import type { DocumentFields } from './contract.ts';
 
+/** `rejected` is a state of the file only, since a rejection asks for the document again. */
+export const REQUEST_STATES = ['submitted', 'pending', 'accepted', 'expired'] as const;
+
 export const EXPIRY_WARNING_DAYS = 30;
 
 /** The confirmed expiry date, else the validity counted from the issue date, else from the day of sending. */
@@ -19,7 +22,7 @@ export function hasExpired(expiresOn: string | null, today: string): boolean {
 
 interface SentFile {
   uploadId: string;
-  state: 'submitted' | 'accepted' | 'rejected';
+  state: 'submitted' | 'accepted' | 'rejected' | 'replaced';
   expiresOn: string | null;
   comment: string | null;
 }
@@ -33,10 +36,7 @@ export interface DocumentStanding {
   comment: string | null;
 }
 
-/** Null is never. */
-const laterOf = (a: string | null, b: string | null): string | null => a && b && (a > b ? a : b);
-
-/** `files` are latest first. An accepted file that is still valid stands until its renewal is accepted. */
+/** `files` are latest first. An accepted file that is still valid stands again if its renewal is rejected. */
 export function documentStanding(files: SentFile[], today: string): DocumentStanding {
   const [latest] = files;
   const accepted = files.find((file) => file.state === 'accepted');
@@ -48,7 +48,7 @@ export function documentStanding(files: SentFile[], today: string): DocumentStan
   return {
     state: current === accepted ? 'accepted' : 'submitted',
     uploadId: current.uploadId,
-    validThrough: laterOf(current.expiresOn, (valid ?? current).expiresOn),
+    validThrough: current.expiresOn,
     comment,
   };
 }

@@ -85,7 +85,10 @@ function entriesOf(line: string): Entry[] {
       namesBetween.push([]);
     }
   }
-  return addresses.map((address, index) => ({ address, names: namesBetween[index + Number(namesFollow)] ?? [] }));
+  return addresses.map((address, index) => ({
+    address,
+    names: namesBetween[index + Number(namesFollow)] ?? [],
+  }));
 }
 
 /**
@@ -109,7 +112,10 @@ export function readAddressList(text: string): { invitees: Invitee[]; skipped: S
     skipped.push({ text: what.slice(0, 120), reason });
 
   // Chat apps wrap what is copied from them in invisible direction marks.
-  const lines = (text.replace(/\p{Cf}/gu, '').match(/[^\r\n]+/g) ?? []).map((line) => ({ line, entries: entriesOf(line) }));
+  const lines = (text.replace(/\p{Cf}/gu, '').match(/[^\r\n]+/g) ?? []).map((line) => ({
+    line,
+    entries: entriesOf(line),
+  }));
   const withSurnames = hasSurnameColumn(lines);
   for (const { line, entries } of lines) {
     if (entries.length === 0 && /[\p{L}\d]/u.test(line)) skip(line.replace(/\s+/g, ' ').trim(), 'no_address');

@@ -1,0 +1,97 @@
+import type { Checklist, ChecklistAssignment } from '@batente/domain';
+import { Button } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/layouts/Card';
+import { PageOpening } from '../../components/layouts/Page';
+import { Row } from '../../components/layouts/Row';
+import { PersonPicker } from '../../components/modals/PersonPicker';
+import { Quiet } from '../../components/Quiet';
+import { useAssignChecklist } from '../../hooks/checklists';
+import { useMessages } from '../../hooks/messages';
+import { useScreenNavigation } from '../../navigation/screen';
+
+function AssignButtons({ id, name }: Checklist): ReactNode {
+  const { t } = useTranslation('checklists');
+  const { showToast, confirm } = useMessages();
+  const [picking, setPicking] = useState(false);
+  const assignChecklist = useAssignChecklist();
+
+  function assign(body: Partial<ChecklistAssignment>, outcome: (added: number) => string): void {
+    assignChecklist.mutate({ params: { id }, body }, { onSuccess: ({ added }) => showToast(outcome(added)) });
+  }
+
+  async function askToAssignAll(): Promise<void> {
+    const question = { title: t('all.title', { name }), text: t('all.text'), confirmLabel: t('all.confirm') };
+    if (await confirm(question)) assign({ allEmployees: true }, (count) => t('all.done', { count }));
+  }
+
+  return (
+    <>
+      <Button
+        kind="outlined"
+        icon="account-group-outline"
+        busy={assignChecklist.isPending && assignChecklist.variables.body.allEmployees}
+        onPress={askToAssignAll}
+        style={styles.button}
+      >
+        {t('all.button')}
+      </Button>
+      <Button icon="account-plus-outline" onPress={() => setPicking(true)} style={styles.button}>
+        {t('assign')}
+      </Button>
+      {picking && (
+        <PersonPicker
+          role="any"
+          state="active"
+          onPick={(person) =>
+            assign({ personIds: [person.id] }, (added) =>
+              t(added ? 'assigned' : 'alreadyAssigned', { name: person.name }),
+            )
+          }
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ChecklistHeader({ checklist }: { checklist: Checklist }): ReactNode {
+  const { t } = useTranslation(['checklists', 'common']);
+  const navigation = useScreenNavigation();
+  const { id, name, items, peopleCount, forNewHires } = checklist;
+  const facts = [t('peopleCount', { count: peopleCount }), forNewHires && t('forNewHires.label')];
+  return (
+    <Card>
+      <Row>
+        <View style={styles.opening}>
+          <PageOpening heading={name} intro={facts.filter(Boolean).join(' · ')} />
+        </View>
+        <Button
+          kind="outlined"
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('EditChecklist', { id })}
+          style={styles.button}
+        >
+          {t('common:edit')}
+        </Button>
+        <AssignButtons {...checklist} />
+      </Row>
+      <Quiet>
+        {items
+          .map(({ docType, required, validityDays }) =>
+            [docType, !required && t('optional'), validityDays && t('validFor', { count: validityDays })]
+              .filter(Boolean)
+              .join(', '),
+          )
+          .join(' · ')}
+      </Quiet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
+  button: { flexGrow: 1 },
+});
