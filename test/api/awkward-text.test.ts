@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { send } from '../support/client.ts';
 import { createCompany } from '../support/company.ts';
 import { type InputField, inputFieldsOf, withValueAt } from '../support/input-fields.ts';
+import { addTeam } from '../support/teams.ts';
 import type { AccessRows } from './access/rows.ts';
 import { useServer } from './use-server.ts';
 
@@ -64,8 +65,9 @@ const routesWithText = Object.entries(routes).flatMap(([name, route]) => {
 
 test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
   const company = await createCompany(server);
-  const owner = await company.addEmployee();
-  const validInput = await rows[name]?.input?.({ ...company, server, owner });
+  const { team } = await addTeam(company);
+  const owner = await company.addEmployee({ teamId: team.id });
+  const validInput = await rows[name]?.input?.({ ...company, server, owner, team });
   const tokens = [company.hr.token(), owner.token(), server.context.tokens.forCompanion(randomUUID())];
 
   /** As the first caller whom the route admits. */

@@ -1,10 +1,12 @@
 import type { routes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
 import { accountController } from './accounts.ts';
+import { auditController } from './audit.ts';
 import { clockInController } from './clock-in.ts';
 import { dayController } from './days.ts';
 import { documentController } from './documents.ts';
 import { employmentController } from './employment.ts';
+import { leaveController } from './leaves.ts';
 import { legalFileController } from './legal-files.ts';
 import { organizationController } from './organization.ts';
 import { peopleController } from './people.ts';
@@ -28,6 +30,8 @@ export const controllers: Controller<typeof routes> = {
   ...reviewController,
   ...profileController,
   ...dayController,
+  ...leaveController,
+  ...auditController,
   ...uploadController,
   ...tableController,
   ...documentController,

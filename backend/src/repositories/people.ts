@@ -1,11 +1,8 @@
-import { type Page, type PeopleQuery, STAFF } from '@batente/domain';
-import { and, eq, exists, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, exists, type SQL } from 'drizzle-orm';
 import type { AccountHolder } from '../context.ts';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { keyset, matchesSearch } from '../db/paging.ts';
 import { companies } from '../db/schema/companies.ts';
 import { people } from '../db/schema/people.ts';
-import { hasTermsOn } from './employment.ts';
 import { teams } from '../db/schema/teams.ts';
 import { supervisedBy } from './supervisors.ts';
 
@@ -52,35 +49,6 @@ export function findActiveHr(db: Database, companyId: string): Promise<PersonRow
     .select()
     .from(people)
     .where(and(eq(people.companyId, companyId), eq(people.role, 'hr'), eq(people.active, true)));
-}
-
-export async function pageOfPeople(
-  db: Database,
-  companyId: string,
-  query: PeopleQuery,
-  today: string,
-): Promise<Page<PersonRow>> {
-  const paging = keyset([people.sortName, people.id], 'asc', query);
-  const rows = await db
-    .select()
-    .from(people)
-    .where(
-      and(
-        eq(people.companyId, companyId),
-        query.role === 'any' ? undefined : inArray(people.role, query.role ? [query.role] : STAFF),
-        query.state && eq(people.active, query.state === 'active'),
-        matchesSearch(people.searchText, query.search),
-        hasTermsOn(people.id, today, {
-          ...query,
-          teamIds: query.teamId ? [query.teamId] : undefined,
-          scheduleId: query.scheduleId === 'none' ? null : query.scheduleId,
-        }),
-        paging.after,
-      ),
-    )
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.toPage(rows, (row) => [row.sortName, row.id]);
 }
 
 export async function insertPerson(db: Database, values: PersonValues): Promise<PersonRow> {

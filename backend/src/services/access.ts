@@ -44,6 +44,11 @@ export function requireInScope(actor: Actor, personId: string): void {
   if (!covers(actor.scope, personId)) throw new ApiError('forbidden');
 }
 
+/** The caller reaches this person only by supervising them, and must learn nothing about their health. */
+export function seesAsSupervisor(actor: Actor, personId: string): boolean {
+  return actor.scope.reach === 'team' && personId !== actor.id;
+}
+
 /** A person whom the caller's scope covers. */
 export async function visiblePerson(context: Context, actor: Actor, personId: string): Promise<PersonRow> {
   const person =

@@ -83,6 +83,35 @@ export function useApiQuery<Name extends RouteName>(
   });
 }
 
+function readPage<Name extends PagedRoute>(
+  api: Api,
+  name: Name,
+  input: RouteInput<Name>,
+  position: Partial<PageQuery>,
+  signal?: AbortSignal,
+): Promise<Page<ItemOf<Name>>> {
+  const query = { ...(input as { query?: object }).query, ...position };
+  const page: Promise<unknown> = callRoute(api, name, { ...input, query }, { signal });
+  return page as Promise<Page<ItemOf<Name>>>;
+}
+
+/** Reads a whole list, and keeps none of it on the device. */
+export async function readAllPages<Name extends PagedRoute>(
+  api: Api,
+  name: Name,
+  input: RouteInput<Name>,
+): Promise<ItemOf<Name>[]> {
+  const all: ItemOf<Name>[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await readPage(api, name, input, { cursor, limit: 500 });
+    all.push(...page.items);
+    if ((page.total ?? all.length) > MAX_TABLE_ROWS) throw new ApiError('list_too_long');
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return all;
+}
+
 /** Reads a list page by page. While a new search loads, the last one's items stay. */
 export function useApiList<Name extends PagedRoute>(
   name: Name,
@@ -90,28 +119,10 @@ export function useApiList<Name extends PagedRoute>(
   options?: ReadOptions,
 ): List<ItemOf<Name>> {
   const { api } = usePersonRuntime();
-
-  function readPage(position: Partial<PageQuery>, signal?: AbortSignal): Promise<Page<ItemOf<Name>>> {
-    const query = { ...(input as { query?: object }).query, ...position };
-    const page: Promise<unknown> = callRoute(api, name, { ...input, query }, { signal });
-    return page as Promise<Page<ItemOf<Name>>>;
-  }
-
-  async function readAll(): Promise<ItemOf<Name>[]> {
-    const all = [];
-    for (let cursor: string | null | undefined; cursor !== null;) {
-      const page = await readPage({ cursor, limit: 500 });
-      all.push(...page.items);
-      if ((page.total ?? all.length) > MAX_TABLE_ROWS) throw new ApiError('list_too_long');
-      cursor = page.nextCursor;
-    }
-    return all;
-  }
-
   const { data, error, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: [name, input, 'pages'],
     initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor, signal }) => readPage({ cursor }, signal),
+    queryFn: ({ pageParam: cursor, signal }) => readPage(api, name, input, { cursor }, signal),
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     meta: { keepOffline: true },
@@ -119,7 +130,15 @@ export function useApiList<Name extends PagedRoute>(
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
-  return { data: items, error, isFetching, refetch, loadMore, readAll, total: data?.pages[0]?.total };
+  return {
+    data: items,
+    error,
+    isFetching,
+    refetch,
+    loadMore,
+    readAll: () => readAllPages(api, name, input),
+    total: data?.pages[0]?.total,
+  };
 }
 
 /** One item of a list that is read whole. */

@@ -1,4 +1,5 @@
 import { account } from './texts/account';
+import { audit } from './texts/audit';
 import { candidates } from './texts/candidates';
 import { checklists } from './texts/checklists';
 import { clock } from './texts/clock';
@@ -8,8 +9,10 @@ import { device } from './texts/device';
 import { documents } from './texts/documents';
 import { employees } from './texts/employees';
 import { face } from './texts/face';
+import { groups } from './texts/groups';
 import { holidays } from './texts/holidays';
 import { justifications } from './texts/justifications';
+import { leaves } from './texts/leaves';
 import { legalFiles } from './texts/legal-files';
 import { profile } from './texts/profile';
 import { qr } from './texts/qr';
@@ -23,6 +26,7 @@ import { uploads } from './texts/uploads';
 
 export const namespaces = {
   account,
+  audit,
   candidates,
   checklists,
   clock,
@@ -32,8 +36,10 @@ export const namespaces = {
   documents,
   employees,
   face,
+  groups,
   holidays,
   justifications,
+  leaves,
   legalFiles,
   profile,
   qr,

@@ -1,7 +1,9 @@
+import { type AuditParams, auditScreens } from '../screens/audit/screens';
 import { type ClockParams, clockScreens } from '../screens/clock/screens';
 import { type DayParams, dayScreens } from '../screens/days/screens';
 import { type DocumentParams, documentScreens } from '../screens/documents/screens';
 import { type EmployeeParams, employeeScreens } from '../screens/employees/screens';
+import { type LeaveParams, leaveScreens } from '../screens/leaves/screens';
 import { type LegalFileParams, legalFileScreens } from '../screens/legal-files/screens';
 import { type ProfileParams, profileScreens } from '../screens/profiles/screens';
 import { type ReviewParams, reviewScreens } from '../screens/review/screens';
@@ -10,10 +12,12 @@ import { type SettingsParams, settingsScreens } from '../screens/settings/screen
 import { type SiteParams, siteScreens } from '../screens/sites/screens';
 import type { Screens } from './screen';
 
-export type ScreenParams = ClockParams &
+export type ScreenParams = AuditParams &
+  ClockParams &
   DayParams &
   DocumentParams &
   EmployeeParams &
+  LeaveParams &
   LegalFileParams &
   ProfileParams &
   ReviewParams &
@@ -22,10 +26,12 @@ export type ScreenParams = ClockParams &
   SiteParams;
 
 export const screens: Screens<ScreenParams> = {
+  ...auditScreens,
   ...clockScreens,
   ...dayScreens,
   ...documentScreens,
   ...employeeScreens,
+  ...leaveScreens,
   ...legalFileScreens,
   ...profileScreens,
   ...reviewScreens,

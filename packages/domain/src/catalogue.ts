@@ -1,10 +1,12 @@
 import { accountErrors, accountRoutes } from './accounts/contract.ts';
 import { commonErrors } from './api/errors.ts';
+import { auditRoutes } from './audit/contract.ts';
 import { clockInErrors, faceRoutes, punchRoutes } from './clock-in/contract.ts';
 import { dayErrors, dayRoutes } from './days/contract.ts';
 import { documentErrors, documentRoutes } from './documents/contract.ts';
 import { employmentErrors, employmentRoutes } from './employment/contract.ts';
 import type { Language } from './language.ts';
+import { leaveErrors, leaveRoutes } from './leaves/contract.ts';
 import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
 import { organizationErrors, organizationRoutes } from './organization/contract.ts';
 import { peopleErrors, peopleRoutes } from './people/contract.ts';
@@ -30,6 +32,8 @@ export const routes = {
   ...reviewRoutes,
   ...profileRoutes,
   ...dayRoutes,
+  ...leaveRoutes,
+  ...auditRoutes,
   ...uploadRoutes,
   ...tableRoutes,
   ...documentRoutes,
@@ -50,6 +54,7 @@ export const errors = {
   ...reviewErrors,
   ...profileErrors,
   ...dayErrors,
+  ...leaveErrors,
   ...uploadErrors,
   ...tableErrors,
   ...documentErrors,

@@ -1,6 +1,15 @@
 import { EMPLOYEE_FACE, SITE_CENTRE } from '../../../dev/standins/world.ts';
 import { COMPANY, facePunch, sync, uniqueEmail, weekdays } from '../../support/company.ts';
-import { type AccessRows, ANY_HR, ANY_MEMBER, ANY_STAFF, ITS_HR, OPEN, type World } from './rows.ts';
+import {
+  type AccessRows,
+  ANY_HR,
+  ANY_MEMBER,
+  ANY_STAFF,
+  ITS_HR,
+  ITS_SUPERVISOR,
+  OPEN,
+  type World,
+} from './rows.ts';
 
 const owner = ({ owner: { id } }: World) => ({ params: { id } });
 const siteFields = { name: 'Filial', ...SITE_CENTRE, radiusM: 100 };
@@ -55,7 +64,11 @@ export const rows: AccessRows = {
 
   getClockSetup: { statuses: ANY_STAFF },
   syncPunches: { statuses: ANY_STAFF, input: () => ({ body: { sentAt: now(), punches: [] } }) },
-  listPunches: { statuses: ITS_HR, input: (world) => ({ query: { personId: world.owner.id } }) },
+  listPunches: {
+    statuses: ITS_HR,
+    supervisors: ITS_SUPERVISOR,
+    input: (world) => ({ query: { personId: world.owner.id } }),
+  },
   getReceipt: {
     statuses: ITS_HR,
     async input(world) {

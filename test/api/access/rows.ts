@@ -5,6 +5,8 @@ export interface World extends TestCompany {
   server: TestServer;
   /** Whose records the row asks for. The employee and the candidate who ask are their colleagues. */
   owner: Member;
+  /** The owner's. */
+  team: { id: string };
 }
 
 /** "ok" is any 2xx. */

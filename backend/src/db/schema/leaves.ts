@@ -1,3 +1,4 @@
+import { LEAVE_KINDS } from '@batente/domain';
 import { date, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 import { people } from './people.ts';
@@ -13,7 +14,7 @@ export const leaves = pgTable(
       .notNull()
       .references(() => people.id),
     authorId: uuid().references(() => people.id),
-    kind: text().notNull(),
+    kind: text({ enum: LEAVE_KINDS }).notNull(),
     effect: text().notNull(),
     /** Both dates are included. */
     from: date('from_date').notNull(),

@@ -18,7 +18,7 @@ import {
   moveImport,
   pageOfImports,
 } from '../../repositories/imports.ts';
-import { pageOfPeople } from '../../repositories/people.ts';
+import { pageOfPeople } from '../../repositories/people-list.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import { tryToWorkOn } from './import-work.ts';
@@ -81,7 +81,7 @@ export async function previewImport(
   const upload = await storeUpload(context, id, receive);
   const employees = await pageOfPeople(
     context.db,
-    actor.companyId,
+    actor.scope,
     { role: 'employee', limit: 1 },
     todayAt(context, actor.company),
   );

@@ -2,7 +2,8 @@ import { type EmploymentPeriod, type Page, type PeopleQuery, type Person, termsO
 import type { Actor, Context } from '../../context.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { findEmploymentHistories, findEmploymentHistory } from '../../repositories/employment.ts';
-import { findPerson, pageOfPeople, type PersonRow } from '../../repositories/people.ts';
+import { pageOfPeople } from '../../repositories/people-list.ts';
+import { findPerson, type PersonRow } from '../../repositories/people.ts';
 import { orNotFound, todayAt, visiblePerson } from '../access.ts';
 import { revisionOf } from '../revisions.ts';
 import type { PersonRecord } from './edit.ts';
@@ -78,7 +79,7 @@ export async function describePerson(
 }
 
 export async function listPeople(context: Context, actor: Actor, query: PeopleQuery): Promise<Page<Person>> {
-  const page = await pageOfPeople(context.db, actor.companyId, query, todayAt(context, actor.company));
+  const page = await pageOfPeople(context.db, actor.scope, query, todayAt(context, actor.company));
   return { ...page, items: await describePeople(context, actor.company, page.items) };
 }
 

@@ -10,7 +10,7 @@ interface Props<Choice extends string> {
   name: string;
   options: Option<Choice>[];
   value: Choice | undefined;
-  onChange(choice: Choice | undefined): void;
+  onChange(choice: NoInfer<Choice> | undefined): void;
   /** Offers no filter as a choice, such as "All teams". */
   allLabel?: string;
 }
@@ -33,7 +33,13 @@ export function ChoiceFilter<Choice extends string>({
   }
   return (
     <>
-      <FilterButton icon={icon} name={name} value={chosen?.label ?? '…'} onPress={() => setOpen(true)} />
+      <FilterButton
+        icon={icon}
+        name={name}
+        value={chosen?.label ?? '…'}
+        unset={!value}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Dialog title={name} onClose={() => setOpen(false)}>
           <ChoiceChips hideLabel label={name} options={choices} value={value ?? ''} onChange={choose} />

@@ -8,14 +8,17 @@ export function FilterButton({
   icon,
   name,
   value,
+  unset,
   onPress,
 }: {
   icon: IconName;
   name: string;
   value: string;
+  /** It lets everything through, and shows only its name to save room. */
+  unset?: boolean;
   onPress(): void;
 }): ReactNode {
-  const { ink, fill } = useTheme().tones.info;
+  const { ink, fill } = useTheme().tones[unset ? 'neutral' : 'info'];
   return (
     <TouchableRipple
       role="button"
@@ -27,7 +30,7 @@ export function FilterButton({
       <>
         <Icon name={icon} size={18} color={ink} />
         <Text variant="labelLarge" numberOfLines={1} style={{ color: ink, flexShrink: 1 }}>
-          {value}
+          {unset ? name : value}
         </Text>
         <Icon name="menu-down" color={ink} />
       </>

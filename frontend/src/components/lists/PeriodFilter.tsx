@@ -22,12 +22,20 @@ interface Props {
   onChange(period: Period): void;
   /** Offers all dates as a choice. */
   onClear?: () => void;
+  /** The periods that may be chosen, where a list has a limit. */
+  schema?: z.ZodType<Period, Period>;
 }
 
-function PeriodDialog({ value, onChange, onClear, onClose }: Props & { onClose(): void }): ReactNode {
+function PeriodDialog({
+  value,
+  onChange,
+  onClear,
+  schema = periodFields,
+  onClose,
+}: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const form = useForm(periodFields, value ?? monthUpTo(today), onChange);
+  const form = useForm(schema, value ?? monthUpTo(today), onChange);
   const shortcuts = [
     ['today', { from: today, to: today }],
     ['lastWeek', { from: addDays(today, -6), to: today }],
@@ -55,7 +63,7 @@ function PeriodDialog({ value, onChange, onClear, onClose }: Props & { onClose()
   );
 }
 
-export function PeriodFilter({ value, onChange, onClear }: Props): ReactNode {
+export function PeriodFilter({ value, onChange, onClear, schema }: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const dates = value ? formatDateRange(value.from, value.to) : t('period.all');
@@ -76,6 +84,7 @@ export function PeriodFilter({ value, onChange, onClear }: Props): ReactNode {
       {open && (
         <PeriodDialog
           value={value}
+          schema={schema}
           onChange={choose}
           onClear={onClear && choose}
           onClose={() => setOpen(false)}

@@ -1,4 +1,5 @@
 import type { PeopleQuery } from '@batente/domain';
+import type { IconName } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../hooks/people';
@@ -8,9 +9,20 @@ import { FilterButton } from './FilterButton';
 interface Props extends Pick<PeopleQuery, 'role'> {
   personId: string | undefined;
   onChange(personId: string | undefined): void;
+  /** These tell apart two filters on one screen. */
+  icon?: IconName;
+  name?: string;
+  allLabel?: string;
 }
 
-export function PersonFilter({ personId, onChange, role }: Props): ReactNode {
+export function PersonFilter({
+  personId,
+  onChange,
+  role,
+  icon = 'account-outline',
+  name,
+  allLabel,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = usePerson(personId).data;
@@ -22,9 +34,9 @@ export function PersonFilter({ personId, onChange, role }: Props): ReactNode {
   return (
     <>
       <FilterButton
-        icon="account-outline"
-        name={t('personPicker.person')}
-        value={personId ? (chosen?.name ?? '…') : t('personPicker.everyone')}
+        icon={icon}
+        name={name ?? t('personPicker.person')}
+        value={personId ? (chosen?.name ?? '…') : (allLabel ?? t('personPicker.everyone'))}
         onPress={() => setOpen(true)}
       />
       {open && (

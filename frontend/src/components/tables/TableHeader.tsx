@@ -9,7 +9,7 @@ export interface Sorting {
   /** The columns that can be sorted. */
   keys: readonly string[];
   order: SortOrder | undefined;
-  onChange(order: SortOrder): void;
+  onChange?: (order: SortOrder) => void;
 }
 
 function HeaderCell<Item>({ column, sorting }: { column: Column<Item>; sorting: Sorting }): ReactNode {
@@ -39,7 +39,7 @@ function HeaderCell<Item>({ column, sorting }: { column: Column<Item>; sorting: 
           role="button"
           // Figures are first wanted from the largest down.
           onPress={() =>
-            sorting.onChange({ key, descending: order ? !order.descending : Boolean(alignRight) })
+            sorting.onChange?.({ key, descending: order ? !order.descending : Boolean(alignRight) })
           }
           style={style}
         >

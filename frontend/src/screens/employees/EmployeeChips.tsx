@@ -28,7 +28,7 @@ function FaceChip({ person, now }: { person: Person; now: number }): ReactNode {
 export function EmployeeChips({ person, now }: { person: Person; now: number }): ReactNode {
   const { t } = useTranslation(['employees', 'common']);
   return (
-    <Row>
+    <Row style={{ flexShrink: 1, gap: 4, paddingVertical: 2 }}>
       {person.role === 'hr' && (
         <StatusChip tone="info" icon="shield-account-outline">
           {t('common:roles.hr')}
@@ -42,6 +42,11 @@ export function EmployeeChips({ person, now }: { person: Person; now: number }):
       {person.active && !person.email && (
         <StatusChip tone="warning" icon="email-off-outline">
           {t('noLogin')}
+        </StatusChip>
+      )}
+      {person.active && canClockIn(person) && !person.scheduleId && person.kind !== 'exempt' && (
+        <StatusChip tone="warning" icon="calendar-alert">
+          {t('noSchedule')}
         </StatusChip>
       )}
       {person.active && canClockIn(person) && <FaceChip person={person} now={now} />}

@@ -1,69 +1,93 @@
+import { PEOPLE_SORTS } from '@batente/domain';
 import { Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/forms/Chips';
 import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
+import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
 import { ItemHeading } from '../../components/lists/ItemHeading';
-import { ListPage } from '../../components/lists/ListPage';
-import { SearchBar } from '../../components/lists/SearchBar';
+import type { SortOrder } from '../../components/tables/columns';
+import { TablePage } from '../../components/tables/TablePage';
 import { usePeople } from '../../hooks/people';
 import { useServerNow, useSettled } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
-import { useAccount } from '../../runtime/contexts';
 import { EmployeeChips } from './EmployeeChips';
+import { EmployeeFilters } from './EmployeeFilters';
+import { UnscheduledNotice } from './UnscheduledNotice';
+import { useEmployeeColumns } from './use-employee-columns';
 
 const STATES = ['active', 'inactive'] as const;
 
-export function EmployeesScreen({ navigation }: ScreenProps<'Employees'>): ReactNode {
+export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenProps<'Employees'>): ReactNode {
   const { t } = useTranslation(['employees', 'common']);
-  const { company } = useAccount();
   const now = useServerNow();
   const [search, setSearch] = useState('');
-  const [state, setState] = useState<(typeof STATES)[number]>('active');
-  const people = usePeople({ search: useSettled(search), state });
+  const [state = 'active', setState] = useState<(typeof STATES)[number]>();
+  const [order, setOrder] = useState<SortOrder>({ key: 'name', descending: false });
+
+  const filters = { ...params, state, search: useSettled(search) };
+  const people = usePeople({
+    ...filters,
+    sort: PEOPLE_SORTS.find((key) => key === order.key),
+    direction: order.descending ? 'desc' : 'asc',
+  });
   // The list is never empty, since it holds the HR manager who is looking at it.
   const hasNoEmployees = usePeople({ role: 'employee', limit: 1 }).data?.length === 0;
   const add = { label: t('add'), onPress: () => navigation.navigate('NewEmployee') };
+  const open = ({ id }: { id: string }): void => navigation.navigate('Employee', { id });
 
   return (
-    <ListPage
-      heading={company.legalName}
-      intro={t('intro')}
-      list={people}
-      keyOf={(person) => person.id}
-      renderItem={(person) => (
-        <Card onPress={() => navigation.navigate('Employee', { id: person.id })}>
-          <ItemHeading title={person.name} subtitle={person.email}>
-            <Icon name="chevron-right" />
-          </ItemHeading>
-          <EmployeeChips person={person} now={now} />
-        </Card>
-      )}
-      empty={{
-        icon: 'account-search-outline',
-        title: t('common:noResults'),
-        text: t('common:noResultsHint'),
-      }}
-      add={hasNoEmployees ? undefined : add}
-    >
-      {hasNoEmployees ? (
-        <EmptyState
-          icon="account-plus-outline"
-          title={t('empty.title')}
-          text={t('empty.text')}
-          action={add}
-        />
-      ) : (
-        <SearchBar label={t('common:personPicker.search')} value={search} onChange={setSearch} />
-      )}
-      <ChoiceChips
-        hideLabel
-        label={t('show')}
-        value={state}
-        onChange={setState}
-        options={STATES.map((value) => ({ value, label: t(`states.${value}`) }))}
-      />
-    </ListPage>
+    <>
+      <TablePage
+        label={t('title')}
+        list={people}
+        keyOf={(person) => person.id}
+        columns={useEmployeeColumns(people.data ?? [], order.key, now)}
+        sorting={{ keys: PEOPLE_SORTS, order, onChange: setOrder }}
+        onOpen={open}
+        renderItem={(person) => (
+          <Card onPress={() => open(person)}>
+            <ItemHeading title={person.name} subtitle={person.jobTitle ?? person.email}>
+              <Icon name="chevron-right" />
+            </ItemHeading>
+            <EmployeeChips person={person} now={now} />
+          </Card>
+        )}
+        countText={(count) => t('list.count', { count })}
+        empty={{
+          icon: 'account-search-outline',
+          title: t('common:noResults'),
+          text: t('common:noResultsHint'),
+        }}
+        add={hasNoEmployees ? undefined : add}
+        search={
+          hasNoEmployees
+            ? undefined
+            : { label: t('common:personPicker.search'), value: search, onChange: setSearch }
+        }
+        filters={
+          <>
+            <ChoiceFilter
+              icon="account-check-outline"
+              name={t('show')}
+              options={STATES.map((value) => ({ value, label: t(`states.${value}`) }))}
+              value={state}
+              onChange={setState}
+            />
+            <EmployeeFilters value={params} onChange={(change) => navigation.setParams(change)} />
+          </>
+        }
+      >
+        {hasNoEmployees && (
+          <EmptyState
+            icon="account-plus-outline"
+            title={t('empty.title')}
+            text={t('empty.text')}
+            action={add}
+          />
+        )}
+        {params.scheduleId !== 'missing' && <UnscheduledNotice />}
+      </TablePage>
+    </>
   );
 }

@@ -9,15 +9,25 @@ import { useScreenNavigation } from '../../navigation/screen';
 const ATTENDANCE_RECORDS = [
   { screen: 'Timeline', icon: 'calendar-month-outline', title: 'timeline:title' },
   { screen: 'PunchHistory', icon: 'history', title: 'review:title' },
+  { screen: 'Leaves', icon: 'beach', title: 'leaves:title' },
 ] as const;
 
 const PERSONAL_RECORDS = [
   { screen: 'Documents', icon: 'folder-account-outline', title: 'documents:title' },
   { screen: 'PersonProfile', icon: 'card-account-details-outline', title: 'candidates:profile' },
+  { screen: 'AuditLog', icon: 'clipboard-text-clock-outline', title: 'audit:title' },
 ] as const;
 
 export function RecordsCard({ person }: { person: Person }): ReactNode {
-  const { t } = useTranslation(['employees', 'timeline', 'review', 'documents', 'candidates']);
+  const { t } = useTranslation([
+    'employees',
+    'timeline',
+    'review',
+    'documents',
+    'candidates',
+    'leaves',
+    'audit',
+  ]);
   const navigation = useScreenNavigation();
   return (
     <Card title={t('records')}>

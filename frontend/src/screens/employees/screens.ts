@@ -5,7 +5,7 @@ import { EmployeeScreen } from './EmployeeScreen';
 import { EmployeesScreen } from './EmployeesScreen';
 
 export type EmployeeParams = {
-  Employees: undefined;
+  Employees: { teamId?: string; siteId?: string; scheduleId?: string; establishmentId?: string } | undefined;
   NewEmployee: undefined;
   Employee: { id: string };
   EditEmployee: { id: string };

@@ -8,6 +8,7 @@ import { Quiet } from '../../components/Quiet';
 import { useCommitImport, useImport } from '../../hooks/legal-files';
 import { useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
+import { UnscheduledNotice } from '../employees/UnscheduledNotice';
 import { ImportCard } from './ImportCard';
 import { ImportFigures, ImportFindings } from './ImportReport';
 import { Progress } from './Progress';
@@ -52,6 +53,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
               <ImportCard job={job}>{hasReport && <ImportFigures job={job} />}</ImportCard>
               {hasReport && <ImportFindings job={job} />}
               <Outcome job={job} />
+              {job.state === 'committed' && <UnscheduledNotice />}
             </>
           );
         }}

@@ -100,6 +100,8 @@ export type NewPerson = z.output<typeof newPerson>;
 export const personChanges = personFields.partial().extend({ revision });
 export type PersonChanges = z.output<typeof personChanges>;
 
+export const PEOPLE_SORTS = ['name', 'employeeNumber', 'jobTitle', 'team', 'schedule', 'hiredOn'] as const;
+
 const peopleQuery = pageQuery.extend({
   search: paragraph(120).optional(),
   /** Employees and HR when absent. */
@@ -108,7 +110,10 @@ const peopleQuery = pageQuery.extend({
   teamId: id.optional(),
   siteId: id.optional(),
   establishmentId: id.optional(),
-  scheduleId: z.literal('none').or(id).optional(),
+  /** `missing` is those of `none` who need one: they clock in, and are not exempt. */
+  scheduleId: z.enum(['none', 'missing']).or(id).optional(),
+  sort: z.enum(PEOPLE_SORTS).optional(),
+  direction: z.enum(['asc', 'desc']).optional(),
 });
 export type PeopleQuery = z.output<typeof peopleQuery>;
 

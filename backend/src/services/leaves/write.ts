@@ -1,0 +1,104 @@
+import {
+  ApiError,
+  type Leave,
+  type LeaveChanges,
+  MAX_ATTACHMENTS,
+  type NewLeave,
+  type TimeOff,
+  timesOffOverlap,
+} from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import { lockCompany } from '../../repositories/companies.ts';
+import { findLeaves, insertLeaves, updateLeaves } from '../../repositories/leaves.ts';
+import { countStaff } from '../../repositories/people-list.ts';
+import { orNotFound } from '../access.ts';
+import { audited } from '../audit.ts';
+import { requireRevision } from '../revisions.ts';
+import { claimUploads } from '../uploads.ts';
+import { periodOfLeave, readLeave, revisionOfLeave } from './read.ts';
+
+// Each change locks the company first, so that two at once cannot both find the same dates free.
+
+/** Payroll would count a day that two leaves cover twice. The refusal has a field for each person who is away. */
+async function requireNoOverlap(
+  { db }: Context,
+  actor: Actor,
+  personIds: string[],
+  wanted: TimeOff,
+  exceptId?: string,
+): Promise<void> {
+  const { from, to } = wanted;
+  const standing = await findLeaves(db, { ...actor.scope, personIds }, { state: 'standing', from, to });
+  const overlapping = standing.filter((leave) => leave.id !== exceptId && timesOffOverlap(leave, wanted));
+  if (overlapping.length === 0) return;
+  const paths = overlapping.slice(0, 20).map(({ personId }) => `personIds.${personIds.indexOf(personId)}`);
+  const fields = exceptId ? ['from'] : ['from', ...paths];
+  throw new ApiError('leave_overlaps', Object.fromEntries(fields.map((field) => [field, 'leave_overlaps'])));
+}
+
+export function addLeaves(
+  context: Context,
+  actor: Actor,
+  { note, attachments, ...fields }: NewLeave,
+): Promise<{ items: { id: string; personId: string }[] }> {
+  const personIds = [...new Set(fields.personIds)];
+  const period = periodOfLeave(fields);
+  return audited(context, actor, async (context, record) => {
+    const { db, clock } = context;
+    await lockCompany(db, actor.companyId);
+    if ((await countStaff(db, { ...actor.scope, personIds })) < personIds.length)
+      throw new ApiError('not_found');
+    await requireNoOverlap(context, actor, fields.personIds, period);
+    await claimUploads(context, actor, attachments, { id: orNotFound(personIds[0]) });
+
+    for (const personId of personIds) record({ action: 'leave.created', personId, after: period });
+    const origin = { companyId: actor.companyId, authorId: actor.id, createdAt: clock.now() };
+    return { items: await insertLeaves(db, personIds, { ...period, ...origin, note, attachments }) };
+  });
+}
+
+export function changeLeave(
+  context: Context,
+  actor: Actor,
+  id: string,
+  changes: LeaveChanges,
+): Promise<Leave> {
+  const period = periodOfLeave(changes);
+  return audited(context, actor, async (context, record) => {
+    await lockCompany(context.db, actor.companyId);
+    const before = orNotFound((await findLeaves(context.db, actor.scope, { ids: [id] }))[0]);
+    const { personId } = before;
+    if (before.cancelledAt) throw new ApiError('leave_cancelled');
+    requireRevision(revisionOfLeave(before), changes.revision);
+    await requireNoOverlap(context, actor, [personId], period, id);
+
+    const attachments = [...new Set([...before.attachments, ...changes.attachments])];
+    if (attachments.length > MAX_ATTACHMENTS) throw new ApiError('too_many_attachments');
+    await claimUploads(context, actor, attachments.slice(before.attachments.length), { id: personId });
+    await updateLeaves(context.db, [id], { ...period, note: changes.note, attachments });
+    record({
+      action: 'leave.changed',
+      personId,
+      subject: period.from,
+      before: { ...periodOfLeave(before), note: before.note },
+      after: { ...period, note: changes.note },
+    });
+    return readLeave(context, actor, id);
+  });
+}
+
+export function cancelLeaves(context: Context, actor: Actor, ids: string[]): Promise<void> {
+  return audited(context, actor, async ({ db, clock }, record) => {
+    await lockCompany(db, actor.companyId);
+    const found = await findLeaves(db, actor.scope, { ids });
+    if (found.length < new Set(ids).size) throw new ApiError('not_found');
+    const standing = found.filter((leave) => !leave.cancelledAt);
+    await updateLeaves(
+      db,
+      standing.map(({ id }) => id),
+      { cancelledAt: clock.now() },
+    );
+    for (const leave of standing)
+      record({ action: 'leave.cancelled', personId: leave.personId, before: periodOfLeave(leave) });
+  });
+}

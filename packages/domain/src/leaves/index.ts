@@ -1,0 +1,3 @@
+export * from './contract.ts';
+export * from './names.ts';
+export * from './rules.ts';
