@@ -55,7 +55,7 @@ test('leaving a form with unsaved changes asks first', async ({ server, open }) 
 });
 
 test('HR finds, edits and deactivates an employee', async ({ server, open }) => {
-  const { hr, addEmployee } = await createCompany(server);
+  const { hr, schedule, addEmployee } = await createCompany(server);
   await addEmployee();
   const joao = await addEmployee({ name: 'João Araújo' });
   const page = await open(hr, { path: '/employees' });
@@ -73,7 +73,7 @@ test('HR finds, edits and deactivates an employee', async ({ server, open }) => 
   expect(await hr.api.getPerson({ params: joao })).toMatchObject({
     active: false,
     cpf: '11144477735',
-    scheduleId: joao.scheduleId,
+    scheduleId: schedule.id,
   });
 });
 

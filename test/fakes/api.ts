@@ -13,6 +13,10 @@ import {
   routes,
   SINCE_ALWAYS,
   type SyncRequest,
+  firstVersion,
+  type ScheduleFields,
+  toScheduleCycle,
+  toScheduleVersion,
 } from '@batente/domain';
 import { EMPLOYEE_FACE, SITE_CENTRE } from '../../dev/standins/world.ts';
 
@@ -68,6 +72,11 @@ function personWith(fields: Partial<Person>): Person {
   };
 }
 
+function scheduleWith(fields: ScheduleFields) {
+  const version = toScheduleVersion(firstVersion(toScheduleCycle(fields)));
+  return { id: crypto.randomUUID(), name: fields.name, ...version, versions: [version] };
+}
+
 function tokenOf({ id, role, companyId }: Person) {
   const iat = Math.floor(Date.now() / 1000);
   return `fake.${Buffer.from(JSON.stringify({ sub: id, role, companyId, epoch: 0, iat, exp: iat + 3600 })).toString('base64url')}.${id}`;
@@ -86,7 +95,7 @@ export function createFakeServer() {
   });
   const hr = personWith({ role: 'hr', name: 'Helena Prado', email: 'helena@batente.test' });
   const people = [employee, hr];
-  const schedules = [{ id: crypto.randomUUID(), name: 'Comercial', effectiveOn: SINCE_ALWAYS, ...hours }];
+  const schedules = [scheduleWith({ name: 'Comercial', ...hours })];
   const punches: Receipt[] = [];
   const line = { state: 'up' as 'up' | 'down' | 'losingReplies' };
   let faceGate = OPEN_GATE;
@@ -150,7 +159,7 @@ export function createFakeServer() {
     createPerson: ({ body }) => people[people.push(personWith(body)) - 1],
     listSites: () => pageOf([site]),
     listSchedules: () => pageOf(schedules),
-    createSchedule: ({ body }) => schedules[schedules.push({ id: crypto.randomUUID(), ...body }) - 1],
+    createSchedule: ({ body }) => schedules[schedules.push(scheduleWith(body)) - 1],
     getClockSetup: ({ caller }) => ({
       days: [],
       sites: [site],

@@ -28,6 +28,7 @@ export async function screenTour(server: TestServer) {
   const punch = await first(employee.api.listPunches({ query: {} }));
   const flagged = await first(hr.api.listPunches({ query: { flag: 'outside_site' } }));
   const site = await first(hr.api.listSites({}));
+  const team = await first(hr.api.listTeams({}));
   const schedule = await first(hr.api.listSchedules({}));
   const checklist = await first(hr.api.listChecklists({}));
   const ownDocument = await first(employee.api.listDocuments({ query: { state: 'pending' } }));
@@ -101,6 +102,15 @@ export async function screenTour(server: TestServer) {
         'schedules',
         'schedules/new',
         `schedules/${schedule.id}`,
+        'teams',
+        'teams/new',
+        `teams/${team.id}`,
+        'pay-rules',
+        'pay-rules/new',
+        `pay-rules/${hr.companyId}`,
+        'establishments',
+        'establishments/new',
+        `establishments/${hr.companyId}`,
         'sites',
         'sites/new',
         `sites/${site.id}`,

@@ -3,6 +3,7 @@ import {
   ApiError,
   type Company,
   type CompanyChanges,
+  type CompanyRecord,
   companyZoneOn,
   firstPeriod,
   type NewCompany,
@@ -23,6 +24,7 @@ import { lockPerson, updatePerson } from '../repositories/people.ts';
 import { todayAt } from './access.ts';
 import { audited } from './audit.ts';
 import { describePerson } from './people/read.ts';
+import { requireRevision, revisionOf } from './revisions.ts';
 import { mayFoundCompany } from './sign-in.ts';
 
 export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
@@ -70,21 +72,24 @@ export function createCompany(
   });
 }
 
+const companyRevision = ({ legalName, cnpj, timezone }: Company): string => revisionOf([legalName, cnpj, timezone]);
+
 export async function readCompany(
   context: Context,
   { company }: Actor,
-): Promise<Company & { nsrCounter: number }> {
-  return { ...company, nsrCounter: await findLastNsr(context.db, company.id) };
+): Promise<CompanyRecord> {
+  return { ...company, nsrCounter: await findLastNsr(context.db, company.id), revision: companyRevision(company) };
 }
 
 export function changeCompany(
   context: Context,
   actor: Actor,
-  { timezone, timezoneEffectiveOn, ...changes }: CompanyChanges,
+  { timezone, timezoneEffectiveOn, revision, ...changes }: CompanyChanges,
 ): Promise<Company> {
   return audited(context, actor, async (context, record) => {
     await lockCompany(context.db, actor.companyId);
     const before = await findCompany(context.db, actor.companyId);
+    requireRevision(companyRevision(before), revision);
     const today = todayAt(context, before);
     const effectiveOn = timezoneEffectiveOn ?? today;
     if (effectiveOn > today) throw new ApiError('zone_change_ahead');

@@ -5,15 +5,18 @@ import { checklists } from './texts/checklists';
 import { clock } from './texts/clock';
 import { common } from './texts/common';
 import { dashboard } from './texts/dashboard';
+import { dated } from './texts/dated';
 import { device } from './texts/device';
 import { documents } from './texts/documents';
 import { employees } from './texts/employees';
+import { employment } from './texts/employment';
 import { face } from './texts/face';
 import { groups } from './texts/groups';
 import { holidays } from './texts/holidays';
 import { justifications } from './texts/justifications';
 import { leaves } from './texts/leaves';
 import { legalFiles } from './texts/legal-files';
+import { organization } from './texts/organization';
 import { profile } from './texts/profile';
 import { qr } from './texts/qr';
 import { review } from './texts/review';
@@ -32,15 +35,18 @@ export const namespaces = {
   clock,
   common,
   dashboard,
+  dated,
   device,
   documents,
   employees,
+  employment,
   face,
   groups,
   holidays,
   justifications,
   leaves,
   legalFiles,
+  organization,
   profile,
   qr,
   review,

@@ -5,6 +5,7 @@ import { type DocumentParams, documentScreens } from '../screens/documents/scree
 import { type EmployeeParams, employeeScreens } from '../screens/employees/screens';
 import { type LeaveParams, leaveScreens } from '../screens/leaves/screens';
 import { type LegalFileParams, legalFileScreens } from '../screens/legal-files/screens';
+import { type OrganizationParams, organizationScreens } from '../screens/organization/screens';
 import { type ProfileParams, profileScreens } from '../screens/profiles/screens';
 import { type ReviewParams, reviewScreens } from '../screens/review/screens';
 import { type ScheduleParams, scheduleScreens } from '../screens/schedules/screens';
@@ -19,6 +20,7 @@ export type ScreenParams = AuditParams &
   EmployeeParams &
   LeaveParams &
   LegalFileParams &
+  OrganizationParams &
   ProfileParams &
   ReviewParams &
   ScheduleParams &
@@ -33,6 +35,7 @@ export const screens: Screens<ScreenParams> = {
   ...employeeScreens,
   ...leaveScreens,
   ...legalFileScreens,
+  ...organizationScreens,
   ...profileScreens,
   ...reviewScreens,
   ...scheduleScreens,

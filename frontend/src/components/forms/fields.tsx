@@ -1,15 +1,15 @@
 import { errorText } from '@batente/domain';
 import { TextInput, type TextInputProps } from '@batente/ui';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, type RefCallBack, useController } from 'react-hook-form';
 import { useLanguage } from '../../i18n/formats';
 import { CheckChips, type ChipsProps, ChoiceChips } from './Chips';
 import type { ControlProps, DateTimeInputProps, SelectProps } from './control-props';
 import { DateTimeInput } from './DateTimeInput';
 import type { Mask } from './masks';
+import { NumberInput } from './NumberInput';
 import { Select } from './Select';
 import { Toggle } from './Toggle';
-import { parseWholeNumber } from './whole-number';
 
 // Each of these ties one input to one value of a form.
 
@@ -58,23 +58,13 @@ export function TextField<V extends FieldValues, O>({
   );
 }
 
-/** For a whole number, which may be typed as "1.000". An empty field is null. */
 export function NumberField<V extends FieldValues, O>({
   control,
   name,
   ...input
 }: FieldProps<V, O, TextInputProps>): ReactNode {
-  const { value, onChange, error, focusRef } = useField({ control, name }, null as number | null);
-  const [typed, setTyped] = useState('');
-
-  function type(text: string): void {
-    setTyped(text);
-    onChange(parseWholeNumber(text));
-  }
-  const text = Object.is(parseWholeNumber(typed), value) ? typed : String(value ?? '');
-  return (
-    <TextInput ref={focusRef} inputMode="numeric" value={text} onChangeText={type} error={error} {...input} />
-  );
+  const { focusRef, ...field } = useField({ control, name }, null as number | null);
+  return <NumberInput ref={focusRef} {...field} {...input} />;
 }
 
 export function SelectField<V extends FieldValues, O>(props: FieldProps<V, O, SelectProps>): ReactNode {

@@ -21,6 +21,7 @@ export type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unkno
  * A form that is checked by the same schema as the server uses.
  * What the server refuses appears beside its field, and what was typed stays.
  * An edit form whose values include the record's `revision` also shows a conflict with someone else's edit.
+ * `save` gives false when the person chose not to go on, which leaves the form unsaved.
  */
 export function useForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
@@ -39,7 +40,7 @@ export function useForm<Input extends FieldValues, Output>(
 
   const checkAndSave = form.handleSubmit(async (values) => {
     try {
-      await save(values);
+      if ((await save(values)) === false) form.setError('root', { type: 'declined' });
     } catch (error) {
       showRefusal(error);
     }

@@ -1,22 +1,33 @@
-import { type NewPerson, newPerson, type Person, STAFF } from '@batente/domain';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
-  ChecksField,
-  ChoiceField,
-  DateField,
-  SelectField,
-  TextField,
-  ToggleField,
-} from '../../components/forms/fields';
+  EMPLOYEE_KINDS,
+  formatPhone,
+  type NewPerson,
+  newPerson,
+  type Person,
+  revision,
+  STAFF,
+} from '@batente/domain';
+import { hashKey } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, DateField, SelectField, TextField, ToggleField } from '../../components/forms/fields';
 import { FormBody } from '../../components/forms/FormBody';
 import { masks } from '../../components/forms/masks';
 import { useForm } from '../../components/forms/use-form';
 import { Fieldset } from '../../components/layouts/Fieldset';
-import { useSchedules } from '../../hooks/schedules';
-import { useSites } from '../../hooks/sites';
+import { useConfirmImpact } from '../../hooks/impact';
 import { useToday } from '../../hooks/time';
+import { useAccount } from '../../runtime/contexts';
+import { ScheduleFields, SitesField, TermField } from './TermFields';
+
+const employeeFields = newPerson.safeExtend({ revision });
+
+const TERMS = ['kind', 'establishmentId', 'teamId', 'siteIds', 'scheduleId', 'cycleStartsOn', 'payRulesId'] as const;
+type Terms = Partial<Record<(typeof TERMS)[number], unknown>>;
+
+const uneditedTerms = (typed: Terms, opened: Terms = {}): (keyof Terms)[] =>
+  TERMS.filter((name) => hashKey([typed[name]]) === hashKey([opened[name]]));
 
 interface Props {
   /** Absent when adding. A candidate's details open as those of a new employee. */
@@ -26,49 +37,64 @@ interface Props {
 }
 
 export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode {
-  const { t } = useTranslation(['employees', 'common']);
+  const { t } = useTranslation(['employees', 'employment', 'dated', 'common']);
   const today = useToday();
-  const schedules = useSchedules().data;
-  const sites = useSites().data ?? [];
+  const { company } = useAccount();
+  const confirmImpact = useConfirmImpact();
+  const employee = person?.role === 'candidate' ? undefined : person;
+
+  async function save(fields: NewPerson): Promise<false | void> {
+    if (!employee) return onSave(fields);
+    // A term that was left alone must not be set again from the date of the others.
+    const body = { ...fields };
+    for (const name of uneditedTerms(form.getValues(), opened)) delete body[name];
+    return (await confirmImpact({ route: 'updatePerson', params: { id: employee.id }, body })) && onSave(body);
+  }
+
   const form = useForm(
-    newPerson,
+    employeeFields,
     {
       role: person?.role === 'hr' ? 'hr' : 'employee',
       name: person?.name ?? '',
       email: person?.email ?? '',
+      phone: formatPhone(person?.phone ?? ''),
       pis: person?.pis ?? '',
       cpf: person?.cpf ?? '',
-      scheduleId: person?.scheduleId ?? '',
-      scheduleEffectiveOn: today,
-      siteIds: person?.siteIds ?? [],
+      employeeNumber: person?.employeeNumber ?? '',
+      jobTitle: person?.jobTitle ?? '',
       hiredOn: person?.hiredOn ?? today,
+      kind: person?.kind ?? 'regular',
+      establishmentId: person?.establishmentId ?? company.id,
+      teamId: person?.teamId ?? '',
+      payRulesId: person?.payRulesId ?? company.id,
+      scheduleId: person?.scheduleId ?? '',
+      cycleStartsOn: person?.cycleStartsOn ?? '',
+      siteIds: person?.siteIds ?? [],
+      effectiveOn: person?.scheduleId ? today : '',
       selfEnrollmentAllowed: person?.selfEnrollmentAllowed ?? false,
+      revision: employee?.revision,
     },
-    onSave,
+    save,
   );
   const { control } = form;
-
-  const chosenSchedule = useWatch({ control, name: 'scheduleId' });
-  const scheduleOptions = [
-    { value: '', label: t('noSchedule') },
-    ...(schedules ?? []).map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  if (person?.scheduleId && schedules?.every(({ id }) => id !== person.scheduleId)) {
-    scheduleOptions.push({ value: person.scheduleId, label: t('archivedSchedule') });
-  }
+  const { defaultValues: opened } = useFormState({ control });
+  const typed = useWatch({ control });
+  const changesTerms = employee && uneditedTerms(typed, opened).length < TERMS.length;
 
   return (
-    <FormBody form={form} submitLabel={submitLabel}>
+    <FormBody form={form} submitLabel={submitLabel ?? (!person && typed.email ? t('saveAndInvite') : undefined)}>
       <Fieldset legend={t('identity')}>
         <TextField control={control} name="name" label={t('name')} autoCapitalize="words" />
         <TextField
           control={control}
           name="email"
           label={t('email')}
+          hint={typed.role === 'employee' ? t('employment:emailHint') : undefined}
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"
         />
+        <TextField control={control} name="phone" label={t('employment:phone')} inputMode="tel" autoComplete="off" />
         <TextField
           control={control}
           name="pis"
@@ -85,19 +111,36 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
           options={STAFF.map((value) => ({ value, label: t(`common:roles.${value}`) }))}
         />
       </Fieldset>
-      <Fieldset legend={t('work')}>
-        <SelectField control={control} name="scheduleId" label={t('schedule')} options={scheduleOptions} />
-        {person?.scheduleId && chosenSchedule !== person.scheduleId && (
-          <DateField control={control} name="scheduleEffectiveOn" label={t('scheduleFrom')} />
-        )}
+      <Fieldset legend={t('employment:job')}>
+        <TextField control={control} name="jobTitle" label={t('employment:jobTitle')} />
+        <TextField
+          control={control}
+          name="employeeNumber"
+          label={t('employment:employeeNumber')}
+          hint={t('employment:employeeNumberHint')}
+          autoCapitalize="characters"
+        />
         <DateField control={control} name="hiredOn" label={t('hiredOn')} />
-        {sites.length > 0 && (
-          <ChecksField
+      </Fieldset>
+      <Fieldset legend={t('work')}>
+        <ScheduleFields control={control} current={person} />
+        <SelectField
+          control={control}
+          name="kind"
+          label={t('employment:kind')}
+          hint={typed.kind === 'exempt' ? t('employment:exemptHint') : undefined}
+          options={EMPLOYEE_KINDS.map((value) => ({ value, label: t(`employment:kinds.${value}`) }))}
+        />
+        <TermField control={control} current={person} term="establishmentId" />
+        <TermField control={control} current={person} term="teamId" />
+        <TermField control={control} current={person} term="payRulesId" />
+        <SitesField control={control} />
+        {changesTerms && (
+          <DateField
             control={control}
-            name="siteIds"
-            label={t('sites')}
-            hint={t('sitesHint')}
-            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+            name="effectiveOn"
+            label={t('dated:effectiveOn')}
+            hint={t(employee.scheduleId ? 'dated:effectiveOnHint' : 'employment:firstScheduleHint')}
           />
         )}
       </Fieldset>

@@ -10,18 +10,18 @@ import type { ScreenProps } from '../../navigation/screen';
 import { EmployeeForm } from './EmployeeForm';
 
 export function NewEmployeeScreen({ navigation }: ScreenProps<'NewEmployee'>): ReactNode {
-  const { t } = useTranslation('employees');
+  const { t } = useTranslation(['employees', 'common']);
   const { showToast } = useMessages();
   const createPerson = useCreatePerson();
 
   async function save(body: NewPerson): Promise<void> {
     const { id } = await createPerson.mutateAsync({ body });
-    showToast(t('invited'));
+    showToast(t(body.email ? 'invited' : 'common:saved'));
     navigation.replace('Employee', { id });
   }
   return (
     <Page>
-      <EmployeeForm submitLabel={t('saveAndInvite')} onSave={save} />
+      <EmployeeForm onSave={save} />
     </Page>
   );
 }

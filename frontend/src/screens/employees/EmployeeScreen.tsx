@@ -1,4 +1,4 @@
-import { canClockIn, formatCpf, formatDate, formatPis, type Person } from '@batente/domain';
+import { canClockIn, formatCpf, formatPhone, formatPis, type Person } from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,34 +8,26 @@ import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { usePerson } from '../../hooks/people';
-import { useSchedules } from '../../hooks/schedules';
-import { useSites } from '../../hooks/sites';
 import { useServerNow } from '../../hooks/time';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { AccessCard } from './AccessCard';
+import { ContractCard } from './ContractCard';
 import { EmployeeChips } from './EmployeeChips';
 import { FaceCard } from './FaceCard';
 import { RecordsCard } from './RecordsCard';
+import { TermRows } from './TermRows';
 
 function DetailsCard({ person }: { person: Person }): ReactNode {
-  const { t } = useTranslation(['employees', 'common']);
+  const { t } = useTranslation(['employees', 'employment', 'common']);
   const navigation = useScreenNavigation();
-  const schedules = useSchedules().data;
-  const siteNames = useSites()
-    .data?.filter(({ id }) => person.siteIds.includes(id))
-    .map(({ name }) => name);
-  const scheduleName =
-    schedules && (schedules.find(({ id }) => id === person.scheduleId)?.name ?? t('archivedSchedule'));
   return (
     <Card>
+      {person.jobTitle && <DetailRow label={t('employment:jobTitle')} value={person.jobTitle} />}
+      {person.employeeNumber && <DetailRow label={t('employment:employeeNumber')} value={person.employeeNumber} />}
+      {person.phone && <DetailRow label={t('employment:phone')} value={formatPhone(person.phone)} />}
       {person.pis && <DetailRow label="PIS" value={formatPis(person.pis)} />}
       {person.cpf && <DetailRow label="CPF" value={formatCpf(person.cpf)} />}
-      {person.hiredOn && <DetailRow label={t('hiredOn')} value={formatDate(person.hiredOn)} />}
-      <DetailRow label={t('schedule')} value={person.scheduleId ? (scheduleName ?? '…') : t('noSchedule')} />
-      <DetailRow
-        label={t('sites')}
-        value={person.siteIds.length > 0 ? (siteNames?.join(', ') ?? '…') : t('allSites')}
-      />
+      <TermRows terms={person} />
       <Row>
         <Button
           kind="outlined"
@@ -61,6 +53,7 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactNode {
             <DetailsCard person={person} />
             <RecordsCard person={person} />
             {person.active && canClockIn(person) && <FaceCard person={person} now={now} />}
+            {person.role !== 'candidate' && <ContractCard person={person} />}
             <AccessCard person={person} />
           </>
         )}

@@ -1,132 +1,54 @@
-import { type Schedule, type ScheduleFields, scheduleFields } from '@batente/domain';
-import { Button } from '@batente/ui';
-import type { ReactNode } from 'react';
+import type { ScheduleFields } from '@batente/domain';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField, NumberField, SelectField, TextField, useField } from '../../components/forms/fields';
-import { FormBody } from '../../components/forms/FormBody';
-import { useForm } from '../../components/forms/use-form';
-import { useZoneOptions } from '../../components/forms/zone-options';
-import { Fieldset } from '../../components/layouts/Fieldset';
+import type { ScrollView } from 'react-native';
+import { DeleteButton } from '../../components/forms/DeleteButton';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { itemOf, useFreshOnOpening } from '../../hooks/api';
-import { useMessages } from '../../hooks/messages';
+import { useConfirmImpact } from '../../hooks/impact';
 import { useCreateSchedule, useDeleteSchedule, useSchedules, useUpdateSchedule } from '../../hooks/schedules';
-import { useToday } from '../../hooks/time';
-import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
-import { OFFICE_WEEK, WeekField } from './WeekField';
-
-function ScheduleForm({
-  schedule,
-  save,
-}: {
-  schedule?: Schedule;
-  save(body: ScheduleFields): Promise<unknown>;
-}): ReactNode {
-  const { t } = useTranslation(['schedules', 'common']);
-  const navigation = useScreenNavigation();
-  const { showToast } = useMessages();
-  const today = useToday();
-  const zones = useZoneOptions(schedule?.timezone);
-  // Hours that have not started yet must not be brought forward by an edit of something else.
-  const effectiveOn = schedule && schedule.effectiveOn > today ? schedule.effectiveOn : today;
-  const form = useForm(
-    scheduleFields,
-    { name: '', days: OFFICE_WEEK, breakMin: 60, toleranceMin: 10, timezone: '', ...schedule, effectiveOn },
-    async (body) => {
-      await save(body);
-      showToast(t('common:saved'));
-      navigation.popTo('Schedules');
-    },
-  );
-  const { control } = form;
-
-  return (
-    <FormBody form={form}>
-      <TextField control={control} name="name" label={t('name')} />
-      <Fieldset legend={t('hours')}>
-        <WeekField {...useField({ control, name: 'days' }, OFFICE_WEEK)} />
-      </Fieldset>
-      <Fieldset legend={t('rules')}>
-        <NumberField control={control} name="breakMin" label={t('breakMin')} />
-        <NumberField
-          control={control}
-          name="toleranceMin"
-          label={t('toleranceMin')}
-          hint={t('toleranceHint')}
-        />
-        <SelectField
-          control={control}
-          name="timezone"
-          label={t('common:timezone')}
-          options={[{ value: '', label: t('companyZone') }, ...zones]}
-        />
-        {schedule && (
-          <DateField
-            control={control}
-            name="effectiveOn"
-            label={t('effectiveOn')}
-            hint={t('effectiveOnHint')}
-          />
-        )}
-      </Fieldset>
-    </FormBody>
-  );
-}
+import type { ScreenProps } from '../../navigation/screen';
+import { useBackToList } from '../../navigation/use-back-to-list';
+import { ScheduleForm } from './ScheduleForm';
 
 export function NewScheduleScreen(): ReactNode {
   const createSchedule = useCreateSchedule();
+  const backToList = useBackToList('Schedules');
   return (
     <Page>
-      <ScheduleForm save={(body) => createSchedule.mutateAsync({ body })} />
+      <ScheduleForm save={(body) => createSchedule.mutateAsync({ body }).then(() => backToList())} />
     </Page>
   );
 }
 
-export function EditScheduleScreen({
-  navigation,
-  route: { params },
-}: ScreenProps<'EditSchedule'>): ReactNode {
-  const { t } = useTranslation(['schedules', 'common']);
-  const { showToast, confirm } = useMessages();
+export function EditScheduleScreen({ route: { params } }: ScreenProps<'EditSchedule'>): ReactNode {
+  const { t } = useTranslation('schedules');
+  const page = useRef<ScrollView>(null);
   const query = itemOf(useFreshOnOpening(useSchedules()), params.id);
+  const confirmImpact = useConfirmImpact();
   const updateSchedule = useUpdateSchedule();
   const deleteSchedule = useDeleteSchedule();
+  const backToList = useBackToList('Schedules');
 
-  async function askToDelete({ name }: Schedule): Promise<void> {
-    const question = {
-      title: t('deleteTitle', { name }),
-      text: t('deleteQuestion'),
-      confirmLabel: t('common:delete'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    deleteSchedule.mutate(
-      { params },
-      {
-        onSuccess() {
-          showToast(t('deleted'));
-          navigation.popTo('Schedules');
-        },
-      },
-    );
+  async function save(body: ScheduleFields): Promise<false | void> {
+    if (!(await confirmImpact({ route: 'updateSchedule', params, body }))) return false;
+    await updateSchedule.mutateAsync({ params, body });
+    backToList();
   }
 
   return (
-    <Page>
+    <Page ref={page}>
       <QueryView query={query}>
         {(schedule) => (
           <>
-            <ScheduleForm schedule={schedule} save={(body) => updateSchedule.mutateAsync({ params, body })} />
-            <Button
-              kind="text"
-              tone="error"
-              icon="delete-outline"
-              busy={deleteSchedule.isPending}
-              onPress={() => askToDelete(schedule)}
-            >
-              {t('common:delete')}
-            </Button>
+            <ScheduleForm schedule={schedule} save={save} onCorrectVersion={() => page.current?.scrollTo({ y: 0 })} />
+            <DeleteButton
+              record={schedule}
+              consequence={t('deleteQuestion')}
+              mutation={deleteSchedule}
+              onDeleted={() => backToList(t('deleted'))}
+            />
           </>
         )}
       </QueryView>

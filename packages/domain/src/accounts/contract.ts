@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { boundedText, clearable, email, id, isoDate, line } from '../api/fields.ts';
+import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
 import { cnpj } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
@@ -42,6 +43,14 @@ const company = z.object({
 });
 export type Company = z.output<typeof company>;
 
+const companyRecord = company.extend({
+  nsrCounter: z.number(),
+  /** Oldest first. Each held up to, and not including, its date. */
+  formerZones: z.array(z.object({ timezone: z.string(), until: z.string() })),
+  revision,
+});
+export type CompanyRecord = z.output<typeof companyRecord>;
+
 const companyChoice = z.object({ companies: z.array(company.pick({ id: true, legalName: true })) });
 export type CompanyChoice = z.output<typeof companyChoice>;
 
@@ -54,6 +63,7 @@ export const companyChanges = companyDetails
     allowNoLocation: z.boolean(),
     /** From when a new `timezone` holds: today by default, and never later. */
     timezoneEffectiveOn: clearable(isoDate),
+    revision,
   })
   .partial();
 export type CompanyChanges = z.output<typeof companyChanges>;
@@ -131,7 +141,7 @@ export const accountRoutes = defineRoutes({
     path: '/company',
     access: 'company.read',
     summary: "The caller's company, with the last NSR that it gave out",
-    response: company.extend({ nsrCounter: z.number() }),
+    response: companyRecord,
   },
   updateCompany: {
     method: 'PUT',

@@ -19,6 +19,10 @@ function settingsOf({ kind, zone, schedule, payRules }: PlanTerms): unknown[] {
   ];
 }
 
+function hoursOf({ employed, schedule, cycleStartsOn }: PlanTerms): unknown[] {
+  return [employed, cycleStartsOn, schedule?.weekly, schedule?.cycle, schedule?.breakMin];
+}
+
 function sameShiftOn(day: number, a: PlanTerms, b: PlanTerms, sameSettings: boolean): boolean {
   const first = a.employed && a.schedule && shiftInCycle(a.schedule, a.cycleStartsOn, day);
   const second = b.employed && b.schedule && shiftInCycle(b.schedule, b.cycleStartsOn, day);
@@ -42,6 +46,7 @@ export function alteredDays(before: PlanTerms[], after: PlanTerms[], today: stri
     const [a, b] = [versionOn(before, from), versionOn(after, from)];
     if (!a.employed && !b.employed) continue;
     const sameSettings = dequal(settingsOf(a), settingsOf(b));
+    if (sameSettings && dequal(hoursOf(a), hoursOf(b))) continue;
     const end = dayOfDate(dates[index + 1] ?? today);
     for (let day = dayOfDate(from); day < end; day++)
       if (!sameShiftOn(day, a, b, sameSettings)) days.push(day);

@@ -3,7 +3,7 @@ import { defineErrors } from '../api/errors.ts';
 import { id, idParams, line, page } from '../api/fields.ts';
 import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
-import { cnpj } from '../identifiers.ts';
+import { cnpj, formatCnpj } from '../identifiers.ts';
 
 const establishment = z.object({
   id,
@@ -13,6 +13,12 @@ const establishment = z.object({
   revision,
 });
 export type Establishment = z.output<typeof establishment>;
+
+/** Branches often share their legal name, and are then told apart by the end of their CNPJ, such as "0002-62". */
+export function establishmentName({ id, legalName, cnpj }: Establishment, all: Establishment[]): string {
+  const isShared = all.some((other) => other.id !== id && other.legalName === legalName);
+  return isShared ? `${legalName} (${formatCnpj(cnpj).slice(-7)})` : legalName;
+}
 
 /** As long as the legal files' field for it. */
 export const establishmentAddress = line(100);

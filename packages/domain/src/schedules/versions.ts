@@ -1,5 +1,5 @@
 import { type Dated, withChange } from '../time/dated.ts';
-import type { CycleShift, ScheduleCycle } from '../timesheet/cycle.ts';
+import { breakOfShift, type CycleShift, minutesBetween, type ScheduleCycle } from '../timesheet/cycle.ts';
 import type { ScheduleFields, ScheduleVersion } from './contract.ts';
 
 /** Leaves out what is not set, so that equal shifts compare as equal. */
@@ -30,6 +30,13 @@ export function toScheduleVersion({
 }: ScheduleCycle & { effectiveOn: string }): ScheduleVersion {
   const days = cycle.flatMap((shift, weekday) => (shift && weekly ? [{ weekday, ...shift }] : []));
   return { ...settings, days, cycle: weekly ? null : cycle };
+}
+
+/** On average over the cycle, and on the clock. */
+export function weeklyWorkMin({ cycle, breakMin }: ScheduleCycle): number {
+  let work = 0;
+  for (const shift of cycle) if (shift) work += minutesBetween(shift.start, shift.end) - breakOfShift(shift, breakMin);
+  return Math.round((work * 7) / cycle.length);
 }
 
 /** The hours change as one. The tolerance and the zone each change by themselves. */
