@@ -26,7 +26,8 @@ import { TWO_KM_AWAY } from '../standins/world.ts';
 import type { Demo } from './company.ts';
 import { STORIES, type Story } from './history-stories.ts';
 
-const HISTORY_DAYS = 61;
+/** On any date, this holds a whole ended period from a 21st to a 20th, and the week before it. */
+const HISTORY_DAYS = 68;
 
 interface WorkedShift {
   employee: Actor;

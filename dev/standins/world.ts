@@ -8,6 +8,7 @@ export const TEST_LOGINS = [
   { role: 'Employee', email: 'ana.souza@batente.test' },
   { role: 'HR manager', email: 'helena.prado@batente.test' },
   { role: 'Candidate', email: 'caio.nogueira@batente.test' },
+  { role: 'Supervisor', email: 'renata.vasconcelos@batente.test' },
   { role: 'HR with no company', email: FOUNDER_EMAIL },
 ];
 

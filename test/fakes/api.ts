@@ -11,7 +11,6 @@ import {
   type Receipt,
   refusalOf,
   routes,
-  SINCE_ALWAYS,
   type SyncRequest,
   firstVersion,
   type ScheduleFields,

@@ -72,13 +72,15 @@ export function createCompany(
   });
 }
 
-const companyRevision = ({ legalName, cnpj, timezone }: Company): string => revisionOf([legalName, cnpj, timezone]);
+const companyRevision = ({ legalName, cnpj, timezone }: Company): string =>
+  revisionOf([legalName, cnpj, timezone]);
 
-export async function readCompany(
-  context: Context,
-  { company }: Actor,
-): Promise<CompanyRecord> {
-  return { ...company, nsrCounter: await findLastNsr(context.db, company.id), revision: companyRevision(company) };
+export async function readCompany(context: Context, { company }: Actor): Promise<CompanyRecord> {
+  return {
+    ...company,
+    nsrCounter: await findLastNsr(context.db, company.id),
+    revision: companyRevision(company),
+  };
 }
 
 export function changeCompany(

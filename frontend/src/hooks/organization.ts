@@ -9,8 +9,10 @@ export const useUpdateTeam = (): Mutation<'updateTeam'> => useApiMutation('updat
 export const useDeleteTeam = (): Mutation<'deleteTeam'> => useApiMutation('deleteTeam');
 
 export const useEstablishments = (): List<Establishment> => useApiList('listEstablishments', {});
-export const useCreateEstablishment = (): Mutation<'createEstablishment'> => useApiMutation('createEstablishment');
-export const useUpdateEstablishment = (): Mutation<'updateEstablishment'> => useApiMutation('updateEstablishment');
+export const useCreateEstablishment = (): Mutation<'createEstablishment'> =>
+  useApiMutation('createEstablishment');
+export const useUpdateEstablishment = (): Mutation<'updateEstablishment'> =>
+  useApiMutation('updateEstablishment');
 
 export const usePayRules = (): List<NamedPayRules> => useApiList('listPayRules', {});
 export const useCreatePayRules = (): Mutation<'createPayRules'> => useApiMutation('createPayRules');

@@ -1,6 +1,7 @@
 export * from './accounts/contract.ts';
 export * from './api/fields.ts';
 export * from './api/permissions.ts';
+export * from './api/revision.ts';
 export * from './api/route.ts';
 export * from './audit/actions.ts';
 export * from './audit/contract.ts';
@@ -26,6 +27,7 @@ export * from './people/contract.ts';
 export * from './profiles/index.ts';
 export * from './qr/index.ts';
 export * from './review/contract.ts';
+export * from './rota/index.ts';
 export * from './schedules/contract.ts';
 export * from './schedules/versions.ts';
 export * from './sites/index.ts';

@@ -43,6 +43,7 @@ export function useMoveToDate<Input extends FieldValues, Output>(
     form.clearErrors(dateField);
     noteEdits();
     shown.current = valuesOn(date);
-    for (const [name, value] of Object.entries(shown.current)) if (!edited.current.has(name)) set(name, value);
+    for (const [name, value] of Object.entries(shown.current))
+      if (!edited.current.has(name)) set(name, value);
   };
 }

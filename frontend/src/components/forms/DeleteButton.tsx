@@ -21,7 +21,8 @@ export function DeleteButton({ record: { id, name }, consequence, mutation, onDe
 
   async function askToDelete(): Promise<void> {
     const question = { title: `${t('delete')} ${name}?`, text: consequence, confirmLabel: t('delete') };
-    if (await confirm({ ...question, destructive: true })) mutation.mutate({ params: { id } }, { onSuccess: onDeleted });
+    if (await confirm({ ...question, destructive: true }))
+      mutation.mutate({ params: { id } }, { onSuccess: onDeleted });
   }
   return (
     <Button kind="text" tone="error" icon="delete-outline" busy={mutation.isPending} onPress={askToDelete}>

@@ -6,5 +6,10 @@ export function useWarningText(): (warning: PlanWarning) => string {
   const { t } = useTranslation('schedules');
   const { duration } = useFormats();
   return ({ code, date, planned, limit }) =>
-    t(`warnings.${code}`, { date: formatDate(date), planned: duration(planned), limit: duration(limit), count: limit });
+    t(`warnings.${code}`, {
+      date: formatDate(date),
+      planned: duration(planned),
+      limit: duration(limit),
+      count: limit,
+    });
 }

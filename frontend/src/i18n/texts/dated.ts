@@ -10,7 +10,8 @@ export const dated = defineTexts(
     planned: 'Planned',
     impact: {
       title: 'Change days that have ended?',
-      text_one: 'This alters the plan of 1 ended day, {{date}}, for {{people}}. Its hours are worked out again.',
+      text_one:
+        'This alters the plan of 1 ended day, {{date}}, for {{people}}. Its hours are worked out again.',
       text_other:
         'This alters the plan of {{count}} ended days since {{date}}, for {{people}}. Their hours are worked out again.',
       people_one: '1 person',
@@ -36,7 +37,8 @@ export const dated = defineTexts(
     planned: 'Programada',
     impact: {
       title: 'Alterar dias já encerrados?',
-      text_one: 'Isto altera o previsto de 1 dia encerrado, {{date}}, para {{people}}. As horas serão recalculadas.',
+      text_one:
+        'Isto altera o previsto de 1 dia encerrado, {{date}}, para {{people}}. As horas serão recalculadas.',
       text_other:
         'Isto altera o previsto de {{count}} dias encerrados desde {{date}}, para {{people}}. As horas serão recalculadas.',
       people_one: '1 pessoa',
@@ -49,7 +51,8 @@ export const dated = defineTexts(
       remove: 'Remover',
       removeTitle: 'Remover a versão de {{date}}?',
       removeText: 'A versão anterior passa a valer no lugar dela.',
-      correctingFirst: 'Você está corrigindo a primeira versão, que vale para todos os dias antes da seguinte.',
+      correctingFirst:
+        'Você está corrigindo a primeira versão, que vale para todos os dias antes da seguinte.',
       fromToday: 'Mudar só a partir de hoje',
     },
   },

@@ -9,7 +9,12 @@ export const employment = defineTexts(
     phone: 'Phone',
     emailHint: 'Optional. Without one, they sign in with an activation code from HR.',
     kind: 'Kind of contract',
-    kinds: { regular: 'Regular', apprentice: 'Apprentice', intern: 'Intern', exempt: 'Exempt from time-keeping' },
+    kinds: {
+      regular: 'Regular',
+      apprentice: 'Apprentice',
+      intern: 'Intern',
+      exempt: 'Exempt from time-keeping',
+    },
     exemptHint: 'No lateness, absence or overtime is counted, as for managers.',
     team: 'Team',
     noTeam: 'No team',
@@ -18,7 +23,8 @@ export const employment = defineTexts(
     establishment: 'Establishment',
     payRules: 'Pay rules',
     archivedPayRules: 'Deleted pay rules',
-    firstScheduleHint: 'Left empty, changes start today, and a first schedule also covers every day since hiring.',
+    firstScheduleHint:
+      'Left empty, changes start today, and a first schedule also covers every day since hiring.',
     cycleStartsOn: 'First day of the cycle',
     cycleStartsOnHint: 'Any date on which they are on day 1. Alternating crews start on different dates.',
     history: {
@@ -78,9 +84,11 @@ export const employment = defineTexts(
     establishment: 'Estabelecimento',
     payRules: 'Regras de cálculo',
     archivedPayRules: 'Regras excluídas',
-    firstScheduleHint: 'Em branco, as mudanças começam hoje, e a primeira escala vale também desde a admissão.',
+    firstScheduleHint:
+      'Em branco, as mudanças começam hoje, e a primeira escala vale também desde a admissão.',
     cycleStartsOn: 'Primeiro dia do ciclo',
-    cycleStartsOnHint: 'Qualquer data em que a pessoa está no dia 1. Turmas alternadas começam em datas diferentes.',
+    cycleStartsOnHint:
+      'Qualquer data em que a pessoa está no dia 1. Turmas alternadas começam em datas diferentes.',
     history: {
       title: 'Contrato e alterações',
       hired: 'Admissão em {{date}}',

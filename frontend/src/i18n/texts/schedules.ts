@@ -20,7 +20,13 @@ export const schedules = defineTexts(
       rotating: 'Up to 84 days that repeat. Each person has their own first day.',
       flexible: 'Give the usual hours. Only their length counts, and nobody is late.',
     },
-    shift: { start: 'Start', end: 'End', breakMin: 'Break (min)', breakStart: 'Break starts', nextDay: 'Ends the next day' },
+    shift: {
+      start: 'Start',
+      end: 'End',
+      breakMin: 'Break (min)',
+      breakStart: 'Break starts',
+      nextDay: 'Ends the next day',
+    },
     dayOff: 'Day off',
     cycle: {
       day: 'Day {{number}}',
@@ -43,7 +49,8 @@ export const schedules = defineTexts(
     preview: {
       title: 'The coming weeks',
       weekly: '{{hours}} a week, from {{date}}. Holidays are not shown.',
-      cycle: '{{hours}} a week on average, shown for someone whose day 1 is {{date}}. Holidays are not shown.',
+      cycle:
+        '{{hours}} a week on average, shown for someone whose day 1 is {{date}}. Holidays are not shown.',
     },
     warnings: {
       title: 'Past the legal limits',
@@ -85,11 +92,18 @@ export const schedules = defineTexts(
     presets: { weekly: 'Semanal', '12x36': '12x36', rotating: 'Revezamento', flexible: 'Flexível' },
     presetHints: {
       weekly: 'Os mesmos dias e horários toda semana.',
-      '12x36': 'Doze horas de trabalho por trinta e seis de descanso. As duas turmas a usam, com datas de início diferentes.',
+      '12x36':
+        'Doze horas de trabalho por trinta e seis de descanso. As duas turmas a usam, com datas de início diferentes.',
       rotating: 'Um ciclo de até 84 dias que se repete. Cada pessoa tem seu próprio primeiro dia.',
       flexible: 'Informe o horário habitual. Só a duração conta, e não há atraso.',
     },
-    shift: { start: 'Entrada', end: 'Saída', breakMin: 'Intervalo (min)', breakStart: 'Intervalo às', nextDay: 'No dia seguinte' },
+    shift: {
+      start: 'Entrada',
+      end: 'Saída',
+      breakMin: 'Intervalo (min)',
+      breakStart: 'Intervalo às',
+      nextDay: 'No dia seguinte',
+    },
     dayOff: 'Folga',
     cycle: {
       day: 'Dia {{number}}',
@@ -121,12 +135,14 @@ export const schedules = defineTexts(
       too_few_rest_days_one: 'A semana de {{date}} não tem dia de repouso.',
       too_few_rest_days_other: 'A semana de {{date}} tem menos que os {{count}} dias de repouso devidos.',
       day_too_long: 'O dia {{date}} tem {{planned}} de trabalho. O limite é de {{limit}}.',
-      day_needs_agreement: 'O dia {{date}} tem {{planned}} de trabalho. Jornada acima de {{limit}} exige acordo.',
+      day_needs_agreement:
+        'O dia {{date}} tem {{planned}} de trabalho. Jornada acima de {{limit}} exige acordo.',
       break_too_short: 'O intervalo de {{date}} é de {{planned}}. O mínimo é de {{limit}}.',
       rest_too_short: 'O descanso antes de {{date}} é de {{planned}}. O mínimo é de {{limit}}.',
       seventh_day: 'O dia {{date}} é o sétimo dia seguido de trabalho.',
       no_sunday_off: 'O dia {{date}} é o sétimo domingo seguido. Um a cada sete deve ser de folga.',
-      sundays_in_commerce: 'O dia {{date}} é o terceiro domingo seguido. No comércio, um a cada três deve ser de folga.',
+      sundays_in_commerce:
+        'O dia {{date}} é o terceiro domingo seguido. No comércio, um a cada três deve ser de folga.',
     },
     copyMonday: 'Copiar segunda até sexta',
     rules: 'Regras',

@@ -51,7 +51,12 @@ export function ChangeTermsDialog({ personIds, term, onClose, onDone }: Props): 
       {term === 'schedule' && <ScheduleFields control={control} />}
       {term === 'team' && <TermField control={control} term="teamId" />}
       {term === 'sites' && <SitesField control={control} />}
-      <DateField control={control} name="effectiveOn" label={t('dated:effectiveOn')} hint={t('dated:effectiveOnHint')} />
+      <DateField
+        control={control}
+        name="effectiveOn"
+        label={t('dated:effectiveOn')}
+        hint={t('dated:effectiveOnHint')}
+      />
     </DatedChangeDialog>
   );
 }

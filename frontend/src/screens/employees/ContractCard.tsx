@@ -28,7 +28,8 @@ function eventsOf(history: EmploymentPeriod[]): HistoryEvent[] {
     const title = change.changed.includes('hiredOn') ? 'history.rehired' : 'dated:from';
     events.push({ date: change.effectiveOn, title, change });
   }
-  for (const { lastDay } of contractsOf(history)) if (lastDay) events.push({ date: lastDay, title: 'history.lastDay' });
+  for (const { lastDay } of contractsOf(history))
+    if (lastDay) events.push({ date: lastDay, title: 'history.lastDay' });
   return events.sort((a, b) => a.date.localeCompare(b.date)).reverse();
 }
 
@@ -94,13 +95,22 @@ export function ContractCard({ person }: { person: Person }): ReactNode {
           <Button kind="outlined" icon="calendar-edit" onPress={() => setDialog('dismiss')}>
             {t('dismiss.change')}
           </Button>
-          <Button kind="outlined" icon="undo" onPress={() => cancelTermination({ id: person.id }, cancelQuestion)}>
+          <Button
+            kind="outlined"
+            icon="undo"
+            onPress={() => cancelTermination({ id: person.id }, cancelQuestion)}
+          >
             {t('dismiss.cancel')}
           </Button>
         </Row>
       ) : (
         <Row>
-          <Button kind="outlined" tone="error" icon="account-arrow-right-outline" onPress={() => setDialog('dismiss')}>
+          <Button
+            kind="outlined"
+            tone="error"
+            icon="account-arrow-right-outline"
+            onPress={() => setDialog('dismiss')}
+          >
             {t('dismiss.action')}
           </Button>
         </Row>

@@ -23,7 +23,15 @@ import { ScheduleFields, SitesField, TermField } from './TermFields';
 
 const employeeFields = newPerson.safeExtend({ revision });
 
-const TERMS = ['kind', 'establishmentId', 'teamId', 'siteIds', 'scheduleId', 'cycleStartsOn', 'payRulesId'] as const;
+const TERMS = [
+  'kind',
+  'establishmentId',
+  'teamId',
+  'siteIds',
+  'scheduleId',
+  'cycleStartsOn',
+  'payRulesId',
+] as const;
 type Terms = Partial<Record<(typeof TERMS)[number], unknown>>;
 
 const uneditedTerms = (typed: Terms, opened: Terms = {}): (keyof Terms)[] =>
@@ -43,12 +51,14 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
   const confirmImpact = useConfirmImpact();
   const employee = person?.role === 'candidate' ? undefined : person;
 
-  async function save(fields: NewPerson): Promise<false | void> {
+  async function save(fields: NewPerson): Promise<unknown> {
     if (!employee) return onSave(fields);
     // A term that was left alone must not be set again from the date of the others.
     const body = { ...fields };
-    for (const name of uneditedTerms(form.getValues(), opened)) delete body[name];
-    return (await confirmImpact({ route: 'updatePerson', params: { id: employee.id }, body })) && onSave(body);
+    for (const name of uneditedTerms(form.getValues(), opened)) body[name] = undefined;
+    return (
+      (await confirmImpact({ route: 'updatePerson', params: { id: employee.id }, body })) && onSave(body)
+    );
   }
 
   const form = useForm(
@@ -82,7 +92,10 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
   const changesTerms = employee && uneditedTerms(typed, opened).length < TERMS.length;
 
   return (
-    <FormBody form={form} submitLabel={submitLabel ?? (!person && typed.email ? t('saveAndInvite') : undefined)}>
+    <FormBody
+      form={form}
+      submitLabel={submitLabel ?? (!person && typed.email ? t('saveAndInvite') : undefined)}
+    >
       <Fieldset legend={t('identity')}>
         <TextField control={control} name="name" label={t('name')} autoCapitalize="words" />
         <TextField
@@ -94,7 +107,13 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
           autoCapitalize="none"
           autoComplete="off"
         />
-        <TextField control={control} name="phone" label={t('employment:phone')} inputMode="tel" autoComplete="off" />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('employment:phone')}
+          inputMode="tel"
+          autoComplete="off"
+        />
         <TextField
           control={control}
           name="pis"

@@ -23,7 +23,9 @@ function DetailsCard({ person }: { person: Person }): ReactNode {
   return (
     <Card>
       {person.jobTitle && <DetailRow label={t('employment:jobTitle')} value={person.jobTitle} />}
-      {person.employeeNumber && <DetailRow label={t('employment:employeeNumber')} value={person.employeeNumber} />}
+      {person.employeeNumber && (
+        <DetailRow label={t('employment:employeeNumber')} value={person.employeeNumber} />
+      )}
       {person.phone && <DetailRow label={t('employment:phone')} value={formatPhone(person.phone)} />}
       {person.pis && <DetailRow label="PIS" value={formatPis(person.pis)} />}
       {person.cpf && <DetailRow label="CPF" value={formatCpf(person.cpf)} />}

@@ -23,7 +23,14 @@ export function TermField<Values extends Terms, Output>({
 }: Props<Values, Output> & { term: 'scheduleId' | 'teamId' | 'establishmentId' | 'payRulesId' }): ReactNode {
   const { label, inUse, optionsFor } = useTermChoices()[term];
   if (!inUse && term !== 'scheduleId') return null;
-  return <SelectField control={control} name={term as Path<Values>} label={label} options={optionsFor(current?.[term])} />;
+  return (
+    <SelectField
+      control={control}
+      name={term as Path<Values>}
+      label={label}
+      options={optionsFor(current?.[term])}
+    />
+  );
 }
 
 export function ScheduleFields<Values extends Terms, Output>(props: Props<Values, Output>): ReactNode {

@@ -25,7 +25,8 @@ function choiceOf(
     ...(words.none ? [{ value: '', label: words.none }] : []),
     ...(records ?? []).map(({ id, name }) => ({ value: id, label: name })),
   ];
-  const optionOf = (id: string | null): Option | undefined => options.find(({ value }) => value === (id ?? ''));
+  const optionOf = (id: string | null): Option | undefined =>
+    options.find(({ value }) => value === (id ?? ''));
   const nameOf = (id: string | null): string => optionOf(id)?.label ?? (records && words.deleted) ?? '…';
   return {
     label,

@@ -1,4 +1,9 @@
-import { type Establishment, type EstablishmentFields, establishmentFields, formatCnpj } from '@batente/domain';
+import {
+  type Establishment,
+  type EstablishmentFields,
+  establishmentFields,
+  formatCnpj,
+} from '@batente/domain';
 import { Icon } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +33,11 @@ export function EstablishmentsScreen({ navigation }: ScreenProps<'Establishments
       keyOf={({ id }) => id}
       renderItem={({ id, legalName, cnpj, address }) => (
         <Card onPress={() => navigation.navigate('EditEstablishment', { id })}>
-          <ItemHeading icon="office-building-outline" title={legalName} subtitle={id === company.id ? t('head') : null}>
+          <ItemHeading
+            icon="office-building-outline"
+            title={legalName}
+            subtitle={id === company.id ? t('head') : null}
+          >
             <Icon name="pencil-outline" />
           </ItemHeading>
           <Fact icon="card-account-details-outline">{`CNPJ ${formatCnpj(cnpj)}`}</Fact>
@@ -50,15 +59,26 @@ function EstablishmentForm({ establishment, save }: FormProps): ReactNode {
   const { t } = useTranslation('organization', { keyPrefix: 'establishments' });
   const { legalName } = useAccount().company;
   const backToList = useBackToList('Establishments');
-  const form = useForm(establishmentFields, establishment ?? { legalName, cnpj: '', address: '' }, async (fields) => {
-    await save(fields);
-    backToList();
-  });
+  const form = useForm(
+    establishmentFields,
+    establishment ?? { legalName, cnpj: '', address: '' },
+    async (fields) => {
+      await save(fields);
+      backToList();
+    },
+  );
   const { control } = form;
   return (
     <FormBody form={form}>
       <TextField control={control} name="legalName" label={t('legalName')} />
-      <TextField control={control} name="cnpj" label="CNPJ" mask={masks.cnpj} autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        control={control}
+        name="cnpj"
+        label="CNPJ"
+        mask={masks.cnpj}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <TextField control={control} name="address" label={t('address')} />
     </FormBody>
   );
@@ -82,7 +102,10 @@ export function EditEstablishmentScreen({ route: { params } }: ScreenProps<'Edit
     <Page intro={params.id === company.id ? t('establishments.headHint') : undefined}>
       <QueryView query={query}>
         {(establishment) => (
-          <EstablishmentForm establishment={establishment} save={(body) => update.mutateAsync({ params, body })} />
+          <EstablishmentForm
+            establishment={establishment}
+            save={(body) => update.mutateAsync({ params, body })}
+          />
         )}
       </QueryView>
     </Page>

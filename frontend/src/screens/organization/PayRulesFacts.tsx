@@ -12,7 +12,9 @@ export function PayRulesFacts({ rules }: { rules: PayRules }): ReactNode {
   return (
     <>
       <Fact icon="clock-plus-outline">
-        {tier ? `${overtime} · ${t('facts.tier', { percent: tier.percent, time: duration(tier.afterMin) })}` : overtime}
+        {tier
+          ? `${overtime} · ${t('facts.tier', { percent: tier.percent, time: duration(tier.afterMin) })}`
+          : overtime}
       </Fact>
       <Fact icon="weather-night">
         {`${t('nightExtension')}: ${t(`nightExtensions.${rules.nightExtension}`).toLowerCase()}`}
@@ -20,7 +22,9 @@ export function PayRulesFacts({ rules }: { rules: PayRules }): ReactNode {
       <Fact icon="coffee-outline">
         {t('facts.day', { time: duration(rules.minBreakMin), tolerance: t(`tolerances.${rules.tolerance}`) })}
       </Fact>
-      <Fact icon="bank-outline">{bankMonths ? t('facts.bank', { count: bankMonths }) : t('facts.noBank')}</Fact>
+      <Fact icon="bank-outline">
+        {bankMonths ? t('facts.bank', { count: bankMonths }) : t('facts.noBank')}
+      </Fact>
     </>
   );
 }

@@ -36,7 +36,10 @@ interface FieldsProps {
 function TierFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation('organization', { keyPrefix: 'payRules' });
   const language = useLanguage();
-  const { value: tier, onChange } = useField({ control, name: 'overtimeTier' }, null as PayRules['overtimeTier']);
+  const { value: tier, onChange } = useField(
+    { control, name: 'overtimeTier' },
+    null as PayRules['overtimeTier'],
+  );
   const errors = useFormState({ control }).errors.overtimeTier;
   return (
     <>
@@ -120,9 +123,17 @@ export function PayRulesForm({ rules, save, onCorrectVersion }: Props): ReactNod
             control={control}
             name="nightExtension"
             label={t('payRules.nightExtension')}
-            options={NIGHT_EXTENSIONS.map((value) => ({ value, label: t(`payRules.nightExtensions.${value}`) }))}
+            options={NIGHT_EXTENSIONS.map((value) => ({
+              value,
+              label: t(`payRules.nightExtensions.${value}`),
+            }))}
           />
-          <NumberField control={control} name="minBreakMin" label={t('payRules.minBreakMin')} hint={t('payRules.minBreakHint')} />
+          <NumberField
+            control={control}
+            name="minBreakMin"
+            label={t('payRules.minBreakMin')}
+            hint={t('payRules.minBreakHint')}
+          />
           <SelectField
             control={control}
             name="tolerance"

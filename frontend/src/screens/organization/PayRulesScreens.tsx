@@ -12,7 +12,12 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { ListPage } from '../../components/lists/ListPage';
 import { itemOf, useFreshOnOpening } from '../../hooks/api';
 import { useConfirmImpact } from '../../hooks/impact';
-import { useCreatePayRules, useDeletePayRules, usePayRules, useUpdatePayRules } from '../../hooks/organization';
+import {
+  useCreatePayRules,
+  useDeletePayRules,
+  usePayRules,
+  useUpdatePayRules,
+} from '../../hooks/organization';
 import { useToday } from '../../hooks/time';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { useBackToList } from '../../navigation/use-back-to-list';
@@ -28,12 +33,18 @@ function PayRulesCard({ rules }: { rules: NamedPayRules }): ReactNode {
   const next = rules.versions.find(({ effectiveOn }) => effectiveOn > today);
   return (
     <Card onPress={() => navigation.navigate('EditPayRules', { id: rules.id })}>
-      <ItemHeading icon="calculator-variant-outline" title={rules.name} subtitle={isDefault ? t('payRules.isDefault') : null}>
+      <ItemHeading
+        icon="calculator-variant-outline"
+        title={rules.name}
+        subtitle={isDefault ? t('payRules.isDefault') : null}
+      >
         <Icon name="pencil-outline" />
       </ItemHeading>
       <PayRulesFacts rules={rules} />
       {next && (
-        <Fact icon="calendar-arrow-right">{t('schedules:changesOn', { date: formatDate(next.effectiveOn) })}</Fact>
+        <Fact icon="calendar-arrow-right">
+          {t('schedules:changesOn', { date: formatDate(next.effectiveOn) })}
+        </Fact>
       )}
     </Card>
   );
@@ -73,7 +84,7 @@ export function EditPayRulesScreen({ route: { params } }: ScreenProps<'EditPayRu
   const deletePayRules = useDeletePayRules();
   const backToList = useBackToList('PayRules');
 
-  async function save(body: PayRulesFields): Promise<false | void> {
+  async function save(body: PayRulesFields): Promise<unknown> {
     if (!(await confirmImpact({ route: 'updatePayRules', params, body }))) return false;
     await update.mutateAsync({ params, body });
     backToList();
@@ -84,7 +95,11 @@ export function EditPayRulesScreen({ route: { params } }: ScreenProps<'EditPayRu
       <QueryView query={query}>
         {(rules) => (
           <>
-            <PayRulesForm rules={rules} save={save} onCorrectVersion={() => page.current?.scrollTo({ y: 0 })} />
+            <PayRulesForm
+              rules={rules}
+              save={save}
+              onCorrectVersion={() => page.current?.scrollTo({ y: 0 })}
+            />
             {!isDefault && (
               <DeleteButton
                 record={rules}

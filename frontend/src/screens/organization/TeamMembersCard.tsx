@@ -21,7 +21,13 @@ export function TeamMembersCard({ team }: { team: Team }): ReactNode {
       <Quiet>{t('membersHint')}</Quiet>
       <QueryView query={members}>
         {(people) => (
-          <PersonList people={people} addLabel={t('addMember')} busy={changeTerms.isPending} onAdd={({ id }) => move(id, team.id)} onRemove={(id) => move(id, null)} />
+          <PersonList
+            people={people}
+            addLabel={t('addMember')}
+            busy={changeTerms.isPending}
+            onAdd={({ id }) => move(id, team.id)}
+            onRemove={(id) => move(id, null)}
+          />
         )}
       </QueryView>
       {members.loadMore && (

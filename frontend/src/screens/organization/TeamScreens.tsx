@@ -30,7 +30,11 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
       keyOf={({ id }) => id}
       renderItem={({ id, name, supervisors, memberCount }) => (
         <Card onPress={() => navigation.navigate('Team', { id })}>
-          <ItemHeading icon="account-supervisor-outline" title={name} subtitle={t('memberCount', { count: memberCount })}>
+          <ItemHeading
+            icon="account-supervisor-outline"
+            title={name}
+            subtitle={t('memberCount', { count: memberCount })}
+          >
             <Icon name="pencil-outline" />
           </ItemHeading>
           <Fact icon="account-tie-outline">
@@ -63,7 +67,10 @@ function TeamForm({ team, save }: { team?: Team; save(fields: TeamFields): Promi
       <Fieldset legend={t('teams.supervisors')}>
         <Quiet>{t('teams.supervisorsHint')}</Quiet>
         <PersonList
-          people={chosen.value.map((id) => ({ id, name: known.find((person) => person.id === id)?.name ?? '…' }))}
+          people={chosen.value.map((id) => ({
+            id,
+            name: known.find((person) => person.id === id)?.name ?? '…',
+          }))}
           addLabel={t('teams.addSupervisor')}
           onAdd={addSupervisor}
           onRemove={(id) => chosen.onChange(chosen.value.filter((each) => each !== id))}
@@ -78,7 +85,9 @@ export function NewTeamScreen({ navigation }: ScreenProps<'NewTeam'>): ReactNode
   const createTeam = useCreateTeam();
   return (
     <Page>
-      <TeamForm save={(body) => createTeam.mutateAsync({ body }).then(({ id }) => navigation.replace('Team', { id }))} />
+      <TeamForm
+        save={(body) => createTeam.mutateAsync({ body }).then(({ id }) => navigation.replace('Team', { id }))}
+      />
     </Page>
   );
 }
@@ -94,7 +103,10 @@ export function TeamScreen({ route: { params } }: ScreenProps<'Team'>): ReactNod
       <QueryView query={query}>
         {(team) => (
           <>
-            <TeamForm team={team} save={(body) => updateTeam.mutateAsync({ params, body }).then(() => backToList())} />
+            <TeamForm
+              team={team}
+              save={(body) => updateTeam.mutateAsync({ params, body }).then(() => backToList())}
+            />
             <TeamMembersCard team={team} />
             <DeleteButton
               record={team}

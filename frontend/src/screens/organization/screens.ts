@@ -1,6 +1,10 @@
 import { HR } from '@batente/domain';
 import type { Screens } from '../../navigation/screen';
-import { EditEstablishmentScreen, EstablishmentsScreen, NewEstablishmentScreen } from './EstablishmentScreens';
+import {
+  EditEstablishmentScreen,
+  EstablishmentsScreen,
+  NewEstablishmentScreen,
+} from './EstablishmentScreens';
 import { EditPayRulesScreen, NewPayRulesScreen, PayRulesScreen } from './PayRulesScreens';
 import { NewTeamScreen, TeamScreen, TeamsScreen } from './TeamScreens';
 
@@ -24,8 +28,20 @@ export const organizationScreens: Screens<OrganizationParams> = {
     access: HR,
     drawer: { group: 'people', order: 20, icon: 'account-supervisor-outline' },
   },
-  NewTeam: { path: 'teams/new', title: 'organization:teams.add', component: NewTeamScreen, access: HR, parent: 'Teams' },
-  Team: { path: 'teams/:id', title: 'organization:teams.one', component: TeamScreen, access: HR, parent: 'Teams' },
+  NewTeam: {
+    path: 'teams/new',
+    title: 'organization:teams.add',
+    component: NewTeamScreen,
+    access: HR,
+    parent: 'Teams',
+  },
+  Team: {
+    path: 'teams/:id',
+    title: 'organization:teams.one',
+    component: TeamScreen,
+    access: HR,
+    parent: 'Teams',
+  },
   PayRules: {
     path: 'pay-rules',
     title: 'organization:payRules.title',

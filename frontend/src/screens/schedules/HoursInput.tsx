@@ -8,7 +8,14 @@ import { Toggle } from '../../components/forms/Toggle';
 import { Row } from '../../components/layouts/Row';
 import { ShiftInput } from '../../components/shifts/ShiftInput';
 import { useFormats } from '../../i18n/formats';
-import { MONDAY_TO_FRIDAY, OFFICE_HOURS, type Preset, presetOf, PRESETS, type ScheduleHours } from './presets';
+import {
+  MONDAY_TO_FRIDAY,
+  OFFICE_HOURS,
+  type Preset,
+  presetOf,
+  PRESETS,
+  type ScheduleHours,
+} from './presets';
 
 const WEEK_FROM_MONDAY = [...MONDAY_TO_FRIDAY, 6, 0];
 
@@ -27,7 +34,12 @@ function DayInput({
 }: InputProps<CycleShift | null> & { name: string; usual: CycleShift }): ReactNode {
   return (
     <View style={styles.day}>
-      <Toggle label={name} value={value !== null} onChange={(works) => onChange(works ? usual : null)} style={styles.name} />
+      <Toggle
+        label={name}
+        value={value !== null}
+        onChange={(works) => onChange(works ? usual : null)}
+        style={styles.name}
+      />
       <View style={styles.hours}>
         {value && <ShiftInput name={name} value={value} onChange={onChange} withBreak={withBreak} />}
       </View>
@@ -86,22 +98,43 @@ function CycleInput({
           name={t('cycle.day', { number: index + 1 })}
           usual={first}
           value={shift}
-          onChange={(changed) => onChange(cycle.map((each, position) => (position === index ? changed : each)))}
+          onChange={(changed) =>
+            onChange(cycle.map((each, position) => (position === index ? changed : each)))
+          }
           withBreak={withBreak}
         />
       ))}
       {resizable && (
         <Row>
-          <Button kind="text" icon="plus" disabled={cycle.length >= MAX_CYCLE_DAYS} onPress={() => lengthen(1)}>
+          <Button
+            kind="text"
+            icon="plus"
+            disabled={cycle.length >= MAX_CYCLE_DAYS}
+            onPress={() => lengthen(1)}
+          >
             {t('cycle.addDay')}
           </Button>
-          <Button kind="text" icon="plus" disabled={cycle.length + 7 > MAX_CYCLE_DAYS} onPress={() => lengthen(7)}>
+          <Button
+            kind="text"
+            icon="plus"
+            disabled={cycle.length + 7 > MAX_CYCLE_DAYS}
+            onPress={() => lengthen(7)}
+          >
             {t('cycle.addWeek')}
           </Button>
-          <Button kind="text" icon="minus" disabled={cycle.length <= 1} onPress={() => onChange(cycle.slice(0, -1))}>
+          <Button
+            kind="text"
+            icon="minus"
+            disabled={cycle.length <= 1}
+            onPress={() => onChange(cycle.slice(0, -1))}
+          >
             {t('cycle.removeDay')}
           </Button>
-          <Button kind="text" icon="content-copy" onPress={() => onChange(cycle.map((shift) => shift && first))}>
+          <Button
+            kind="text"
+            icon="content-copy"
+            onPress={() => onChange(cycle.map((shift) => shift && first))}
+          >
             {t('cycle.copyFirst')}
           </Button>
         </Row>

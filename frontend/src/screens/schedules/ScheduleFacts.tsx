@@ -22,7 +22,9 @@ export function ScheduleFacts({ version }: { version: ScheduleVersion }): ReactN
     daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), shift.day]);
   }
   const nameDays = (names: string[]): string =>
-    cycle ? t('cycle.days', { count: names.length, days: names.join(', '), length: cycle.length }) : names.join(', ');
+    cycle
+      ? t('cycle.days', { count: names.length, days: names.join(', '), length: cycle.length })
+      : names.join(', ');
 
   return (
     <>

@@ -23,7 +23,13 @@ import { PRESETS, type ScheduleHours } from './presets';
 import { ScheduleFacts } from './ScheduleFacts';
 import { SchedulePreview } from './SchedulePreview';
 
-const NEW_SCHEDULE = { ...PRESETS.weekly, breakMin: 60, breakPreassigned: true, toleranceMin: 10, timezone: '' };
+const NEW_SCHEDULE = {
+  ...PRESETS.weekly,
+  breakMin: 60,
+  breakPreassigned: true,
+  toleranceMin: 10,
+  timezone: '',
+};
 
 interface Props {
   schedule?: Schedule;
@@ -54,7 +60,12 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
   const days = useField({ control, name: 'days' }, [] as ScheduleHours['days']);
   const cycle = useField({ control, name: 'cycle' }, null as ScheduleHours['cycle']);
   const worksHolidays = useField({ control, name: 'worksHolidays' }, false);
-  const hours = { regime: regime.value, days: days.value, cycle: cycle.value, worksHolidays: worksHolidays.value };
+  const hours = {
+    regime: regime.value,
+    days: days.value,
+    cycle: cycle.value,
+    worksHolidays: worksHolidays.value,
+  };
 
   function changeHours(changes: Partial<ScheduleHours>): void {
     const next = { ...hours, ...changes };
@@ -73,15 +84,35 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
         <TextField control={control} name="name" label={t('name')} />
         {schedule && <VersionDateInput {...effectiveOn} onChange={moveToDate} />}
         <Fieldset legend={t('hours')}>
-          <HoursInput value={hours} onChange={changeHours} breakMin={typed.breakMin ?? 0} error={days.error ?? cycle.error} />
+          <HoursInput
+            value={hours}
+            onChange={changeHours}
+            breakMin={typed.breakMin ?? 0}
+            error={days.error ?? cycle.error}
+          />
         </Fieldset>
         <Fieldset legend={t('rules')}>
           <NumberField control={control} name="breakMin" label={t('breakMin')} hint={t('breakHint')} />
           {hours.regime !== 'flexible' && (
-            <NumberField control={control} name="toleranceMin" label={t('toleranceMin')} hint={t('toleranceHint')} />
+            <NumberField
+              control={control}
+              name="toleranceMin"
+              label={t('toleranceMin')}
+              hint={t('toleranceHint')}
+            />
           )}
-          <ToggleField control={control} name="breakPreassigned" label={t('preassigned')} hint={t('preassignedHint')} />
-          <ToggleField control={control} name="worksHolidays" label={t('worksHolidays')} hint={t('worksHolidaysHint')} />
+          <ToggleField
+            control={control}
+            name="breakPreassigned"
+            label={t('preassigned')}
+            hint={t('preassignedHint')}
+          />
+          <ToggleField
+            control={control}
+            name="worksHolidays"
+            label={t('worksHolidays')}
+            hint={t('worksHolidaysHint')}
+          />
           <SelectField
             control={control}
             name="timezone"
@@ -90,7 +121,10 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
           />
         </Fieldset>
         {valid && (
-          <SchedulePreview schedule={toScheduleCycle(valid)} from={isoDate.safeParse(effectiveOn.value).data ?? today} />
+          <SchedulePreview
+            schedule={toScheduleCycle(valid)}
+            from={isoDate.safeParse(effectiveOn.value).data ?? today}
+          />
         )}
       </FormBody>
       {schedule && (

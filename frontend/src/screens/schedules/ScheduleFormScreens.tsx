@@ -31,7 +31,7 @@ export function EditScheduleScreen({ route: { params } }: ScreenProps<'EditSched
   const deleteSchedule = useDeleteSchedule();
   const backToList = useBackToList('Schedules');
 
-  async function save(body: ScheduleFields): Promise<false | void> {
+  async function save(body: ScheduleFields): Promise<unknown> {
     if (!(await confirmImpact({ route: 'updateSchedule', params, body }))) return false;
     await updateSchedule.mutateAsync({ params, body });
     backToList();
@@ -42,7 +42,11 @@ export function EditScheduleScreen({ route: { params } }: ScreenProps<'EditSched
       <QueryView query={query}>
         {(schedule) => (
           <>
-            <ScheduleForm schedule={schedule} save={save} onCorrectVersion={() => page.current?.scrollTo({ y: 0 })} />
+            <ScheduleForm
+              schedule={schedule}
+              save={save}
+              onCorrectVersion={() => page.current?.scrollTo({ y: 0 })}
+            />
             <DeleteButton
               record={schedule}
               consequence={t('deleteQuestion')}

@@ -65,7 +65,9 @@ export function SchedulePreview({ schedule, from }: Props): ReactNode {
 
   return (
     <Fieldset legend={t('preview.title')}>
-      <Quiet>{t(schedule.weekly ? 'preview.weekly' : 'preview.cycle', { hours, date: formatDate(from) })}</Quiet>
+      <Quiet>
+        {t(schedule.weekly ? 'preview.weekly' : 'preview.cycle', { hours, date: formatDate(from) })}
+      </Quiet>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.calendar}>
         {DAYS_OF_WEEK.map((offset) => (
           <View key={offset} style={styles.column}>

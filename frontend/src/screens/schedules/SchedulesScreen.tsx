@@ -32,7 +32,9 @@ function ScheduleCard({ schedule }: { schedule: Schedule }): ReactNode {
         <Icon name="pencil-outline" />
       </ItemHeading>
       <ScheduleFacts version={schedule} />
-      {next && <Fact icon="calendar-arrow-right">{t('changesOn', { date: formatDate(next.effectiveOn) })}</Fact>}
+      {next && (
+        <Fact icon="calendar-arrow-right">{t('changesOn', { date: formatDate(next.effectiveOn) })}</Fact>
+      )}
       {breaksLimits && (
         <Row>
           <StatusChip tone="warning" icon="alert-outline">

@@ -8,7 +8,12 @@ const OFFICE_WEEK = MONDAY_TO_FRIDAY.map((weekday) => ({ weekday, ...OFFICE_HOUR
 
 export const PRESETS = {
   weekly: { regime: 'fixed', days: OFFICE_WEEK, cycle: null, worksHolidays: false },
-  '12x36': { regime: '12x36', days: [], cycle: [{ start: '07:00', end: '19:00' }, null], worksHolidays: true },
+  '12x36': {
+    regime: '12x36',
+    days: [],
+    cycle: [{ start: '07:00', end: '19:00' }, null],
+    worksHolidays: true,
+  },
   rotating: {
     regime: 'fixed',
     days: [],

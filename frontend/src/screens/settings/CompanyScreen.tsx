@@ -72,7 +72,9 @@ export function CompanyScreen(): ReactNode {
   const { t } = useTranslation('account');
   return (
     <Page intro={t('setupIntro')}>
-      <QueryView query={useFreshOnOpening(useCompanyRecord())}>{(company) => <CompanyForm company={company} />}</QueryView>
+      <QueryView query={useFreshOnOpening(useCompanyRecord())}>
+        {(company) => <CompanyForm company={company} />}
+      </QueryView>
     </Page>
   );
 }

@@ -70,7 +70,8 @@ function* dayWarnings(plan: PlannedDay, lastWorked: PlannedDay | undefined): Gen
 
   const shortDayBreak = work > 4 * HOUR ? 15 : 0;
   const minBreak = work > MAX_WORK_WITHOUT_BREAK_MIN ? payRules.minBreakMin : shortDayBreak;
-  if (shift.breakMin < minBreak) yield { code: 'break_too_short', date, planned: shift.breakMin, limit: minBreak };
+  if (shift.breakMin < minBreak)
+    yield { code: 'break_too_short', date, planned: shift.breakMin, limit: minBreak };
 
   if (!lastWorked?.shift || regime === 'flexible') return;
   const rest = Math.max(0, shift.start - lastWorked.shift.end);
@@ -134,7 +135,13 @@ export function scheduleWarnings(schedule: ScheduleCycle, firstDay: number): Pla
       breakMin: breakOfShift(hours, schedule.breakMin),
       breakStart: null,
     };
-    return { date: dateOfDay(day), shift, regime: schedule.regime, kind: 'regular', payRules: LEGAL_PAY_RULES };
+    return {
+      date: dateOfDay(day),
+      shift,
+      regime: schedule.regime,
+      kind: 'regular',
+      payRules: LEGAL_PAY_RULES,
+    };
   });
   const warnings = planWarnings(plans, firstDay);
   return PLAN_WARNINGS.flatMap((code) => warnings.find((warning) => warning.code === code) ?? []);

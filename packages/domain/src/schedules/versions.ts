@@ -35,7 +35,8 @@ export function toScheduleVersion({
 /** On average over the cycle, and on the clock. */
 export function weeklyWorkMin({ cycle, breakMin }: ScheduleCycle): number {
   let work = 0;
-  for (const shift of cycle) if (shift) work += minutesBetween(shift.start, shift.end) - breakOfShift(shift, breakMin);
+  for (const shift of cycle)
+    if (shift) work += minutesBetween(shift.start, shift.end) - breakOfShift(shift, breakMin);
   return Math.round((work * 7) / cycle.length);
 }
 
