@@ -4,6 +4,7 @@ import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import type { Actor, Context } from '../../backend/src/context.ts';
 import { insertCompany } from '../../backend/src/repositories/companies.ts';
 import { replaceEmploymentHistories } from '../../backend/src/repositories/employment.ts';
+import { clearLookalike } from '../../backend/src/repositories/face-alerts.ts';
 import { findAccountHolder, insertPerson } from '../../backend/src/repositories/people.ts';
 import { actorWith, orNotFound, todayAt } from '../../backend/src/services/access.ts';
 import { addEstablishment, changeEstablishment } from '../../backend/src/services/establishments.ts';
@@ -136,6 +137,8 @@ export async function seedCompany(context: Context): Promise<Demo> {
     if (employeeName === SUPERVISOR)
       await changeTeam(context, hr, shopTeam.id, { name: shopTeam.name, supervisorIds: [id] });
     await enrollFace(context, hr, id, { vector: EMPLOYEE_FACE, consent: true, engine: STAND_IN_ENGINE });
+    // Everyone has the stand-in camera's one face, so that anyone can clock in.
+    await clearLookalike(context.db, id);
     employees.push(await actorOf(context, id));
   }
   return { hr, employees, sites: [office, factory, shop], schedules: [...schedules.values()] };

@@ -16,7 +16,7 @@ export const SITE_CENTRE = { lat: -23.5614, lng: -46.6559 };
 export const ON_SITE = { lat: -23.5617, lng: -46.6556, accuracyM: 12 };
 export const TWO_KM_AWAY = { lat: -23.5794, lng: -46.6559, accuracyM: 12 };
 
-const faceOf = (seed: number): FaceVector =>
+export const faceOf = (seed: number): FaceVector =>
   Array.from({ length: FACE_VECTOR_LENGTH }, (_, index) => Math.sin(seed * (index + 1)) / 6);
 
 export const STAND_IN_ENGINE = 'stand-in face engine';

@@ -86,7 +86,9 @@ test('a block refuses only the face punches made during it, and HR is told once'
   );
   expect(results).toMatchObject([{ nsr: 1 }, { error: 'face_blocked' }, { nsr: 2 }]);
   await server.mailSettled();
-  expect(server.mailbox.sent.filter(({ to }) => to === hr.email)).toHaveLength(1);
+  expect(
+    server.mailbox.sent.filter(({ to, subject }) => to === hr.email && subject.includes('blocked')),
+  ).toHaveLength(1);
 });
 
 test('a block lasts 12 hours by the server, whatever the phone’s clock says', async () => {

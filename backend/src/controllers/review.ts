@@ -1,5 +1,6 @@
 import type { reviewRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
+import { dismissLookalike, readFaceAlerts } from '../services/face-alerts.ts';
 import { acceptRejectedPunches, dismissRejectedPunches } from '../services/ledger/rejections.ts';
 import { verifyLedger } from '../services/ledger/verify.ts';
 import { countPunchReviews, listBlockedPeople, listRejectedPunches } from '../services/review.ts';
@@ -9,6 +10,8 @@ export const reviewController: Controller<typeof reviewRoutes> = {
   listRejectedPunches: ({ context, actor, query }) => listRejectedPunches(context, actor, query),
   acceptRejectedPunches: ({ context, actor, body }) => acceptRejectedPunches(context, actor, body.punches),
   dismissRejectedPunches: ({ context, actor, body }) => dismissRejectedPunches(context, actor, body.punches),
+  getFaceAlerts: ({ context, actor }) => readFaceAlerts(context, actor),
+  dismissLookalike: ({ context, actor, params }) => dismissLookalike(context, actor, params.id),
   countPunchReviews: ({ context, actor }) => countPunchReviews(context, actor),
   verifyLedger: ({ context, actor, query }) => verifyLedger(context, actor, query),
 };

@@ -11,6 +11,11 @@ export async function findTemplate(db: Database, personId: string): Promise<Temp
 }
 
 export async function putTemplate(db: Database, template: TemplateRow): Promise<void> {
+  // Those reports were about the template that this one replaces.
+  await db
+    .update(faceTemplates)
+    .set({ lookalikeId: null })
+    .where(eq(faceTemplates.lookalikeId, template.personId));
   await db
     .insert(faceTemplates)
     .values(template)
@@ -30,6 +35,10 @@ export async function deleteTemplate(db: Database, personId: string, erasedAt: D
   await updatePerson(db, personId, { faceEnrolledAt: null, selfEnrollmentAllowed: false });
   const { rowCount } = await db.delete(faceTemplates).where(eq(faceTemplates.personId, personId));
   if (rowCount) await db.insert(faceErasures).values({ personId, erasedAt });
+}
+
+export async function updateMisses(db: Database, personId: string, misses: number): Promise<void> {
+  await db.update(faceTemplates).set({ misses }).where(eq(faceTemplates.personId, personId));
 }
 
 /** Returns the ids that had not been reported before. */

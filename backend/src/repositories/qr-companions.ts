@@ -33,7 +33,7 @@ export async function takeOffer(db: Database, codeDigest: string, now: Date): Pr
 
 export async function insertCompanion(
   db: Database,
-  companion: Omit<CompanionRow, 'revokedAt'>,
+  companion: typeof companions.$inferInsert,
 ): Promise<void> {
   await db.insert(companions).values(companion);
 }

@@ -19,10 +19,12 @@ import {
   insertAttempts,
   insertBlock,
   putTemplate,
+  updateMisses,
 } from '../repositories/faces.ts';
 import { findActiveHr, lockPerson, type PersonRow, updatePerson } from '../repositories/people.ts';
 import { orNotFound, visiblePerson } from './access.ts';
 import { audited } from './audit.ts';
+import { findLookalike } from './face-alerts.ts';
 
 export function faceGateOf(person: PersonRow): FaceGate {
   return { mismatches: person.faceMismatches, blockedUntil: person.faceBlockedUntil?.toISOString() ?? null };
@@ -32,22 +34,29 @@ export async function enrollFace(
   context: Context,
   actor: Actor,
   personId: string,
-  { vector, engine }: Enrollment,
+  enrollment: Enrollment,
 ): Promise<{ enrolledAt: string }> {
   await visiblePerson(context, actor, personId);
+  const { vector, engine } = enrollment;
   const now = context.clock.now();
-  await audited(context, actor, async ({ db, vault }, record) => {
+  await audited(context, actor, async (context, record) => {
+    const { db, vault } = context;
     const person = await lockPerson(db, personId);
     if (actor.scope.reach === 'self' && !person.selfEnrollmentAllowed)
       throw new ApiError('enrollment_not_allowed');
     if (!person.active || !canClockIn(person)) throw new ApiError('cannot_clock_in');
+    const lookalike = await findLookalike(context, actor.companyId, personId, enrollment);
     const encryptedVector = vault.encrypt(vector);
     await putTemplate(db, {
       personId,
       encryptedVector,
       engine: engine ?? null,
       consentedAt: now,
+      sharedClockConsentAt: null,
       enrolledBy: actor.id,
+      misses: 0,
+      lookalikeId: lookalike?.personId ?? null,
+      lookalikeScore: lookalike?.score ?? null,
     });
     // The mismatches were against the template that this one replaces.
     await endBlocks(db, personId, now);
@@ -98,7 +107,7 @@ async function tellHrOfBlock(context: Context, actor: Actor): Promise<void> {
 export function countFaceAttempts(
   context: Context,
   actor: Actor,
-  { sentAt, attempts }: AttemptReport,
+  { sentAt, attempts, misses }: AttemptReport,
 ): Promise<FaceGate> {
   const now = context.clock.now().getTime();
   // An attempt dated after its report was made before the clock was put back, and must not block for longer.
@@ -124,6 +133,7 @@ export function countFaceAttempts(
 
     const faceBlockedUntil = gate.blockedUntil ? new Date(gate.blockedUntil) : null;
     await updatePerson(context.db, actor.id, { faceMismatches: gate.mismatches, faceBlockedUntil });
+    if (misses !== undefined) await updateMisses(context.db, actor.id, misses);
     if (isBlocked(gate, now) && !isBlocked(before, now)) await tellHrOfBlock(context, actor);
     return gate;
   });

@@ -12,6 +12,7 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import { findEmploymentHistory } from '../repositories/employment.ts';
+import { findTemplate } from '../repositories/faces.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
@@ -55,6 +56,7 @@ export async function readClockSetup(context: Context, actor: Actor): Promise<Cl
     days: await readClockDays(context, actor.company, actor),
     sites: allowedSites(sites, termsOn(history, today).siteIds),
     faceGate: faceGateOf(actor),
+    faceMisses: (await findTemplate(context.db, actor.id))?.misses ?? 0,
     recentPunches: recent.items,
   };
 }

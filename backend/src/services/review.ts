@@ -7,6 +7,7 @@ import type {
   ReviewCounts,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
+import { countLookalikes } from '../repositories/face-alerts.ts';
 import { countWaitingRejections, pageOfRejectedPunches } from '../repositories/rejected-punches.ts';
 import { countBlockedPeople, pageOfBlockedPeople } from '../repositories/review.ts';
 
@@ -29,6 +30,7 @@ export function listRejectedPunches(
 export async function countPunchReviews({ db, clock }: Context, { companyId }: Actor): Promise<ReviewCounts> {
   return {
     blockedPeople: await countBlockedPeople(db, companyId, clock.now()),
+    lookalikes: await countLookalikes(db, companyId),
     rejectedPunches: await countWaitingRejections(db, companyId),
   };
 }

@@ -5,12 +5,14 @@ import { useStore } from 'zustand';
 import { useAccount, usePersonRuntime, useServices } from '../runtime/contexts';
 import { carryOn } from '../services/storage';
 import { forgetTemplate, keepTemplate, readTemplate } from '../stores/face-template';
-import { type Mutation, useApiMutation } from './api';
+import { type Mutation, type Query, useApiMutation, useApiQuery } from './api';
 import { useServerNow } from './time';
 
 export const useEnrollFace = (): Mutation<'enrollFace'> => useApiMutation('enrollFace', { silent: true });
 export const useEraseFace = (): Mutation<'eraseFace'> => useApiMutation('eraseFace');
 export const useUnblockFace = (): Mutation<'unblockFace'> => useApiMutation('unblockFace');
+export const useFaceAlerts = (): Query<'getFaceAlerts'> => useApiQuery('getFaceAlerts', {});
+export const useDismissLookalike = (): Mutation<'dismissLookalike'> => useApiMutation('dismissLookalike');
 
 export type FaceReadiness =
   | { status: 'ready'; template: FaceTemplate }

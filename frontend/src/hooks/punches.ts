@@ -21,7 +21,7 @@ export function useClockSetup(): UseQueryResult<ClockSetup> {
       const countedBefore = faceGate.store.getState();
       const setup = await api.getClockSetup({});
       // A face check made while the answer travelled is newer than the answer.
-      if (faceGate.store.getState() === countedBefore) faceGate.adopt(setup.faceGate);
+      if (faceGate.store.getState() === countedBefore) faceGate.adopt(setup.faceGate, setup.faceMisses);
       return setup;
     },
     meta: { keepOffline: true },

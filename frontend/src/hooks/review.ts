@@ -18,7 +18,8 @@ const useReviewCounts = (): ReviewCounts | undefined =>
 
 export const useBlockedCount = (): number => useReviewCounts()?.blockedPeople ?? 0;
 export const useRejectedCount = (): number => useReviewCounts()?.rejectedPunches ?? 0;
-export const useReviewCount = (): number => useBlockedCount() + useRejectedCount();
+export const useLookalikeCount = (): number => useReviewCounts()?.lookalikes ?? 0;
+export const useReviewCount = (): number => useBlockedCount() + useRejectedCount() + useLookalikeCount();
 
 export const useRejectedPunches = (query: RouteInput<'listRejectedPunches'>['query']): List<RejectedPunch> =>
   useApiList('listRejectedPunches', { query });

@@ -19,6 +19,8 @@ const gateState = z.object({
   unreported: z.array(faceAttempt),
   /** The liveness prompt's misses since the last face punch. */
   misses: z.number().default(0),
+  /** That count as the server last knew it. */
+  reportedMisses: z.number().default(0),
   /** Whether this device's camera mirrored its frames at the last face punch or enrolment. */
   mirrored: z.boolean().default(false),
 });
@@ -29,8 +31,8 @@ export interface FaceGateKeeper {
   keepMisses(misses: number): void;
   /** A saved face punch has taken the misses with it. */
   notePunch(mirrored: boolean): void;
-  /** Takes the server's count, which covers other devices and HR's unblocking. */
-  adopt(gate: FaceGate): void;
+  /** Takes the server's counts, which cover other devices and HR's unblocking. */
+  adopt(gate: FaceGate, misses: number): void;
   report(): Promise<void>;
 }
 
@@ -51,8 +53,10 @@ export async function loadFaceGate({ storage, api, clock, personId }: Options): 
   store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)).catch(carryOn));
   const inTurn = createTurns();
 
-  function adopt(gate: FaceGate): void {
-    if (store.getState().unreported.length === 0) store.setState({ gate });
+  function adopt(gate: FaceGate, serverMisses = store.getState().reportedMisses): void {
+    const { unreported, misses, reportedMisses } = store.getState();
+    if (unreported.length === 0) store.setState({ gate });
+    if (misses === reportedMisses) store.setState({ misses: serverMisses, reportedMisses: serverMisses });
   }
 
   function keepMisses(misses: number): void {
@@ -79,10 +83,16 @@ export async function loadFaceGate({ storage, api, clock, personId }: Options): 
     },
     report: () =>
       inTurn(async () => {
-        const attempts = store.getState().unreported.slice(0, MAX_PUNCHES_PER_SYNC);
-        if (attempts.length === 0) return;
-        const gate = await api.reportFaceAttempts({ body: { sentAt: new Date().toISOString(), attempts } });
-        store.setState(({ unreported }) => ({ unreported: unreported.slice(attempts.length) }));
+        const { unreported, misses, reportedMisses } = store.getState();
+        const attempts = unreported.slice(0, MAX_PUNCHES_PER_SYNC);
+        const newMisses = misses === reportedMisses ? undefined : misses;
+        if (attempts.length === 0 && newMisses === undefined) return;
+        const body = { sentAt: new Date().toISOString(), attempts, misses: newMisses };
+        const gate = await api.reportFaceAttempts({ body });
+        store.setState((now) => ({
+          unreported: now.unreported.slice(attempts.length),
+          reportedMisses: misses,
+        }));
         adopt(gate);
       }),
   };

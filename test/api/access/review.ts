@@ -20,6 +20,8 @@ export const rows: AccessRows = {
   },
   acceptRejectedPunches: { statuses: ITS_HR, input: refusedPunch },
   dismissRejectedPunches: { statuses: ITS_HR, input: refusedPunch },
+  getFaceAlerts: { statuses: ANY_HR },
+  dismissLookalike: { statuses: ITS_HR, input: ({ owner }) => ({ params: { id: owner.id } }) },
   countPunchReviews: { statuses: ANY_HR },
   issueHandInToken: { statuses: ANY_MEMBER },
   verifyLedger: { statuses: ANY_HR },

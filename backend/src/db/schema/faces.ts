@@ -1,17 +1,38 @@
-import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  type AnyPgColumn,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { people } from './people.ts';
 
-export const faceTemplates = pgTable('face_templates', {
-  personId: uuid()
-    .primaryKey()
-    .references(() => people.id),
-  encryptedVector: text().notNull(),
-  engine: text(),
-  consentedAt: timestamp({ withTimezone: true }).notNull(),
-  enrolledBy: uuid()
-    .notNull()
-    .references(() => people.id),
-});
+export const faceTemplates = pgTable(
+  'face_templates',
+  {
+    personId: uuid()
+      .primaryKey()
+      .references(() => people.id),
+    encryptedVector: text().notNull(),
+    engine: text(),
+    consentedAt: timestamp({ withTimezone: true }).notNull(),
+    /** When its owner agreed that shared clocks may hold it. */
+    sharedClockConsentAt: timestamp({ withTimezone: true }),
+    enrolledBy: uuid()
+      .notNull()
+      .references(() => people.id),
+    /** The liveness prompt's misses since the last face punch, as a device last reported them. */
+    misses: integer().notNull().default(0),
+    /** The colleague whose template this one was very close to, until HR has looked into it. */
+    lookalikeId: uuid().references((): AnyPgColumn => faceTemplates.personId, { onDelete: 'set null' }),
+    lookalikeScore: doublePrecision(),
+  },
+  (table) => [index('face_templates_by_lookalike').on(table.lookalikeId)],
+);
 
 /** The attempts already counted, so that one that is reported twice counts once. */
 export const faceAttempts = pgTable(

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 import { sites } from './sites.ts';
 
@@ -27,6 +27,12 @@ export const companions = pgTable(
     name: text().notNull(),
     lastSeenAt: timestamp({ withTimezone: true }).notNull(),
     revokedAt: timestamp({ withTimezone: true }),
+    /** People clock in on it, instead of scanning a code from it. */
+    sharedClock: boolean().notNull().default(false),
+    /** Outlives that mode, so that the punches that it still holds can be handed in. */
+    everSharedClock: boolean().notNull().default(false),
+    /** The punches that it held unsent when it was last heard from. */
+    waitingPunches: integer().notNull().default(0),
   },
   (table) => [index('companions_by_company').on(table.companyId)],
 );

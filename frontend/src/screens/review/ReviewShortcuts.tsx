@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
-import { useBlockedCount, useRejectedCount } from '../../hooks/review';
+import { useBlockedCount, useLookalikeCount, useRejectedCount } from '../../hooks/review';
 import { CountBadge } from '../../navigation/CountBadge';
 import { useScreenNavigation } from '../../navigation/screen';
 
 const SHORTCUTS = [
   { screen: 'BlockedPeople', icon: 'account-lock-outline', title: 'blocked.title' },
   { screen: 'RejectedPunches', icon: 'clock-remove-outline', title: 'rejected.title' },
+  { screen: 'FaceAlerts', icon: 'account-alert-outline', title: 'face:alerts.title' },
   { screen: 'LedgerCheck', icon: 'shield-check-outline', title: 'check.title' },
 ] as const;
 
 export function ReviewShortcuts(): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'face']);
   const color = useTheme().colors.primary;
   const navigation = useScreenNavigation();
   const isDesktop = useIsDesktop();
@@ -31,6 +32,7 @@ export function ReviewShortcuts(): ReactNode {
             <Icon name={icon} size={24} color={color} />
             {screen === 'BlockedPeople' && <CountBadge useCount={useBlockedCount} />}
             {screen === 'RejectedPunches' && <CountBadge useCount={useRejectedCount} />}
+            {screen === 'FaceAlerts' && <CountBadge useCount={useLookalikeCount} />}
           </View>
           <Text variant="labelLarge" style={[styles.label, { color }]}>
             {t(title)}
@@ -42,8 +44,8 @@ export function ReviewShortcuts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 8 },
-  tile: { flex: 1, alignItems: 'center', gap: 2, padding: 8 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: { flexGrow: 1, flexBasis: 130, alignItems: 'center', gap: 2, padding: 8 },
   wide: { flexDirection: 'row', justifyContent: 'center', gap: 8, minHeight: 56 },
   mark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1, maxWidth: '100%', textAlign: 'center' },

@@ -1,6 +1,7 @@
 import { HR } from '@batente/domain';
 import { useReviewCount } from '../../hooks/review';
 import type { Screens } from '../../navigation/screen';
+import { FaceAlertsScreen } from '../face/FaceAlertsScreen';
 import { BlockedPeopleScreen } from './BlockedPeopleScreen';
 import { LedgerCheckScreen } from './LedgerCheckScreen';
 import { PunchDetailScreen } from './PunchDetailScreen';
@@ -11,6 +12,7 @@ export type ReviewParams = {
   PunchHistory: { personId?: string; flag?: string; from?: string; to?: string } | undefined;
   BlockedPeople: undefined;
   RejectedPunches: undefined;
+  FaceAlerts: undefined;
   LedgerCheck: undefined;
   PunchDetail: { id: string };
 };
@@ -34,6 +36,13 @@ export const reviewScreens: Screens<ReviewParams> = {
     path: 'punches/rejected',
     title: 'review:rejected.title',
     component: RejectedPunchesScreen,
+    access: HR,
+    parent: 'PunchHistory',
+  },
+  FaceAlerts: {
+    path: 'punches/face-alerts',
+    title: 'face:alerts.title',
+    component: FaceAlertsScreen,
     access: HR,
     parent: 'PunchHistory',
   },

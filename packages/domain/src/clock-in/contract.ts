@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, instant, isoDate, line, page, pageQuery, periodInOrder } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
+import { MAX_MISSES } from '../face/challenge.ts';
 import { FACE_VECTOR_LENGTH } from '../face/match.ts';
 import { latitude, longitude, site } from '../sites/contract.ts';
 import { clockDay } from '../timesheet/contract.ts';
@@ -29,6 +30,8 @@ export const MAX_PUNCHES_PER_SYNC = 500;
 /** New punches of one person in 24 hours, refused ones included. */
 export const MAX_PUNCHES_PER_DAY = 2000;
 
+const faceMisses = z.int().min(0).max(MAX_MISSES);
+
 /** A punch as the device recorded it. */
 export const devicePunch = z.object({
   id,
@@ -40,7 +43,7 @@ export const devicePunch = z.object({
   livenessPassed: z.boolean().default(false),
   matchScore: z.number().min(0).max(1).nullable().default(null),
   /** How the liveness prompt went. */
-  faceCheck: z.object({ misses: z.int().min(0).max(1000), abruptTurns: z.boolean() }).optional(),
+  faceCheck: z.object({ misses: faceMisses, abruptTurns: z.boolean() }).optional(),
   offline: z.boolean().default(false),
   deviceId: line(100),
   qrCode: line(300).nullish(),
@@ -127,7 +130,12 @@ export type FaceGate = z.output<typeof faceGate>;
 export const faceAttempt = z.object({ id, at: instant, matched: z.boolean() });
 export type FaceAttempt = z.output<typeof faceAttempt>;
 
-const attemptReport = z.object({ sentAt: instant, attempts: z.array(faceAttempt).max(MAX_PUNCHES_PER_SYNC) });
+const attemptReport = z.object({
+  sentAt: instant,
+  attempts: z.array(faceAttempt).max(MAX_PUNCHES_PER_SYNC),
+  /** The liveness prompt's misses since the last face punch, when the count has changed. */
+  misses: faceMisses.optional(),
+});
 export type AttemptReport = z.output<typeof attemptReport>;
 
 /** All that a device keeps in order to take punches with no network. */
@@ -136,6 +144,7 @@ const clockSetup = z.object({
   days: z.array(clockDay),
   sites: z.array(site),
   faceGate,
+  faceMisses,
   recentPunches: z.array(punch),
 });
 export type ClockSetup = z.output<typeof clockSetup>;
@@ -222,7 +231,7 @@ export const faceRoutes = defineRoutes({
     method: 'POST',
     path: '/me/face-attempts',
     access: 'clock.use',
-    summary: 'Report face checks, so that the count of mismatches holds on every device',
+    summary: 'Report face checks, so that the counts of mismatches and misses hold on every device',
     body: attemptReport,
     response: faceGate,
   },

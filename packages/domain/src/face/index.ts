@@ -1,3 +1,4 @@
+export * from './alerts-contract.ts';
 export * from './challenge.ts';
 export * from './liveness.ts';
 export * from './match.ts';

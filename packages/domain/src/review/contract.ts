@@ -3,6 +3,7 @@ import { defineErrors } from '../api/errors.ts';
 import { id, line, page, pageQuery } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import { MAX_PUNCHES_PER_SYNC, PUNCH_FLAGS, PUNCH_METHODS, syncResults } from '../clock-in/contract.ts';
+import { faceAlertRoutes } from '../face/alerts-contract.ts';
 
 const blockedPerson = z.object({ id, name: z.string(), blockedUntil: z.string() });
 export type BlockedPerson = z.output<typeof blockedPerson>;
@@ -35,7 +36,11 @@ export type RejectedPunchKey = z.output<typeof rejectedPunchKey>;
 
 const rejectedPunchKeys = z.object({ punches: z.array(rejectedPunchKey).min(1).max(MAX_PUNCHES_PER_SYNC) });
 
-const reviewCounts = z.object({ blockedPeople: z.number(), rejectedPunches: z.number() });
+const reviewCounts = z.object({
+  blockedPeople: z.number(),
+  lookalikes: z.number(),
+  rejectedPunches: z.number(),
+});
 export type ReviewCounts = z.output<typeof reviewCounts>;
 
 const ledgerQuery = z.object({
@@ -74,6 +79,7 @@ const ledgerVerification = z.object({
 export type LedgerVerification = z.output<typeof ledgerVerification>;
 
 export const reviewRoutes = defineRoutes({
+  ...faceAlertRoutes,
   listBlockedPeople: {
     method: 'GET',
     path: '/blocked-people',
@@ -109,7 +115,7 @@ export const reviewRoutes = defineRoutes({
     method: 'GET',
     path: '/punch-reviews/count',
     access: 'punches.review',
-    summary: 'How many people are blocked, and how many refused punches wait for a decision',
+    summary: 'How many people are blocked, and how many refused punches and look-alikes wait for a decision',
     response: reviewCounts,
   },
   verifyLedger: {
