@@ -51,8 +51,8 @@ test('HR sees the punch that a block refused, and lifts the block', async ({ ser
 
   const page = await open(hr, { path: '/punches?flag=nonsense&from=yesterday' });
   await expect(text(page, 'No punches yet')).toBeVisible();
-  await button(page, /Rejected punches/).click();
-  await expect(button(page, /Ana Souza.*Face clock-in was blocked/)).toBeVisible();
+  await button(page, /1\s*Rejected punches/).click();
+  await expect(text(page, 'Face clock-in was blocked')).toBeVisible();
 
   await button(page, 'Back').click();
   await button(page, /1\s*Blocked people/).click();

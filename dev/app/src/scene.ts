@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 /** What the stand-ins pretend is in front of the device. */
 export interface Scene {
   atCamera: 'employee' | 'stranger' | 'slideShow' | 'nobody' | 'denied';
-  place: 'onSite' | 'farAway' | 'denied' | 'noAnswer' | 'mocked';
+  place: 'onSite' | 'farAway' | 'approximate' | 'denied' | 'noAnswer' | 'mocked';
   /** Use the real camera, engines and GPS. */
   real: boolean;
   showPanel: boolean;

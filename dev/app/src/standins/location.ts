@@ -5,6 +5,7 @@ import { useScene } from '../scene';
 const ANSWERS = {
   onSite: { status: 'found', fix: ON_SITE, mocked: false },
   farAway: { status: 'found', fix: TWO_KM_AWAY, mocked: false },
+  approximate: { status: 'found', fix: { ...TWO_KM_AWAY, accuracyM: 2000 }, mocked: false },
   mocked: { status: 'found', fix: { ...SITE_CENTRE, accuracyM: 1 }, mocked: true },
   denied: { status: 'denied' },
 } satisfies Record<string, Whereabouts>;

@@ -36,7 +36,7 @@ export const clock = defineTexts(
     nothingChanged: 'Nothing has changed yet.',
     faceReady: 'You can clock in by face now',
     refusal: {
-      hrDecides: 'HR has received it, and it will count if they accept it.',
+      hrDecides: 'The punch has reached HR, and it will count if they accept it.',
       justify: 'It does not count. Clock in again, or add its time with a justification.',
     },
     left_one: 'A punch was left on this device',
@@ -124,7 +124,7 @@ export const clock = defineTexts(
     nothingChanged: 'Nada mudou por enquanto.',
     faceReady: 'Você já pode bater o ponto com a biometria facial',
     refusal: {
-      hrDecides: 'O RH recebeu a marcação, e ela passa a valer se for aceita.',
+      hrDecides: 'A marcação chegou ao RH e passa a valer se for aceita.',
       justify: 'Ela não vale. Bata o ponto de novo ou inclua o horário por uma justificativa.',
     },
     left_one: 'Uma marcação ficou neste aparelho',

@@ -7,6 +7,16 @@ export const review = defineTexts(
     emptyText: 'They appear here as your employees clock in.',
     noMatch: 'No punches match these filters',
     clearFilters: 'Clear filters',
+    count_one: '1 punch',
+    count_other: '{{count, number}} punches',
+    columns: {
+      date: 'Date',
+      time: 'Time',
+      person: 'Employee',
+      method: 'Method',
+      site: 'Site',
+      flags: 'Flags',
+    },
     filter: { title: 'Flag', all: 'All punches', any: 'Any flag' },
     punch: {
       title: 'Punch',
@@ -136,6 +146,16 @@ export const review = defineTexts(
     emptyText: 'Elas aparecem aqui conforme os funcionários batem o ponto.',
     noMatch: 'Nenhuma marcação com estes filtros',
     clearFilters: 'Limpar filtros',
+    count_one: '1 marcação',
+    count_other: '{{count, number}} marcações',
+    columns: {
+      date: 'Data',
+      time: 'Hora',
+      person: 'Funcionário',
+      method: 'Método',
+      site: 'Local',
+      flags: 'Alertas',
+    },
     filter: { title: 'Alerta', all: 'Todas as marcações', any: 'Qualquer alerta' },
     punch: {
       title: 'Marcação',

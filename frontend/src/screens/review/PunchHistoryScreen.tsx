@@ -1,15 +1,16 @@
-import { id, isoDate, wallClock } from '@batente/domain';
+import { id, isoDate, type Punch, wallClock } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layouts/Row';
 import { DateBand } from '../../components/lists/DateBand';
-import { ListPage } from '../../components/lists/ListPage';
 import { type Period, PeriodFilter } from '../../components/lists/PeriodFilter';
 import { PersonFilter } from '../../components/lists/PersonFilter';
 import { PunchCard } from '../../components/punches/PunchCard';
+import type { Column } from '../../components/tables/columns';
+import { TablePage } from '../../components/tables/TablePage';
 import { usePunches } from '../../hooks/punches';
 import type { ScreenProps } from '../../navigation/screen';
 import { FLAG_CHOICES, FlagFilter } from './FlagFilter';
+import { usePunchColumns } from './punch-columns';
 import { ReviewShortcuts } from './ReviewShortcuts';
 
 const ALL_DATES = { from: undefined, to: undefined };
@@ -30,9 +31,25 @@ export function PunchHistoryScreen({
   const period = periodIn([params.from, params.to]);
   const clearFilters = (): void =>
     navigation.setParams({ personId: undefined, flag: undefined, ...ALL_DATES });
+  const open = (punch: Punch): void => navigation.navigate('PunchDetail', { id: punch.id });
+  const { date, time, person, method, site, flags } = usePunchColumns<Punch>(
+    (punch) => punch.timezone,
+    (punch) => punch.site?.name ?? null,
+  );
+  const nsr: Column<Punch> = {
+    key: 'nsr',
+    title: 'NSR',
+    width: 88,
+    alignRight: true,
+    value: (punch) => punch.nsr,
+  };
 
   return (
-    <ListPage
+    <TablePage
+      label={t('title')}
+      columns={[date, time, person, nsr, method, site, flags]}
+      countText={(count) => t('count', { count })}
+      onOpen={open}
       list={usePunches({ personId, flag, ...period })}
       keyOf={(punch) => punch.id}
       renderItem={(punch, previous) => (
@@ -41,7 +58,7 @@ export function PunchHistoryScreen({
             date={wallClock(punch.timezone, punch.at).date}
             previousDate={previous && wallClock(previous.timezone, previous.at).date}
           />
-          <PunchCard punch={punch} onPress={() => navigation.navigate('PunchDetail', { id: punch.id })} />
+          <PunchCard punch={punch} onPress={() => open(punch)} />
         </>
       )}
       empty={
@@ -53,17 +70,19 @@ export function PunchHistoryScreen({
             }
           : { icon: 'history', title: t('empty'), text: t('emptyText') }
       }
+      filters={
+        <>
+          <PersonFilter personId={personId} onChange={(personId) => navigation.setParams({ personId })} />
+          <PeriodFilter
+            value={period}
+            onChange={(chosen) => navigation.setParams(chosen)}
+            onClear={() => navigation.setParams(ALL_DATES)}
+          />
+          <FlagFilter flag={flag} onChange={(flag) => navigation.setParams({ flag })} />
+        </>
+      }
     >
       <ReviewShortcuts />
-      <Row>
-        <PersonFilter personId={personId} onChange={(personId) => navigation.setParams({ personId })} />
-        <PeriodFilter
-          value={period}
-          onChange={(chosen) => navigation.setParams(chosen)}
-          onClear={() => navigation.setParams(ALL_DATES)}
-        />
-        <FlagFilter flag={flag} onChange={(flag) => navigation.setParams({ flag })} />
-      </Row>
-    </ListPage>
+    </TablePage>
   );
 }

@@ -1,21 +1,25 @@
-import { errorText, type RejectedPunch } from '@batente/domain';
+import { errorText, type RejectedPunch, wallClock } from '@batente/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/forms/Chips';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
+import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
 import { Fact } from '../../components/lists/Fact';
 import { ItemHeading } from '../../components/lists/ItemHeading';
-import { ListPage } from '../../components/lists/ListPage';
 import { PersonFilter } from '../../components/lists/PersonFilter';
+import { Dialog } from '../../components/modals/Dialog';
 import { METHOD_ICONS } from '../../components/punches/method-icons';
 import { PunchFlags } from '../../components/punches/PunchFlags';
+import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
+import { TablePage } from '../../components/tables/TablePage';
+import { useSelection } from '../../components/tables/use-selection';
 import { useRejectedPunches } from '../../hooks/review';
 import { useLanguage } from '../../i18n/formats';
 import { useAccount } from '../../runtime/contexts';
 import { momentText } from './moment-text';
-import { RejectionButtons } from './RejectionButtons';
+import { usePunchColumns } from './punch-columns';
+import { type Decidable, RejectionButtons } from './RejectionButtons';
 
 /** The usual words for these speak to the worker. */
 const REWORDED = ['person_inactive', 'qr_revoked', 'companion_revoked'] as const;
@@ -40,13 +44,13 @@ function StateChip({ state }: Pick<RejectedPunch, 'state'>): ReactNode {
   return <StatusChip {...STATE_LOOKS[state]}>{t(`rejected.states.${state}`)}</StatusChip>;
 }
 
-function RejectedCard({ punch }: { punch: RejectedPunch }): ReactNode {
+function RejectionDetails({ punch }: { punch: RejectedPunch }): ReactNode {
   const { t } = useTranslation('review');
   const reasonOf = useReason();
   const { timezone } = useAccount().company;
   const { method, at, siteName, flags, state } = punch;
   return (
-    <Card>
+    <>
       <ItemHeading
         tone="error"
         icon={method ? METHOD_ICONS[method] : 'help'}
@@ -61,36 +65,91 @@ function RejectedCard({ punch }: { punch: RejectedPunch }): ReactNode {
         {at && <PunchFlags punch={{ flags, at }} />}
       </Row>
       <RejectionButtons key={punch.id} punches={[punch]} />
-    </Card>
+    </>
   );
 }
 
+/** Holds all that a decision needs, since a selection may reach rows that are not loaded. */
+const keyOf = ({ personId, id, state }: RejectedPunch): string => JSON.stringify({ personId, id, state });
+
 export function RejectedPunchesScreen(): ReactNode {
   const { t } = useTranslation('review');
-  const [shown, setShown] = useState<'all' | 'waiting'>('all');
+  const reasonOf = useReason();
+  const { timezone } = useAccount().company;
+  const [state, setState] = useState<'waiting'>();
   const [personId, setPersonId] = useState<string>();
-  const list = useRejectedPunches({ personId, state: shown === 'all' ? undefined : shown });
+  const [openKey, setOpenKey] = useState<string>();
+  const list = useRejectedPunches({ personId, state });
+  const selection = useSelection({ personId, state });
+  const opened = list.data?.find((punch) => keyOf(punch) === openKey);
+  const shared = usePunchColumns<RejectedPunch>(
+    () => timezone,
+    (punch) => punch.siteName,
+  );
+
   return (
-    <ListPage
-      intro={t('rejected.intro')}
+    <TablePage
+      label={t('rejected.title')}
       list={list}
-      keyOf={(punch) => punch.personId + punch.id}
-      renderItem={(punch) => <RejectedCard punch={punch} />}
-      empty={{ icon: 'clock-check-outline', title: t('rejected.empty') }}
-    >
-      <Row>
-        <PersonFilter personId={personId} onChange={setPersonId} />
-        <ChoiceChips
-          hideLabel
-          label={t('rejected.state')}
-          value={shown}
-          onChange={setShown}
-          options={[
-            { value: 'all', label: t('rejected.all') },
-            { value: 'waiting', label: t('rejected.onlyWaiting') },
-          ]}
+      keyOf={keyOf}
+      columns={[
+        shared.date,
+        shared.time,
+        shared.person,
+        { key: 'reason', title: t('rejected.reason'), width: 200, grow: 6, value: reasonOf },
+        {
+          key: 'state',
+          title: t('rejected.state'),
+          width: 170,
+          value: (punch) => t(`rejected.states.${punch.state}`),
+          render: (punch) => <StateChip state={punch.state} />,
+        },
+        {
+          key: 'receivedAt',
+          title: t('record.receivedAt'),
+          width: 144,
+          optional: true,
+          value: (punch) => ({ date: wallClock(timezone, punch.receivedAt).date }),
+        },
+        shared.site,
+        shared.method,
+        { ...shared.flags, optional: true },
+      ]}
+      countText={(count) => t('count', { count })}
+      onOpen={(punch) => setOpenKey(keyOf(punch))}
+      selection={selection}
+      selectionActions={
+        <RejectionButtons
+          punches={[...selection.keys].map((key) => JSON.parse(key) as Decidable)}
+          onDone={() => selection.set([])}
         />
-      </Row>
-    </ListPage>
+      }
+      renderItem={(punch) => (
+        <Card>
+          <RejectionDetails punch={punch} />
+        </Card>
+      )}
+      empty={{ icon: 'clock-check-outline', title: t(personId || state ? 'noMatch' : 'rejected.empty') }}
+      filters={
+        <>
+          <PersonFilter personId={personId} onChange={setPersonId} />
+          <ChoiceFilter<'waiting'>
+            icon="filter-outline"
+            name={t('rejected.state')}
+            allLabel={t('rejected.all')}
+            options={[{ value: 'waiting', label: t('rejected.onlyWaiting') }]}
+            value={state}
+            onChange={setState}
+          />
+        </>
+      }
+    >
+      <Quiet>{t('rejected.intro')}</Quiet>
+      {opened && (
+        <Dialog title={t('punch.title')} onClose={() => setOpenKey(undefined)}>
+          <RejectionDetails punch={opened} />
+        </Dialog>
+      )}
+    </TablePage>
   );
 }

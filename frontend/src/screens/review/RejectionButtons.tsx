@@ -7,8 +7,10 @@ import { useMessages } from '../../hooks/messages';
 import { useAcceptRejectedPunches, useDismissRejectedPunches } from '../../hooks/review';
 import { carryOn } from '../../services/storage';
 
+export type Decidable = Pick<RejectedPunch, 'personId' | 'id' | 'state'>;
+
 interface Props {
-  punches: RejectedPunch[];
+  punches: Decidable[];
   onDone?(): void;
 }
 
