@@ -7,8 +7,11 @@ import type { Mail } from '../../backend/src/mail/mailer.ts';
 /** A real SMTP server on loopback, which can be taken down and brought back on the same port. */
 export async function startSmtpServer() {
   const received: Mail[] = [];
-  /** The SMTP status with which each of these recipients is turned away. */
-  const refusals = new Map<string, number>();
+  /** The SMTP status, or the whole reply, with which each of these recipients is turned away. */
+  const refusals = new Map<string, number | string>();
+  /** Runs once a mail is kept and before it is acknowledged. If it rejects, the mail is answered with an error. */
+  const hooks = { beforeAcknowledging: async (_mail: Mail): Promise<unknown> => undefined };
+  const greetings = new Set<string>();
   const turnedAway: string[] = [];
   let keepsMail = true;
 
@@ -17,18 +20,23 @@ export async function startSmtpServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onRcptTo({ address }, _session, answer) {
-        const responseCode = refusals.get(address);
-        if (!responseCode) return answer();
+      onRcptTo({ address }, { hostNameAppearsAs }, answer) {
+        greetings.add(hostNameAppearsAs);
+        if (!refusals.has(address)) return answer();
         turnedAway.push(address);
-        answer(Object.assign(new Error(`No mail is taken for ${address}`), { responseCode }));
+        const reply = String(refusals.get(address));
+        const words = reply.slice(4) || `No mail is taken for ${address}`;
+        answer(Object.assign(new Error(words), { responseCode: parseInt(reply) }));
       },
       onData(stream, { envelope }, answer) {
         if (!keepsMail) return void stream.on('end', answer).resume();
         const to = envelope.rcptTo[0].address;
         buffer(stream)
           .then((raw) => PostalMime.parse(raw))
-          .then(({ subject = '', text = '', html = '' }) => void received.push({ to, subject, text, html }))
+          .then(async ({ messageId: id = '', subject = '', text = '', html = '' }) => {
+            received.push({ id, to, subject, text, html });
+            await hooks.beforeAcknowledging(received.at(-1)!);
+          })
           .then(answer, answer);
       },
     });
@@ -45,6 +53,8 @@ export async function startSmtpServer() {
     received,
     refusals,
     turnedAway,
+    hooks,
+    greetings,
     /** From now on mail is accepted and not read. */
     discardMail: () => void (keepsMail = false),
     stop: () => new Promise<void>((resolve) => server.close(resolve)),

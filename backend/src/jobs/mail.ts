@@ -4,37 +4,41 @@ import type { Context } from '../context.ts';
 import { reasonOf } from '../logging.ts';
 import { layOut, type Letter } from '../mail/letter.ts';
 import { receiptLetter } from '../mail/letters/clock-in.ts';
-import { recipientRefusal } from '../mail/smtp.ts';
-import { hurryJobs } from '../repositories/jobs.ts';
+import { blamesRecipient, isRecipientReply } from '../mail/refusals.ts';
+import { capRetryDelay, moveRetriesBehindFreshJobs } from '../repositories/jobs.ts';
 import { findReceipt } from '../repositories/punches.ts';
-import { deleteSpentCodes } from '../repositories/sign-in-codes.ts';
 import { giveWayToSyncs } from '../services/ledger/right-of-way.ts';
+import { forgetOldSignIns } from '../services/sign-in-codes.ts';
 import type { Jobs } from './job.ts';
 
+const MAIL_TASKS = ['sendLetter', 'sendReceipt'];
 const PAUSE_IN_OUTAGE_MS = 1000;
 
 const letterPayload = z.object({ letter: z.string() });
 const receiptPayload = z.object({ punchId: z.string() });
 
 /** Throws when the letter should be tried again. */
-async function deliver({ mailer, log }: Context, letter: Letter): Promise<void> {
+async function deliver({ mailer, log }: Context, id: string, letter: Letter): Promise<void> {
   try {
-    await mailer.send(layOut(letter));
+    await mailer.send({ id, ...layOut(letter) });
   } catch (error) {
-    const refusal = recipientRefusal(error);
-    if (refusal === 'for good') return log.warn(`Mail to ${letter.to} was given up: ${reasonOf(error)}`);
+    if (blamesRecipient(error, letter.to)) return log.warn(`Mail to ${letter.to} was given up: ${reasonOf(error)}`);
     // Without a pause, a backlog would spin through its failures at full speed.
-    if (!refusal) await sleep(PAUSE_IN_OUTAGE_MS);
+    if (!isRecipientReply(error)) await sleep(PAUSE_IN_OUTAGE_MS);
     throw error;
   }
 }
 
-export const hurryMail = ({ db }: Context): Promise<void> => hurryJobs(db, ['sendLetter', 'sendReceipt']);
+export async function rescheduleFailedMail({ db }: Context): Promise<void> {
+  await moveRetriesBehindFreshJobs(db, MAIL_TASKS);
+  await capRetryDelay(db, MAIL_TASKS);
+}
 
 export const mailJobs = {
   sendLetter: {
     async run(context, payload): Promise<void> {
-      await deliver(context, context.vault.decrypt(letterPayload.parse(payload).letter) as Letter);
+      const { letter } = letterPayload.parse(payload);
+      await deliver(context, context.vault.digest(letter), context.vault.decrypt(letter) as Letter);
     },
   },
   sendReceipt: {
@@ -42,11 +46,8 @@ export const mailJobs = {
       const { punchId } = receiptPayload.parse(payload);
       await giveWayToSyncs();
       const found = await findReceipt(context.db, punchId);
-      if (found?.email) await deliver(context, receiptLetter(found.email, found.language, found.receipt));
+      if (found?.email) await deliver(context, context.vault.digest(punchId), receiptLetter(found.email, found.language, found.receipt));
     },
   },
-  forgetSignInCodes: {
-    every: '17 * * * *',
-    run: ({ db, clock }): Promise<void> => deleteSpentCodes(db, clock.now()),
-  },
+  forgetSignInCodes: { every: '17 * * * *', run: forgetOldSignIns },
 } satisfies Jobs;

@@ -10,7 +10,7 @@ import { employmentJobs } from './employment.ts';
 import { idempotencyJobs } from './idempotency.ts';
 import type { Jobs } from './job.ts';
 import { legalFileJobs } from './legal-files.ts';
-import { hurryMail, mailJobs } from './mail.ts';
+import { mailJobs, rescheduleFailedMail } from './mail.ts';
 import { uploadJobs } from './uploads.ts';
 
 const REPEAT_MS = 5000;
@@ -79,7 +79,7 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
   const loops = [
     keepDoing('The job queue', () => workQueue(context, stopped)),
     // Not a job itself, so that it does not wait behind the mail that it is there to free.
-    keepDoing('Hurrying mail', () => hurryMail(context)),
+    keepDoing('Rescheduling mail', () => rescheduleFailedMail(context)),
   ];
 
   return {

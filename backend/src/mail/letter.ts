@@ -50,7 +50,7 @@ function htmlOf({
   );
 }
 
-export function layOut(letter: Letter): Mail {
+export function layOut(letter: Letter): Omit<Mail, 'id'> {
   const { to, subject, heading = subject, paragraphs = [], highlight, facts = [], action } = letter;
   const blocks = [
     heading,

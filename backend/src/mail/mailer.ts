@@ -1,4 +1,6 @@
 export interface Mail {
+  /** The same at every try, so that a mailbox that gets a second copy can drop it. */
+  id: string;
   to: string;
   subject: string;
   text: string;
