@@ -7,10 +7,10 @@ import { answerError } from './http/errors.ts';
 import { RequestLog } from './http/request-log.ts';
 import { addSecurityHeaders } from './http/security-headers.ts';
 import { startJobs } from './jobs/runner.ts';
-import { findAnyCiphertext } from './repositories/installation.ts';
+import { checkSecret } from './security/check-secret.ts';
 import { createTokens } from './security/tokens.ts';
 import { createVault } from './security/vault.ts';
-import { blameSetting } from './settings.ts';
+import { blameSetting, trustedProxies } from './settings.ts';
 
 const SILENT_CONNECTION_MS = 300_000;
 const LEDGER_STATEMENT_MS = 10_000;
@@ -18,16 +18,6 @@ const LEDGER_STATEMENT_MS = 10_000;
 export interface Server {
   http: FastifyInstance;
   context: Context;
-}
-
-/** With another secret the server would start, and then fail everyone who fetches their face template. */
-async function checkSecret({ db, vault }: Context): Promise<void> {
-  const ciphertext = await findAnyCiphertext(db);
-  try {
-    if (ciphertext) vault.decrypt(ciphertext);
-  } catch {
-    throw new Error('APP_SECRET is not the one that encrypted the face templates in this database.');
-  }
 }
 
 /** Migrates the database, starts the background jobs and returns the API, not yet listening. */
@@ -43,7 +33,7 @@ export async function buildServer({
       timestamp: () => `,"time":"${new Date().toISOString()}"`,
     },
     logController: new RequestLog(),
-    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    trustProxy: trustedProxies(settings),
     connectionTimeout: SILENT_CONNECTION_MS,
     return503OnClosing: false,
     frameworkErrors: answerError,
@@ -54,9 +44,10 @@ export async function buildServer({
   const context: Context = { db, pool, clock, mailer, settings, tokens, vault, log: http.log };
   // Sync has its own connections, so that slow downloads never make a punch wait for one.
   // They also give up on a database that went silent, which would hold up a whole company.
+  // One stays open, so that the first punch after a quiet spell does not wait to connect.
   const ledgerContext: Context = {
     ...context,
-    ...connect(settings.DATABASE_URL, http.log, { max: 5, query_timeout: LEDGER_STATEMENT_MS }),
+    ...connect(settings.DATABASE_URL, http.log, { min: 1, max: 5, query_timeout: LEDGER_STATEMENT_MS }),
   };
 
   await migrateDatabase(pool, settings.RECORDER_NUMBER).catch(blameSetting('DATABASE_URL'));

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSettings } from './settings.ts';
+import { readSettings, trustedProxies } from './settings.ts';
 
 const required = {
   DATABASE_URL: 'postgres://batente:password@db.batente.test/batente',
@@ -10,13 +10,19 @@ const required = {
   HR_SIGNUP_EMAILS: 'Helena@Batente.test; rui@batente.test,',
 };
 
-test('the defaults expose nothing and trust nobody', () => {
+test('the defaults expose nothing', () => {
   expect(readSettings(required)).toMatchObject({
     HOST: '127.0.0.1',
-    TRUSTED_PROXIES: [],
     PUBLIC_URL: 'https://ponto.batente.test',
     HR_SIGNUP_EMAILS: ['helena@batente.test', 'rui@batente.test'],
   });
+});
+
+test('a nearby proxy is believed only where HTTPS shows that there is one', () => {
+  const proxiesWith = (changes: object) => trustedProxies(readSettings({ ...required, ...changes }));
+  expect(proxiesWith({})).toEqual(['loopback', 'uniquelocal']);
+  expect(proxiesWith({ PUBLIC_URL: 'http://localhost:3000' })).toBe(false);
+  expect(proxiesWith({ TRUSTED_PROXIES: '10.0.0.7' })).toEqual(['10.0.0.7']);
 });
 
 test('all missing settings are named at once', () => {

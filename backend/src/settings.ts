@@ -66,7 +66,7 @@ const environment = z.object({
       (proxies) => proxies.every((proxy) => proxyAddress.safeParse(proxy).success && !proxy.endsWith('/0')),
       'must be addresses or ranges like 10.0.0.0/8, separated by commas',
     )
-    .default([]),
+    .optional(),
   MAP_TILES_URL: z
     .string()
     .regex(/^https?:\/\/.+\{z\}/, 'must look like https://host/{z}/{x}/{y}.png')
@@ -82,6 +82,11 @@ const environment = z.object({
 });
 
 export type Settings = z.output<typeof environment>;
+
+/** HTTPS means that there is a proxy. If it were not believed, every caller would share one allowance of wrong codes. */
+export function trustedProxies({ TRUSTED_PROXIES, PUBLIC_URL }: Settings): string[] | false {
+  return TRUSTED_PROXIES ?? (PUBLIC_URL.startsWith('https:') && ['loopback', 'uniquelocal']);
+}
 
 /** For `.catch()` on the first use of a setting, so that the operator learns which one to look at. */
 export function blameSetting(name: string): (error: unknown) => never {

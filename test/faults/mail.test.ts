@@ -20,10 +20,17 @@ const write = (to: string, count = 1) =>
 const copiesTo = (address: string) => smtp.received.filter(({ to }) => to === address);
 const triesAt = (address: string) => smtp.turnedAway.filter((to) => to === address).length;
 const query = (text: string) => server.context.pool.query(text);
-const emptyQueue = () => query("delete from graphile_worker._private_jobs where id in (select id from graphile_worker._private_jobs for update skip locked)");
+const emptyQueue = () =>
+  query(
+    'delete from graphile_worker._private_jobs where id in (select id from graphile_worker._private_jobs for update skip locked)',
+  );
 
 test("a refusal that is not the recipient's fault is tried again, and the greeting is the public host", async () => {
-  const replies = ['550 5.4.5 Daily sending quota exceeded', '550 Sender verify failed', '504 5.5.2 Helo command rejected'];
+  const replies = [
+    '550 5.4.5 Daily sending quota exceeded',
+    '550 Sender verify failed',
+    '504 5.5.2 Helo command rejected',
+  ];
   await Promise.all(
     replies.map(async (reply) => {
       const address = uniqueEmail();
@@ -81,7 +88,10 @@ test('fresh mail goes ahead of 1,000 mails that were refused before', async () =
   smtp.refusals.set(refused, '550 5.7.1 Recipient address rejected');
   // As receipts are after one try each: ahead of letters, and waiting for their next.
   await server.context.db.transaction(async (db) => {
-    await queueLetters({ ...server.context, db }, Array(1000).fill({ to: refused, language: 'en', subject: 'A' }));
+    await queueLetters(
+      { ...server.context, db },
+      Array(1000).fill({ to: refused, language: 'en', subject: 'A' }),
+    );
     await db.execute(`update graphile_worker._private_jobs
       set priority = 0, attempts = 1, last_error = 'refused', run_at = now() + interval '1 hour' where locked_at is null`);
   });

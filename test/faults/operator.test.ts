@@ -10,6 +10,7 @@ import journal from '../../backend/migrations/meta/_journal.json' with { type: '
 import { inClientTransaction } from '../../backend/src/db/connection.ts';
 import { freePort } from '../../dev/server/ports.ts';
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
+import { projectPath } from '../../scripts/expo.ts';
 import { apiAt } from '../support/client.ts';
 import { uniqueEmail } from '../support/company.ts';
 import { createThrowawayDatabase } from '../support/database.ts';
@@ -65,6 +66,17 @@ test.concurrent.for([
   expect(server.logs()).not.toMatch(/hunter2|postgres:\/\/|\n\s+at /);
 });
 
+test('a mistyped secret stops the start also when no face is enrolled', async () => {
+  const database = await createThrowawayDatabase();
+  onTestFinished(database.drop);
+  const empty = { DATABASE_URL: database.url, PORT: await freePort() };
+  const server = installation.spawn(empty);
+  await server.ready();
+  await server.stop();
+  const mistyped = installation.spawn({ ...empty, APP_SECRET: `${settings.APP_SECRET}x` });
+  await expect(mistyped.ready()).rejects.toThrow(/APP_SECRET is not the one/);
+});
+
 test("only a trusted proxy is believed about the caller's address", async () => {
   for (const [server, ip] of [
     [first, '127.0.0.1'],
@@ -110,7 +122,7 @@ test('the logs name a failure, and hold no code, token, template, secret or sear
 });
 
 test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
-  'a dump restored elsewhere is whole and its seals verify',
+  'a dump restored elsewhere is whole, its seals verify, and the last step ends every session',
   async () => {
     const { id, nsr } = await punchAt(first.url);
     const [folder, elsewhere] = await Promise.all([
@@ -133,6 +145,18 @@ test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
     await expect(run('psql', ['--command=delete from punches', elsewhere.url])).rejects.toThrow(
       'never changed',
     );
+
+    // As if the manager had signed out everywhere, and in again, after the dump.
+    const laterToken = installation.tokens.forPerson({
+      id: company.hr.id,
+      role: 'hr',
+      companyId: company.company.id,
+      sessionEpoch: 1,
+    });
+    const env = { ...process.env, ...settings, DATABASE_URL: elsewhere.url };
+    await run('npm', ['run', 'end-sessions'], { env, cwd: projectPath() });
+    for (const api of [asAna, asHr, apiAt(restored.url, () => laterToken)])
+      await expect(api.getAccount({})).rejects.toMatchObject({ status: 401 });
     await restored.stop();
   },
 );

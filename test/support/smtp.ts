@@ -10,7 +10,7 @@ export async function startSmtpServer() {
   /** The SMTP status, or the whole reply, with which each of these recipients is turned away. */
   const refusals = new Map<string, number | string>();
   /** Runs once a mail is kept and before it is acknowledged. If it rejects, the mail is answered with an error. */
-  const hooks = { beforeAcknowledging: async (_mail: Mail): Promise<unknown> => undefined };
+  const hooks: { beforeAcknowledging?(mail: Mail): Promise<void> } = {};
   const greetings = new Set<string>();
   const turnedAway: string[] = [];
   let keepsMail = true;
@@ -35,7 +35,7 @@ export async function startSmtpServer() {
           .then((raw) => PostalMime.parse(raw))
           .then(async ({ messageId: id = '', subject = '', text = '', html = '' }) => {
             received.push({ id, to, subject, text, html });
-            await hooks.beforeAcknowledging(received.at(-1)!);
+            await hooks.beforeAcknowledging?.(received.at(-1)!);
           })
           .then(answer, answer);
       },

@@ -12,8 +12,8 @@ import { sendCode, sessionFor, signIn } from '../services/sign-in.ts';
 
 export const accountController: Controller<typeof accountRoutes> = {
   checkHealth: ({ context }) => checkHealth(context),
-  requestCode: ({ context, body }) => sendCode(context, body),
-  verifyCode: ({ context, body }) => signIn(context, body),
+  requestCode: ({ context, body, ip }) => sendCode(context, body, ip),
+  verifyCode: ({ context, body, ip }) => signIn(context, body, ip),
   renewToken: ({ context, actor }) => sessionFor(context, actor),
   getAccount: ({ context, actor }) => accountOf(context, actor),
   updatePreferences: ({ context, actor, body }) => changePreferences(context, actor, body),

@@ -22,7 +22,8 @@ async function deliver({ mailer, log }: Context, id: string, letter: Letter): Pr
   try {
     await mailer.send({ id, ...layOut(letter) });
   } catch (error) {
-    if (blamesRecipient(error, letter.to)) return log.warn(`Mail to ${letter.to} was given up: ${reasonOf(error)}`);
+    if (blamesRecipient(error, letter.to))
+      return log.warn(`Mail to ${letter.to} was given up: ${reasonOf(error)}`);
     // Without a pause, a backlog would spin through its failures at full speed.
     if (!isRecipientReply(error)) await sleep(PAUSE_IN_OUTAGE_MS);
     throw error;
@@ -46,7 +47,12 @@ export const mailJobs = {
       const { punchId } = receiptPayload.parse(payload);
       await giveWayToSyncs();
       const found = await findReceipt(context.db, punchId);
-      if (found?.email) await deliver(context, context.vault.digest(punchId), receiptLetter(found.email, found.language, found.receipt));
+      if (found?.email)
+        await deliver(
+          context,
+          context.vault.digest(punchId),
+          receiptLetter(found.email, found.language, found.receipt),
+        );
     },
   },
   forgetSignInCodes: { every: '17 * * * *', run: forgetOldSignIns },

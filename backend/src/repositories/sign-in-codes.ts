@@ -1,47 +1,85 @@
-import { and, eq, lt, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { signInCodes } from '../db/schema/people.ts';
+import { knownNetworks, signInCodes, signInFailures } from '../db/schema/sign-in.ts';
 
-type CodeRow = typeof signInCodes.$inferSelect;
+export type CodeRow = typeof signInCodes.$inferSelect;
+export type FailureRow = typeof signInFailures.$inferSelect;
 
-/** Replaces the address's code, unless it has used up its requests. */
-export async function replaceCode(
-  db: Database,
-  code: Omit<CodeRow, 'requests'>,
-  maxRequests: number,
-  now: Date,
-): Promise<boolean> {
-  const throttleEnded = lte(signInCodes.throttleEndsAt, now);
-  const stored = await db
+/** Who is signing in: an address, from a network. */
+export interface Caller {
+  email: string;
+  network: string;
+}
+
+const isOf = (table: typeof signInFailures | typeof knownNetworks, caller: Caller): SQL | undefined =>
+  and(eq(table.email, caller.email), eq(table.network, caller.network));
+
+/** Until the transaction ends, so that simultaneous requests for one address are counted one after another. */
+export async function lockAddress(db: Database, email: string): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('sign-in'), hashtext(${email}))`);
+}
+
+/** The newest first. One may have expired and still count toward the throttle. */
+export function findCodes(db: Database, email: string, now: Date): Promise<CodeRow[]> {
+  return db
+    .select()
+    .from(signInCodes)
+    .where(and(eq(signInCodes.email, email), gt(signInCodes.throttleEndsAt, now)))
+    .orderBy(desc(signInCodes.expiresAt));
+}
+
+export async function replaceCode(db: Database, code: CodeRow): Promise<void> {
+  await db
     .insert(signInCodes)
-    .values({ ...code, requests: 1 })
-    .onConflictDoUpdate({
-      target: signInCodes.email,
-      set: { ...code, requests: sql`case when ${throttleEnded} then 1 else ${signInCodes.requests} + 1 end` },
-      setWhere: or(throttleEnded, lt(signInCodes.requests, maxRequests)),
-    })
-    .returning({ email: signInCodes.email });
-  return stored.length > 0;
+    .values(code)
+    .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.network], set: code });
 }
 
-export async function lockCode(db: Database, email: string): Promise<CodeRow | undefined> {
-  const [code] = await db.select().from(signInCodes).where(eq(signInCodes.email, email)).for('update');
-  return code;
+export function findFailures(db: Database, email: string, since: Date): Promise<FailureRow[]> {
+  return db
+    .select()
+    .from(signInFailures)
+    .where(and(eq(signInFailures.email, email), gt(signInFailures.at, since)));
 }
 
-export async function spendTry(db: Database, email: string): Promise<void> {
+export async function networkHasFailed(
+  db: Database,
+  network: string,
+  times: number,
+  since: Date,
+): Promise<boolean> {
+  const rows = await db
+    .select({ at: signInFailures.at })
+    .from(signInFailures)
+    .where(and(eq(signInFailures.network, network), gt(signInFailures.at, since)))
+    .offset(times - 1)
+    .limit(1);
+  return rows.length > 0;
+}
+
+export async function insertFailure(db: Database, failure: FailureRow): Promise<void> {
+  await db.insert(signInFailures).values(failure);
+}
+
+export async function isKnownNetwork(db: Database, caller: Caller): Promise<boolean> {
+  return (await db.$count(knownNetworks, isOf(knownNetworks, caller))) > 0;
+}
+
+/** Spends the address's codes and forgives the caller's typing mistakes. */
+export async function recordSignIn(db: Database, caller: Caller, signedInAt: Date): Promise<void> {
+  await db.delete(signInCodes).where(eq(signInCodes.email, caller.email));
+  await db.delete(signInFailures).where(isOf(signInFailures, caller));
   await db
-    .update(signInCodes)
-    .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
-    .where(eq(signInCodes.email, email));
+    .insert(knownNetworks)
+    .values({ ...caller, signedInAt })
+    .onConflictDoUpdate({ target: [knownNetworks.email, knownNetworks.network], set: { signedInAt } });
 }
 
-export async function deleteCode(db: Database, email: string): Promise<void> {
-  await db.delete(signInCodes).where(eq(signInCodes.email, email));
-}
-
-export async function deleteSpentCodes(db: Database, now: Date): Promise<void> {
-  await db
-    .delete(signInCodes)
-    .where(and(lt(signInCodes.expiresAt, now), lt(signInCodes.throttleEndsAt, now)));
+export async function deleteSignInRecords(
+  db: Database,
+  before: { codes: Date; failures: Date; networks: Date },
+): Promise<void> {
+  await db.delete(signInCodes).where(lt(signInCodes.throttleEndsAt, before.codes));
+  await db.delete(signInFailures).where(lt(signInFailures.at, before.failures));
+  await db.delete(knownNetworks).where(lt(knownNetworks.signedInAt, before.networks));
 }

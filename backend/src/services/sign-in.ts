@@ -1,10 +1,8 @@
-import { randomInt } from 'node:crypto';
 import {
   ApiError,
   type codeAnswer,
   type codeRequest,
   type CompanyChoice,
-  MINUTE_MS,
   type Session,
 } from '@batente/domain';
 import type { z } from 'zod';
@@ -17,13 +15,8 @@ import {
   type PersonRow,
   updatePerson,
 } from '../repositories/people.ts';
-import { deleteCode, lockCode, replaceCode, spendTry } from '../repositories/sign-in-codes.ts';
-
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const TRIES_PER_CODE = 5;
-// By address and not by IP, since a whole site shares one IP.
-const CODES_BEFORE_THROTTLE = 5;
-const THROTTLE_MS = 15 * MINUTE_MS;
+import { recordSignIn } from '../repositories/sign-in-codes.ts';
+import { callerOf, checkCode, CODE_LIFETIME_MS, issueCode } from './sign-in-codes.ts';
 
 export function mayFoundCompany(context: Context, email: string | null): boolean {
   return email !== null && context.settings.HR_SIGNUP_EMAILS.includes(email);
@@ -32,19 +25,10 @@ export function mayFoundCompany(context: Context, email: string | null): boolean
 export async function sendCode(
   context: Context,
   { email, language }: z.output<typeof codeRequest>,
+  ip: string,
 ): Promise<{ expiresInSeconds: number }> {
-  const now = context.clock.now();
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const stored = {
-    email,
-    codeDigest: context.vault.digest(email + code),
-    triesLeft: TRIES_PER_CODE,
-    expiresAt: new Date(now.getTime() + CODE_LIFETIME_MS),
-    throttleEndsAt: new Date(now.getTime() + THROTTLE_MS),
-  };
   await inTransaction(context, async (context) => {
-    if (!(await replaceCode(context.db, stored, CODES_BEFORE_THROTTLE, now)))
-      throw new ApiError('too_many_codes');
+    const code = await issueCode(context, callerOf(context, email, ip));
     const [holder] = await findActiveAccountHolders(context.db, email);
     if (!holder && !mayFoundCompany(context, email)) return;
     await queueLetters(context, [signInCodeLetter(email, language ?? holder?.language ?? 'pt', code)], {
@@ -54,14 +38,6 @@ export async function sendCode(
   return { expiresInSeconds: CODE_LIFETIME_MS / 1000 };
 }
 
-async function codeIsRight(context: Context, email: string, code: string): Promise<boolean> {
-  const stored = await lockCode(context.db, email);
-  if (!stored || stored.triesLeft <= 0 || stored.expiresAt <= context.clock.now()) return false;
-  if (stored.codeDigest === context.vault.digest(email + code)) return true;
-  await spendTry(context.db, email);
-  return false;
-}
-
 export function sessionFor(context: Context, person: PersonRow): Session {
   return { token: context.tokens.forPerson(person), person };
 }
@@ -69,10 +45,12 @@ export function sessionFor(context: Context, person: PersonRow): Session {
 export async function signIn(
   context: Context,
   { email, code, companyId, language }: z.output<typeof codeAnswer>,
+  ip: string,
 ): Promise<Session | CompanyChoice> {
+  const caller = callerOf(context, email, ip);
   // A wrong try must be committed, so the refusal is thrown after the transaction.
   const answer = await inTransaction(context, async (context) => {
-    if (!(await codeIsRight(context, email, code))) return null;
+    if (!(await checkCode(context, caller, code))) return null;
 
     const holders = await findActiveAccountHolders(context.db, email);
     const chosen =
@@ -81,7 +59,7 @@ export async function signIn(
       return { companies: holders.flatMap((holder) => holder.company ?? []) };
     if (!chosen && !mayFoundCompany(context, email)) return null;
 
-    await deleteCode(context.db, email);
+    await recordSignIn(context.db, caller, context.clock.now());
     const person = chosen
       ? await updatePerson(context.db, chosen.id, { language })
       : await insertPerson(context.db, { role: 'hr', name: email.replace(/@.*/, ''), email, language });

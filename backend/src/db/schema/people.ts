@@ -50,13 +50,3 @@ export const people = pgTable(
     index('people_by_role_and_date').on(table.companyId, table.role, table.createdAt, table.id),
   ],
 );
-
-/** One row for each address that asked for a code, known or not, so that all are throttled alike. */
-export const signInCodes = pgTable('sign_in_codes', {
-  email: text().primaryKey(),
-  codeDigest: text().notNull(),
-  expiresAt: timestamp({ withTimezone: true }).notNull(),
-  triesLeft: integer().notNull(),
-  requests: integer().notNull(),
-  throttleEndsAt: timestamp({ withTimezone: true }).notNull(),
-});

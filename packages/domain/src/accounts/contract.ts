@@ -171,6 +171,12 @@ export const accountErrors = defineErrors({
     en: 'A new time zone starts today or earlier.',
     pt: 'O novo fuso horário começa hoje ou antes.',
   },
+  too_many_wrong_codes: {
+    status: 429,
+    field: 'code',
+    en: 'Too many wrong codes today. Try from another network, such as mobile data, or try again tomorrow.',
+    pt: 'Muitos códigos errados hoje. Tente em outra rede, como os dados móveis, ou tente de novo amanhã.',
+  },
   company_exists: { status: 409, en: 'You already have a company.', pt: 'Você já tem uma empresa.' },
   company_missing: { status: 403, en: 'Set up your company first.', pt: 'Cadastre sua empresa primeiro.' },
 });
