@@ -1,5 +1,5 @@
+import { loadDeviceClock } from '@batente/client/offline';
 import { afterEach, expect, test, vi } from 'vitest';
-import { loadDeviceClock } from '../../frontend/src/stores/device-clock.ts';
 import { createFakeStorage } from '../fakes/storage.ts';
 
 afterEach(() => void vi.useRealTimers());

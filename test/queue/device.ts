@@ -1,5 +1,4 @@
-import { createPunchQueue } from '../../frontend/src/stores/punch-queue.ts';
-import { createPunchStorage } from '../../frontend/src/stores/punch-storage.ts';
+import { createPunchQueue, createPunchStorage } from '@batente/client/offline';
 import { createFakeServer } from '../fakes/api.ts';
 import { createFakeStorage } from '../fakes/storage.ts';
 import { facePunch } from '../support/punches.ts';

@@ -1,7 +1,6 @@
+import { loadDeviceClock, loadFaceGate } from '@batente/client/offline';
 import { expect, test } from 'vitest';
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
-import { loadDeviceClock } from '../../frontend/src/stores/device-clock.ts';
-import { loadFaceGate } from '../../frontend/src/stores/face-gate.ts';
 import { readTemplate } from '../../frontend/src/stores/face-template.ts';
 import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
 import stored from '../fixtures/1.0.0/device.json';

@@ -1,9 +1,9 @@
+import { ignoreError } from '@batente/client/offline';
 import { type FaceTemplate, isBlocked } from '@batente/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, usePersonRuntime, useServices } from '../runtime/contexts';
-import { carryOn } from '../services/storage';
 import { forgetTemplate, keepTemplate, readTemplate } from '../stores/face-template';
 import { type Mutation, type Query, useApiMutation, useApiQuery } from './api';
 import { useServerNow } from './time';
@@ -52,6 +52,6 @@ export function useFaceReadiness(): FaceReadiness {
 export function useWarmFaceEngine(willBeNeeded: boolean): void {
   const { faceEngine } = useServices();
   useEffect(() => {
-    if (willBeNeeded) void faceEngine.warmUp().catch(carryOn);
+    if (willBeNeeded) void faceEngine.warmUp().catch(ignoreError);
   }, [faceEngine, willBeNeeded]);
 }

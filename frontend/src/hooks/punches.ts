@@ -1,9 +1,9 @@
+import type { QueueEntry } from '@batente/client/offline';
 import { type ClockSetup, minuteOf, type OwnClock, type Punch, type RouteInput } from '@batente/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, usePersonRuntime } from '../runtime/contexts';
-import type { QueueEntry } from '../stores/punch-storage';
 import { type List, type Query, useApiList, useApiQuery } from './api';
 import { useToday } from './time';
 

@@ -1,3 +1,4 @@
+import { FIX_WAIT_MS, type Position } from '@batente/client/offline';
 import type { DevicePunch, FaceCheck } from '@batente/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
 import type { Whereabouts } from '../services/services';
 import { within } from '../services/within';
-import { FIX_WAIT_MS, type Position } from '../stores/punch-queue';
 import { useMessages } from './messages';
 import { useWhereabouts } from './whereabouts';
 

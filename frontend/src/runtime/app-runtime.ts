@@ -1,11 +1,10 @@
 import { deviceLanguage } from '@batente/client';
+import { type DeviceClock, ignoreError, loadDeviceClock } from '@batente/client/offline';
 import { ApiError, errorText, type Language } from '@batente/domain';
 import type { i18n as I18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 import { createI18n } from '../i18n';
 import type { Services } from '../services/services';
-import { carryOn } from '../services/storage';
-import { type DeviceClock, loadDeviceClock } from '../stores/device-clock';
 import { forgetTemplate } from '../stores/face-template';
 import type { HandIn } from '../stores/hand-in';
 import { type InterruptedPick, recoverInterruptedPick } from '../stores/interrupted-pick';
@@ -38,7 +37,7 @@ async function loadDeviceId({ storage, secrets, collector, newId }: Services): P
   // An iPhone's keychain outlives the app, so a new install may find the last one's secrets. A failed read is not one.
   if (stored === null) await Promise.all([forgetToken(secrets), forgetTemplate(secrets)]);
   const deviceId = `${collector}-${newId().slice(0, 13)}`;
-  if (stored === null) await storage.setItem('device-id', deviceId).catch(carryOn);
+  if (stored === null) await storage.setItem('device-id', deviceId).catch(ignoreError);
   return deviceId;
 }
 

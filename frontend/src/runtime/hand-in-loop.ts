@@ -1,7 +1,7 @@
+import { createSyncLoop } from '@batente/client/offline';
 import type { Services } from '../services/services';
 import { createHandIn, type HandIn } from '../stores/hand-in';
 import type { SessionStore } from '../stores/session';
-import { createSyncLoop } from '../stores/sync-loop';
 
 /** Runs the hand-in at the start and whenever a session ends, each time until nothing is left to send. */
 export function startHandIn(services: Services, session: SessionStore): HandIn {

@@ -1,6 +1,6 @@
+import { ignoreError } from '@batente/client/offline';
 import { type Api, ApiError, type CallOptions } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn } from '../services/storage';
 import type { AppRuntime } from './app-runtime';
 
 export interface Connection {
@@ -24,7 +24,7 @@ export function createPersonApi(
     connection.setState({ online: code !== 'unreachable' });
     if (code === 'signed_out' || code === 'person_inactive') {
       // The server now takes this token for nothing but handing in the queue.
-      void handIn.keepToken(personId, token).catch(carryOn);
+      void handIn.keepToken(personId, token).catch(ignoreError);
       if (code === 'person_inactive') session.setState({ wasDeactivated: true });
       void session.getState().signOut();
     }

@@ -1,14 +1,19 @@
+import {
+  createPunchQueue,
+  createPunchStorage,
+  createSyncLoop,
+  type FaceGateKeeper,
+  ignoreError,
+  loadFaceGate,
+  type PunchQueue,
+  type QueueEntry,
+} from '@batente/client/offline';
 import { type Api, DAY_MS, errorText, type Language } from '@batente/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand/vanilla';
-import { carryOn } from '../services/storage';
-import { type FaceGateKeeper, loadFaceGate } from '../stores/face-gate';
 import { loadProfileDraft, type ProfileDraft } from '../stores/profile-draft';
-import { createPunchQueue, type PunchQueue } from '../stores/punch-queue';
-import { createPunchStorage, type QueueEntry } from '../stores/punch-storage';
 import { forgetReads, keepReads, restoreReads } from '../stores/read-cache';
-import { createSyncLoop } from '../stores/sync-loop';
 import { type AppRuntime, describeError } from './app-runtime';
 import { eraseOnLostRights, eraseSession } from './erasure';
 import { type Connection, createPersonApi } from './person-api';
@@ -82,7 +87,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     if (!connection.getState().online) await api.checkHealth({});
     if (missedReads) refreshReads();
     missedReads = false;
-    await renewAgedToken(app, api).catch(carryOn);
+    await renewAgedToken(app, api).catch(ignoreError);
     return { finished: queue.store.getState().entries.every((entry) => entry.state !== 'pending') };
   });
 
@@ -120,7 +125,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
   ];
   const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());
 
-  void queue.resume().catch(carryOn);
+  void queue.resume().catch(ignoreError);
   loop.runNow();
   return { personId, api, connection, queries, queue, faceGate, profileDraft, syncNow: loop.runNow, stop };
 }

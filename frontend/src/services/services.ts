@@ -1,9 +1,9 @@
 import type { Camera, QrScannerProps } from '@batente/camera';
 import type { SecretStore } from '@batente/client';
+import type { KeyValueStorage } from '@batente/client/offline';
 import type { Api, DevicePunch, DownloadedFile, Fix, LocalFile } from '@batente/domain';
 import type { FaceEngine, OcrEngine } from '@batente/engines';
 import type { ComponentType } from 'react';
-import type { KeyValueStorage } from './storage';
 
 export type Whereabouts =
   { status: 'found'; fix: Fix; mocked: boolean } | { status: 'denied' | 'unavailable' };

@@ -1,7 +1,7 @@
 import type { SecretStore } from '@batente/client';
+import { ignoreError, parseStored } from '@batente/client/offline';
 import { FACE_VECTOR_LENGTH, type FaceTemplate } from '@batente/domain';
 import { z } from 'zod';
-import { carryOn, parseStored } from '../services/storage';
 
 const KEY = 'face-template';
 
@@ -22,7 +22,7 @@ const storedTemplate = z.object({
 
 /** Null when there is none or it cannot be read, in which case the server has another copy. */
 export async function readTemplate(secrets: SecretStore, personId: string): Promise<FaceTemplate | null> {
-  const stored = parseStored(storedTemplate, await secrets.read(KEY).catch(carryOn));
+  const stored = parseStored(storedTemplate, await secrets.read(KEY).catch(ignoreError));
   return stored?.personId === personId ? stored : null;
 }
 
@@ -33,9 +33,9 @@ export async function keepTemplate(
 ): Promise<void> {
   await secrets
     .write(KEY, JSON.stringify(storedTemplate.encode({ format: 1, personId, ...template })))
-    .catch(carryOn);
+    .catch(ignoreError);
 }
 
 export async function forgetTemplate(secrets: SecretStore): Promise<void> {
-  await secrets.remove(KEY).catch(carryOn);
+  await secrets.remove(KEY).catch(ignoreError);
 }

@@ -1,5 +1,5 @@
+import { ignoreError, type KeyValueStorage, parseStored, removeByPrefix } from '@batente/client/offline';
 import { z } from 'zod';
-import { carryOn, type KeyValueStorage, parseStored, removeByPrefix } from '../services/storage';
 
 const PREFIX = 'form-draft:';
 
@@ -11,15 +11,15 @@ const formDraft = z.object({
 export type StoredDraft = z.output<typeof formDraft>;
 
 export async function readDraft(storage: KeyValueStorage, name: string): Promise<StoredDraft | null> {
-  return parseStored(formDraft, await storage.getItem(PREFIX + name).catch(carryOn));
+  return parseStored(formDraft, await storage.getItem(PREFIX + name).catch(ignoreError));
 }
 
 export async function keepDraft(storage: KeyValueStorage, name: string, draft: StoredDraft): Promise<void> {
-  await storage.setItem(PREFIX + name, JSON.stringify(draft)).catch(carryOn);
+  await storage.setItem(PREFIX + name, JSON.stringify(draft)).catch(ignoreError);
 }
 
 export async function forgetDraft(storage: KeyValueStorage, name: string): Promise<void> {
-  await storage.removeItem(PREFIX + name).catch(carryOn);
+  await storage.removeItem(PREFIX + name).catch(ignoreError);
 }
 
 export const forgetDrafts = (storage: KeyValueStorage): Promise<void> => removeByPrefix(storage, PREFIX);

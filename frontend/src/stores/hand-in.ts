@@ -1,11 +1,16 @@
 import type { SecretStore } from '@batente/client';
+import {
+  createPunchQueue,
+  createPunchStorage,
+  createTurns,
+  ignoreError,
+  type KeyValueStorage,
+  parseStored,
+  type QueueEntry,
+} from '@batente/client/offline';
 import { type Api, ApiError } from '@batente/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
-import { createPunchQueue } from './punch-queue';
-import { createPunchStorage, type QueueEntry } from './punch-storage';
-import { createTurns } from './turns';
 
 const KEY_PREFIX = 'hand-in:';
 /** The person's own queue may have got these answers just before the screens closed. */
@@ -66,7 +71,7 @@ export function createHandIn({ storage, secrets, createApi, signedInId }: Option
       else await secrets.remove(tokenKey(personId));
       const [key, ids] = [KEY_PREFIX + personId, entries.map(({ punch }) => punch.id)];
       await (ids.length > 0 ? storage.setItem(key, JSON.stringify(ids)) : storage.removeItem(key)).catch(
-        carryOn,
+        ignoreError,
       );
     }
     store.setState({ entries: shown.sort((a, b) => Date.parse(a.punch.at) - Date.parse(b.punch.at)) });

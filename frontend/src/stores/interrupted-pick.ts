@@ -1,7 +1,7 @@
+import { ignoreError, parseStored } from '@batente/client/offline';
 import type { LocalFile } from '@batente/domain';
 import { z } from 'zod';
 import type { Services } from '../services/services';
-import { carryOn, parseStored } from '../services/storage';
 
 const KEY = 'picking-for';
 
@@ -23,9 +23,9 @@ export interface InterruptedPick {
 
 /** Also erases the files that the last run left, all but the recovered photo. */
 export async function recoverInterruptedPick({ storage, files }: Services): Promise<InterruptedPick> {
-  const from = parseStored(origin, await storage.getItem(KEY).catch(carryOn));
-  let photo = from && (await files.recoverPhoto().catch(carryOn));
-  const forget = (): void => void storage.removeItem(KEY).catch(carryOn);
+  const from = parseStored(origin, await storage.getItem(KEY).catch(ignoreError));
+  let photo = from && (await files.recoverPhoto().catch(ignoreError));
+  const forget = (): void => void storage.removeItem(KEY).catch(ignoreError);
   if (from) forget();
   files.eraseCopies(photo ?? undefined);
 
@@ -33,7 +33,7 @@ export async function recoverInterruptedPick({ storage, files }: Services): Prom
   return {
     during(screen, pick) {
       // Not awaited, since a browser opens its picker only within the tap itself.
-      void storage.setItem(KEY, JSON.stringify(screen)).catch(carryOn);
+      void storage.setItem(KEY, JSON.stringify(screen)).catch(ignoreError);
       return pick().finally(forget);
     },
     waiting,

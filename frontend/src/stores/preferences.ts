@@ -1,7 +1,7 @@
+import { ignoreError, type KeyValueStorage, parseStored } from '@batente/client/offline';
 import { LANGUAGES } from '@batente/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
 
 const KEY = 'preferences';
 
@@ -14,8 +14,8 @@ export type Preferences = z.output<typeof preferences>;
 
 /** What belongs to the device rather than to whoever is signed in. */
 export async function loadPreferences(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {
-  const stored = parseStored(preferences, await storage.getItem(KEY).catch(carryOn));
+  const stored = parseStored(preferences, await storage.getItem(KEY).catch(ignoreError));
   const store = createStore<Preferences>(() => stored ?? { language: 'system', appearance: 'system' });
-  store.subscribe((state) => void storage.setItem(KEY, JSON.stringify(state)).catch(carryOn));
+  store.subscribe((state) => void storage.setItem(KEY, JSON.stringify(state)).catch(ignoreError));
   return store;
 }

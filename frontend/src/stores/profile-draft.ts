@@ -1,4 +1,11 @@
 import {
+  createTurns,
+  ignoreError,
+  type KeyValueStorage,
+  parseStored,
+  removeByPrefix,
+} from '@batente/client/offline';
+import {
   type Api,
   ApiError,
   applyProfileEdits,
@@ -15,8 +22,6 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn, type KeyValueStorage, parseStored, removeByPrefix } from '../services/storage';
-import { createTurns } from './turns';
 
 const TYPING_PAUSE_MS = 600;
 const MY_PROFILE = ['getMyProfile', {}];
@@ -116,8 +121,8 @@ export async function loadProfileDraft({
   onRefused,
 }: Options): Promise<ProfileDraft> {
   const prefix = prefixOf(personId);
-  const keys = (await storage.getAllKeys().catch(carryOn))?.filter((key) => key.startsWith(prefix)) ?? [];
-  const stored = await Promise.all(keys.map((key) => storage.getItem(key).catch(carryOn)));
+  const keys = (await storage.getAllKeys().catch(ignoreError))?.filter((key) => key.startsWith(prefix)) ?? [];
+  const stored = await Promise.all(keys.map((key) => storage.getItem(key).catch(ignoreError)));
   const store = createStore<DraftState>(() => ({
     unsent: stored.flatMap((text) => parseStored(draftChange, text) ?? []),
     sendFailed: false,
@@ -131,7 +136,9 @@ export async function loadProfileDraft({
     const { unsent } = store.getState();
     store.setState({ unsent: unsent.filter((change) => !changes.includes(change)) });
     const settled = changes.filter((change) => unsent.includes(change));
-    await Promise.all(settled.map((change) => storage.removeItem(prefix + slotOf(change)).catch(carryOn)));
+    await Promise.all(
+      settled.map((change) => storage.removeItem(prefix + slotOf(change)).catch(ignoreError)),
+    );
   }
 
   async function adopt(profile: Profile): Promise<void> {

@@ -1,5 +1,5 @@
+import { ignoreError, type KeyValueStorage } from '@batente/client/offline';
 import { dehydrate, type DehydratedState, hydrate, type QueryClient } from '@tanstack/react-query';
-import { carryOn, type KeyValueStorage } from '../services/storage';
 
 const KEY = 'cached-reads';
 /** Raise this when an answer changes shape, so that a new app does not draw an old one. */
@@ -62,7 +62,7 @@ export function keepReads(storage: KeyValueStorage, queries: QueryClient, person
     }));
     void storage
       .setItem(KEY, JSON.stringify({ format: FORMAT, personId, reads: withinBudget(reads) }))
-      .catch(carryOn);
+      .catch(ignoreError);
   }
 
   const unsubscribe = queries.getQueryCache().subscribe((event) => {
@@ -76,5 +76,5 @@ export function keepReads(storage: KeyValueStorage, queries: QueryClient, person
 }
 
 export async function forgetReads(storage: KeyValueStorage): Promise<void> {
-  await storage.removeItem(KEY).catch(carryOn);
+  await storage.removeItem(KEY).catch(ignoreError);
 }

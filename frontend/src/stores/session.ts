@@ -1,9 +1,8 @@
 import type { SecretStore } from '@batente/client';
+import { createTurns, ignoreError } from '@batente/client/offline';
 import type { TokenClaims } from '@batente/domain';
 import { jwtDecode } from 'jwt-decode';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn } from '../services/storage';
-import { createTurns } from './turns';
 
 const TOKEN_KEY = 'token';
 
@@ -23,7 +22,7 @@ interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 export async function forgetToken(secrets: SecretStore): Promise<void> {
-  await secrets.remove(TOKEN_KEY).catch(carryOn);
+  await secrets.remove(TOKEN_KEY).catch(ignoreError);
 }
 
 export function createSessionStore(secrets: SecretStore): SessionStore {
@@ -40,13 +39,13 @@ export function createSessionStore(secrets: SecretStore): SessionStore {
       );
 
     async function restore(): Promise<void> {
-      if (!heldInMemory) await secrets.read(TOKEN_KEY).then(hold).catch(carryOn);
+      if (!heldInMemory) await secrets.read(TOKEN_KEY).then(hold).catch(ignoreError);
     }
 
     async function keep(token: string | null): Promise<void> {
       heldInMemory = true;
       const storing = token ? secrets.write(TOKEN_KEY, token) : secrets.remove(TOKEN_KEY);
-      await storing.then(() => (heldInMemory = false), carryOn);
+      await storing.then(() => (heldInMemory = false), ignoreError);
       hold(token);
     }
 

@@ -1,3 +1,4 @@
+import { ignoreError } from '@batente/client/offline';
 import {
   type Api,
   ApiError,
@@ -8,7 +9,6 @@ import {
 } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceFiles } from '../services/services';
-import { carryOn } from '../services/storage';
 
 // The server keeps no more detail than a photo of about this size holds, and many people have a poor signal.
 const SHRINK_ABOVE_BYTES = 2 * 1024 * 1024;
@@ -84,7 +84,7 @@ export function createUploadTray(
       const controller = new AbortController();
       transfers.set(file, controller);
       const uploadId = transfer(file, controller.signal);
-      uploadId.catch(carryOn);
+      uploadId.catch(ignoreError);
       return { file, status: 'sending', progress: 0, uploadId };
     }
 

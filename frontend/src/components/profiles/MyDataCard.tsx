@@ -1,3 +1,4 @@
+import { ignoreError } from '@batente/client/offline';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { useDownload } from '../../hooks/download';
 import { useMessages } from '../../hooks/messages';
 import { useEraseCandidate, useProfileDraft } from '../../hooks/profiles';
 import { useAccount, useAppRuntime } from '../../runtime/contexts';
-import { carryOn } from '../../services/storage';
 import { Card } from '../layouts/Card';
 import { Row } from '../layouts/Row';
 import { Quiet } from '../Quiet';
@@ -33,7 +33,7 @@ export function MyDataCard(): ReactNode {
       confirmLabel: t('data.eraseConfirm'),
     };
     if (!(await confirm({ ...question, destructive: true }))) return;
-    await erase.mutateAsync({ params: { personId: person.id } }).then(leave, carryOn);
+    await erase.mutateAsync({ params: { personId: person.id } }).then(leave, ignoreError);
   }
 
   return (

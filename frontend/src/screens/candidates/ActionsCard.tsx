@@ -1,3 +1,4 @@
+import { ignoreError } from '@batente/client/offline';
 import { type Profile, profileName } from '@batente/domain';
 import { Button, type IconName } from '@batente/ui';
 import { type ReactNode, useTransition } from 'react';
@@ -13,7 +14,6 @@ import {
   useRevokeCandidateInvitation,
 } from '../../hooks/profiles';
 import { useScreenNavigation } from '../../navigation/screen';
-import { carryOn } from '../../services/storage';
 
 type Action = { icon: IconName; offered: boolean; run(): Promise<unknown> } & (
   | { name: 'resend' | 'restore'; ask?: undefined }
@@ -37,7 +37,7 @@ function ActionButton({ action, personName }: { action: Action; personName: stri
   async function press(): Promise<void> {
     const text = action.ask && t(`actions.${action.name}.question`, { name: personName });
     if (text && !(await confirm({ title: `${label}?`, text, confirmLabel: label, destructive }))) return;
-    whileBusy(async () => void (await action.run().then(finish, carryOn)));
+    whileBusy(async () => void (await action.run().then(finish, ignoreError)));
   }
   return (
     <Button

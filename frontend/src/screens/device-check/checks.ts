@@ -1,7 +1,7 @@
+import { ignoreError } from '@batente/client/offline';
 import { type Api, isImprecise, wallClock } from '@batente/domain';
 import type { device } from '../../i18n/texts/device';
 import type { Services } from '../../services/services';
-import { carryOn } from '../../services/storage';
 import { within } from '../../services/within';
 import { SAMPLE_TEXT } from './sample-text';
 
@@ -105,7 +105,7 @@ const checks: Record<CheckName, (tools: CheckTools) => Promise<Finding>> = {
   },
 
   async clock({ api }): Promise<Finding> {
-    const answer = await timed(() => api.getAccount({})).catch(carryOn);
+    const answer = await timed(() => api.getAccount({})).catch(ignoreError);
     if (!answer) return { verdict: 'warning', says: 'clockFailed' };
     const seconds = Math.abs(Date.parse(answer.result.serverTime) - (Date.now() - answer.ms / 2)) / 1000;
     return seconds > MAX_CLOCK_ERROR_S

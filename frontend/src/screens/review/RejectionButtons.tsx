@@ -1,3 +1,4 @@
+import { ignoreError } from '@batente/client/offline';
 import { MAX_PUNCHES_PER_SYNC, type RejectedPunch } from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/layouts/Row';
 import { useMessages } from '../../hooks/messages';
 import { useAcceptRejectedPunches, useDismissRejectedPunches } from '../../hooks/review';
-import { carryOn } from '../../services/storage';
 
 export type Decidable = Pick<RejectedPunch, 'personId' | 'id' | 'state'>;
 
@@ -49,11 +49,11 @@ export function RejectionButtons({ punches, onDone }: Props): ReactNode {
   if (acceptable.length === 0) return null;
   return (
     <Row>
-      <Button icon="check" busy={acceptance.isPending} onPress={() => accept().catch(carryOn)}>
+      <Button icon="check" busy={acceptance.isPending} onPress={() => accept().catch(ignoreError)}>
         {t('rejected.accept')}
       </Button>
       {waiting.length > 0 && (
-        <Button kind="outlined" busy={dismissal.isPending} onPress={() => dismiss().catch(carryOn)}>
+        <Button kind="outlined" busy={dismissal.isPending} onPress={() => dismiss().catch(ignoreError)}>
           {t('rejected.dismiss')}
         </Button>
       )}

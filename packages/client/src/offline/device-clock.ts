@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
+import { ignoreError, type KeyValueStorage, parseStored } from './storage';
 
 const KEY = 'device-clock';
 /** After a longer wait, the middle of it is too rough a guess at when the server read its clock. */
@@ -26,9 +26,9 @@ export interface DeviceClock {
 
 /** What the app knows about how far the device's clock can be trusted. */
 export async function loadDeviceClock(storage: KeyValueStorage): Promise<DeviceClock> {
-  const stored = parseStored(knowledge, await storage.getItem(KEY).catch(carryOn));
+  const stored = parseStored(knowledge, await storage.getItem(KEY).catch(ignoreError));
   const store: DeviceClock['store'] = createStore(() => stored ?? { offsetMs: null, latestSeen: 0 });
-  store.subscribe((state) => void storage.setItem(KEY, JSON.stringify(state)).catch(carryOn));
+  store.subscribe((state) => void storage.setItem(KEY, JSON.stringify(state)).catch(ignoreError));
 
   return {
     store,

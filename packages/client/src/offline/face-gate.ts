@@ -10,7 +10,7 @@ import {
 } from '@batente/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn, type KeyValueStorage, parseStored } from '../services/storage';
+import { ignoreError, type KeyValueStorage, parseStored } from './storage';
 import type { DeviceClock } from './device-clock';
 import { createTurns } from './turns';
 
@@ -46,11 +46,11 @@ interface Options {
 /** The device's own counts of mismatches and misses. Like the queue, it belongs to its person and outlives sign-out. */
 export async function loadFaceGate({ storage, api, clock, personId }: Options): Promise<FaceGateKeeper> {
   const key = `face-gate:${personId}`;
-  const stored = parseStored(gateState, await storage.getItem(key).catch(carryOn));
+  const stored = parseStored(gateState, await storage.getItem(key).catch(ignoreError));
   const store: FaceGateKeeper['store'] = createStore(
     () => stored ?? gateState.parse({ gate: OPEN_GATE, unreported: [] }),
   );
-  store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)).catch(carryOn));
+  store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)).catch(ignoreError));
   const inTurn = createTurns();
 
   function adopt(gate: FaceGate, serverMisses = store.getState().reportedMisses): void {

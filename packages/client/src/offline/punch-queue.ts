@@ -1,6 +1,6 @@
 import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC, type Punch } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { carryOn } from '../services/storage';
+import { ignoreError } from './storage';
 import { wasSetBackSince } from './device-clock';
 import { createTurns } from './turns';
 import type { PunchStorage, QueueEntry } from './punch-storage';
@@ -60,7 +60,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
   /** If this write fails the older entry stays on the device, and sending a punch twice is harmless. */
   async function update(entries: QueueEntry[]): Promise<void> {
     mirror(entries);
-    await Promise.all(entries.map((entry) => storage.write(entry).catch(carryOn)));
+    await Promise.all(entries.map((entry) => storage.write(entry).catch(ignoreError)));
   }
 
   /**
@@ -116,7 +116,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
 
   async function dropOldSynced(): Promise<void> {
     for (const entry of inState('synced').slice(0, -SYNCED_KEPT)) {
-      await storage.remove(entry).then(() => known.delete(entry.punch.id), carryOn);
+      await storage.remove(entry).then(() => known.delete(entry.punch.id), ignoreError);
     }
     mirror([]);
   }

@@ -1,6 +1,6 @@
 import { devicePunch } from '@batente/domain';
 import { z } from 'zod';
-import { type KeyValueStorage, parseStored } from '../services/storage';
+import { type KeyValueStorage, parseStored } from './storage';
 
 /** Stored on people's phones, so every later version of the app must still read it. */
 const queueEntry = z.object({

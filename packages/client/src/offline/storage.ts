@@ -18,9 +18,9 @@ export function parseStored<T>(schema: z.ZodType<T>, text: string | null): T | n
 }
 
 /** For `.catch()` on a read or write that the app can do without. */
-export const carryOn = (): null => null;
+export const ignoreError = (): null => null;
 
 export async function removeByPrefix(storage: KeyValueStorage, prefix: string): Promise<void> {
-  const keys = (await storage.getAllKeys().catch(carryOn))?.filter((key) => key.startsWith(prefix)) ?? [];
-  await Promise.all(keys.map((key) => storage.removeItem(key).catch(carryOn)));
+  const keys = (await storage.getAllKeys().catch(ignoreError))?.filter((key) => key.startsWith(prefix)) ?? [];
+  await Promise.all(keys.map((key) => storage.removeItem(key).catch(ignoreError)));
 }

@@ -1,5 +1,5 @@
 const FIRST_WAIT_MS = 2000;
-const LONGEST_WAIT_MS = 30_000;
+const MAX_WAIT_MS = 30_000;
 
 export interface SyncLoop {
   runNow(): void;
@@ -25,8 +25,8 @@ export function createSyncLoop(sync: () => Promise<{ finished: boolean }>): Sync
     clearTimeout(timer);
     if (stopped) return;
     const { finished } = await sync().catch(() => ({ finished: false }));
-    if (finished) runAfter(LONGEST_WAIT_MS, FIRST_WAIT_MS);
-    else runAfter(wait, Math.min(wait * 2, LONGEST_WAIT_MS));
+    if (finished) runAfter(MAX_WAIT_MS, FIRST_WAIT_MS);
+    else runAfter(wait, Math.min(wait * 2, MAX_WAIT_MS));
   }
 
   return {
