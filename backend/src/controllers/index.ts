@@ -3,6 +3,7 @@ import type { Controller } from '../http/controller.ts';
 import { accountController } from './accounts.ts';
 import { auditController } from './audit.ts';
 import { clockInController } from './clock-in.ts';
+import { closingController } from './closings.ts';
 import { dayController } from './days.ts';
 import { documentController } from './documents.ts';
 import { employmentController } from './employment.ts';
@@ -30,6 +31,7 @@ export const controllers: Controller<typeof routes> = {
   ...reviewController,
   ...profileController,
   ...dayController,
+  ...closingController,
   ...leaveController,
   ...auditController,
   ...uploadController,

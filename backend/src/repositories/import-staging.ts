@@ -1,6 +1,7 @@
 import { finished } from 'node:stream/promises';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
+import type { DateRange } from './closings.ts';
 
 // A file can hold millions of records, so they are compared in a temporary table rather than in memory.
 
@@ -11,8 +12,8 @@ export interface StagedRecord {
   personId: string;
   /** A moment or, for totals, a day. */
   minute: number;
-  /** The work day of a justification. */
-  day?: number;
+  /** Its work date by the plan alone. */
+  day: number;
   source?: number;
   nsr?: number;
   zone?: string;
@@ -45,7 +46,7 @@ export async function stage(client: pg.PoolClient, records: StagedRecord[]): Pro
   let rows = '';
   for (const { line, minute, day, source, nsr, personId, type, zone, counted, details } of records) {
     const json = details ? JSON.stringify(details).replaceAll('\\', '\\\\') : NULL;
-    rows += `${line}\t${minute}\t${day ?? NULL}\t${source ?? NULL}\t${nsr ?? NULL}\t${personId}\t${type}\t${zone ?? NULL}\t${counted ?? NULL}\t${json}\n`;
+    rows += `${line}\t${minute}\t${day}\t${source ?? NULL}\t${nsr ?? NULL}\t${personId}\t${type}\t${zone ?? NULL}\t${counted ?? NULL}\t${json}\n`;
   }
   if (rows) await finished(client.query(copyFrom('copy staged from stdin')).end(rows));
 }
@@ -64,6 +65,20 @@ export async function countStaged(
 ): Promise<{ personId: string; type: StagedRecord['type']; count: number }[]> {
   const { rows } = await client.query(
     'select person_id as "personId", type, count(*)::int from staged group by person_id, type',
+  );
+  return rows;
+}
+
+/** For each person and closing, the first and last staged date that falls within it. */
+export async function findStagedWithinClosings(
+  client: pg.PoolClient,
+  companyId: string,
+): Promise<DateRange[]> {
+  const { rows } = await client.query<DateRange>(
+    `select person_id as "personId", (date 'epoch' + min(day))::text as "from", (date 'epoch' + max(day))::text as "to"
+     from closings join staged on date 'epoch' + day between from_date and to_date
+     where company_id = $1 and state <> 'reopened' group by person_id, closings.id`,
+    [companyId],
   );
   return rows;
 }

@@ -13,7 +13,7 @@ const hasNoNsr = sql`not exists (
     case when rejected_punches.at is not null then rejected_punches.id::uuid end)`;
 
 /** HR can accept it, and has not decided. */
-const isWaiting = sql`judged is not null and dismissed_at is null and ${hasNoNsr}`;
+export const isWaiting = sql`judged is not null and dismissed_at is null and ${hasNoNsr}`;
 
 const textOf = ({ personId, id }: RejectedPunchKey): string => personId + id;
 

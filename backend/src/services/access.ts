@@ -65,6 +65,6 @@ export async function narrowScope(context: Context, actor: Actor, personId?: str
 }
 
 /** The date in the company's zone, which is never the server's. */
-export function todayAt(context: Context, company: { timezone: string }): string {
+export function todayAt(context: Pick<Context, 'clock'>, company: { timezone: string }): string {
   return wallClock(company.timezone, context.clock.now()).date;
 }

@@ -23,6 +23,7 @@ import { replaceEmploymentHistories } from '../repositories/employment.ts';
 import { lockPerson, updatePerson } from '../repositories/people.ts';
 import { todayAt } from './access.ts';
 import { audited } from './audit.ts';
+import { keepingClosedPlans } from './closings/guard.ts';
 import { describePerson } from './people/read.ts';
 import { requireRevision, revisionOf } from './revisions.ts';
 import { mayFoundCompany } from './sign-in.ts';
@@ -97,7 +98,9 @@ export function changeCompany(
     if (effectiveOn > today) throw new ApiError('zone_change_ahead');
 
     const zones = timezone ? withCompanyZone(before, effectiveOn, timezone) : {};
-    const after = await updateCompany(context.db, actor.companyId, { ...changes, ...zones });
+    const after = await keepingClosedPlans(context.db, actor.companyId, { since: effectiveOn }, () =>
+      updateCompany(context.db, actor.companyId, { ...changes, ...zones }),
+    );
     const describe = ({ formerZones, ...company }: CompanyRow): object => ({
       ...company,
       timezone: companyZoneOn({ ...company, formerZones }, effectiveOn),

@@ -4,6 +4,7 @@ import { deleteHoliday, findHolidays, insertHoliday } from '../repositories/holi
 import { findSites } from '../repositories/sites.ts';
 import { orNotFound, todayAt } from './access.ts';
 import { audited } from './audit.ts';
+import { keepingClosedPlans } from './closings/guard.ts';
 
 export async function listHolidays(
   context: Context,
@@ -25,13 +26,20 @@ export function addHoliday(context: Context, actor: Actor, fields: NewHoliday): 
     if (siteIds.length < new Set(fields.siteIds).size) throw new ApiError('unknown_site');
     const everySite = siteIds.length === 0 || siteIds.length === sites.length;
     record({ action: 'holiday.created', subject: fields.name, after: { date: fields.date, siteIds } });
-    return insertHoliday(db, { ...fields, companyId: actor.companyId, siteIds, everySite });
+    return keepingClosedPlans(db, actor.companyId, { since: fields.date }, () =>
+      insertHoliday(db, { ...fields, companyId: actor.companyId, siteIds, everySite }),
+    );
   });
 }
 
 export function removeHoliday(context: Context, actor: Actor, id: string): Promise<void> {
   return audited(context, actor, async ({ db }, record) => {
-    const { name, date, siteIds } = orNotFound(await deleteHoliday(db, actor.companyId, id));
+    const { name, date, siteIds } = orNotFound(
+      (await findHolidays(db, actor.companyId)).find((holiday) => holiday.id === id),
+    );
+    await keepingClosedPlans(db, actor.companyId, { since: date }, () =>
+      deleteHoliday(db, actor.companyId, id),
+    );
     record({ action: 'holiday.deleted', subject: name, before: { date, siteIds } });
   });
 }

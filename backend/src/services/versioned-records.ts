@@ -5,6 +5,7 @@ import type { Database } from '../db/connection.ts';
 import { lockCompany } from '../repositories/companies.ts';
 import { orNotFound } from './access.ts';
 import { audited } from './audit.ts';
+import { keepingClosedPlans } from './closings/guard.ts';
 import { requireRevision, revisionOf } from './revisions.ts';
 
 interface VersionedRecord<Values> {
@@ -54,7 +55,9 @@ export function versionedRecords<Values extends object>(
       const versions = changeVersions(before.versions);
       if (name === before.name && versions === before.versions) return before;
 
-      await save(db, actor.companyId, { ...before, name, versions });
+      await keepingClosedPlans(db, actor.companyId, { since: effectiveOn }, () =>
+        save(db, actor.companyId, { ...before, name, versions }),
+      );
       const after = await lock(db, actor, request.id);
       record({
         action: `${kind}.changed`,

@@ -41,6 +41,7 @@ const UNREAD_DAY: Omit<DayRecord, 'personId' | 'personName' | 'date' | 'timezone
   closed: false,
   holiday: null,
   marks: [],
+  latePunches: [],
   justifications: [],
 };
 

@@ -2,6 +2,8 @@ import { accountErrors, accountRoutes } from './accounts/contract.ts';
 import { commonErrors } from './api/errors.ts';
 import { auditRoutes } from './audit/contract.ts';
 import { clockInErrors, faceRoutes, punchRoutes } from './clock-in/contract.ts';
+import { bankErrors, bankRoutes } from './closings/bank-contract.ts';
+import { closingErrors, closingRoutes } from './closings/contract.ts';
 import { dayErrors, dayRoutes } from './days/contract.ts';
 import { documentErrors, documentRoutes } from './documents/contract.ts';
 import { employmentErrors, employmentRoutes } from './employment/contract.ts';
@@ -32,6 +34,8 @@ export const routes = {
   ...reviewRoutes,
   ...profileRoutes,
   ...dayRoutes,
+  ...closingRoutes,
+  ...bankRoutes,
   ...leaveRoutes,
   ...auditRoutes,
   ...uploadRoutes,
@@ -54,6 +58,8 @@ export const errors = {
   ...reviewErrors,
   ...profileErrors,
   ...dayErrors,
+  ...closingErrors,
+  ...bankErrors,
   ...leaveErrors,
   ...uploadErrors,
   ...tableErrors,

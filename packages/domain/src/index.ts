@@ -13,6 +13,7 @@ export * from './clock-in/judge.ts';
 export * from './clock-in/punch-time.ts';
 export * from './clock-in/receipt.ts';
 export * from './clock-in/seal.ts';
+export * from './closings/index.ts';
 export * from './days/index.ts';
 export * from './documents/index.ts';
 export * from './employment/index.ts';

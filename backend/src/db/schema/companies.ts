@@ -1,5 +1,5 @@
 import type { CompanyZones } from '@batente/domain';
-import { boolean, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 
 export const companies = pgTable('companies', {
   id: uuid().primaryKey().defaultRandom(),
@@ -8,6 +8,8 @@ export const companies = pgTable('companies', {
   timezone: text().notNull(),
   formerZones: jsonb().$type<CompanyZones['formerZones']>().notNull().default([]),
   allowNoLocation: boolean().notNull().default(true),
+  /** The last day of each payroll period. Null is the month's last. */
+  cutOffDay: integer(),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 

@@ -75,6 +75,7 @@ export function describeDay(
     holiday,
     explanation: explanationOf(day),
     likelyRepeatPunchId: likelyRepeat(day)?.id ?? null,
+    latePunches: day.latePunches.map((punch) => ({ time: timeAt(zone, punch.minute), punch })),
     marks: day.marks.map(({ minute, kind, moved, punch }) => ({
       time: timeAt(zone, minute),
       dayOffset: Math.floor(toWallMinute(zone, minute) / DAY_MINUTES) - day.day,

@@ -3,7 +3,8 @@ import type pg from 'pg';
 import type { Context } from '../../context.ts';
 import { type Database, databaseOn, inClientTransaction } from '../../db/connection.ts';
 import { logFailure } from '../../logging.ts';
-import { renewStatistics, storeStaged } from '../../repositories/import-staging.ts';
+import { shareDaysLock } from '../../repositories/closings.ts';
+import { findStagedWithinClosings, renewStatistics, storeStaged } from '../../repositories/import-staging.ts';
 import {
   deletePieces,
   findImport,
@@ -15,6 +16,7 @@ import {
 import { insertNewcomers } from '../../repositories/legal-files.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
 import { orNotFound } from '../access.ts';
+import { requireOpenDays } from '../closings/guard.ts';
 import { reviewFile } from './review.ts';
 
 /** Each holds a connection for long, and requests need the others. */
@@ -36,6 +38,9 @@ async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date)
   if (job.state === 'reading')
     return moveImport(db, job.id, ['reading'], { state: 'preview', totals, lists });
 
+  // The lock comes first, so that no closing can begin between finding the closings and checking against them.
+  await shareDaysLock(db, job.companyId);
+  await requireOpenDays(db, job.companyId, await findStagedWithinClosings(client, job.companyId));
   await insertNewcomers(
     db,
     { companyId: job.companyId, language: sender.language, createdAt: now },

@@ -112,6 +112,7 @@ export async function commitImport(context: Context, actor: Actor, id: string): 
   }
   if (job.state !== 'committed' && job.state !== 'failed') await workPatiently(context, job);
   const result = await readImport(context, actor, id);
-  if (result.state === 'failed') throw new ApiError('import_failed');
+  if (result.state === 'failed')
+    throw new ApiError(result.failure === 'period_closed' ? result.failure : 'import_failed');
   return result;
 }

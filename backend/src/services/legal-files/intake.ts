@@ -76,19 +76,21 @@ export class Intake implements Listener, StagedFile {
       const { firstEntry } = entry.totals;
       const details = { ...entry.totals, firstEntry: firstEntry === null ? null : timeOfMinutes(firstEntry) };
       this.noteDay(worker, entry.day);
-      return this.keep({ line, type: 'totals', personId, minute: entry.day, details });
+      return this.keep({ line, type: 'totals', personId, minute: entry.day, day: entry.day, details });
     }
 
     const isMoment = entry.type === 'punch' && entry.isMoment;
     const { zone } = calendar(Math.floor(entry.minute / DAY_MINUTES));
     const minute = isMoment ? entry.minute : fromWallMinute(zone, entry.minute);
     this.noteDay(worker, Math.floor((isMoment ? toWallMinute(zone, minute) : entry.minute) / DAY_MINUTES));
+    const day = dayByPlan(calendar, minute);
     if (entry.type === 'punch')
       return this.keep({
         line,
         type: 'punch',
         personId,
         minute,
+        day,
         zone,
         source: this.currentSource,
         nsr: entry.nsr,
@@ -96,10 +98,10 @@ export class Intake implements Listener, StagedFile {
 
     const { type, reason, recorderNumber } = entry;
     if (type === 'added' || type === 'disregarded')
-      this.keep({ line, type, personId, minute, day: dayByPlan(calendar, minute), details: { reason } });
+      this.keep({ line, type, personId, minute, day, details: { reason } });
     if (type === 'added') return;
     const source = this.sourceNamed(recorderNumber, null, recorderNumber);
-    this.keep({ line, type: 'punch', personId, minute, zone, source, counted: type === 'counted' });
+    this.keep({ line, type: 'punch', personId, minute, day, zone, source, counted: type === 'counted' });
   }
 
   /** The records found since the last call. */

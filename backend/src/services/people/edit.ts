@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   ApiError,
   canClockIn,
   type EmploymentPeriod,
@@ -29,6 +30,8 @@ export interface PersonRecord extends PersonDetails {
 export interface PeopleRules {
   companyId: string;
   today: string;
+  /** The last date of the latest closed period. */
+  closedThrough: string | null;
   /** Who makes the change. New people get their language. */
   author: { id: string; language: Language };
   schedules: Map<string, ScheduleHistory>;
@@ -54,13 +57,21 @@ function requireKnownIds(rules: PeopleRules, history: EmploymentPeriod[], change
   if (changes.siteIds?.some((id) => !rules.siteIds.has(id))) throw new ApiError('unknown_site');
 }
 
+/** A first schedule or first sites also cover the person's earlier days, but for those that are closed. */
+function firstOpenDate({ closedThrough }: PeopleRules, history: EmploymentPeriod[]): string {
+  const hiredOn = history[0]?.hiredOn;
+  return closedThrough && hiredOn && hiredOn <= closedThrough ? addDays(closedThrough, 1) : SINCE_ALWAYS;
+}
+
 function withSchedule(
   rules: PeopleRules,
   history: EmploymentPeriod[],
   changes: PersonChanges,
 ): EmploymentPeriod[] {
   const isFirst = history.every((period) => period.scheduleId === null);
-  const date = changes.effectiveOn ?? (isFirst ? SINCE_ALWAYS : (changes.scheduleEffectiveOn ?? rules.today));
+  const date =
+    changes.effectiveOn ??
+    (isFirst ? firstOpenDate(rules, history) : (changes.scheduleEffectiveOn ?? rules.today));
   const inForce = termsOn(history, date);
   const { scheduleId = inForce.scheduleId } = changes;
   if (scheduleId === inForce.scheduleId)
@@ -82,7 +93,7 @@ function withSites(
 ): EmploymentPeriod[] {
   if (!siteIds) return history;
   const isFirst = history.every((period) => period.siteIds.length === 0);
-  const date = effectiveOn ?? (isFirst ? SINCE_ALWAYS : rules.today);
+  const date = effectiveOn ?? (isFirst ? firstOpenDate(rules, history) : rules.today);
   // Those that stay keep their order, so that the same sites in another order are no change.
   const kept = termsOn(history, date).siteIds.filter((id) => siteIds.includes(id));
   return withTerms(history, date, { siteIds: [...new Set([...kept, ...siteIds])] });

@@ -3,6 +3,7 @@ import { ApiError, type EmploymentPeriod, latestTerms, SINCE_ALWAYS, termsOn } f
 import type { Actor, Context } from '../../context.ts';
 import { invitationLetter } from '../../mail/letters/accounts.ts';
 import { queueLetters } from '../../mail/outbox.ts';
+import { findLockedDates } from '../../repositories/closings.ts';
 import { lockCompany } from '../../repositories/companies.ts';
 import { findEmploymentHistories, replaceEmploymentHistories } from '../../repositories/employment.ts';
 import { findEstablishments } from '../../repositories/establishments.ts';
@@ -15,6 +16,7 @@ import { findSites } from '../../repositories/sites.ts';
 import { findTeams } from '../../repositories/teams.ts';
 import { todayAt } from '../access.ts';
 import type { Change, RecordChange } from '../audit.ts';
+import { keepingClosedPlans } from '../closings/guard.ts';
 import type { PeopleRules, PersonRecord } from './edit.ts';
 
 /** `before` is null for someone new. */
@@ -32,6 +34,7 @@ export async function loadPeopleRules(context: Context, actor: Actor): Promise<P
   return {
     companyId,
     today: todayAt(context, actor.company),
+    closedThrough: (await findLockedDates(db, companyId))?.to ?? null,
     author: actor,
     schedules: new Map(schedules.map((schedule) => [schedule.id, schedule])),
     siteIds: idsOf(await findSites(db, companyId)),
@@ -143,10 +146,14 @@ export async function savePeople(
     newDetails.map(({ after }) => detailsOf(after)),
     clock.now(),
   );
-  await replaceEmploymentHistories(
-    db,
-    companyId,
-    new Map(newHistories.map(({ after }) => [after.id, after.history])),
+  // Someone new may have been hired long ago. They are simply not in the periods that closed without them.
+  const personIds = newHistories.flatMap(({ before }) => (before?.history.length ? before.id : []));
+  await keepingClosedPlans(db, companyId, { personIds }, () =>
+    replaceEmploymentHistories(
+      db,
+      companyId,
+      new Map(newHistories.map(({ after }) => [after.id, after.history])),
+    ),
   );
   if (edits.some(({ before, after }) => staysInHr(before) && !staysInHr(after)))
     await requireLastingHr(context, companyId);

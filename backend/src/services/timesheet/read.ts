@@ -1,11 +1,10 @@
 import {
   type AttendanceDay,
-  computeAttendance,
   computeTimesheet,
   dayOfDate,
+  daysWithStatuses,
   minuteOf,
   type TimesheetDay,
-  type TimesheetFacts,
   WEEKLY_RULES_DAYS,
   type WorkCalendar,
 } from '@batente/domain';
@@ -19,6 +18,7 @@ import {
 } from '../../repositories/timesheet-facts.ts';
 import { orNotFound } from '../access.ts';
 import type { Employer } from './calendars.ts';
+import { closedPeriodLoader, closedSpansOf, hasLatePunches, withClosedDays } from './closed-days.ts';
 import { loadInGroups, type Period } from './groups.ts';
 import { factsLoader } from './inputs.ts';
 
@@ -41,31 +41,50 @@ export async function wholeCompany({ db }: Reading, company: Employer): Promise<
   return { company, people: await findEmployees(db, companyScope(company.id)) };
 }
 
-async function* readDays<Person extends { id: string }, Field extends PunchField, Day>(
+async function* readDays<Person extends { id: string }, Field extends PunchField>(
   { db, clock }: Reading,
   { company, people }: TimesheetScope<Person>,
   period: Period,
   punchFields: readonly Field[],
-  compute: (facts: TimesheetFacts<PunchWith<Field>>, firstDay: number, lastDay: number, now: number) => Day[],
-  daysBefore: number,
-): AsyncGenerator<PersonDays<Person, Day>, undefined> {
+  withHours: boolean,
+): AsyncGenerator<PersonDays<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
   const [firstDay, lastDay, now] = [dayOfDate(period.from), dayOfDate(period.to), minuteOf(clock.now())];
-  const loadFacts = factsLoader(db, company, { firstDay: firstDay - daysBefore, lastDay }, punchFields);
-  const groups = loadInGroups(people, period, async (group) => ({
-    group,
-    factsById: await loadFacts(group.map(({ id }) => id)),
-  }));
-  for await (const { group, factsById } of groups) {
+  const compute = withHours ? computeTimesheet : daysWithStatuses;
+  const loadFacts = factsLoader(
+    db,
+    company,
+    { firstDay: firstDay - (withHours ? WEEKLY_RULES_DAYS : 0), lastDay },
+    punchFields,
+  );
+  const loadClosed = closedPeriodLoader(db, company.id, period);
+
+  const groups = loadInGroups(people, period, async (group) => {
+    const ids = group.map(({ id }) => id);
+    const [factsById, closed] = await Promise.all([loadFacts(ids), loadClosed(ids)]);
+    return { group, factsById, closed, storedOf: await closed.loadDays(withHours ? ids : []) };
+  });
+  for await (const { group, factsById, closed, storedOf } of groups) {
     for (const person of group) {
-      const facts = orNotFound(factsById.get(person.id));
-      yield { person, calendar: facts.calendar, days: compute(facts, firstDay, lastDay, now) };
+      const periods = closed.periodsOf(person.id);
+      const facts = { ...orNotFound(factsById.get(person.id)), closedSpans: closedSpansOf(periods) };
+      const computed = compute(facts, firstDay, lastDay, now);
+      // Only a late punch can make a closed day's attendance differ from what is computed now.
+      const stored = (
+        !withHours && hasLatePunches(computed, periods) ? await closed.loadDays([person.id]) : storedOf
+      )(person.id);
+      yield {
+        person,
+        calendar: facts.calendar,
+        days: withClosedDays(computed, facts.punches, periods, stored),
+      };
     }
   }
 }
 
 /**
- * Each person's days with their payroll hours, in the order of `people`. `punchFields` says what is read of each punch
- * besides its minute. No connection is held while the caller works.
+ * Each person's days with their payroll hours, in the order of `people`: stored where they are closed, and otherwise
+ * computed. `punchFields` says what is read of each punch besides its minute.
+ * No connection is held while the caller works.
  */
 export function readTimesheet<Person extends { id: string }, Field extends PunchField = never>(
   context: Reading,
@@ -73,7 +92,7 @@ export function readTimesheet<Person extends { id: string }, Field extends Punch
   period: Period,
   punchFields: readonly Field[] = [],
 ): AsyncGenerator<PersonDays<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
-  return readDays(context, scope, period, punchFields, computeTimesheet, WEEKLY_RULES_DAYS);
+  return readDays(context, scope, period, punchFields, true);
 }
 
 /** The same days without their hours and alerts, for counting a whole company quickly. */
@@ -83,7 +102,7 @@ export function readAttendance<Person extends { id: string }, Field extends Punc
   period: Period,
   punchFields: readonly Field[] = [],
 ): AsyncGenerator<PersonDays<Person, AttendanceDay<PunchWith<Field>>>, undefined> {
-  return readDays(context, scope, period, punchFields, computeAttendance, 0);
+  return readDays(context, scope, period, punchFields, false);
 }
 
 export async function readOneTimesheet<Person extends { id: string }, Field extends PunchField = never>(

@@ -60,6 +60,7 @@ export const AUDIT_RECORDS = {
   record_671: { en: 'the ordinance 671 record', pt: 'o registro da Portaria 671' },
   rejected_punch: { en: 'a rejected punch', pt: 'marcação recusada' },
   reminder: { en: 'a reminder', pt: 'lembrete' },
+  rest_waiver: { en: 'a waiver of lost weekly rest', pt: 'abono de DSR' },
   schedule: { en: 'a schedule', pt: 'jornada' },
   sessions: { en: 'all sessions', pt: 'todas as sessões' },
   shift: { en: 'a day of the rota', pt: 'dia da escala' },

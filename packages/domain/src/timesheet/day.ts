@@ -61,6 +61,8 @@ export interface TimesheetDay<P extends DayPunch = DayPunch> {
   /** A Sunday that ends a week with a whole unjustified absence. */
   losesWeeklyRest: boolean;
   closed: boolean;
+  /** They arrived after the day was closed, so they are in none of its figures. */
+  latePunches: readonly P[];
 }
 
 /** A day without its payroll hours, which is all that a count of who came needs. */

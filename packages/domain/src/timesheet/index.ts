@@ -15,6 +15,6 @@ export * from './pay-rules.ts';
 export * from './period.ts';
 export * from './plan.ts';
 export { type Instant, lengthOfSpans, type Minutes, type Span } from './spans.ts';
-export type { TimesheetFacts } from './statuses.ts';
+export { daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 export * from './totals.ts';
 export { dayByPlan, momentOnWorkDate, type ShiftCalendar } from './work-dates.ts';

@@ -38,6 +38,14 @@ export interface MarkedDate<P extends DayPunch = DayPunch> {
   latest: Instant | null;
 }
 
+/** From the first punch of a closed period to its last. What lies between stays there, or it could be paid twice. */
+export interface ClosedSpan {
+  firstDay: number;
+  lastDay: number;
+  first: Instant;
+  last: Instant;
+}
+
 /** Punches and added times in time order, and the day of each one whose date a correction gives. */
 function correctedMarks<P extends DayPunch>(
   punches: readonly P[],
@@ -105,15 +113,21 @@ export function markDates<P extends DayPunch>(
   calendar: ShiftCalendar,
   punches: readonly P[],
   corrections: readonly Correction[],
+  closedSpans: readonly ClosedSpan[] = [],
 ): Map<number, MarkedDate<P>> {
   const { marks, givenDays } = correctedMarks(punches, corrections);
   const dates = new Map<number, MarkedDate<P>>();
   let current: MarkedDate<P> | undefined;
 
+  function dayOf(minute: Instant): number {
+    const day = dayOfNextPunch(calendar, current, minute);
+    for (const { first, last, firstDay, lastDay } of closedSpans)
+      if (first <= minute && minute <= last) return Math.min(Math.max(day, firstDay), lastDay);
+    return day;
+  }
+
   for (const mark of marks) {
-    const day =
-      (mark.moved || !mark.punch ? givenDays.get(mark) : undefined) ??
-      dayOfNextPunch(calendar, current, mark.minute);
+    const day = (mark.moved || !mark.punch ? givenDays.get(mark) : undefined) ?? dayOf(mark.minute);
     let date = day === current?.day ? current : dates.get(day);
     if (!date) dates.set(day, (date = { day, marks: [], counted: [], latest: null }));
     date.marks.push(mark);

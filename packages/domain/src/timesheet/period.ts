@@ -1,7 +1,7 @@
 import { weekdayOf } from '../time/calendar.ts';
 import { alertsOf } from './alerts.ts';
 import type { DayHours } from './contract.ts';
-import type { AttendanceDay, ImportedTotals, TimesheetDay } from './day.ts';
+import type { ImportedTotals, TimesheetDay } from './day.ts';
 import { computeHours, type Cover, NO_HOURS } from './hours.ts';
 import type { DayPunch } from './marks.ts';
 import type { Instant } from './spans.ts';
@@ -15,14 +15,6 @@ function hoursOfImported({ hours, missingMin }: ImportedTotals, excused: boolean
   const expected = hours.normal + missingMin;
   return { ...NO_HOURS, ...hours, expected, [excused ? 'excused' : 'missing']: missingMin };
 }
-
-/** Who came, and when. It costs a fraction of `computeTimesheet`. */
-export const computeAttendance: <P extends DayPunch>(
-  facts: TimesheetFacts<P>,
-  firstDay: number,
-  lastDay: number,
-  now: Instant,
-) => AttendanceDay<P>[] = daysWithStatuses;
 
 /**
  * One person's days from `firstDay` to `lastDay`, as they stand at the minute `now`. The facts must reach

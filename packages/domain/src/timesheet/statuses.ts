@@ -4,7 +4,7 @@ import type { Correction } from './corrections.ts';
 import type { AttendanceDay, DayStatus, ImportedTotals, TimesheetDay } from './day.ts';
 import { type Cover, NO_BASIS, NO_HOURS } from './hours.ts';
 import { LEAVE_EFFECTS, type LeavePeriod, spanOfTimeOff, type TimeOff } from './leave.ts';
-import { type DayPunch, markDates } from './marks.ts';
+import { type ClosedSpan, type DayPunch, markDates } from './marks.ts';
 import { usesBank } from './overtime.ts';
 import type { DatePlan } from './plan.ts';
 import { type Instant, intersectSpans, lengthOfSpans, mergeSpans } from './spans.ts';
@@ -17,6 +17,7 @@ export interface TimesheetFacts<P extends DayPunch = DayPunch> {
   corrections: readonly Correction[];
   leaves: readonly LeavePeriod[];
   importedTotals: readonly ImportedTotals[];
+  closedSpans?: readonly ClosedSpan[];
 }
 
 const includesDate = ({ from, to }: TimeOff, date: string): boolean => from <= date && date <= to;
@@ -72,7 +73,7 @@ export function daysWithStatuses<P extends DayPunch>(
   now: Instant,
 ): TimesheetDay<P>[] {
   const { calendar } = facts;
-  const markedDates = markDates(calendar, facts.punches, facts.corrections);
+  const markedDates = markDates(calendar, facts.punches, facts.corrections, facts.closedSpans);
   const totalsByDate = new Map(facts.importedTotals.map((totals) => [totals.date, totals]));
 
   const days: TimesheetDay<P>[] = [];
@@ -114,6 +115,7 @@ export function daysWithStatuses<P extends DayPunch>(
       alerts: [],
       losesWeeklyRest: false,
       closed: false,
+      latePunches: [],
     };
     day.status = statusBeforeApproval(day);
     if (day.status !== 'off' || (shift !== null && employed)) {

@@ -44,7 +44,14 @@ const recentAttendance = z.object({
 export type RecentAttendance = z.output<typeof recentAttendance>;
 
 const attendanceEntry = dayRecord
-  .omit({ holiday: true, marks: true, justifications: true, explanation: true, likelyRepeatPunchId: true })
+  .omit({
+    holiday: true,
+    marks: true,
+    latePunches: true,
+    justifications: true,
+    explanation: true,
+    likelyRepeatPunchId: true,
+  })
   .extend({ times: z.array(z.string()) });
 export type AttendanceEntry = z.output<typeof attendanceEntry>;
 

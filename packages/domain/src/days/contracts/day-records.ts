@@ -58,6 +58,8 @@ export const dayRecord = dayFigures.extend({
   hasSchedule: z.boolean(),
   holiday: z.string().nullable(),
   marks: z.array(dayMark),
+  /** They arrived after the day was closed, and count only once it is reopened. */
+  latePunches: z.array(z.object({ time: z.string(), punch: markedPunch })),
   justifications: z.array(justification),
 });
 export type DayRecord = z.output<typeof dayRecord>;

@@ -1,0 +1,63 @@
+import { addDays, type ClosingPeriod, startOfDate } from '@batente/domain';
+import { and, eq, gte, lt, lte, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { minuteAt } from '../db/expressions.ts';
+import { matchesSearch } from '../db/paging.ts';
+import { importedDayTotals, justifications } from '../db/schema/days.ts';
+import { employmentTerms } from '../db/schema/employment.ts';
+import { people } from '../db/schema/people.ts';
+import { punches, rejectedPunches } from '../db/schema/punches.ts';
+import { hasTermsOn } from './employment.ts';
+import { isWaiting } from './rejected-punches.ts';
+
+/** For a query on `people`: those who were employed or worked in a period, by their establishment on its last date. */
+export function belongsInClosing(
+  { from, to, establishmentId, search }: ClosingPeriod & { search?: string },
+  zone: string,
+): SQL | undefined {
+  const wasEmployed = sql`select from ${employmentTerms} where person_id = ${people.id} and not deactivated and hired_on is not null
+    and greatest(effective_on, hired_on, ${from}::date) < least(until, last_day + 1, ${to}::date + 1)`;
+  // The offsets keep each of these a look-up for the few who were not employed.
+  const punched = sql`select from ${punches} where person_id = ${people.id}
+    and at >= ${startOfDate(zone, from)} and at < ${startOfDate(zone, addDays(to, 1))} offset 0`;
+  const hasTotals = sql`select from ${importedDayTotals} where person_id = ${people.id} and date between ${from} and ${to} offset 0`;
+  return and(
+    sql`(exists (${wasEmployed}) or exists (${punched}) or exists (${hasTotals}))`,
+    matchesSearch(people.searchText, search),
+    hasTermsOn(people.id, to, { establishmentId: establishmentId ?? undefined }),
+  );
+}
+
+export function findPendingDates(
+  db: Database,
+  companyId: string,
+  { from, to }: ClosingPeriod,
+): Promise<{ personId: string; date: string }[]> {
+  const { personId, date, endDate, state } = justifications;
+  return db
+    .select({ personId, date: sql<string>`greatest(${date}, ${from}::date)::text` })
+    .from(justifications)
+    .where(
+      and(eq(justifications.companyId, companyId), eq(state, 'pending'), gte(endDate, from), lte(date, to)),
+    );
+}
+
+/** The rejected punches that HR can still accept, of a period and of the days beside it. */
+export function findWaitingMinutes(
+  db: Database,
+  companyId: string,
+  { from, to }: ClosingPeriod,
+): Promise<{ personId: string; minute: number }[]> {
+  const { personId, at } = rejectedPunches;
+  return db
+    .select({ personId, minute: sql<number>`${minuteAt(at)}` })
+    .from(rejectedPunches)
+    .where(
+      and(
+        eq(rejectedPunches.companyId, companyId),
+        gte(at, new Date(addDays(from, -1))),
+        lt(at, new Date(addDays(to, 3))),
+        isWaiting,
+      ),
+    );
+}

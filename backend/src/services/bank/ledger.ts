@@ -1,0 +1,135 @@
+import {
+  addDays,
+  bankBalance,
+  bankEntriesOf,
+  type BankEntry,
+  type BankState,
+  type BankTotals,
+  EMPTY_BANK,
+  settleBank,
+  type TimesheetDay,
+  usesBank,
+} from '@batente/domain';
+import type { Context } from '../../context.ts';
+import type { SettledBank } from '../../db/schema/closings.ts';
+import { findBankEntries, findBankSettlements, findFirstActivity } from '../../repositories/bank.ts';
+import { findEmploymentHistories } from '../../repositories/employment.ts';
+import { todayAt } from '../access.ts';
+import { planTermsLoader } from '../people/plan-terms.ts';
+import type { Employer } from '../timesheet/calendars.ts';
+import { byPerson, type Period } from '../timesheet/groups.ts';
+import { readTimesheet } from '../timesheet/read.ts';
+
+/** How far ahead a day off that was granted from the bank is looked for. */
+const MAX_DAYS_AHEAD = 731;
+
+type Entries = SettledBank['entries'];
+
+/** A person's bank up to the end of a period. */
+export interface BankLedger {
+  /** Before the period. */
+  openingMin: number;
+  /** Those of the period, in date order. */
+  entries: Entries;
+  /** What no closing has settled yet, and what it leaves. Null when closings reach the period's end. */
+  unsettled: { entries: Entries; state: BankState } | null;
+  closedThrough: string | null;
+}
+
+/** Completes a person's ledger with the caller's days. Null for someone who never had a bank. */
+export type LedgerOf = (personId: string, days: TimesheetDay[]) => BankLedger | null;
+
+const sumOfEntries = (entries: BankEntry[]): number => entries.reduce((sum, { minutes }) => sum + minutes, 0);
+
+const latestOf = (...dates: string[]): string => dates.reduce((a, b) => (a > b ? a : b));
+
+/** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */
+export async function loadBankLedgers(
+  context: Pick<Context, 'db' | 'clock'>,
+  company: Employer,
+  personIds: string[],
+  { from, to }: Period,
+  givenFrom = from,
+): Promise<LedgerOf> {
+  const { db } = context;
+  const termsOf = await (await planTermsLoader(db, company))(personIds);
+  const firstDates = new Map(
+    personIds.flatMap((id) => {
+      const date = termsOf(id).find(usesBank)?.effectiveOn;
+      return date !== undefined && date <= to ? [[id, date] as const] : [];
+    }),
+  );
+  const ids = [...firstDates.keys()];
+  if (ids.length === 0) return () => null;
+
+  const [settlementsOf, enteredOf, firstActivity, histories] = await Promise.all([
+    findBankSettlements(db, ids, from).then(byPerson),
+    findBankEntries(db, ids).then(byPerson),
+    findFirstActivity(db, ids),
+    findEmploymentHistories(db, company.id, { personIds: ids }),
+  ]);
+
+  /** From when days still move the bank. An opening balance stands for all that came before it. */
+  function openSince(id: string): string {
+    const closedThrough = settlementsOf(id).at(-1)?.through;
+    const opening = enteredOf(id).find(({ kind }) => kind === 'opening');
+    return latestOf(
+      closedThrough ? addDays(closedThrough, 1) : '',
+      opening?.date ?? '',
+      firstDates.get(id) ?? '',
+      firstActivity.get(id) ?? givenFrom,
+    );
+  }
+
+  const horizon = addDays(todayAt(context, company), MAX_DAYS_AHEAD);
+  const readUntil = givenFrom < horizon ? givenFrom : horizon;
+  const behind = ids.filter((id) => openSince(id) < readUntil);
+  const earlier = new Map<string, BankEntry[]>();
+  const gap = { from: behind.map(openSince).sort()[0] ?? readUntil, to: addDays(readUntil, -1) };
+  for await (const { person, days } of readTimesheet(
+    context,
+    { company, people: behind.map((id) => ({ id })) },
+    gap,
+  ))
+    earlier.set(person.id, bankEntriesOf(days));
+
+  return (id, days) => {
+    if (!firstDates.has(id)) return null;
+    const settlements = settlementsOf(id);
+    const latest = settlements.at(-1);
+    const isOpen = (date: string): boolean => !latest || date > latest.through;
+    const since = openSince(id);
+    const entered = enteredOf(id)
+      .filter(({ date }) => isOpen(date))
+      .map(({ personId, createdAt, ...entry }) => entry);
+    const movements = [
+      ...entered.filter(({ kind }) => kind === 'opening'),
+      ...[...(earlier.get(id) ?? []), ...bankEntriesOf(days)].filter(({ date }) => date >= since),
+      ...entered.filter(({ kind }) => kind !== 'opening'),
+    ];
+    const lastDays = [...new Set(histories.get(id)?.flatMap(({ lastDay }) => lastDay ?? []))].filter(isOpen);
+    const unsettled = isOpen(to)
+      ? settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays })
+      : null;
+
+    const all = [...settlements.flatMap(({ bank }) => bank.entries), ...(unsettled?.entries ?? [])];
+    const finalMin = bankBalance(unsettled?.state ?? latest?.bank.state ?? EMPTY_BANK);
+    return {
+      openingMin: finalMin - sumOfEntries(all.filter(({ date }) => date >= from)),
+      entries: all.filter(({ date }) => from <= date && date <= to),
+      unsettled,
+      closedThrough: latest?.through ?? null,
+    };
+  };
+}
+
+export function bankTotalsOf({ openingMin, entries }: BankLedger): BankTotals {
+  const sumOf = (...kinds: BankEntry['kind'][]): number =>
+    Math.abs(sumOfEntries(entries.filter(({ kind }) => kinds.includes(kind))));
+  return {
+    openingMin,
+    balanceMin: openingMin + sumOfEntries(entries),
+    paidMin: sumOf('expired', 'leaving', 'payment'),
+    deductedMin: sumOf('deduction'),
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  type AttendanceDay,
+  type ClosingPeriod,
+  dateOfDay,
+  dayByPlan,
+  endedIncomplete,
+  type OpenItem,
+  type OpenItemCounts,
+} from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import { belongsInClosing, findPendingDates, findWaitingMinutes } from '../../repositories/open-items.ts';
+import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
+import { byPerson, type Period } from '../timesheet/groups.ts';
+import { type PersonDays, readAttendance } from '../timesheet/read.ts';
+
+/** Everyone whom a closing of the period would have, by name. */
+export function findPeopleOfPeriod(
+  { db }: Pick<Context, 'db'>,
+  { company, scope }: Pick<Actor, 'company' | 'scope'>,
+  period: ClosingPeriod & { search?: string },
+): Promise<Employee[]> {
+  return findEmployees(db, scope, 'name', belongsInClosing(period, company.timezone));
+}
+
+export type OpenItemsOf = (read: PersonDays<{ id: string }, AttendanceDay>) => OpenItem[];
+
+/** Gives, in date order, what needs attention in a person's days of the period. */
+export async function loadOpenItems(
+  { db }: Context,
+  companyId: string,
+  period: Period,
+): Promise<OpenItemsOf> {
+  const [pendingOf, rejectedOf] = await Promise.all([
+    findPendingDates(db, companyId, period).then(byPerson),
+    findWaitingMinutes(db, companyId, period).then(byPerson),
+  ]);
+  return ({ person, calendar, days }) => {
+    const undecided = [
+      ...pendingOf(person.id).map(({ date }): OpenItem => ({ kind: 'pending_justification', date })),
+      ...rejectedOf(person.id).map(({ minute }): OpenItem => ({
+        kind: 'rejected_punch',
+        date: dateOfDay(dayByPlan(calendar, minute)),
+      })),
+    ];
+    const unscheduled = days.find(
+      ({ closed, employed, plan }) => !closed && employed && plan.regime === null && plan.kind !== 'exempt',
+    );
+
+    const items: OpenItem[] = [];
+    for (const day of days) {
+      const { date } = day;
+      if (day.latePunches.length > 0) items.push({ kind: 'late_punch', date });
+      if (day.closed) continue;
+      if (endedIncomplete(day) && day.plan.kind !== 'exempt') items.push({ kind: 'incomplete', date });
+      for (const item of undecided) if (item.date === date) items.push(item);
+      if (day === unscheduled) items.push({ kind: 'no_schedule', date });
+    }
+    return items;
+  };
+}
+
+export async function countOpenItems(
+  context: Context,
+  actor: Actor,
+  period: ClosingPeriod,
+): Promise<OpenItemCounts> {
+  const [people, openItemsOf] = await Promise.all([
+    findPeopleOfPeriod(context, actor, period),
+    loadOpenItems(context, actor.companyId, period),
+  ]);
+  const counts = {
+    incomplete: 0,
+    pending_justification: 0,
+    rejected_punch: 0,
+    no_schedule: 0,
+    late_punch: 0,
+  };
+  for await (const read of readAttendance(context, { company: actor.company, people }, period))
+    for (const { kind } of openItemsOf(read)) counts[kind]++;
+  return counts;
+}

@@ -1,0 +1,96 @@
+import { ApiError, type ClosingRow, type ClosingRowQuery, type Page } from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import { setRestWaiver } from '../../repositories/closed-timesheets.ts';
+import type { Employee } from '../../repositories/timesheet-facts.ts';
+import { narrowScope, visiblePerson } from '../access.ts';
+import { audited } from '../audit.ts';
+import type { Period } from '../timesheet/groups.ts';
+import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
+import { requireOpenDays } from './guard.ts';
+import { findPeopleOfPeriod, loadOpenItems, type OpenItemsOf } from './open-items.ts';
+import { readPayrollTotals } from './totals.ts';
+
+/**
+ * Goes through the people twice: first for those with open items, then for the others. A position counts through both
+ * passes, so a page reads only as far as it takes to fill it.
+ */
+async function* attentionFirst(
+  context: Context,
+  { company, people }: TimesheetScope<Employee>,
+  period: Period,
+  openItemsOf: OpenItemsOf,
+  start: number,
+): AsyncGenerator<{ person: Employee; next: number }> {
+  let position = start;
+  while (position < 2 * people.length) {
+    const isFirstPass = position < people.length;
+    for await (const read of readAttendance(
+      context,
+      { company, people: people.slice(position % people.length) },
+      period,
+    )) {
+      position++;
+      if (openItemsOf(read).length > 0 === isFirstPass) yield { person: read.person, next: position };
+    }
+  }
+}
+
+export async function listClosingRows(
+  context: Context,
+  actor: Actor,
+  query: ClosingRowQuery,
+): Promise<Page<ClosingRow>> {
+  const { company } = actor;
+  const [, position, shown] = (/^(\d+):(\d+)$/.exec(query.cursor ?? '0:0') ?? []).map(Number);
+  if (position === undefined || shown === undefined)
+    throw new ApiError('invalid_request', { cursor: 'invalid' });
+  const scope = await narrowScope(context, actor, query.personId);
+  const [everyone, openItemsOf] = await Promise.all([
+    findPeopleOfPeriod(context, { company, scope }, query),
+    loadOpenItems(context, company.id, query),
+  ]);
+
+  const people: Employee[] = [];
+  let nextCursor: string | null = null;
+  for await (const { person, next } of attentionFirst(
+    context,
+    { company, people: everyone },
+    query,
+    openItemsOf,
+    position,
+  )) {
+    const shownNow = shown + people.push(person);
+    if (shownNow >= everyone.length) break;
+    if (people.length < query.limit) continue;
+    nextCursor = `${next}:${shownNow}`;
+    break;
+  }
+
+  const items: ClosingRow[] = [];
+  for await (const read of readPayrollTotals(context, { company, people }, query)) {
+    const { person, totals, days } = read;
+    items.push({
+      personId: person.id,
+      personName: person.name,
+      totals,
+      openItems: openItemsOf(read),
+      closed: days.some((day) => day.closed),
+    });
+  }
+  return { items, nextCursor, total: everyone.length };
+}
+
+export async function waiveLostRest(
+  context: Context,
+  actor: Actor,
+  personId: string,
+  date: string,
+  waived: boolean,
+): Promise<void> {
+  await visiblePerson(context, actor, personId);
+  await audited(context, actor, async ({ db }, record) => {
+    await requireOpenDays(db, actor.companyId, [{ personId, from: date, to: date }]);
+    await setRestWaiver(db, personId, date, waived);
+    record({ action: waived ? 'rest_waiver.created' : 'rest_waiver.deleted', personId, subject: date });
+  });
+}

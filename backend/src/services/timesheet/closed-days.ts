@@ -1,0 +1,173 @@
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
+import {
+  addDays,
+  type ClosedSpan,
+  dayOfDate,
+  type DayPunch,
+  NO_BASIS,
+  NO_HOURS,
+  type TimesheetDay,
+} from '@batente/domain';
+import type { Database } from '../../db/connection.ts';
+import type { ClosedPunches } from '../../db/schema/closings.ts';
+import { findClosedStretches, findStoredDays } from '../../repositories/closed-timesheets.ts';
+import { type ClosingRecord, findClosedPeriods } from '../../repositories/closings.ts';
+import { byPerson, type Period } from './groups.ts';
+
+/** A closed period this near can hold punches that would otherwise go to the dates that are read. */
+const NEARBY_DAYS = 2;
+
+/** A closed period of one person. */
+interface ClosedPeriod {
+  firstDay: number;
+  lastDay: number;
+  /** Null for someone who was added after it closed. */
+  punches: ClosedPunches | null;
+}
+
+const punchesOf = <P extends DayPunch>({ marks }: Pick<TimesheetDay<P>, 'marks'>): P[] =>
+  marks.flatMap(({ punch }) => (punch ? [punch] : []));
+
+export async function packDays(days: TimesheetDay[]): Promise<{ days: Buffer; punches: ClosedPunches }> {
+  const minutes = days
+    .flatMap(punchesOf)
+    .map(({ minute }) => minute)
+    .sort((a, b) => a - b);
+  return {
+    days: await promisify(gzip)(JSON.stringify(days), { level: 3 }),
+    punches: {
+      counts: days.map((day) => punchesOf(day).length),
+      first: minutes[0] ?? null,
+      last: minutes.at(-1) ?? null,
+    },
+  };
+}
+
+const unpackDays = (packed: Buffer): TimesheetDay[] =>
+  JSON.parse(gunzipSync(packed).toString()) as TimesheetDay[];
+
+interface ClosedGroup {
+  periodsOf: (personId: string) => ClosedPeriod[];
+  /** The stored days of some of the group, which are unpacked only when asked for. */
+  loadDays(personIds: string[]): Promise<(personId: string) => TimesheetDay[]>;
+}
+
+/** Finds, for one group of people after another, their closed periods in and around a period. */
+export function closedPeriodLoader(
+  db: Database,
+  companyId: string,
+  { from, to }: Period,
+): (personIds: string[]) => Promise<ClosedGroup> {
+  let nearby: ClosingRecord[] | undefined;
+  return async (personIds) => {
+    const closings = (nearby ??= await findClosedPeriods(db, companyId, {
+      from: addDays(from, -NEARBY_DAYS),
+      to: addDays(to, NEARBY_DAYS),
+    }));
+    const stretches =
+      closings.length > 0
+        ? await findClosedStretches(
+            db,
+            closings.map(({ id }) => id),
+            personIds,
+          )
+        : [];
+    const periods = closings.flatMap((closing) => {
+      const [firstDay, lastDay] = [dayOfDate(closing.from), dayOfDate(closing.to)];
+      return stretches
+        .filter(({ closingId }) => closingId === closing.id)
+        .map(({ personId, punches }) => ({ personId, punches, firstDay, lastDay }));
+    });
+    const withinIds = closings
+      .filter((closing) => closing.from <= to && closing.to >= from)
+      .map(({ id }) => id);
+    return {
+      periodsOf: byPerson(periods),
+      async loadDays(ids) {
+        const rowsOf = byPerson(
+          withinIds.length > 0 && ids.length > 0 ? await findStoredDays(db, withinIds, ids) : [],
+        );
+        return (personId) => rowsOf(personId).flatMap(({ days }) => (days ? unpackDays(days) : []));
+      },
+    };
+  };
+}
+
+export function closedSpansOf(periods: ClosedPeriod[]): ClosedSpan[] {
+  return periods.flatMap(({ firstDay, lastDay, punches }) =>
+    punches?.first != null && punches.last !== null
+      ? { firstDay, lastDay, first: punches.first, last: punches.last }
+      : [],
+  );
+}
+
+const periodOn = (periods: ClosedPeriod[], day: number): ClosedPeriod | undefined =>
+  periods.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+
+export function hasLatePunches(days: TimesheetDay[], periods: ClosedPeriod[]): boolean {
+  return days.some((day) => {
+    const period = periodOn(periods, day.day);
+    return (
+      period?.punches &&
+      period.punches.counts[day.day - period.firstDay] !==
+        day.marks.reduce((count, { punch }) => count + (punch ? 1 : 0), 0)
+    );
+  });
+}
+
+/** The day of someone who was not in the closing. */
+function blankDay<P extends DayPunch>(day: TimesheetDay<P>): TimesheetDay<P> {
+  return {
+    ...day,
+    ...{
+      marks: [],
+      counted: [],
+      status: 'off',
+      lateMin: 0,
+      workedMin: 0,
+      incomplete: false,
+      employed: false,
+      excused: false,
+    },
+    ...{
+      leave: [],
+      importedTotals: null,
+      hours: NO_HOURS,
+      basis: NO_BASIS,
+      alerts: [],
+      losesWeeklyRest: false,
+    },
+  };
+}
+
+/**
+ * Puts stored days in the place of computed ones. Their marks get back the details of their punches, and a punch that
+ * no stored day has is a late one. A closed day that is not among `stored` is taken to be unchanged.
+ */
+export function withClosedDays<P extends DayPunch>(
+  computed: TimesheetDay<P>[],
+  allPunches: readonly P[],
+  periods: ClosedPeriod[],
+  stored: TimesheetDay[],
+): TimesheetDay<P>[] {
+  if (periods.length === 0) return computed;
+  const unclaimed = new Map<number, P[]>();
+  if (stored.length > 0)
+    for (const punch of allPunches)
+      unclaimed.set(punch.minute, [...(unclaimed.get(punch.minute) ?? []), punch]);
+  for (const mark of stored.flatMap(({ marks }) => marks))
+    mark.punch &&= unclaimed.get(mark.minute)?.shift() ?? mark.punch;
+  const storedByDay = new Map(stored.map((day) => [day.day, day as TimesheetDay<P>]));
+
+  return computed.map((day) => {
+    const period = periodOn(periods, day.day);
+    if (!period) return day;
+    if (!period.punches) return { ...blankDay(day), closed: true, latePunches: punchesOf(day) };
+    const storedDay = storedByDay.get(day.day);
+    const latePunches = storedDay
+      ? punchesOf(day).filter((punch) => unclaimed.get(punch.minute)?.includes(punch))
+      : [];
+    return Object.assign(storedDay ?? day, { closed: true, latePunches });
+  });
+}

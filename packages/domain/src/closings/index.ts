@@ -1,0 +1,3 @@
+export * from './bank-contract.ts';
+export * from './contract.ts';
+export * from './periods.ts';
