@@ -9,7 +9,9 @@ beforeEach(() => server.clock.set(moment(1, '09:00')));
 
 async function absencesOf(hr, { id: personId }, from = december(1), to = december(31)) {
   const { items } = await hr.api.listDays({ query: { personId, from, to } });
-  return items.flatMap(({ date, status }) => (status === 'absent' ? Number(date.slice(8)) : [])).sort((a, b) => a - b);
+  return items
+    .flatMap(({ date, status }) => (status === 'absent' ? Number(date.slice(8)) : []))
+    .sort((a, b) => a - b);
 }
 
 test('a last day that is recorded a month late leaves no absence after it', async () => {
@@ -17,7 +19,11 @@ test('a last day that is recorded a month late leaves no absence after it', asyn
   const ana = await addEmployee();
   server.clock.set('2027-01-05T12:00:00-03:00');
   const input = { params: { id: ana.id }, body: { lastDay: december(4) } };
-  expect(await hr.api.terminatePerson(input)).toMatchObject({ lastDay: december(4), active: false, faceEnrolledAt: null });
+  expect(await hr.api.terminatePerson(input)).toMatchObject({
+    lastDay: december(4),
+    active: false,
+    faceEnrolledAt: null,
+  });
   expect(await absencesOf(hr, ana, december(5), '2027-01-04')).toEqual([]);
   expect(await absencesOf(hr, ana)).toEqual([1, 2, 3, 4]);
 
@@ -33,7 +39,9 @@ test('with a last day ahead, a night worker punches the exit of their last shift
   const { hr, addEmployee } = await createCompany(server);
   const night = await hr.api.createSchedule({ body: weekdays('22:00', '06:00') });
   const ana = await addEmployee({ scheduleId: night.id });
-  expect(await hr.api.terminatePerson({ params: ana, body: { lastDay: december(7) } })).toMatchObject({ active: true });
+  expect(await hr.api.terminatePerson({ params: ana, body: { lastDay: december(7) } })).toMatchObject({
+    active: true,
+  });
   await punchAt(server, ana, 7, '22:00');
 
   server.clock.set(moment(8, '06:00'));
@@ -62,7 +70,11 @@ test.each([
   server.clock.set(moment(16, '09:00'));
   for (const route of comeBack) await hr.api[route]({ params: ana, body: bodies[route] });
 
-  expect(await hr.api.getPerson({ params: ana })).toMatchObject({ active: true, hiredOn: december(14), lastDay: null });
+  expect(await hr.api.getPerson({ params: ana })).toMatchObject({
+    active: true,
+    hiredOn: december(14),
+    lastDay: null,
+  });
   expect(await absencesOf(hr, ana)).toEqual([1, 2, 14, 15]);
   await expect(ana.api.getAccount({})).rejects.toMatchObject({ status: 401 });
   expect((await (await actingAs(server, ana.id)).api.getAccount({})).person.id).toBe(ana.id);
@@ -78,7 +90,10 @@ test("a person's dated changes each hold until the next change of the same term,
   const team = await hr.api.createTeam({ body: { name: 'Loja' } });
   server.clock.set(moment(15, '09:00'));
   await hr.api.updatePerson({ params: ana, body: { scheduleId: late.id, scheduleEffectiveOn: december(9) } });
-  await hr.api.updatePerson({ params: ana, body: { scheduleId: early.id, teamId: team.id, effectiveOn: december(2) } });
+  await hr.api.updatePerson({
+    params: ana,
+    body: { scheduleId: early.id, teamId: team.id, effectiveOn: december(2) },
+  });
 
   const starts = () => Promise.all([1, 2, 8, 9].map(async (day) => (await dayOf(ana, day)).shift?.start));
   expect(await starts()).toEqual(['08:00', '06:00', '06:00', '10:00']);
@@ -103,10 +118,14 @@ test('a new company zone leaves past days as they were, unless it is dated back'
   expect(await dayOf(ana, 9)).toMatchObject({ status: 'ok', marks: [{ time: '08:00' }] });
 
   const body = { timezone: 'America/Manaus', timezoneEffectiveOn: december(7) };
-  expect(await hr.api.measureImpact({ body: { route: 'updateCompany', body } })).toMatchObject({ endedDays: 2 });
+  expect(await hr.api.measureImpact({ body: { route: 'updateCompany', body } })).toMatchObject({
+    endedDays: 2,
+  });
   await hr.api.updateCompany({ body });
   expect(await dayOf(ana, 7)).toMatchObject({ lateMin: 0 });
-  await expect(hr.api.updateCompany({ body: { ...body, timezoneEffectiveOn: december(10) } })).rejects.toMatchObject({
+  await expect(
+    hr.api.updateCompany({ body: { ...body, timezoneEffectiveOn: december(10) } }),
+  ).rejects.toMatchObject({
     code: 'zone_change_ahead',
   });
 });
@@ -117,9 +136,12 @@ test('a change for a selection is all or nothing, and lists follow it on its dat
   const personIds = people.map(({ id }) => id);
   const stranger = await (await createCompany(server)).addEmployee();
   const { id: teamId } = await hr.api.createTeam({ body: { name: 'Loja' } });
-  const names = async (query) => (await hr.api.listPeople({ query: { role: 'employee', ...query } })).items.map(({ name }) => name);
+  const names = async (query) =>
+    (await hr.api.listPeople({ query: { role: 'employee', ...query } })).items.map(({ name }) => name);
 
-  await expect(hr.api.changeTerms({ body: { personIds: [...personIds, stranger.id], teamId } })).rejects.toMatchObject({ status: 404 });
+  await expect(
+    hr.api.changeTerms({ body: { personIds: [...personIds, stranger.id], teamId } }),
+  ).rejects.toMatchObject({ status: 404 });
   const body = { personIds, teamId, siteIds: [site.id], effectiveOn: december(7) };
   expect(await hr.api.changeTerms({ body })).toEqual({ changed: 2 });
   expect(await hr.api.changeTerms({ body })).toEqual({ changed: 0 });
@@ -133,10 +155,20 @@ test('a change for a selection is all or nothing, and lists follow it on its dat
 test('an employee needs no e-mail, and their number is theirs alone', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee({ email: undefined, employeeNumber: ' 0042 ', phone: '+55 (11) 98765-4321' });
-  expect(await hr.api.getPerson({ params: ana })).toMatchObject({ email: null, employeeNumber: '0042', phone: '11987654321' });
-  expect((await hr.api.listPeople({ query: { search: '0042' } })).items.map(({ id }) => id)).toContain(ana.id);
-  await expect(addEmployee({ employeeNumber: '0042' })).rejects.toMatchObject({ code: 'employee_number_taken' });
-  await expect(hr.api.updatePerson({ params: ana, body: { role: 'hr' } })).rejects.toMatchObject({ code: 'email_required' });
+  expect(await hr.api.getPerson({ params: ana })).toMatchObject({
+    email: null,
+    employeeNumber: '0042',
+    phone: '11987654321',
+  });
+  expect((await hr.api.listPeople({ query: { search: '0042' } })).items.map(({ id }) => id)).toContain(
+    ana.id,
+  );
+  await expect(addEmployee({ employeeNumber: '0042' })).rejects.toMatchObject({
+    code: 'employee_number_taken',
+  });
+  await expect(hr.api.updatePerson({ params: ana, body: { role: 'hr' } })).rejects.toMatchObject({
+    code: 'email_required',
+  });
 });
 
 test('sending back a person as they were read changes nothing, and an older reading is a conflict', async () => {
@@ -146,7 +178,9 @@ test('sending back a person as they were read changes nothing, and an older read
   expect(await hr.api.updatePerson({ params: ana, body: read })).toEqual(read);
   expect((await hr.api.listTerms({ params: ana })).items).toHaveLength(1);
   await hr.api.updatePerson({ params: ana, body: { kind: 'apprentice' } });
-  await expect(hr.api.updatePerson({ params: ana, body: read })).rejects.toMatchObject({ code: 'edit_conflict' });
+  await expect(hr.api.updatePerson({ params: ana, body: read })).rejects.toMatchObject({
+    code: 'edit_conflict',
+  });
 });
 
 test('the last HR manager cannot be given a last day, nor leave beside one who has', async () => {

@@ -8,7 +8,7 @@ beforeEach(() => server.clock.set(moment(1, '09:00')));
 
 const BRANCH = { legalName: 'A Filial', cnpj: '11.222.333/0002-62', address: 'Rua do Porto, 1' };
 
-test("the company is its own first establishment, and a branch counts its own NSRs", async () => {
+test('the company is its own first establishment, and a branch counts its own NSRs', async () => {
   const { hr, company, addEmployee } = await createCompany(server);
   const branch = await hr.api.createEstablishment({ body: BRANCH });
   await hr.api.updateCompany({ body: { legalName: 'Padaria Nova' } });
@@ -16,7 +16,9 @@ test("the company is its own first establishment, and a branch counts its own NS
     { id: company.id, legalName: 'Padaria Nova', cnpj: COMPANY.cnpj },
     { id: branch.id, cnpj: '11222333000262' },
   ]);
-  await expect(hr.api.createEstablishment({ body: BRANCH })).rejects.toMatchObject({ fields: { cnpj: 'cnpj_taken' } });
+  await expect(hr.api.createEstablishment({ body: BRANCH })).rejects.toMatchObject({
+    fields: { cnpj: 'cnpj_taken' },
+  });
 
   const [ana, bia] = [await addEmployee(), await addEmployee({ establishmentId: branch.id })];
   await punchAt(server, ana, 7, '08:00');
@@ -29,8 +31,14 @@ test('pay rules start as the law, and a figure changes from its date on', async 
   const ana = await addEmployee({ payRulesId: rules.id });
   for (const day of [7, 8, 9]) await punchAt(server, ana, day, '08:00', '12:00', '13:00', '18:00');
   server.clock.set(moment(10, '09:00'));
-  await hr.api.updatePayRules({ params: rules, body: { name: rules.name, bankMonths: 6, effectiveOn: december(9) } });
-  await hr.api.updatePayRules({ params: rules, body: { name: rules.name, overtimePercent: 60, effectiveOn: december(8) } });
+  await hr.api.updatePayRules({
+    params: rules,
+    body: { name: rules.name, bankMonths: 6, effectiveOn: december(9) },
+  });
+  await hr.api.updatePayRules({
+    params: rules,
+    body: { name: rules.name, overtimePercent: 60, effectiveOn: december(8) },
+  });
 
   expect((await dayOf(ana, 7)).hours.overtime).toEqual([{ percent: 50, day: 60, night: 0 }]);
   expect((await dayOf(ana, 8)).hours.overtime).toEqual([{ percent: 60, day: 60, night: 0 }]);
@@ -39,7 +47,9 @@ test('pay rules start as the law, and a figure changes from its date on', async 
     { id: company.id, overtimePercent: 50, bankMonths: null },
     { id: rules.id, overtimePercent: 60, bankMonths: 6 },
   ]);
-  await expect(hr.api.deletePayRules({ params: company })).rejects.toMatchObject({ code: 'default_pay_rules' });
+  await expect(hr.api.deletePayRules({ params: company })).rejects.toMatchObject({
+    code: 'default_pay_rules',
+  });
 });
 
 test('a supervisor lists only their own team, and deleting it ends that from today', async () => {
@@ -48,13 +58,18 @@ test('a supervisor lists only their own team, and deleting it ends that from tod
   const team = await hr.api.createTeam({ body: { name: 'Loja', supervisorIds: [rui.id] } });
   await hr.api.createTeam({ body: { name: 'Fábrica', supervisorIds: [] } });
   const ana = await addEmployee({ teamId: team.id });
-  expect((await rui.api.listTeams({})).items).toMatchObject([{ name: 'Loja', memberCount: 1, supervisors: [{ name: 'Rui' }] }]);
+  expect((await rui.api.listTeams({})).items).toMatchObject([
+    { name: 'Loja', memberCount: 1, supervisors: [{ name: 'Rui' }] },
+  ]);
   await expect(
     hr.api.updateTeam({ params: team, body: { name: 'Loja', supervisorIds: [(await addCandidate()).id] } }),
   ).rejects.toMatchObject({ code: 'unknown_supervisor' });
 
   await hr.api.deleteTeam({ params: team });
-  expect((await hr.api.listTerms({ params: ana })).items).toMatchObject([{ teamId: team.id }, { effectiveOn: december(1), teamId: null }]);
+  expect((await hr.api.listTerms({ params: ana })).items).toMatchObject([
+    { teamId: team.id },
+    { effectiveOn: december(1), teamId: null },
+  ]);
   await expect(rui.api.listTeams({})).rejects.toMatchObject({ status: 403 });
 });
 
@@ -62,6 +77,10 @@ test("another company's team, establishment or pay rules cannot be given to an e
   const [{ addEmployee }, other] = [await createCompany(server), await createCompany(server)];
   const team = await other.hr.api.createTeam({ body: { name: 'Loja' } });
   await expect(addEmployee({ teamId: team.id })).rejects.toMatchObject({ code: 'unknown_team' });
-  await expect(addEmployee({ establishmentId: other.company.id })).rejects.toMatchObject({ code: 'unknown_establishment' });
-  await expect(addEmployee({ payRulesId: other.company.id })).rejects.toMatchObject({ code: 'unknown_pay_rules' });
+  await expect(addEmployee({ establishmentId: other.company.id })).rejects.toMatchObject({
+    code: 'unknown_establishment',
+  });
+  await expect(addEmployee({ payRulesId: other.company.id })).rejects.toMatchObject({
+    code: 'unknown_pay_rules',
+  });
 });

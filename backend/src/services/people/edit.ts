@@ -12,7 +12,6 @@ import {
   type PersonChanges,
   SINCE_ALWAYS,
   termsOn,
-  versionOn,
   withHiringDate,
   withTerms,
 } from '@batente/domain';
@@ -78,11 +77,10 @@ function withSchedule(
     return withTerms(history, date, { cycleStartsOn: changes.cycleStartsOn ?? undefined });
 
   const startsOn = date === SINCE_ALWAYS ? (inForce.hiredOn ?? rules.today) : date;
-  const versions = scheduleId && rules.schedules.get(scheduleId)?.versions;
-  const hasCycle = versions && !versionOn(versions, startsOn).weekly;
+  const hasCycle = scheduleId && rules.schedules.get(scheduleId)?.versions.some(({ weekly }) => !weekly);
   return withTerms(history, date, {
     scheduleId,
-    cycleStartsOn: changes.cycleStartsOn ?? (hasCycle ? startsOn : null),
+    cycleStartsOn: hasCycle ? (changes.cycleStartsOn ?? startsOn) : null,
   });
 }
 

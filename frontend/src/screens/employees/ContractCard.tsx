@@ -24,7 +24,7 @@ interface HistoryEvent {
 function eventsOf(history: EmploymentPeriod[]): HistoryEvent[] {
   const [first, ...changes] = history;
   const events: HistoryEvent[] = first?.hiredOn ? [{ date: first.hiredOn, title: 'history.hired' }] : [];
-  for (const change of changes) {
+  for (const change of changes.filter(({ changed }) => changed.length > 0)) {
     const title = change.changed.includes('hiredOn') ? 'history.rehired' : 'dated:from';
     events.push({ date: change.effectiveOn, title, change });
   }

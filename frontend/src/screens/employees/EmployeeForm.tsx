@@ -56,6 +56,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
     // A term that was left alone must not be set again from the date of the others.
     const body = { ...fields };
     for (const name of uneditedTerms(form.getValues(), opened)) body[name] = undefined;
+    if (body.scheduleId) body.cycleStartsOn = fields.cycleStartsOn;
     return (
       (await confirmImpact({ route: 'updatePerson', params: { id: employee.id }, body })) && onSave(body)
     );

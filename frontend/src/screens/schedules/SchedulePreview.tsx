@@ -3,6 +3,8 @@ import {
   dayOfDate,
   formatDate,
   isAdvice,
+  mondayOf,
+  sampleCycleStart,
   type ScheduleCycle,
   scheduleWarnings,
   shiftInCycle,
@@ -24,7 +26,6 @@ const DAYS_OF_WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 interface Props {
   schedule: ScheduleCycle;
-  /** The preview starts here, on the first day of the cycle. */
   from: string;
 }
 
@@ -33,7 +34,7 @@ function PreviewDay({ schedule, from, day }: Props & { day: number }): ReactNode
   const { tones } = useTheme();
   const formats = useFormats();
   const date = dateOfDay(day);
-  const shift = shiftInCycle(schedule, from, day);
+  const shift = shiftInCycle(schedule, sampleCycleStart(schedule, dayOfDate(from)), day);
   const { ink, fill } = tones[shift ? 'info' : 'neutral'];
   return (
     <View
@@ -58,7 +59,7 @@ export function SchedulePreview({ schedule, from }: Props): ReactNode {
   const formats = useFormats();
   const describe = useWarningText();
   const firstDay = dayOfDate(from);
-  const monday = firstDay - ((weekdayOf(firstDay) + 6) % 7);
+  const monday = mondayOf(firstDay);
   const warnings = scheduleWarnings(schedule, firstDay);
   const breaches = warnings.filter((warning) => !isAdvice(warning));
   const hours = formats.duration(weeklyWorkMin(schedule));
@@ -66,7 +67,10 @@ export function SchedulePreview({ schedule, from }: Props): ReactNode {
   return (
     <Fieldset legend={t('preview.title')}>
       <Quiet>
-        {t(schedule.weekly ? 'preview.weekly' : 'preview.cycle', { hours, date: formatDate(from) })}
+        {t(schedule.weekly ? 'preview.weekly' : 'preview.cycle', {
+          hours,
+          date: formatDate(schedule.weekly ? from : sampleCycleStart(schedule, firstDay)),
+        })}
       </Quiet>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.calendar}>
         {DAYS_OF_WEEK.map((offset) => (

@@ -16,7 +16,9 @@ import { firstPeriod, isEmployedOn, maySignIn, termsOn } from './terms.ts';
 const date = (day: number) => addDays('2026-11-30', day);
 const hired = [firstPeriod('company', { hiredOn: date(1) })];
 const employedDays = (history, count = 12) =>
-  Array.from({ length: count }, (_, index) => index + 1).filter((day) => isEmployedOn(termsOn(history, date(day)), date(day)));
+  Array.from({ length: count }, (_, index) => index + 1).filter((day) =>
+    isEmployedOn(termsOn(history, date(day)), date(day)),
+  );
 
 test('a new hiring date after a deactivation is a second contract', () => {
   const back = withReactivation(withDeactivated(hired, date(4), true), date(10));
@@ -78,5 +80,8 @@ test("a company's zone holds until its next change", () => {
   let company = { timezone: 'A', formerZones: [] };
   company = withCompanyZone(withCompanyZone(company, date(9), 'C'), date(3), 'B');
   expect([2, 3, 8, 9].map((day) => companyZoneOn(company, date(day)))).toEqual(['A', 'B', 'B', 'C']);
-  expect(withCompanyZone(withCompanyZone(company, date(9), 'B'), date(3), 'A')).toEqual({ timezone: 'A', formerZones: [] });
+  expect(withCompanyZone(withCompanyZone(company, date(9), 'B'), date(3), 'A')).toEqual({
+    timezone: 'A',
+    formerZones: [],
+  });
 });

@@ -22,17 +22,32 @@ test('a week of 44 hours and one rest day is warned of only from the first whole
 
 test('42 hours are too many from 2027-12-16', () => {
   expect(warningsOf({ days: FORTY_TWO }).map(({ code }) => code)).toEqual(['day_needs_agreement']);
-  expect(warningsOf({ days: FORTY_TWO }, '2027-12-06')[0]).toMatchObject({ date: '2027-12-20', limit: 40 * 60 });
+  expect(warningsOf({ days: FORTY_TWO }, '2027-12-06')[0]).toMatchObject({
+    date: '2027-12-20',
+    limit: 40 * 60,
+  });
 });
 
 test.each([
   ['an office week', { days: OFFICE }, []],
   ['12x36', { regime: '12x36', cycle: [shift('19:00', '07:00'), null] }, []],
-  ['12x36 with no break', { regime: '12x36', cycle: [shift('07:00', '19:00', 0), null] }, ['break_too_short']],
+  [
+    '12x36 with no break',
+    { regime: '12x36', cycle: [shift('07:00', '19:00', 0), null] },
+    ['break_too_short'],
+  ],
   ['12 hours outside 12x36', { cycle: [shift('07:00', '19:00'), null] }, ['week_too_long', 'day_too_long']],
   ['five hours with no break', { days: on([1], shift('08:00', '13:00')) }, ['break_too_short']],
-  ['closing, then opening', { days: [...on([1], shift('14:00', '23:00')), ...on([2], shift('06:00', '15:00'))] }, ['rest_too_short']],
-  ['seven on and seven off', { cycle: [null, null, ...Array(7).fill(shift('08:00', '12:00')), ...Array(5).fill(null)] }, ['seventh_day']],
+  [
+    'closing, then opening',
+    { days: [...on([1], shift('14:00', '23:00')), ...on([2], shift('06:00', '15:00'))] },
+    ['rest_too_short'],
+  ],
+  [
+    'seven on and seven off',
+    { cycle: [null, null, ...Array(7).fill(shift('08:00', '12:00')), ...Array(5).fill(null)] },
+    ['seventh_day'],
+  ],
   ['every Sunday', { days: on([0], shift('08:00', '12:00')) }, ['no_sunday_off', 'sundays_in_commerce']],
 ])('%s', (_name, fields, codes) => {
   expect(warningsOf(fields).map(({ code }) => code)).toEqual(codes);

@@ -31,6 +31,11 @@ export function weekdayOf(day: number): number {
   return (((day + 4) % 7) + 7) % 7;
 }
 
+/** Weeks run from Monday to Sunday. */
+export function mondayOf(day: number): number {
+  return day - ((weekdayOf(day) + 6) % 7);
+}
+
 /** Seconds are dropped, never rounded up. */
 export function minuteOf(moment: Date | string | number): number {
   return Math.floor(new Date(moment).getTime() / MINUTE_MS);

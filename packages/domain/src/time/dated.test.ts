@@ -5,7 +5,11 @@ import { firstVersion, SINCE_ALWAYS, versionOn, withChange, withoutChange } from
 const dateOf = (day: number) => `2026-12-${String(day).padStart(2, '0')}`;
 const DAYS = Array.from({ length: 12 }, (_, index) => index + 1);
 const first = [firstVersion({ a: 0, b: 0 })];
-const change = fc.record({ day: fc.constantFrom(...DAYS), name: fc.constantFrom('a', 'b'), value: fc.nat(3) });
+const change = fc.record({
+  day: fc.constantFrom(...DAYS),
+  name: fc.constantFrom('a', 'b'),
+  value: fc.nat(3),
+});
 const apply = (history, { day, name, value }) => withChange(history, dateOf(day), { [name]: value });
 
 test('a change holds until the next change of the same value, and touches nothing else', () => {
@@ -13,11 +17,17 @@ test('a change holds until the next change of the same value, and touches nothin
     fc.property(fc.array(change), change, (earlier, last) => {
       const before = earlier.reduce(apply, first);
       const after = apply(before, last);
-      const next = before.find(({ effectiveOn, changed }) => effectiveOn > dateOf(last.day) && changed.includes(last.name));
+      const next = before.find(
+        ({ effectiveOn, changed }) => effectiveOn > dateOf(last.day) && changed.includes(last.name),
+      );
       for (const day of DAYS) {
         const { a, b } = versionOn(before, dateOf(day));
         const isCovered = day >= last.day && (!next || dateOf(day) < next.effectiveOn);
-        expect(versionOn(after, dateOf(day))).toMatchObject({ a, b, ...(isCovered && { [last.name]: last.value }) });
+        expect(versionOn(after, dateOf(day))).toMatchObject({
+          a,
+          b,
+          ...(isCovered && { [last.name]: last.value }),
+        });
       }
     }),
   );

@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
+import { projectPath } from '../../scripts/expo.ts';
+import { actingAs } from '../support/company.ts';
+import { createThrowawayDatabase } from '../support/database.ts';
+import { startTestServer } from '../support/server.ts';
+
+const read = (name: string) => gunzipSync(readFileSync(projectPath('test/fixtures/1.0.0', name))).toString();
+
+test("the moves, absences and schedule changes that 1.0.0 stored become one person's history", async () => {
+  const { now, APP_SECRET, hrId, employeeId } = JSON.parse(read('answers.json.gz'));
+  const database = await createThrowawayDatabase();
+  onTestFinished(database.drop);
+  const old = new pg.Pool({ connectionString: database.url, max: 1 });
+  await old.query(read('database.sql.gz'));
+  const ids = async (table: string) =>
+    (await old.query(`select id from public.${table} order by name`)).rows.map(({ id }) => id);
+  const [[factory, office], [day, morning]] = [await ids('sites'), await ids('schedules')];
+  await old.query(`
+    set search_path = public;
+    update people set hired_on = '2025-01-06', site_ids = '{${office}}',
+      former_sites = '[{"siteIds": ["${factory}"], "until": "2026-03-02"}, {"siteIds": [], "until": "2026-04-01"}]',
+      inactive_periods = '[{"from": "2026-05-04", "until": "2026-05-11"}, {"from": "2026-06-01", "until": "2026-06-01"}]'
+    where id = '${employeeId}';
+    insert into schedule_assignments values ('${employeeId}', '2026-03-02', '${morning}'), ('${employeeId}', '2026-07-01', null);
+    insert into schedule_versions
+    select schedule_id, '2026-02-02', hours || '{"toleranceMin": 5}' from schedule_versions where schedule_id = '${day}'`);
+  await old.end();
+
+  const server = await startTestServer({ variables: { DATABASE_URL: database.url, APP_SECRET } });
+  onTestFinished(server.stop);
+  server.clock.set(now);
+  const { api } = await actingAs(server, hrId);
+  const { items } = await api.listTerms({ params: { id: employeeId } });
+  expect(items).toMatchObject([
+    { effectiveOn: '0001-01-01', hiredOn: '2025-01-06', scheduleId: day, siteIds: [factory], changed: [] },
+    {
+      effectiveOn: '2026-03-02',
+      scheduleId: morning,
+      siteIds: [],
+      changed: ['siteIds', 'scheduleId', 'cycleStartsOn'],
+    },
+    { effectiveOn: '2026-04-01', siteIds: [office], changed: ['siteIds'] },
+    { effectiveOn: '2026-05-04', deactivated: true, changed: ['deactivated'] },
+    { effectiveOn: '2026-05-11', deactivated: false, changed: ['deactivated'] },
+    { effectiveOn: '2026-06-01', deactivated: false, changed: [] },
+    {
+      effectiveOn: '2026-07-01',
+      scheduleId: null,
+      siteIds: [office],
+      changed: ['scheduleId', 'cycleStartsOn'],
+    },
+  ]);
+
+  const [schedule] = (await api.listSchedules({})).items;
+  const body = { ...schedule, ...schedule.versions[0], breakMin: 90, effectiveOn: '2026-01-05' };
+  expect((await api.updateSchedule({ params: { id: day }, body })).versions).toMatchObject([
+    { breakMin: 60, toleranceMin: 10 },
+    { breakMin: 90, toleranceMin: 10 },
+    { breakMin: 90, toleranceMin: 5 },
+  ]);
+});
