@@ -1,5 +1,5 @@
 import type { LiveFace } from '@batente/camera';
-import { templateFrom } from '@batente/domain';
+import { ApiError, templateFrom } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +42,8 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
         body: { vector, consent: true, engine: faceEngine.name },
       });
     } catch (error) {
+      // Each try takes new photos, so a repeat never equals the try that was saved.
+      if (!(error instanceof ApiError && error.code === 'earlier_send_saved'))
       return { icon: 'alert-circle-outline', title: t('enrollmentFailed'), text: describe(error) };
     }
     if ((employeeId ?? self.id) === self.id) faceGate.store.setState({ mirrored });
