@@ -106,3 +106,16 @@ test('a timeline that was never read shows no totals offline', async ({ server, 
   await page.context().setOffline(false);
   await expect(text(page, /^Absences\s*3$/)).toBeVisible();
 });
+
+test('at 320 px with text at 150%, a title and a period are not cut', async ({ server, open }) => {
+  const ana = await (await createCompany(server)).addEmployee();
+  const path = '/timeline?from=2026-11-21&to=2026-12-20';
+  const page = await open(ana, { path, locale: 'pt-BR', viewport: { width: 320, height: 568 } });
+  for (const words of [text(page, 'Linha do tempo'), text(page, '21/11/2026')]) {
+    const isCut = await words.evaluate((element) => {
+      element.style.fontSize = `${parseFloat(getComputedStyle(element).fontSize) * 1.5}px`;
+      return element.scrollWidth > element.clientWidth || element.getBoundingClientRect().right > innerWidth;
+    });
+    expect(isCut).toBe(false);
+  }
+});

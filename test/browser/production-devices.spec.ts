@@ -62,8 +62,10 @@ test('the device check tries the real camera and engines, and its report holds n
     permissions: ['camera', 'geolocation'],
     geolocation: { latitude: ON_SITE.lat, longitude: ON_SITE.lng, accuracy: 2000 },
   });
-  await page.goto('/settings');
+  await page.goto('/');
   await signIn(page, server, ana.email);
+  await expect(text(page, 'Install Batente on this device')).toBeVisible();
+  await page.goto('/settings');
   await button(page, 'Check this device').click();
   server.clock.advance(600_000);
   await button(page, 'Start the check').click();

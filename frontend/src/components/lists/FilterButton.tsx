@@ -29,7 +29,7 @@ export function FilterButton({
     >
       <>
         <Icon name={icon} size={18} color={ink} />
-        <Text variant="labelLarge" numberOfLines={1} style={{ color: ink, flexShrink: 1 }}>
+        <Text variant="labelLarge" style={{ color: ink, flexShrink: 1 }}>
           {unset ? name : value}
         </Text>
         <Icon name="menu-down" color={ink} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { InstallHint } from '../../components/InstallHint';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { useIsOnline } from '../../hooks/account';
@@ -77,6 +78,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
       {otherUnsent.map((punch) => (
         <OwnPunchCard key={punch.id} punch={punch} zone={zone} showDate />
       ))}
+      <InstallHint />
     </View>
   );
 }

@@ -36,7 +36,8 @@ export interface CheckTools {
 const FRAME_COUNT_MS = 2000;
 /** A blink or a quick turn slips between slower frames. */
 const MIN_FRAMES_PER_SECOND = 3;
-const MAX_FACE_FRAME_MS = 1000;
+/** A picture with no face is searched several times over. */
+const MAX_FACE_SEARCH_MS = 3000;
 const MAX_FIX_WAIT_MS = 20_000;
 const MAX_CLOCK_ERROR_S = 60;
 const MAX_ANSWER_MS = 3000;
@@ -79,7 +80,7 @@ const checks: Record<CheckName, (tools: CheckTools) => Promise<Finding>> = {
     const start = await timed(faceEngine.warmUp);
     const { ms } = await timed(() => faceEngine.embed(SAMPLE_TEXT));
     const figures = { seconds: start.ms / 1000, ms };
-    return ms > MAX_FACE_FRAME_MS
+    return ms > MAX_FACE_SEARCH_MS
       ? { verdict: 'warning', says: 'faceEngineSlow', figures }
       : { verdict: 'ok', says: 'faceEngineOk', figures };
   },

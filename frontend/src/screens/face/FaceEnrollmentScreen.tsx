@@ -44,7 +44,7 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
     } catch (error) {
       // Each try takes new photos, so a repeat never equals the try that was saved.
       if (!(error instanceof ApiError && error.code === 'earlier_send_saved'))
-      return { icon: 'alert-circle-outline', title: t('enrollmentFailed'), text: describe(error) };
+        return { icon: 'alert-circle-outline', title: t('enrollmentFailed'), text: describe(error) };
     }
     if ((employeeId ?? self.id) === self.id) faceGate.store.setState({ mirrored });
     showToast(t('enrolled'));
