@@ -95,12 +95,12 @@ export const employees = defineTexts(
       establishment: 'Estabelecimento',
       standing: 'Situação',
       allTeams: 'Todas as equipes',
-      allSchedules: 'Todas as jornadas',
+      allSchedules: 'Todas as escalas',
       allEstablishments: 'Todos os estabelecimentos',
-      change: { schedule: 'Alterar jornada', team: 'Alterar equipe', sites: 'Alterar locais' },
-      unscheduled_one: '1 pessoa está sem jornada, por isso seus atrasos e faltas não são apurados.',
+      change: { schedule: 'Alterar escala', team: 'Alterar equipe', sites: 'Alterar locais' },
+      unscheduled_one: '1 pessoa está sem escala, por isso seus atrasos e faltas não são apurados.',
       unscheduled_other:
-        '{{count, number}} pessoas estão sem jornada, por isso seus atrasos e faltas não são apurados.',
+        '{{count, number}} pessoas estão sem escala, por isso seus atrasos e faltas não são apurados.',
       showUnscheduled: 'Ver quem',
     },
     empty: {

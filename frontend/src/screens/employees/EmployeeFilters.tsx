@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/forms/control-props';
 import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
-import { useEstablishments, useTeams } from '../../hooks/organization';
+import { useTeams } from '../../hooks/organization';
 import { useSchedules } from '../../hooks/schedules';
 import { useSites } from '../../hooks/sites';
 import type { EmployeeParams } from './screens';
+import { useTermChoices } from './use-term-choices';
 
 type Filters = NonNullable<EmployeeParams['Employees']>;
 
@@ -24,9 +25,7 @@ export function EmployeeFilters({
   const teams = optionsOf(useTeams().data);
   const sites = optionsOf(useSites().data);
   const schedules = optionsOf(useSchedules().data);
-  const establishments = optionsOf(
-    useEstablishments().data?.map(({ id, legalName }) => ({ id, name: legalName })),
-  );
+  const establishments = useTermChoices().establishmentId.optionsFor();
 
   const filters = [
     {

@@ -1,5 +1,5 @@
 import { PEOPLE_SORTS } from '@batente/domain';
-import { Icon } from '@batente/ui';
+import { Button, Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
@@ -8,22 +8,28 @@ import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import type { SortOrder } from '../../components/tables/columns';
 import { TablePage } from '../../components/tables/TablePage';
+import { useSelection } from '../../components/tables/use-selection';
+import { useTeams } from '../../hooks/organization';
 import { usePeople } from '../../hooks/people';
 import { useServerNow, useSettled } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
+import { ChangeTermsDialog } from './ChangeTermsDialog';
 import { EmployeeChips } from './EmployeeChips';
 import { EmployeeFilters } from './EmployeeFilters';
 import { UnscheduledNotice } from './UnscheduledNotice';
 import { useEmployeeColumns } from './use-employee-columns';
 
 const STATES = ['active', 'inactive'] as const;
+const TERMS = ['schedule', 'team', 'sites'] as const;
 
 export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenProps<'Employees'>): ReactNode {
   const { t } = useTranslation(['employees', 'common']);
   const now = useServerNow();
+  const hasTeams = Boolean(useTeams().data?.length);
   const [search, setSearch] = useState('');
   const [state = 'active', setState] = useState<(typeof STATES)[number]>();
   const [order, setOrder] = useState<SortOrder>({ key: 'name', descending: false });
+  const [changing, setChanging] = useState<(typeof TERMS)[number]>();
 
   const filters = { ...params, state, search: useSettled(search) };
   const people = usePeople({
@@ -31,6 +37,8 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
     sort: PEOPLE_SORTS.find((key) => key === order.key),
     direction: order.descending ? 'desc' : 'asc',
   });
+  // A search keeps the selection, so that people can be found and ticked one by one.
+  const selection = useSelection([params, state]);
   // The list is never empty, since it holds the HR manager who is looking at it.
   const hasNoEmployees = usePeople({ role: 'employee', limit: 1 }).data?.length === 0;
   const add = { label: t('add'), onPress: () => navigation.navigate('NewEmployee') };
@@ -77,6 +85,12 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
             <EmployeeFilters value={params} onChange={(change) => navigation.setParams(change)} />
           </>
         }
+        selection={selection}
+        selectionActions={TERMS.filter((term) => term !== 'team' || hasTeams).map((term) => (
+          <Button key={term} kind="text" onPress={() => setChanging(term)}>
+            {t(`list.change.${term}`)}
+          </Button>
+        ))}
       >
         {hasNoEmployees && (
           <EmptyState
@@ -88,6 +102,17 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
         )}
         {params.scheduleId !== 'missing' && <UnscheduledNotice />}
       </TablePage>
+      {changing && (
+        <ChangeTermsDialog
+          personIds={[...selection.keys]}
+          term={changing}
+          onClose={() => setChanging(undefined)}
+          onDone={() => {
+            setChanging(undefined);
+            selection.set([]);
+          }}
+        />
+      )}
     </>
   );
 }
