@@ -8,7 +8,7 @@ import { DATABASE_URL, ensureDevDatabase } from './server/database.ts';
 import { DEV_APP, prepareDevApp } from './server/dev-app.ts';
 import { servePanelRoutes } from './server/panel-routes.ts';
 import { freePort } from './server/ports.ts';
-import { devSettings } from './server/settings.ts';
+import { devSettings, OPERATOR_SETTINGS } from './server/settings.ts';
 import { createMailbox } from './standins/mailbox.ts';
 import { TEST_LOGINS } from './standins/world.ts';
 
@@ -44,6 +44,7 @@ const settings = devSettings({
   MAP_TILES_URL,
   MAP_TILES_CREDIT,
   PUBLIC_URL: `http://localhost:${PORT}`,
+  ...OPERATOR_SETTINGS,
 });
 await freePort(settings.PORT).catch(() => stopWith(`Port ${PORT} is not free. Set PORT to another.`));
 

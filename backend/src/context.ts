@@ -9,6 +9,7 @@ import type { Scope } from './repositories/scope.ts';
 import type { Tokens } from './security/tokens.ts';
 import type { Vault } from './security/vault.ts';
 import type { Settings } from './settings.ts';
+import type { Signer } from './signing/certificate.ts';
 
 export interface Clock {
   now(): Date;
@@ -22,6 +23,8 @@ export interface Context {
   clock: Clock;
   mailer: Mailer;
   settings: Settings;
+  /** Null when no certificate is set. */
+  signer: Signer | null;
   tokens: Tokens;
   vault: Vault;
   log: FastifyBaseLogger;

@@ -10,7 +10,9 @@ import { startJobs } from './jobs/runner.ts';
 import { checkSecret } from './security/check-secret.ts';
 import { createTokens } from './security/tokens.ts';
 import { createVault } from './security/vault.ts';
+import { startHeartbeat } from './services/ledger/availability.ts';
 import { blameSetting, trustedProxies } from './settings.ts';
+import { loadSigner, signerAt } from './signing/certificate.ts';
 
 const SILENT_CONNECTION_MS = 300_000;
 const LEDGER_STATEMENT_MS = 10_000;
@@ -38,10 +40,14 @@ export async function buildServer({
     return503OnClosing: false,
     frameworkErrors: answerError,
   });
+  const signer = await loadSigner(settings);
+  if (signer && !signerAt(signer, clock.now()))
+    http.log.warn('SIGNING_PFX has expired, so nothing is signed');
+  if (signer?.chain.length === 0) http.log.warn("SIGNING_PFX lacks its authorities' certificates");
   const { db, pool } = connect(settings.DATABASE_URL, http.log);
   const vault = createVault(settings.APP_SECRET);
   const tokens = createTokens(vault, clock);
-  const context: Context = { db, pool, clock, mailer, settings, tokens, vault, log: http.log };
+  const context: Context = { db, pool, clock, mailer, settings, signer, tokens, vault, log: http.log };
   // Sync has its own connections, so that slow downloads never make a punch wait for one.
   // They also give up on a database that went silent, which would hold up a whole company.
   // One stays open, so that the first punch after a quiet spell does not wait to connect.
@@ -52,8 +58,10 @@ export async function buildServer({
 
   await migrateDatabase(pool, settings.RECORDER_NUMBER).catch(blameSetting('DATABASE_URL'));
   await checkSecret(context);
+  const stopHeartbeat = await startHeartbeat(ledgerContext);
   const jobs = startJobs(context);
   http.addHook('onClose', async () => {
+    await stopHeartbeat();
     await Promise.all([jobs.stop(), pool.end(), ledgerContext.pool.end()]);
   });
 

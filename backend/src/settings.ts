@@ -1,4 +1,4 @@
-import { email } from '@batente/domain';
+import { cnpj, cpf, email } from '@batente/domain';
 import { z } from 'zod';
 import { reasonOf } from './logging.ts';
 
@@ -74,8 +74,18 @@ const environment = z.object({
   MAP_TILES_CREDIT: z.string().optional(),
   RECORDER_NUMBER: z
     .string()
-    .regex(/^\d{17}$/, 'must be 17 digits')
+    .overwrite((number) => number.replace(/^BR|[\s.-]/gi, ''))
+    .regex(/^\d{12,17}$/, 'must be the INPI number, like BR 51 2027 000000-1')
     .default('9'.repeat(17)),
+  DEVELOPER_NAME: z.string().trim().max(150, 'must have at most 150 characters').optional(),
+  DEVELOPER_ID: z
+    .string()
+    .transform((id) => cnpj.safeParse(id).data ?? cpf.safeParse(id).data)
+    .refine(Boolean, 'must be a CNPJ or a CPF')
+    .optional(),
+  DEVELOPER_EMAIL: z.email('must be an e-mail address').max(50, 'must have at most 50 characters').optional(),
+  SIGNING_PFX: z.string().optional(),
+  SIGNING_PFX_PASSWORD: z.string().optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
     .default('info'),

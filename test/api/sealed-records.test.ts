@@ -3,8 +3,8 @@ import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import { expect, onTestFinished, test } from 'vitest';
 import { SITE_CENTRE } from '../../dev/standins/world.ts';
-import { createCompany, facePunch, sync } from '../support/company.ts';
-import { BRANCH, verifyWholeLedger } from '../support/ledger.ts';
+import { COMPANY, createCompany, facePunch, sync } from '../support/company.ts';
+import { addBranch, BRANCH, tamper, verifyWholeLedger } from '../support/ledger.ts';
 import { pairCompanion, qrPunch } from '../support/qr.ts';
 import { useServer } from './use-server.ts';
 
@@ -132,4 +132,33 @@ test('a punch that is over 3 days late is kept and flagged, and HR finds it on t
     ]);
   }
   expect(await hr.api.getRecentAttendance({ query: {} })).toMatchObject({ flaggedPunches: 3 });
+});
+
+test('each establishment has its own NSRs, seals, receipts and AFD, and a punch goes to the one of its date', async () => {
+  const { company, hr, addEmployee } = await companyOnMonday();
+  const branch = await addBranch(hr);
+  const [ana, bruno] = [await addEmployee(), await addEmployee({ establishmentId: branch.id })];
+  await Promise.all([sync(server, ana, [punchNow()]), sync(server, bruno, [punchNow()])]);
+  const queued = punchNow({ offline: true });
+  server.clock.advance(DAY_MS);
+  await hr.api.updatePerson({ params: ana, body: { establishmentId: branch.id } });
+  const moved = punchNow();
+  expect(await sync(server, ana, [queued, moved])).toMatchObject([{ nsr: 2 }, { nsr: 2 }]);
+
+  expect((await receiptOf(ana, queued)).employer).toMatchObject({ cnpj: COMPANY.cnpj });
+  expect((await receiptOf(ana, moved)).employer).toEqual(BRANCH);
+  const [header, ...records] = await afdLines(hr, { establishmentId: branch.id });
+  expect(header).toContain(BRANCH.cnpj);
+  expect(records.slice(0, -1)).toEqual([
+    `00000000130712202608000${bruno.pis}`,
+    `00000000230812202608000${ana.pis}`,
+  ]);
+
+  await tamper(server.context.pool, 'update punches set offline = true where id = $1', [moved.id]);
+  expect(await verifyWholeLedger(hr, 0, company.id)).toMatchObject({ soundUpTo: 2, fault: null });
+  expect(await verifyWholeLedger(hr, 0, branch.id)).toMatchObject({ fault: { kind: 'altered', nsr: 2 } });
+
+  const { hr: outsider } = await createCompany(server);
+  await expect(verifyWholeLedger(outsider, 0, branch.id)).rejects.toMatchObject({ status: 404 });
+  await expect(afdLines(outsider, { establishmentId: branch.id })).rejects.toMatchObject({ status: 404 });
 });

@@ -73,7 +73,7 @@ test('verification passes, gives no verdict offline, and names a punch that was 
   );
   const page = await open(hr, { path: '/punches/verify' });
   await button(page, 'Verify now').click();
-  await expect(text(page, 'All 3 punches are in sequence')).toBeVisible();
+  await expect(text(page, 'All 3 records are in sequence')).toBeVisible();
 
   await page.context().setOffline(true);
   await button(page, 'Verify again').click();

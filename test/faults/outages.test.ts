@@ -1,7 +1,10 @@
+import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { afterAll, expect, test } from 'vitest';
 import { inClientTransaction } from '../../backend/src/db/connection.ts';
 import { freePort } from '../../dev/server/ports.ts';
-import { verifyWholeLedger } from '../support/ledger.ts';
+import { OPERATOR_SETTINGS } from '../../dev/server/settings.ts';
+import { apiAt } from '../support/client.ts';
+import { addBranch, start671, verifyWholeLedger } from '../support/ledger.ts';
 import { createInstallation } from '../support/production.ts';
 import { facePunch } from '../support/punches.ts';
 import { eventually } from '../support/server.ts';
@@ -9,7 +12,7 @@ import { createPhones } from './phones.ts';
 
 const PEOPLE = 24;
 
-const installation = await createInstallation();
+const installation = await createInstallation(OPERATOR_SETTINGS);
 afterAll(() => installation.stop());
 const { pool, smtp, settings } = installation;
 const ports = [settings.PORT, await freePort()];
@@ -58,12 +61,25 @@ const cutWhileJobsAreTickedOff = () =>
 
 test('no punch or receipt is lost when processes die or freeze, connections are cut and SMTP is down', async () => {
   const servers = await Promise.all([start(0), start(1)]);
-  const { hr, addEmployee } = await installation.createCompany();
-  const staff = await Promise.all(Array.from({ length: PEOPLE }, () => addEmployee()));
+  const { company, hr, addEmployee } = await installation.createCompany();
+  const establishments = [company, await addBranch(hr)];
+  const staff = await Promise.all(
+    Array.from({ length: PEOPLE }, (_, index) =>
+      addEmployee({ cpf: generateCpf(), establishmentId: establishments[index % 2].id }),
+    ),
+  );
+  for (const establishment of establishments) await start671(hr, establishment);
   const tokens = staff.map((person) => installation.tokens.forPerson({ ...person, sessionEpoch: 0 }));
   const phones = createPhones(
     tokens,
     servers.map(({ url }) => url),
+    // HR renames, renumbers and transfers people all through each wave. An edit that meets a fault is simply lost.
+    async (turn) => {
+      const establishmentId = establishments[Math.floor(turn / 3) % 2].id;
+      const body = [{ name: `Pessoa ${turn}` }, { cpf: generateCpf() }, { establishmentId }][turn % 3];
+      const api = apiAt(servers[turn % 2].url, () => hr.token);
+      await api.updatePerson({ params: staff[(turn * 7) % PEOPLE], body }).catch(() => undefined);
+    },
   );
 
   // One process is killed, and the other carries on.
@@ -109,10 +125,19 @@ test('no punch or receipt is lost when processes die or freeze, connections are 
   );
   const made = phones.tally.made + 2;
   expect(phones.tally.retries).toBeGreaterThan(0);
-  expect(stored.map(({ nsr }) => nsr)).toEqual(Array.from({ length: made }, (_, index) => index + 1));
+  expect(stored).toHaveLength(made);
   const pairsOf = (punches: typeof phones.answers) => new Set(punches.map(({ id, nsr }) => `${id} ${nsr}`));
   expect(pairsOf(phones.answers)).toEqual(pairsOf(stored));
-  expect(await verifyWholeLedger(hr)).toMatchObject({ soundUpTo: made, fault: null });
+  expect(await countOf("ledger_events where change->>'operation' in ('A', 'E')")).toBeGreaterThan(10);
+  for (const { id } of establishments) {
+    const { rows } = await pool.query(
+      `select nsr from punches where establishment_id = $1
+       union all select nsr from ledger_events where establishment_id = $1 order by nsr`,
+      [id],
+    );
+    expect(rows).toEqual(rows.map((_, index) => ({ nsr: index + 1 })));
+    expect(await verifyWholeLedger(hr, 0, id)).toMatchObject({ soundUpTo: rows.length, fault: null });
+  }
 
   const unmailed = stored.filter(
     ({ email, seal }) => !smtp.received.some(({ to, text }) => to === email && text.includes(seal)),

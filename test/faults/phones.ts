@@ -4,8 +4,12 @@ import { facePunch } from '../support/punches.ts';
 const PUNCHES_A_WAVE = 5;
 const GIVE_UP_MS = 90_000;
 
-/** Phones that send each punch again, to one server after the other, until it is answered. */
-export function createPhones(tokens: string[], serverUrls: string[]) {
+/** Phones that send each punch again, to one server after the other, until it is answered. `meanwhile` runs beside every fifth. */
+export function createPhones(
+  tokens: string[],
+  serverUrls: string[],
+  meanwhile?: (turn: number) => Promise<void>,
+) {
   /** Every answer that a phone was given. */
   const answers: { id: string; nsr: number }[] = [];
   const tally = { made: 0, retries: 0 };
@@ -38,7 +42,8 @@ export function createPhones(tokens: string[], serverUrls: string[]) {
         for (let count = 0; count < PUNCHES_A_WAVE; count++) {
           const [punch, serial] = [facePunch(new Date()), tally.made++];
           const firstServers = serial % 7 === 0 ? [0, 1] : [serial];
-          await Promise.all(firstServers.map((server) => deliver(token, punch, server)));
+          const deliveries = firstServers.map((server) => deliver(token, punch, server));
+          await Promise.all([...deliveries, serial % 5 === 0 && meanwhile?.(serial / 5)]);
           if (--left === 0) await fault();
         }
       }

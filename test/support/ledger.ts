@@ -11,6 +11,14 @@ export const BRANCH = {
 
 export const addBranch = ({ api }: { api: Api }) => api.createEstablishment({ body: BRANCH });
 
+export const HR_CPF = '52998224725';
+
+/** Gives the manager a CPF, and starts an establishment's ordinance 671 record. */
+export async function start671(hr: { id: string; api: Api }, { id }: { id: string }) {
+  await hr.api.updatePerson({ params: { id: hr.id }, body: { cpf: HR_CPF } });
+  return hr.api.startRecord671({ params: { id }, body: { address: 'Rua A, 1' } });
+}
+
 /** Reports three mismatches, made just now. */
 export function blockFace({ api }: { api: Api }, now: Date) {
   const attempts = [1, 2, 3].map(() => ({ id: randomUUID(), at: now.toISOString(), matched: false }));
@@ -24,10 +32,10 @@ export async function verifyWholeLedger({ api }: { api: Api }, after = 0, establ
 }
 
 /** Changes punches as the database's owner could, by switching its guard off. */
-export function tamper(pool: pg.Pool, statement: string, values: unknown[]) {
+export function tamper(pool: pg.Pool, statement: string, values: unknown[], table = 'punches') {
   return inClientTransaction(pool, async (client) => {
-    await client.query('alter table punches disable trigger punches_are_append_only');
+    await client.query(`alter table ${table} disable trigger ${table}_are_append_only`);
     await client.query(statement, values);
-    await client.query('alter table punches enable trigger punches_are_append_only');
+    await client.query(`alter table ${table} enable trigger ${table}_are_append_only`);
   });
 }

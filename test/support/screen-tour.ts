@@ -118,6 +118,7 @@ export async function screenTour(server: TestServer) {
         'holidays',
         'holidays/new',
         'files',
+        'files/671',
         `files/imports/${preview.id}`,
         'settings',
         'settings/company',

@@ -51,7 +51,7 @@ export const mailJobs = {
         await deliver(
           context,
           context.vault.digest(punchId),
-          receiptLetter(found.email, found.language, found.receipt),
+          receiptLetter(found.email, found.language, found.receipt, context.settings.PUBLIC_URL),
         );
     },
   },

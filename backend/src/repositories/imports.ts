@@ -1,8 +1,15 @@
-import { type ImportState, type Page, type PageQuery, WORKING_IMPORT_STATES } from '@batente/domain';
+import {
+  type ExportPeriod,
+  type ImportState,
+  type Page,
+  type PageQuery,
+  WORKING_IMPORT_STATES,
+} from '@batente/domain';
 import { and, eq, getTableColumns, inArray, lt, ne, notExists, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { keyset } from '../db/paging.ts';
 import { importPieces, imports } from '../db/schema/imports.ts';
+import type { Chain } from './ledger-audit.ts';
 
 export type ImportRow = typeof imports.$inferSelect;
 
@@ -36,6 +43,36 @@ export async function pageOfImports(
     .orderBy(...paging.order)
     .limit(paging.limit);
   return paging.toPage(rows, (row) => [row.createdAt, row.id]);
+}
+
+/** The committed imports with records of an establishment in a period, oldest first. */
+export function findImportsOf(
+  db: Database,
+  { companyId, establishmentId }: Chain,
+  { from, to }: ExportPeriod,
+): Promise<(Pick<ImportRow, 'id' | 'fileName' | 'pieceCount'> & { isKept: boolean })[]> {
+  const { id, fileName, pieceCount } = imports;
+  const concerns = sql`${establishmentId} = any(coalesce(establishment_ids, array[company_id]))
+    and totals->>'from' <= ${to} and totals->>'to' >= ${from}`;
+  return db
+    .select({ id, fileName, pieceCount, isKept: sql<boolean>`establishment_ids is not null` })
+    .from(imports)
+    .where(and(eq(imports.companyId, companyId), eq(imports.state, 'committed'), concerns))
+    .orderBy(imports.createdAt);
+}
+
+/** Those whose CNPJ a file's headers have, and those that its people belonged to on its dates. */
+export async function findEstablishmentsOfFile(
+  db: Database,
+  companyId: string,
+  file: { cnpjs: string[]; personIds: string[]; from: string | null; to: string | null },
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from establishments where company_id = ${companyId} and cnpj = any(${sql.param(file.cnpjs)}::text[])
+    union
+    select establishment_id from employment_terms
+    where person_id = any(${sql.param(file.personIds)}::uuid[]) and effective_on <= ${file.to} and until > ${file.from}`);
+  return rows.map(({ id }) => id);
 }
 
 export function findWorkingImports(db: Database): Promise<ImportRow[]> {

@@ -1,58 +1,113 @@
 import { addDays, type ExportPeriod, MINUTE_MS } from '@batente/domain';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { punches } from '../db/schema/punches.ts';
-import type { Chain } from './ledger-audit.ts';
+import type { Chain, NsrRange } from './ledger-audit.ts';
 import { identityOfPunch, type PunchIdentity } from './sealed-identities.ts';
 
 const WIDEST_OFFSET_MS = 14 * 60 * MINUTE_MS;
 
-export type NsrRange = { firstNsr: number; lastNsr: number };
+type LedgerPunch = { nsr: number; personId: string; minute: number; zone: string };
 
-export type LedgerPunch = { nsr: number; personId: string; minute: number; zone: string };
+const punchesOf = ({ companyId, establishmentId }: Chain): SQL =>
+  sql`punches where company_id = ${companyId} and establishment_id = ${establishmentId} and method <> 'import'`;
+const eventsOf = ({ establishmentId }: Chain): SQL =>
+  sql`ledger_events where establishment_id = ${establishmentId}`;
+const isIn = ({ firstNsr, lastNsr }: NsrRange): SQL => sql`nsr between ${firstNsr} and ${lastNsr}`;
 
-const isIn = ({ companyId, establishmentId }: Chain): SQL =>
-  sql`punches.company_id = ${companyId} and punches.establishment_id = ${establishmentId} and method <> 'import'`;
+const punchDate = sql`(at at time zone timezone)::date`;
+const eventDate = sql`(at at time zone 'UTC' + offset_min * interval '1 minute')::date`;
 
-/** A punch's date is the one where it was made. Only those near the ends of the period need their zone. */
-function madeIn({ from, to }: ExportPeriod): SQL {
-  const widenedBy = (ms: number): SQL =>
-    sql`at >= ${new Date(Date.parse(from) - ms)} and at < ${new Date(Date.parse(addDays(to, 1)) + ms)}`;
-  return sql`${widenedBy(WIDEST_OFFSET_MS)}
-    and (${widenedBy(-WIDEST_OFFSET_MS)} or (at at time zone timezone)::date between ${from} and ${to})`;
+function isWithin({ from, to }: ExportPeriod, widenedByMs: number): SQL {
+  const [since, before] = [Date.parse(from) - widenedByMs, Date.parse(addDays(to, 1)) + widenedByMs];
+  return sql`(at >= ${new Date(since)} and at < ${new Date(before)})`;
 }
 
-/** With no punches, the range of NSRs is empty. */
-export async function surveyPunches(
+/** A punch's date is the one where it was made. Only those near the ends of the period need their zone. */
+function madeIn(period: ExportPeriod): SQL {
+  return sql`${isWithin(period, WIDEST_OFFSET_MS)}
+    and (${isWithin(period, -WIDEST_OFFSET_MS)} or ${punchDate} between ${period.from} and ${period.to})`;
+}
+
+/** How many punches a period has, and the NSRs from its first record to its last. With no records, the range is empty. */
+export async function surveyRecords(
   db: Database,
   chain: Chain,
   period: ExportPeriod,
-): Promise<NsrRange & { count: number }> {
-  const { rows } = await db.execute<NsrRange & { count: number }>(sql`
-    select count(*)::int, coalesce(min(nsr), 1) as "firstNsr", coalesce(max(nsr), 0) as "lastNsr"
-    from punches where ${isIn(chain)} and ${madeIn(period)}`);
+): Promise<NsrRange & { punches: number }> {
+  const { rows } = await db.execute<NsrRange & { punches: number }>(sql`
+    select sum(punches)::int as punches, coalesce(min(first), 1) as "firstNsr", coalesce(max(last), 0) as "lastNsr" from (
+      select count(*) as punches, min(nsr) as first, max(nsr) as last from ${punchesOf(chain)} and ${madeIn(period)}
+      union all
+      select 0, min(nsr), max(nsr) from ${eventsOf(chain)} and ${eventDate} between ${period.from} and ${period.to}
+    ) as parts`);
   return onlyRow(rows);
 }
 
-export async function findIdentityOfNsr(
+/** The period, widened to the dates of every record in a range. */
+export async function widenToRange(
   db: Database,
   chain: Chain,
-  nsr: number,
-): Promise<PunchIdentity | null> {
-  const { rows } = await db.execute<{ identity: PunchIdentity | null }>(
-    sql`select ${identityOfPunch()} as identity from punches where ${and(isIn(chain), eq(punches.nsr, nsr))}`,
-  );
-  return rows[0]?.identity ?? null;
+  period: ExportPeriod,
+  range: NsrRange,
+): Promise<ExportPeriod> {
+  const { rows } = await db.execute<ExportPeriod>(sql`
+    select least(min(date), ${period.from})::text as "from", greatest(max(date), ${period.to})::text as "to" from (
+      select ${punchDate} as date from ${punchesOf(chain)} and ${isIn(range)} and not ${isWithin(period, -WIDEST_OFFSET_MS)}
+      union all
+      select ${eventDate} from ${eventsOf(chain)} and ${isIn(range)}
+    ) as records`);
+  return onlyRow(rows);
 }
 
-/** In NSR order. */
-export async function readPunches(
+export async function findLastIdentity(
   db: Database,
   chain: Chain,
-  { firstNsr, lastNsr }: NsrRange,
-): Promise<LedgerPunch[]> {
+  period: ExportPeriod,
+): Promise<PunchIdentity | undefined> {
+  const { rows } = await db.execute<{ identity: PunchIdentity | null }>(sql`
+    select ${identityOfPunch()} as identity
+    from (select * from ${punchesOf(chain)} and ${madeIn(period)} order by at desc limit 1) as punches`);
+  return rows[0]?.identity ?? undefined;
+}
+
+/** A condition on `people`: they had a contract in the period, or punched in it all the same. */
+export function wasAtWork(period: ExportPeriod): SQL {
+  const { from, to } = period;
+  return sql`(
+    exists (
+      select from employment_terms where person_id = people.id and effective_on <= ${to} and until > ${from}
+        and not deactivated and hired_on <= ${to} and coalesce(last_day, 'infinity') >= ${from})
+    or exists (select from punches where person_id = people.id and ${isWithin(period, WIDEST_OFFSET_MS)}))`;
+}
+
+/** The numbers of the recorders that some people's imported punches around a period came from. */
+export async function findImportedRecorders(
+  db: Database,
+  personIds: string[],
+  { from, to }: ExportPeriod,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ number: string }>(sql`
+    select distinct device_id as number from unnest(${sql.param(personIds)}::uuid[]) as person (id)
+    join punches on person_id = person.id
+    where method = 'import' and ${isWithin({ from: addDays(from, -2), to: addDays(to, 2) }, WIDEST_OFFSET_MS)} order by 1`);
+  return rows.map(({ number }) => number);
+}
+
+export async function readPunches(db: Database, chain: Chain, range: NsrRange): Promise<LedgerPunch[]> {
   const { rows } = await db.execute<LedgerPunch>(sql`
     select nsr, person_id as "personId", floor(date_part('epoch', at) / 60)::int as minute, timezone as zone
-    from punches where ${isIn(chain)} and nsr between ${firstNsr} and ${lastNsr} order by nsr`);
+    from ${punchesOf(chain)} and ${isIn(range)} order by nsr`);
+  return rows;
+}
+
+/** Each punch as record 7 of ordinance 671. */
+export async function readSealedLines(
+  db: Database,
+  chain: Chain,
+  range: NsrRange,
+): Promise<{ nsr: number; line: string }[]> {
+  const { rows } = await db.execute<{ nsr: number; line: string }>(
+    sql`select nsr, sealed_text || seal as line from ${punchesOf(chain)} and ${isIn(range)} order by nsr`,
+  );
   return rows;
 }

@@ -1,5 +1,7 @@
 import type { JudgedPunch } from '@batente/domain';
+import { sql } from 'drizzle-orm';
 import type pg from 'pg';
+import type { Database } from '../db/connection.ts';
 import { MAIL_ATTEMPTS } from './jobs.ts';
 import type { SealedIdentity } from './sealed-identities.ts';
 
@@ -37,13 +39,27 @@ export interface LedgerAdditions {
  * Taking it also makes the commit durable on a server that was tuned not to wait for its disk,
  * and has the database take the lock back from a process that froze or lost its network.
  */
-export async function lockLedger(client: pg.PoolClient, companyId: string): Promise<void> {
+const SELECT_COUNTER = `
+  select case current_setting('synchronous_commit') when 'off' then set_config('synchronous_commit', 'on', true) end,
+    set_config('idle_in_transaction_session_timeout', '5s', true)
+  from nsr_counters`;
+
+/** For a change that HR has just made, in its transaction. */
+export async function lockLedgerIn(db: Database, companyId: string): Promise<void> {
+  await db.execute(sql`${sql.raw(SELECT_COUNTER)} where establishment_id = ${companyId} for update`);
+}
+
+/** HR's edit locks a person and then the ledger. Punches take the two in that order too, or they would deadlock. */
+export async function lockLedger(
+  client: pg.PoolClient,
+  companyId: string,
+  ownerIds: string[],
+): Promise<void> {
   await client.query({
     name: 'lock-ledger',
-    text: `select case current_setting('synchronous_commit') when 'off' then set_config('synchronous_commit', 'on', true) end,
-             set_config('idle_in_transaction_session_timeout', '5s', true)
-           from nsr_counters where establishment_id = $1 for update`,
-    values: [companyId],
+    text: `with owners as (select from people where id = any($2) for key share)
+           ${SELECT_COUNTER} where establishment_id = $1 and (select count(*) from owners) >= 0 for update`,
+    values: [companyId, ownerIds],
   });
 }
 

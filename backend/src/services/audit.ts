@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AuditAction } from '@batente/domain';
 import { type Context, inTransaction } from '../context.ts';
 import { type AuditDetails, insertAuditEntries } from '../repositories/audit.ts';
+import { recordChanges } from './ledger/events.ts';
 
 export interface Change {
   action: AuditAction;
@@ -20,6 +21,9 @@ export interface Author {
   id: string | null;
   companyId: string;
 }
+
+/** The actions that can change what ordinance 671's records 2 and 5 say. */
+const RECORDED_UNDER_671 = /^(person|company|establishment)\./;
 
 const BOOKKEEPING_FIELDS = new Set(['id', 'companyId', 'personId', 'createdAt', 'sortName', 'searchText']);
 
@@ -58,6 +62,11 @@ export function audited<T>(
     const result = await work(context, (change) => entries.push(toDetails(change)));
     if (entries.length > 0) {
       await insertAuditEntries(context.db, { companyId, authorId, at: context.clock.now() }, entries);
+    }
+    const forLedger = entries.filter(({ action }) => RECORDED_UNDER_671.test(action));
+    if (forLedger.length > 0) {
+      const personIds = forLedger.flatMap(({ personId }) => personId ?? []);
+      await recordChanges(context, companyId, authorId, { personIds });
     }
     return result;
   });

@@ -11,10 +11,13 @@ import {
   termsOn,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
+import type { OutgoingFile } from '../files.ts';
+import { receiptPdf } from '../pdf/receipt.ts';
 import { findEmploymentHistory } from '../repositories/employment.ts';
 import { findTemplate } from '../repositories/faces.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { findSites } from '../repositories/sites.ts';
+import { signerAt } from '../signing/certificate.ts';
 import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
 import { faceGateOf } from './faces.ts';
 import { loadCalendars } from './timesheet/calendars.ts';
@@ -41,6 +44,17 @@ export async function readReceipt(context: Context, actor: Actor, punchId: strin
   const receipt = orNotFound(stored?.receipt.companyId === actor.companyId ? stored.receipt : undefined);
   requireInScope(actor, receipt.personId);
   return receipt;
+}
+
+/** Made and signed on request, so that the morning rush pays nothing for it. */
+export async function printReceipt(context: Context, actor: Actor, punchId: string): Promise<OutgoingFile> {
+  const receipt = await readReceipt(context, actor, punchId);
+  const now = context.clock.now();
+  return {
+    name: `Comprovante_${receipt.employer.cnpj}_${receipt.nsr ?? receipt.id}.pdf`,
+    contentType: 'application/pdf',
+    content: await receiptPdf(receipt, actor.language, signerAt(context.signer, now), now),
+  };
 }
 
 export async function readClockSetup(context: Context, actor: Actor): Promise<ClockSetup> {

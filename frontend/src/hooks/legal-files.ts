@@ -1,11 +1,11 @@
 import {
   ApiError,
-  type ExportPeriod,
+  type ExportKind,
+  type ExportQuery,
   type ExportSummary,
   type ImportJob,
   type ImportSummary,
   isImportWorking,
-  type LegalFileKind,
   MAX_LEGAL_FILE_BYTES,
   type Page,
 } from '@batente/domain';
@@ -24,18 +24,25 @@ import {
 import { type Download, useDownload } from './download';
 
 const POLL_MS = 1000;
-const EXPORT_ROUTES = { afd: 'exportAfd', afdt: 'exportAfdt', acjef: 'exportAcjef' } as const;
+const EXPORT_ROUTES = {
+  afd: 'exportAfd',
+  afdt: 'exportAfdt',
+  acjef: 'exportAcjef',
+  aej: 'exportAej',
+  inspection: 'exportInspection',
+} as const;
+export type ExportChoice = keyof typeof EXPORT_ROUTES;
 
 /** The server counts a long period month by month, and this adds the months up. */
-export function useExportSummary(kind: LegalFileKind, period: ExportPeriod): Loadable<ExportSummary> {
+export function useExportSummary(kind: ExportKind, query: ExportQuery): Loadable<ExportSummary> {
   const { api } = usePersonRuntime();
   return useQuery({
-    queryKey: ['summarizeExport', kind, period],
+    queryKey: ['summarizeExport', kind, query],
     async queryFn({ signal }) {
       const total: ExportSummary = { punches: 0, incompleteCount: 0, incompleteDays: [] };
-      for (let cursor: string | null = period.from; cursor;) {
+      for (let cursor: string | null = query.from; cursor;) {
         const page: Page<ExportSummary> = await api.summarizeExport(
-          { query: { kind, ...period, cursor } },
+          { query: { kind, ...query, cursor } },
           { signal },
         );
         for (const month of page.items) {
@@ -50,8 +57,12 @@ export function useExportSummary(kind: LegalFileKind, period: ExportPeriod): Loa
   });
 }
 
-export const useExportFile = (kind: LegalFileKind): Download<(typeof EXPORT_ROUTES)[LegalFileKind]> =>
+export const useExportFile = (kind: ExportChoice): Download<(typeof EXPORT_ROUTES)[ExportChoice]> =>
   useDownload(EXPORT_ROUTES[kind]);
+
+export const useRecord671 = (id: string): Query<'getRecord671'> =>
+  useApiQuery('getRecord671', { params: { id } });
+export const useStartRecord671 = (): Mutation<'startRecord671'> => useApiMutation('startRecord671');
 
 interface Sending {
   fileName: string;

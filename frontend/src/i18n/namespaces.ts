@@ -19,6 +19,7 @@ import { legalFiles } from './texts/legal-files';
 import { organization } from './texts/organization';
 import { profile } from './texts/profile';
 import { qr } from './texts/qr';
+import { record671 } from './texts/record-671';
 import { review } from './texts/review';
 import { schedules } from './texts/schedules';
 import { settings } from './texts/settings';
@@ -49,6 +50,7 @@ export const namespaces = {
   organization,
   profile,
   qr,
+  record671,
   review,
   schedules,
   settings,

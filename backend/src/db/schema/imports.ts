@@ -32,12 +32,14 @@ export const imports = pgTable(
     failure: text().$type<ErrorCode>(),
     totals: jsonb().$type<ImportTotals>().notNull(),
     lists: jsonb().$type<ImportLists>().notNull(),
+    /** Whose inspectors get the file. Null until it is committed, and for one from before files were kept. */
+    establishmentIds: uuid().array(),
     createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
   },
   (table) => [index('imports_by_time').on(table.companyId, table.createdAt, table.id)],
 );
 
-/** A file, deflated piece by piece, until it is committed. Its import exists only once all of it has arrived. */
+/** A file as it was sent, deflated piece by piece. Its import exists only once all of it has arrived. */
 export const importPieces = pgTable(
   'import_pieces',
   {

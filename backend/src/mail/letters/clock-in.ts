@@ -1,13 +1,17 @@
 import { type Language, type Receipt, RECEIPT_TITLE, receiptLines } from '@batente/domain';
 import type { Letter } from '../letter.ts';
 
-export function receiptLetter(to: string, language: Language, receipt: Receipt): Letter {
+export function receiptLetter(to: string, language: Language, receipt: Receipt, publicUrl: string): Letter {
   return {
     to,
     language,
     subject: `${{ en: 'Punch receipt', pt: 'Comprovante de ponto' }[language]}: NSR ${receipt.nsr}`,
     heading: RECEIPT_TITLE,
     facts: receiptLines(receipt, language),
+    action: {
+      label: { en: 'Get it as a PDF', pt: 'Obter em PDF' }[language],
+      url: `${publicUrl}/receipts/${receipt.id}`,
+    },
   };
 }
 

@@ -44,7 +44,11 @@ async function acceptUnderLock(
   keys: RejectedPunchKey[],
   record: RecordChange,
 ): Promise<SyncResult[]> {
-  await lockLedger(client, companyId);
+  await lockLedger(
+    client,
+    companyId,
+    keys.map(({ personId }) => personId),
+  );
   const rejections = orNotFound(await findRejections(db, companyId, keys)).map(
     ({ personId, error, judged }) => {
       if (!judged) throw new ApiError('punch_not_acceptable');

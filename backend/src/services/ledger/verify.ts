@@ -4,29 +4,32 @@ import {
   type LedgerQuery,
   type LedgerVerification,
 } from '@batente/domain';
+import { lineOfEvent } from '@batente/domain/legal-files';
 import type { Actor, Context } from '../../context.ts';
-import { readCounter, readLinks, type StoredLink } from '../../repositories/ledger-audit.ts';
-import type { ChainEnd } from '../../repositories/ledger.ts';
+import { readCounter, readLinks, readSealUpTo, type StoredLink } from '../../repositories/ledger-audit.ts';
+import { readEvents, type StoredEvent } from '../../repositories/ledger-events.ts';
 import { loadSealedNumbers, type SealedNumbers } from '../../repositories/sealed-identities.ts';
 import { orNotFound } from '../access.ts';
 import { sealOf } from './chain.ts';
 
 // A call stays far below the app's time limit, and a read is too short to delay a punch.
-const PUNCHES_PER_CALL = 50_000;
-const PUNCHES_PER_READ = 500;
+const NSRS_PER_CALL = 50_000;
+const NSRS_PER_READ = 500;
 
-function faultOf(
-  link: StoredLink | undefined,
-  previous: ChainEnd,
-  numbers?: SealedNumbers,
-): LedgerFault | null {
-  const nsr = previous.nsr + 1;
-  if (link?.nsr !== nsr) return { kind: 'missing', nsr, punchId: null };
-  if (link.seal !== sealOf(link.sealedText, previous.seal))
-    return { kind: 'broken_seal', nsr, punchId: link.id };
-  return agreesWithSealedText({ ...link, workerId: numbers?.cpf ?? numbers?.pis ?? '' }, link.sealedText)
-    ? null
-    : { kind: 'altered', nsr, punchId: link.id };
+function faultOfPunch(link: StoredLink, previousSeal: string, numbers?: SealedNumbers): LedgerFault | null {
+  const { nsr, id: punchId, sealedText } = link;
+  if (link.seal !== sealOf(sealedText, previousSeal)) return { kind: 'broken_seal', nsr, punchId };
+  const workerId = numbers?.cpf ?? numbers?.pis ?? '';
+  return agreesWithSealedText({ ...link, workerId }, sealedText) ? null : { kind: 'altered', nsr, punchId };
+}
+
+function faultOfEvent(event: StoredEvent, previousSeal: string): LedgerFault | null {
+  try {
+    if (event.seal === sealOf(lineOfEvent(event), previousSeal)) return null;
+  } catch {
+    // It was altered so much that it no longer makes a line.
+  }
+  return { kind: 'altered', nsr: event.nsr, punchId: null };
 }
 
 /** Walks an establishment's chain from the NSR after `after`. It keeps no state, so any process can answer the next call. */
@@ -38,37 +41,38 @@ export async function verifyLedger(
   const chain = { companyId, establishmentId };
   const counter = orNotFound(await readCounter(pool, chain));
   const numbersOf = await loadSealedNumbers(db, establishmentId);
-  const start = Math.min(after, counter.nsr);
-  const goal = Math.min(start + PUNCHES_PER_CALL, counter.nsr);
-
-  let sound: ChainEnd & { id: string | null } = (
-    await readLinks(pool, chain, Math.max(start, 1), start)
-  )[0] ?? {
-    id: null,
-    nsr: start,
-    seal: '',
-  };
+  let soundUpTo = Math.min(after, counter.nsr);
+  let lastPunch = await readSealUpTo(pool, chain, soundUpTo);
+  const goal = Math.min(soundUpTo + NSRS_PER_CALL, counter.nsr);
   const report = (fault: LedgerFault | null): LedgerVerification => ({
-    finished: fault !== null || sound.nsr === counter.nsr,
-    soundUpTo: sound.nsr,
+    finished: fault !== null || soundUpTo === counter.nsr,
+    soundUpTo,
     lastNsr: counter.nsr,
     lastSeal: counter.seal,
     fault,
   });
 
-  while (sound.nsr < goal) {
-    const readUpTo = Math.min(sound.nsr + PUNCHES_PER_READ, goal);
-    for (const link of await readLinks(pool, chain, sound.nsr + 1, readUpTo)) {
-      const fault = faultOf(link, sound, numbersOf(link));
+  while (soundUpTo < goal) {
+    const range = { firstNsr: soundUpTo + 1, lastNsr: Math.min(soundUpTo + NSRS_PER_READ, goal) };
+    const records = await Promise.all([readLinks(pool, chain, range), readEvents(db, chain, range)]);
+    for (const record of records.flat().sort((a, b) => a.nsr - b.nsr)) {
+      if (record.nsr === soundUpTo)
+        return report({ kind: 'not_issued', nsr: record.nsr, punchId: lastPunch.id });
+      if (record.nsr > soundUpTo + 1) break;
+      const isPunch = 'sealedText' in record;
+      const fault = isPunch
+        ? faultOfPunch(record, lastPunch.seal, numbersOf(record))
+        : faultOfEvent(record, lastPunch.seal);
       if (fault) return report(fault);
-      sound = link;
+      if (isPunch) lastPunch = record;
+      soundUpTo = record.nsr;
     }
-    if (sound.nsr < readUpTo) return report(faultOf(undefined, sound));
+    if (soundUpTo < range.lastNsr) return report({ kind: 'missing', nsr: soundUpTo + 1, punchId: null });
   }
 
   if (goal < counter.nsr) return report(null);
   if (counter.stray) return report({ kind: 'not_issued', nsr: counter.stray.nsr, punchId: counter.stray.id });
   return report(
-    sound.seal === counter.seal ? null : { kind: 'wrong_end', nsr: sound.nsr, punchId: sound.id },
+    lastPunch.seal === counter.seal ? null : { kind: 'wrong_end', nsr: soundUpTo, punchId: lastPunch.id },
   );
 }

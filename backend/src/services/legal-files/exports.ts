@@ -1,81 +1,48 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import {
   addDays,
   ApiError,
   endedIncomplete,
-  type ExportPeriod,
+  type ExportKind,
+  type ExportQuery,
   type ExportSummary,
   type ExportSummaryQuery,
-  type LegalFileKind,
   type Page,
 } from '@batente/domain';
-import { type Heading, legalFileName, writeAcjef, writeAfdt } from '@batente/domain/legal-files';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
-import type { CompanyRow } from '../../repositories/companies.ts';
-import { surveyPunches } from '../../repositories/ledger-records.ts';
-import { streamCalendars } from '../timesheet/calendars.ts';
-import { readAttendance, readTimesheet, wholeCompany } from '../timesheet/read.ts';
-import { openAfd1510 } from './afd.ts';
+import { surveyRecords } from '../../repositories/ledger-records.ts';
+import { zipFile } from '../../zip.ts';
+import { readAttendance } from '../timesheet/read.ts';
+import { afd1510, afd671 } from './afd.ts';
+import { type FileHeading, loadHeading } from './heading.ts';
+import { signedEntries } from './signed.ts';
+import { establishmentScope, treatedFile } from './treated.ts';
 
 const DAYS_PER_SUMMARY = 31;
 const MAX_INCOMPLETE_DAYS_LISTED = 200;
 
-type Writer = (context: Context, heading: Heading & { company: CompanyRow }) => AsyncIterable<Uint8Array>;
-
-const WRITERS: Record<'afdt' | 'acjef', Writer> = {
-  async *afdt(context, heading) {
-    const everyone = await wholeCompany(context, heading.company);
-    yield* writeAfdt(heading, readTimesheet(context, everyone, heading, ['recorder']));
-  },
-  async *acjef(context, heading) {
-    const everyone = await wholeCompany(context, heading.company);
-    const calendars = streamCalendars(
-      context.db,
-      heading.company,
-      everyone.people.map(({ id }) => id),
-      heading,
-    );
-    yield* writeAcjef(heading, calendars, readTimesheet(context, everyone, heading));
-  },
-};
-
-/** A client that reads as fast as we write would otherwise leave other requests no turn. */
-async function* takingTurns(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-  for await (const piece of pieces) yield await setImmediate(piece);
-}
-
 export async function exportFile(
   context: Context,
-  { company }: Actor,
-  kind: LegalFileKind,
-  period: ExportPeriod,
+  actor: Actor,
+  kind: ExportKind,
+  query: ExportQuery & { layout?: string; signed?: boolean },
 ): Promise<OutgoingFile> {
-  const recorderNumber = context.settings.RECORDER_NUMBER;
-  const heading = { ...period, company, recorderNumber, now: context.clock.now() };
-  const { name, pieces } =
-    kind === 'afd'
-      ? await openAfd1510(context.db, { companyId: company.id, establishmentId: company.id }, heading)
-      : { name: legalFileName(kind, heading), pieces: WRITERS[kind](context, heading) };
+  const heading = await loadHeading(context, actor, query);
+  const afd = query.layout === '671' ? afd671 : afd1510;
+  const file = kind === 'afd' ? afd(context.db, heading) : treatedFile(context, kind, heading);
+  if (query.signed) return zipFile(file.name.replace(/txt$/, 'zip'), signedEntries(context, file));
   return {
-    name,
+    name: file.name,
     contentType: 'text/plain; charset=iso-8859-1',
-    content: Readable.from(takingTurns(pieces), { objectMode: false }),
+    content: Readable.from(file.pieces, { objectMode: false }),
   };
 }
 
-async function summarizeDays(
-  context: Context,
-  company: CompanyRow,
-  period: ExportPeriod,
-): Promise<ExportSummary> {
+async function summarizeDays(context: Context, heading: FileHeading): Promise<ExportSummary> {
   const summary: ExportSummary = { punches: 0, incompleteCount: 0, incompleteDays: [] };
-  for await (const { person, days } of readAttendance(
-    context,
-    await wholeCompany(context, company),
-    period,
-  )) {
+  const scope = await establishmentScope(context, heading);
+  for await (const { person, days } of scope.daysHere(readAttendance(context, scope, heading))) {
     for (const day of days) {
       for (const mark of day.marks) if (mark.punch) summary.punches++;
       if (endedIncomplete(day) && summary.incompleteCount++ < MAX_INCOMPLETE_DAYS_LISTED)
@@ -88,18 +55,18 @@ async function summarizeDays(
 /** A long period comes month by month, so that no answer takes long however large the company is. */
 export async function summarizeExport(
   context: Context,
-  { company }: Actor,
-  { kind, from: first, to: last, cursor: from = first }: ExportSummaryQuery,
+  actor: Actor,
+  { kind, establishmentId, from: first, to: last, cursor: from = first }: ExportSummaryQuery,
 ): Promise<Page<ExportSummary>> {
   if (from < first || from > last) throw new ApiError('invalid_request', { cursor: 'invalid' });
   const following = addDays(from, DAYS_PER_SUMMARY);
   const nextCursor = following <= last ? following : null;
-  const period = { from, to: nextCursor ? addDays(nextCursor, -1) : last };
-  if (kind !== 'afd') return { items: [await summarizeDays(context, company, period)], nextCursor };
-  const { count } = await surveyPunches(
-    context.db,
-    { companyId: company.id, establishmentId: company.id },
-    period,
-  );
-  return { items: [{ punches: count, incompleteCount: 0, incompleteDays: [] }], nextCursor };
+  const heading = await loadHeading(context, actor, {
+    establishmentId,
+    from,
+    to: nextCursor ? addDays(nextCursor, -1) : last,
+  });
+  if (kind !== 'afd') return { items: [await summarizeDays(context, heading)], nextCursor };
+  const { punches } = await surveyRecords(context.db, heading, heading);
+  return { items: [{ punches, incompleteCount: 0, incompleteDays: [] }], nextCursor };
 }

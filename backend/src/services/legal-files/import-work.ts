@@ -6,7 +6,7 @@ import { logFailure } from '../../logging.ts';
 import { shareDaysLock } from '../../repositories/closings.ts';
 import { findStagedWithinClosings, renewStatistics, storeStaged } from '../../repositories/import-staging.ts';
 import {
-  deletePieces,
+  findEstablishmentsOfFile,
   findImport,
   findWorkingImports,
   type ImportRow,
@@ -17,6 +17,7 @@ import { insertNewcomers } from '../../repositories/legal-files.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
 import { orNotFound } from '../access.ts';
 import { requireOpenDays } from '../closings/guard.ts';
+import { recordChanges } from '../ledger/events.ts';
 import { reviewFile } from './review.ts';
 
 /** Each holds a connection for long, and requests need the others. */
@@ -31,10 +32,15 @@ async function tryToTakeTurn(db: Database, job: ImportRow): Promise<boolean> {
   return !isLarge(job) || tryToTakePlace(db, 'large imports', LARGE_IMPORTS_AT_ONCE);
 }
 
-async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date): Promise<void> {
+async function previewOrCommit(context: Context, client: pg.PoolClient, job: ImportRow): Promise<void> {
+  const now = context.clock.now();
   const db = databaseOn(client);
   const sender = orNotFound(await findAccountHolder(db, job.senderId));
-  const { totals, lists, newcomers, sources } = await reviewFile(client, orNotFound(sender.company), job);
+  const { totals, lists, newcomers, sources, personIds, cnpjs } = await reviewFile(
+    client,
+    orNotFound(sender.company),
+    job,
+  );
   if (job.state === 'reading')
     return moveImport(db, job.id, ['reading'], { state: 'preview', totals, lists });
 
@@ -48,8 +54,11 @@ async function previewOrCommit(client: pg.PoolClient, job: ImportRow, now: Date)
   );
   await storeStaged(client, job.companyId, sources, now);
   if (isLarge(job)) await renewStatistics(client);
-  await deletePieces(db, job.id);
-  await moveImport(db, job.id, ['committing'], { state: 'committed', totals, lists });
+  const establishmentIds = await findEstablishmentsOfFile(db, job.companyId, { ...totals, cnpjs, personIds });
+  await moveImport(db, job.id, ['committing'], { state: 'committed', totals, lists, establishmentIds });
+  await recordChanges({ ...context, db }, job.companyId, sender.id, {
+    personIds: newcomers.map(({ id }) => id),
+  });
 }
 
 /**
@@ -61,7 +70,7 @@ export async function tryToWorkOn(context: Context, job: ImportRow): Promise<boo
     return await inClientTransaction(context.pool, async (client) => {
       if (!(await tryToTakeTurn(databaseOn(client), job))) return false;
       const current = await findImport(databaseOn(client), job.companyId, job.id);
-      if (current && isImportWorking(current)) await previewOrCommit(client, current, context.clock.now());
+      if (current && isImportWorking(current)) await previewOrCommit(context, client, current);
       return true;
     });
   } catch (error) {

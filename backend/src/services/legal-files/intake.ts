@@ -37,6 +37,8 @@ class Remarks<Code> {
 export class Intake implements Listener, StagedFile {
   readonly errors = new Remarks<LineError>();
   readonly warnings = new Remarks<LineWarning>();
+  /** The CNPJs in the file's headers. */
+  readonly employerIds = new Set<string>();
   readonly sources: StagedFile['sources'] = [];
   readonly types = new Set<StagedRecord['type']>();
   nsrsRise = true;
@@ -49,7 +51,7 @@ export class Intake implements Listener, StagedFile {
 
   constructor(
     private readonly roster: Roster,
-    private readonly cnpj: string,
+    private readonly cnpjs: string[],
   ) {}
 
   error(line: number, code: LineError): void {
@@ -61,7 +63,9 @@ export class Intake implements Listener, StagedFile {
   }
 
   source(line: number, source: Source): void {
-    if (source.employerId !== null && source.employerId !== this.cnpj) this.warning(line, 'other_employer');
+    if (source.employerId !== null) this.employerIds.add(source.employerId);
+    if (source.employerId !== null && !this.cnpjs.includes(source.employerId))
+      this.warning(line, 'other_employer');
     const recorder = recorderOf(source);
     this.currentSource = this.sourceNamed(recorder ?? `line ${line}`, recorder, source.recorderNumber);
   }

@@ -5,7 +5,7 @@ import { refusalOfOpening } from '@batente/domain/legal-files';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
 import type { ReceiveFile } from '../../files.ts';
-import { deletePieces, insertPiece, readPiece } from '../../repositories/imports.ts';
+import { deletePieces, type ImportRow, insertPiece, readPiece } from '../../repositories/imports.ts';
 
 /** Small enough to be read between two punches without either of them noticing. */
 const PIECE_BYTES = 256 * 1024;
@@ -70,4 +70,11 @@ export async function storeUpload(
 
 export async function textOfPiece(db: Database, importId: string, position: number): Promise<string> {
   return textOf(await inflate(await readPiece(db, importId, position)));
+}
+
+export async function* originalFile(
+  db: Database,
+  { id, pieceCount }: Pick<ImportRow, 'id' | 'pieceCount'>,
+): AsyncGenerator<Buffer> {
+  for (let position = 0; position < pieceCount; position++) yield inflate(await readPiece(db, id, position));
 }

@@ -3,6 +3,7 @@ import { LegalFileReader } from '@batente/domain/legal-files';
 import type pg from 'pg';
 import { databaseOn } from '../../db/connection.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
+import { findEstablishments } from '../../repositories/establishments.ts';
 import { removeDuplicates, removeRecordsOf } from '../../repositories/import-removals.ts';
 import { countStaged, createStaging, stage, type StagedRecord } from '../../repositories/import-staging.ts';
 import type { ImportRow } from '../../repositories/imports.ts';
@@ -17,6 +18,9 @@ interface Review {
   lists: ImportLists;
   newcomers: Newcomer[];
   sources: Intake['sources'];
+  /** Everyone for whom it adds something. */
+  personIds: string[];
+  cnpjs: string[];
 }
 
 const sumOf = (counted: { count: number }[]): number => counted.reduce((sum, { count }) => sum + count, 0);
@@ -37,7 +41,10 @@ export async function reviewFile(
     people.map(({ id }) => id),
   );
   const roster = new Roster(people, calendarOf, job.movingIn);
-  const intake = new Intake(roster, company.cnpj);
+  const intake = new Intake(
+    roster,
+    (await findEstablishments(db, company.id)).map(({ cnpj }) => cnpj),
+  );
   const { errors, warnings, sources } = intake;
   const reader = new LegalFileReader(intake);
 
@@ -64,6 +71,8 @@ export async function reviewFile(
   return {
     newcomers,
     sources,
+    personIds: [...withRecords],
+    cnpjs: [...intake.employerIds],
     totals: {
       kind: reader.kind,
       from: dateOrNull(intake.firstDay),

@@ -12,6 +12,7 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { PunchFlags } from '../../components/punches/PunchFlags';
 import { SyncChip } from '../../components/punches/SyncChip';
 import { Quiet } from '../../components/Quiet';
+import { useDownload } from '../../hooks/download';
 import { type OwnPunch, useOwnPunches, useOwnZone, useReceipt } from '../../hooks/punches';
 import { useFormats, useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
@@ -48,6 +49,8 @@ function Verdict({ punch, receipt }: { punch: OwnPunch; receipt?: Receipt }): Re
 }
 
 function Slip({ receipt }: { receipt: Receipt }): ReactNode {
+  const { t } = useTranslation('clock');
+  const pdf = useDownload('getReceiptPdf');
   return (
     <Card style={{ gap: 6 }}>
       <Text variant="titleSmall" style={styles.centered}>
@@ -57,6 +60,14 @@ function Slip({ receipt }: { receipt: Receipt }): ReactNode {
       {receiptLines(receipt, useLanguage()).map((line) => (
         <DetailRow key={line.label} {...line} />
       ))}
+      <Button
+        kind="text"
+        icon="file-pdf-box"
+        busy={pdf.isPending}
+        onPress={() => pdf.mutate({ params: { id: receipt.id } })}
+      >
+        {t('receipt.pdf')}
+      </Button>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type ExportPeriod, formatDate, type LegalFileKind } from '@batente/domain';
+import { type ExportKind, type ExportQuery, formatDate } from '@batente/domain';
 import { Icon, layout, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +11,11 @@ import { useScreenNavigation } from '../../navigation/screen';
 import { ShortList } from './ShortList';
 
 /** How many punches a file would hold, and the days to mend before it is handed over. */
-export function ExportContents({ kind, period }: { kind: LegalFileKind; period: ExportPeriod }): ReactNode {
+export function ExportContents({ kind, query }: { kind: ExportKind; query: ExportQuery }): ReactNode {
   const { t } = useTranslation(['legalFiles', 'common']);
   const navigation = useScreenNavigation();
   const { describe } = useMessages();
-  const { data, error, isFetching, refetch } = useExportSummary(kind, period);
+  const { data, error, isFetching, refetch } = useExportSummary(kind, query);
 
   if (!data && error) {
     return (

@@ -1,4 +1,3 @@
-import { LEGAL_FILE_KINDS, type LegalFileKind } from '@batente/domain';
 import { Icon, layout, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,19 @@ import { Text } from 'react-native-paper';
 import { Checkable } from '../../components/forms/Checkable';
 import type { ControlProps } from '../../components/forms/control-props';
 import { Quiet } from '../../components/Quiet';
+import type { ExportChoice } from '../../hooks/legal-files';
 
-export function KindCards({ label, value, onChange }: ControlProps<LegalFileKind>): ReactNode {
+export function KindCards({
+  label,
+  kinds,
+  value,
+  onChange,
+}: ControlProps<ExportChoice> & { kinds: ExportChoice[] }): ReactNode {
   const { t } = useTranslation('legalFiles');
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.cards}>
-      {LEGAL_FILE_KINDS.map((kind) => {
+      {kinds.map((kind) => {
         const checked = kind === value;
         return (
           <Checkable

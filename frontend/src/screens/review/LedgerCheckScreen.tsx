@@ -1,17 +1,19 @@
 import type { LedgerVerification } from '@batente/domain';
 import { Button, Notice } from '@batente/ui';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { DetailRow } from '../../components/lists/DetailRow';
+import { EstablishmentFilter } from '../../components/lists/EstablishmentFilter';
 import { Fact } from '../../components/lists/Fact';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
 import { useLedgerCheck } from '../../hooks/review';
 import { useScreenNavigation } from '../../navigation/screen';
+import { useAccount } from '../../runtime/contexts';
 
 function Verdict({ result: { fault, lastNsr, lastSeal } }: { result: LedgerVerification }): ReactNode {
   const { t } = useTranslation('review');
@@ -47,19 +49,13 @@ function Verdict({ result: { fault, lastNsr, lastSeal } }: { result: LedgerVerif
   );
 }
 
-export function LedgerCheckScreen(): ReactNode {
+function Check({ establishmentId }: { establishmentId: string }): ReactNode {
   const { t } = useTranslation(['review', 'common']);
   const { describe } = useMessages();
-  const { progress, isRunning, error, run } = useLedgerCheck();
+  const { progress, isRunning, error, run } = useLedgerCheck(establishmentId);
   const stage = isRunning ? 'running' : progress?.finished ? 'again' : 'start';
   return (
-    <Page intro={t('check.intro')}>
-      <Card title={t('check.covers')}>
-        <Fact icon="format-list-numbered">{t('check.sequence')}</Fact>
-        <Fact icon="link-variant">{t('check.seals')}</Fact>
-        <Fact icon="account-clock-outline">{t('check.contents')}</Fact>
-        <Quiet>{`${t('check.notSealed')} ${t('check.notImported')}`}</Quiet>
-      </Card>
+    <>
       <Button
         icon="shield-search"
         kind={stage === 'again' ? 'outlined' : 'filled'}
@@ -78,6 +74,24 @@ export function LedgerCheckScreen(): ReactNode {
           <Quiet centered>{t('check.progress', { done: progress.soundUpTo, total: progress.lastNsr })}</Quiet>
         </>
       )}
+    </>
+  );
+}
+
+export function LedgerCheckScreen(): ReactNode {
+  const { t } = useTranslation('review');
+  const [establishmentId, setEstablishmentId] = useState(useAccount().company.id);
+  return (
+    <Page intro={t('check.intro')}>
+      <Card title={t('check.covers')}>
+        <Fact icon="format-list-numbered">{t('check.sequence')}</Fact>
+        <Fact icon="link-variant">{t('check.seals')}</Fact>
+        <Fact icon="account-clock-outline">{t('check.contents')}</Fact>
+        <Fact icon="file-document-edit-outline">{t('check.events')}</Fact>
+        <Quiet>{`${t('check.notSealed')} ${t('check.notImported')}`}</Quiet>
+      </Card>
+      <EstablishmentFilter value={establishmentId} onChange={setEstablishmentId} />
+      <Check key={establishmentId} establishmentId={establishmentId} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
-import { minuteOf, timeOfMinutes } from '../time/calendar.ts';
-import { wallClock, zoneOffset } from '../time/zones.ts';
+import { spellMoment, zonedMinute } from '../legal-files/fields.ts';
+import { minuteOf } from '../time/calendar.ts';
 import type { DevicePunch } from './contract.ts';
 
 export interface SealedFacts {
@@ -15,11 +15,8 @@ export interface SealedFacts {
 
 const workerField = (workerId: string): string => workerId.padStart(12, '0');
 
-function legalTimestamp(zone: string, moment: number): string {
-  const { date, time } = wallClock(zone, moment);
-  const offset = zoneOffset(zone, minuteOf(moment));
-  return `${date}T${time}:00${offset < 0 ? '-' : '+'}${timeOfMinutes(Math.abs(offset)).replace(':', '')}`;
-}
+const legalTimestamp = (zone: string, moment: number): string =>
+  spellMoment(zonedMinute(zone, minuteOf(moment)));
 
 /**
  * Positions 1 to 73 of ordinance 671's record 7.

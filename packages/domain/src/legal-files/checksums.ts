@@ -12,10 +12,19 @@ const LEAST_SHARE = 0.1;
 
 const scratch = new Uint8Array(512);
 
-const VARIANTS = [crc16kermit, crc16modbus, crc16ccitt].map((crcOf): Checksum => (line) => {
+function bytesOf(text: string, length: number): Uint8Array {
+  writeLatin1(scratch, 0, length, text);
+  return scratch.subarray(0, length);
+}
+
+/** The variant that ordinance 671 prescribes. */
+export function crcOf(text: string): string {
+  return crc16kermit(bytesOf(text, text.length)).toString(16).toUpperCase().padStart(CRC_WIDTH, '0');
+}
+
+const VARIANTS = [crc16kermit, crc16modbus, crc16ccitt].map((crc16): Checksum => (line) => {
   const length = line.length - CRC_WIDTH;
-  writeLatin1(scratch, 0, length, line);
-  return crcOf(scratch.subarray(0, length)) === Number(`0x${line.slice(length).trim()}`);
+  return crc16(bytesOf(line, length)) === Number(`0x${line.slice(length).trim()}`);
 });
 
 /** Makers use different CRC-16s, so the one that fits most of a recorder's lines is taken for its own. */

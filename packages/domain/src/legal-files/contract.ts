@@ -3,9 +3,14 @@ import { defineErrors } from '../api/errors.ts';
 import { id, idParams, isoDate, page, pageQuery, periodInOrder } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import { dayOfDate } from '../time/calendar.ts';
+import { record671Errors, record671Routes } from './record-671-contract.ts';
 
+/** What can be imported. */
 export const LEGAL_FILE_KINDS = ['afd', 'afdt', 'acjef'] as const;
 export type LegalFileKind = (typeof LEGAL_FILE_KINDS)[number];
+
+const EXPORT_KINDS = [...LEGAL_FILE_KINDS, 'aej'] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
 
 export const MAX_LEGAL_FILE_BYTES = 200 * 1024 * 1024;
 const MAX_EXPORT_DAYS = 366;
@@ -19,8 +24,15 @@ export const exportPeriod = z
   });
 export type ExportPeriod = z.output<typeof exportPeriod>;
 
-const exportSummaryQuery = exportPeriod.safeExtend({
-  kind: z.enum(LEGAL_FILE_KINDS),
+/** The company's own establishment, unless one is given. */
+const exportQuery = exportPeriod.safeExtend({ establishmentId: id.optional() });
+export type ExportQuery = z.output<typeof exportQuery>;
+
+/** `signed=true` gives a ZIP of the file and its signature. */
+const signableQuery = exportQuery.safeExtend({ signed: z.string().max(5).pipe(z.stringbool()).optional() });
+
+const exportSummaryQuery = exportQuery.safeExtend({
+  kind: z.enum(EXPORT_KINDS),
   cursor: isoDate.optional(),
 });
 export type ExportSummaryQuery = z.output<typeof exportSummaryQuery>;
@@ -107,10 +119,36 @@ export type ImportSummary = z.output<typeof importSummary>;
 const importJob = importSummary.extend(importLists.shape);
 export type ImportJob = z.output<typeof importJob>;
 
-const download = { method: 'GET', access: 'files.manage', query: exportPeriod, response: 'file' } as const;
+const download = { method: 'GET', access: 'files.manage', query: exportQuery, response: 'file' } as const;
 
 export const legalFileRoutes = defineRoutes({
-  exportAfd: { ...download, path: '/files/afd', summary: "The AFD: a period's own punches, in NSR order" },
+  ...record671Routes,
+  exportAfd: {
+    ...download,
+    path: '/files/afd',
+    summary: "The AFD: an establishment's own records, in NSR order. The layout is 1510 unless given",
+    query: signableQuery.safeExtend({ layout: z.enum(['1510', '671']).optional() }),
+  },
+  exportAej: {
+    ...download,
+    path: '/files/aej',
+    summary: "Ordinance 671's AEJ: schedules, entries, exits and absences",
+    query: signableQuery,
+  },
+  exportInspection: {
+    ...download,
+    path: '/files/inspection',
+    summary:
+      "A ZIP of ordinance 671's AFD and AEJ with their signatures, the timesheets and the imported files",
+  },
+  getReceiptPdf: {
+    method: 'GET',
+    path: '/punches/:id/pdf',
+    access: 'receipts.read',
+    summary: "A punch's receipt as a PDF, signed if the server has a certificate",
+    params: idParams,
+    response: 'file',
+  },
   exportAfdt: { ...download, path: '/files/afdt', summary: 'The AFDT: entries and exits, with corrections' },
   exportAcjef: { ...download, path: '/files/acjef', summary: "The ACJEF: each shift's hours" },
   summarizeExport: {
@@ -157,6 +195,7 @@ export const legalFileRoutes = defineRoutes({
 });
 
 export const legalFileErrors = defineErrors({
+  ...record671Errors,
   export_period_too_long: {
     en: 'A file covers at most one year. Choose a shorter period.',
     pt: 'Um arquivo cobre no máximo um ano. Escolha um período menor.',

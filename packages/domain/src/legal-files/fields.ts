@@ -1,4 +1,5 @@
-import { dateOfDay, DAY_MINUTES, DAY_MS, MINUTE_MS } from '../time/calendar.ts';
+import { dateOfDay, DAY_MINUTES, DAY_MS, MINUTE_MS, timeOfMinutes } from '../time/calendar.ts';
+import { zoneOffset } from '../time/zones.ts';
 
 /** One kind of column of a fixed-width record. */
 export interface Field<Value> {
@@ -36,7 +37,7 @@ export function writeLatin1(bytes: Uint8Array, at: number, width: number, value:
 
 const withoutControls = (value: string): string => value.replace(/[\p{Cc}\p{Z}]/gu, ' ');
 
-function toLatin1(value: string): string {
+export function toLatin1(value: string): string {
   return withoutControls(value.normalize())
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(/\p{Pd}/gu, '-')
@@ -137,15 +138,36 @@ export const wallTime: Field<number> = {
   },
 };
 
-/** A moment, as a minute, spelled `2027-01-04T08:25:00-0300`. */
-export const moment: Field<number> = {
+/** A moment, and how many minutes east of UTC it is written. */
+export interface ZonedMinute {
+  minute: number;
+  offset: number;
+}
+
+export const zonedMinute = (zone: string, minute: number): ZonedMinute => ({
+  minute,
+  offset: zoneOffset(zone, minute),
+});
+
+const isoDates = new Map<number, string>();
+
+/** `2027-01-04T08:25:00-0300` */
+export function spellMoment({ minute, offset }: ZonedMinute): string {
+  const day = Math.floor((minute + offset) / DAY_MINUTES);
+  let isoDate = isoDates.get(day);
+  if (!isoDate) isoDates.set(day, (isoDate = dateOfDay(day)));
+  const zone = (offset < 0 ? '-' : '+') + timeOfMinutes(Math.abs(offset)).replace(':', '');
+  return `${isoDate}T${timeOfMinutes(minute + offset - day * DAY_MINUTES)}:00${zone}`;
+}
+
+export const moment: Field<ZonedMinute> = {
   width: 24,
-  write: (bytes, at, minute) =>
-    writeLatin1(bytes, at, 24, `${new Date(minute * MINUTE_MS).toISOString().slice(0, 19)}+0000`),
+  write: (bytes, at, value) => writeLatin1(bytes, at, 24, spellMoment(value)),
   read(line, at, end) {
-    const parts = /^((\d{4})-(\d\d)-(\d\d)T\d\d:\d\d:\d\d[+-]\d\d)(\d\d)$/.exec(line.slice(at, end));
+    const parts = /^((\d{4})-(\d\d)-(\d\d)T\d\d:\d\d:\d\d([+-])(\d\d))(\d\d)$/.exec(line.slice(at, end));
     if (!parts || dayOf(Number(parts[2]), Number(parts[3]), Number(parts[4])) === null) return null;
-    const minute = Math.floor(Date.parse(`${parts[1]}:${parts[5]}`) / MINUTE_MS);
-    return Number.isNaN(minute) ? null : minute;
+    const minute = Math.floor(Date.parse(`${parts[1]}:${parts[7]}`) / MINUTE_MS);
+    const east = Number(parts[6]) * 60 + Number(parts[7]);
+    return Number.isNaN(minute) ? null : { minute, offset: parts[5] === '-' ? -east : east };
   },
 };

@@ -56,6 +56,12 @@ const PIECE_BYTES = 64 * 1024;
 const BLANK = 32;
 const LINE_END = '\r\n';
 
+export function lineOf<Values>(layout: Layout<Values>, values: NoInfer<Values>): string {
+  const bytes = new Uint8Array(layout.length).fill(BLANK);
+  layout.write(bytes, 0, values);
+  return String.fromCharCode(...bytes);
+}
+
 /** Collects records as the bytes of a file, to be taken piece by piece. */
 export class Sheet {
   lineCount = 0;
@@ -63,17 +69,29 @@ export class Sheet {
   private size = 0;
 
   add<Values>(layout: Layout<Values>, values: NoInfer<Values>): void {
-    const end = this.size + layout.length;
+    const at = this.addBlankLine(layout.length);
+    layout.write(this.bytes, at, values);
+  }
+
+  /** A line that is Latin-1 already. */
+  addLine(line: string): void {
+    const at = this.addBlankLine(line.length);
+    writeLatin1(this.bytes, at, line.length, line);
+  }
+
+  /** Returns where it starts. */
+  private addBlankLine(length: number): number {
+    const [start, end] = [this.size, this.size + length];
     if (end + LINE_END.length > this.bytes.length) {
-      const larger = new Uint8Array(this.bytes.length * 2);
+      const larger = new Uint8Array(end * 2);
       larger.set(this.bytes);
       this.bytes = larger;
     }
-    this.bytes.fill(BLANK, this.size, end);
-    layout.write(this.bytes, this.size, values);
+    this.bytes.fill(BLANK, start, end);
     writeLatin1(this.bytes, end, LINE_END.length, LINE_END);
     this.size = end + LINE_END.length;
     this.lineCount++;
+    return start;
   }
 
   /** Holds enough to be worth sending. */

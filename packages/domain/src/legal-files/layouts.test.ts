@@ -5,7 +5,8 @@ import { date, duration, moment, time, wallTime } from './fields.ts';
 import { Sheet } from './layout.ts';
 import * as files from './layouts.ts';
 
-const layouts = Object.entries(files).flatMap(([file, records]) =>
+const { AEJ, ...fixedWidthFiles } = files;
+const layouts = Object.entries(fixedWidthFiles).flatMap(([file, records]) =>
   Object.entries(records).map(([record, layout]) => [`${file} ${record}`, layout]),
 );
 
@@ -22,7 +23,12 @@ const latinName = fc.string({ unit: fc.constantFrom(...'AaZz çÃéÊõüÑ-.&')
 
 function valuesFor(field, names) {
   if (field === date) return fc.nat(LAST_DAY);
-  if (field === wallTime || field === moment) return fc.nat(LAST_DAY * DAY_MINUTES);
+  if (field === wallTime) return fc.nat(LAST_DAY * DAY_MINUTES);
+  if (field === moment)
+    return fc.record({
+      minute: fc.integer({ min: DAY_MINUTES, max: LAST_DAY * DAY_MINUTES }),
+      offset: fc.integer({ min: -720, max: 840 }),
+    });
   if (field === time) return fc.option(fc.nat(DAY_MINUTES - 1));
   if (field === duration) return fc.nat(99 * 60 + 59);
   if (field.stretches) return names;
@@ -50,7 +56,7 @@ test.each(layouts)('%s reads back what it wrote, with long names cut', (_name, l
     fc.property(recordsOf(layout, latinName), (values) => {
       const read = layout.read(lineOf(layout, values));
       for (const [name, { stretches, width }] of columnsOf(layout))
-        expect(read[name]).toBe(stretches ? values[name].slice(0, width).trim() : values[name]);
+        expect(read[name]).toEqual(stretches ? values[name].slice(0, width).trim() : values[name]);
     }),
     { numRuns: 40 },
   );
@@ -65,7 +71,7 @@ test.each(layouts.filter(([, layout]) => columnsOf(layout).some(([, field]) => f
       fc.property(recordsOf(layout, anyName), (values) => {
         const read = layout.read(lineOf(layout, values));
         for (const [name, field] of columnsOf(layout))
-          if (!field.stretches) expect(read[name]).toBe(values[name]);
+          if (!field.stretches) expect(read[name]).toEqual(values[name]);
       }),
       { numRuns: 40 },
     );

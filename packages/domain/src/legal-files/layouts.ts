@@ -152,3 +152,29 @@ export const ACJEF = {
     balanceMin: duration,
   }),
 };
+
+/** Ordinance 671's AEJ, version 002. A record is its type and its fields, joined by bars and not padded. */
+export const AEJ = {
+  header: {
+    type: '01',
+    fields: ['idKind', 'id', 'caepf', 'cno', 'name', 'from', 'to', 'generatedAt', 'version'],
+  },
+  recorder: { type: '02', fields: ['key', 'kind', 'number'] },
+  person: { type: '03', fields: ['key', 'cpf', 'name'] },
+  schedule: { type: '04', fields: ['code', 'minutes', 'entry1', 'exit1', 'entry2', 'exit2'] },
+  mark: {
+    type: '05',
+    fields: ['personKey', 'at', 'recorderKey', 'direction', 'pair', 'origin', 'scheduleCode', 'reason'],
+  },
+  contract: { type: '06', fields: ['personKey', 'eSocialNumber'] },
+  absence: { type: '07', fields: ['personKey', 'kind', 'date', 'minutes', 'movement'] },
+  program: {
+    type: '08',
+    fields: ['name', 'version', 'developerIdKind', 'developerId', 'developerName', 'developerEmail'],
+  },
+  /** The count of each record above. */
+  trailer: {
+    type: '99',
+    fields: ['header', 'recorder', 'person', 'schedule', 'mark', 'contract', 'absence', 'program'],
+  },
+} as const;

@@ -47,10 +47,17 @@ function punch({ nsr, at, worker }: Read<typeof AFD_1510.punch>, line: string): 
   return { type: 'punch', worker: workerOf(worker, line), nsr, minute: at, isMoment: is671(line) };
 }
 
+function punch671(
+  { nsr, at, worker }: Omit<Read<typeof AFD_671.punch>, 'crc'>,
+  line: string,
+): Entry | LineError {
+  return punch({ nsr, at: at && at.minute, worker }, line);
+}
+
 /** No word has such a pair of characters. It is what an accent becomes when a file is saved again as UTF-8. */
 export const isGarbled = (line: string): boolean => /[Â-Å][\x80-\xbf]|â\x80/.test(line);
 
-function employee({ worker, name }: Read<typeof AFD_1510.employee>, line: string): Entry {
+function employee({ worker, name }: Omit<Read<typeof AFD_1510.employee>, 'at'>, line: string): Entry {
   return { type: 'employee', worker: workerOf(worker, line), name: name && !isGarbled(line) ? name : '' };
 }
 
@@ -119,8 +126,8 @@ const FORMS = [
 ];
 
 const FORMS_671 = [
-  form('afd', AFD_671.punch, punch),
-  form('afd', AFD_671.softwarePunch, punch),
+  form('afd', AFD_671.punch, punch671),
+  form('afd', AFD_671.softwarePunch, punch671),
   form('afd', AFD_671.employee, employee, stretched),
   form('afd', AFD_671.employer, nothing, stretched),
   form('afd', AFD_671.adjustment, nothing),

@@ -1,71 +1,21 @@
-import { DAY_MINUTES, dayOfDate } from '../time/calendar.ts';
 import { toWallMinute } from '../time/zones.ts';
-import { usualBreak } from '../timesheet/breaks.ts';
 import type { WorkCalendar } from '../timesheet/calendars.ts';
 import type { OvertimeAtRate } from '../timesheet/contract.ts';
 import type { ImportedTotals, TimesheetDay } from '../timesheet/day.ts';
 import { NIGHT_FACTOR } from '../timesheet/night.ts';
 import { addOvertime } from '../timesheet/overtime.ts';
-import type { PlannedShift } from '../timesheet/plan.ts';
 import type { Heading } from './heading.ts';
-import type { Sheet, Written } from './layout.ts';
+import type { Written } from './layout.ts';
 import { ACJEF } from './layouts.ts';
+import { collectSchedules, timesOf } from './schedule-codes.ts';
 import { finishTreated, startTreated, type Workforce } from './write-treated.ts';
 
 type ShiftRecord = Written<typeof ACJEF.shift>;
-type ScheduleTimes = Record<'start' | 'end' | 'breakStart' | 'breakEnd', number>;
 
-const UNSCHEDULED = 0;
 /** The file gives premiums in tenths of a percent. */
 const TENTHS = 10;
 const UNUSED_GROUP = { minutes: 0, premium: 0, mode: 'D' } as const;
 const [BALANCE_OVER, BALANCE_UNDER] = [1, 2];
-
-function timesOf(zone: string, shift: PlannedShift): ScheduleTimes {
-  const timeOf = (minute: number): number => toWallMinute(zone, minute) % DAY_MINUTES;
-  const pause = shift.breakMin > 0 ? usualBreak(shift) : null;
-  return {
-    start: timeOf(shift.start),
-    end: timeOf(shift.end),
-    breakStart: pause ? timeOf(pause.start) : 0,
-    breakEnd: pause ? timeOf(pause.end) : 0,
-  };
-}
-
-/** Gives a code and a record to each set of hours that anyone is to work in the period. */
-async function addSchedules(
-  sheet: Sheet,
-  { from, to }: Heading,
-  calendars: AsyncIterable<WorkCalendar>,
-): Promise<(zone: string, shift: PlannedShift) => number> {
-  const codes = new Map<string, number>();
-  // Many people share each planned shift.
-  const keys = new WeakMap<PlannedShift, string>();
-  function keyOf(zone: string, shift: PlannedShift): string {
-    let key = keys.get(shift);
-    if (!key) keys.set(shift, (key = Object.values(timesOf(zone, shift)).join()));
-    return key;
-  }
-
-  const [firstDay, lastDay] = [dayOfDate(from), dayOfDate(to)];
-  for await (const calendar of calendars) {
-    for (let day = firstDay; day <= lastDay; day++) {
-      const { zone, shift } = calendar(day);
-      if (!shift || codes.has(keyOf(zone, shift))) continue;
-      codes.set(keyOf(zone, shift), codes.size + 1);
-      sheet.add(ACJEF.schedule, {
-        lineNumber: sheet.lineCount + 1,
-        scheduleCode: codes.size,
-        ...timesOf(zone, shift),
-      });
-    }
-  }
-  return (zone, shift) => {
-    const code = codes.get(keyOf(zone, shift));
-    if (code === undefined) throw new Error('A schedule changed while its ACJEF was being written.');
-    return code;
-  };
-}
 
 /** Day and night overtime never share a group. */
 function groupsOf(overtime: OvertimeAtRate[]): { minutes: number; premium: number; mode: 'D' | 'N' }[] {
@@ -154,11 +104,16 @@ export async function* writeAcjef(
   workforce: Workforce<TimesheetDay>,
 ): AsyncGenerator<Uint8Array> {
   const sheet = startTreated(heading);
-  const codeOf = await addSchedules(sheet, heading, calendars);
+  const { schedules, codeOf } = await collectSchedules(calendars, heading, ({ zone }, shift) =>
+    timesOf(zone, shift),
+  );
+  for (const [index, { start, end, pause }] of schedules.entries()) {
+    const times = { start, end, breakStart: pause?.start ?? 0, breakEnd: pause?.end ?? 0 };
+    sheet.add(ACJEF.schedule, { lineNumber: sheet.lineCount + 1, scheduleCode: index + 1, ...times });
+  }
   yield* finishTreated(sheet, workforce, (worker, day) => {
     if (!hasRecord(day)) return;
-    const { zone, shift } = day.plan;
-    const record = shiftRecord(sheet.lineCount + 1, worker, shift ? codeOf(zone, shift) : UNSCHEDULED, day);
+    const record = shiftRecord(sheet.lineCount + 1, worker, codeOf(day.plan), day);
     sheet.add(ACJEF.shift, withImportedFigures(record, day));
   });
 }

@@ -1,0 +1,149 @@
+import { minuteOf } from '@batente/domain';
+import type { LedgerChange, LedgerEvent } from '@batente/domain/legal-files';
+import { and, between, desc, eq, isNotNull, like, type SQL, sql } from 'drizzle-orm';
+import { type Database, onlyRow } from '../db/connection.ts';
+import { auditEntries } from '../db/schema/audit.ts';
+import { employmentTerms } from '../db/schema/employment.ts';
+import { ledgerEvents as events } from '../db/schema/ledger-events.ts';
+import { people } from '../db/schema/people.ts';
+import { nsrCounters } from '../db/schema/punches.ts';
+import { termsInForceOn } from './employment.ts';
+import type { Chain, NsrRange } from './ledger-audit.ts';
+import type { ChainEnd } from './ledger.ts';
+import type { PersonRow } from './people.ts';
+
+type EventRow = typeof events.$inferSelect;
+
+export interface Recorded<Type extends LedgerChange['type']> extends Chain {
+  change: Extract<LedgerChange, { type: Type }>;
+}
+
+export type StoredEvent = LedgerEvent & { seal: string };
+
+export interface PostedPerson extends Pick<PersonRow, 'id' | 'role' | 'name' | 'cpf' | 'pis'> {
+  establishmentId: string;
+}
+
+const isEmployerEvent = sql`change->>'type' = 'employer'`;
+const personOfEvent = sql`change->>'personId'`;
+
+function toEvent({ nsr, at, offsetMin, change, seal }: EventRow): StoredEvent {
+  return { ...change, nsr, at: { minute: minuteOf(at), offset: offsetMin }, seal };
+}
+
+/** The latest record 2 of each establishment whose record has started, in one company or in all. */
+export function findRecordedEmployers(db: Database, companyId?: string): Promise<Recorded<'employer'>[]> {
+  const { establishmentId } = events;
+  return db
+    .selectDistinctOn([establishmentId], {
+      companyId: events.companyId,
+      establishmentId,
+      change: sql<Recorded<'employer'>['change']>`change`,
+    })
+    .from(events)
+    .where(and(isEmployerEvent, companyId ? eq(events.companyId, companyId) : undefined))
+    .orderBy(establishmentId, desc(events.nsr));
+}
+
+/** The latest record 5 of each person in each establishment. */
+export function findRecordedEmployees(
+  db: Database,
+  companyId: string,
+  personIds?: string[],
+): Promise<Recorded<'employee'>[]> {
+  const { establishmentId } = events;
+  const isAsked = personIds && sql`${personOfEvent} = any(${sql.param(personIds)}::text[])`;
+  return db
+    .selectDistinctOn([establishmentId, personOfEvent], {
+      companyId: events.companyId,
+      establishmentId,
+      change: sql<Recorded<'employee'>['change']>`change`,
+    })
+    .from(events)
+    .where(and(eq(events.companyId, companyId), sql`change->>'type' = 'employee'`, isAsked))
+    .orderBy(establishmentId, personOfEvent, desc(events.nsr));
+}
+
+/** The active staff by name, each with their establishment on a date. */
+export function findPostedPeople(
+  db: Database,
+  companyId: string,
+  date: string,
+  personIds?: string[],
+): Promise<PostedPerson[]> {
+  const { id, role, name, cpf, pis } = people;
+  const isAsked: SQL | undefined = personIds && sql`${id} = any(${sql.param(personIds)}::uuid[])`;
+  return db
+    .select({ id, role, name, cpf, pis, establishmentId: employmentTerms.establishmentId })
+    .from(people)
+    .innerJoin(employmentTerms, and(eq(employmentTerms.personId, id), termsInForceOn(date)))
+    .where(and(eq(people.companyId, companyId), eq(people.active, true), isAsked))
+    .orderBy(people.sortName, id);
+}
+
+/** The manager who last changed a person. */
+export async function findLastAuthorId(db: Database, personId: string): Promise<string | null> {
+  const { authorId, action, at, id } = auditEntries;
+  const [entry] = await db
+    .select({ authorId })
+    .from(auditEntries)
+    .where(and(eq(auditEntries.personId, personId), like(action, 'person.%'), isNotNull(authorId)))
+    .orderBy(desc(at), desc(id))
+    .limit(1);
+  return entry?.authorId ?? null;
+}
+
+export async function findFirstEvent(db: Database, establishmentId: string): Promise<EventRow | undefined> {
+  return (
+    await db
+      .select()
+      .from(events)
+      .where(eq(events.establishmentId, establishmentId))
+      .orderBy(events.nsr)
+      .limit(1)
+  )[0];
+}
+
+/** Moves the counter on by `count`, and returns where the chain ended before. The ledger must be locked first. */
+export async function takeNsrs(
+  db: Database,
+  { companyId, establishmentId }: Chain,
+  count: number,
+): Promise<ChainEnd> {
+  const { lastNsr, lastSeal } = onlyRow(
+    await db
+      .insert(nsrCounters)
+      .values({ companyId, establishmentId, lastNsr: count })
+      .onConflictDoUpdate({
+        target: nsrCounters.establishmentId,
+        set: { lastNsr: sql`${nsrCounters.lastNsr} + ${count}` },
+      })
+      .returning(),
+  );
+  return { nsr: lastNsr - count, seal: lastSeal };
+}
+
+export async function insertEvents(
+  db: Database,
+  chain: Chain,
+  rows: Omit<EventRow, keyof Chain>[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into ledger_events (company_id, establishment_id, nsr, at, offset_min, change, seal)
+    select ${chain.companyId}, ${chain.establishmentId}, * from json_to_recordset(${JSON.stringify(rows)})
+      as event (nsr int, at timestamptz, "offsetMin" int, change jsonb, seal text)`);
+}
+
+/** In NSR order. */
+export async function readEvents(
+  db: Database,
+  chain: Chain,
+  { firstNsr, lastNsr }: NsrRange,
+): Promise<StoredEvent[]> {
+  const rows = await db
+    .select()
+    .from(events)
+    .where(and(eq(events.establishmentId, chain.establishmentId), between(events.nsr, firstNsr, lastNsr)))
+    .orderBy(events.nsr);
+  return rows.map(toEvent);
+}

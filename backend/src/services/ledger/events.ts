@@ -1,0 +1,115 @@
+import { minuteOf, wallClock, zoneOffset } from '@batente/domain';
+import { type LedgerChange, lineOfEvent } from '@batente/domain/legal-files';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../db/connection.ts';
+import { findCompany } from '../../repositories/companies.ts';
+import { findEstablishments } from '../../repositories/establishments.ts';
+import type { Chain } from '../../repositories/ledger-audit.ts';
+import {
+  findLastAuthorId,
+  findPostedPeople,
+  findRecordedEmployees,
+  findRecordedEmployers,
+  insertEvents,
+  type PostedPerson,
+  type Recorded,
+  takeNsrs,
+} from '../../repositories/ledger-events.ts';
+import { lockLedgerIn } from '../../repositories/ledger.ts';
+import { findPerson } from '../../repositories/people.ts';
+import { sealOf } from './chain.ts';
+
+type AuthoredChange = Exclude<LedgerChange, { type: 'service' }>;
+
+/** What may differ from the record. With no `personIds`, anyone may. */
+interface Touched {
+  personIds?: string[];
+  /** An establishment whose record starts now. */
+  startingId?: string;
+}
+
+/** Gives changes the next NSRs of an establishment. The ledger must be locked first. */
+export async function appendEvents(
+  db: Database,
+  chain: Chain,
+  dated: { at: Date; change: LedgerChange }[],
+): Promise<void> {
+  const { timezone } = await findCompany(db, chain.companyId);
+  const end = await takeNsrs(db, chain, dated.length);
+  const rows = dated.map(({ at, change }, index) => {
+    const [nsr, minute] = [end.nsr + index + 1, minuteOf(at)];
+    const offset = zoneOffset(timezone, minute);
+    const seal = sealOf(lineOfEvent({ ...change, nsr, at: { minute, offset } }), end.seal);
+    return { nsr, at, offsetMin: offset, change, seal };
+  });
+  await insertEvents(db, chain, rows);
+}
+
+/** The ordinance knows people by CPF alone: someone with none waits for it, and a new one is an exclusion and an inclusion. */
+function employeeChanges(recorded: Recorded<'employee'>[], posted: PostedPerson[]): AuthoredChange[] {
+  const included = recorded.map(({ change }) => change).filter(({ operation }) => operation !== 'E');
+  const leaving = new Map(included.map((change) => [change.personId + change.cpf, change]));
+  const changes = posted.flatMap(({ id: personId, name, cpf, pis }): AuthoredChange[] => {
+    if (!cpf) return [];
+    const last = leaving.get(personId + cpf);
+    leaving.delete(personId + cpf);
+    if (last?.name === name && last.pis === pis) return [];
+    return [{ type: 'employee', authorCpf: null, operation: last ? 'A' : 'I', personId, name, cpf, pis }];
+  });
+  return [...[...leaving.values()].map((last) => ({ ...last, operation: 'E' as const })), ...changes];
+}
+
+/** By establishment: what is true today and its record does not say yet. */
+async function findUnrecordedChanges(
+  { db, clock }: Context,
+  companyId: string,
+  { personIds, startingId }: Touched,
+): Promise<Map<string, AuthoredChange[]>> {
+  const unrecorded = new Map<string, AuthoredChange[]>();
+  const employers = await findRecordedEmployers(db, companyId);
+  if (employers.length === 0 && !startingId) return unrecorded;
+
+  const today = wallClock((await findCompany(db, companyId)).timezone, clock.now()).date;
+  const employees = await findRecordedEmployees(db, companyId, personIds);
+  const posted = await findPostedPeople(db, companyId, today, personIds);
+  for (const { id, legalName, cnpj, address } of await findEstablishments(db, companyId)) {
+    const isHere = ({ establishmentId }: { establishmentId: string }): boolean => establishmentId === id;
+    const last = employers.find(isHere)?.change;
+    if (!last && id !== startingId) continue;
+    const changes = employeeChanges(employees.filter(isHere), posted.filter(isHere));
+    if (last?.legalName !== legalName || last.cnpj !== cnpj || last.address !== address)
+      changes.unshift({ type: 'employer', authorCpf: null, legalName, cnpj, address });
+    if (changes.length > 0) unrecorded.set(id, changes);
+  }
+  return unrecorded;
+}
+
+/**
+ * Brings the ordinance 671 record of each establishment that has started one up to date, in the caller's transaction.
+ * With no `authorId`, as when a planned transfer comes due, a change goes under whoever last changed that person.
+ */
+export async function recordChanges(
+  context: Context,
+  companyId: string,
+  authorId: string | null,
+  touched: Touched = {},
+): Promise<void> {
+  const { db } = context;
+  // Most writes change nothing that is recorded, and those must not hold up punches.
+  if ((await findUnrecordedChanges(context, companyId, touched)).size === 0) return;
+  await lockLedgerIn(db, companyId);
+
+  const cpfOf = async (id: string | null): Promise<string | null> =>
+    (id && (await findPerson(db, companyId, id))?.cpf) ?? null;
+  const authorCpf = await cpfOf(authorId);
+  const at = context.clock.now();
+  for (const [establishmentId, changes] of await findUnrecordedChanges(context, companyId, touched)) {
+    const dated = [];
+    for (const change of changes) {
+      const lastAuthorId =
+        !authorId && change.type === 'employee' ? await findLastAuthorId(db, change.personId) : null;
+      dated.push({ at, change: { ...change, authorCpf: authorCpf ?? (await cpfOf(lastAuthorId)) } });
+    }
+    await appendEvents(db, { companyId, establishmentId }, dated);
+  }
+}

@@ -1,0 +1,53 @@
+import { type ExportQuery, formatCnpj, formatDateRange } from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import type { OutgoingFile } from '../../files.ts';
+import { findImportsOf } from '../../repositories/imports.ts';
+import { type ZipEntry, zipFile } from '../../zip.ts';
+import { afd671 } from './afd.ts';
+import { type FileHeading, loadHeading } from './heading.ts';
+import { originalFile } from './pieces.ts';
+import { noteEntry, signedEntries } from './signed.ts';
+import { treatedFile } from './treated.ts';
+
+/** A file's name came from whoever uploaded it, and must not name another folder. */
+const plainName = (name: string): string => name.replace(/[^\p{L}\p{N} ._-]|^\.+|^$/gu, '_');
+
+async function* entriesOf(context: Context, heading: FileHeading): AsyncGenerator<ZipEntry> {
+  const { company, from, to } = heading;
+  const [afd, aej] = [afd671(context.db, heading), treatedFile(context, 'aej', heading)];
+  yield* signedEntries(context, afd);
+  yield* signedEntries(context, aej);
+
+  const importNotes: string[] = [];
+  for (const [index, job] of (await findImportsOf(context.db, heading, heading)).entries()) {
+    // A clock gives each of its files the same name, so each gets a folder.
+    const name = `relogios/${index + 1}/${plainName(job.fileName)}`;
+    if (job.isKept) yield { name, content: originalFile(context.db, job) };
+    importNotes.push(
+      job.isKept
+        ? `${name}: arquivo de outro registrador, tal como foi importado`
+        : `${job.fileName}: importado antes de o Batente guardar os originais; não está neste pacote`,
+    );
+  }
+  yield noteEntry('LEIAME.txt', [
+    `${company.legalName}, CNPJ ${formatCnpj(company.cnpj)}`,
+    `Período: ${formatDateRange(from, to)}`,
+    '',
+    `${afd.name}: Arquivo Fonte de Dados (Portaria MTP 671/2021)`,
+    `${aej.name}: Arquivo Eletrônico de Jornada`,
+    ...importNotes,
+  ]);
+}
+
+/** All that a labour inspector asks of an establishment for a period. */
+export async function exportInspection(
+  context: Context,
+  actor: Actor,
+  query: ExportQuery,
+): Promise<OutgoingFile> {
+  const heading = await loadHeading(context, actor, query);
+  return zipFile(
+    `Fiscalizacao_${heading.company.cnpj}_${query.from}_${query.to}.zip`,
+    entriesOf(context, heading),
+  );
+}
