@@ -27,7 +27,7 @@ async function addServiceWorker(folder: string, base: string): Promise<void> {
     swDest: join(folder, 'sw.js'),
     globPatterns: ['**/*'],
     // OCR serves an upload, which needs the network anyway.
-    globIgnores: ['metadata.json', 'vendor/ocr/**'],
+    globIgnores: ['metadata.json', 'vendor/{ocr,pdf}/**'],
     maximumFileSizeToCacheInBytes: 30e6,
     navigateFallback: `${base}index.html`,
     navigateFallbackDenylist: base === '/' ? [/^\/(api|companion)\b/] : [],

@@ -5,11 +5,13 @@ import { build } from 'esbuild';
 import { FACE_FILES } from '../../packages/engines/src/face/files.ts';
 import type { EngineFiles } from '../../packages/engines/src/host/engine-files.ts';
 import { OCR_FILES } from '../../packages/engines/src/ocr/files.ts';
+import { PDF_FILES } from '../../packages/engines/src/pdf/files.ts';
 import { projectPath } from '../expo.ts';
 
 const ENGINES: [name: string, files: EngineFiles][] = [
   ['face', FACE_FILES],
   ['ocr', OCR_FILES],
+  ['pdf', PDF_FILES],
 ];
 
 /** Browsers run a script or WebAssembly only under its own type. */

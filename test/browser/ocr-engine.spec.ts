@@ -62,3 +62,27 @@ test('the web worker reads nothing in an empty or broken image, and fails when a
     await engines.close();
   }
 });
+
+for (const [host, openEngines] of Object.entries({ phone: openPhoneEngines, web: openWebEngines })) {
+  test(`the ${host} engine reads a PDF's text layer, and nothing in a scan`, async ({ browser, page }) => {
+    async function pdfOf(html: string) {
+      await page.setContent(html);
+      return { uri: `data:application/pdf;base64,${(await page.pdf()).toString('base64')}` };
+    }
+    const engines = await openEngines(browser);
+    try {
+      const text = await engines.ocrEngine.readPdf(await pdfOf(LICENCE.replace('rotate: 6deg', '')));
+      expect(suggestFields(text, TODAY)).toEqual({
+        number: '00641044257',
+        issuedOn: '2024-10-18',
+        expiresOn: '2033-04-16',
+      });
+
+      const scan = await pdfOf(`<img src="${photoOf(await plainPhoto().jpeg().toBuffer()).uri}">`);
+      expect(await engines.ocrEngine.readPdf(scan)).toBe('');
+      await expect(engines.ocrEngine.readPdf({ uri: 'data:,%25PDF-broken' })).rejects.toThrow();
+    } finally {
+      await engines.close();
+    }
+  });
+}

@@ -52,7 +52,7 @@ export async function startPhone(
         return true;
       },
     },
-    ocrEngine: { read: async () => '' },
+    ocrEngine: { read: async () => '', readPdf: async () => '' },
     ...overrides,
   };
   Linking.getInitialURL = async () => `batente://${path}`;

@@ -1,5 +1,5 @@
 import { createFaceEngine } from './face/engine.ts';
-import { type Host, linkTo } from './host/link.ts';
+import { type EngineName, type Host, linkTo } from './host/link.ts';
 import type { FaceEngine, OcrEngine } from './interfaces.ts';
 
 export interface Engines {
@@ -9,15 +9,14 @@ export interface Engines {
 
 /** The app's side of both engines. `now` is a steady clock in milliseconds. */
 export function enginesOn(host: Host, now: () => number = () => performance.now()): Engines {
+  async function readWith(engine: EngineName, uri: string): Promise<string> {
+    const file = await host.readableUri(uri);
+    // A reader may hold hundreds of megabytes and is seldom needed, so it lives for one read.
+    const link = linkTo<{ read(uri: string): Promise<string> }>(host, engine);
+    return link.call((reader) => reader.read(file)).finally(link.stop);
+  }
   return {
     faceEngine: createFaceEngine(linkTo(host, 'face'), now),
-    ocrEngine: {
-      async read({ uri }) {
-        const image = await host.readableUri(uri);
-        // It holds hundreds of megabytes and is seldom needed, so it lives for one read.
-        const link = linkTo<{ read(uri: string): Promise<string> }>(host, 'ocr');
-        return link.call((reader) => reader.read(image)).finally(link.stop);
-      },
-    },
+    ocrEngine: { read: ({ uri }) => readWith('ocr', uri), readPdf: ({ uri }) => readWith('pdf', uri) },
   };
 }

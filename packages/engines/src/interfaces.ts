@@ -38,4 +38,6 @@ export interface FaceEngine {
 export interface OcrEngine {
   /** Empty when nothing could be read. */
   read(image: Photo): Promise<string>;
+  /** The text layer of a PDF's first pages. Empty for a scan. */
+  readPdf(file: { uri: string }): Promise<string>;
 }

@@ -12,4 +12,6 @@ function sampleText(): string {
   ].join('\n');
 }
 
-export const ocrEngine: OcrEngine = { read: async () => useScene.getState().ocrText ?? sampleText() };
+const read = async (): Promise<string> => useScene.getState().ocrText ?? sampleText();
+
+export const ocrEngine: OcrEngine = { read, readPdf: read };

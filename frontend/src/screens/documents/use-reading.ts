@@ -19,7 +19,7 @@ export function useReading(pages: LocalFile[], suggest: (fields: SuggestedFields
   useEffect(() => {
     if (!nextPage) return;
     const file = { uri: nextPage.uri };
-    void (isPhoto(nextPage) ? ocrEngine.read(file) : Promise.resolve(''))
+    void (isPhoto(nextPage) ? ocrEngine.read(file) : ocrEngine.readPdf(file))
       .catch(() => '')
       .then((text) => setTexts((known) => new Map(known).set(nextPage, text)));
   }, [nextPage, ocrEngine]);

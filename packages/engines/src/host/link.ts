@@ -1,7 +1,7 @@
 import { type Endpoint, type Remote, wrap } from 'comlink';
 import type { ComponentType } from 'react';
 
-export type EngineName = 'face' | 'ocr';
+export type EngineName = 'face' | 'ocr' | 'pdf';
 
 /** Somewhere to run an engine's script, away from the thread that draws the screen. */
 export interface Host {

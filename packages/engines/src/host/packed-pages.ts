@@ -6,6 +6,7 @@ import type { EngineName } from './link.ts';
 const PAGES: Record<EngineName, number> = {
   face: require('../../dist/face.html'),
   ocr: require('../../dist/ocr.html'),
+  pdf: require('../../dist/pdf.html'),
 };
 
 /** The `file:` address of an engine's page, which is copied out of the app's package if need be. */

@@ -32,7 +32,7 @@ export function createHost(): Host {
       show([...pages, page]);
       return { endpoint: page.bridge.endpoint, stop: () => show(pages.filter((other) => other !== page)) };
     },
-    // The page may read no file but itself. Browsers tell a picture's format from its bytes.
+    // The page may read no file but itself. Engines tell a file's format from its bytes.
     readableUri: async (uri) =>
       uri.startsWith('data:') ? uri : `data:image/jpeg;base64,${await new File(uri).base64()}`,
   };
