@@ -169,7 +169,16 @@ test('markup in a name stays text in the mail and the PDF, and "Nguyễn" prints
     'Perguntas para a entrevista',
   ])
     expect(printed).toContain(words);
-  expect(printed).not.toContain('A private remark');
+  expect(printed).not.toMatch(/A private remark|não pôde ser impressa/);
+});
+
+test('a PDF says so when the profile has letters that it cannot print', async () => {
+  const wei = await addCandidate({ name: '李 伟 Li' });
+  await wei.api.saveMyProfile({ body: { city: 'القاهرة', skills: ['Dim sum 🥟'] } });
+  const pdf = await hr.api.getProfilePdf({ ...of(wei), query: {} });
+  const printed = execFileSync('pdftotext', ['-', '-'], { input: pdf.bytes }).toString();
+  for (const words of ['Some text could not be printed', '[…] Li', 'Dim sum […]'])
+    expect(printed).toContain(words);
 });
 
 test('the download holds the person’s records and files, and none of HR’s notes', async () => {

@@ -13,18 +13,25 @@ import {
   summarizeTraits,
   type Traits,
 } from '@batente/domain';
+import { UNPRINTABLE_MARK } from './printable.ts';
 import {
   closeSheet,
   COLUMN_WIDTH,
   makeRoom,
   MARGIN,
   openSheet,
+  printable,
   type Sheet,
   styled,
   write,
   writeHeading,
 } from './sheet.ts';
 import { CHART_HEIGHT, drawTraits } from './trait-chart.ts';
+
+const UNPRINTABLE_NOTE = {
+  en: `Some text could not be printed, and appears as ${UNPRINTABLE_MARK}. Open the profile in Batente to read it.`,
+  pt: `Parte do texto não pôde ser impressa e aparece como ${UNPRINTABLE_MARK}. Abra o perfil no Batente para lê-la.`,
+};
 
 const LABEL_WIDTH = 124;
 const ROOM_FOR_HANDWRITING = 40;
@@ -34,7 +41,7 @@ function writeLabelled(sheet: Sheet, label: string, text: string, labelWidth = L
   makeRoom(sheet, 2, styled(sheet, 'body').heightOfString(text, { width }));
   const top = sheet.y;
   styled(sheet, 'quiet').text(label, MARGIN, top, { lineBreak: false });
-  styled(sheet, 'body').text(text, MARGIN + labelWidth, top, { width });
+  styled(sheet, 'body').text(printable(text), MARGIN + labelWidth, top, { width });
 }
 
 function writeSection(sheet: Sheet, { title, facts, entries }: ProfileSection): void {
@@ -93,12 +100,15 @@ export function profilePdf(
 ): Promise<Buffer> {
   const { traits, answers, position } = profile;
   const name = profileName(profile);
+  const sections = profileSections(profile, language);
   const sheet = openSheet(name, language);
 
   write(sheet, 'title', name);
   write(sheet, 'quiet', [position, company].filter(Boolean).join(' · '));
+  if (printable(JSON.stringify([name, position, company, sections])).includes(UNPRINTABLE_MARK))
+    write(sheet, 'warning', UNPRINTABLE_NOTE[language]);
   if (traits) writeOverview(sheet, traits, answers, language);
-  for (const section of profileSections(profile, language)) writeSection(sheet, section);
+  for (const section of sections) writeSection(sheet, section);
   if (traits) {
     writeReadings(sheet, traits, language);
     writeInterview(sheet, traits, language);

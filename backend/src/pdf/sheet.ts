@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { printableWith } from './printable.ts';
 
 export type Sheet = PDFKit.PDFDocument;
 
@@ -11,6 +12,8 @@ export const FONTS = {
   regular: resolve('@expo-google-fonts/nunito/400Regular/Nunito_400Regular.ttf'),
   bold: resolve('@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf'),
 };
+
+export const printable = printableWith(FONTS.regular);
 
 export const INKS = {
   primary: '#0071AD',
@@ -54,9 +57,9 @@ export function styled(sheet: Sheet, style: Style): Sheet {
 /** A paragraph across the column, if there is any text. */
 export function write(sheet: Sheet, style: Style, text: string | null | undefined): void {
   if (!text) return;
-  // The font has no glyph for a pasted tab, and PDFKit is very slow to break a word that is longer than a line.
-  const printable = text.replace(/[^\S\n]/g, ' ').replace(/\S{70}(?=\S)/gu, '$& ');
-  styled(sheet, style).text(printable, MARGIN, sheet.y, { width: COLUMN_WIDTH });
+  // PDFKit is very slow to break a word that is longer than a line.
+  const breakable = printable(text).replace(/\S{70}(?=\S)/gu, '$& ');
+  styled(sheet, style).text(breakable, MARGIN, sheet.y, { width: COLUMN_WIDTH });
 }
 
 /** Leaves a gap, or turns the page if the next `height` points would not fit on this one. */
@@ -79,7 +82,7 @@ export function closeSheet(sheet: Sheet, footer: string): Promise<Buffer> {
     sheet.switchToPage(index);
     const top = sheet.page.height - MARGIN;
     styled(sheet, 'small')
-      .text(footer, MARGIN, top, { width: COLUMN_WIDTH - 48, height: 14, ellipsis: true })
+      .text(printable(footer), MARGIN, top, { width: COLUMN_WIDTH - 48, height: 14, ellipsis: true })
       .text(`${index + 1} / ${count}`, MARGIN, top, { width: COLUMN_WIDTH, height: 14, align: 'right' });
   }
   sheet.end();
