@@ -15,6 +15,7 @@ import { profileController } from './profiles.ts';
 import { qrController } from './qr.ts';
 import { reviewController } from './review.ts';
 import { scheduleController } from './schedules.ts';
+import { sharedClockController } from './shared-clock.ts';
 import { siteController } from './sites.ts';
 import { tableController } from './tables.ts';
 import { uploadController } from './uploads.ts';
@@ -28,6 +29,7 @@ export const controllers: Controller<typeof routes> = {
   ...scheduleController,
   ...clockInController,
   ...qrController,
+  ...sharedClockController,
   ...reviewController,
   ...profileController,
   ...dayController,

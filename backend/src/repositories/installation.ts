@@ -1,5 +1,6 @@
 import { isNull, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { badges } from '../db/schema/badges.ts';
 import { faceTemplates } from '../db/schema/faces.ts';
 import { installation } from '../db/schema/installation.ts';
 import { people } from '../db/schema/people.ts';
@@ -23,6 +24,7 @@ export async function endAllSessions(db: Database, now: Date): Promise<void> {
   await db.transaction(async (db) => {
     await db.update(people).set({ sessionEpoch: sql`greatest(${people.sessionEpoch} + 1, ${unusedEpoch})` });
     await db.update(companions).set({ revokedAt: now }).where(isNull(companions.revokedAt));
+    await db.update(badges).set({ revokedAt: now }).where(isNull(badges.revokedAt));
     await db.delete(pairingOffers);
     await db.delete(signInCodes);
   });

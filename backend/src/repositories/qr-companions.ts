@@ -8,6 +8,13 @@ type OfferRow = typeof pairingOffers.$inferSelect;
 type CompanionRow = typeof companions.$inferSelect;
 type CompanionAtSite = CompanionRow & { siteName: string };
 
+export interface CompanionPlace extends Pick<
+  CompanionAtSite,
+  'companyId' | 'siteId' | 'siteName' | 'sharedClock'
+> {
+  timezone: string;
+}
+
 const notRevoked = isNull(companions.revokedAt);
 
 export async function insertOffer(db: Database, offer: Omit<OfferRow, 'id'>): Promise<OfferRow> {
@@ -60,10 +67,11 @@ export async function touchCompanion(
   db: Database,
   id: string,
   now: Date,
-): Promise<{ companyId: string; siteId: string; siteName: string; timezone: string } | undefined> {
+  waitingPunches?: number,
+): Promise<CompanionPlace | undefined> {
   const [place] = await db
     .update(companions)
-    .set({ lastSeenAt: now })
+    .set({ lastSeenAt: now, waitingPunches })
     .from(sites)
     .innerJoin(companies, eq(companies.id, sites.companyId))
     .where(and(eq(companions.id, id), eq(sites.id, companions.siteId), notRevoked))
@@ -72,6 +80,7 @@ export async function touchCompanion(
       siteId: sites.id,
       siteName: sites.name,
       timezone: companies.timezone,
+      sharedClock: companions.sharedClock,
     });
   return place;
 }

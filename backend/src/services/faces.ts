@@ -26,7 +26,9 @@ import { orNotFound, visiblePerson } from './access.ts';
 import { audited } from './audit.ts';
 import { findLookalike } from './face-alerts.ts';
 
-export function faceGateOf(person: PersonRow): FaceGate {
+type CheckedPerson = Pick<Actor, 'id' | 'companyId' | 'name'>;
+
+export function faceGateOf(person: Pick<PersonRow, 'faceMismatches' | 'faceBlockedUntil'>): FaceGate {
   return { mismatches: person.faceMismatches, blockedUntil: person.faceBlockedUntil?.toISOString() ?? null };
 }
 
@@ -37,7 +39,7 @@ export async function enrollFace(
   enrollment: Enrollment,
 ): Promise<{ enrolledAt: string }> {
   await visiblePerson(context, actor, personId);
-  const { vector, engine } = enrollment;
+  const { vector, engine, sharedClockConsent } = enrollment;
   const now = context.clock.now();
   await audited(context, actor, async (context, record) => {
     const { db, vault } = context;
@@ -52,7 +54,7 @@ export async function enrollFace(
       encryptedVector,
       engine: engine ?? null,
       consentedAt: now,
-      sharedClockConsentAt: null,
+      sharedClockConsentAt: sharedClockConsent ? now : null,
       enrolledBy: actor.id,
       misses: 0,
       lookalikeId: lookalike?.personId ?? null,
@@ -96,7 +98,7 @@ export async function unblockFace(context: Context, actor: Actor, personId: stri
   });
 }
 
-async function tellHrOfBlock(context: Context, actor: Actor): Promise<void> {
+async function tellHrOfBlock(context: Context, actor: CheckedPerson): Promise<void> {
   const managers = await findActiveHr(context.db, actor.companyId);
   const letters = managers.flatMap(({ email, language, notifyEmail }) =>
     email && notifyEmail ? [faceBlockLetter(email, language, actor, context.settings.PUBLIC_URL)] : [],
@@ -106,7 +108,7 @@ async function tellHrOfBlock(context: Context, actor: Actor): Promise<void> {
 
 export function countFaceAttempts(
   context: Context,
-  actor: Actor,
+  actor: CheckedPerson,
   { sentAt, attempts, misses }: AttemptReport,
 ): Promise<FaceGate> {
   const now = context.clock.now().getTime();

@@ -1,14 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
-import {
-  ApiError,
-  QR_LIFETIME_MS,
-  type QrClaims,
-  type QrDisplay,
-  readQrCode,
-  writeQrCode,
-} from '@batente/domain';
+import { QR_LIFETIME_MS, type QrClaims, type QrDisplay, readQrCode, writeQrCode } from '@batente/domain';
 import type { Context } from '../context.ts';
-import { touchCompanion, wasSiteDeleted } from '../repositories/qr-companions.ts';
+import { placeOfCompanion } from './qr-companions.ts';
 
 function signedCode({ vault }: Context, companyId: string, claims: QrClaims): string {
   return writeQrCode(companyId, claims, (text) =>
@@ -28,11 +21,7 @@ export function genuineClaims(context: Context, companyId: string, code: string)
 
 export async function issueQrCode(context: Context, companionId: string): Promise<QrDisplay> {
   const now = context.clock.now();
-  const place = await touchCompanion(context.db, companionId, now);
-  if (!place)
-    throw new ApiError(
-      (await wasSiteDeleted(context.db, companionId)) ? 'companion_site_deleted' : 'companion_revoked',
-    );
+  const place = await placeOfCompanion(context, companionId);
   const expiresAt = now.getTime() + QR_LIFETIME_MS;
   return {
     ...place,

@@ -12,6 +12,7 @@ import {
 } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../context.ts';
 import {
+  type CompanionPlace,
   deleteExpiredOffers,
   deleteOffersOfSite,
   findPairedCompanions,
@@ -19,10 +20,15 @@ import {
   insertOffer,
   revokeCompanions,
   takeOffer,
+  touchCompanion,
+  wasSiteDeleted,
 } from '../repositories/qr-companions.ts';
 import { holdSite } from '../repositories/sites.ts';
 import { orNotFound } from './access.ts';
 import { audited } from './audit.ts';
+
+/** A shared clock checks in at least every 30 seconds. */
+const SILENT_CLOCK_MS = 75_000;
 
 export async function offerPairing(context: Context, actor: Actor, siteId: string): Promise<PairingOffer> {
   const { companyId } = actor;
@@ -53,11 +59,24 @@ export function pairCompanion(context: Context, { code, name }: PairingRequest):
   });
 }
 
+/** Notes that a device was heard from, and refuses one that is revoked. */
+export async function placeOfCompanion(
+  { db, clock }: Context,
+  id: string,
+  waitingPunches?: number,
+): Promise<CompanionPlace> {
+  const place = await touchCompanion(db, id, clock.now(), waitingPunches);
+  if (place) return place;
+  throw new ApiError((await wasSiteDeleted(db, id)) ? 'companion_site_deleted' : 'companion_revoked');
+}
+
 export async function listCompanions({ db, clock }: Context, actor: Actor): Promise<Page<Companion>> {
   const items = (await findPairedCompanions(db, actor.companyId)).map(({ lastSeenAt, ...companion }) => ({
     ...companion,
     lastSeenAt: lastSeenAt.toISOString(),
-    online: clock.now().getTime() - lastSeenAt.getTime() <= QR_LIFETIME_MS,
+    online:
+      clock.now().getTime() - lastSeenAt.getTime() <=
+      (companion.sharedClock ? SILENT_CLOCK_MS : QR_LIFETIME_MS),
   }));
   return { items, nextCursor: null };
 }

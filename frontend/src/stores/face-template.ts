@@ -1,15 +1,9 @@
 import type { SecretStore } from '@batente/client';
 import { ignoreError, parseStored } from '@batente/client/offline';
-import { FACE_VECTOR_LENGTH, type FaceTemplate } from '@batente/domain';
+import { type FaceTemplate, packedVector } from '@batente/domain';
 import { z } from 'zod';
 
 const KEY = 'face-template';
-
-// As JSON numbers a vector would pass the 2 KB that some iPhones allow a secret.
-const packedVector = z.codec(z.base64(), z.array(z.number()).length(FACE_VECTOR_LENGTH), {
-  decode: (text) => [...new Float32Array(z.util.base64ToUint8Array(text).buffer)],
-  encode: (vector) => z.util.uint8ArrayToBase64(new Uint8Array(new Float32Array(vector).buffer)),
-});
 
 /** Stored on people's phones, so every later version of the app must still read it. */
 const storedTemplate = z.object({
@@ -17,6 +11,7 @@ const storedTemplate = z.object({
   personId: z.string(),
   engine: z.string().nullable(),
   enrolledAt: z.string(),
+  // As JSON numbers it would pass the 2 KB that some iPhones allow a secret.
   vector: packedVector,
 });
 

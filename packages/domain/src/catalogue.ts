@@ -16,6 +16,7 @@ import { profileErrors, profileRoutes } from './profiles/contract.ts';
 import { qrErrors, qrRoutes } from './qr/contract.ts';
 import { reviewErrors, reviewRoutes } from './review/contract.ts';
 import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
+import { sharedClockErrors, sharedClockRoutes } from './shared-clock/contract.ts';
 import { siteErrors, siteRoutes } from './sites/contract.ts';
 import { tableErrors, tableRoutes } from './tables/contract.ts';
 import { uploadErrors, uploadRoutes } from './uploads/contract.ts';
@@ -31,6 +32,7 @@ export const routes = {
   ...faceRoutes,
   ...punchRoutes,
   ...qrRoutes,
+  ...sharedClockRoutes,
   ...reviewRoutes,
   ...profileRoutes,
   ...dayRoutes,
@@ -55,6 +57,7 @@ export const errors = {
   ...scheduleErrors,
   ...clockInErrors,
   ...qrErrors,
+  ...sharedClockErrors,
   ...reviewErrors,
   ...profileErrors,
   ...dayErrors,

@@ -31,6 +31,7 @@ export * from './review/contract.ts';
 export * from './rota/index.ts';
 export * from './schedules/contract.ts';
 export * from './schedules/versions.ts';
+export * from './shared-clock/index.ts';
 export * from './sites/index.ts';
 export * from './tables/contract.ts';
 export * from './time/calendar.ts';

@@ -6,6 +6,7 @@ import {
   judgePunch,
   type PunchContext,
   refusalOf,
+  type SharedClockFacts,
   siteAsOf,
   type SyncRequest,
   trueMomentOf,
@@ -27,6 +28,7 @@ export interface Submission extends Delivery {
   session?: { epoch: number; expiresAt: number };
   /** Sends all of them to HR as rejected punches. */
   refusal?: ErrorCode;
+  sharedClock?: SharedClockFacts;
   punches: SyncRequest['punches'];
 }
 
@@ -65,10 +67,11 @@ function circumstancesOf(
   owner: PunchOwner,
   facts: BatchFacts,
 ): PunchContext {
-  const { session, refusal, sentAt, receivedAt } = submission;
+  const { session, refusal, sharedClock, sentAt, receivedAt } = submission;
   return {
     person: owner,
     senderRefusal: session && session.epoch !== owner.sessionEpoch ? 'session_ended' : refusal,
+    sharedClock,
     everEnrolled: owner.everEnrolled,
     erasures: owner.erasures,
     blocks: owner.blocks,
@@ -86,8 +89,10 @@ function scanOf({ punch, owner, circumstances: { sentAt, receivedAt } }: NewPunc
 function verdictOn(entry: NewPunch, facts: BatchFacts, qrVerdict?: QrVerdict): Verdict {
   const { punch, owner, circumstances, receiptPriority } = entry;
   const code = qrVerdict && 'siteId' in qrVerdict ? qrVerdict : undefined;
-  const site = code && facts.sites.find(({ id }) => id === code.siteId);
-  const scan = code && site && { site: siteAsOf(site, code.issuedAt), issuedAt: code.issuedAt };
+  const device = code ?? circumstances.sharedClock;
+  const site = device && facts.sites.find(({ id }) => id === device.siteId);
+  const issuedAt = code?.issuedAt;
+  const scan = site && { site: siteAsOf(site, issuedAt ?? trueMomentOf(punch, circumstances)), issuedAt };
   return {
     owner,
     receiptPriority,

@@ -7,6 +7,7 @@ import { findLockedDates } from '../../repositories/closings.ts';
 import { lockCompany } from '../../repositories/companies.ts';
 import { findEmploymentHistories, replaceEmploymentHistories } from '../../repositories/employment.ts';
 import { findEstablishments } from '../../repositories/establishments.ts';
+import { revokeBadges } from '../../repositories/badges.ts';
 import { deleteTemplate } from '../../repositories/faces.ts';
 import { findPayRules } from '../../repositories/pay-rules.ts';
 import { lockPeople, type PersonDetails, upsertPeople } from '../../repositories/people-bulk.ts';
@@ -157,10 +158,10 @@ export async function savePeople(
   );
   if (edits.some(({ before, after }) => staysInHr(before) && !staysInHr(after)))
     await requireLastingHr(context, companyId);
-  for (const edit of edits) {
-    if (edit.before?.active && !edit.after.active) await deleteTemplate(db, edit.after.id, clock.now());
-    record(changeOf(edit));
-  }
+  const leaverIds = edits.flatMap(({ before, after }) => (before?.active && !after.active ? after.id : []));
+  for (const id of leaverIds) await deleteTemplate(db, id, clock.now());
+  if (leaverIds.length > 0) await revokeBadges(db, leaverIds, clock.now());
+  for (const edit of edits) record(changeOf(edit));
   return edits;
 }
 

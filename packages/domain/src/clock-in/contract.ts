@@ -7,7 +7,7 @@ import { FACE_VECTOR_LENGTH } from '../face/match.ts';
 import { latitude, longitude, site } from '../sites/contract.ts';
 import { clockDay } from '../timesheet/contract.ts';
 
-export const PUNCH_METHODS = ['face', 'qr', 'import'] as const;
+export const PUNCH_METHODS = ['face', 'qr', 'badge', 'import'] as const;
 
 export const PUNCH_FLAGS = [
   'offline',
@@ -46,18 +46,19 @@ export const devicePunch = z.object({
   faceCheck: z.object({ misses: faceMisses, abruptTurns: z.boolean() }).optional(),
   offline: z.boolean().default(false),
   deviceId: line(100),
+  /** The site's code that a phone scanned, or the badge that a shared clock was shown. */
   qrCode: line(300).nullish(),
   mockLocation: z.boolean().nullish(),
   /** The server's clock minus the device's, as last known when the punch was made. */
   clockOffsetMs: z.int().optional(),
   /** The device's clock read earlier than a time that the app had already seen. */
   clockSetBack: z.boolean().optional(),
-  collector: z.enum(['phone', 'browser']).optional(),
+  collector: z.enum(['phone', 'browser', 'shared_clock']).optional(),
 });
 export type DevicePunch = z.output<typeof devicePunch>;
 
 // One malformed punch gets its own error, so that it cannot hold up the rest of a queue.
-const malformedPunch = z.object({ id: line(100) });
+export const malformedPunch = z.object({ id: line(100) });
 
 const syncRequest = z.object({
   sentAt: instant,
@@ -130,7 +131,7 @@ export type FaceGate = z.output<typeof faceGate>;
 export const faceAttempt = z.object({ id, at: instant, matched: z.boolean() });
 export type FaceAttempt = z.output<typeof faceAttempt>;
 
-const attemptReport = z.object({
+export const attemptReport = z.object({
   sentAt: instant,
   attempts: z.array(faceAttempt).max(MAX_PUNCHES_PER_SYNC),
   /** The liveness prompt's misses since the last face punch, when the count has changed. */
@@ -154,6 +155,8 @@ const faceVector = z.array(z.number().min(-100).max(100)).length(FACE_VECTOR_LEN
 const enrollment = z.object({
   vector: faceVector,
   consent: z.literal(true, 'consent_required'),
+  /** The notice that the person accepted said that shared clocks hold the template. */
+  sharedClockConsent: z.boolean().optional(),
   engine: line(100).optional(),
 });
 export type Enrollment = z.output<typeof enrollment>;
@@ -251,8 +254,8 @@ export const clockInErrors = defineErrors({
     pt: 'O identificador desta marcação pertence a outra.',
   },
   method_not_allowed: {
-    en: 'Imported punches come only from files.',
-    pt: 'Marcações importadas só entram por arquivo.',
+    en: 'This device cannot make punches by this method.',
+    pt: 'Este aparelho não faz marcações por este método.',
   },
   cannot_clock_in: {
     status: 409,

@@ -14,15 +14,26 @@ const ACCEPTABLE_REFUSALS: string[] = [
   'person_inactive',
   'session_ended',
   'companion_revoked',
+  'shared_clock_off',
+  'person_not_at_site',
   'cannot_clock_in',
   'face_not_enrolled',
   'face_blocked',
 ] satisfies ErrorCode[];
 
+/** What is known of a punch that was made on a shared clock. */
+export interface SharedClockFacts {
+  siteId: string;
+  badgeRefusal: ErrorCode | null;
+  /** Shared clocks were allowed the person's template. */
+  holdsFace: boolean;
+}
+
 export interface PunchContext extends Delivery {
   person: Pick<Person, 'role' | 'active' | 'pis' | 'cpf'>;
   /** Set when the session or the device that sent the punch has ended. */
   senderRefusal?: ErrorCode;
+  sharedClock?: SharedClockFacts;
   everEnrolled: boolean;
   /** From each erasure of the person's face template until their next enrolment. */
   erasures: TimeSpan[];
@@ -31,10 +42,10 @@ export interface PunchContext extends Delivery {
   allowedSites: Site[];
 }
 
-/** Where a QR punch's code was shown, and when the server made it. */
+/** Where a QR punch's code was shown and when the server made it, or where a shared clock stands. */
 export interface Scan {
   site: Site;
-  issuedAt: number;
+  issuedAt?: number;
 }
 
 /** A punch with the time, place and flags that are frozen on it. */
@@ -65,15 +76,19 @@ export function mayBeAccepted(error: string): boolean {
 
 /** Why the server does not take a punch. Neither its place nor its hour is ever a reason. */
 export function refusalOf(punch: DevicePunch, context: PunchContext): ErrorCode | null {
+  const { sharedClock } = context;
   const byFace = punch.method === 'face';
   // A failed proof comes first, so that it never hides behind a reason that HR can overrule.
-  if (punch.method === 'import') return 'method_not_allowed';
+  if (!byFace && punch.method !== (sharedClock ? 'badge' : 'qr')) return 'method_not_allowed';
+  if (sharedClock?.badgeRefusal) return sharedClock.badgeRefusal;
   if (byFace && !punch.livenessPassed) return 'liveness_failed';
   if (byFace && (punch.matchScore ?? 0) < MATCH_THRESHOLD) return 'face_mismatch';
 
   if (!context.person.active) return 'person_inactive';
   if (context.senderRefusal) return context.senderRefusal;
   if (!canClockIn(context.person)) return 'cannot_clock_in';
+  if (sharedClock && !context.allowedSites.some(({ id }) => id === sharedClock.siteId))
+    return 'person_not_at_site';
   if (!byFace) return null;
   if (!context.everEnrolled || wasMadeDuring(context.erasures, punch, context)) return 'face_not_enrolled';
   return wasMadeDuring(context.blocks, punch, context) ? 'face_blocked' : null;
@@ -84,18 +99,19 @@ export function judgePunch(punch: DevicePunch, context: PunchContext, scan?: Sca
   const fix = fixOf(punch);
   const placement = fix && placeAmong(context.allowedSites, fix);
   const outsideSite = placement?.outside ?? false;
+  const wasBlocked = wasMadeDuring(context.blocks, punch, context);
 
   const raised: Record<PunchFlag, boolean> = {
     offline,
     outside_site: outsideSite,
-    no_location: !fix,
+    no_location: !fix && !context.sharedClock,
     imprecise_location: fix !== null && isImprecise(fix),
     mock_location: punch.mockLocation === true,
     clock_suspect: isClockSuspect,
-    face_blocked: wasMadeDuring(context.blocks, punch, context),
+    face_blocked: wasBlocked,
     face_misses: (punch.faceCheck?.misses ?? 0) >= FLAGGED_MISSES,
     face_abrupt: punch.faceCheck?.abruptTurns === true,
-    badge_only: false,
+    badge_only: punch.method === 'badge' && context.sharedClock?.holdsFace === true && !wasBlocked,
     site_not_allowed: scan !== undefined && !context.allowedSites.some(({ id }) => id === scan.site.id),
     late_sync: isLate,
     accepted_by_hr: false,

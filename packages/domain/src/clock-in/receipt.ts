@@ -10,6 +10,7 @@ export const RECEIPT_TITLE = 'Comprovante de Registro de Ponto do Trabalhador';
 export const METHOD_NAMES: Record<Punch['method'], Translated> = {
   face: { en: 'Face recognition', pt: 'Facial' },
   qr: { en: 'QR code', pt: 'QR code' },
+  badge: { en: 'Badge', pt: 'Crachá' },
   import: { en: 'Imported file', pt: 'Arquivo importado' },
 };
 

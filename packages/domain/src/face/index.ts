@@ -3,3 +3,4 @@ export * from './challenge.ts';
 export * from './liveness.ts';
 export * from './match.ts';
 export * from './measures.ts';
+export * from './packed-vector.ts';

@@ -9,8 +9,11 @@ const companion = z.object({
   siteId: id,
   name: z.string(),
   lastSeenAt: z.string(),
-  /** The last code that it fetched is still good. */
+  /** It was heard from as recently as a working one is. */
   online: z.boolean(),
+  sharedClock: z.boolean(),
+  /** The punches that it held unsent when it was last heard from. */
+  waitingPunches: z.number(),
 });
 export type Companion = z.output<typeof companion>;
 
@@ -34,7 +37,7 @@ const qrToken = z.object({
 });
 export type QrToken = z.output<typeof qrToken>;
 
-const qrDisplay = qrToken.extend({ code: z.string(), timezone: z.string() });
+const qrDisplay = qrToken.extend({ code: z.string(), timezone: z.string(), sharedClock: z.boolean() });
 export type QrDisplay = z.output<typeof qrDisplay>;
 
 const qrCheck = z.object({
@@ -59,7 +62,7 @@ export const qrRoutes = defineRoutes({
     path: '/companions',
     access: 'public',
     status: 201,
-    summary: "Exchange a pairing code for a token that can only fetch its site's QR codes",
+    summary: "Exchange a pairing code for the token of one of a site's devices",
     body: pairingRequest,
     response: z.object({ token: z.string() }),
   },
