@@ -14,6 +14,7 @@ import { peopleController } from './people.ts';
 import { profileController } from './profiles.ts';
 import { qrController } from './qr.ts';
 import { reviewController } from './review.ts';
+import { rotaController } from './rota.ts';
 import { scheduleController } from './schedules.ts';
 import { sharedClockController } from './shared-clock.ts';
 import { siteController } from './sites.ts';
@@ -27,6 +28,7 @@ export const controllers: Controller<typeof routes> = {
   ...organizationController,
   ...siteController,
   ...scheduleController,
+  ...rotaController,
   ...clockInController,
   ...qrController,
   ...sharedClockController,

@@ -1,4 +1,4 @@
-import type { EmploymentPeriod } from '@batente/domain';
+import { type EmploymentPeriod, isEmployedOn } from '@batente/domain';
 import { and, arrayContains, eq, gt, lt, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { companies } from '../db/schema/companies.ts';
@@ -35,6 +35,15 @@ export function hasTermsOn(
     matches &&
     sql`exists (select from ${terms} where ${terms.personId} = ${personId} and ${termsInForceOn(date)} and ${matches})`
   );
+}
+
+/** Who is employed on a schedule on a date. */
+export async function findFollowerIds(db: Database, companyId: string, scheduleId: string, date: string): Promise<string[]> {
+  const rows = await db
+    .select()
+    .from(employmentTerms)
+    .where(and(eq(employmentTerms.companyId, companyId), eq(employmentTerms.scheduleId, scheduleId), termsInForceOn(date)));
+  return rows.filter((terms) => isEmployedOn(terms, date)).map(({ personId }) => personId);
 }
 
 /** Each person's periods in date order: of everyone or of some people, and of all time or of some dates. */

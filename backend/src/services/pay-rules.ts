@@ -42,10 +42,10 @@ export async function changePayRules(
   { name, effectiveOn: from, revision, ...figures }: PayRulesFields,
 ): Promise<NamedPayRules> {
   const effectiveOn = from ?? todayAt(context, actor.company);
-  const rules = await payRules.change(context, actor, { id, effectiveOn, name, revision }, (versions) =>
+  const { after } = await payRules.change(context, actor, { id, effectiveOn, name, revision }, (versions) =>
     withChange<PayRules>(versions, effectiveOn, figures),
   );
-  return toPayRules(rules, effectiveOn);
+  return toPayRules(after, effectiveOn);
 }
 
 export async function archivePayRules(context: Context, actor: Actor, id: string): Promise<void> {

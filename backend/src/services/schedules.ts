@@ -8,10 +8,11 @@ import {
   versionOn,
   withScheduleChange,
 } from '@batente/domain';
-import type { Actor, Context } from '../context.ts';
+import { type Actor, type Context, inTransaction } from '../context.ts';
 import { findSchedules, saveSchedule, type ScheduleHistory } from '../repositories/schedules.ts';
 import { todayAt } from './access.ts';
 import { revisionOf } from './revisions.ts';
+import { announceNewShifts } from './rota/announcements.ts';
 import { versionedRecords } from './versioned-records.ts';
 
 const schedules = versionedRecords<ScheduleCycle>('schedule', findSchedules, saveSchedule);
@@ -32,17 +33,15 @@ export async function addSchedule(context: Context, actor: Actor, fields: Schedu
   return toSchedule(schedule, todayAt(context, actor.company));
 }
 
-export async function changeSchedule(
-  context: Context,
-  actor: Actor,
-  id: string,
-  fields: ScheduleFields,
-): Promise<Schedule> {
-  const effectiveOn = fields.effectiveOn ?? todayAt(context, actor.company);
-  const schedule = await schedules.change(context, actor, { ...fields, id, effectiveOn }, (versions) =>
-    withScheduleChange(versions, effectiveOn, toScheduleCycle(fields)),
-  );
-  return toSchedule(schedule, effectiveOn);
+export function changeSchedule(context: Context, actor: Actor, id: string, fields: ScheduleFields): Promise<Schedule> {
+  const request = { ...fields, id, effectiveOn: fields.effectiveOn ?? todayAt(context, actor.company) };
+  return inTransaction(context, async (context) => {
+    const { before, after } = await schedules.change(context, actor, request, (versions) =>
+      withScheduleChange(versions, request.effectiveOn, toScheduleCycle(fields)),
+    );
+    await announceNewShifts(context, actor, request, before.versions, after.versions);
+    return toSchedule(after, request.effectiveOn);
+  });
 }
 
 export const { archive: archiveSchedule, removeVersion: removeScheduleVersion } = schedules;

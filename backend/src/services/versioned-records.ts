@@ -23,7 +23,7 @@ interface VersionedRecords<Values> {
     actor: Actor,
     request: { id: string; effectiveOn: string; name?: string; revision?: string },
     change: (versions: Dated<Values>[]) => Dated<Values>[],
-  ): Promise<VersionedRecord<Values>>;
+  ): Promise<Record<'before' | 'after', VersionedRecord<Values>>>;
   removeVersion: (context: Context, actor: Actor, id: string, date: string) => Promise<void>;
   archive: (context: Context, actor: Actor, id: string) => Promise<void>;
 }
@@ -53,7 +53,7 @@ export function versionedRecords<Values extends object>(
       requireRevision(revisionOf(before), request.revision);
       const { effectiveOn, name = before.name } = request;
       const versions = changeVersions(before.versions);
-      if (name === before.name && versions === before.versions) return before;
+      if (name === before.name && versions === before.versions) return { before, after: before };
 
       await keepingClosedPlans(db, actor.companyId, { since: effectiveOn }, () =>
         save(db, actor.companyId, { ...before, name, versions }),
@@ -65,7 +65,7 @@ export function versionedRecords<Values extends object>(
         before: describe(before, effectiveOn),
         after: { ...describe(after, effectiveOn), effectiveOn },
       });
-      return after;
+      return { before, after };
     });
 
   return {

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../components/forms/control-props';
 import { usePersonRuntime } from '../runtime/contexts';
+import { useReach } from './account';
 import { readAllPages } from './api';
 import { useMessages } from './messages';
 import { useTeams } from './organization';
@@ -15,7 +16,7 @@ export interface Group extends Option {
 /** The groups of people that one change can reach: everyone, each site and each team. */
 export function useGroups(): Group[] {
   const { t } = useTranslation('groups');
-  const sites = useSites().data ?? [];
+  const sites = useSites(useReach('company.manage') !== undefined).data ?? [];
   const teams = useTeams().data ?? [];
   return [
     { value: 'everyone', label: t('everyone'), filter: {} },

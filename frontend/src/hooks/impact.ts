@@ -32,21 +32,31 @@ export function useConfirmImpact(): (call: DatedCall) => Promise<boolean> {
   };
 }
 
-/** For a form in a dialog, over which iOS opens no other: the first press shows `warning`, and a second one saves. */
-export function useImpactWarning(): { warning?: string; maySave(call: DatedCall): Promise<boolean> } {
-  const describeImpact = useDescribeImpact();
+interface OneWarning<Input> {
+  /** The last warning, which stays while the form is edited. */
+  warning?: string;
+  /** The warning, only if it was given for this very input. */
+  warningFor(input: Input): string | undefined;
+  maySave(input: Input): Promise<boolean>;
+}
+
+/** For a form in a dialog, over which iOS opens no other: the first press shows the warning, and a second one saves. */
+export function useWarnOnce<Input>(findWarning: (input: Input) => Promise<string | null>): OneWarning<Input> {
   const [shown, setShown] = useState<{ key: string; text: string }>();
+  const warningFor = (input: Input): string | undefined => (hashKey([input]) === shown?.key ? shown.text : undefined);
   return {
     warning: shown?.text,
-    async maySave(call) {
-      const key = hashKey([call]);
-      if (key === shown?.key) return true;
-      const text = await describeImpact(call);
-      setShown(text === null ? undefined : { key, text });
+    warningFor,
+    async maySave(input) {
+      if (warningFor(input)) return true;
+      const text = await findWarning(input);
+      setShown(text === null ? undefined : { key: hashKey([input]), text });
       return text === null;
     },
   };
 }
+
+export const useImpactWarning = (): OneWarning<DatedCall> => useWarnOnce(useDescribeImpact());
 
 type UndoRoute = 'undoTermsChange' | 'cancelTermination' | 'deleteScheduleVersion' | 'deletePayRulesVersion';
 type UndoCall = Extract<DatedCall, { route: UndoRoute }>;

@@ -1,7 +1,7 @@
 import type { Companion, Site } from '@batente/domain';
 import { type List, type Mutation, type Query, useApiList, useApiMutation, useApiQuery } from './api';
 
-export const useSites = (): List<Site> => useApiList('listSites', {});
+export const useSites = (enabled = true): List<Site> => useApiList('listSites', {}, { enabled });
 export const useMapTiles = (): Query<'getMapTiles'> => useApiQuery('getMapTiles', {});
 
 export const useCreateSite = (): Mutation<'createSite'> => useApiMutation('createSite');

@@ -21,6 +21,7 @@ import { profile } from './texts/profile';
 import { qr } from './texts/qr';
 import { record671 } from './texts/record-671';
 import { review } from './texts/review';
+import { rota } from './texts/rota';
 import { schedules } from './texts/schedules';
 import { settings } from './texts/settings';
 import { sites } from './texts/sites';
@@ -52,6 +53,7 @@ export const namespaces = {
   qr,
   record671,
   review,
+  rota,
   schedules,
   settings,
   sites,

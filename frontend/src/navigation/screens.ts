@@ -8,6 +8,7 @@ import { type LegalFileParams, legalFileScreens } from '../screens/legal-files/s
 import { type OrganizationParams, organizationScreens } from '../screens/organization/screens';
 import { type ProfileParams, profileScreens } from '../screens/profiles/screens';
 import { type ReviewParams, reviewScreens } from '../screens/review/screens';
+import { type RotaParams, rotaScreens } from '../screens/rota/screens';
 import { type ScheduleParams, scheduleScreens } from '../screens/schedules/screens';
 import { type SettingsParams, settingsScreens } from '../screens/settings/screens';
 import { type SiteParams, siteScreens } from '../screens/sites/screens';
@@ -23,6 +24,7 @@ export type ScreenParams = AuditParams &
   OrganizationParams &
   ProfileParams &
   ReviewParams &
+  RotaParams &
   ScheduleParams &
   SettingsParams &
   SiteParams;
@@ -38,6 +40,7 @@ export const screens: Screens<ScreenParams> = {
   ...organizationScreens,
   ...profileScreens,
   ...reviewScreens,
+  ...rotaScreens,
   ...scheduleScreens,
   ...settingsScreens,
   ...siteScreens,

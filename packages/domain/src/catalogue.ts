@@ -15,6 +15,7 @@ import { peopleErrors, peopleRoutes } from './people/contract.ts';
 import { profileErrors, profileRoutes } from './profiles/contract.ts';
 import { qrErrors, qrRoutes } from './qr/contract.ts';
 import { reviewErrors, reviewRoutes } from './review/contract.ts';
+import { rotaErrors, rotaRoutes } from './rota/contract.ts';
 import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
 import { sharedClockErrors, sharedClockRoutes } from './shared-clock/contract.ts';
 import { siteErrors, siteRoutes } from './sites/contract.ts';
@@ -29,6 +30,7 @@ export const routes = {
   ...organizationRoutes,
   ...siteRoutes,
   ...scheduleRoutes,
+  ...rotaRoutes,
   ...faceRoutes,
   ...punchRoutes,
   ...qrRoutes,
@@ -55,6 +57,7 @@ export const errors = {
   ...organizationErrors,
   ...siteErrors,
   ...scheduleErrors,
+  ...rotaErrors,
   ...clockInErrors,
   ...qrErrors,
   ...sharedClockErrors,

@@ -13,6 +13,7 @@ import { updatePerson } from '../../repositories/people.ts';
 import { orNotFound, todayAt, visiblePerson } from '../access.ts';
 import { audited } from '../audit.ts';
 import { requireRevision } from '../revisions.ts';
+import { announceNewSchedules } from '../rota/announcements.ts';
 import { draftPerson, editPerson, type PersonRecord, withActive, withHistory } from './edit.ts';
 import { personRevision, readPerson } from './read.ts';
 import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from './save.ts';
@@ -60,6 +61,7 @@ export function changePerson(
 
     const justHired = before.role === 'candidate' && after.role !== 'candidate';
     if (justHired || after.email !== before.email) await invitePeople(context, actor, [after]);
+    await announceNewSchedules(context, actor, [{ before, after }], changes.effectiveOn ?? changes.scheduleEffectiveOn);
     return readPerson(context, actor, id);
   });
 }
@@ -76,7 +78,9 @@ export function changeTerms(
     if (people.some(({ role }) => role === 'candidate')) throw new ApiError('not_hired');
     const rules = await loadPeopleRules(context, actor);
     const edits = people.map((before) => ({ before, after: editPerson(rules, before, changes) }));
-    return { changed: (await savePeople(context, actor.companyId, record, edits)).length };
+    const saved = await savePeople(context, actor.companyId, record, edits);
+    await announceNewSchedules(context, actor, saved, changes.effectiveOn);
+    return { changed: saved.length };
   });
 }
 

@@ -18,13 +18,16 @@ export async function readClockDays(
   const period = { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
   const { value } = await readAttendance(context, { company, people: [person] }, period).next();
   return (value?.days ?? []).map(
-    ({ plan: { date, zone, startsAt, shift, regime }, employed, leave, counted }) => ({
+    ({ plan: { date, zone, startsAt, shift, regime, overridden, holiday }, employed, leave, counted }) => ({
       date,
       zone,
       startsAt,
       shift:
         counted.length > 0 || (employed && leave.every(({ fromTime }) => fromTime !== null)) ? shift : null,
       flexible: regime === 'flexible',
+      changed: overridden || undefined,
+      holiday: holiday ?? undefined,
+      leave: leave.find(({ fromTime }) => fromTime === null)?.kind,
       counted,
     }),
   );

@@ -16,6 +16,7 @@ import { useFormats } from '../../i18n/formats';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { FaceNotice } from '../face/FaceNotice';
+import { ChangedShiftsNotice } from '../rota/ChangedShiftsNotice';
 import { DaySummary } from './DaySummary';
 import { LiveClock } from './LiveClock';
 import { OwnPunchCard } from './OwnPunchCard';
@@ -73,6 +74,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
         </Notice>
       )}
       <DaySummary punches={punches} zone={zone} correctionMs={correctionMs} />
+      <ChangedShiftsNotice />
       <SiteStatus sites={setup.sites} whereabouts={whereabouts} />
       {otherUnsent.length > 0 && <Text variant="titleMedium">{t('unsent')}</Text>}
       {otherUnsent.map((punch) => (

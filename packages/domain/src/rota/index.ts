@@ -1,1 +1,3 @@
+export * from './contract.ts';
+export * from './grid.ts';
 export * from './limits.ts';

@@ -93,6 +93,11 @@ export const clockDay = z.object({
     .object({ start: z.number(), end: z.number(), breakMin: z.number(), breakStart: z.number().nullable() })
     .nullable(),
   flexible: z.boolean(),
+  /** The rota gave it other hours than the schedule's. */
+  changed: z.literal(true).optional(),
+  holiday: z.string().optional(),
+  /** Only leave for the whole day. */
+  leave: z.enum(LEAVE_KINDS).optional(),
   /** The entries and exits so far, after corrections. */
   counted: z.array(z.number()),
 });
