@@ -12,7 +12,8 @@ beforeEach(() => server.clock.set(moment(7, '07:00')));
 const WEEK = { from: december(7), to: december(13) };
 const OFFICE = { start: '08:00', end: '17:00', breakMin: 60 };
 const cell = ({ id }, day: number) => ({ personId: id, date: december(day) });
-const setShift = (by, { id }, day: number, shift) => by.api.setShift({ params: { id, date: december(day) }, body: { shift } });
+const setShift = (by, { id }, day: number, shift) =>
+  by.api.setShift({ params: { id, date: december(day) }, body: { shift } });
 
 async function swap(by, first, second) {
   const changes = swapChanges([await by.api.getRota({ query: WEEK })], first, second);
@@ -31,7 +32,11 @@ test('a swapped day off is neither an absence nor overtime, is mailed and logged
   await punchAt(server, ana, 12, '08:00', '17:00');
   server.clock.set(moment(14, '07:00'));
   expect(await dayOf(ana, 9)).toMatchObject({ status: 'off', hours: { missing: 0 } });
-  expect(await dayOf(ana, 12)).toMatchObject({ status: 'ok', hours: { normal: 480, overtime: [] }, alerts: [] });
+  expect(await dayOf(ana, 12)).toMatchObject({
+    status: 'ok',
+    hours: { normal: 480, overtime: [] },
+    alerts: [],
+  });
   const log = (await hr.api.listAuditEntries({ query: { personId: ana.id } })).items;
   expect(log.filter(({ action }) => action === 'shift.changed')).toHaveLength(2);
 
@@ -49,18 +54,21 @@ test('two guards trade their days, and someone is on each day all the same', asy
   await swap(hr, cell(ana, 9), cell(bia, 10));
 
   const rota = await hr.api.getRota({ query: WEEK });
-  expect(rota.people.map(({ days }) => days.map(({ shift }) => (shift === undefined ? '-' : 'x')).join(''))).toEqual([
-    'x--xx-x',
-    '-xx--x-',
-  ]);
+  expect(
+    rota.people.map(({ days }) => days.map(({ shift }) => (shift === undefined ? '-' : 'x')).join('')),
+  ).toEqual(['x--xx-x', '-xx--x-']);
   expect(countWorking(rota)).toEqual([1, 1, 1, 1, 1, 1, 1]);
-  expect(rota.people[0].warnings).toEqual([{ code: 'rest_too_short', date: december(11), planned: 720, limit: 2160 }]);
+  expect(rota.people[0].warnings).toEqual([
+    { code: 'rest_too_short', date: december(11), planned: 720, limit: 2160 },
+  ]);
 });
 
 test('a sixth day is warned of under the limits of its own week, and is saved all the same', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
-  const saturday = (date: string) => ({ body: { changes: [{ personId: ana.id, date, shift: { start: '08:00', end: '12:00' } }] } });
+  const saturday = (date: string) => ({
+    body: { changes: [{ personId: ana.id, date, shift: { start: '08:00', end: '12:00' } }] },
+  });
   expect(await hr.api.checkShifts(saturday(december(5)))).toEqual({ warnings: [], endedDays: 1 });
   expect((await hr.api.checkShifts(saturday('2027-01-09'))).warnings).toMatchObject([
     { personName: 'Ana Souza', code: 'week_too_long', limit: 42 * 60 },
@@ -85,12 +93,21 @@ test('a supervisor sees their team, no kind of leave but vacation, and cannot ch
   await hr.api.updatePerson({ params: supervisor, body: { teamId: team.id } });
   const ana = await addEmployee({ name: 'Ana', teamId: team.id, hiredOn: december(8) });
   const outsider = await addEmployee({ name: 'Bia' });
-  await hr.api.createLeaves({ body: { personIds: [ana.id], kind: 'sick', from: december(9), to: december(9) } });
-  await hr.api.createLeaves({ body: { personIds: [ana.id], kind: 'vacation', from: december(10), to: december(29) } });
+  await hr.api.createLeaves({
+    body: { personIds: [ana.id], kind: 'sick', from: december(9), to: december(9) },
+  });
+  await hr.api.createLeaves({
+    body: { personIds: [ana.id], kind: 'vacation', from: december(10), to: december(29) },
+  });
 
   const rota = await supervisor.api.getRota({ query: WEEK });
   expect(rota.people.map(({ name }) => name)).toEqual(['Ana', 'Sônia Reis']);
-  expect(rota.people[0].days.slice(0, 4)).toEqual([null, { shift: 0 }, { shift: 0, leave: 'whole_day' }, { shift: 0, leave: 'vacation' }]);
+  expect(rota.people[0].days.slice(0, 4)).toEqual([
+    null,
+    { shift: 0 },
+    { shift: 0, leave: 'whole_day' },
+    { shift: 0, leave: 'vacation' },
+  ]);
   expect(countWorking(rota)).toEqual([1, 2, 1, 1, 1, 0, 0]);
   expect((await supervisor.api.getRota({ query: { ...WEEK, search: ana.pis } })).people).toEqual([]);
   expect((await ana.api.getRota({ query: WEEK })).people).toMatchObject([{ id: ana.id }]);
@@ -99,10 +116,9 @@ test('a supervisor sees their team, no kind of leave but vacation, and cannot ch
   await setShift(supervisor, supervisor, 8, null);
   const changes = [ana, outsider].map((person) => ({ ...cell(person, 8), shift: null }));
   await expect(supervisor.api.changeShifts({ body: { changes } })).rejects.toMatchObject({ status: 403 });
-  expect((await hr.api.getRota({ query: { ...WEEK, teamId: team.id } })).people.map(({ days }) => days[1])).toEqual([
-    { shift: 0 },
-    { changed: true },
-  ]);
+  expect(
+    (await hr.api.getRota({ query: { ...WEEK, teamId: team.id } })).people.map(({ days }) => days[1]),
+  ).toEqual([{ shift: 0 }, { changed: true }]);
 });
 
 test('a closed day cannot be changed', async () => {
@@ -111,7 +127,10 @@ test('a closed day cannot be changed', async () => {
   server.clock.set(AFTER_PERIOD);
   await closePeriod(company.hr);
   await expect(
-    company.hr.api.setShift({ params: { id: ana.id, date: PERIOD.to }, body: { shift: { ...OFFICE, start: '09:00' } } }),
+    company.hr.api.setShift({
+      params: { id: ana.id, date: PERIOD.to },
+      body: { shift: { ...OFFICE, start: '09:00' } },
+    }),
   ).rejects.toMatchObject({ status: 409, code: 'period_closed' });
 });
 
@@ -120,10 +139,15 @@ test('people are told of new hours and of a new schedule, but not of a new toler
   const ana = await addEmployee();
   const subject = async () => (await server.takeMail(ana.email, /working hours change/)).subject;
   await hr.api.updateSchedule({ params: schedule, body: { ...weekdays(), toleranceMin: 5 } });
-  await hr.api.updateSchedule({ params: schedule, body: { ...weekdays('07:00', '16:00'), effectiveOn: december(14) } });
+  await hr.api.updateSchedule({
+    params: schedule,
+    body: { ...weekdays('07:00', '16:00'), effectiveOn: december(14) },
+  });
   expect(await subject()).toContain('14/12/2026');
 
   const night = await hr.api.createSchedule({ body: weekdays('22:00', '06:00') });
-  await hr.api.changeTerms({ body: { personIds: [ana.id], scheduleId: night.id, effectiveOn: december(21) } });
+  await hr.api.changeTerms({
+    body: { personIds: [ana.id], scheduleId: night.id, effectiveOn: december(21) },
+  });
   expect(await subject()).toContain('21/12/2026');
 });

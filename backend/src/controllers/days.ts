@@ -3,6 +3,7 @@ import type { Controller } from '../http/controller.ts';
 import { listAttendance } from '../services/days/attendance-lists.ts';
 import { readRecentAttendance, readTodaysAttendance } from '../services/days/dashboard.ts';
 import { listDays } from '../services/days/records.ts';
+import { remindOverdue } from '../services/days/reminders.ts';
 import { addHoliday, listHolidays, removeHoliday } from '../services/holidays.ts';
 import { decideJustification } from '../services/justifications/decide.ts';
 import { countPending, listJustifications } from '../services/justifications/read.ts';
@@ -19,8 +20,9 @@ export const dayController: Controller<typeof dayRoutes> = {
   rejectJustification: ({ context, actor, params, body }) =>
     decideJustification(context, actor, params.id, { ...body, state: 'rejected' }),
 
-  getTodaysAttendance: ({ context, actor }) => readTodaysAttendance(context, actor),
-  getRecentAttendance: ({ context, actor }) => readRecentAttendance(context, actor),
+  getTodaysAttendance: ({ context, actor, query }) => readTodaysAttendance(context, actor, query),
+  getRecentAttendance: ({ context, actor, query }) => readRecentAttendance(context, actor, query),
+  remindOverdue: ({ context, actor, body }) => remindOverdue(context, actor, body),
   listAttendance: ({ context, actor, query }) => listAttendance(context, actor, query),
 
   listHolidays: ({ context, actor, query }) => listHolidays(context, actor, query.year),

@@ -1,4 +1,4 @@
-import type { Language } from '@batente/domain';
+import type { AttendanceEntry, Language } from '@batente/domain';
 import { and, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { idArray } from '../db/expressions.ts';
@@ -37,19 +37,31 @@ export async function deleteNoticesBefore(db: Database, date: string): Promise<v
   await db.delete(dayNotices).where(lt(dayNotices.date, date));
 }
 
+const takesMail = sql`${people.active} and ${people.notifyEmail} and ${people.email} is not null`;
+
 /** Those of the people who are active, have an address and have notifications on, by id. */
 export async function findRecipients(db: Database, personIds: string[]): Promise<Map<string, Recipient>> {
   const { id, email, language, createdAt } = people;
   const rows = await db
     .select({ id, email: sql<string>`${email}`, language, createdAt })
     .from(people)
-    .where(
-      and(
-        sql`${id} = any(${idArray(personIds)})`,
-        people.active,
-        people.notifyEmail,
-        sql`${email} is not null`,
-      ),
-    );
+    .where(and(sql`${id} = any(${idArray(personIds)})`, takesMail));
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+type Contact = NonNullable<AttendanceEntry['contact']>;
+
+/** How each person can be reached about their date, by their id. */
+export async function findContacts(
+  db: Database,
+  days: { personId: string; date: string }[],
+): Promise<Map<string, Contact>> {
+  const asked = JSON.stringify(days, ['personId', 'date']);
+  const { rows } = await db.execute<Contact & { id: string }>(sql`
+    select id, phone,
+      case when notice.kind is not null then 'sent' when ${takesMail} then 'possible' else 'no_mail' end as reminder
+    from json_to_recordset(${asked}) as day ("personId" uuid, date date)
+    join ${people} on id = day."personId"
+    left join ${dayNotices} as notice on (notice.date, notice.person_id, notice.kind) = (day.date, id, 'reminder')`);
+  return new Map(rows.map(({ id, ...contact }) => [id, contact]));
 }

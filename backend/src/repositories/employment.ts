@@ -37,12 +37,31 @@ export function hasTermsOn(
   );
 }
 
+/** For a query on `people`. Undefined when neither a team nor a site is given. */
+export function inGroupOn(
+  date: string,
+  { teamId, siteId }: { teamId?: string; siteId?: string },
+): SQL | undefined {
+  return hasTermsOn(people.id, date, { teamIds: teamId ? [teamId] : undefined, siteId });
+}
+
 /** Who is employed on a schedule on a date. */
-export async function findFollowerIds(db: Database, companyId: string, scheduleId: string, date: string): Promise<string[]> {
+export async function findFollowerIds(
+  db: Database,
+  companyId: string,
+  scheduleId: string,
+  date: string,
+): Promise<string[]> {
   const rows = await db
     .select()
     .from(employmentTerms)
-    .where(and(eq(employmentTerms.companyId, companyId), eq(employmentTerms.scheduleId, scheduleId), termsInForceOn(date)));
+    .where(
+      and(
+        eq(employmentTerms.companyId, companyId),
+        eq(employmentTerms.scheduleId, scheduleId),
+        termsInForceOn(date),
+      ),
+    );
   return rows.filter((terms) => isEmployedOn(terms, date)).map(({ personId }) => personId);
 }
 

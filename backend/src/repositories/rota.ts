@@ -4,14 +4,14 @@ import type { Database } from '../db/connection.ts';
 import { matchesSearch } from '../db/paging.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
 import { people } from '../db/schema/people.ts';
-import { hasTermsOn } from './employment.ts';
+import { inGroupOn } from './employment.ts';
 import { inScope, type Scope } from './scope.ts';
 
 /** Who keeps time on some date of the period, by name. `memberOn` is the date whose team and sites count. */
 export function findRotaPeople(
   db: Database,
   scope: Scope,
-  { from, to, teamId, siteId, search }: RotaQuery,
+  { from, to, search, ...group }: RotaQuery,
   memberOn: string,
 ): Promise<(Pick<RotaPerson, 'id' | 'name' | 'jobTitle'> & { total: number })[]> {
   const terms = employmentTerms;
@@ -31,7 +31,7 @@ export function findRotaPeople(
           and ${terms.effectiveOn} <= ${to} and ${terms.until} > ${from}
           and ${terms.hiredOn} <= ${to} and coalesce(${terms.lastDay}, ${from}) >= ${from}
           and not ${terms.deactivated} and ${terms.kind} <> 'exempt')`,
-        hasTermsOn(people.id, memberOn, { teamIds: teamId ? [teamId] : undefined, siteId }),
+        inGroupOn(memberOn, group),
         // By name alone, so that a supervisor cannot find out a PIS or CPF by searching.
         matchesSearch(people.sortName, search),
       ),

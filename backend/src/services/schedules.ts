@@ -33,7 +33,12 @@ export async function addSchedule(context: Context, actor: Actor, fields: Schedu
   return toSchedule(schedule, todayAt(context, actor.company));
 }
 
-export function changeSchedule(context: Context, actor: Actor, id: string, fields: ScheduleFields): Promise<Schedule> {
+export function changeSchedule(
+  context: Context,
+  actor: Actor,
+  id: string,
+  fields: ScheduleFields,
+): Promise<Schedule> {
   const request = { ...fields, id, effectiveOn: fields.effectiveOn ?? todayAt(context, actor.company) };
   return inTransaction(context, async (context) => {
     const { before, after } = await schedules.change(context, actor, request, (versions) =>

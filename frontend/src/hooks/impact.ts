@@ -43,7 +43,8 @@ interface OneWarning<Input> {
 /** For a form in a dialog, over which iOS opens no other: the first press shows the warning, and a second one saves. */
 export function useWarnOnce<Input>(findWarning: (input: Input) => Promise<string | null>): OneWarning<Input> {
   const [shown, setShown] = useState<{ key: string; text: string }>();
-  const warningFor = (input: Input): string | undefined => (hashKey([input]) === shown?.key ? shown.text : undefined);
+  const warningFor = (input: Input): string | undefined =>
+    hashKey([input]) === shown?.key ? shown.text : undefined;
   return {
     warning: shown?.text,
     warningFor,

@@ -89,7 +89,7 @@ export const dayNotices = pgTable(
       .notNull()
       .references(() => people.id),
     date: date().notNull(),
-    kind: text().$type<DayNotice | 'summary'>().notNull(),
+    kind: text().$type<DayNotice | 'summary' | 'reminder'>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.date, table.personId, table.kind] })],
 );

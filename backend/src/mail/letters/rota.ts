@@ -2,7 +2,10 @@ import { formatDate, type Language, type RotaShift } from '@batente/domain';
 import type { Recipient } from '../../repositories/day-notices.ts';
 import type { Letter } from '../letter.ts';
 
-function aboutShifts({ email, language }: Recipient, publicUrl: string): Pick<Letter, 'to' | 'language' | 'action'> {
+function aboutShifts(
+  { email, language }: Recipient,
+  publicUrl: string,
+): Pick<Letter, 'to' | 'language' | 'action'> {
   const label = { en: 'See my shifts', pt: 'Ver minha escala' }[language];
   return { to: email, language, action: { label, url: `${publicUrl}/my-shifts` } };
 }
@@ -35,7 +38,26 @@ export function newHoursLetter(recipient: Recipient, date: string, publicUrl: st
   const day = formatDate(date);
   const words = {
     en: { subject: `Your working hours change on ${day}`, paragraphs: ['The app shows your coming shifts.'] },
-    pt: { subject: `Seu horário de trabalho muda em ${day}`, paragraphs: ['O aplicativo mostra os seus próximos dias.'] },
+    pt: {
+      subject: `Seu horário de trabalho muda em ${day}`,
+      paragraphs: ['O aplicativo mostra os seus próximos dias.'],
+    },
   };
   return { ...aboutShifts(recipient, publicUrl), ...words[recipient.language] };
+}
+
+export function overdueLetter({ email, language }: Recipient, publicUrl: string): Letter {
+  const { subject, text, label } = {
+    en: {
+      subject: 'Reminder: you have not clocked in',
+      text: 'Your shift has begun and no punch of yours has arrived. If you clocked in offline, open the app with a connection.',
+      label: 'Open the time clock',
+    },
+    pt: {
+      subject: 'Lembrete: você ainda não bateu o ponto',
+      text: 'Sua jornada já começou e não recebemos nenhuma marcação sua. Se você bateu ponto sem internet, abra o aplicativo com conexão.',
+      label: 'Abrir o ponto',
+    },
+  }[language];
+  return { to: email, language, subject, paragraphs: [text], action: { label, url: `${publicUrl}/clock` } };
 }

@@ -4,17 +4,19 @@ import {
   type AttendanceQuery,
   COUNTS_AS,
   currentDay,
+  type DashboardGroup,
   minuteOf,
   type Page,
   TODAY_FIGURES,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { findContacts } from '../../repositories/day-notices.ts';
 import { covers } from '../../repositories/scope.ts';
-import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
+import type { Employee } from '../../repositories/timesheet-facts.ts';
 import { orNotFound } from '../access.ts';
 import { pageOfComputedList } from '../timesheet/computed-lists.ts';
 import { readAttendance, readTimesheet } from '../timesheet/read.ts';
-import { CURRENT_DAYS, lastDays, RECENT_DAYS } from './dashboard.ts';
+import { CURRENT_DAYS, findGroup, lastDays, RECENT_DAYS } from './dashboard.ts';
 import { outlineOf } from './describe.ts';
 import { timeAt } from './time-at.ts';
 
@@ -23,14 +25,16 @@ interface ListedDay {
   date: string;
 }
 
-async function findListedDays(
+export async function findListedDays(
   context: Context,
-  { company, scope }: Actor,
+  actor: Actor,
   figure: AttendanceFigure,
+  group: DashboardGroup,
 ): Promise<ListedDay[]> {
+  const { company } = actor;
   const now = minuteOf(context.clock.now());
   const isOfToday = TODAY_FIGURES.some((each) => each === figure);
-  const people = await findEmployees(context.db, scope, 'name');
+  const people = await findGroup(context, actor, group);
   const period = lastDays(context, company, isOfToday ? CURRENT_DAYS : RECENT_DAYS);
   const listed = [];
   for await (const { person, days } of readAttendance(context, { company, people }, period)) {
@@ -68,11 +72,14 @@ async function describeListedDays(
 export async function listAttendance(
   context: Context,
   actor: Actor,
-  { figure, ...paging }: AttendanceQuery,
+  { figure, teamId, siteId, ...paging }: AttendanceQuery,
 ): Promise<Page<AttendanceEntry>> {
-  const page = await pageOfComputedList([actor.id, figure], paging, () =>
-    findListedDays(context, actor, figure),
+  const page = await pageOfComputedList([actor.id, figure, teamId, siteId], paging, () =>
+    findListedDays(context, actor, figure, { teamId, siteId }),
   );
   const stillInScope = page.items.filter(({ person }) => covers(actor.scope, person.id));
-  return { ...page, items: await describeListedDays(context, actor, stillInScope) };
+  const items = await describeListedDays(context, actor, stillInScope);
+  if (figure !== 'notYetIn' && figure !== 'missed') return { ...page, items };
+  const contacts = await findContacts(context.db, items);
+  return { ...page, items: items.map((entry) => ({ ...entry, contact: contacts.get(entry.personId) })) };
 }

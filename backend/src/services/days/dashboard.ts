@@ -4,15 +4,17 @@ import {
   cameToWork,
   COUNTS_AS,
   currentDay,
+  type DashboardGroup,
   minuteOf,
   type RecentAttendance,
   startOfDate,
-  TODAY_FIGURES,
   type TodaysAttendance,
+  todayStateOf,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { countFlaggedPunches } from '../../repositories/dashboard.ts';
+import { inGroupOn } from '../../repositories/employment.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
@@ -27,6 +29,15 @@ export const CURRENT_DAYS = 2;
 export function lastDays(context: Context, company: CompanyRow, count: number): Period {
   const today = todayAt(context, company);
   return { from: addDays(today, 1 - count), to: today };
+}
+
+/** The people of a team or site, or all, whom the caller may see. */
+export function findGroup(
+  context: Context,
+  { company, scope }: Actor,
+  group: DashboardGroup,
+): Promise<Employee[]> {
+  return findEmployees(context.db, scope, 'name', inGroupOn(todayAt(context, company), group));
 }
 
 /** The figures of each date of a period. Empty while nobody can clock in. */
@@ -59,38 +70,54 @@ export async function countAttendance(
 
 export async function readTodaysAttendance(
   context: Context,
-  { company, scope }: Actor,
+  actor: Actor,
+  group: DashboardGroup,
 ): Promise<TodaysAttendance> {
+  const { company } = actor;
   const now = minuteOf(context.clock.now());
   const period = lastDays(context, company, CURRENT_DAYS);
   const [sites, schedules, people] = await Promise.all([
     findSites(context.db, company.id),
     findSchedules(context.db, company.id),
-    findEmployees(context.db, scope),
+    findGroup(context, actor, group),
   ]);
-  const counts = { present: 0, late: 0, notYetIn: 0, notYetDue: 0, left: 0, missed: 0 };
+  const counts = {
+    atWork: 0,
+    onBreak: 0,
+    left: 0,
+    notYetIn: 0,
+    notYetDue: 0,
+    missed: 0,
+    onLeave: 0,
+    late: 0,
+  };
   for await (const { days } of readAttendance(context, { company, people }, period)) {
     const day = orNotFound(currentDay(days, now));
-    for (const figure of TODAY_FIGURES) if (COUNTS_AS[figure](day, now)) counts[figure]++;
+    const state = todayStateOf(day, now);
+    if (state) counts[state]++;
+    if (COUNTS_AS.late(day, now)) counts.late++;
   }
   const setUp = {
     sites: sites.length > 0,
     schedules: schedules.some(({ archived }) => !archived),
     employees: people.length > 0,
   };
-  return { ...counts, date: period.to, setUp };
+  return { ...counts, present: counts.atWork + counts.onBreak, date: period.to, setUp };
 }
 
 export async function readRecentAttendance(
   context: Context,
-  { company, scope }: Actor,
+  actor: Actor,
+  group: DashboardGroup,
 ): Promise<RecentAttendance> {
+  const { company } = actor;
   const { from, to } = lastDays(context, company, RECENT_DAYS);
   const startOf = (date: string): Date => startOfDate(company.timezone, date);
+  const people = await findGroup(context, actor, group);
+  const scope =
+    (group.teamId ?? group.siteId) ? { ...actor.scope, personIds: people.map(({ id }) => id) } : actor.scope;
   const [days, flaggedPunches] = await Promise.all([
-    findEmployees(context.db, scope).then((people) =>
-      countAttendance(context, { company, people }, { from, to }),
-    ),
+    countAttendance(context, { company, people }, { from, to }),
     countFlaggedPunches(context.db, scope, startOf(from), startOf(addDays(to, 1))),
   ]);
   return { from, to, flaggedPunches, days };

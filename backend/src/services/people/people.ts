@@ -61,7 +61,12 @@ export function changePerson(
 
     const justHired = before.role === 'candidate' && after.role !== 'candidate';
     if (justHired || after.email !== before.email) await invitePeople(context, actor, [after]);
-    await announceNewSchedules(context, actor, [{ before, after }], changes.effectiveOn ?? changes.scheduleEffectiveOn);
+    await announceNewSchedules(
+      context,
+      actor,
+      [{ before, after }],
+      changes.effectiveOn ?? changes.scheduleEffectiveOn,
+    );
     return readPerson(context, actor, id);
   });
 }

@@ -15,8 +15,14 @@ function firstComingDate(context: Context, actor: Actor, effectiveOn?: string | 
 }
 
 async function announce(context: Context, actor: Actor, personIds: string[], date: string): Promise<void> {
-  const recipients = await findRecipients(context.db, personIds.filter((id) => id !== actor.id));
-  await queueLetters(context, [...recipients.values()].map((to) => newHoursLetter(to, date, context.settings.PUBLIC_URL)));
+  const recipients = await findRecipients(
+    context.db,
+    personIds.filter((id) => id !== actor.id),
+  );
+  await queueLetters(
+    context,
+    [...recipients.values()].map((to) => newHoursLetter(to, date, context.settings.PUBLIC_URL)),
+  );
 }
 
 /** Mails those who were moved from one schedule to another, or to another day of its cycle. */
@@ -32,7 +38,12 @@ export function announceNewSchedules(
     const [was, is] = [termsOn(before.history, date), termsOn(after.history, date)];
     return was.scheduleId && (was.scheduleId !== is.scheduleId || was.cycleStartsOn !== is.cycleStartsOn);
   });
-  return announce(context, actor, moved.map(({ after }) => after.id), date);
+  return announce(
+    context,
+    actor,
+    moved.map(({ after }) => after.id),
+    date,
+  );
 }
 
 /** Mails everyone on a schedule whose shifts changed. */

@@ -65,7 +65,9 @@ export async function loadPlans(
     const leaves = leavesOf(personId);
     const toBeWorked = Array.from({ length: lastDay - firstDay + 1 }, (_, index) => {
       const plan = calendar(firstDay + index);
-      return plan.employed && !isAway({ leave: leaveOn(leaves, plan.date) }) ? plan : { ...plan, shift: null };
+      return plan.employed && !isAway({ leave: leaveOn(leaves, plan.date) })
+        ? plan
+        : { ...plan, shift: null };
     });
     const warnings = planWarnings(toBeWorked, firstDay).filter(
       (warning) =>

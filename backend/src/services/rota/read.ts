@@ -1,4 +1,11 @@
-import { type DatePlan, dayOfDate, type Rota, type RotaDay, type RotaQuery, type RotaShift } from '@batente/domain';
+import {
+  type DatePlan,
+  dayOfDate,
+  type Rota,
+  type RotaDay,
+  type RotaQuery,
+  type RotaShift,
+} from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { findRotaPeople } from '../../repositories/rota.ts';
 import { todayAt } from '../access.ts';

@@ -41,7 +41,10 @@ const shiftIn = (calendarOf: CalendarOf, { personId, date }: Change): RotaShift 
   shiftOfPlan(calendarOf(personId)(dayOfDate(date)));
 
 function isSameShift(asked: CycleShift | null, planned: RotaShift | null): boolean {
-  return isDeepStrictEqual(asked && plainShift({ ...asked, breakMin: asked.breakMin ?? planned?.breakMin }), planned);
+  return isDeepStrictEqual(
+    asked && plainShift({ ...asked, breakMin: asked.breakMin ?? planned?.breakMin }),
+    planned,
+  );
 }
 
 async function requireChangeable(context: Context, actor: Actor, changes: Change[]): Promise<void> {
@@ -53,7 +56,10 @@ async function requireChangeable(context: Context, actor: Actor, changes: Change
 
   // A supervisor could otherwise plan away their own lateness or absence.
   const today = todayAt(context, actor.company);
-  if (actor.scope.reach === 'team' && changes.some(({ personId, date }) => personId === actor.id && date <= today))
+  if (
+    actor.scope.reach === 'team' &&
+    changes.some(({ personId, date }) => personId === actor.id && date <= today)
+  )
     throw new ApiError('own_past_shift');
   const dates = changes.map(({ personId, date }) => ({ personId, from: date, to: date }));
   await requireOpenDays(context.db, actor.companyId, dates);
@@ -82,7 +88,9 @@ export function changeShifts(context: Context, actor: Actor, changes: Change[]):
 
     // A day that is given its schedule's own hours is not stored, so swapping back leaves no trace.
     const overrides = changes.flatMap(({ shift, ...day }) =>
-      shift === undefined || isSameShift(shift, shiftIn(scheduled, day)) ? [] : { ...day, shift: shift && plainShift(shift) },
+      shift === undefined || isSameShift(shift, shiftIn(scheduled, day))
+        ? []
+        : { ...day, shift: shift && plainShift(shift) },
     );
     await replaceShiftOverrides(context.db, changes, overrides);
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReach } from '../../hooks/account';
 import { type Group, useGroups } from '../../hooks/groups';
+import { Row } from '../layouts/Row';
 import { ChoiceFilter } from './ChoiceFilter';
 
 interface Props {
@@ -16,13 +17,21 @@ export function GroupFilter({ value: { teamId, siteId }, onChange }: Props): Rea
   const seesOnlyTeams = useReach('dashboard.read') === 'team';
   if (groups.length < (seesOnlyTeams ? 2 : 1) && !teamId && !siteId) return null;
   return (
-    <ChoiceFilter
-      icon="account-group-outline"
-      name={t('group')}
-      allLabel={everyone?.label}
-      options={groups}
-      value={teamId ?? siteId}
-      onChange={(id) => onChange({ teamId: undefined, siteId: undefined, ...groups.find(({ value }) => value === id)?.filter })}
-    />
+    <Row>
+      <ChoiceFilter
+        icon="account-group-outline"
+        name={t('group')}
+        allLabel={everyone?.label}
+        options={groups}
+        value={teamId ?? siteId}
+        onChange={(id) =>
+          onChange({
+            teamId: undefined,
+            siteId: undefined,
+            ...groups.find(({ value }) => value === id)?.filter,
+          })
+        }
+      />
+    </Row>
   );
 }

@@ -14,7 +14,10 @@ export const rota = defineTexts(
     workingOn_one: '{{date}}: 1 person working',
     workingOn_other: '{{date}}: {{count}} people working',
     truncated: 'These are the first {{shown}} of {{total}} people. Choose a team or a site, or search.',
-    empty: { title: 'Nobody is on this rota', text: 'It shows the people who clock in and have a contract on these dates.' },
+    empty: {
+      title: 'Nobody is on this rota',
+      text: 'It shows the people who clock in and have a contract on these dates.',
+    },
     dayOff: 'Day off',
     break: 'break {{time}}',
     changed: 'Changed',
@@ -60,7 +63,8 @@ export const rota = defineTexts(
     working: 'Escalados',
     workingOn_one: '{{date}}: 1 pessoa escalada',
     workingOn_other: '{{date}}: {{count}} pessoas escaladas',
-    truncated: 'Estas são as primeiras {{shown}} de {{total}} pessoas. Escolha uma equipe ou um local, ou faça uma busca.',
+    truncated:
+      'Estas são as primeiras {{shown}} de {{total}} pessoas. Escolha uma equipe ou um local, ou faça uma busca.',
     empty: { title: 'Ninguém neste quadro', text: 'Ele mostra quem bate ponto e tem contrato nestas datas.' },
     dayOff: 'Folga',
     break: 'intervalo de {{time}}',
@@ -90,7 +94,10 @@ export const rota = defineTexts(
       intro: 'Suas próximas semanas. Elas ficam neste aparelho para quando faltar sinal.',
       week: 'Semana de {{date}}',
       flexible: '{{time}}, horário flexível',
-      empty: { title: 'Não há dias de trabalho previstos', text: 'Eles aparecem aqui quando você tiver uma escala.' },
+      empty: {
+        title: 'Não há dias de trabalho previstos',
+        text: 'Eles aparecem aqui quando você tiver uma escala.',
+      },
       changedTitle: 'Mudanças na sua escala',
       open: 'Ver minha escala',
     },

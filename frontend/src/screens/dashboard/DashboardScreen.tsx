@@ -1,4 +1,9 @@
-import { RECENT_FIGURES, type RecentAttendance, TODAY_FIGURES, type TodaysAttendance } from '@batente/domain';
+import {
+  type DashboardGroup,
+  RECENT_FIGURES,
+  type RecentAttendance,
+  type TodaysAttendance,
+} from '@batente/domain';
 import { Icon } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +11,39 @@ import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
+import { GroupFilter } from '../../components/lists/GroupFilter';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { ListPage } from '../../components/lists/ListPage';
 import { PunchCard } from '../../components/punches/PunchCard';
+import { useReach } from '../../hooks/account';
 import { useRecentAttendance, useTodaysAttendance, useTodaysPunches } from '../../hooks/attendance';
 import { usePendingJustificationCount } from '../../hooks/justifications';
+import { useToday } from '../../hooks/time';
 import { useFormats } from '../../i18n/formats';
-import { useScreenNavigation } from '../../navigation/screen';
+import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { AttendanceChart } from './AttendanceChart';
 import { Figure, Figures } from './Figure';
 import { SetUpSteps } from './SetUpSteps';
+
+const TODAY_ORDER = [
+  'atWork',
+  'onBreak',
+  'notYetIn',
+  'notYetDue',
+  'late',
+  'left',
+  'missed',
+  'onLeave',
+] as const;
+
+interface GroupProps {
+  group: DashboardGroup;
+}
+
+/** Punches and the steps of setting up are shown only to HR, and not for one team or site. */
+function useIsWholeCompany({ teamId, siteId }: DashboardGroup): boolean {
+  return useReach('dashboard.read') === 'company' && !teamId && !siteId;
+}
 
 function WaitingJustifications(): ReactNode {
   const { t } = useTranslation('justifications');
@@ -35,12 +63,39 @@ function WaitingJustifications(): ReactNode {
   );
 }
 
-function RecentFigures({
-  recent: { from, to, days, flaggedPunches },
-}: {
-  recent: RecentAttendance;
-}): ReactNode {
+function RotaShortcut({ group }: GroupProps): ReactNode {
+  const { t } = useTranslation('rota');
   const navigation = useScreenNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Rota', group)} style={{ paddingVertical: 10 }}>
+      <ItemHeading icon="calendar-account-outline" title={t('title')}>
+        <Icon name="chevron-right" />
+      </ItemHeading>
+    </Card>
+  );
+}
+
+function TodayFigures({ today, group }: GroupProps & { today: TodaysAttendance }): ReactNode {
+  const navigation = useScreenNavigation();
+  return (
+    <Figures>
+      {TODAY_ORDER.map((figure) => (
+        <Figure
+          key={figure}
+          wide
+          name={figure}
+          value={today[figure]}
+          onPress={() => navigation.navigate('Attendance', { figure, ...group })}
+        />
+      ))}
+    </Figures>
+  );
+}
+
+function RecentFigures({ recent, group }: GroupProps & { recent: RecentAttendance }): ReactNode {
+  const navigation = useScreenNavigation();
+  const { from, to, days, flaggedPunches } = recent;
+  const isWholeCompany = useIsWholeCompany(group);
   return (
     <>
       <Figures>
@@ -49,59 +104,76 @@ function RecentFigures({
             key={figure}
             name={figure}
             value={days.reduce((total, day) => total + day[figure], 0)}
-            onPress={() => navigation.navigate('Attendance', { figure })}
+            onPress={() => navigation.navigate('Attendance', { figure, ...group })}
           />
         ))}
-        <Figure
-          name="flagged"
-          value={flaggedPunches}
-          onPress={() => navigation.navigate('PunchHistory', { flag: 'any', from, to })}
-        />
+        {isWholeCompany && (
+          <Figure
+            name="flagged"
+            value={flaggedPunches}
+            onPress={() => navigation.navigate('PunchHistory', { flag: 'any', from, to })}
+          />
+        )}
       </Figures>
-      <AttendanceChart days={days} />
+      {days.length > 0 && <AttendanceChart days={days} />}
     </>
   );
 }
 
-function Overview({ today }: { today: TodaysAttendance }): ReactNode {
+function Overview({ group, onGroup }: GroupProps & { onGroup(group: DashboardGroup): void }): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const today = useTodaysAttendance(group);
+  const recent = useRecentAttendance(group);
+  const isWholeCompany = useIsWholeCompany(group);
+  return (
+    <>
+      <GroupFilter value={group} onChange={onGroup} />
+      <QueryView query={today}>{(data) => <TodayFigures today={data} group={group} />}</QueryView>
+      <WaitingJustifications />
+      {!isWholeCompany && <RotaShortcut group={group} />}
+      <SectionHeading>{t('recent')}</SectionHeading>
+      <QueryView query={recent}>{(data) => <RecentFigures recent={data} group={group} />}</QueryView>
+    </>
+  );
+}
+
+function WithTodaysPunches({ date, children }: { date: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation('dashboard');
   const navigation = useScreenNavigation();
-  const recent = useRecentAttendance();
   return (
     <ListPage
-      heading={useFormats().longDate(today.date)}
-      list={useTodaysPunches(today.date)}
+      heading={useFormats().longDate(date)}
+      list={useTodaysPunches(date)}
       keyOf={(punch) => punch.id}
       renderItem={(punch) => (
         <PunchCard punch={punch} onPress={() => navigation.navigate('PunchDetail', { id: punch.id })} />
       )}
       empty={{ icon: 'clock-outline', title: t('noPunches') }}
     >
-      {!(today.setUp.sites && today.setUp.schedules) && <SetUpSteps done={today.setUp} />}
-      <Figures>
-        {TODAY_FIGURES.map((figure) => (
-          <Figure
-            key={figure}
-            name={figure}
-            value={today[figure]}
-            onPress={() => navigation.navigate('Attendance', { figure })}
-          />
-        ))}
-      </Figures>
-      <WaitingJustifications />
-      <SectionHeading>{t('recent')}</SectionHeading>
-      <QueryView query={recent}>{(data) => <RecentFigures recent={data} />}</QueryView>
+      {children}
       <SectionHeading>{t('todaysPunches')}</SectionHeading>
     </ListPage>
   );
 }
 
-export function DashboardScreen(): ReactNode {
-  const today = useTodaysAttendance();
-  if (today.data?.setUp.employees) return <Overview today={today.data} />;
+export function DashboardScreen({ navigation, route: { params } }: ScreenProps<'Dashboard'>): ReactNode {
+  const group = { teamId: params?.teamId, siteId: params?.siteId };
+  const today = useTodaysAttendance(group);
+  const heading = useFormats().longDate(useToday());
+  const overview = <Overview group={group} onGroup={navigation.setParams} />;
+
+  if (!useIsWholeCompany(group)) return <Page heading={heading}>{overview}</Page>;
+  if (!today.data?.setUp.employees)
+    return (
+      <Page>
+        <QueryView query={today}>{({ setUp }) => <SetUpSteps done={setUp} />}</QueryView>
+      </Page>
+    );
+  const { date, setUp } = today.data;
   return (
-    <Page>
-      <QueryView query={today}>{({ setUp }) => <SetUpSteps done={setUp} />}</QueryView>
-    </Page>
+    <WithTodaysPunches date={date}>
+      {!(setUp.sites && setUp.schedules) && <SetUpSteps done={setUp} />}
+      {overview}
+    </WithTodaysPunches>
   );
 }

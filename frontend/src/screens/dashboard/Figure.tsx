@@ -1,5 +1,5 @@
 import type { AttendanceFigure } from '@batente/domain';
-import { Icon, type IconName, type Tone, useTheme } from '@batente/ui';
+import { Icon, type IconName, type Tone, useIsDesktop, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +13,9 @@ type FigureName = AttendanceFigure | 'flagged';
 
 const LOOKS: Record<FigureName, { tone: Tone; icon: IconName }> = {
   present: { tone: 'success', icon: 'account-check-outline' },
+  atWork: { tone: 'success', icon: 'account-check-outline' },
+  onBreak: { tone: 'info', icon: 'coffee-outline' },
+  onLeave: { tone: 'info', icon: 'beach' },
   late: { tone: 'warning', icon: 'clock-alert-outline' },
   notYetIn: { tone: 'warning', icon: 'account-clock-outline' },
   notYetDue: { tone: 'neutral', icon: 'timer-sand' },
@@ -30,25 +33,29 @@ export function Figures({ children }: { children: ReactNode }): ReactNode {
 export function Figure({
   name,
   value,
+  wide,
   onPress,
 }: {
   name: FigureName;
   value: number;
+  /** Two to a row on a phone, and four on a desktop. */
+  wide?: boolean;
   onPress(): void;
 }): ReactNode {
   const { t } = useTranslation('dashboard');
   const language = useLanguage();
+  const isDesktop = useIsDesktop();
   const { tone, icon } = LOOKS[name];
   const color = useTheme().tones[value > 0 ? tone : 'neutral'].ink;
   return (
-    <Card onPress={onPress} style={styles.figure}>
+    <Card onPress={onPress} style={[styles.figure, wide && { flexBasis: isDesktop ? '22%' : '40%' }]}>
       <Row style={styles.top}>
         <Text variant="headlineSmall" style={{ color }}>
           {value.toLocaleString(language)}
         </Text>
         <Icon name={icon} color={color} />
       </Row>
-      <Quiet>{t(`figures.${name}`)}</Quiet>
+      <Quiet>{t(`figures.${name}`, { count: value })}</Quiet>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type AttendanceFigure, HR, STAFF } from '@batente/domain';
+import { type AttendanceFigure, type DashboardGroup, HR, STAFF } from '@batente/domain';
 import { usePendingJustificationCount } from '../../hooks/justifications';
 import type { Screens } from '../../navigation/screen';
 import { AttendanceScreen } from '../dashboard/AttendanceScreen';
@@ -12,8 +12,8 @@ import { TimelineScreen } from './TimelineScreen';
 export type DayParams = {
   Timeline: { personId?: string; from?: string; to?: string } | undefined;
   Day: { personId: string; date: string };
-  Dashboard: undefined;
-  Attendance: { figure: AttendanceFigure };
+  Dashboard: DashboardGroup | undefined;
+  Attendance: DashboardGroup & { figure: AttendanceFigure };
   Justifications: undefined;
   Holidays: { year?: string } | undefined;
   NewHoliday: undefined;
@@ -38,14 +38,14 @@ export const dayScreens: Screens<DayParams> = {
     path: 'dashboard',
     title: 'dashboard:title',
     component: DashboardScreen,
-    access: HR,
+    access: 'dashboard.read',
     drawer: { group: 'overview', order: 10, icon: 'view-dashboard-outline' },
   },
   Attendance: {
     path: 'dashboard/:figure',
     title: 'dashboard:attendance',
     component: AttendanceScreen,
-    access: HR,
+    access: 'dashboard.read',
     parent: 'Dashboard',
   },
   Justifications: {

@@ -29,7 +29,9 @@ const OFFICE_SHIFT = { start: '08:00', end: '17:00', breakMin: 60 };
 /** The day's own shift, the person's other ones, and then their colleagues'. */
 function shiftsToOffer(rota: Rota, person: RotaPerson, own: RotaShift | null): RotaShift[] {
   const usual = person.days.map((day) => day && shiftOfDay(rota, day));
-  return [...new Set([own, ...usual, ...rota.shifts])].filter((shift) => shift !== null).slice(0, MAX_OFFERED_SHIFTS);
+  return [...new Set([own, ...usual, ...rota.shifts])]
+    .filter((shift) => shift !== null)
+    .slice(0, MAX_OFFERED_SHIFTS);
 }
 
 interface Props {

@@ -30,10 +30,16 @@ export function PeriodStepper({ view, date, onChange }: Props): ReactNode {
   const today = useToday();
   const { from, to } = periodAround(date, view);
   const name =
-    view === 'month' ? formats.date(from, 'MMMM yyyy') : `${formats.date(from, 'd MMM')} – ${formats.date(to, 'd MMM yyyy')}`;
+    view === 'month'
+      ? formats.date(from, 'MMMM yyyy')
+      : `${formats.date(from, 'd MMM')} – ${formats.date(to, 'd MMM yyyy')}`;
   return (
     <View style={styles.stepper}>
-      <IconButton icon="chevron-left" label={t(`previous.${view}`)} onPress={() => onChange(addDays(from, -1))} />
+      <IconButton
+        icon="chevron-left"
+        label={t(`previous.${view}`)}
+        onPress={() => onChange(addDays(from, -1))}
+      />
       <Text role="heading" aria-level={2} aria-live="polite" variant="titleMedium" style={styles.name}>
         {name}
       </Text>

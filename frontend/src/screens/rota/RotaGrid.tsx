@@ -1,4 +1,12 @@
-import { countWorking, dateOfDay, dayOfDate, type Rota, type RotaCell, type RotaPerson, weekdayOf } from '@batente/domain';
+import {
+  countWorking,
+  dateOfDay,
+  dayOfDate,
+  type Rota,
+  type RotaCell,
+  type RotaPerson,
+  weekdayOf,
+} from '@batente/domain';
 import { Icon, layout, useTheme } from '@batente/ui';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +18,15 @@ import { grid, type RotaColumn } from './grid-layout';
 import { gridKeyProps } from './platform';
 import { RotaRow } from './RotaRow';
 
-function DatesRow({ rota, columns, stacked }: { rota: Rota; columns: RotaColumn[]; stacked: boolean }): ReactNode {
+function DatesRow({
+  rota,
+  columns,
+  stacked,
+}: {
+  rota: Rota;
+  columns: RotaColumn[];
+  stacked: boolean;
+}): ReactNode {
   const { t } = useTranslation('rota');
   const { colors } = useTheme();
   const counts = useMemo(() => countWorking(rota), [rota]);
@@ -118,7 +134,12 @@ export function RotaGrid({ rota, people, stacked, chosen, onPress, footer }: Pro
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 1, overflow: 'hidden', borderRadius: layout.radius, boxShadow: '0 1px 3px rgba(8, 40, 64, 0.16)' },
+  frame: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: layout.radius,
+    boxShadow: '0 1px 3px rgba(8, 40, 64, 0.16)',
+  },
   countLabel: { alignItems: 'flex-end', justifyContent: 'flex-end', paddingBottom: 4, paddingRight: 8 },
   date: { alignItems: 'center', paddingVertical: 4 },
   count: { flexDirection: 'row', alignItems: 'center' },

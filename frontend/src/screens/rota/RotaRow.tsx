@@ -28,7 +28,14 @@ interface Props {
 const shortTime = (time: string): string => time.replace(/^0/, '').replace(':00', 'h');
 
 // A month has 31 cells a row, so they are plain views that share the row's theme and words.
-export const RotaRow = memo(function RotaRow({ person, shifts, columns, stacked, chosenDate, onPress }: Props): ReactNode {
+export const RotaRow = memo(function RotaRow({
+  person,
+  shifts,
+  columns,
+  stacked,
+  chosenDate,
+  onPress,
+}: Props): ReactNode {
   const { colors, tones } = useTheme();
   const words = useRotaWords();
   const showTime = columns.length > 7 ? shortTime : String;
@@ -49,13 +56,24 @@ export const RotaRow = memo(function RotaRow({ person, shifts, columns, stacked,
     const ground = isWeekend && { backgroundColor: colors.background };
     // It stays a button, so that the arrow keys find the same columns in every row.
     if (!day)
-      return <View key={date} role="button" aria-disabled aria-label={`${person.name}, ${label}`} tabIndex={-1} style={[grid.cell, ground]} />;
+      return (
+        <View
+          key={date}
+          role="button"
+          aria-disabled
+          aria-label={`${person.name}, ${label}`}
+          tabIndex={-1}
+          style={[grid.cell, ground]}
+        />
+      );
 
     const shift = shiftOfDay({ shifts }, day);
     const warnings = warningsOn(person, date);
     const { ink, fill } = lookOf(day, shift);
     const icon = isAway(day) ? day.leave : !shift && day.holiday && 'holiday';
-    const corner = warnings.some((warning) => !coversWeek(warning)) ? 'warning' : day.leave === 'some_hours' && day.leave;
+    const corner = warnings.some((warning) => !coversWeek(warning))
+      ? 'warning'
+      : day.leave === 'some_hours' && day.leave;
     return (
       <Pressable
         key={date}
@@ -74,7 +92,11 @@ export const RotaRow = memo(function RotaRow({ person, shifts, columns, stacked,
         <Text
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
-          style={[styles.plan, { color: ink, backgroundColor: fill }, day.changed && { borderColor: colors.onSurface }]}
+          style={[
+            styles.plan,
+            { color: ink, backgroundColor: fill },
+            day.changed && { borderColor: colors.onSurface },
+          ]}
         >
           {shift && !icon ? `${showTime(shift.start)}\n${showTime(shift.end)}` : ' \n '}
         </Text>
@@ -93,7 +115,11 @@ export const RotaRow = memo(function RotaRow({ person, shifts, columns, stacked,
   }
 
   return (
-    <View role="group" aria-label={person.name} style={[stacked ? grid.stackedRow : grid.row, { borderColor: colors.outlineVariant }]}>
+    <View
+      role="group"
+      aria-label={person.name}
+      style={[stacked ? grid.stackedRow : grid.row, { borderColor: colors.outlineVariant }]}
+    >
       <View style={stacked ? grid.stackedName : grid.name}>
         <View style={[styles.names, stacked && styles.namesInLine]}>
           <Text numberOfLines={1} style={[styles.name, { color: colors.onSurface }]}>

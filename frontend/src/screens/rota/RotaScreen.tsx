@@ -26,7 +26,11 @@ const WEEK_WIDTH = NAME_WIDTH + 7 * 56 + 2 * layout.gap;
 /** A shorter rota is read at a glance. */
 const SEARCH_FROM_PEOPLE = 15;
 
-function Planner({ navigation, route: { params }, width }: ScreenProps<'Rota'> & { width: number }): ReactNode {
+function Planner({
+  navigation,
+  route: { params },
+  width,
+}: ScreenProps<'Rota'> & { width: number }): ReactNode {
   const { t } = useTranslation(['rota', 'common']);
   const today = useToday();
   const [search, setSearch] = useState('');

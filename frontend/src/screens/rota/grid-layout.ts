@@ -23,7 +23,14 @@ export const grid = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1 },
   /** On a phone the name stands above the days. */
   stackedRow: { borderBottomWidth: 1 },
-  name: { width: NAME_WIDTH, flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 12, paddingRight: 4 },
+  name: {
+    width: NAME_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 4,
+  },
   stackedName: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingTop: 6 },
   days: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },

@@ -17,7 +17,8 @@ const STEPS: Record<string, [number, number]> = {
 };
 
 const cellsIn = (row: Element): HTMLElement[] => [...row.querySelectorAll<HTMLElement>('[role=button]')];
-const nearest = <T>(items: T[], index: number): T | undefined => items[Math.min(Math.max(index, 0), items.length - 1)];
+const nearest = <T>(items: T[], index: number): T | undefined =>
+  items[Math.min(Math.max(index, 0), items.length - 1)];
 
 /** Tab stops once in each row. The arrow, page, Home and End keys move between the days. */
 export const gridKeyProps = {

@@ -1,4 +1,11 @@
-import { formatDate, type Rota, type RotaCell, type RotaPerson, type ShiftChange, swapChanges } from '@batente/domain';
+import {
+  formatDate,
+  type Rota,
+  type RotaCell,
+  type RotaPerson,
+  type ShiftChange,
+  swapChanges,
+} from '@batente/domain';
 import { Notice } from '@batente/ui';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,12 +33,25 @@ interface RotaEditing {
   prompt: ReactNode;
 }
 
-function SwapDialog({ changes, people, onClose }: { changes: ShiftChange[]; people: RotaPerson[]; onClose(): void }): ReactNode {
+function SwapDialog({
+  changes,
+  people,
+  onClose,
+}: {
+  changes: ShiftChange[];
+  people: RotaPerson[];
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation('rota');
   const formats = useFormats();
   const words = useRotaWords();
   return (
-    <ShiftChangesDialog title={t('swap.title')} changes={changes} submitLabel={t('swap.confirm')} onClose={onClose}>
+    <ShiftChangesDialog
+      title={t('swap.title')}
+      changes={changes}
+      submitLabel={t('swap.confirm')}
+      onClose={onClose}
+    >
       {people.map(({ id, name }) => (
         <Fieldset key={id} legend={name}>
           {changes
@@ -56,14 +76,20 @@ export function useRotaEditing(rota: Rota | undefined): RotaEditing {
       const person = rota?.people.find(({ id }) => id === cell.personId);
       if (!rota || !person) return;
       const day = { ...cell, rota, person };
-      setEditing((current) => (current?.step === 'swap' ? { ...current, second: day } : { step: 'day', first: day }));
+      setEditing((current) =>
+        current?.step === 'swap' ? { ...current, second: day } : { step: 'day', first: day },
+      );
     },
     [rota],
   );
 
   if (editing?.step !== 'swap') {
     const prompt = editing && (
-      <DayDialog {...editing.first} onSwap={() => setEditing({ step: 'swap', first: editing.first })} onClose={close} />
+      <DayDialog
+        {...editing.first}
+        onSwap={() => setEditing({ step: 'swap', first: editing.first })}
+        onClose={close}
+      />
     );
     return { press, chosen: undefined, prompt };
   }

@@ -1,7 +1,8 @@
 import type { AttendanceDay } from '../timesheet/day.ts';
+import { spanOfTimeOff } from '../timesheet/leave.ts';
 import type { Instant } from '../timesheet/spans.ts';
 import { endedIncomplete, unexcusedLateMin } from '../timesheet/totals.ts';
-import type { AttendanceFigure } from './contracts/dashboard.ts';
+import type { AttendanceFigure, TodayState } from './contracts/dashboard.ts';
 
 type DayOutcome = Pick<
   AttendanceDay,
@@ -11,37 +12,52 @@ type DayOutcome = Pick<
 /** How far a pause may run past the planned break before the person is taken to have gone home. */
 const OVERSTAYED_BREAK_MIN = 60;
 
+/** Nobody starts a break this close to the end of their shift. */
+const LAST_STRETCH_MIN = 60;
+
 const isAbsence = (day: DayOutcome): boolean => day.status === 'absent';
 
 export const cameToWork = (day: AttendanceDay): boolean => day.counted.length > 0 || day.workedMin > 0;
 
-function hasLeft(day: AttendanceDay, now: Instant): boolean {
-  const { shift } = day.plan;
-  const exit = day.counted.at(-1);
-  if (!cameToWork(day) || day.incomplete) return false;
-  return (
-    !shift || exit === undefined || now >= Math.min(shift.end, exit + shift.breakMin + OVERSTAYED_BREAK_MIN)
-  );
+/** They are out, but have a break still to come back from. */
+function isOnBreak({ counted, plan: { shift } }: AttendanceDay, now: Instant): boolean {
+  const exit = counted.at(-1);
+  if (!shift || exit === undefined || exit >= shift.end - LAST_STRETCH_MIN) return false;
+  return now < Math.min(shift.end, exit + shift.breakMin + OVERSTAYED_BREAK_MIN);
 }
 
-/** How far the shift of someone who has not come has got. */
-function awaitedShift(
-  { status, plan: { shift } }: AttendanceDay,
-  now: Instant,
-): 'ahead' | 'running' | 'over' | null {
-  if (!shift || (status !== null && status !== 'absent')) return null;
-  if (now < shift.start) return 'ahead';
-  return now < shift.end ? 'running' : 'over';
+function isOnLeave({ leave, plan }: AttendanceDay, now: Instant): boolean {
+  return leave.map((each) => spanOfTimeOff(each, plan)).some(({ start, end }) => start <= now && now < end);
 }
+
+/** Where a person stands on their current day. Null for someone who is neither expected nor in. */
+export function todayStateOf(day: AttendanceDay, now: Instant): TodayState | null {
+  const { shift, regime, toleranceMin } = day.plan;
+  if (day.incomplete) return 'atWork';
+  if (isOnLeave(day, now)) return 'onLeave';
+  if (cameToWork(day)) return isOnBreak(day, now) ? 'onBreak' : 'left';
+  if (!shift || day.status === 'off') return null;
+  if (day.excused || (day.status === 'justified' && day.leave.length === 0)) return 'onLeave';
+  if (regime === 'flexible' || now <= shift.start + toleranceMin) return 'notYetDue';
+  return now < shift.end ? 'notYetIn' : 'missed';
+}
+
+const isIn =
+  (...states: TodayState[]) =>
+  (day: AttendanceDay, now: Instant): boolean =>
+    states.some((state) => state === todayStateOf(day, now));
 
 /** Which days each of the dashboard's figures counts and lists. */
 export const COUNTS_AS: Record<AttendanceFigure, (day: AttendanceDay, now: Instant) => boolean> = {
-  present: (day, now) => cameToWork(day) && !hasLeft(day, now),
+  atWork: isIn('atWork'),
+  onBreak: isIn('onBreak'),
+  left: isIn('left'),
+  notYetIn: isIn('notYetIn'),
+  notYetDue: isIn('notYetDue'),
+  missed: isIn('missed'),
+  onLeave: isIn('onLeave'),
+  present: isIn('atWork', 'onBreak'),
   late: (day) => unexcusedLateMin(day) > 0,
-  notYetIn: (day, now) => awaitedShift(day, now) === 'running',
-  notYetDue: (day, now) => awaitedShift(day, now) === 'ahead',
-  left: hasLeft,
-  missed: (day, now) => awaitedShift(day, now) === 'over',
   absent: isAbsence,
   incomplete: endedIncomplete,
 };

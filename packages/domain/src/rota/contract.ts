@@ -88,7 +88,9 @@ const shiftChanges = z.object({
     .array(shiftChange)
     .min(1)
     .max(MAX_SHIFT_CHANGES)
-    .refine((changes) => new Set(changes.map(({ personId, date }) => personId + date)).size === changes.length)
+    .refine(
+      (changes) => new Set(changes.map(({ personId, date }) => personId + date)).size === changes.length,
+    )
     .refine((changes) => {
       const { from, to } = periodOfChanges(changes);
       return isShortEnough(from, to);

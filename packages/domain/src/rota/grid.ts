@@ -25,7 +25,8 @@ export function countWorking({ from, to, people }: Rota): number[] {
   );
 }
 
-export const lastDateOf = (warning: PlanWarning): string => addDays(warning.date, coversWeek(warning) ? 6 : 0);
+export const lastDateOf = (warning: PlanWarning): string =>
+  addDays(warning.date, coversWeek(warning) ? 6 : 0);
 
 /** Those of the date itself, and of its week. */
 export function warningsOn({ warnings }: RotaPerson, date: string): PlanWarning[] {

@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { page, pageQuery } from '../../api/fields.ts';
+import { id, page, pageQuery } from '../../api/fields.ts';
 import { defineRoutes } from '../../api/route.ts';
 import { dayRecord } from './day-records.ts';
 
-export const TODAY_FIGURES = ['present', 'late', 'notYetIn', 'notYetDue', 'left', 'missed'] as const;
+/** Nobody is in two of these. `notYetIn` is overdue. */
+const TODAY_STATES = ['atWork', 'onBreak', 'left', 'notYetIn', 'notYetDue', 'missed', 'onLeave'] as const;
+export type TodayState = (typeof TODAY_STATES)[number];
+
+export const TODAY_FIGURES = [...TODAY_STATES, 'present', 'late'] as const;
 export const RECENT_FIGURES = ['absent', 'incomplete'] as const;
 
 export const attendanceFigure = z.enum([...TODAY_FIGURES, ...RECENT_FIGURES]);
@@ -25,7 +29,10 @@ const todaysAttendance = z.object({
   /** At work or on a break, whether they came late or not. */
   present: z.number(),
   late: z.number(),
-  /** With no punch, while their shift is running, is still ahead, or is over. */
+  atWork: z.number(),
+  onBreak: z.number(),
+  onLeave: z.number(),
+  /** With no punch: past the start of their shift and its tolerance, before that, or past its end. */
   notYetIn: z.number(),
   notYetDue: z.number(),
   missed: z.number(),
@@ -52,10 +59,24 @@ const attendanceEntry = dayRecord
     explanation: true,
     likelyRepeatPunchId: true,
   })
-  .extend({ times: z.array(z.string()) });
+  .extend({
+    times: z.array(z.string()),
+    /** Only in the lists of who is overdue or missed today. */
+    contact: z
+      .object({ phone: z.string().nullable(), reminder: z.enum(['possible', 'sent', 'no_mail']) })
+      .optional(),
+  });
 export type AttendanceEntry = z.output<typeof attendanceEntry>;
 
-const attendanceQuery = pageQuery.extend({ figure: attendanceFigure });
+/** Narrows the dashboard to those who are in a team, or at a site, today. */
+const dashboardGroup = z.object({ teamId: id.optional(), siteId: id.optional() });
+export type DashboardGroup = z.output<typeof dashboardGroup>;
+
+/** Without `personIds`, everyone who is overdue. */
+const reminderRequest = dashboardGroup.extend({ personIds: z.array(id).max(500).optional() });
+export type ReminderRequest = z.output<typeof reminderRequest>;
+
+const attendanceQuery = pageQuery.extend({ figure: attendanceFigure, ...dashboardGroup.shape });
 export type AttendanceQuery = z.output<typeof attendanceQuery>;
 
 export const dashboardRoutes = defineRoutes({
@@ -63,7 +84,8 @@ export const dashboardRoutes = defineRoutes({
     method: 'GET',
     path: '/dashboard/today',
     access: 'dashboard.read',
-    summary: 'How many people are at work, late, awaited, gone home or missing',
+    summary: 'How many people are at work, on a break, gone home, overdue, not yet due or on leave',
+    query: dashboardGroup,
     response: todaysAttendance,
   },
   getRecentAttendance: {
@@ -71,6 +93,7 @@ export const dashboardRoutes = defineRoutes({
     path: '/dashboard/recent',
     access: 'dashboard.read',
     summary: 'The figures of each of the last 14 days',
+    query: dashboardGroup,
     response: recentAttendance,
   },
   listAttendance: {
@@ -80,5 +103,13 @@ export const dashboardRoutes = defineRoutes({
     summary: "The days behind one of the dashboard's figures, latest first and then by name",
     query: attendanceQuery,
     response: page(attendanceEntry),
+  },
+  remindOverdue: {
+    method: 'POST',
+    path: '/dashboard/reminders',
+    access: 'dashboard.read',
+    summary: 'Mail those whose shift has begun and who have no punch yet, at most once a shift',
+    body: reminderRequest,
+    response: z.object({ sent: z.number() }),
   },
 });
