@@ -10,7 +10,6 @@ import { todayAt } from '../../backend/src/services/access.ts';
 import { addChecklist, assignChecklist } from '../../backend/src/services/checklists.ts';
 import { acceptDocument, rejectDocument, submitDocument } from '../../backend/src/services/document-files.ts';
 import { listDocuments } from '../../backend/src/services/documents.ts';
-import { listPeople } from '../../backend/src/services/people/read.ts';
 import { storeUpload } from '../../backend/src/services/uploads.ts';
 import { actorOf, type Demo } from './company.ts';
 import { drawDocument } from './draw-document.ts';
@@ -75,29 +74,25 @@ async function playOut(
     await rejectDocument(context, hr, id, 'Falta a assinatura do responsável. Envie a via assinada.');
 }
 
-async function seedChecklist(
+async function dealStories(
   context: Context,
   hr: Actor,
-  fields: ChecklistFields,
-  people: { id: string }[],
+  name: string,
   stories: (Story | null)[],
 ): Promise<void> {
-  const { id } = await addChecklist(context, hr, fields);
-  await assignChecklist(context, hr, id, {
-    personIds: people.map((person) => person.id),
-    allEmployees: false,
-  });
   const { items } = await listDocuments(context, hr, { limit: 500 });
-  for (const [index, request] of items
-    .filter(({ checklistName }) => checklistName === fields.name)
-    .entries()) {
+  for (const [index, request] of items.filter(({ checklistName }) => checklistName === name).entries()) {
     const story = stories[index % stories.length];
     if (story) await playOut(context, hr, request, story, String(48_213_907 + index * 7919));
   }
 }
 
 export async function seedDocuments(context: Context, { hr, employees }: Demo): Promise<void> {
-  const candidates = await listPeople(context, hr, { role: 'candidate', state: 'active', limit: 3 });
-  await seedChecklist(context, hr, HEALTH_AND_SAFETY, employees, STORIES);
-  await seedChecklist(context, hr, hiringChecklist('pt'), candidates.items, NEWCOMER_STORIES);
+  const { id, name } = await addChecklist(context, hr, HEALTH_AND_SAFETY);
+  await assignChecklist(context, hr, id, {
+    personIds: employees.map((person) => person.id),
+    allEmployees: false,
+  });
+  await dealStories(context, hr, name, STORIES);
+  await dealStories(context, hr, hiringChecklist('pt').name, NEWCOMER_STORIES);
 }

@@ -1,11 +1,14 @@
-import { DAY_MS, type ProfileChanges, STATEMENTS, TRAITS } from '@batente/domain';
+import { DAY_MS, type ProfileChanges, type StageChange, STATEMENTS, TRAITS } from '@batente/domain';
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import type { Actor, Context } from '../../backend/src/context.ts';
-import { changePerson, deactivatePerson } from '../../backend/src/services/people/people.ts';
-import { inviteCandidates } from '../../backend/src/services/profiles/candidates.ts';
+import { orNotFound } from '../../backend/src/services/access.ts';
+import { changeStage, hireApplicant } from '../../backend/src/services/hiring/applications.ts';
+import { inviteCandidates } from '../../backend/src/services/hiring/invitations.ts';
+import { deactivatePerson } from '../../backend/src/services/people/people.ts';
 import { addNote } from '../../backend/src/services/profiles/notes.ts';
-import { saveProfile, submitProfile } from '../../backend/src/services/profiles/profiles.ts';
+import { readProfile, saveProfile, submitProfile } from '../../backend/src/services/profiles/profiles.ts';
 import { actorOf, type Demo, emailOf } from './company.ts';
+import { FORMER_EMPLOYEE, seedFormerEmployee, seedOpenings } from './openings.ts';
 
 const BACKGROUNDS = {
   'Atendente de loja': {
@@ -72,7 +75,8 @@ interface Applicant {
   /** Absent for someone who has not started. */
   answers?: number[];
   note?: string;
-  outcome?: 'hired' | 'archived';
+  alsoFor?: Position;
+  outcome?: StageChange['stage'] | 'hired' | 'archived';
 }
 
 /** The newest first. Caio is the candidate's test login. */
@@ -83,16 +87,40 @@ const APPLICANTS: Applicant[] = [
     position: 'Atendente de loja',
     answers: answersFor(66, 56, 91, 81, 59),
     note: 'Conversa por telefone muito boa. Pode começar em duas semanas e prefere o turno da manhã.',
+    outcome: 'offer',
   },
   {
     name: 'Otávio Siqueira',
     position: 'Auxiliar de padaria',
     answers: answersFor(50, 70, 40, 60, 55).slice(0, 17),
   },
-  { name: 'Linh Nguyễn', position: 'Analista financeiro', answers: answersFor(72, 94, 28, 56, 69) },
-  { name: 'Rafael Monteiro', position: 'Atendente de loja', answers: answersFor(34, 78, 53, 38, 84) },
+  {
+    name: 'Linh Nguyễn',
+    position: 'Analista financeiro',
+    answers: answersFor(72, 94, 28, 56, 69),
+    outcome: 'offer',
+  },
+  {
+    name: 'Rafael Monteiro',
+    position: 'Atendente de loja',
+    answers: answersFor(34, 78, 53, 38, 84),
+    alsoFor: 'Auxiliar de padaria',
+    outcome: 'interview',
+  },
+  {
+    name: FORMER_EMPLOYEE,
+    position: 'Auxiliar de padaria',
+    answers: answersFor(53, 81, 44, 69, 72),
+    outcome: 'interview',
+  },
   { name: 'Simone Barreto', position: 'Auxiliar de padaria' },
   { name: 'Yasmin Duarte', position: 'Atendente de loja', answers: answersFor(88, 34, 69, 66, 38) },
+  {
+    name: 'Denise Carvalho',
+    position: 'Analista financeiro',
+    answers: answersFor(59, 66, 56, 72, 63),
+    outcome: 'not_selected',
+  },
   { name: 'Wesley Pacheco', position: 'Auxiliar de padaria', answers: STATEMENTS.map(() => 5) },
   {
     name: 'Patrícia Valente',
@@ -134,26 +162,36 @@ async function fillIn(
   if (answers.length === STATEMENTS.length) await submitProfile(context, person);
 }
 
-export async function seedProfiles(context: Context, { hr, employees }: Demo): Promise<void> {
-  for (const [index, { name, position, answers, note, outcome }] of APPLICANTS.entries()) {
-    const then = {
-      ...context,
-      clock: { now: () => new Date(context.clock.now().getTime() - index * DAY_MS) },
-    };
-    const { invited } = await inviteCandidates(then, hr, {
-      position,
-      addresses: `${name} <${emailOf(name)}>`,
-    });
-    for (const { personId } of invited) {
-      const cpf = generateCpf();
-      if (answers)
-        await fillIn(then, { ...(await actorOf(context, personId)), cpf }, position, answers, index);
-      if (note) await addNote(then, hr, personId, note);
-      if (outcome === 'archived') await deactivatePerson(context, hr, personId);
-      if (outcome === 'hired')
-        await changePerson(context, hr, personId, { role: 'employee', cpf, selfEnrollmentAllowed: true });
-    }
-  }
+async function seedApplicant(
+  context: Context,
+  hr: Actor,
+  applicant: Applicant,
+  daysAgo: number,
+): Promise<void> {
+  const { name, position, alsoFor, answers, note, outcome } = applicant;
+  const then = {
+    ...context,
+    clock: { now: () => new Date(context.clock.now().getTime() - daysAgo * DAY_MS) },
+  };
+  const addresses = `${name} <${emailOf(name)}>`;
+  const { personId } = orNotFound((await inviteCandidates(then, hr, { position, addresses })).invited[0]);
+  const { id } = orNotFound((await readProfile(context, hr, personId)).applications[0]);
+  if (alsoFor) await inviteCandidates(then, hr, { position: alsoFor, addresses });
+
+  const person = await actorOf(context, personId);
+  if (answers)
+    await fillIn(then, { ...person, cpf: person.cpf ?? generateCpf() }, position, answers, daysAgo);
+  if (note) await addNote(then, hr, personId, note);
+  if (outcome === 'archived') await deactivatePerson(context, hr, personId);
+  else if (outcome === 'hired') await hireApplicant(context, hr, id, { selfEnrollmentAllowed: true });
+  else if (outcome) await changeStage(context, hr, { ids: [id], stage: outcome, notify: false });
+}
+
+export async function seedProfiles(context: Context, demo: Demo): Promise<void> {
+  const { hr, employees } = demo;
+  await seedFormerEmployee(context, demo);
+  await seedOpenings(context, demo);
+  for (const [index, applicant] of APPLICANTS.entries()) await seedApplicant(context, hr, applicant, index);
 
   const [ana, , carla, diego] = employees;
   if (ana) await fillIn(context, ana, 'Atendente de loja', answersFor(69, 81, 59, 75, 53), 21);

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { apiAt } from '../support/client.ts';
 import { actingAs, createCompany, facePunch, sync, uniqueEmail } from '../support/company.ts';
 import { askFor, sendDocument } from '../support/documents.ts';
+import { invite } from '../support/hiring.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
@@ -8,7 +10,7 @@ const of = ({ id }: { id: string }) => ({ params: { personId: id, id } });
 
 test('a pasted list invites each new person once, and says who was skipped and why', async () => {
   const { hr, addCandidate } = await createCompany(server);
-  const [known, archived] = [await addCandidate(), await addCandidate()];
+  const [known, archived] = [(await invite(server, hr)).person, await addCandidate()];
   await hr.api.deactivatePerson(of(archived));
   const [bia, davi] = [uniqueEmail('bia+cv'), uniqueEmail('davi')];
   const addresses = `Name\tE-mail\nBia Reis\t${bia}\n${davi}; ${bia.toUpperCase()}, oops@\n${known.email} ${archived.email} ${hr.email}`;
@@ -106,21 +108,31 @@ test('the list filters by state and position, searches and pages', async () => {
   ]);
 });
 
-test('a candidate erases all their data, and an employee’s cannot be erased', async () => {
-  const { hr, addCandidate, addEmployee } = await createCompany(server);
-  const caio = await addCandidate();
-  await caio.api.saveMyProfile({ body: { city: 'Santos' } });
-  await hr.api.addProfileNote({ ...of(caio), body: { text: 'Call back.' } });
-  await sendDocument(caio, (await askFor(hr, caio)).params);
+test('erasing a candidate leaves nothing of them in any table, and an employee cannot be erased', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const { person: caio, params } = await invite(server, hr, 'Baker', uniqueEmail(), 'Caio Xavantino');
+  const { email } = caio;
+  await apiAt(server.url).requestCode({ body: { email } });
+  const code = (await server.takeMail(email, /^\d{6} /)).subject.slice(0, 6);
+  await apiAt(server.url).verifyCode({ body: { email, code } });
+  await apiAt(server.url).requestCode({ body: { email } });
+  await hr.api.updatePerson({ ...of(caio), body: { name: 'Caio Xavantino Jr' } });
+  await caio.api.saveMyProfile({ body: { city: 'Santos', socialName: 'Cacá Xavantino' } });
+  await hr.api.addProfileNote({ ...of(caio), body: { text: 'Call Xavantino back.' } });
+  await hr.api.changeStage({ body: { ids: [params.id], stage: 'offer', notify: true } });
+  const { one } = await askFor(hr, caio);
+  await sendDocument(caio, one.params);
+  await hr.api.rejectDocument({ ...one, body: { comment: 'It does not say Xavantino' } });
+  await caio.api.withdrawApplication({ params });
   await caio.api.eraseCandidate(of(caio));
 
   const { pool } = server.context;
-  const { rows: tables } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  for (const { tablename } of tables) {
-    const { rowCount } = await pool.query(`select from ${tablename} as stored where stored::text ~ $1`, [
-      `${caio.id}|${caio.email}`,
+  const { rows: tables } = await pool.query('select relid::regclass as name from pg_stat_user_tables');
+  for (const { name } of tables) {
+    const { rowCount } = await pool.query(`select from ${name} as stored where stored::text ~* $1`, [
+      `${caio.id}|${email}|xavantino`,
     ]);
-    expect(rowCount, tablename).toBe(0);
+    expect(rowCount, name).toBe(0);
   }
 
   const ana = await addEmployee();

@@ -107,7 +107,7 @@ test('from an invitation, through a reload and a lost connection, to the hire an
 
   await test.step('HR reads the analysis and hires without retyping', async () => {
     await button(desk, 'See candidates').click();
-    await button(desk, /Linh <b>Nguyễn<\/b>.*Complete.*100%/).click();
+    await button(desk.getByRole('row', { name: /Baker.*In review.*Complete · 100%/ }), name).click();
     await expect(text(desk, 'Methodical and thorough')).toBeVisible();
     await desk.getByRole('radio', { name: 'Interview' }).click();
     await expect(text(desk, 'Tell me about an idea of yours')).toBeVisible();

@@ -31,6 +31,7 @@ export async function screenTour(server: TestServer) {
   const team = await first(hr.api.listTeams({}));
   const schedule = await first(hr.api.listSchedules({}));
   const checklist = await first(hr.api.listChecklists({}));
+  const opening = await first(hr.api.listOpenings({}));
   const ownDocument = await first(employee.api.listDocuments({ query: { state: 'pending' } }));
   const submitted = await first(hr.api.listDocuments({ query: { state: 'submitted' } }));
   const justification = await first(hr.api.listJustifications({ query: { state: 'pending' } }));
@@ -88,6 +89,10 @@ export async function screenTour(server: TestServer) {
         'punches/blocked',
         'punches/rejected',
         'punches/verify',
+        'openings',
+        'openings/new',
+        `openings/${opening.id}`,
+        `openings/${opening.id}/edit`,
         'candidates',
         'candidates/invite',
         `candidates/compare/${finalists}`,

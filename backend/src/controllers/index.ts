@@ -6,6 +6,7 @@ import { clockInController } from './clock-in.ts';
 import { closingController } from './closings.ts';
 import { dayController } from './days.ts';
 import { documentController } from './documents.ts';
+import { hiringController } from './hiring.ts';
 import { employmentController } from './employment.ts';
 import { leaveController } from './leaves.ts';
 import { legalFileController } from './legal-files.ts';
@@ -34,6 +35,7 @@ export const controllers: Controller<typeof routes> = {
   ...sharedClockController,
   ...reviewController,
   ...profileController,
+  ...hiringController,
   ...dayController,
   ...closingController,
   ...leaveController,

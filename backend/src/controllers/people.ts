@@ -1,5 +1,6 @@
 import type { peopleRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
+import { sendOwnEmailCode } from '../services/people/own-email.ts';
 import * as people from '../services/people/people.ts';
 import { listPeople, readPerson } from '../services/people/read.ts';
 
@@ -8,6 +9,7 @@ export const peopleController: Controller<typeof peopleRoutes> = {
   getPerson: ({ context, actor, params }) => readPerson(context, actor, params.id),
   createPerson: ({ context, actor, body }) => people.addPerson(context, actor, body),
   updatePerson: ({ context, actor, params, body }) => people.changePerson(context, actor, params.id, body),
+  sendOwnEmailCode: ({ context, actor, body }) => sendOwnEmailCode(context, actor, body.email),
   deactivatePerson: ({ context, actor, params }) => people.deactivatePerson(context, actor, params.id),
   reactivatePerson: ({ context, actor, params }) => people.reactivatePerson(context, actor, params.id),
   resendInvitation: ({ context, actor, params }) => people.resendInvitation(context, actor, params.id),

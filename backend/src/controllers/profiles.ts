@@ -1,5 +1,7 @@
 import type { profileRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
+import * as invitations from '../services/hiring/invitations.ts';
+import { listPositions } from '../services/hiring/openings.ts';
 import * as candidates from '../services/profiles/candidates.ts';
 import * as notes from '../services/profiles/notes.ts';
 import { ownData } from '../services/profiles/own-data.ts';
@@ -18,10 +20,10 @@ export const profileController: Controller<typeof profileRoutes> = {
     profiles.reopenQuestionnaire(context, actor, params.personId),
 
   listCandidates: ({ context, actor, query }) => candidates.listCandidates(context, actor, query),
-  listPositions: ({ context, actor }) => candidates.listPositions(context, actor),
-  inviteCandidates: ({ context, actor, body }) => candidates.inviteCandidates(context, actor, body),
+  listPositions: ({ context, actor }) => listPositions(context, actor),
+  inviteCandidates: ({ context, actor, body }) => invitations.inviteCandidates(context, actor, body),
   resendCandidateInvitation: ({ context, actor, params }) =>
-    candidates.resendInvitation(context, actor, params.personId),
+    invitations.resendInvitation(context, actor, params.personId),
   revokeCandidateInvitation: ({ context, actor, params }) =>
     candidates.revokeInvitation(context, actor, params.personId),
   eraseCandidate: ({ context, actor, params }) => candidates.eraseCandidate(context, actor, params.personId),

@@ -16,6 +16,7 @@ import {
 import { people } from '../db/schema/people.ts';
 import { filtersOn, statusOn } from './document-lists.ts';
 import { type Addressee, takesNotices } from './document-requests.ts';
+import { hasAccess } from './people.ts';
 
 type Items = Checklist['items'];
 
@@ -30,7 +31,7 @@ function isOwed({ items }: Checklist, today: string): SQL | undefined {
 }
 
 const ofActivePerson = ({ companyId }: Checklist): SQL | undefined =>
-  and(eq(people.id, requests.personId), eq(people.companyId, companyId), eq(people.active, true));
+  and(eq(people.id, requests.personId), eq(people.companyId, companyId), hasAccess);
 
 export async function pageOfAssignees(
   db: Database,
@@ -43,9 +44,9 @@ export async function pageOfAssignees(
   const paging = keyset([people.sortName, people.id], 'asc', query);
   const { id, role, sortName } = people;
   const rows = await db
-    .select({ id, name: people.name, role, sortName, remindedOn: assignments.remindedOn })
+    .select({ id, name: people.displayName, role, sortName, remindedOn: assignments.remindedOn })
     .from(assignments)
-    .innerJoin(people, and(eq(people.id, assignments.personId), eq(people.active, true)))
+    .innerJoin(people, and(eq(people.id, assignments.personId), hasAccess))
     .where(
       and(
         eq(assignments.checklistId, checklist.id),
@@ -133,18 +134,4 @@ export function findOwingPeople(
     .innerJoin(checklistItems, eq(checklistItems.id, requests.itemId))
     .where(and(isOwed(checklist, today), personIds && inArray(people.id, personIds)))
     .groupBy(people.id, assignments.remindedOn);
-}
-
-export async function markReminded(
-  db: Database,
-  checklistId: string,
-  personIds: string[],
-  today: string,
-): Promise<void> {
-  await db
-    .update(assignments)
-    .set({ remindedOn: today })
-    .where(
-      and(eq(assignments.checklistId, checklistId), sql`person_id = any(${sql.param(personIds)}::uuid[])`),
-    );
 }

@@ -11,6 +11,7 @@ import { companies } from '../db/schema/companies.ts';
 import { checklistAssignments, checklistItems, checklists } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
 import type { CompanyRow } from './companies.ts';
+import { hasAccess } from './people.ts';
 
 export type ChecklistRow = typeof checklists.$inferSelect;
 export type ItemRow = typeof checklistItems.$inferSelect & { hasFiles: boolean };
@@ -22,7 +23,7 @@ const inUseBy = (companyId: string, id?: string): SQL | undefined =>
     id ? eq(checklists.id, id) : undefined,
   );
 
-const activeAssignee = and(eq(people.id, checklistAssignments.personId), eq(people.active, true));
+const activeAssignee = and(eq(people.id, checklistAssignments.personId), hasAccess);
 
 /** All of a company's checklists, or the one with this id. */
 export async function findChecklists(db: Database, companyId: string, id?: string): Promise<Checklist[]> {
@@ -107,12 +108,38 @@ export async function findAssignable(
   companyId: string,
   { personIds, allEmployees }: ChecklistAssignment,
 ): Promise<string[]> {
-  const chosen = or(inArray(people.id, personIds), allEmployees ? inArray(people.role, STAFF) : undefined);
+  const chosen = or(
+    inArray(people.id, personIds),
+    allEmployees ? and(inArray(people.role, STAFF), eq(people.active, true)) : undefined,
+  );
   const rows = await db
     .select({ id: people.id })
     .from(people)
-    .where(and(eq(people.companyId, companyId), eq(people.active, true), chosen));
+    .where(and(eq(people.companyId, companyId), hasAccess, chosen));
   return rows.map((row) => row.id);
+}
+
+const ofPeople = (checklistId: string, personIds: string[]): SQL | undefined =>
+  and(
+    eq(checklistAssignments.checklistId, checklistId),
+    sql`person_id = any(${sql.param(personIds)}::uuid[])`,
+  );
+
+export function findAssignments(
+  db: Database,
+  checklistId: string,
+  personIds: string[],
+): Promise<(typeof checklistAssignments.$inferSelect)[]> {
+  return db.select().from(checklistAssignments).where(ofPeople(checklistId, personIds));
+}
+
+export async function updateAssignments(
+  db: Database,
+  checklistId: string,
+  personIds: string[],
+  changes: { byOffer: boolean } | { remindedOn: string },
+): Promise<void> {
+  await db.update(checklistAssignments).set(changes).where(ofPeople(checklistId, personIds));
 }
 
 /** Answers with the people who did not have the checklist yet. */
@@ -120,18 +147,19 @@ export async function insertAssignments(
   db: Database,
   checklistId: string,
   personIds: string[],
+  byOffer: boolean,
 ): Promise<string[]> {
   const { rows } = await db.execute<{ id: string }>(sql`
-    insert into checklist_assignments (checklist_id, person_id)
-    select ${checklistId}, unnest(${sql.param(personIds)}::uuid[])
+    insert into checklist_assignments (checklist_id, person_id, by_offer)
+    select ${checklistId}, unnest(${sql.param(personIds)}::uuid[]), ${byOffer}
     on conflict do nothing returning person_id as id`);
   return rows.map((row) => row.id);
 }
 
-export async function deleteAssignment(db: Database, checklistId: string, personId: string): Promise<void> {
-  await db
-    .delete(checklistAssignments)
-    .where(
-      and(eq(checklistAssignments.checklistId, checklistId), eq(checklistAssignments.personId, personId)),
-    );
+export async function deleteAssignments(
+  db: Database,
+  checklistId: string,
+  personIds: string[],
+): Promise<void> {
+  await db.delete(checklistAssignments).where(ofPeople(checklistId, personIds));
 }

@@ -32,6 +32,7 @@ import {
   documentRequests as requests,
 } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
+import { hasAccess } from './people.ts';
 import { inScope, type Scope } from './scope.ts';
 
 /** Expiry is judged as documents are read, so every read says whose they are and what day it is there. */
@@ -99,7 +100,7 @@ async function matchesWords(db: Database, companyId: string, search = ''): Promi
  */
 async function listed(db: Database, scope: Scope, today: string, search?: string): Promise<SQL | undefined> {
   const { submitted, accepted } = filtersOn(today);
-  const worthChasing = and(eq(people.active, true), or(not(requests.archived), submitted, accepted));
+  const worthChasing = and(hasAccess, or(not(requests.archived), submitted, accepted));
   return and(
     eq(requests.companyId, scope.companyId),
     inScope(scope, people.companyId, people.id),
@@ -123,7 +124,7 @@ function selectRequests(
       comment: requests.comment,
       uploadId: requests.uploadId,
       personId: requests.personId,
-      personName: people.name,
+      personName: people.displayName,
       sortName: people.sortName,
       itemId: requests.itemId,
       docType: checklistItems.docType,

@@ -3,6 +3,7 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { documentEvents, documentFiles, documentRequests } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
+import { hasAccess } from './people.ts';
 
 export type FileRow = typeof documentFiles.$inferSelect;
 
@@ -13,7 +14,7 @@ export type Addressee = {
   documents: { docType: string; required: boolean; validThrough: string | null }[];
 };
 
-export const takesNotices = sql`people.active and people.notify_email and people.email is not null`;
+export const takesNotices = sql`${hasAccess} and people.notify_email and people.email is not null`;
 
 export async function findNoticeReader(
   db: Database,
@@ -67,18 +68,18 @@ export async function openRequests(
 }
 
 /**
- * Ends the requests for a checklist's removed items, or all those of a person who left it.
+ * Ends the requests for a checklist's removed items, or all those of people who left it.
  * Requests with files are archived instead of deleted.
  */
 export async function closeRequests(
   db: Database,
   companyId: string,
   checklistId: string,
-  leaverId?: string,
+  leaverIds?: string[],
 ): Promise<void> {
   const items = sql`select id from checklist_items where checklist_id = ${checklistId}`;
-  const unwanted = leaverId
-    ? sql`person_id = ${leaverId} and item_id in (${items})`
+  const unwanted = leaverIds
+    ? sql`${among(leaverIds)} and item_id in (${items})`
     : sql`company_id = ${companyId} and item_id in (${items} and archived)`;
   // In this order, a request whose first file arrives meanwhile escapes the first statement and meets the second.
   await db.execute(sql`delete from document_requests where ${unwanted} and not has_files`);
@@ -155,7 +156,7 @@ export function findEvents(
 ): Promise<{ uploadId: string; action: DocumentAction; at: Date; authorName: string }[]> {
   const { uploadId, action, at } = documentEvents;
   return db
-    .select({ uploadId, action, at, authorName: people.name })
+    .select({ uploadId, action, at, authorName: people.displayName })
     .from(documentEvents)
     .innerJoin(documentFiles, eq(documentFiles.uploadId, uploadId))
     .innerJoin(people, eq(people.id, documentEvents.authorId))

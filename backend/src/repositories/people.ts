@@ -1,4 +1,4 @@
-import { and, eq, exists, type SQL } from 'drizzle-orm';
+import { and, eq, exists, type SQL, sql } from 'drizzle-orm';
 import type { AccountHolder } from '../context.ts';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { companies } from '../db/schema/companies.ts';
@@ -9,6 +9,12 @@ import { supervisedBy } from './supervisors.ts';
 export type PersonRow = typeof people.$inferSelect;
 type PersonValues = typeof people.$inferInsert;
 
+/** Whether a person may sign in, and so can be asked for something. */
+export const hasAccess = sql<boolean>`(${people.active} or ${people.reapplying})`;
+
+/** An ex-employee who applies again is a candidate to the API, whatever they were before. */
+const AS_CANDIDATE = { role: 'candidate', active: true, supervises: false } as const;
+
 async function selectAccountHolders(db: Database, condition: SQL | undefined): Promise<AccountHolder[]> {
   const ownTeams = db.select({ id: teams.id }).from(teams).where(supervisedBy(people.companyId, people.id));
   const rows = await db
@@ -16,7 +22,11 @@ async function selectAccountHolders(db: Database, condition: SQL | undefined): P
     .from(people)
     .leftJoin(companies, eq(companies.id, people.companyId))
     .where(condition);
-  return rows.map(({ person, ...account }) => ({ ...person, ...account }));
+  return rows.map(({ person, ...account }) => ({
+    ...person,
+    ...account,
+    ...(person.reapplying && AS_CANDIDATE),
+  }));
 }
 
 export async function findAccountHolder(db: Database, id: string): Promise<AccountHolder | undefined> {
@@ -24,7 +34,7 @@ export async function findAccountHolder(db: Database, id: string): Promise<Accou
 }
 
 export function findActiveAccountHolders(db: Database, email: string): Promise<AccountHolder[]> {
-  return selectAccountHolders(db, and(eq(people.email, email), eq(people.active, true)));
+  return selectAccountHolders(db, and(eq(people.email, email), hasAccess));
 }
 
 export async function findPerson(

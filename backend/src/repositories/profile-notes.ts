@@ -7,7 +7,7 @@ type NoteRow = typeof profileNotes.$inferSelect;
 
 export function findNotes(db: Database, personId: string): Promise<(NoteRow & { authorName: string })[]> {
   return db
-    .select({ ...getTableColumns(profileNotes), authorName: people.name })
+    .select({ ...getTableColumns(profileNotes), authorName: people.displayName })
     .from(profileNotes)
     .innerJoin(people, eq(people.id, profileNotes.authorId))
     .where(eq(profileNotes.personId, personId))

@@ -75,6 +75,13 @@ export async function recordSignIn(db: Database, caller: Caller, signedInAt: Dat
     .onConflictDoUpdate({ target: [knownNetworks.email, knownNetworks.network], set: { signedInAt } });
 }
 
+/** For an address that no longer belongs to anyone, in any company. */
+export async function forgetUnusedAddress(db: Database, email: string): Promise<void> {
+  const unused = sql`not exists (select from people where people.email = ${email})`;
+  for (const table of [signInCodes, signInFailures, knownNetworks])
+    await db.delete(table).where(and(eq(table.email, email), unused));
+}
+
 export async function deleteSignInRecords(
   db: Database,
   before: { codes: Date; failures: Date; networks: Date },

@@ -49,7 +49,8 @@ export async function changePreferences(
   holder: AccountHolder,
   preferences: Preferences,
 ): Promise<Account> {
-  return accountOf(context, { ...holder, ...(await updatePerson(context.db, holder.id, preferences)) });
+  await updatePerson(context.db, holder.id, preferences);
+  return accountOf(context, { ...holder, ...preferences });
 }
 
 export function createCompany(

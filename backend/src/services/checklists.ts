@@ -12,23 +12,20 @@ import {
   type Page,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import { documentsRequestedLetter } from '../mail/letters/documents.ts';
-import { queueLetters } from '../mail/outbox.ts';
 import { findProgress, pageOfAssignees } from '../repositories/checklist-grid.ts';
 import {
-  deleteAssignment,
   findAssignable,
   findChecklists,
   findItems,
-  insertAssignments,
   insertChecklist,
   lockChecklists,
   replaceItems,
   updateChecklist,
 } from '../repositories/checklists.ts';
-import { closeRequests, openRequests } from '../repositories/document-requests.ts';
+import { closeRequests } from '../repositories/document-requests.ts';
 import { orNotFound, todayAt, visiblePerson } from './access.ts';
 import { audited, type RecordChange } from './audit.ts';
+import { addAssignees, askForDocuments, removeAssignees } from './checklist-assignments.ts';
 import { requireRevision, revisionOf } from './revisions.ts';
 
 function editableFields({ name, forNewHires, items }: Checklist): ChecklistFields {
@@ -83,21 +80,6 @@ export function changingChecklist<T>(
   });
 }
 
-async function askForDocuments(
-  context: Context,
-  actor: Actor,
-  id: string,
-  personIds?: string[],
-): Promise<void> {
-  const addressees = await openRequests(context.db, actor.companyId, id, personIds);
-  await queueLetters(
-    context,
-    addressees.map((to) =>
-      documentsRequestedLetter(to, actor.company.legalName, context.settings.PUBLIC_URL),
-    ),
-  );
-}
-
 export function addChecklist(
   context: Context,
   actor: Actor,
@@ -135,7 +117,7 @@ export function changeChecklist(
     await updateChecklist(db, id, { name, forNewHires });
     await replaceItems(db, id, matchChecklistItems(items, stored));
     await closeRequests(db, actor.companyId, id);
-    await askForDocuments(context, actor, id);
+    await askForDocuments(context, before);
     const after = await readChecklist(context, actor, id);
     record({
       action: 'checklist.changed',
@@ -162,13 +144,12 @@ export function assignChecklist(
   id: string,
   assignment: ChecklistAssignment,
 ): Promise<{ added: number }> {
-  return changingChecklist(context, actor, id, async (context, record, { name }) => {
+  return changingChecklist(context, actor, id, async (context, record, checklist) => {
     const chosen = new Set(await findAssignable(context.db, actor.companyId, assignment));
     if (!assignment.personIds.every((personId) => chosen.has(personId)))
       throw new ApiError('unknown_assignee');
-    const added = await insertAssignments(context.db, id, [...chosen]);
-    await askForDocuments(context, actor, id, added);
-    for (const personId of added) record({ action: 'checklist.assigned', personId, subject: name });
+    const added = await addAssignees(context, checklist, [...chosen]);
+    for (const personId of added) record({ action: 'checklist.assigned', personId, subject: checklist.name });
     return { added: added.length };
   });
 }
@@ -179,11 +160,9 @@ export function unassignChecklist(
   id: string,
   personId: string,
 ): Promise<void> {
-  return changingChecklist(context, actor, id, async (context, record, { name }) => {
-    const { db } = context;
+  return changingChecklist(context, actor, id, async (context, record, checklist) => {
     await visiblePerson(context, actor, personId);
-    record({ action: 'checklist.unassigned', personId, subject: name });
-    await deleteAssignment(db, id, personId);
-    await closeRequests(db, actor.companyId, id, personId);
+    record({ action: 'checklist.unassigned', personId, subject: checklist.name });
+    await removeAssignees(context, checklist, [personId]);
   });
 }

@@ -2,8 +2,8 @@ import { addDays, EXPIRY_WARNING_DAYS, type ReminderOutcome } from '@batente/dom
 import { type Actor, type Context, inTransaction } from '../context.ts';
 import { documentsExpiringLetter, documentsOwedLetter } from '../mail/letters/documents.ts';
 import { queueLetters } from '../mail/outbox.ts';
-import { findOwingPeople, markReminded } from '../repositories/checklist-grid.ts';
-import { findCompaniesWithChecklists } from '../repositories/checklists.ts';
+import { findOwingPeople } from '../repositories/checklist-grid.ts';
+import { findCompaniesWithChecklists, updateAssignments } from '../repositories/checklists.ts';
 import { claimReminders } from '../repositories/document-requests.ts';
 import { todayAt } from './access.ts';
 import { changingChecklist } from './checklists.ts';
@@ -39,11 +39,11 @@ export function remindOfChecklist(
     const reachable = owing.filter((person) => person.reachable);
     const due = reachable.filter((person) => person.remindedOn !== today);
 
-    await markReminded(
+    await updateAssignments(
       context.db,
       id,
       due.map((person) => person.id),
-      today,
+      { remindedOn: today },
     );
     await queueLetters(
       context,

@@ -60,9 +60,10 @@ export async function signIn(
     if (!chosen && !mayFoundCompany(context, email)) return null;
 
     await recordSignIn(context.db, caller, context.clock.now());
-    const person = chosen
-      ? await updatePerson(context.db, chosen.id, { language })
-      : await insertPerson(context.db, { role: 'hr', name: email.replace(/@.*/, ''), email, language });
+    if (chosen) await updatePerson(context.db, chosen.id, { language });
+    const person =
+      chosen ??
+      (await insertPerson(context.db, { role: 'hr', name: email.replace(/@.*/, ''), email, language }));
     return sessionFor(context, person);
   });
   if (!answer) throw new ApiError('code_wrong');

@@ -13,3 +13,5 @@ export const useDeactivatePerson = (): Mutation<'deactivatePerson'> => useApiMut
 export const useReactivatePerson = (): Mutation<'reactivatePerson'> => useApiMutation('reactivatePerson');
 export const useResendInvitation = (): Mutation<'resendInvitation'> => useApiMutation('resendInvitation');
 export const useSignOutEverywhere = (): Mutation<'signOutEverywhere'> => useApiMutation('signOutEverywhere');
+export const useSendOwnEmailCode = (): Mutation<'sendOwnEmailCode'> =>
+  useApiMutation('sendOwnEmailCode', { refreshes: [] });

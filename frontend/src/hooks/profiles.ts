@@ -1,4 +1,5 @@
 import {
+  ApiError,
   type CandidateSummary,
   errorText,
   type Profile,
@@ -77,11 +78,20 @@ export const useSubmitProfile = (): UseMutationResult<void, Error, void> =>
 export const useProfile = (personId: string): Query<'getProfile'> =>
   useApiQuery('getProfile', { params: { personId } });
 
+function skipIfErased(error: unknown): [] {
+  if (error instanceof ApiError && error.code === 'not_found') return [];
+  throw error;
+}
+
+/** Those of the profiles that still exist. */
 export function useProfiles(ids: string[]): Loadable<Profile[]> {
   const { api } = usePersonRuntime();
   return useQuery({
     queryKey: ['getProfile', ids],
-    queryFn: () => Promise.all(ids.map((personId) => api.getProfile({ params: { personId } }))),
+    async queryFn() {
+      const reads = ids.map((personId) => api.getProfile({ params: { personId } }).catch(skipIfErased));
+      return (await Promise.all(reads)).flat();
+    },
     meta: { keepOffline: true },
   });
 }

@@ -12,7 +12,9 @@ import { employees } from './texts/employees';
 import { employment } from './texts/employment';
 import { face } from './texts/face';
 import { groups } from './texts/groups';
+import { hiring } from './texts/hiring';
 import { holidays } from './texts/holidays';
+import { identity } from './texts/identity';
 import { justifications } from './texts/justifications';
 import { leaves } from './texts/leaves';
 import { legalFiles } from './texts/legal-files';
@@ -33,6 +35,8 @@ export const namespaces = {
   account,
   audit,
   candidates,
+  hiring,
+  identity,
   checklists,
   clock,
   common,

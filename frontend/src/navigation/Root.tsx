@@ -9,7 +9,9 @@ import { AccountContext, PersonContext, useAppRuntime } from '../runtime/context
 import { type PersonRuntime, startPerson } from '../runtime/person-runtime';
 import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
 import { CompanySetupScreen } from '../screens/account/CompanySetupScreen';
+import { OtherAccountScreen } from '../screens/account/OtherAccountScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { type Invitation, useInvitation } from './invitation-link';
 import { LoneScreen } from './LoneScreen';
 import { MainNavigator } from './MainNavigator';
 
@@ -20,7 +22,7 @@ function ReadyToClockInOffline(): null {
   return null;
 }
 
-function SignedIn(): ReactNode {
+function SignedIn({ invitation }: { invitation: Invitation | undefined }): ReactNode {
   const query = useAccountQuery();
   const { person, company, supervises = false } = query.data ?? {};
   const account = useMemo(
@@ -30,6 +32,10 @@ function SignedIn(): ReactNode {
   const [justFounded, setJustFounded] = useState(false);
 
   if (!person) return <AccountLoadingScreen query={query} />;
+  if (invitation && invitation.email !== person.email)
+    return (
+      <OtherAccountScreen invitedEmail={invitation.email} signedIn={person} onStay={invitation.dismiss} />
+    );
   if (!account) {
     return (
       <LoneScreen path="company-setup">
@@ -45,7 +51,7 @@ function SignedIn(): ReactNode {
   );
 }
 
-function PersonScope({ personId }: { personId: string }): ReactNode {
+function PersonScope({ personId, children }: { personId: string; children: ReactNode }): ReactNode {
   const app = useAppRuntime();
   const [runtime, setRuntime] = useState<PersonRuntime>();
   useEffect(() => {
@@ -57,15 +63,24 @@ function PersonScope({ personId }: { personId: string }): ReactNode {
   if (!runtime) return null;
   return (
     <PersonContext value={runtime}>
-      <QueryClientProvider client={runtime.queries}>
-        <SignedIn />
-      </QueryClientProvider>
+      <QueryClientProvider client={runtime.queries}>{children}</QueryClientProvider>
     </PersonContext>
   );
 }
 
 export function Root(): ReactNode {
   const personId = useStore(useAppRuntime().session, (session) => session.claims?.sub);
-  if (personId) return <PersonScope key={personId} personId={personId} />;
-  return <LoneScreen path="sign-in">{({ email }) => <SignInScreen invitedEmail={email} />}</LoneScreen>;
+  const invitation = useInvitation();
+  if (personId) {
+    return (
+      <PersonScope key={personId} personId={personId}>
+        <SignedIn invitation={invitation} />
+      </PersonScope>
+    );
+  }
+  return (
+    <LoneScreen path="sign-in">
+      {({ email }) => <SignInScreen invitedEmail={invitation?.email ?? email} />}
+    </LoneScreen>
+  );
 }

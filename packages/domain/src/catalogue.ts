@@ -7,6 +7,7 @@ import { closingErrors, closingRoutes } from './closings/contract.ts';
 import { dayErrors, dayRoutes } from './days/contract.ts';
 import { documentErrors, documentRoutes } from './documents/contract.ts';
 import { employmentErrors, employmentRoutes } from './employment/contract.ts';
+import { hiringErrors, hiringRoutes } from './hiring/contract.ts';
 import type { Language } from './language.ts';
 import { leaveErrors, leaveRoutes } from './leaves/contract.ts';
 import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
@@ -37,6 +38,7 @@ export const routes = {
   ...sharedClockRoutes,
   ...reviewRoutes,
   ...profileRoutes,
+  ...hiringRoutes,
   ...dayRoutes,
   ...closingRoutes,
   ...bankRoutes,
@@ -63,6 +65,7 @@ export const errors = {
   ...sharedClockErrors,
   ...reviewErrors,
   ...profileErrors,
+  ...hiringErrors,
   ...dayErrors,
   ...closingErrors,
   ...bankErrors,

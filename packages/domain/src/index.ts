@@ -18,6 +18,7 @@ export * from './days/index.ts';
 export * from './documents/index.ts';
 export * from './employment/index.ts';
 export * from './face/index.ts';
+export * from './hiring/index.ts';
 export * from './identifiers.ts';
 export * from './language.ts';
 export * from './leaves/index.ts';

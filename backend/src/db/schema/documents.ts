@@ -59,6 +59,8 @@ export const checklistAssignments = pgTable(
     personId: uuid()
       .notNull()
       .references(() => people.id, { onDelete: 'cascade' }),
+    /** It came with an offer, and ends if that falls through. */
+    byOffer: boolean().notNull().default(false),
     remindedOn: date(),
   },
   (table) => [primaryKey({ columns: [table.checklistId, table.personId] })],

@@ -1,12 +1,13 @@
-import { LANGUAGES, ROLES } from '@batente/domain';
-import { sql } from 'drizzle-orm';
+import { APOSTROPHES, LANGUAGES, ROLES } from '@batente/domain';
+import { type SQL, sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 
-// What `foldForSearch` does to the words that are searched for.
-const foldedName = sql.raw(
-  String.raw`lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))`,
-);
+/** What `foldForSearch` does to the words that are searched for. */
+const folded = (text: string): SQL =>
+  sql.raw(
+    String.raw`lower(regexp_replace(normalize(${text}, NFD), '[\u0300-\u036f${APOSTROPHES.replace("'", "''")}]', '', 'g'))`,
+  );
 
 export const people = pgTable(
   'people',
@@ -15,7 +16,12 @@ export const people = pgTable(
     /** Null until a founder sets up their company. */
     companyId: uuid().references(() => companies.id),
     role: text({ enum: ROLES }).notNull(),
+    /** The legal name, for legal records. Everywhere else a person goes by `displayName`. */
     name: text().notNull(),
+    socialName: text(),
+    displayName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(social_name, name)`),
     email: text(),
     pis: text(),
     cpf: text(),
@@ -23,6 +29,9 @@ export const people = pgTable(
     jobTitle: text(),
     phone: text(),
     active: boolean().notNull().default(true),
+    /** An ex-employee with an open application, who signs in with a candidate's rights. */
+    reapplying: boolean().notNull().default(false),
+    lastAppliedAt: timestamp({ withTimezone: true, precision: 3 }),
     notifyEmail: boolean().notNull().default(true),
     language: text({ enum: LANGUAGES }).notNull().default('pt'),
     sessionEpoch: integer().notNull().default(0),
@@ -33,11 +42,11 @@ export const people = pgTable(
     faceMismatches: integer().notNull().default(0),
     faceBlockedUntil: timestamp({ withTimezone: true }),
     createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull().defaultNow(),
-    sortName: text().notNull().generatedAlwaysAs(foldedName),
+    sortName: text().notNull().generatedAlwaysAs(folded('coalesce(social_name, name)')),
     searchText: text()
       .notNull()
       .generatedAlwaysAs(
-        sql`${foldedName} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '') || ' ' || lower(coalesce(employee_number, ''))`,
+        sql`${folded("name || coalesce(' ' || social_name, '')")} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '') || ' ' || lower(coalesce(employee_number, ''))`,
       ),
   },
   // A unique constraint that is named after an error code is answered with that error.
@@ -48,5 +57,10 @@ export const people = pgTable(
     unique('employee_number_taken').on(table.companyId, table.employeeNumber),
     index('people_by_name').on(table.companyId, table.sortName, table.id),
     index('people_by_role_and_date').on(table.companyId, table.role, table.createdAt, table.id),
+    index('people_by_application_date').on(
+      table.companyId,
+      sql`coalesce(last_applied_at, created_at)`,
+      table.id,
+    ),
   ],
 );

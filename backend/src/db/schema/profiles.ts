@@ -2,42 +2,36 @@ import { EDUCATION_LEVELS, type JobEntry, type SpokenLanguage, type Traits } fro
 import { boolean, index, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { people } from './people.ts';
 
-/** A person has no row until they are invited for a position or save something. */
-export const profiles = pgTable(
-  'profiles',
-  {
-    personId: uuid()
-      .primaryKey()
-      .references(() => people.id, { onDelete: 'cascade' }),
-    /** Whether the person came as a candidate, which outlives their hiring. */
-    applied: boolean().notNull(),
-    position: text(),
-    startedAt: timestamp({ withTimezone: true }),
-    noticeAcceptedAt: timestamp({ withTimezone: true }),
-    socialName: text(),
-    phone: text(),
-    /**
-     * What a candidate typed. It reaches `people` only when HR hires them: there it is unique, so a candidate
-     * could find out whose CPF the company holds, or take it first.
-     */
-    cpf: text(),
-    city: text(),
-    stateCode: text(),
-    educationLevel: text({ enum: EDUCATION_LEVELS }),
-    education: text(),
-    firstJob: boolean().notNull().default(false),
-    experience: jsonb().$type<JobEntry[]>().notNull().default([]),
-    skills: jsonb().$type<string[]>().notNull().default([]),
-    languages: jsonb().$type<SpokenLanguage[]>().notNull().default([]),
-    answers: jsonb().$type<(number | null)[]>().notNull().default([]),
-    traits: jsonb().$type<Traits>(),
-    questionnaireVersion: integer(),
-    completedAt: timestamp({ withTimezone: true }),
-    /** What a search finds besides the person's own `searchText`, folded in the same way. */
-    searchText: text().notNull().default(''),
-  },
-  (table) => [index('profiles_by_position').on(table.position)],
-);
+/** A person has no row until they save something or are hired through an application. */
+export const profiles = pgTable('profiles', {
+  personId: uuid()
+    .primaryKey()
+    .references(() => people.id, { onDelete: 'cascade' }),
+  /** Whether the person came as a candidate, which outlives their hiring. */
+  applied: boolean().notNull(),
+  startedAt: timestamp({ withTimezone: true }),
+  noticeAcceptedAt: timestamp({ withTimezone: true }),
+  phone: text(),
+  /**
+   * What a candidate typed. It reaches `people` only when HR hires them: there it is unique, so a candidate
+   * could find out whose CPF the company holds, or take it first.
+   */
+  cpf: text(),
+  city: text(),
+  stateCode: text(),
+  educationLevel: text({ enum: EDUCATION_LEVELS }),
+  education: text(),
+  firstJob: boolean().notNull().default(false),
+  experience: jsonb().$type<JobEntry[]>().notNull().default([]),
+  skills: jsonb().$type<string[]>().notNull().default([]),
+  languages: jsonb().$type<SpokenLanguage[]>().notNull().default([]),
+  answers: jsonb().$type<(number | null)[]>().notNull().default([]),
+  traits: jsonb().$type<Traits>(),
+  questionnaireVersion: integer(),
+  completedAt: timestamp({ withTimezone: true }),
+  /** What a search finds besides the person's own `searchText`, folded in the same way. */
+  searchText: text().notNull().default(''),
+});
 
 export const profileNotes = pgTable(
   'profile_notes',

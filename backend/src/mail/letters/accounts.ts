@@ -42,3 +42,23 @@ export function invitationLetter(to: string, language: Language, company: string
   };
   return { to, language, action: signInAction(publicUrl, to, language), ...words[language] };
 }
+
+export function newAddressCodeLetter(to: string, language: Language, code: string): Letter {
+  const words = {
+    en: {
+      subject: `${code} confirms your new e-mail in Batente`,
+      heading: 'Confirm your new e-mail',
+      paragraphs: [
+        'Type this code in the form within 15 minutes. If you did not ask for it, ignore this e-mail.',
+      ],
+    },
+    pt: {
+      subject: `${code} confirma o seu novo e-mail no Batente`,
+      heading: 'Confirme o seu novo e-mail',
+      paragraphs: [
+        'Digite este código no formulário em até 15 minutos. Se você não o pediu, ignore este e-mail.',
+      ],
+    },
+  };
+  return { to, language, highlight: code, ...words[language] };
+}

@@ -33,6 +33,8 @@ export interface PeopleRules {
   closedThrough: string | null;
   /** Who makes the change. New people get their language. */
   author: { id: string; language: Language };
+  /** An address that the author has shown to be theirs. */
+  provenEmail?: string;
   schedules: Map<string, ScheduleHistory>;
   siteIds: Set<string>;
   teamIds: Set<string>;
@@ -153,8 +155,12 @@ export function editPerson(rules: PeopleRules, before: PersonRecord, changes: Pe
   };
 
   if (role === 'candidate' && before.role !== 'candidate') throw new ApiError('staff_to_candidate');
+  if (before.role === 'candidate' && role !== 'candidate' && !before.active)
+    throw new ApiError('candidate_archived');
   if (role !== 'employee' && !email && (before.email || role !== before.role))
     throw new ApiError('email_required');
+  if (before.id === rules.author.id && email && email !== before.email && email !== rules.provenEmail)
+    throw new ApiError('email_code_needed');
   // Earlier punches go into the legal files under this number, so it can be corrected but not removed.
   if (!canClockIn(after) && (role === 'employee' || canClockIn(before)))
     throw new ApiError('pis_or_cpf_required');

@@ -15,6 +15,7 @@ import { audited } from '../audit.ts';
 import { requireRevision } from '../revisions.ts';
 import { announceNewSchedules } from '../rota/announcements.ts';
 import { draftPerson, editPerson, type PersonRecord, withActive, withHistory } from './edit.ts';
+import { provenEmailIn } from './own-email.ts';
 import { personRevision, readPerson } from './read.ts';
 import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from './save.ts';
 
@@ -56,11 +57,16 @@ export function changePerson(
     const before = await lockPersonRecord(context, actor, id);
     const rules = await loadPeopleRules(context, actor);
     requireRevision(personRevision(before, rules.today), changes.revision);
-    const after = editPerson(rules, before, changes);
+    const after = editPerson(
+      { ...rules, provenEmail: provenEmailIn(context, actor, changes) },
+      before,
+      changes,
+    );
     await savePeople(context, actor.companyId, record, [{ before, after }]);
 
     const justHired = before.role === 'candidate' && after.role !== 'candidate';
-    if (justHired || after.email !== before.email) await invitePeople(context, actor, [after]);
+    if (justHired || (after.email !== before.email && id !== actor.id))
+      await invitePeople(context, actor, [after]);
     await announceNewSchedules(
       context,
       actor,

@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError, type EmploymentPeriod, latestTerms, SINCE_ALWAYS, termsOn } from '@batente/domain';
+import {
+  ApiError,
+  contractsOf,
+  type EmploymentPeriod,
+  latestTerms,
+  SINCE_ALWAYS,
+  termsOn,
+} from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { invitationLetter } from '../../mail/letters/accounts.ts';
 import { queueLetters } from '../../mail/outbox.ts';
@@ -18,12 +25,15 @@ import { findTeams } from '../../repositories/teams.ts';
 import { todayAt } from '../access.ts';
 import type { Change, RecordChange } from '../audit.ts';
 import { keepingClosedPlans } from '../closings/guard.ts';
+import { admitPeople } from '../hiring/admission.ts';
 import type { PeopleRules, PersonRecord } from './edit.ts';
 
 /** `before` is null for someone new. */
 export interface PersonEdit {
   before: PersonRecord | null;
   after: PersonRecord;
+  /** For a hiring, the application that led to it. */
+  applicationId?: string;
 }
 
 const idsOf = (rows: { id: string }[]): Set<string> => new Set(rows.map(({ id }) => id));
@@ -122,6 +132,12 @@ function changeOf(edit: PersonEdit): Change {
   };
 }
 
+const isAtWork = (person: PersonRecord | null): boolean =>
+  Boolean(person?.active && person.role !== 'candidate');
+
+const startsContract = ({ before, after }: PersonEdit): boolean =>
+  contractsOf(after.history).length > contractsOf(before?.history ?? []).length;
+
 const detailsOf = ({ history: _history, ...details }: PersonRecord): PersonDetails => details;
 
 /**
@@ -162,6 +178,16 @@ export async function savePeople(
   for (const id of leaverIds) await deleteTemplate(db, id, clock.now());
   if (leaverIds.length > 0) await revokeBadges(db, leaverIds, clock.now());
   for (const edit of edits) record(changeOf(edit));
+  const hires = edits
+    .filter(
+      ({ before, after }) => isAtWork(after) && (!isAtWork(before) || startsContract({ before, after })),
+    )
+    .map((edit) => ({
+      personId: edit.after.id,
+      applicationId: edit.applicationId,
+      isNewContract: startsContract(edit),
+    }));
+  await admitPeople(context, companyId, hires);
   return edits;
 }
 

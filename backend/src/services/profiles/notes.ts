@@ -30,10 +30,12 @@ export async function addNote(
   text: string,
 ): Promise<ProfileNote> {
   requireSomeoneElse(actor, personId);
-  const note = await changingProfile(context, actor, personId, ({ db, clock }) =>
-    insertNote(db, { personId, text, authorId: actor.id, createdAt: clock.now() }),
-  );
-  return { ...note, authorName: actor.name, createdAt: note.createdAt.toISOString() };
+  const note = await changingProfile(context, actor, personId, ({ db, clock }, _stored, record) => {
+    // Without its text, which the person could read in the log if they joined HR.
+    record({ action: 'note.created', personId });
+    return insertNote(db, { personId, text, authorId: actor.id, createdAt: clock.now() });
+  });
+  return { ...note, authorName: actor.displayName, createdAt: note.createdAt.toISOString() };
 }
 
 export async function removeNote(
@@ -42,5 +44,8 @@ export async function removeNote(
   personId: string,
   id: string,
 ): Promise<void> {
-  orNotFound(await deleteNote(context.db, { id, personId, authorId: actor.id }));
+  await changingProfile(context, actor, personId, async ({ db }, _stored, record) => {
+    orNotFound(await deleteNote(db, { id, personId, authorId: actor.id }));
+    record({ action: 'note.deleted', personId });
+  });
 }

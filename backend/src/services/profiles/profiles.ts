@@ -13,9 +13,14 @@ import {
   QUESTIONNAIRE_VERSION,
   scoreTraits,
 } from '@batente/domain';
-import { type Actor, type Context, inTransaction } from '../../context.ts';
+import type { Actor, Context } from '../../context.ts';
 import { reopenedLetter } from '../../mail/letters/profiles.ts';
 import { queueLetters } from '../../mail/outbox.ts';
+import {
+  type ApplicationRow,
+  findApplications,
+  moveInvitedToReview,
+} from '../../repositories/applications.ts';
 import { updatePerson } from '../../repositories/people.ts';
 import {
   findProfile,
@@ -25,8 +30,9 @@ import {
   type StoredProfile,
 } from '../../repositories/profiles.ts';
 import { orNotFound, requireInScope } from '../access.ts';
+import { audited, type RecordChange } from '../audit.ts';
 
-export function toProfile({ person, saved, state }: StoredProfile): Profile {
+export function toProfile({ person, saved, state }: StoredProfile, applications: ApplicationRow[]): Profile {
   const content: ProfileContent = {
     state,
     personId: person.id,
@@ -35,8 +41,14 @@ export function toProfile({ person, saved, state }: StoredProfile): Profile {
     // Someone invited by their address alone goes by it until they give a name.
     name: person.name === person.email ? null : person.name,
     cpf: person.role === 'candidate' ? (saved?.cpf ?? person.cpf) : person.cpf,
-    position: saved?.position ?? null,
-    socialName: saved?.socialName ?? null,
+    formerEmployee: person.role !== 'candidate' && !person.active,
+    applications: applications.map((each) => ({
+      ...each,
+      stageChangedAt: each.stageChangedAt.toISOString(),
+    })),
+    position: applications[0]?.title ?? null,
+    appliedAt: (person.lastAppliedAt ?? person.createdAt).toISOString(),
+    socialName: person.socialName,
     phone: saved?.phone ?? null,
     city: saved?.city ?? null,
     stateCode: saved?.stateCode ?? null,
@@ -63,7 +75,8 @@ function visible(actor: Actor, stored: StoredProfile | undefined): StoredProfile
 }
 
 export async function readProfile(context: Context, actor: Actor, personId: string): Promise<Profile> {
-  return toProfile(visible(actor, await findProfile(context.db, actor.companyId, personId)));
+  const stored = visible(actor, await findProfile(context.db, actor.companyId, personId));
+  return toProfile(stored, await findApplications(context.db, actor.companyId, { personIds: [personId] }));
 }
 
 export async function lockVisibleProfile(
@@ -79,10 +92,10 @@ export function changingProfile<T>(
   context: Context,
   actor: Actor,
   personId: string,
-  change: (context: Context, stored: StoredProfile) => Promise<T>,
+  change: (context: Context, stored: StoredProfile, record: RecordChange) => Promise<T>,
 ): Promise<T> {
-  return inTransaction(context, async (context) =>
-    change(context, await lockVisibleProfile(context, actor, personId)),
+  return audited(context, actor, async (context, record) =>
+    change(context, await lockVisibleProfile(context, actor, personId), record),
   );
 }
 
@@ -119,14 +132,15 @@ function listsAfter(
 
 export function saveProfile(context: Context, actor: Actor, changes: ProfileChanges): Promise<Profile> {
   return changingProfile(context, actor, actor.id, async (context, stored) => {
-    const { name, noticeAccepted, edits, ...fields } = changes;
-    const before = toProfile(stored);
+    const { name, socialName, noticeAccepted, edits, ...fields } = changes;
+    const before = toProfile(stored, []);
     const lists = listsAfter(before, changes);
-    const { socialName, cpf, city } = { ...before, ...fields };
+    const { cpf, city } = { ...before, ...fields };
 
     const renamed = name != null && name !== stored.person.name;
     if (before.role !== 'candidate' && (renamed || cpf !== before.cpf)) throw new ApiError('identity_fixed');
-    if (renamed) await updatePerson(context.db, actor.id, { name });
+    if (renamed || socialName !== undefined)
+      await updatePerson(context.db, actor.id, { name: name ?? undefined, socialName });
 
     const now = context.clock.now();
     await store(context, stored, {
@@ -134,7 +148,7 @@ export function saveProfile(context: Context, actor: Actor, changes: ProfileChan
       ...lists,
       startedAt: stored.saved?.startedAt ?? now,
       noticeAcceptedAt: stored.saved?.noticeAcceptedAt ?? (noticeAccepted ? now : null),
-      searchText: foldForSearch([socialName, cpf, city, ...lists.skills].join(' ')),
+      searchText: foldForSearch([cpf, city, ...lists.skills].join(' ')),
     });
     return readProfile(context, actor, actor.id);
   });
@@ -143,7 +157,7 @@ export function saveProfile(context: Context, actor: Actor, changes: ProfileChan
 /** Submitting again answers the same result, since the first answer may have been lost on its way. */
 export function submitProfile(context: Context, actor: Actor): Promise<Profile> {
   return changingProfile(context, actor, actor.id, async (context, stored) => {
-    if (stored.saved?.completedAt) return toProfile(stored);
+    if (stored.saved?.completedAt) return readProfile(context, actor, actor.id);
     const traits = scoreTraits(stored.saved?.answers ?? []);
     if (!traits) throw new ApiError('answers_missing');
     await store(context, stored, {
@@ -151,17 +165,19 @@ export function submitProfile(context: Context, actor: Actor): Promise<Profile> 
       questionnaireVersion: QUESTIONNAIRE_VERSION,
       completedAt: context.clock.now(),
     });
+    await moveInvitedToReview(context.db, actor.id, context.clock.now());
     return readProfile(context, actor, actor.id);
   });
 }
 
 /** The answers stay as a draft, and the result goes until they are submitted again. */
 export function reopenQuestionnaire(context: Context, actor: Actor, personId: string): Promise<void> {
-  return changingProfile(context, actor, personId, async (context, stored) => {
+  return changingProfile(context, actor, personId, async (context, stored, record) => {
     if (!stored.saved?.completedAt) return;
+    record({ action: 'questionnaire.reopened', personId });
     await store(context, stored, { traits: null, questionnaireVersion: null, completedAt: null });
-    const { email, language, active } = stored.person;
-    if (!email || !active) return;
+    const { email, language, active, reapplying } = stored.person;
+    if (!email || !(active || reapplying)) return;
     await queueLetters(context, [
       reopenedLetter(email, language, actor.company.legalName, context.settings.PUBLIC_URL),
     ]);

@@ -32,7 +32,7 @@ export function PersonPicker({ role, state, onPick, ...dialog }: Props): ReactNo
                 onPress={() => onPick(person)}
                 style={{ paddingVertical: 6 }}
               >
-                <ItemHeading title={person.name} subtitle={person.email} />
+                <ItemHeading title={person.displayName} subtitle={person.email} />
               </TouchableRipple>
             ))}
             {items.length === 0 && <Quiet centered>{t('noResults')}</Quiet>}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownload } from '../../hooks/download';
 import { useMessages } from '../../hooks/messages';
-import { useEraseCandidate, useProfileDraft } from '../../hooks/profiles';
+import { useEraseCandidate, useMyProfile, useProfileDraft } from '../../hooks/profiles';
 import { useAccount, useAppRuntime } from '../../runtime/contexts';
 import { Card } from '../layouts/Card';
 import { Row } from '../layouts/Row';
@@ -18,7 +18,7 @@ export function MyDataCard(): ReactNode {
   const draft = useProfileDraft();
   const download = useDownload('downloadMyData');
   const erase = useEraseCandidate();
-  const isCandidate = person.role === 'candidate';
+  const isCandidate = !useMyProfile().data?.formerEmployee && person.role === 'candidate';
 
   async function leave(): Promise<void> {
     await draft.discard();

@@ -83,7 +83,7 @@ export function ActionsCard({ profile }: { profile: Profile }): ReactNode {
       name: 'archive',
       icon: 'archive-outline',
       ask: 'plain',
-      offered: is('invited', 'started', 'complete'),
+      offered: role === 'candidate' && !is('archived'),
       run: () => archive.mutateAsync(input),
     },
     {
@@ -96,7 +96,7 @@ export function ActionsCard({ profile }: { profile: Profile }): ReactNode {
       name: 'revoke',
       icon: 'email-remove-outline',
       ask: 'removal',
-      offered: is('invited'),
+      offered: role === 'candidate' && is('invited'),
       run: () => revoke.mutateAsync(input),
     },
     {

@@ -16,23 +16,35 @@ import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { useIsWide } from '../../components/profiles/Columns';
 import { Meter } from '../../components/profiles/Meter';
+import { StageChip } from '../../components/profiles/StageChip';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
 import { useProfileWords } from '../../hooks/profiles';
 
 const STATE_LOOKS: Record<CandidateState, { icon: IconName; tone: Tone }> = {
-  invited: { icon: 'email-outline', tone: 'neutral' },
+  invited: { icon: 'progress-clock', tone: 'neutral' },
   started: { icon: 'progress-pencil', tone: 'warning' },
   complete: { icon: 'check-circle-outline', tone: 'success' },
   hired: { icon: 'briefcase-check-outline', tone: 'info' },
   archived: { icon: 'archive-outline', tone: 'neutral' },
 };
 
-export function Standing({ candidate: { state, completion } }: { candidate: CandidateSummary }): ReactNode {
+export function Standing({
+  candidate: { state, completion, formerEmployee },
+}: {
+  candidate: CandidateSummary;
+}): ReactNode {
   const { t } = useTranslation('candidates');
   return (
     <Row>
-      {state && <StatusChip {...STATE_LOOKS[state]}>{t(`states.${state}`)}</StatusChip>}
+      {formerEmployee && (
+        <StatusChip icon="account-clock-outline" tone="info">
+          {t('formerEmployee')}
+        </StatusChip>
+      )}
+      {state && !(formerEmployee && state === 'hired') && (
+        <StatusChip {...STATE_LOOKS[state]}>{t(`states.${state}`)}</StatusChip>
+      )}
       <Quiet>{t('filledIn', { completion })}</Quiet>
     </Row>
   );
@@ -79,13 +91,21 @@ export function CandidateCard({ candidate, chosen, onPress }: Props): ReactNode 
       onPress={choosing ? undefined : onPress}
       style={choosing && [styles.choice, { borderColor: chosen ? colors.primary : colors.outlineVariant }]}
     >
-      <ItemHeading title={name} subtitle={candidate.position ?? (candidate.name && candidate.email)}>
+      <ItemHeading title={name} subtitle={candidate.name && candidate.email}>
         <Icon
           name={choosing ? (chosen ? 'checkbox-marked' : 'checkbox-blank-outline') : 'chevron-right'}
           size={24}
           color={chosen ? colors.primary : undefined}
         />
       </ItemHeading>
+      {candidate.applications.map((application) => (
+        <Row key={application.id} style={{ justifyContent: 'space-between' }}>
+          <Text variant="labelLarge" style={{ flexShrink: 1 }}>
+            {application.title}
+          </Text>
+          <StageChip application={application} />
+        </Row>
+      ))}
       <Standing candidate={candidate} />
       {candidate.traits && <Scores traits={candidate.traits} />}
     </Card>

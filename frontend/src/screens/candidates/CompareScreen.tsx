@@ -1,5 +1,5 @@
 import { describeJob, jobsInOrder, type Profile, profileName, readTraits, TRAITS } from '@batente/domain';
-import { useTheme } from '@batente/ui';
+import { Notice, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ import { useProfiles, useProfileWords } from '../../hooks/profiles';
 import { useLanguage } from '../../i18n/formats';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 
-export const MOST_COMPARED = 3;
+export const MAX_COMPARED = 3;
 
 function Background({ profile }: { profile: Profile }): ReactNode {
   const language = useLanguage();
@@ -94,10 +94,20 @@ function Comparison({ profiles }: { profiles: Profile[] }): ReactNode {
 }
 
 export function CompareScreen({ route }: ScreenProps<'CompareCandidates'>): ReactNode {
-  const profiles = useProfiles([...new Set(route.params.ids.split(','))].slice(0, MOST_COMPARED));
+  const { t } = useTranslation('candidates');
+  const ids = [...new Set(route.params.ids.split(','))].slice(0, MAX_COMPARED);
   return (
     <Page>
-      <QueryView query={profiles}>{(loaded) => <Comparison profiles={loaded} />}</QueryView>
+      <QueryView query={useProfiles(ids)}>
+        {(profiles) => (
+          <>
+            {profiles.length < ids.length && (
+              <Notice tone="neutral">{t('compare.gone', { count: ids.length - profiles.length })}</Notice>
+            )}
+            <Comparison profiles={profiles} />
+          </>
+        )}
+      </QueryView>
     </Page>
   );
 }

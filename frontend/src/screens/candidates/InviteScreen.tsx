@@ -76,11 +76,17 @@ function Addresses({
   );
 }
 
-function InviteForm({ onSent }: { onSent(outcome: InvitationOutcome): void }): ReactNode {
+function InviteForm({
+  title,
+  onSent,
+}: {
+  title: string;
+  onSent(outcome: InvitationOutcome): void;
+}): ReactNode {
   const { t } = useTranslation('candidates');
   const positions = usePositions().slice(0, RECENT_POSITIONS);
   const invite = useInviteCandidates();
-  const form = useForm(candidateInvitations, { position: '', addresses: '' }, async (body) =>
+  const form = useForm(candidateInvitations, { position: title, addresses: '' }, async (body) =>
     onSent(await invite.mutateAsync({ body })),
   );
   const { control } = form;
@@ -119,14 +125,14 @@ function InviteForm({ onSent }: { onSent(outcome: InvitationOutcome): void }): R
   );
 }
 
-export function InviteScreen({ navigation }: ScreenProps<'InviteCandidates'>): ReactNode {
+export function InviteScreen({ navigation, route }: ScreenProps<'InviteCandidates'>): ReactNode {
   const { t } = useTranslation('candidates');
   const [outcome, setOutcome] = useState<InvitationOutcome | null>(null);
 
   if (!outcome) {
     return (
       <Page key="form" intro={t('invite.intro')}>
-        <InviteForm onSent={setOutcome} />
+        <InviteForm title={route.params?.position ?? ''} onSent={setOutcome} />
       </Page>
     );
   }
@@ -139,7 +145,13 @@ export function InviteScreen({ navigation }: ScreenProps<'InviteCandidates'>): R
         <Notice tone="warning">{t('invite.noneSent')}</Notice>
       )}
       <Addresses stage="after" invitees={outcome.invited} skipped={outcome.skipped} />
-      <Button onPress={() => navigation.popTo('Candidates')}>{t('invite.seeList')}</Button>
+      <Button
+        onPress={() =>
+          navigation.getState().index > 0 ? navigation.pop() : navigation.replace('Candidates')
+        }
+      >
+        {t('invite.seeList')}
+      </Button>
       <Button kind="outlined" onPress={() => setOutcome(null)}>
         {t('invite.more')}
       </Button>

@@ -16,6 +16,7 @@ import { useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { ActionsCard } from './ActionsCard';
+import { ApplicationsCard } from './ApplicationsCard';
 import { NotesCard } from './NotesCard';
 import { ProfileHeader } from './ProfileHeader';
 
@@ -93,6 +94,7 @@ export function PersonProfileScreen({ route }: ScreenProps<'PersonProfile'>): Re
         {(profile) => (
           <>
             <ProfileHeader profile={profile} />
+            <ApplicationsCard profile={profile} />
             {profile.traits ? (
               <WithResult profile={profile} traits={profile.traits} />
             ) : (

@@ -1,4 +1,4 @@
-import { formatDate, formatPhone, type Profile, profileName, wallClock } from '@batente/domain';
+import { formatDate, formatPhone, isOpenStage, type Profile, profileName, wallClock } from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +18,11 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const navigation = useScreenNavigation();
   const { company } = useAccount();
   const pdf = useDownload('getProfilePdf');
-  const { personId, role, state, position, email, phone, createdAt, completedAt } = profile;
+  const { personId, role, state, position, email, phone, appliedAt, completedAt, applications } = profile;
   const name = profileName(profile);
-  const date = formatDate(wallClock(company.timezone, completedAt ?? createdAt).date);
+  const date = formatDate(wallClock(company.timezone, completedAt ?? appliedAt).date);
+  const mayBeHired =
+    role === 'candidate' ? state !== 'archived' : applications.some(({ stage }) => isOpenStage(stage));
 
   return (
     <Card>
@@ -32,7 +34,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         <Fact icon="calendar-outline">{t(completedAt ? 'submittedOn' : 'invitedOn', { date })}</Fact>
       )}
       <Row style={{ marginTop: 4 }}>
-        {role === 'candidate' && state !== 'archived' && (
+        {mayBeHired && (
           <Button
             icon="briefcase-check-outline"
             style={{ flexGrow: 1, minWidth: 220 }}

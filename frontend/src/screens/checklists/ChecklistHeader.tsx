@@ -47,7 +47,7 @@ function AssignButtons({ id, name }: Checklist): ReactNode {
           state="active"
           onPick={(person) =>
             assign({ personIds: [person.id] }, (added) =>
-              t(added ? 'assigned' : 'alreadyAssigned', { name: person.name }),
+              t(added ? 'assigned' : 'alreadyAssigned', { name: person.displayName }),
             )
           }
           onClose={() => setPicking(false)}

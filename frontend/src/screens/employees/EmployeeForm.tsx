@@ -4,6 +4,7 @@ import {
   type NewPerson,
   newPerson,
   type Person,
+  personChanges,
   revision,
   STAFF,
 } from '@batente/domain';
@@ -19,9 +20,11 @@ import { Fieldset } from '../../components/layouts/Fieldset';
 import { useConfirmImpact } from '../../hooks/impact';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
+import { OwnEmailCode } from './OwnEmailCode';
+import { TakenBy } from './TakenBy';
 import { ScheduleFields, SitesField, TermField } from './TermFields';
 
-const employeeFields = newPerson.safeExtend({ revision });
+const employeeFields = newPerson.safeExtend({ revision, emailCode: personChanges.shape.emailCode });
 
 const TERMS = [
   'kind',
@@ -45,7 +48,7 @@ interface Props {
 }
 
 export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode {
-  const { t } = useTranslation(['employees', 'employment', 'dated', 'common']);
+  const { t } = useTranslation(['employees', 'employment', 'dated', 'identity', 'common']);
   const today = useToday();
   const { company } = useAccount();
   const confirmImpact = useConfirmImpact();
@@ -68,6 +71,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
       role: person?.role === 'hr' ? 'hr' : 'employee',
       name: person?.name ?? '',
       email: person?.email ?? '',
+      emailCode: '',
       phone: formatPhone(person?.phone ?? ''),
       pis: person?.pis ?? '',
       cpf: person?.cpf ?? '',
@@ -88,7 +92,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
     save,
   );
   const { control } = form;
-  const { defaultValues: opened } = useFormState({ control });
+  const { defaultValues: opened, errors } = useFormState({ control });
   const typed = useWatch({ control });
   const changesTerms = employee && uneditedTerms(typed, opened).length < TERMS.length;
 
@@ -108,6 +112,16 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
           autoCapitalize="none"
           autoComplete="off"
         />
+        <OwnEmailCode personId={person?.id} typedEmail={typed.email}>
+          <TextField
+            control={control}
+            name="emailCode"
+            label={t('identity:ownEmail.code')}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+          />
+        </OwnEmailCode>
+        {!person && <TakenBy typed={typed} errors={errors} onLeave={form.reset} />}
         <TextField
           control={control}
           name="phone"

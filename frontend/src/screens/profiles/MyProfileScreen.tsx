@@ -14,6 +14,7 @@ import { Tabs } from '../../components/profiles/Tabs';
 import { useMyProfile, useProfileDraft } from '../../hooks/profiles';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
+import { MyApplicationsCard } from './MyApplicationsCard';
 import { ProgressCard, StepList } from './Progress';
 
 interface ViewProps {
@@ -21,22 +22,22 @@ interface ViewProps {
   onOpen(step: ProfileStep): void;
 }
 
-function WhoSeesWhat(): ReactNode {
+function WhoSeesWhat({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation('profile');
-  const { person, company } = useAccount();
+  const { company } = useAccount();
   return (
     <Card title={t('notice.title')}>
       <Fact icon="eye-outline">{t('notice.readers', { company: company.legalName })}</Fact>
       <Fact icon="note-edit-outline">{t('notice.notes')}</Fact>
       <Fact icon="account-check-outline">{t('notice.decisions')}</Fact>
       <Fact icon="shield-check-outline">
-        {t(person.role === 'candidate' ? 'notice.candidateRights' : 'notice.staffRights')}
+        {t(profile.role === 'candidate' ? 'notice.candidateRights' : 'notice.staffRights')}
       </Fact>
     </Card>
   );
 }
 
-function Welcome({ onOpen }: ViewProps): ReactNode {
+function Welcome({ profile, onOpen }: ViewProps): ReactNode {
   const { t } = useTranslation('profile');
   const draft = useProfileDraft();
 
@@ -49,7 +50,7 @@ function Welcome({ onOpen }: ViewProps): ReactNode {
       <Card>
         <ItemHeading icon="timer-outline" title={t('welcome.title')} subtitle={t('welcome.text')} />
       </Card>
-      <WhoSeesWhat />
+      <WhoSeesWhat profile={profile} />
       <Button onPress={start}>{t('welcome.start')}</Button>
     </>
   );
@@ -60,7 +61,7 @@ function UnderWay(props: ViewProps): ReactNode {
     <>
       <ProgressCard {...props} />
       <StepList {...props} />
-      <WhoSeesWhat />
+      <WhoSeesWhat {...props} />
     </>
   );
 }
@@ -94,14 +95,16 @@ function Submitted({ profile, onOpen }: ViewProps): ReactNode {
         <ProfileSections profile={profile} onEdit={onOpen} />
       )}
       {missing.length > 0 && <ProgressCard profile={profile} onOpen={onOpen} />}
-      <WhoSeesWhat />
+      <WhoSeesWhat profile={profile} />
     </>
   );
 }
 
 export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>): ReactNode {
   const { t } = useTranslation('profile');
-  const { company } = useAccount();
+  const { person, company } = useAccount();
+  // True as well for an ex-employee who applies again, whose profile is still an employee's.
+  const isApplicant = person.role === 'candidate';
   const query = useMyProfile();
   return (
     // A new result starts the page afresh, at its top.
@@ -109,18 +112,20 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>): React
       <QueryView query={query}>
         {(profile) => {
           const [name] = (profile.socialName ?? profile.name)?.split(' ') ?? [];
-          const { role, position, completedAt, noticeAccepted } = profile;
+          const { applications, position, completedAt, noticeAccepted } = profile;
           const Stage = completedAt ? Submitted : noticeAccepted ? UnderWay : Welcome;
           return (
             <>
               <PageOpening
                 heading={name ? t('helloName', { name }) : t('hello')}
-                intro={t(role === 'candidate' && position ? 'introForPosition' : 'intro', {
+                intro={t(isApplicant && applications.length === 1 ? 'introForPosition' : 'intro', {
                   position,
                   company: company.legalName,
                 })}
               />
+              {isApplicant && completedAt && <MyApplicationsCard profile={profile} />}
               <Stage profile={profile} onOpen={(step) => navigation.navigate('ProfileStep', { step })} />
+              {isApplicant && !completedAt && <MyApplicationsCard profile={profile} />}
               <MyDataCard />
             </>
           );

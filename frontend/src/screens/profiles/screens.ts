@@ -1,18 +1,19 @@
-import { type CandidateState, HR, type ProfileStep, ROLES } from '@batente/domain';
+import { type CandidateState, HR, type ProfileStep, ROLES, type Stage } from '@batente/domain';
 import type { Screens } from '../../navigation/screen';
 import { CandidatesScreen } from '../candidates/CandidatesScreen';
 import { CompareScreen } from '../candidates/CompareScreen';
 import { HireScreen } from '../candidates/HireScreen';
 import { InviteScreen } from '../candidates/InviteScreen';
 import { PersonProfileScreen } from '../candidates/PersonProfileScreen';
+import { type OpeningParams, openingScreens } from '../openings/screens';
 import { MyProfileScreen } from './MyProfileScreen';
 import { ProfileStepScreen } from './ProfileStepScreen';
 
-export type ProfileParams = {
+export type ProfileParams = OpeningParams & {
   MyProfile: undefined;
   ProfileStep: { step: ProfileStep };
-  Candidates: { state?: CandidateState; position?: string } | undefined;
-  InviteCandidates: undefined;
+  Candidates: { state?: CandidateState; openingId?: string; stage?: Stage } | undefined;
+  InviteCandidates: { position?: string } | undefined;
   /** The ids are separated by commas. */
   CompareCandidates: { ids: string };
   PersonProfile: { personId: string };
@@ -22,6 +23,7 @@ export type ProfileParams = {
 const belowCandidates = { access: HR, parent: 'Candidates' } as const;
 
 export const profileScreens: Screens<ProfileParams> = {
+  ...openingScreens,
   MyProfile: {
     path: 'profile',
     title: 'profile:title',

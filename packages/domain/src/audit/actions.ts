@@ -35,6 +35,7 @@ export const AUDIT_VERBS = {
 
 export const AUDIT_RECORDS = {
   activation_code: { en: 'an activation code', pt: 'código de ativação' },
+  application: { en: 'an application', pt: 'candidatura' },
   badge: { en: 'a badge', pt: 'crachá' },
   bank_entry: { en: 'an hour bank entry', pt: 'lançamento no banco de horas' },
   candidate: { en: 'a candidate', pt: 'candidato' },

@@ -1,3 +1,4 @@
+export * from './admission.ts';
 export * from './checklist-contract.ts';
 export * from './checklists.ts';
 export * from './contract.ts';

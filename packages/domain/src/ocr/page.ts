@@ -1,4 +1,4 @@
-import { foldForSearch } from '../language.ts';
+import { foldAccents } from '../language.ts';
 
 // More than a document's pages hold. It bounds the work on text that is no document at all.
 const MAX_CHARACTERS = 40_000;
@@ -28,7 +28,7 @@ export interface TextPage {
 export function textPage(rawText: string): TextPage {
   // A cut inside a line could make "12/03/20" of "12/03/2028".
   const end = rawText.length > MAX_CHARACTERS ? rawText.lastIndexOf('\n', MAX_CHARACTERS) + 1 : undefined;
-  const text = foldForSearch(rawText.slice(0, end))
+  const text = foldAccents(rawText.slice(0, end))
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]/g, ' ')
     .replace(/[\u2010-\u2015]/g, '-');

@@ -15,7 +15,10 @@ export const person = z.object({
   id,
   companyId: id.nullable(),
   role: z.enum(ROLES),
+  /** The legal name. */
   name: z.string(),
+  /** The social name, if the person gave one in their profile, or else the legal one. */
+  displayName: z.string(),
   email: z.string().nullable(),
   pis: z.string().nullable(),
   cpf: z.string().nullable(),
@@ -97,7 +100,11 @@ export const newPerson = personFields
   });
 export type NewPerson = z.output<typeof newPerson>;
 
-export const personChanges = personFields.partial().extend({ revision });
+export const personChanges = personFields.partial().extend({
+  revision,
+  /** For a change of the caller's own e-mail: the code that was mailed to the new address. */
+  emailCode: clearable(line(20)),
+});
 export type PersonChanges = z.output<typeof personChanges>;
 
 export const PEOPLE_SORTS = ['name', 'employeeNumber', 'jobTitle', 'team', 'schedule', 'hiredOn'] as const;
@@ -153,6 +160,13 @@ export const peopleRoutes = defineRoutes({
     body: personChanges,
     response: person,
   },
+  sendOwnEmailCode: {
+    method: 'POST',
+    path: '/me/email-code',
+    access: 'people.manage',
+    summary: 'Mail a code to the address that the caller wants to change their own to',
+    body: z.object({ email }),
+  },
   deactivatePerson: {
     method: 'DELETE',
     path: '/people/:id',
@@ -194,6 +208,16 @@ export const peopleErrors = defineErrors({
     field: 'email',
     en: 'Someone in the company already has this e-mail.',
     pt: 'Alguém na empresa já usa este e-mail.',
+  },
+  email_code_needed: {
+    field: 'emailCode',
+    en: 'Changing your own e-mail takes a code sent to the new address.',
+    pt: 'Para trocar o seu próprio e-mail, é preciso o código enviado ao novo endereço.',
+  },
+  email_code_wrong: {
+    field: 'emailCode',
+    en: 'This code is wrong, has expired or was sent to another address.',
+    pt: 'Este código está errado, expirou ou foi enviado a outro endereço.',
   },
   pis_taken: {
     status: 409,

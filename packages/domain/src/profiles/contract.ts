@@ -51,7 +51,8 @@ export const profileRoutes = defineRoutes({
     method: 'GET',
     path: '/profiles',
     access: 'hiring.manage',
-    summary: 'Candidates, newest first, searched by name, e-mail, CPF, city or skill',
+    summary:
+      'Candidates, by default those in process and newest first, searched by name, e-mail, CPF, city or skill',
     query: candidatesQuery,
     response: page(candidateSummary),
   },
@@ -59,7 +60,7 @@ export const profileRoutes = defineRoutes({
     method: 'GET',
     path: '/profiles/positions',
     access: 'hiring.manage',
-    summary: 'The positions that candidates were invited for, the latest first',
+    summary: 'The titles of the open openings, the one last invited for first',
     response: page(z.string()),
   },
   inviteCandidates: {

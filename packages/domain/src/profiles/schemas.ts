@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { boundedText, id, line, pageQuery, paragraph } from '../api/fields.ts';
+import { boundedText, id, pageQuery, paragraph } from '../api/fields.ts';
 import { ROLES } from '../api/permissions.ts';
+import { application, openingTitle, STAGES } from '../hiring/schemas.ts';
 import { MAX_ADDRESS_LIST_LENGTH, SKIP_REASONS } from './address-list.ts';
 import { PROFILE_PARTS } from './completion.ts';
 import { profileEdit } from './edits.ts';
@@ -27,8 +28,14 @@ const profileContent = z.object({
   role: z.enum(ROLES),
   /** Null for staff who never were candidates. */
   state: z.enum(CANDIDATE_STATES).nullable(),
+  formerEmployee: z.boolean(),
+  /** Those still open come first, and then the newest. */
+  applications: z.array(application),
+  /** The title of the first of them. */
   position: text,
   createdAt: z.string(),
+  /** When they were last invited to an opening, or applied for one. */
+  appliedAt: z.string(),
   noticeAccepted: z.boolean(),
   /** Null until someone who was invited by their address alone gives it. */
   name: text,
@@ -60,7 +67,10 @@ export type Profile = z.output<typeof profile>;
 export const candidateSummary = profile.pick({
   personId: true,
   state: true,
+  formerEmployee: true,
+  applications: true,
   position: true,
+  appliedAt: true,
   createdAt: true,
   name: true,
   socialName: true,
@@ -83,14 +93,20 @@ export type ProfileChanges = z.output<typeof profileChanges>;
 
 export const candidatesQuery = pageQuery.extend({
   search: paragraph(120).optional(),
+  openingId: id.optional(),
+  /** An opening's title. */
   position: paragraph(100).optional(),
-  /** Invited, started and complete when absent. */
+  stage: z.enum(STAGES).optional(),
   state: z.enum(CANDIDATE_STATES).optional(),
+  /** Never by a score. */
+  sort: z.enum(['date', 'name']).optional(),
+  direction: z.enum(['asc', 'desc']).optional(),
 });
 export type CandidatesQuery = z.output<typeof candidatesQuery>;
 
 export const candidateInvitations = z.object({
-  position: line(100),
+  /** The title of an open opening, or of one to be added. */
+  position: openingTitle,
   /** One address or a pasted list, with or without names. */
   addresses: boundedText(MAX_ADDRESS_LIST_LENGTH).trim().min(1),
 });

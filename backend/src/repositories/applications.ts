@@ -1,0 +1,109 @@
+import { OPEN_STAGES, type Stage } from '@batente/domain';
+import { and, desc, eq, getTableColumns, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { applications, openings } from '../db/schema/hiring.ts';
+import { people } from '../db/schema/people.ts';
+
+export type ApplicationRow = typeof applications.$inferSelect & { title: string };
+
+/** One parameter, however many ids there are. */
+const isAmong = (column: SQLWrapper, ids: string[]): SQL => sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+const isOpen = inArray(applications.stage, OPEN_STAGES);
+
+export interface ApplicationFilter {
+  ids?: string[];
+  personIds?: string[];
+  openingId?: string;
+  stage?: Stage;
+}
+
+/** Those still open come first, and then the newest. */
+export function findApplications(
+  db: Database,
+  companyId: string,
+  { ids, personIds, openingId, stage }: ApplicationFilter,
+): Promise<ApplicationRow[]> {
+  return db
+    .select({ ...getTableColumns(applications), title: openings.title })
+    .from(applications)
+    .innerJoin(openings, eq(openings.id, applications.openingId))
+    .where(
+      and(
+        eq(openings.companyId, companyId),
+        ids && isAmong(applications.id, ids),
+        personIds && isAmong(applications.personId, personIds),
+        openingId ? eq(openings.id, openingId) : undefined,
+        stage && eq(applications.stage, stage),
+      ),
+    )
+    .orderBy(
+      desc(isOpen),
+      eq(applications.stage, 'not_selected'),
+      desc(applications.createdAt),
+      openings.title,
+    );
+}
+
+/** One that ended without a hiring starts over. Returns the people who were not already applying for the opening. */
+export async function startApplications(
+  db: Database,
+  openingId: string,
+  personIds: string[],
+  stage: Stage,
+  now: Date,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    with started as (
+      insert into applications (person_id, opening_id, stage, created_at, stage_changed_at)
+      select unnest(${sql.param(personIds)}::uuid[]), ${openingId}, ${stage}, ${now}, ${now}
+      on conflict (person_id, opening_id) where stage <> 'hired' do update
+        set stage = excluded.stage, withdrawn = false, created_at = ${now}, stage_changed_at = ${now}
+        where applications.stage = 'not_selected'
+      returning person_id
+    )
+    update people set last_applied_at = ${now} where id in (select person_id from started) returning id`);
+  return rows.map(({ id }) => id);
+}
+
+export async function updateStages(
+  db: Database,
+  ids: string[],
+  { stage, withdrawn = false }: { stage: Stage; withdrawn?: boolean },
+  stageChangedAt: Date,
+): Promise<void> {
+  await db
+    .update(applications)
+    .set({ stage, withdrawn, stageChangedAt })
+    .where(isAmong(applications.id, ids));
+}
+
+export async function moveInvitedToReview(
+  db: Database,
+  personId: string,
+  stageChangedAt: Date,
+): Promise<void> {
+  await db
+    .update(applications)
+    .set({ stage: 'in_review', stageChangedAt })
+    .where(and(eq(applications.personId, personId), eq(applications.stage, 'invited')));
+}
+
+export async function deleteApplication(db: Database, id: string): Promise<void> {
+  await db.delete(applications).where(eq(applications.id, id));
+}
+
+/**
+ * Brings `people.reapplying` in line with these people's applications, and returns those for whom it became true.
+ * They sign in afresh, since a phone from their time as an employee may be in other hands by now.
+ */
+export async function updateReapplying(db: Database, personIds: string[]): Promise<string[]> {
+  const isReapplying = sql`(role <> 'candidate' and not active
+    and exists (select from ${applications} where person_id = people.id and ${isOpen}))`;
+  const changed = await db
+    .update(people)
+    .set({ reapplying: sql`not reapplying`, sessionEpoch: sql`session_epoch + (not reapplying)::int` })
+    .where(and(isAmong(people.id, personIds), sql`reapplying <> ${isReapplying}`))
+    .returning({ id: people.id, reapplying: people.reapplying });
+  return changed.filter((person) => person.reapplying).map(({ id }) => id);
+}
