@@ -63,6 +63,7 @@ export async function seedCompany(context: Context): Promise<Demo> {
     legalName: 'Pães Aurora Ltda',
     cnpj: '11222333000181',
     timezone: 'America/Sao_Paulo',
+    cutOffDay: 20,
   });
   const today = todayAt(context, company);
   const name = 'Helena Prado';

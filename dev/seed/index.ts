@@ -1,5 +1,6 @@
 import { type Context, inTransaction } from '../../backend/src/context.ts';
 import { companies } from '../../backend/src/db/schema/companies.ts';
+import { seedHourBank } from './bank.ts';
 import { seedCompany } from './company.ts';
 import { seedDocuments } from './documents.ts';
 import { seedHistory } from './history.ts';
@@ -10,6 +11,7 @@ export async function seedDemoCompany(context: Context): Promise<void> {
   if ((await context.db.$count(companies)) > 0) return;
   const demo = await inTransaction(context, seedCompany);
   await seedHistory(context, demo);
+  await seedHourBank(context, demo);
   await seedProfiles(context, demo);
   await seedDocuments(context, demo);
 }

@@ -27,6 +27,7 @@ const company = {
   cnpj: '11222333000181',
   timezone: 'America/Sao_Paulo',
   allowNoLocation: true,
+  cutOffDay: null,
 };
 const site = { id: crypto.randomUUID(), name: 'Matriz', ...SITE_CENTRE, radiusM: 100 };
 const hours = {
@@ -151,6 +152,7 @@ export function createFakeServer() {
       person: caller,
       company,
       supervises: false,
+      hasBank: false,
       serverTime: new Date().toISOString(),
     }),
     listPeople: ({ query }) => pageOf(people.filter(({ role }) => !query.role || role === query.role)),

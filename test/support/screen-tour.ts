@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { PROFILE_STEPS } from '@batente/domain';
+import { addDays, PROFILE_STEPS } from '@batente/domain';
 import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
 import { TEST_LOGINS } from '../../dev/standins/world.ts';
 import { projectPath } from '../../scripts/expo.ts';
@@ -61,6 +61,7 @@ export async function screenTour(server: TestServer) {
         `receipts/${punch.id}`,
         'timeline',
         `timeline/${employee.id}/${punch.at.slice(0, 10)}`,
+        'my-bank',
         'my-documents',
         `my-documents/${ownDocument.id}`,
         'profile',
@@ -124,6 +125,11 @@ export async function screenTour(server: TestServer) {
         `sites/${site.id}/edit`,
         'holidays',
         'holidays/new',
+        'closing',
+        `closing/${addDays(justification.date, -30)}/${justification.date}/${justification.personId}`,
+        'bank',
+        `bank/${employee.id}`,
+        `bank/${employee.id}/new`,
         'files',
         'files/671',
         `files/imports/${preview.id}`,

@@ -11,6 +11,7 @@ import {
   withCompanyZone,
 } from '@batente/domain';
 import { type AccountHolder, type Actor, type Context, inTransaction } from '../context.ts';
+import { isBankHolder } from '../repositories/bank.ts';
 import {
   type CompanyRow,
   findCompany,
@@ -40,6 +41,7 @@ export async function accountOf(context: Context, holder: AccountHolder): Promis
     person: await describePerson(context, holder.company, holder),
     company: holder.company,
     supervises: holder.supervises,
+    hasBank: await isBankHolder(context.db, holder.id),
     serverTime: context.clock.now().toISOString(),
   };
 }

@@ -1,8 +1,10 @@
 import { account } from './texts/account';
 import { audit } from './texts/audit';
+import { bank } from './texts/bank';
 import { candidates } from './texts/candidates';
 import { checklists } from './texts/checklists';
 import { clock } from './texts/clock';
+import { closings } from './texts/closings';
 import { common } from './texts/common';
 import { dashboard } from './texts/dashboard';
 import { dated } from './texts/dated';
@@ -34,11 +36,13 @@ import { uploads } from './texts/uploads';
 export const namespaces = {
   account,
   audit,
+  bank,
   candidates,
   hiring,
   identity,
   checklists,
   clock,
+  closings,
   common,
   dashboard,
   dated,

@@ -1,5 +1,6 @@
 import { reachOf, type Role } from '@batente/domain';
 import { useTranslation } from 'react-i18next';
+import { useAccountQuery } from '../hooks/account';
 import { useAccount } from '../runtime/contexts';
 import type { Screen, ScreenName } from './screen';
 import { screens } from './screens';
@@ -19,10 +20,11 @@ export interface OpenScreen extends Omit<Screen, 'title'> {
 export function useOpenScreens(): OpenScreen[] {
   const { t } = useTranslation();
   const { person, supervises } = useAccount();
+  const account = useAccountQuery().data;
 
   function mayOpen({ access }: Screen): boolean {
     if (typeof access === 'string') return reachOf(access, person.role, supervises) !== undefined;
-    return typeof access === 'function' ? access(person) : access.includes(person.role);
+    return typeof access === 'function' ? access(person, account) : access.includes(person.role);
   }
   return (Object.entries(screens) as [ScreenName, Screen][])
     .filter(([, screen]) => mayOpen(screen))

@@ -1,4 +1,4 @@
-import type { Permission, Person, Role } from '@batente/domain';
+import type { Account, Permission, Person, Role } from '@batente/domain';
 import type { IconName } from '@batente/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -18,7 +18,7 @@ export interface Screen<Name extends ScreenName = ScreenName> {
   path: string;
   title: TextKey;
   component: ComponentType<ScreenProps<Name>>;
-  access: Permission | readonly Role[] | ((person: Person) => boolean);
+  access: Permission | readonly Role[] | ((person: Person, account?: Account) => boolean);
   /** Where Back leads when the screen was opened by its address. A screen has either this or a drawer item. */
   parent?: ScreenName;
   drawer?: {

@@ -1,5 +1,6 @@
 import { type AuditParams, auditScreens } from '../screens/audit/screens';
 import { type ClockParams, clockScreens } from '../screens/clock/screens';
+import { type ClosingParams, closingScreens } from '../screens/closings/screens';
 import { type DayParams, dayScreens } from '../screens/days/screens';
 import { type DocumentParams, documentScreens } from '../screens/documents/screens';
 import { type EmployeeParams, employeeScreens } from '../screens/employees/screens';
@@ -16,6 +17,7 @@ import type { Screens } from './screen';
 
 export type ScreenParams = AuditParams &
   ClockParams &
+  ClosingParams &
   DayParams &
   DocumentParams &
   EmployeeParams &
@@ -32,6 +34,7 @@ export type ScreenParams = AuditParams &
 export const screens: Screens<ScreenParams> = {
   ...auditScreens,
   ...clockScreens,
+  ...closingScreens,
   ...dayScreens,
   ...documentScreens,
   ...employeeScreens,

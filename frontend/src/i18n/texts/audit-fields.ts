@@ -1,4 +1,5 @@
 import { type Language, LEAVE_KINDS, LEAVE_NAMES, type Translated } from '@batente/domain';
+import { bank } from './bank';
 import { common } from './common';
 import { justifications } from './justifications';
 
@@ -9,6 +10,7 @@ export const auditFields: Record<string, Translated> = {
   afterMin: { en: 'After (min)', pt: 'Após (min)' },
   allowNoLocation: { en: 'Punches with no location', pt: 'Marcações sem localização' },
   at: { en: 'Time', pt: 'Horário' },
+  bankEntryKind: { en: 'Kind', pt: 'Tipo' },
   bankMonths: { en: 'Hour bank’s term (months)', pt: 'Prazo do banco de horas (meses)' },
   breakMin: { en: 'Break (min)', pt: 'Intervalo (min)' },
   breakPreassigned: { en: 'Pre-assigned break', pt: 'Intervalo pré-assinalado' },
@@ -16,6 +18,7 @@ export const auditFields: Record<string, Translated> = {
   cnpj: { en: 'CNPJ', pt: 'CNPJ' },
   comment: { en: 'Comment', pt: 'Comentário' },
   cpf: { en: 'CPF', pt: 'CPF' },
+  cutOffDay: { en: 'Cut-off day', pt: 'Dia de corte' },
   cycle: { en: 'Hours', pt: 'Horários' },
   cycleStartsOn: { en: 'Cycle starts', pt: 'Início do ciclo' },
   date: { en: 'Date', pt: 'Data' },
@@ -35,9 +38,11 @@ export const auditFields: Record<string, Translated> = {
   legalName: { en: 'Legal name', pt: 'Razão social' },
   lng: { en: 'Longitude', pt: 'Longitude' },
   minBreakMin: { en: 'Least break (min)', pt: 'Intervalo mínimo (min)' },
+  minutes: { en: 'Minutes', pt: 'Minutos' },
   name: { en: 'Name', pt: 'Nome' },
   nightExtension: { en: 'Night extension', pt: 'Prorrogação noturna' },
   note: { en: 'Note', pt: 'Observação' },
+  openItemCount: { en: 'Open items', pt: 'Pendências' },
   overtimePercent: { en: 'Overtime (%)', pt: 'Hora extra (%)' },
   overtimeTier: { en: 'Second overtime rate', pt: 'Segunda faixa de hora extra' },
   payRulesId: { en: 'Pay rules', pt: 'Regras de cálculo' },
@@ -72,6 +77,7 @@ export const auditFields: Record<string, Translated> = {
 export function auditValues(language: Language): Record<string, Record<string, string>> {
   return {
     kind: Object.fromEntries(LEAVE_KINDS.map((kind) => [kind, LEAVE_NAMES[kind][language]])),
+    bankEntryKind: bank[language].kinds,
     role: common[language].roles,
     timezone: common[language].zones,
     reason: justifications[language].reasons,

@@ -73,10 +73,11 @@ interface Props {
   leave?: Leave;
   firstPeople: NamedPerson[];
   firstDate?: string;
+  firstKind?: string;
   onSave(fields: NewLeave & Pick<Leave, 'revision'>): Promise<void>;
 }
 
-export function LeaveForm({ leave, firstPeople, firstDate = '', onSave }: Props): ReactNode {
+export function LeaveForm({ leave, firstPeople, firstDate = '', firstKind, onSave }: Props): ReactNode {
   const { t } = useTranslation('leaves');
   const { kindName, length } = useLeaveWords();
   const files = leave?.files ?? [];
@@ -88,7 +89,7 @@ export function LeaveForm({ leave, firstPeople, firstDate = '', onSave }: Props)
     formFields,
     {
       personIds: firstPeople.map(({ id }) => id),
-      kind: leave?.kind ?? undefined,
+      kind: leave?.kind ?? LEAVE_KINDS.find((kind) => kind === firstKind),
       from: leave?.from ?? firstDate,
       to: leave?.to ?? firstDate,
       fromTime: leave?.fromTime ?? '',

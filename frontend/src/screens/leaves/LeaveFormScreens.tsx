@@ -24,10 +24,11 @@ export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'N
     <LeaveForm
       firstPeople={people}
       firstDate={params?.date}
+      firstKind={params?.kind}
       onSave={async (body) => {
         await createLeaves.mutateAsync({ body });
         showToast(t('saved', { count: body.personIds.length }));
-        if (params?.date && navigation.canGoBack()) navigation.goBack();
+        if ((params?.date ?? params?.kind) && navigation.canGoBack()) navigation.goBack();
         else navigation.popTo('Leaves', { personId: params?.personId, from: body.from, to: body.to });
       }}
     />

@@ -1,10 +1,11 @@
+import type { LeaveKind } from '@batente/domain';
 import type { Screens } from '../../navigation/screen';
 import { EditLeaveScreen, NewLeaveScreen } from './LeaveFormScreens';
 import { LeavesScreen } from './LeavesScreen';
 
 export type LeaveParams = {
   Leaves: { personId?: string; from?: string; to?: string } | undefined;
-  NewLeave: { personId?: string; date?: string } | undefined;
+  NewLeave: { personId?: string; date?: string; kind?: LeaveKind } | undefined;
   EditLeave: { id: string };
 };
 

@@ -3,6 +3,7 @@ import { defineErrors } from '../api/errors.ts';
 import { boundedText, clearable, email, id, isoDate, line } from '../api/fields.ts';
 import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
+import { MAX_CUT_OFF_DAY } from '../closings/periods.ts';
 import { cnpj } from '../identifiers.ts';
 import { LANGUAGES } from '../language.ts';
 import { person, personName } from '../people/contract.ts';
@@ -40,6 +41,8 @@ const company = z.object({
   cnpj: z.string(),
   timezone: z.string(),
   allowNoLocation: z.boolean(),
+  /** The last day of each payroll period. Null is the month's last. */
+  cutOffDay: z.number().nullable(),
 });
 export type Company = z.output<typeof company>;
 
@@ -61,6 +64,7 @@ export type NewCompany = z.output<typeof newCompany>;
 export const companyChanges = companyDetails
   .extend({
     allowNoLocation: z.boolean(),
+    cutOffDay: z.int().min(1).max(MAX_CUT_OFF_DAY).nullable(),
     /** From when a new `timezone` holds: today by default, and never later. */
     timezoneEffectiveOn: clearable(isoDate),
     revision,
@@ -73,6 +77,8 @@ const account = z.object({
   company: company.nullable(),
   /** A team names them as its supervisor. */
   supervises: z.boolean(),
+  /** They have, or had, an hour bank. */
+  hasBank: z.boolean(),
   serverTime: z.string(),
 });
 export type Account = z.output<typeof account>;

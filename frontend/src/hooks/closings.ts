@@ -1,0 +1,31 @@
+import type { Closing, ClosingPeriod, ClosingRow, RouteInput } from '@batente/domain';
+import { useEffect } from 'react';
+import { usePersonRuntime } from '../runtime/contexts';
+import { type List, type Mutation, type Query, useApiList, useApiMutation, useApiQuery } from './api';
+
+const PROGRESS_EVERY_MS = 1000;
+
+export const useClosings = (): List<Closing> => useApiList('listClosings', {});
+
+export const useClosingRows = (query: RouteInput<'listClosingRows'>['query']): List<ClosingRow> =>
+  useApiList('listClosingRows', { query });
+
+export const useOpenItemCounts = (query: ClosingPeriod): Query<'countOpenItems'> =>
+  useApiQuery('countOpenItems', { query });
+
+/** Follows a closing that is under way, and refreshes everything when it ends. */
+export function useClosingProgress(closing: Closing): Closing {
+  const { queries } = usePersonRuntime();
+  const latest =
+    useApiQuery('getClosing', { params: { id: closing.id } }, { refetchInterval: PROGRESS_EVERY_MS }).data ??
+    closing;
+  const ended = latest.state !== 'closing';
+  useEffect(() => {
+    if (ended) void queries.invalidateQueries();
+  }, [ended, queries]);
+  return latest;
+}
+
+export const useClosePeriod = (): Mutation<'closePeriod'> => useApiMutation('closePeriod');
+export const useReopenClosing = (): Mutation<'reopenClosing'> => useApiMutation('reopenClosing');
+export const useWaiveLostRest = (): Mutation<'waiveLostRest'> => useApiMutation('waiveLostRest');

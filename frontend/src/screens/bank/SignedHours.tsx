@@ -1,0 +1,16 @@
+import { useTheme } from '@batente/ui';
+import type { ComponentProps, ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+import { signedHours } from './hours-text';
+
+export function SignedHours({
+  minutes,
+  variant,
+}: { minutes: number } & Pick<ComponentProps<typeof Text>, 'variant'>): ReactNode {
+  const { ink } = useTheme().tones[minutes > 0 ? 'success' : minutes < 0 ? 'error' : 'neutral'];
+  return (
+    <Text variant={variant} style={{ color: ink, fontVariant: ['tabular-nums'] }}>
+      {signedHours(minutes)}
+    </Text>
+  );
+}

@@ -1,0 +1,13 @@
+import { timeOfMinutes } from '@batente/domain';
+
+/** "+08:30", "-00:25" or "00:00" */
+export function signedHours(minutes: number): string {
+  return (minutes > 0 ? '+' : minutes < 0 ? '-' : '') + timeOfMinutes(Math.abs(minutes));
+}
+
+/** The minutes in "8:30", "8h30", "8h 30min", "8h" or "8". NaN otherwise: "8,30" could mean two things. */
+export function parseHours(text: string): number {
+  const [, hours, minutes = 0] =
+    /^(\d{1,4})\s*(?:h|[h:]\s*([0-5]\d)\s*(?:min|m|h)?)?$/i.exec(text.trim()) ?? [];
+  return Number(hours) * 60 + Number(minutes);
+}

@@ -1,0 +1,144 @@
+import { type ClosingRow, formatDateRange, LEAVE_NAMES, timeOfMinutes } from '@batente/domain';
+import { Button, Icon, type IconName, type Tone } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Toggle } from '../../components/forms/Toggle';
+import { Card } from '../../components/layouts/Card';
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { Page } from '../../components/layouts/Page';
+import { QueryView } from '../../components/layouts/QueryView';
+import { Row } from '../../components/layouts/Row';
+import { SectionHeading } from '../../components/layouts/SectionHeading';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { ItemHeading } from '../../components/lists/ItemHeading';
+import { Quiet } from '../../components/Quiet';
+import { useClosingRows, useWaiveLostRest } from '../../hooks/closings';
+import { useFormats, useLanguage } from '../../i18n/formats';
+import type { ScreenProps } from '../../navigation/screen';
+import { OPEN_ITEM_ICONS, useOpenItem } from './open-items';
+import { TotalRows } from './TotalRows';
+
+interface DateCardProps {
+  title: string;
+  date: string;
+  icon: IconName;
+  tone: Tone;
+  onPress(): void;
+}
+
+function DateCard({ date, onPress, ...heading }: DateCardProps): ReactNode {
+  return (
+    <Card onPress={onPress} style={{ paddingVertical: 10 }}>
+      <ItemHeading {...heading} subtitle={useFormats().longDate(date)}>
+        <Icon name="chevron-right" />
+      </ItemHeading>
+    </Card>
+  );
+}
+
+function LostRest({ row: { personId, totals, closed } }: { row: ClosingRow }): ReactNode {
+  const { t } = useTranslation('closings');
+  const { longDate } = useFormats();
+  const waive = useWaiveLostRest();
+  const dates = [...totals.lostRestDates, ...totals.waivedRestDates].sort();
+  if (dates.length === 0) return null;
+  return (
+    <Card title={t('person.rest')}>
+      <Quiet>{t(closed ? 'person.restClosed' : 'person.restHint')}</Quiet>
+      {dates.map((date) => {
+        const deducted = totals.lostRestDates.includes(date);
+        const standing = t(deducted ? 'person.deducted' : 'person.waived');
+        return closed ? (
+          <DetailRow key={date} label={longDate(date)} value={standing} />
+        ) : (
+          <Toggle
+            key={date}
+            label={longDate(date)}
+            hint={standing}
+            value={deducted}
+            onChange={(deduct) => waive.mutate({ params: { id: personId, date }, body: { waived: !deduct } })}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+export function ClosingPersonScreen({ navigation, route }: ScreenProps<'ClosingPerson'>): ReactNode {
+  const { t } = useTranslation(['closings', 'bank']);
+  const language = useLanguage();
+  const openItem = useOpenItem();
+  const { personId, from, to } = route.params;
+  const rows = useClosingRows({ personId, from, to });
+
+  return (
+    <Page heading={rows.data?.[0]?.personName} intro={formatDateRange(from, to)}>
+      <QueryView query={rows}>
+        {([row]) =>
+          row ? (
+            <>
+              {row.openItems.length > 0 && <SectionHeading>{t('attention')}</SectionHeading>}
+              {row.openItems.map((item, index) => (
+                <DateCard
+                  key={index}
+                  title={t(`itemNames.${item.kind}`)}
+                  date={item.date}
+                  icon={OPEN_ITEM_ICONS[item.kind]}
+                  tone="warning"
+                  onPress={() => openItem(personId, item)}
+                />
+              ))}
+              <Card title={t('person.totals')}>
+                <TotalRows totals={row.totals} />
+                {row.totals.leave.map(({ kind, dates, minutes }) => (
+                  <DetailRow
+                    key={kind}
+                    label={LEAVE_NAMES[kind][language]}
+                    value={[
+                      dates.length > 0 && t('person.days', { count: dates.length }),
+                      minutes > 0 && timeOfMinutes(minutes),
+                    ]
+                      .filter(Boolean)
+                      .join(' + ')}
+                  />
+                ))}
+              </Card>
+              <Row>
+                <Button
+                  kind="outlined"
+                  icon="timeline-clock-outline"
+                  onPress={() => navigation.navigate('Timeline', { personId, from, to })}
+                >
+                  {t('person.timeline')}
+                </Button>
+                {row.totals.bank && (
+                  <Button
+                    kind="outlined"
+                    icon="scale-balance"
+                    onPress={() => navigation.navigate('Bank', { personId })}
+                  >
+                    {t('bank:title')}
+                  </Button>
+                )}
+              </Row>
+              <LostRest row={row} />
+              {row.totals.absentDates.length > 0 && <SectionHeading>{t('figures.absences')}</SectionHeading>}
+              {row.totals.absentDates.map((date) => (
+                <DateCard
+                  key={date}
+                  title={t('person.absence')}
+                  date={date}
+                  icon="close-circle-outline"
+                  tone="error"
+                  onPress={() => navigation.navigate('Day', { personId, date })}
+                />
+              ))}
+            </>
+          ) : (
+            <EmptyState icon="account-search-outline" title={t('person.notInPeriod')} />
+          )
+        }
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  addDays,
+  type Closing,
+  type ClosingPeriod,
+  establishmentName,
+  formatDate,
+  formatDateRange,
+  payrollPeriodOf,
+  wallClock,
+} from '@batente/domain';
+import { Button } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Card } from '../../components/layouts/Card';
+import { Row } from '../../components/layouts/Row';
+import { PeriodFilter } from '../../components/lists/PeriodFilter';
+import { Quiet } from '../../components/Quiet';
+import { StatusChip } from '../../components/StatusChip';
+import { useClosingProgress, useClosings, useOpenItemCounts } from '../../hooks/closings';
+import { useEstablishments } from '../../hooks/organization';
+import { useToday } from '../../hooks/time';
+import { useAccount } from '../../runtime/contexts';
+import { Progress } from '../legal-files/Progress';
+import { CloseDialog, ReopenDialog } from './ClosingDialogs';
+import { OpenItemChips } from './open-items';
+
+interface Props {
+  period: ClosingPeriod;
+  onChange(period: ClosingPeriod): void;
+}
+
+function ClosingProgress({ closing }: { closing: Closing }): ReactNode {
+  const { t } = useTranslation('closings');
+  const { storedCount, peopleCount } = useClosingProgress(closing);
+  if (peopleCount === 0) return <Progress>{t('starting')}</Progress>;
+  return (
+    <Progress fraction={storedCount / peopleCount}>{t('progress', { storedCount, peopleCount })}</Progress>
+  );
+}
+
+/** The closings that have some of the period's dates or people, and so keep it from closing as a whole. */
+function PartlyClosed({ closings, onChange }: { closings: Closing[] } & Pick<Props, 'onChange'>): ReactNode {
+  const { t } = useTranslation('closings');
+  const establishments = useEstablishments().data ?? [];
+  return (
+    <Row>
+      <Quiet>{t('partlyClosed')}</Quiet>
+      {closings.map((closing) => (
+        <Button key={closing.id} kind="text" icon="lock-outline" onPress={() => onChange(closing)}>
+          {[
+            formatDateRange(closing.from, closing.to),
+            ...establishments
+              .filter(({ id }) => id === closing.establishmentId)
+              .map((each) => establishmentName(each, establishments)),
+          ].join(' · ')}
+        </Button>
+      ))}
+    </Row>
+  );
+}
+
+/** Which period is shown, how it stands, and the button that closes or reopens it. */
+export function PeriodCard({ period, onChange }: Props): ReactNode {
+  const { t } = useTranslation('closings');
+  const { cutOffDay = null, timezone } = useAccount().company;
+  const { from, to, establishmentId = null } = period;
+  const ended = to < useToday();
+  const [dialog, setDialog] = useState<'close' | 'reopen'>();
+  const counts = useOpenItemCounts(period).data;
+  const overlapping = useClosings().data?.filter(
+    (other) =>
+      other.state !== 'reopened' &&
+      other.from <= to &&
+      other.to >= from &&
+      (!establishmentId || [null, establishmentId].includes(other.establishmentId)),
+  );
+  const closing = overlapping?.find(
+    (other) =>
+      other.from === from && other.to === to && [null, establishmentId].includes(other.establishmentId),
+  );
+  const isOpen = overlapping?.length === 0;
+  const turnTo = (date: string): void => onChange({ establishmentId, ...payrollPeriodOf(date, cutOffDay) });
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <View style={styles.dates}>
+          <IconButton icon="chevron-left" label={t('previous')} onPress={() => turnTo(addDays(from, -1))} />
+          <View style={styles.shrink}>
+            <PeriodFilter
+              value={{ from, to }}
+              onChange={(dates) => onChange({ establishmentId, ...dates })}
+            />
+          </View>
+          <IconButton icon="chevron-right" label={t('next')} onPress={() => turnTo(addDays(to, 1))} />
+        </View>
+        <Row style={styles.standing}>
+          {closing?.state === 'closed' && (
+            <StatusChip tone="success" icon="lock-outline">
+              {t('closedBy', {
+                date: formatDate(wallClock(timezone, closing.createdAt).date),
+                name: closing.authorName,
+              })}
+            </StatusChip>
+          )}
+          {isOpen && (
+            <StatusChip tone="info" icon="lock-open-variant-outline">
+              {ended ? t('open') : t('running', { date: formatDate(addDays(to, 1)) })}
+            </StatusChip>
+          )}
+          {counts && <OpenItemChips counts={counts} />}
+        </Row>
+        {isOpen && ended && (
+          <Button icon="lock-outline" onPress={() => setDialog('close')} style={styles.action}>
+            {t('close.action')}
+          </Button>
+        )}
+        {closing?.state === 'closed' && (
+          <Button
+            kind="outlined"
+            icon="lock-open-variant-outline"
+            onPress={() => setDialog('reopen')}
+            style={styles.action}
+          >
+            {t('reopen.action')}
+          </Button>
+        )}
+      </Row>
+      {closing?.state === 'closing' && <ClosingProgress closing={closing} />}
+      {overlapping && !closing && !isOpen && <PartlyClosed closings={overlapping} onChange={onChange} />}
+      {counts && counts.late_punch > 0 && <Quiet>{t('latePunchesHint')}</Quiet>}
+      {dialog === 'close' && <CloseDialog period={period} onClose={() => setDialog(undefined)} />}
+      {dialog === 'reopen' && closing && (
+        <ReopenDialog closing={closing} onClose={() => setDialog(undefined)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 8, paddingHorizontal: 12 },
+  dates: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    flexGrow: 1,
+    flexShrink: 1,
+    marginHorizontal: -8,
+  },
+  shrink: { flexShrink: 1 },
+  // It takes nearly all the spare room in a wide row, and the others fill their own lines in a narrow one.
+  standing: { flexGrow: 1000, flexShrink: 1, flexBasis: 260 },
+  action: { flexGrow: 1 },
+});
