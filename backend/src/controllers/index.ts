@@ -1,6 +1,7 @@
 import type { routes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
 import { accountController } from './accounts.ts';
+import { activationController } from './activation.ts';
 import { auditController } from './audit.ts';
 import { clockInController } from './clock-in.ts';
 import { closingController } from './closings.ts';
@@ -11,6 +12,7 @@ import { employmentController } from './employment.ts';
 import { leaveController } from './leaves.ts';
 import { legalFileController } from './legal-files.ts';
 import { organizationController } from './organization.ts';
+import { peopleImportController } from './people-imports.ts';
 import { peopleController } from './people.ts';
 import { profileController } from './profiles.ts';
 import { qrController } from './qr.ts';
@@ -24,7 +26,9 @@ import { uploadController } from './uploads.ts';
 
 export const controllers: Controller<typeof routes> = {
   ...accountController,
+  ...activationController,
   ...peopleController,
+  ...peopleImportController,
   ...employmentController,
   ...organizationController,
   ...siteController,

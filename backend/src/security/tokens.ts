@@ -5,8 +5,10 @@ import type { PersonRow } from '../repositories/people.ts';
 import type { Vault } from './vault.ts';
 
 const LIFETIME_SECONDS = 30 * 24 * 3600;
+// Someone with no e-mail needs HR to sign in again, so their token outlasts a 30-day vacation.
+const LIFETIME_WITHOUT_EMAIL_SECONDS = 2 * LIFETIME_SECONDS;
 
-type TokenHolder = Pick<PersonRow, 'id' | 'role' | 'companyId' | 'sessionEpoch'>;
+type TokenHolder = Pick<PersonRow, 'id' | 'role' | 'companyId' | 'sessionEpoch'> & { email?: string | null };
 
 /** People's and companions' tokens are signed with different keys, so neither passes for the other. */
 export interface Tokens {
@@ -43,9 +45,10 @@ export function createTokens(vault: Vault, clock: Clock): Tokens {
   const people = codec<TokenClaims & { handInOnly?: true }>('person tokens');
   const companions = codec<{ sub: string }>('companion tokens');
 
-  function claimsOf({ id, role, companyId, sessionEpoch }: TokenHolder): TokenClaims {
+  function claimsOf({ id, role, companyId, sessionEpoch, email }: TokenHolder): TokenClaims {
     const iat = nowInSeconds();
-    return { sub: id, role, companyId, epoch: sessionEpoch, iat, exp: iat + LIFETIME_SECONDS };
+    const exp = iat + (email === null ? LIFETIME_WITHOUT_EMAIL_SECONDS : LIFETIME_SECONDS);
+    return { sub: id, role, companyId, epoch: sessionEpoch, iat, exp };
   }
 
   return {

@@ -1,3 +1,4 @@
+import { activationErrors, activationRoutes } from './accounts/activation.ts';
 import { accountErrors, accountRoutes } from './accounts/contract.ts';
 import { commonErrors } from './api/errors.ts';
 import { auditRoutes } from './audit/contract.ts';
@@ -13,6 +14,7 @@ import { leaveErrors, leaveRoutes } from './leaves/contract.ts';
 import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
 import { organizationErrors, organizationRoutes } from './organization/contract.ts';
 import { peopleErrors, peopleRoutes } from './people/contract.ts';
+import { peopleImportErrors, peopleImportRoutes } from './people/import-contract.ts';
 import { profileErrors, profileRoutes } from './profiles/contract.ts';
 import { qrErrors, qrRoutes } from './qr/contract.ts';
 import { reviewErrors, reviewRoutes } from './review/contract.ts';
@@ -26,7 +28,9 @@ import { uploadErrors, uploadRoutes } from './uploads/contract.ts';
 /** Every route of the API. The server, its OpenAPI page and the apps' clients are all built from this. */
 export const routes = {
   ...accountRoutes,
+  ...activationRoutes,
   ...peopleRoutes,
+  ...peopleImportRoutes,
   ...employmentRoutes,
   ...organizationRoutes,
   ...siteRoutes,
@@ -54,7 +58,9 @@ export type RouteName = keyof typeof routes;
 export const errors = {
   ...commonErrors,
   ...accountErrors,
+  ...activationErrors,
   ...peopleErrors,
+  ...peopleImportErrors,
   ...employmentErrors,
   ...organizationErrors,
   ...siteErrors,

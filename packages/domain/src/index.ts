@@ -1,3 +1,4 @@
+export * from './accounts/activation.ts';
 export * from './accounts/contract.ts';
 export * from './api/fields.ts';
 export * from './api/permissions.ts';
@@ -26,6 +27,7 @@ export * from './legal-files/index.ts';
 export * from './ocr/index.ts';
 export * from './organization/contract.ts';
 export * from './people/contract.ts';
+export * from './people/import-contract.ts';
 export * from './profiles/index.ts';
 export * from './qr/index.ts';
 export * from './review/contract.ts';

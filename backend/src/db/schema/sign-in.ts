@@ -1,4 +1,5 @@
-import { index, integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { people } from './people.ts';
 
 /** An address, known or not, so that all are throttled alike; and the keyed hash of the network that asked. */
 const addressFromNetwork = { email: text().notNull(), network: text().notNull() };
@@ -32,3 +33,15 @@ export const knownNetworks = pgTable(
   { ...addressFromNetwork, signedInAt: timestamp({ withTimezone: true }).notNull() },
   (table) => [primaryKey({ columns: [table.email, table.network] })],
 );
+
+export const activationCodes = pgTable('activation_codes', {
+  personId: uuid()
+    .primaryKey()
+    .references(() => people.id, { onDelete: 'cascade' }),
+  codeDigest: text().notNull().unique('activation_codes_by_code'),
+  /** So that HR can show or print it again. */
+  encryptedCode: text().notNull(),
+  /** The person's when it was made. Whatever ends their sessions ends the code too. */
+  sessionEpoch: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});

@@ -1,0 +1,154 @@
+import { randomInt } from 'node:crypto';
+import { Readable } from 'node:stream';
+import {
+  type ActivationRequest,
+  activationUrl,
+  ApiError,
+  DAY_MS,
+  formatDate,
+  type IssuedActivationCode,
+  needsActivationCode,
+  newActivationCode,
+  type Session,
+  wallClock,
+} from '@batente/domain';
+import type { Actor, Context } from '../context.ts';
+import type { OutgoingFile } from '../files.ts';
+import { cardsPdf } from '../pdf/cards.ts';
+import * as codes from '../repositories/activation-codes.ts';
+import { lockPeople, type PersonDetails } from '../repositories/people-bulk.ts';
+import { findAccountHolder, updatePerson } from '../repositories/people.ts';
+import { orNotFound, visiblePerson } from './access.ts';
+import { audited } from './audit.ts';
+import { sessionFor } from './sign-in.ts';
+
+const LIFETIME_MS = 7 * DAY_MS;
+/** Showing a code does not cancel the card that was printed yesterday, unless that is about to expire. */
+const MIN_TIME_LEFT_MS = DAY_MS;
+const PEOPLE_PER_QUERY = 500;
+
+const CARD_WORDS = {
+  en: {
+    title: 'Activation codes',
+    file: 'activation-codes',
+    use: 'Scan it, or type the code at',
+    until: 'Use once, by',
+  },
+  pt: {
+    title: 'Códigos de ativação',
+    file: 'codigos-de-ativacao',
+    use: 'Leia o QR ou digite o código em',
+    until: 'Uso único, até',
+  },
+};
+
+type PersonCode = IssuedActivationCode & { person: PersonDetails };
+
+function newCodeRow({ vault, clock }: Context, { id, sessionEpoch }: PersonDetails): codes.ActivationCodeRow {
+  const code = newActivationCode(randomInt);
+  return {
+    personId: id,
+    codeDigest: vault.digest(code),
+    encryptedCode: vault.encrypt(code),
+    sessionEpoch,
+    expiresAt: new Date(clock.now().getTime() + LIFETIME_MS),
+  };
+}
+
+async function codesOf(context: Context, people: PersonDetails[]): Promise<PersonCode[]> {
+  const { db, clock, vault, settings } = context;
+  const ids = people.map(({ id }) => id);
+  const kept = await codes.findActivationCodes(db, ids, new Date(clock.now().getTime() + MIN_TIME_LEFT_MS));
+  const keptByPerson = new Map(kept.map((row) => [row.personId, row]));
+  const issued = people.map((person) => ({
+    person,
+    row: keptByPerson.get(person.id) ?? newCodeRow(context, person),
+  }));
+  await codes.replaceActivationCodes(
+    db,
+    issued.map(({ row }) => row),
+  );
+  return issued.map(({ person, row }) => {
+    const code = vault.decrypt(row.encryptedCode) as string;
+    return {
+      person,
+      code,
+      url: activationUrl(settings.PUBLIC_URL, code),
+      expiresAt: row.expiresAt.toISOString(),
+    };
+  });
+}
+
+/** Each showing is logged, since whoever sees a code can sign in with it. */
+function issueCodes(context: Context, actor: Actor, personIds: string[]): Promise<PersonCode[]> {
+  return audited(context, actor, async (context, record) => {
+    const named = await lockPeople(context.db, actor.companyId, personIds);
+    if (named.length < new Set(personIds).size) throw new ApiError('not_found');
+    const people = named.filter(needsActivationCode);
+    if (people.length === 0) throw new ApiError('activation_not_needed');
+
+    const issued: PersonCode[] = [];
+    for (let start = 0; start < people.length; start += PEOPLE_PER_QUERY)
+      issued.push(...(await codesOf(context, people.slice(start, start + PEOPLE_PER_QUERY))));
+    for (const { id } of people) record({ action: 'activation_code.issued', personId: id });
+    return issued;
+  });
+}
+
+export async function issueActivationCode(
+  context: Context,
+  actor: Actor,
+  personId: string,
+): Promise<IssuedActivationCode> {
+  return orNotFound((await issueCodes(context, actor, [personId]))[0]);
+}
+
+export async function printActivationCodes(
+  context: Context,
+  actor: Actor,
+  personIds: string[],
+): Promise<OutgoingFile> {
+  const { company, language } = actor;
+  const words = CARD_WORDS[language];
+  const { host } = new URL(context.settings.PUBLIC_URL);
+  const { compare } = new Intl.Collator(language);
+  const cards = (await issueCodes(context, actor, personIds))
+    .sort((a, b) => compare(a.person.name, b.person.name))
+    .map(({ person: { name, employeeNumber }, code, url, expiresAt }) => {
+      const { date, time } = wallClock(company.timezone, new Date(expiresAt));
+      return {
+        employer: company.legalName,
+        // Namesakes must not be handed each other's card.
+        name: employeeNumber ? `${employeeNumber} · ${name}` : name,
+        details: [`${words.until} ${formatDate(date).slice(0, 5)}, ${time}`, words.use, host],
+        qr: url,
+        code,
+      };
+    });
+  return {
+    name: `${words.file}.pdf`,
+    contentType: 'application/pdf',
+    content: Readable.from(cardsPdf(words.title, language, cards), { objectMode: false }),
+  };
+}
+
+export function revokeActivationCode(context: Context, actor: Actor, personId: string): Promise<void> {
+  return audited(context, actor, async (context, record) => {
+    await visiblePerson(context, actor, personId);
+    await codes.deleteActivationCode(context.db, personId);
+    record({ action: 'activation_code.revoked', personId });
+  });
+}
+
+export async function activate(context: Context, { code, language }: ActivationRequest): Promise<Session> {
+  const { db, vault, clock } = context;
+  const stored = await codes.takeActivationCode(db, vault.digest(code));
+  const holder = stored && (await findAccountHolder(db, stored.personId));
+  const isValid =
+    holder &&
+    needsActivationCode(holder) &&
+    holder.sessionEpoch === stored.sessionEpoch &&
+    stored.expiresAt > clock.now();
+  if (!isValid) throw new ApiError('activation_code_wrong');
+  return sessionFor(context, await updatePerson(db, holder.id, { language }));
+}
