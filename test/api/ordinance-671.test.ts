@@ -227,9 +227,12 @@ test('the AEJ has the hour bank’s movements, and leaves out those who had left
   await punchAt(server, ana, 7, '08:00', '12:00', '13:00', '18:00');
   await punchAt(server, ana, 8, '08:00', '12:00', '13:00', '16:30');
   server.clock.set(moment(9, '09:00'));
+  const payment = { date: december(8), kind: 'payment', minutes: -20, reason: 'Pago em folha' };
+  await hr.api.addBankEntry({ params: { personId: ana.id }, body: payment });
   expect((await aej(days(7, 8))).filter((line) => /^0[37]/.test(line))).toEqual([
     `03|1|${HR_CPF}|Ana Souza`,
     '07|1|3|2026-12-07|60|1',
     '07|1|3|2026-12-08|30|2',
+    '07|1|3|2026-12-08|20|2',
   ]);
 });

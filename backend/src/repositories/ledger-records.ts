@@ -70,16 +70,6 @@ export async function findLastIdentity(
   return rows[0]?.identity ?? undefined;
 }
 
-/** A condition on `people`: they had a contract in the period, or punched in it all the same. */
-export function wasAtWork(period: ExportPeriod): SQL {
-  const { from, to } = period;
-  return sql`(
-    exists (
-      select from employment_terms where person_id = people.id and effective_on <= ${to} and until > ${from}
-        and not deactivated and hired_on <= ${to} and coalesce(last_day, 'infinity') >= ${from})
-    or exists (select from punches where person_id = people.id and ${isWithin(period, WIDEST_OFFSET_MS)}))`;
-}
-
 /** The numbers of the recorders that some people's imported punches around a period came from. */
 export async function findImportedRecorders(
   db: Database,

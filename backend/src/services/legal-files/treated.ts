@@ -3,9 +3,11 @@ import { termsOn } from '@batente/domain';
 import { legalFileName, writeAcjef, writeAej, writeAfdt } from '@batente/domain/legal-files';
 import type { Context } from '../../context.ts';
 import { findEmploymentHistories } from '../../repositories/employment.ts';
-import { findImportedRecorders, wasAtWork } from '../../repositories/ledger-records.ts';
+import { findImportedRecorders } from '../../repositories/ledger-records.ts';
+import { belongsInClosing } from '../../repositories/open-items.ts';
 import { companyScope } from '../../repositories/scope.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
+import { readPayrollTotals } from '../closings/totals.ts';
 import { streamCalendars } from '../timesheet/calendars.ts';
 import { readTimesheet, type TimesheetScope } from '../timesheet/read.ts';
 import type { FileHeading, LegalFile } from './heading.ts';
@@ -22,7 +24,7 @@ export async function establishmentScope(
   context: Context,
   { company, establishmentId, from, to }: FileHeading,
 ): Promise<EstablishmentScope> {
-  const people = await findEmployees(context.db, companyScope(company.id), 'pis', wasAtWork({ from, to }));
+  const people = await findEmployees(context.db, companyScope(company.id), 'pis', belongsInClosing({ from, to }, company.timezone));
   const histories = await findEmploymentHistories(context.db, company.id, { from, to });
   const isHere = (terms: { establishmentId: string }): boolean => terms.establishmentId === establishmentId;
   return {
@@ -54,8 +56,8 @@ export function treatedFile(
     const calendars = streamCalendars(context.db, heading.company, personIds, heading);
     if (kind === 'acjef')
       return yield* writeAcjef(heading, calendars, scope.daysHere(readTimesheet(context, scope, heading)));
-    const workforce = scope.daysHere(readTimesheet(context, scope, heading, ['recorder']));
-    if (kind === 'afdt') return yield* writeAfdt(heading, workforce);
+    if (kind === 'afdt') return yield* writeAfdt(heading, scope.daysHere(readTimesheet(context, scope, heading, ['recorder'])));
+    const workforce = scope.daysHere(readPayrollTotals(context, scope, heading, ['recorder']));
     const importedRecorders = await findImportedRecorders(context.db, personIds, heading);
     yield* writeAej(heading, { people: scope.people, importedRecorders, calendars, workforce });
   }

@@ -1,4 +1,5 @@
 import { minuteOf, timeOfMinutes, weekdayOf } from '../time/calendar.ts';
+import type { BankEntry } from '../timesheet/bank.ts';
 import { plannedMinutes, usualBreak } from '../timesheet/breaks.ts';
 import type { WorkCalendar } from '../timesheet/calendars.ts';
 import { nightWork, reduceNight } from '../timesheet/night.ts';
@@ -20,13 +21,20 @@ interface Employee {
   cpf: string | null;
 }
 
-export interface AejContents {
+interface PersonDays {
+  calendar: WorkCalendar;
+  days: TreatedDay[];
+  /** The hour bank, if the person has one. */
+  ledger: { entries: BankEntry[] } | null;
+}
+
+interface AejContents {
   people: Employee[];
   /** The numbers of the other recorders whose punches were imported. */
   importedRecorders: string[];
   calendars: AsyncIterable<WorkCalendar>;
   /** In the order of `people`. */
-  workforce: AsyncIterable<{ calendar: WorkCalendar; days: TreatedDay[] }>;
+  workforce: AsyncIterable<PersonDays>;
 }
 
 const [REP_C, REP_A, REP_P] = [1, 2, 3];
@@ -69,13 +77,14 @@ function isWeeklyRest(
   return laterDaysOff < (date < TWO_REST_DAYS_FROM ? 1 : 2);
 }
 
-function absencesOf(day: TreatedDay, calendar: WorkCalendar): Values<'absence'>[] {
-  const { bankCredit, bankDebit, missing } = day.hours;
+function absencesOf(day: TreatedDay, { calendar, ledger }: PersonDays): Values<'absence'>[] {
   const absences: Values<'absence'>[] = [];
   if (isWeeklyRest(day, calendar)) absences.push({ kind: WEEKLY_REST });
-  if (day.status === 'absent' && missing > 0) absences.push({ kind: UNJUSTIFIED_ABSENCE });
-  if (bankCredit > 0) absences.push({ kind: HOUR_BANK, minutes: bankCredit, movement: CREDIT });
-  if (bankDebit > 0) absences.push({ kind: HOUR_BANK, minutes: bankDebit, movement: DEBIT });
+  if (day.status === 'absent' && day.hours.missing > 0) absences.push({ kind: UNJUSTIFIED_ABSENCE });
+  for (const { date, minutes } of ledger?.entries ?? []) {
+    if (date === day.date && minutes !== 0)
+      absences.push({ kind: HOUR_BANK, minutes: Math.abs(minutes), movement: minutes > 0 ? CREDIT : DEBIT });
+  }
   return absences;
 }
 
@@ -130,9 +139,9 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
     add('schedule', { ...schedule, code: codeText(index + 1) });
 
   let personKey = 0;
-  for await (const { calendar, days } of contents.workforce) {
+  for await (const person of contents.workforce) {
     personKey++;
-    for (const day of days) {
+    for (const day of person.days) {
       for (const { minute, punch, direction, pair, origin, reason } of treatedMarks(day)) {
         add('mark', {
           personKey,
@@ -149,7 +158,7 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
           reason: reason && text(reason, 150),
         });
       }
-      for (const absence of absencesOf(day, calendar))
+      for (const absence of absencesOf(day, person))
         add('absence', { ...absence, personKey, date: day.date }, absences);
     }
     if (sheet.isFull) yield sheet.take();
