@@ -262,10 +262,10 @@ test('a commit whose process died is taken up again, and a stale preview is forg
   );
   expect(await storedIn(company)).toHaveLength(3);
   await expect(hr.api.commitImport({ params: stale })).rejects.toMatchObject({ status: 404 });
-  expect(
-    (await pool.query('select from import_pieces where import_id = any($1)', [[orphan.id, stale.id]]))
-      .rowCount,
-  ).toBe(0);
+  const kept = await pool.query('select import_id from import_pieces where import_id = any($1)', [
+    [orphan.id, stale.id],
+  ]);
+  expect(kept.rows).toEqual([{ import_id: orphan.id }]);
 });
 
 test('a file of many pieces is counted whole, and its errors are listed up to a limit', async () => {

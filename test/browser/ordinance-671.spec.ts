@@ -30,7 +30,11 @@ async function download(page: Page, label: string) {
   return readFileSync(await file.path());
 }
 
-test('HR starts the 671 record and exports signed files, and a worker gets a signed receipt', async ({ server, open, certificates }) => {
+test('HR starts the 671 record and exports signed files, and a worker gets a signed receipt', async ({
+  server,
+  open,
+  certificates,
+}) => {
   const { hr, addEmployee } = await createCompany(server);
   const jose = await addEmployee(JOSE);
   const page = await open(hr, { path: '/files' });

@@ -96,11 +96,11 @@ export async function moveImport(
     .where(and(eq(imports.id, id), inArray(imports.state, from)));
 }
 
-/** Takes one of a number of places, if one is free, until the transaction ends or its process dies. */
-export async function tryToTakePlace(db: Database, name: string, places: number): Promise<boolean> {
+/** Locks one of a number of slots, if one is free, until the transaction ends or its process dies. */
+export async function tryLockSlot(db: Database, name: string, slots: number): Promise<boolean> {
   const { rows } = await db.execute(sql`
-    select from generate_series(1, ${places}::int) as place
-    where pg_try_advisory_xact_lock(hashtext(${name}), place) limit 1`);
+    select from generate_series(1, ${slots}::int) as slot
+    where pg_try_advisory_xact_lock(hashtext(${name}), slot) limit 1`);
   return rows.length > 0;
 }
 

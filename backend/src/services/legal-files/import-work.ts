@@ -11,32 +11,32 @@ import {
   findWorkingImports,
   type ImportRow,
   moveImport,
-  tryToTakePlace,
+  tryLockSlot,
 } from '../../repositories/imports.ts';
 import { insertNewcomers } from '../../repositories/legal-files.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
 import { orNotFound } from '../access.ts';
 import { requireOpenDays } from '../closings/guard.ts';
 import { recordChanges } from '../ledger/events.ts';
-import { reviewFile } from './review.ts';
+import { stageImport } from './stage-import.ts';
 
 /** Each holds a connection for long, and requests need the others. */
 const LARGE_IMPORTS_AT_ONCE = 2;
-const MOST_PIECES_OF_A_SMALL_FILE = 4;
+const MAX_PIECES_OF_A_SMALL_FILE = 4;
 
-const isLarge = (job: ImportRow): boolean => job.pieceCount > MOST_PIECES_OF_A_SMALL_FILE;
+const isLarge = (job: ImportRow): boolean => job.pieceCount > MAX_PIECES_OF_A_SMALL_FILE;
 
 /** A company's imports take turns, so that each sees what the one before it added. */
 async function tryToTakeTurn(db: Database, job: ImportRow): Promise<boolean> {
-  if (!(await tryToTakePlace(db, `imports of ${job.companyId}`, 1))) return false;
-  return !isLarge(job) || tryToTakePlace(db, 'large imports', LARGE_IMPORTS_AT_ONCE);
+  if (!(await tryLockSlot(db, `imports of ${job.companyId}`, 1))) return false;
+  return !isLarge(job) || tryLockSlot(db, 'large imports', LARGE_IMPORTS_AT_ONCE);
 }
 
 async function previewOrCommit(context: Context, client: pg.PoolClient, job: ImportRow): Promise<void> {
   const now = context.clock.now();
   const db = databaseOn(client);
   const sender = orNotFound(await findAccountHolder(db, job.senderId));
-  const { totals, lists, newcomers, sources, personIds, cnpjs } = await reviewFile(
+  const { totals, lists, newcomers, sources, personIds, cnpjs } = await stageImport(
     client,
     orNotFound(sender.company),
     job,

@@ -25,8 +25,8 @@ import { tryToWorkOn } from './import-work.ts';
 import { storeUpload } from './pieces.ts';
 
 /** How long a request waits for its work before it answers with a working state. The apps give up at 20 s. */
-const PATIENCE_MS = 12_000;
-const LEAST_PATIENCE_MS = 4000;
+const MAX_WAIT_MS = 12_000;
+const MIN_WAIT_MS = 4000;
 const WAIT_FOR_TURN_MS = 250;
 
 const NOTHING_YET: ImportTotals = {
@@ -60,13 +60,13 @@ export async function listImports(
 }
 
 /** The work goes on after the answer if it must. */
-async function workPatiently(context: Context, job: ImportRow, patienceMs = PATIENCE_MS): Promise<void> {
+async function runWithDeadline(context: Context, job: ImportRow, waitMs = MAX_WAIT_MS): Promise<void> {
   async function work(): Promise<void> {
     while (!(await tryToWorkOn(context, job))) await sleep(WAIT_FOR_TURN_MS);
   }
   await Promise.race([
     work().catch((error: unknown) => logFailure(context.log, 'An import was interrupted', error)),
-    sleep(patienceMs, null, { ref: false }),
+    sleep(waitMs, null, { ref: false }),
   ]);
 }
 
@@ -77,7 +77,7 @@ export async function previewImport(
 ): Promise<ImportJob> {
   const id = randomUUID();
   // Behind a proxy that buffers uploads, the app is already waiting while the file is stored.
-  const answerBy = performance.now() + PATIENCE_MS;
+  const answerBy = performance.now() + MAX_WAIT_MS;
   const upload = await storeUpload(context, id, receive);
   const employees = await pageOfPeople(
     context.db,
@@ -96,7 +96,7 @@ export async function previewImport(
     lists: { people: [], errors: [], warnings: [] },
     createdAt: context.clock.now(),
   });
-  await workPatiently(context, job, Math.max(answerBy - performance.now(), LEAST_PATIENCE_MS));
+  await runWithDeadline(context, job, Math.max(answerBy - performance.now(), MIN_WAIT_MS));
   return readImport(context, actor, id);
 }
 
@@ -110,7 +110,7 @@ export async function commitImport(context: Context, actor: Actor, id: string): 
       record({ action: 'clock_file.imported', subject: job.fileName, after: { from, to } });
     });
   }
-  if (job.state !== 'committed' && job.state !== 'failed') await workPatiently(context, job);
+  if (job.state !== 'committed' && job.state !== 'failed') await runWithDeadline(context, job);
   const result = await readImport(context, actor, id);
   if (result.state === 'failed')
     throw new ApiError(result.failure === 'period_closed' ? result.failure : 'import_failed');

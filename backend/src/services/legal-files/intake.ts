@@ -12,7 +12,7 @@ import {
 import { type Entry, type Listener, recorderOf, type Source } from '@batente/domain/legal-files';
 import type { Removal } from '../../repositories/import-removals.ts';
 import type { StagedFile, StagedRecord } from '../../repositories/import-staging.ts';
-import { MOST_NAMED, type Roster, type Worker } from './roster.ts';
+import { MAX_NAMED, type ImportPeople, type ImportedPerson } from './import-people.ts';
 
 /** Counts every remark about a line, and keeps the first ones. */
 class Remarks<Code> {
@@ -50,7 +50,7 @@ export class Intake implements Listener, StagedFile {
   private lastNsr = -1;
 
   constructor(
-    private readonly roster: Roster,
+    private readonly importPeople: ImportPeople,
     private readonly cnpjs: string[],
   ) {}
 
@@ -71,8 +71,8 @@ export class Intake implements Listener, StagedFile {
   }
 
   entry(line: number, entry: Entry): void {
-    if (entry.type === 'employee') return this.roster.declare(entry.worker, entry.name);
-    const worker = this.roster.find(entry.worker);
+    if (entry.type === 'employee') return this.importPeople.declare(entry.worker, entry.name);
+    const worker = this.importPeople.find(entry.worker);
     if (!worker) return this.error(line, 'unknown_pis');
     const { id: personId, calendar } = worker;
 
@@ -123,7 +123,7 @@ export class Intake implements Listener, StagedFile {
     this.records.push(record);
   }
 
-  private noteDay(worker: Worker, day: number): void {
+  private noteDay(worker: ImportedPerson, day: number): void {
     worker.firstDay = Math.min(worker.firstDay, day);
     this.firstDay = Math.min(this.firstDay, day);
     this.lastDay = Math.max(this.lastDay, day);
@@ -132,7 +132,7 @@ export class Intake implements Listener, StagedFile {
   private sourceNamed(name: string, recorder: string | null, recorderNumber: string): number {
     const seen = this.sourceByName.get(name);
     if (seen !== undefined) return seen;
-    if (this.sources.length >= MOST_NAMED) throw new ApiError('import_file_too_varied');
+    if (this.sources.length >= MAX_NAMED) throw new ApiError('import_file_too_varied');
     this.sourceByName.set(structuredClone(name), this.sources.length);
     return this.sources.push(structuredClone({ recorder, recorderNumber })) - 1;
   }

@@ -24,7 +24,12 @@ export async function establishmentScope(
   context: Context,
   { company, establishmentId, from, to }: FileHeading,
 ): Promise<EstablishmentScope> {
-  const people = await findEmployees(context.db, companyScope(company.id), 'pis', belongsInClosing({ from, to }, company.timezone));
+  const people = await findEmployees(
+    context.db,
+    companyScope(company.id),
+    'pis',
+    belongsInClosing({ from, to }, company.timezone),
+  );
   const histories = await findEmploymentHistories(context.db, company.id, { from, to });
   const isHere = (terms: { establishmentId: string }): boolean => terms.establishmentId === establishmentId;
   return {
@@ -56,7 +61,8 @@ export function treatedFile(
     const calendars = streamCalendars(context.db, heading.company, personIds, heading);
     if (kind === 'acjef')
       return yield* writeAcjef(heading, calendars, scope.daysHere(readTimesheet(context, scope, heading)));
-    if (kind === 'afdt') return yield* writeAfdt(heading, scope.daysHere(readTimesheet(context, scope, heading, ['recorder'])));
+    if (kind === 'afdt')
+      return yield* writeAfdt(heading, scope.daysHere(readTimesheet(context, scope, heading, ['recorder'])));
     const workforce = scope.daysHere(readPayrollTotals(context, scope, heading, ['recorder']));
     const importedRecorders = await findImportedRecorders(context.db, personIds, heading);
     yield* writeAej(heading, { people: scope.people, importedRecorders, calendars, workforce });

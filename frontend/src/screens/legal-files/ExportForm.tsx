@@ -19,7 +19,10 @@ import { Record671Notice } from './Record671Notice';
 const LAYOUTS = ['671', '1510'] as const;
 type Layout = (typeof LAYOUTS)[number];
 
-const KINDS: Record<Layout, ExportChoice[]> = { 671: ['afd', 'aej', 'inspection'], 1510: ['afd', 'afdt', 'acjef'] };
+const KINDS: Record<Layout, ExportChoice[]> = {
+  671: ['afd', 'aej', 'inspection'],
+  1510: ['afd', 'afdt', 'acjef'],
+};
 
 export function ExportForm(): ReactNode {
   const { t } = useTranslation('legalFiles');

@@ -11,9 +11,9 @@ import { findNumberedPeople, type Newcomer } from '../../repositories/legal-file
 import { loadCalendars } from '../timesheet/calendars.ts';
 import { Intake } from './intake.ts';
 import { textOfPiece } from './pieces.ts';
-import { Roster } from './roster.ts';
+import { ImportPeople } from './import-people.ts';
 
-interface Review {
+interface StagedImport {
   totals: ImportTotals;
   lists: ImportLists;
   newcomers: Newcomer[];
@@ -28,11 +28,11 @@ const dateOrNull = (day: number): string | null => (Number.isFinite(day) ? dateO
 const alphabet = new Intl.Collator('pt');
 
 /** Reads a file against the company as it is now, and leaves staged exactly what importing it would add. */
-export async function reviewFile(
+export async function stageImport(
   client: pg.PoolClient,
   company: CompanyRow,
   job: ImportRow,
-): Promise<Review> {
+): Promise<StagedImport> {
   const db = databaseOn(client);
   const people = await findNumberedPeople(db, company.id);
   const calendarOf = await loadCalendars(
@@ -40,9 +40,9 @@ export async function reviewFile(
     company,
     people.map(({ id }) => id),
   );
-  const roster = new Roster(people, calendarOf, job.movingIn);
+  const importPeople = new ImportPeople(people, calendarOf, job.movingIn);
   const intake = new Intake(
-    roster,
+    importPeople,
     (await findEstablishments(db, company.id)).map(({ cnpj }) => cnpj),
   );
   const { errors, warnings, sources } = intake;
@@ -55,7 +55,7 @@ export async function reviewFile(
     await stage(client, intake.takeRecords());
   }
 
-  errors.addRemoved(await removeRecordsOf(client, roster.strangerIds()), 'unknown_pis');
+  errors.addRemoved(await removeRecordsOf(client, importPeople.strangerIds()), 'unknown_pis');
   const duplicates = await removeDuplicates(client, company.id, intake);
   for (const removal of duplicates) warnings.addRemoved(removal, 'different_duplicate');
 
@@ -63,7 +63,7 @@ export async function reviewFile(
   const countOf = (type: StagedRecord['type']): number =>
     sumOf(staged.filter((group) => group.type === type));
   const withRecords = new Set(staged.map((group) => group.personId));
-  const newcomers = roster
+  const newcomers = importPeople
     .newcomers()
     .filter(({ id }) => withRecords.has(id))
     .sort((a, b) => alphabet.compare(a.name, b.name));

@@ -4,9 +4,9 @@ import { workerColumn, workerIn, type WorkerNumbers } from '@batente/domain/lega
 import type { Newcomer, NumberedPerson } from '../../repositories/legal-files.ts';
 
 /** How many people, and how many recorders, one file may name. It bounds the memory that reading takes. */
-export const MOST_NAMED = 50_000;
+export const MAX_NAMED = 50_000;
 
-export interface Worker extends WorkerNumbers {
+export interface ImportedPerson extends WorkerNumbers {
   id: string;
   calendar: WorkCalendar;
   /** `unknown` until the file declares them. A candidate's number cannot be given to an employee. */
@@ -16,9 +16,9 @@ export interface Worker extends WorkerNumbers {
 }
 
 /** The people whom a file names: the company's own, and those whom it would add. */
-export class Roster {
+export class ImportPeople {
   private readonly people = new Map<string, NumberedPerson>();
-  private readonly workers = new Map<string, Worker>();
+  private readonly workers = new Map<string, ImportedPerson>();
 
   constructor(
     people: NumberedPerson[],
@@ -32,12 +32,12 @@ export class Roster {
   }
 
   /** Null when the column holds no valid PIS or CPF. */
-  find(column: string): Worker | null {
+  find(column: string): ImportedPerson | null {
     const seen = this.workers.get(column);
     if (seen) return seen;
     const numbers = workerIn(column);
     if (!numbers) return null;
-    if (this.workers.size >= MOST_NAMED) throw new ApiError('import_file_too_varied');
+    if (this.workers.size >= MAX_NAMED) throw new ApiError('import_file_too_varied');
     const worker = this.workers.get(workerColumn(numbers)) ?? this.meet(numbers);
     this.workers.set(workerColumn(numbers), worker).set(column, worker);
     return worker;
@@ -64,11 +64,11 @@ export class Roster {
     }));
   }
 
-  private withStanding(...standings: Worker['standing'][]): Worker[] {
+  private withStanding(...standings: ImportedPerson['standing'][]): ImportedPerson[] {
     return [...new Set(this.workers.values())].filter((worker) => standings.includes(worker.standing));
   }
 
-  private meet(numbers: WorkerNumbers): Worker {
+  private meet(numbers: WorkerNumbers): ImportedPerson {
     const person = this.people.get(workerColumn(numbers));
     // A new id is twenty small strings until it is copied, and it is written out for every record.
     const id = person?.id ?? structuredClone(randomUUID());
