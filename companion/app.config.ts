@@ -6,6 +6,11 @@ const mark = './assets/mark.png';
 
 const appId = process.env.COMPANION_APP_ID ?? 'br.com.batente.companion';
 
+const permissionTexts = {
+  pt: { NSCameraUsageDescription: 'A câmera lê os crachás e confirma quem está batendo o ponto.' },
+  en: { NSCameraUsageDescription: 'The camera reads badges and confirms who is clocking in.' },
+};
+
 const config: ExpoConfig = {
   name: 'Batente QR',
   slug: 'batente-companion',
@@ -13,7 +18,13 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon,
-  ios: { bundleIdentifier: appId, supportsTablet: true, requireFullScreen: true },
+  locales: { 'pt-BR': { ios: permissionTexts.pt }, en: { ios: permissionTexts.en } },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    requireFullScreen: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionTexts.pt },
+  },
   android: {
     package: appId,
     allowBackup: false,
@@ -31,6 +42,7 @@ const config: ExpoConfig = {
     // Built with Xcode 27, an app without a scene manifest closes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: mark, imageWidth: 200, backgroundColor }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-system-ui',

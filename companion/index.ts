@@ -1,18 +1,15 @@
 import '@expo/metro-runtime';
-import { createHttpApi, installForOfflineUse, secureStore, serverUrl } from '@batente/client';
+import { installForOfflineUse } from '@batente/client';
+import { createFaceEngineAlone } from '@batente/engines/face-alone';
 import { registerRootComponent } from 'expo';
-import { getRandomBytes } from 'expo-crypto';
 import { createElement } from 'react';
 import { App } from './src/App';
-import type { Services } from './src/services';
+import { deviceServices } from './src/device';
 
-const services: Services = {
-  createApi: (token) => createHttpApi(serverUrl(), () => token),
-  secrets: secureStore,
-  // On plain HTTP a browser has no randomUUID.
-  newKey: () => getRandomBytes(16).join('-'),
+const services = {
+  ...deviceServices,
+  ...createFaceEngineAlone(),
+  newVersion: installForOfflineUse('/companion/sw.js'),
 };
 
-// Nobody attends the device, so it takes a new version by itself.
-void installForOfflineUse('/companion/sw.js').then((reload) => reload());
 registerRootComponent(() => createElement(App, { services }));

@@ -48,7 +48,9 @@ const targets: Record<string, () => Promise<void>> = {
     await precompress(folder);
   },
   async companion() {
+    await vendorInto(projectPath('companion'), 'face');
     const folder = await exportApp(projectPath('companion'), 'web');
+    await pinEngines(folder);
     await addServiceWorker(folder, '/companion/');
     await precompress(folder);
   },

@@ -67,6 +67,8 @@ export async function buildServer({
 
   http.setErrorHandler(answerError);
   addSecurityHeaders(http, settings);
-  await serveApi(http, (route) => (route === 'syncPunches' ? ledgerContext : context));
+  await serveApi(http, (route) =>
+    route === 'syncPunches' || route === 'syncSharedClock' ? ledgerContext : context,
+  );
   return { http, context };
 }

@@ -3,7 +3,7 @@ import { type ErrorCode, LANGUAGES } from '@batente/domain';
 import { Button, Notice, ThemeProvider } from '@batente/ui';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { CodeScreen } from './CodeScreen';
+import { PairedScreens } from './PairedScreens';
 import { PairingScreen } from './PairingScreen';
 import type { Services } from './services';
 import { LanguageContext, texts } from './texts';
@@ -36,10 +36,10 @@ function Screens({ services }: { services: Services }): ReactNode {
   return (
     <LanguageContext value={language}>
       {token.value ? (
-        <CodeScreen services={services} token={token.value} onRevoked={unpair}>
+        <PairedScreens services={services} token={token.value} onRevoked={unpair}>
           {token.notKept && <Notice tone="warning">{texts[language].notKept}</Notice>}
           {languageSwitch}
-        </CodeScreen>
+        </PairedScreens>
       ) : (
         <PairingScreen services={services} revokedFor={revokedFor} onPaired={token.set}>
           {languageSwitch}
@@ -52,12 +52,14 @@ function Screens({ services }: { services: Services }): ReactNode {
 // Calls go out whatever the device says about its network, because what it says can stick.
 const calls = { networkMode: 'always', retry: false, gcTime: 0 } as const;
 
-export function App({ services }: { services: Services }): ReactNode {
+export function App({ services, children }: { services: Services; children?: ReactNode }): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: calls, mutations: calls } }));
   return (
     <QueryClientProvider client={queries}>
       <ThemeProvider>
         <Screens services={services} />
+        {services.EngineHost && <services.EngineHost />}
+        {children}
       </ThemeProvider>
     </QueryClientProvider>
   );

@@ -1,89 +1,65 @@
-import type { ErrorCode } from '@batente/domain';
-import { layout, Logo, useTheme } from '@batente/ui';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout, useTheme } from '@batente/ui';
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { CodeTile } from './CodeTile';
 import { Countdown } from './Countdown';
+import { Frame, useShape } from './Frame';
 import type { Services } from './services';
 import { StayAwake } from './StayAwake';
 import { useTexts } from './texts';
+import { useNewVersion } from './use-new-version';
 import { useRotatingCode } from './use-rotating-code';
 import { WallClock } from './WallClock';
 
 interface Props {
   services: Services;
   token: string;
-  onRevoked(reason: ErrorCode): void;
+  /** The device was revoked, or made a shared clock. */
+  onOutdated(): void;
   /** Stands below the instruction. */
   children: ReactNode;
 }
 
-const TABLET_FROM = 600;
-
-export function CodeScreen({ services, token, onRevoked, children }: Props): ReactNode {
+export function CodeScreen({ services, token, onOutdated, children }: Props): ReactNode {
   const words = useTexts();
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const { state, place } = useRotatingCode(services, token);
+  const { landscape, large } = useShape();
+  const { state, place, sharedClock } = useRotatingCode(services, token);
 
-  const leave = useEffectEvent(onRevoked);
-  const revokedFor = state.status === 'revoked' ? state.reason : null;
+  useNewVersion(services, true);
+
+  const isOutdated = sharedClock || state.status === 'revoked';
   useEffect(() => {
-    if (revokedFor) leave(revokedFor);
-  }, [revokedFor]);
+    if (isOutdated) onOutdated();
+  }, [isOutdated, onOutdated]);
 
-  const landscape = width > height;
-  const large = Math.min(width, height) >= TABLET_FROM;
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <SafeAreaView
-        role="banner"
-        edges={['top', 'left', 'right']}
-        style={[styles.header, { backgroundColor: colors.frame }]}
+    <Frame
+      title={place?.siteName ?? 'Batente'}
+      style={[styles.body, landscape && styles.sideBySide, large && styles.roomy]}
+    >
+      <CodeTile state={state} />
+      <ScrollView
+        style={landscape ? styles.beside : styles.below}
+        contentContainerStyle={[styles.words, large && { gap: layout.gap }]}
       >
-        <View>
-          <Logo size={large ? 44 : 28} color={colors.onFrame} />
-        </View>
+        <Countdown state={state} large={large} />
+        {place && <WallClock place={place} large={large} />}
         <Text
-          role="heading"
-          variant={large ? 'displaySmall' : 'titleLarge'}
-          numberOfLines={2}
-          style={{ color: colors.onFrame, flexShrink: 1 }}
+          variant={large ? 'titleLarge' : 'titleSmall'}
+          style={{ color: colors.primary, textAlign: 'center' }}
         >
-          {place?.siteName ?? 'Batente'}
+          {state.status === 'offline' ? words.meanwhile : words.howTo}
         </Text>
-      </SafeAreaView>
-      <SafeAreaView
-        role="main"
-        edges={['bottom', 'left', 'right']}
-        style={[styles.body, landscape && styles.sideBySide, large && styles.roomy]}
-      >
-        <CodeTile state={state} />
-        <ScrollView
-          style={landscape ? styles.beside : styles.below}
-          contentContainerStyle={[styles.words, large && { gap: layout.gap }]}
-        >
-          <Countdown state={state} large={large} />
-          {place && <WallClock place={place} large={large} />}
-          <Text
-            variant={large ? 'titleLarge' : 'titleSmall'}
-            style={{ color: colors.primary, textAlign: 'center' }}
-          >
-            {state.status === 'offline' ? words.meanwhile : words.howTo}
-          </Text>
-          <StayAwake />
-          {children}
-        </ScrollView>
-      </SafeAreaView>
-    </View>
+        <StayAwake />
+        {children}
+      </ScrollView>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12, padding: 14 },
   body: { flex: 1, gap: layout.gap, padding: layout.gap },
   roomy: { gap: 24, padding: 32 },
   sideBySide: { flexDirection: 'row' },

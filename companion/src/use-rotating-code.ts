@@ -20,15 +20,18 @@ export interface Place {
 }
 
 /** `place` is there from the first answer on, and stays when the connection goes. */
-export function useRotatingCode({ createApi }: Services, token: string): { state: CodeState; place?: Place } {
+export function useRotatingCode(
+  { createApi }: Services,
+  token: string,
+): { state: CodeState; place?: Place; sharedClock?: boolean } {
   const { data, error, errorUpdateCount } = useQuery({
     queryKey: ['code', token],
     async queryFn() {
       const askedAt = Date.now();
-      const { code, siteName, timezone, serverTime } = await createApi(token).issueQrCode({});
+      const { code, siteName, timezone, serverTime, sharedClock } = await createApi(token).issueQrCode({});
       const tookMs = Date.now() - askedAt;
       const clockOffsetMs = Date.parse(serverTime) - (askedAt + tookMs / 2);
-      return { code, askedAt, tookMs, place: { siteName, timezone, clockOffsetMs } };
+      return { code, askedAt, tookMs, sharedClock, place: { siteName, timezone, clockOffsetMs } };
     },
     refetchInterval: ({ state }) =>
       state.error || !state.data
@@ -50,5 +53,5 @@ export function useRotatingCode({ createApi }: Services, token: string): { state
       secondsLeft: Math.max(Math.ceil((QR_ROTATION_MS - ageMs) / 1000), 0),
     };
   }
-  return { state: currentState(), place: data?.place };
+  return { state: currentState(), place: data?.place, sharedClock: data?.sharedClock };
 }

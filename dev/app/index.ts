@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { DevApp } from './src/DevApp';
+import { DevCompanion } from './src/DevCompanion';
 
-registerRootComponent(DevApp);
+// One bundle holds both apps, so that Metro builds their shared packages once.
+registerRootComponent(/\/companion\/?$/.test(globalThis.location?.pathname ?? '') ? DevCompanion : DevApp);

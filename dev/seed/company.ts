@@ -137,7 +137,12 @@ export async function seedCompany(context: Context): Promise<Demo> {
     });
     if (employeeName === SUPERVISOR)
       await changeTeam(context, hr, shopTeam.id, { name: shopTeam.name, supervisorIds: [id] });
-    await enrollFace(context, hr, id, { vector: EMPLOYEE_FACE, consent: true, engine: STAND_IN_ENGINE });
+    await enrollFace(context, hr, id, {
+      vector: EMPLOYEE_FACE,
+      consent: true,
+      sharedClockConsent: true,
+      engine: STAND_IN_ENGINE,
+    });
     // Everyone has the stand-in camera's one face, so that anyone can clock in.
     await clearLookalike(context.db, id);
     employees.push(await actorOf(context, id));

@@ -4,6 +4,7 @@ import type { Server } from '../../backend/src/server.ts';
 import type { Mailbox } from '../standins/mailbox.ts';
 import { TEST_LOGINS } from '../standins/world.ts';
 import { demoQrCode } from './demo-qr-code.ts';
+import { demoBadges, pairDemoClock } from './demo-shared-clock.ts';
 
 /** What the dev panel and the stand-in scanner ask the server for. */
 export function servePanelRoutes({ http, context }: Server, mailbox: Mailbox): void {
@@ -12,6 +13,9 @@ export function servePanelRoutes({ http, context }: Server, mailbox: Mailbox): v
   http.post<{ Body: { personId: string; expired: boolean } }>('/dev/qr-code', ({ body }) =>
     demoQrCode(context, body.personId, body.expired),
   );
+
+  http.post('/dev/shared-clock', () => pairDemoClock(context));
+  http.post<{ Body: { token: string } }>('/dev/badges', ({ body }) => demoBadges(context, body.token));
 
   http.post<{ Body: { email: string } }>('/dev/sign-in', async ({ body: { email } }) => {
     const login = TEST_LOGINS.find((each) => each.email === email);

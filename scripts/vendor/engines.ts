@@ -29,9 +29,9 @@ async function scriptOf(engine: string): Promise<string> {
   return outputFiles.map(({ text }) => text).join('');
 }
 
-/** For browsers: a folder for each engine, with its worker's script beside its files. */
-export async function vendorEngines(folder: string): Promise<void> {
-  for (const [engine, files] of ENGINES) {
+/** For browsers: a folder for each engine, or for `only` one, with its worker's script beside its files. */
+export async function vendorEngines(folder: string, only?: string): Promise<void> {
+  for (const [engine, files] of ENGINES.filter(([name]) => name === (only ?? name))) {
     for (const [name, source] of Object.entries(files))
       await cp(projectPath('node_modules', source), join(folder, engine, name));
     await writeFile(join(folder, engine, 'engine.js'), await scriptOf(engine));
@@ -45,7 +45,8 @@ export async function vendorEngines(folder: string): Promise<void> {
 export async function pinEngines(webApp: string): Promise<void> {
   const pagePath = join(webApp, 'index.html');
   let page = await readFile(pagePath, 'utf8');
-  for (const [engine] of ENGINES) {
+  const vendored = await readdir(join(webApp, 'vendor'));
+  for (const [engine] of ENGINES.filter(([name]) => vendored.includes(name))) {
     const folder = join(webApp, 'vendor', engine);
     const names = (await readdir(folder)).sort();
     const hash = createHash('sha256');

@@ -141,7 +141,7 @@ test('a wrong turn and a prompt that is left are both counted, across a restart,
 
   await page.reload();
   await expect(text(page, 'NSR 1')).toBeVisible();
-  await button(page, 'Done').click();
+  await page.goto('/');
   await button(page, 'Clock').click();
   await expect(text(page, 'NSR 2')).toBeVisible();
   const { items } = await hr.api.listPunches({ query: { personId: ana.id } });

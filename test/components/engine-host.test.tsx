@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import { PAGE_READY, textEndpoint } from '../../packages/engines/src/host/page-bridge';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('../../packages/engines/src/host/face-page', () => ({}));
+jest.mock('../../packages/engines/src/host/document-pages', () => ({}));
 jest.mock('../../packages/engines/src/host/packed-pages', () => ({
   packedPageUri: async (name: string) => `file:///app/${name}.html`,
 }));

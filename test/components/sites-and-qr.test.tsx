@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import { App as Companion } from '../../companion/src/App';
 import { MapCanvas } from '../../frontend/src/components/maps/MapCanvas';
 import { createI18n } from '../../frontend/src/i18n';
-import { createFakeSecrets } from '../fakes/storage.ts';
+import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
 import { startPhone } from './phone';
 
 jest.mock('expo-keep-awake', () => ({
@@ -50,7 +50,13 @@ async function startCompanion(secrets, issueQrCode) {
   const pairCompanion = jest.fn(async () => ({ token: 'paired' }));
   await renderAsync(
     <Companion
-      services={{ secrets, newKey: () => 'key', createApi: () => ({ pairCompanion, issueQrCode }) }}
+      services={{
+        secrets,
+        encryptedStorage: createFakeStorage(),
+        watchNetwork: () => () => undefined,
+        newKey: () => 'key',
+        createApi: () => ({ pairCompanion, issueQrCode, checkInSharedClock: issueQrCode }),
+      }}
     />,
   );
   return pairCompanion;

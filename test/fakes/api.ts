@@ -165,15 +165,17 @@ export function createFakeServer() {
       days: [],
       sites: [site],
       faceGate,
+      faceMisses: 0,
       recentPunches: punchesOf(caller),
     }),
+    getSharedClockStanding: () => ({ available: false, badgeIssuedAt: null, needsConsent: false }),
     getFaceTemplate: () => ({ vector: EMPLOYEE_FACE, engine: null, enrolledAt }),
     reportFaceAttempts: ({ body }) => (faceGate = body.attempts.reduce(afterAttempt, faceGate)),
     syncPunches: ({ caller, body }) => ({
       results: body.punches.map((punch) => ({ id: punch.id, ...store(caller, body.sentAt, punch) })),
     }),
     issueHandInToken: ({ caller }) => ({ token: tokenOf(caller) }),
-    countPunchReviews: () => ({ blockedPeople: 0, rejectedPunches: 0 }),
+    countPunchReviews: () => ({ blockedPeople: 0, lookalikes: 0, rejectedPunches: 0 }),
     listPunches: ({ caller }) => pageOf(punchesOf(caller)),
     getReceipt: ({ params }) => punches.find(({ id }) => id === params.id),
   };

@@ -88,6 +88,7 @@ export async function screenTour(server: TestServer) {
         'punches',
         `punches/${flagged.id}`,
         'punches/blocked',
+        'punches/face-alerts',
         'punches/rejected',
         'punches/verify',
         'openings',

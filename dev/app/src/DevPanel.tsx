@@ -6,13 +6,14 @@ import { Dialog } from '@batente/frontend/src/components/modals/Dialog';
 import { Quiet } from '@batente/frontend/src/components/Quiet';
 import { useMessages } from '@batente/frontend/src/hooks/messages';
 import { useAppRuntime } from '@batente/frontend/src/runtime/contexts';
-import { Button, useTheme } from '@batente/ui';
+import { Button } from '@batente/ui';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Linking, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { TEST_LOGINS } from '../../standins/world.ts';
 import { askDevServer } from './dev-server';
-import { useScene } from './scene';
+import { PanelBar } from './PanelBar';
+import { AT_CAMERA, useScene } from './scene';
 
 function SentMail(): ReactNode {
   const [mails, setMails] = useState<{ to: string; subject: string; text: string }[]>([]);
@@ -66,13 +67,7 @@ function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
             label="At the camera"
             value={scene.atCamera}
             onChange={(atCamera) => useScene.setState({ atCamera })}
-            options={[
-              { value: 'employee', label: 'The employee' },
-              { value: 'stranger', label: 'A stranger' },
-              { value: 'slideShow', label: 'Photos of the employee' },
-              { value: 'nobody', label: 'Nobody' },
-              { value: 'denied', label: 'Camera denied' },
-            ]}
+            options={AT_CAMERA}
           />
           <ChoiceChips
             label="Location"
@@ -89,7 +84,7 @@ function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
         </>
       )}
       <Button kind="outlined" icon="qrcode" onPress={() => Linking.openURL(`${serverUrl()}/companion`)}>
-        Open the QR companion
+        Open the companion and shared clock
       </Button>
       <Quiet>Mail sent, latest first</Quiet>
       <SentMail />
@@ -98,20 +93,10 @@ function PanelDialog({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function DevPanel(): ReactNode {
-  const { colors } = useTheme();
   const [open, setOpen] = useState(false);
-  if (!useScene((scene) => scene.showPanel)) return null;
   return (
     <>
-      <TouchableRipple
-        role="button"
-        onPress={() => setOpen(true)}
-        style={{ alignItems: 'center', padding: 6, backgroundColor: colors.inverseSurface }}
-      >
-        <Text variant="labelMedium" style={{ color: colors.inverseOnSurface }}>
-          Dev panel
-        </Text>
-      </TouchableRipple>
+      <PanelBar onPress={() => setOpen(true)} />
       {open && <PanelDialog onClose={() => setOpen(false)} />}
     </>
   );

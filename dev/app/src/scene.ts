@@ -15,6 +15,14 @@ export interface Scene {
   ocrText?: string;
 }
 
+export const AT_CAMERA: { value: Scene['atCamera']; label: string }[] = [
+  { value: 'employee', label: 'The employee' },
+  { value: 'stranger', label: 'A stranger' },
+  { value: 'slideShow', label: 'Photos of the employee' },
+  { value: 'nobody', label: 'Nobody' },
+  { value: 'denied', label: 'Camera denied' },
+];
+
 export const useScene = create<Scene>()(
   persist(
     (): Scene => ({ atCamera: 'employee', place: 'onSite', real: false, showPanel: true, stepMs: 500 }),

@@ -28,6 +28,7 @@ import { review } from './texts/review';
 import { rota } from './texts/rota';
 import { schedules } from './texts/schedules';
 import { settings } from './texts/settings';
+import { sharedClock } from './texts/shared-clock';
 import { sites } from './texts/sites';
 import { table } from './texts/table';
 import { timeline } from './texts/timeline';
@@ -64,6 +65,7 @@ export const namespaces = {
   rota,
   schedules,
   settings,
+  sharedClock,
   sites,
   table,
   timeline,

@@ -1,10 +1,22 @@
 import type { Camera, FacePreviewProps } from '@batente/camera';
-import { type ReactNode, useImperativeHandle } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { useScene } from '../scene';
 
-function FacePreview({ ref }: FacePreviewProps): ReactNode {
+let reader: FacePreviewProps['onCode'];
+
+/** Shows a QR code to the front camera, if it is reading them. */
+export const holdUpCode = (code: string): void => reader?.(code);
+
+// Browser tests show badges through this.
+Object.assign(globalThis, { holdUpCode });
+
+function FacePreview({ ref, onCode }: FacePreviewProps): ReactNode {
+  useEffect(() => {
+    reader = onCode;
+    return () => void (reader = undefined);
+  });
   const atCamera = useScene((scene) => scene.atCamera);
   useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: useScene.getState().atCamera }) }), []);
   return (

@@ -45,8 +45,10 @@ export const face = defineTexts(
         'Your face confirms that it is you who clocks in. It is also compared once with your colleagues’, so that nobody enrolls for someone else.',
       stored:
         'The camera takes 3 photos and turns them into a template of numbers. The photos are discarded, and the template is stored encrypted.',
+      sharedClock:
+        'A shared clock at your workplace keeps an encrypted copy of your template, to recognise you with no network. It erases the copy when you leave or withdraw your consent.',
       rights:
-        'A template is sensitive data under the LGPD. You can decline and clock in by QR code, or withdraw your consent later in Settings, which erases it.',
+        'A template is sensitive data under the LGPD. You can decline and clock in by QR code or badge, or withdraw your consent later in Settings, which erases it.',
       accept: 'I agree, start',
       decline: 'No, I will use QR',
     },
@@ -135,8 +137,10 @@ export const face = defineTexts(
         'Seu rosto confirma que é você quem bate o ponto. Ele também é comparado uma vez com o dos colegas, para que ninguém se cadastre no lugar de outra pessoa.',
       stored:
         'A câmera tira 3 fotos e as transforma em um modelo numérico. As fotos são descartadas, e o modelo fica guardado com criptografia.',
+      sharedClock:
+        'Um relógio compartilhado no seu local de trabalho guarda uma cópia criptografada do seu modelo, para reconhecer você sem internet. Ele apaga a cópia quando você sai da empresa ou retira o consentimento.',
       rights:
-        'O modelo é um dado sensível pela LGPD. Você pode recusar e bater ponto por QR code, ou retirar o consentimento depois em Configurações, o que apaga o modelo.',
+        'O modelo é um dado sensível pela LGPD. Você pode recusar e bater ponto por QR code ou crachá, ou retirar o consentimento depois em Configurações, o que apaga o modelo.',
       accept: 'Concordo, começar',
       decline: 'Não, vou usar o QR code',
     },

@@ -16,7 +16,7 @@ export const qr = defineTexts(
     },
     devices: {
       title: 'QR devices',
-      none: 'A tablet or a spare phone at the entrance can show a changing QR code, which people scan to clock in.',
+      none: 'A tablet or a spare phone at the entrance can show a changing QR code, which people scan to clock in. It can also be a shared clock, for those with no phone.',
       count_one: 'One QR device',
       count_other: '{{count}} QR devices',
       offlineCount: '{{offline}} offline',
@@ -59,7 +59,7 @@ export const qr = defineTexts(
     },
     devices: {
       title: 'Aparelhos de QR code',
-      none: 'Um tablet ou celular na entrada pode mostrar um QR code que muda sempre, e a equipe o lê para bater o ponto.',
+      none: 'Um tablet ou celular na entrada pode mostrar um QR code que muda sempre, e a equipe o lê para bater o ponto. Ele também pode ser um relógio compartilhado, para quem não tem celular.',
       count_one: 'Um aparelho de QR code',
       count_other: '{{count}} aparelhos de QR code',
       offlineCount: '{{offline}} sem conexão',

@@ -10,6 +10,7 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { usePerson } from '../../hooks/people';
 import { useServerNow } from '../../hooks/time';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import { BadgeCard } from '../shared-clock/BadgeCard';
 import { AccessCard } from './AccessCard';
 import { ContractCard } from './ContractCard';
 import { EmployeeChips } from './EmployeeChips';
@@ -55,6 +56,7 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactNode {
             <DetailsCard person={person} />
             <RecordsCard person={person} />
             {person.active && canClockIn(person) && <FaceCard person={person} now={now} />}
+            {person.active && canClockIn(person) && <BadgeCard personId={person.id} />}
             {person.role !== 'candidate' && <ContractCard person={person} />}
             <AccessCard person={person} />
           </>

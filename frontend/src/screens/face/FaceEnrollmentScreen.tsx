@@ -39,7 +39,7 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
     try {
       await enrollFace.mutateAsync({
         params: { id: employeeId ?? self.id },
-        body: { vector, consent: true, engine: faceEngine.name },
+        body: { vector, consent: true, sharedClockConsent: true, engine: faceEngine.name },
       });
     } catch (error) {
       // Each try takes new photos, so a repeat never equals the try that was saved.
@@ -63,6 +63,7 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
       <Card title={t('consent.title')}>
         <Fact icon="face-recognition">{t('consent.purpose')}</Fact>
         <Fact icon="lock-outline">{t('consent.stored')}</Fact>
+        <Fact icon="tablet">{t('consent.sharedClock')}</Fact>
         <Fact icon="scale-balance">{t('consent.rights')}</Fact>
       </Card>
       <Button onPress={() => setConsented(true)}>{t('consent.accept')}</Button>

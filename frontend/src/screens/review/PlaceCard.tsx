@@ -9,13 +9,14 @@ import { useFormats } from '../../i18n/formats';
 
 /** Where a punch was made, against the site as it was then. */
 export function PlaceCard({ punch }: { punch: Punch }): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'sharedClock']);
   const { distance } = useFormats();
   const { site } = punch;
   const fix = fixOf(punch);
   const placement = fix && site && placeAmong([site], fix);
 
   function verdict(): string {
+    if (!fix && site && punch.method !== 'qr') return t('sharedClock:madeOn', { site: site.name });
     if (!fix) return site ? t('place.scannedOnly', { site: site.name }) : t('place.unknown');
     if (!placement) return t('place.noSites');
     if (punch.method === 'qr' && placement.outside)

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/screen';
 import { useAccount, useAppRuntime } from '../../runtime/contexts';
 import type { Preferences } from '../../stores/preferences';
 import { EraseFaceButton } from '../face/EraseFaceButton';
+import { ConsentNotice } from '../shared-clock/ConsentNotice';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -85,6 +86,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       {person.faceEnrolledAt && (
         <Card title={t('face')}>
           <Quiet>{t('faceText')}</Quiet>
+          <ConsentNotice />
           <Row>
             <EraseFaceButton personId={person.id} />
           </Row>

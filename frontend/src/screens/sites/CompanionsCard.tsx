@@ -3,6 +3,7 @@ import { Button } from '@batente/ui';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { Toggle } from '../../components/forms/Toggle';
 import { Card } from '../../components/layouts/Card';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
@@ -10,22 +11,34 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
 import { useMessages } from '../../hooks/messages';
+import { useSetCompanionMode } from '../../hooks/shared-clock';
 import { useCompanions, useOfferPairing, useRevokeCompanion } from '../../hooks/sites';
 import { useAccount } from '../../runtime/contexts';
 import { PairingDialog } from './PairingDialog';
 
 const WHILE_PAIRING_MS = 2000;
 
-function PairedDevice({ companion: { id, name, lastSeenAt, online } }: { companion: Companion }): ReactNode {
-  const { t } = useTranslation('qr');
+function PairedDevice({ companion }: { companion: Companion }): ReactNode {
+  const { id, name, lastSeenAt, online, sharedClock, waitingPunches } = companion;
+  const { t } = useTranslation(['qr', 'sharedClock']);
+  const setMode = useSetCompanionMode();
   const { showToast, confirm } = useMessages();
   const revoke = useRevokeCompanion();
   const { date, time } = wallClock(useAccount().company.timezone, lastSeenAt);
 
+  async function changeMode(isOn: boolean): Promise<void> {
+    const question = {
+      title: t('sharedClock:turnOff.title', { name }),
+      text: t('sharedClock:turnOff.text'),
+      confirmLabel: t('sharedClock:turnOff.confirm'),
+    };
+    if (isOn || (await confirm(question))) setMode.mutate({ params: { id }, body: { sharedClock: isOn } });
+  }
+
   async function askToRevoke(): Promise<void> {
     const question = {
       title: t('revoke.title', { name }),
-      text: t('revoke.question'),
+      text: t(sharedClock ? 'sharedClock:turnOff.text' : 'revoke.question'),
       confirmLabel: t('revoke.button'),
     };
     if (await confirm({ ...question, destructive: true }))
@@ -39,10 +52,18 @@ function PairedDevice({ companion: { id, name, lastSeenAt, online } }: { compani
         title={name}
         subtitle={t('devices.lastSeen', { date: formatDate(date), time })}
       />
-      <Row style={{ justifyContent: 'space-between' }}>
-        <StatusChip tone={online ? 'success' : 'warning'} icon={online ? 'qrcode' : 'cloud-off-outline'}>
-          {t(online ? 'devices.online' : 'devices.offline')}
+      <Row>
+        <StatusChip
+          tone={online ? 'success' : 'warning'}
+          icon={!online ? 'cloud-off-outline' : sharedClock ? 'clock-check-outline' : 'qrcode'}
+        >
+          {t(!online ? 'devices.offline' : sharedClock ? 'sharedClock:online' : 'devices.online')}
         </StatusChip>
+        {waitingPunches > 0 && (
+          <StatusChip tone="warning" icon="cloud-upload-outline">
+            {t('sharedClock:waiting', { count: waitingPunches })}
+          </StatusChip>
+        )}
         <Button
           kind="text"
           tone="error"
@@ -50,10 +71,18 @@ function PairedDevice({ companion: { id, name, lastSeenAt, online } }: { compani
           label={`${t('revoke.button')} ${name}`}
           busy={revoke.isPending}
           onPress={askToRevoke}
+          style={{ marginLeft: 'auto' }}
         >
           {t('revoke.button')}
         </Button>
       </Row>
+      {sharedClock && !online && <Quiet>{t('sharedClock:offlineText')}</Quiet>}
+      <Toggle
+        label={t('sharedClock:mode')}
+        hint={t('sharedClock:modeHint')}
+        value={sharedClock}
+        onChange={changeMode}
+      />
       <Divider />
     </>
   );

@@ -12,6 +12,7 @@ import { itemOf } from '../../hooks/api';
 import { useMessages } from '../../hooks/messages';
 import { useDeleteSite, useSites } from '../../hooks/sites';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import { SiteBadgesCard } from '../shared-clock/SiteBadgesCard';
 import { CompanionsCard } from './CompanionsCard';
 
 function PlaceCard({ site }: { site: Site }): ReactNode {
@@ -68,6 +69,7 @@ export function SiteScreen({ route }: ScreenProps<'Site'>): ReactNode {
             <PageOpening heading={site.name} />
             <PlaceCard site={site} />
             <CompanionsCard siteId={site.id} />
+            <SiteBadgesCard siteId={site.id} />
           </>
         )}
       </QueryView>

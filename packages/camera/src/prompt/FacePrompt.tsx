@@ -27,6 +27,9 @@ const ICONS: Record<Message, IconName> = {
   closeLonger: 'eye-closed',
 };
 
+const liveOf = (progress: PromptProgress): LivenessProgress | null =>
+  typeof progress === 'object' ? progress : null;
+
 function instructionOf(progress: PromptProgress): Message {
   if (typeof progress === 'string') return progress;
   return progress.step === 'turnHead' ? (progress.side ?? 'lookAhead') : progress.step;
@@ -38,69 +41,99 @@ function stepsDone({ step, turn, turnsDone }: LivenessProgress): number {
   return 1 + 2 * turnsDone + { turnHead: turn, lookBack: 1, closeEyes: 0, openEyes: 1 }[step];
 }
 
-interface Props {
+interface PartProps {
   progress: PromptProgress;
   language: Language;
-  /** Of the picture. */
-  width: number;
-  /** The camera's picture. */
-  children: ReactNode;
 }
 
-/** The camera with an oval, one instruction at a time and the progress through them. */
-export function FacePrompt({ progress, language, width, children }: Props): ReactNode {
+export function PromptInstruction({ progress, language, large }: PartProps & { large?: boolean }): ReactNode {
   const words = promptTexts[language];
-  const { colors, tones } = useTheme();
-  const live = typeof progress === 'object' ? progress : null;
+  const { colors } = useTheme();
   const instruction = instructionOf(progress);
 
-  const spoken = words[live?.hint ?? instruction];
+  const spoken = words[liveOf(progress)?.hint ?? instruction];
   useEffect(() => {
     // VoiceOver has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
 
+  return (
+    <View role="status" aria-live="assertive" style={[styles.instruction, large && { minHeight: 180 }]}>
+      <Icon name={ICONS[instruction]} size={large ? 88 : 32} color={colors.primary} />
+      <Text variant={large ? 'headlineLarge' : 'titleLarge'} style={styles.words}>
+        {words[instruction]}
+      </Text>
+    </View>
+  );
+}
+
+/** The oval, the arrow and any hint, to lay over a picture of 3 by 4. */
+export function PromptOverlay({ progress, language }: PartProps): ReactNode {
+  const { ink, fill } = useTheme().tones.warning;
+  const live = liveOf(progress);
+  return (
+    <>
+      <FaceOval
+        turn={live?.turn ?? Number(progress === 'checking')}
+        arrow={live?.step === 'turnHead' ? live.side : null}
+      />
+      <View aria-live="polite" style={styles.overlay}>
+        {live?.hint && (
+          <View style={[styles.hint, { backgroundColor: fill }]}>
+            <Icon name={ICONS[live.hint]} size={22} color={ink} />
+            <Text variant="titleMedium" style={[styles.words, { color: ink }]}>
+              {promptTexts[language][live.hint]}
+            </Text>
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function PromptSteps({ progress, language }: PartProps): ReactNode {
+  const { colors } = useTheme();
+  const live = liveOf(progress);
   const steps = livenessSteps(live?.misses ?? 0);
   const done = live ? stepsDone(live) : progress === 'checking' ? steps.length : 0;
   return (
+    <View
+      role="progressbar"
+      aria-label={promptTexts[language].title}
+      aria-valuemax={steps.length}
+      aria-valuenow={Math.floor(done)}
+      style={styles.steps}
+    >
+      {steps.map((_step, index) => (
+        <View key={index} style={[styles.step, { backgroundColor: colors.outlineVariant }]}>
+          <View
+            style={{
+              width: `${Math.min(1, Math.max(0, done - index)) * 100}%`,
+              backgroundColor: colors.primary,
+            }}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The parts in one column, around the camera's picture. */
+export function FacePrompt({
+  width,
+  children,
+  ...part
+}: PartProps & { width: number; children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  return (
     <View style={styles.prompt}>
-      <View role="status" aria-live="assertive" style={styles.instruction}>
-        <Icon name={ICONS[instruction]} size={32} color={colors.primary} />
-        <Text variant="titleLarge" style={styles.words}>
-          {words[instruction]}
-        </Text>
-      </View>
+      <PromptInstruction {...part} />
       <View style={[styles.viewfinder, { width, backgroundColor: colors.frame }]}>
         {children}
-        <FaceOval turn={live?.turn ?? Math.sign(done)} arrow={live?.step === 'turnHead' ? live.side : null} />
-        <View aria-live="polite" style={styles.overlay}>
-          {live?.hint && (
-            <View style={[styles.hint, { backgroundColor: tones.warning.fill }]}>
-              <Icon name={ICONS[live.hint]} size={22} color={tones.warning.ink} />
-              <Text variant="titleMedium" style={[styles.words, { color: tones.warning.ink }]}>
-                {words[live.hint]}
-              </Text>
-            </View>
-          )}
-        </View>
+        <PromptOverlay {...part} />
       </View>
-      <View
-        role="progressbar"
-        aria-label={words.title}
-        aria-valuemax={steps.length}
-        aria-valuenow={Math.floor(done)}
-        style={[styles.steps, { width }]}
-      >
-        {steps.map((_step, index) => (
-          <View key={index} style={[styles.step, { backgroundColor: colors.outlineVariant }]}>
-            <View
-              style={{
-                width: `${Math.min(1, Math.max(0, done - index)) * 100}%`,
-                backgroundColor: colors.primary,
-              }}
-            />
-          </View>
-        ))}
+      <View style={{ width }}>
+        <PromptSteps {...part} />
       </View>
     </View>
   );

@@ -21,6 +21,8 @@ export type PromptOutcome = LiveFace | 'unfinished' | 'broken';
 export type PromptProgress = LivenessProgress | 'starting' | 'checking';
 
 export interface PromptOptions {
+  /** For a camera that stays open between prompts: each new value starts one, and null stops it. */
+  attempt?: object | null;
   camera: RefObject<CameraHandle | null>;
   faceEngine: FaceEngine;
   /** Calls back whenever the device is swung round. A device on a wall needs none. */
@@ -65,13 +67,14 @@ function onlyNoticeable(show: (progress: LivenessProgress) => void): (progress: 
 
 /** Runs the liveness prompt once, for as long as the component is mounted. */
 export function useFacePrompt(options: PromptOptions): PromptProgress {
-  const { camera, faceEngine, watchMotion } = options;
+  const { attempt, camera, faceEngine, watchMotion } = options;
   const [progress, setProgress] = useState<PromptProgress>('starting');
   const readStart = useEffectEvent(() => options.start);
   const keepMisses = useEffectEvent((misses: number) => options.onMisses?.(misses));
   const finish = useEffectEvent(options.onOutcome);
 
   useEffect(() => {
+    if (attempt === null) return;
     const prompt = new AbortController();
     let swung = false;
     const stopWatching = watchMotion?.(() => (swung = true));
@@ -93,7 +96,7 @@ export function useFacePrompt(options: PromptOptions): PromptProgress {
         }),
         onPass: (passed) => (pass = passed),
       });
-      if (!pass) return 'unfinished';
+      if (!pass || prompt.signal.aborted) return 'unfinished';
       const { photos, check, mirrored } = pass;
       keepMisses(check.misses);
       setProgress('checking');
@@ -107,8 +110,9 @@ export function useFacePrompt(options: PromptOptions): PromptProgress {
     return () => {
       prompt.abort();
       stopWatching?.();
+      setProgress('starting');
     };
-  }, [camera, faceEngine, watchMotion]);
+  }, [attempt, camera, faceEngine, watchMotion]);
 
   return progress;
 }

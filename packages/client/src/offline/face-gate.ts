@@ -14,6 +14,8 @@ import { ignoreError, type KeyValueStorage, parseStored } from './storage';
 import type { DeviceClock } from './device-clock';
 import { createTurns } from './turns';
 
+export const FACE_GATE_PREFIX = 'face-gate:';
+
 const gateState = z.object({
   gate: faceGate,
   unreported: z.array(faceAttempt),
@@ -45,12 +47,15 @@ interface Options {
 
 /** The device's own counts of mismatches and misses. Like the queue, it belongs to its person and outlives sign-out. */
 export async function loadFaceGate({ storage, api, clock, personId }: Options): Promise<FaceGateKeeper> {
-  const key = `face-gate:${personId}`;
+  const key = FACE_GATE_PREFIX + personId;
   const stored = parseStored(gateState, await storage.getItem(key).catch(ignoreError));
   const store: FaceGateKeeper['store'] = createStore(
     () => stored ?? gateState.parse({ gate: OPEN_GATE, unreported: [] }),
   );
-  store.subscribe((state) => void storage.setItem(key, JSON.stringify(state)).catch(ignoreError));
+  store.subscribe((state, before) => {
+    const text = JSON.stringify(state);
+    if (text !== JSON.stringify(before)) void storage.setItem(key, text).catch(ignoreError);
+  });
   const inTurn = createTurns();
 
   function adopt(gate: FaceGate, serverMisses = store.getState().reportedMisses): void {

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from './storage';
 import { wasSetBackSince } from './device-clock';
 import { createTurns } from './turns';
-import type { PunchStorage, QueueEntry } from './punch-storage';
+import type { PunchStorage, QueuedPunch, QueueEntry } from './punch-storage';
 
 export const FIX_WAIT_MS = 10_000;
 /** Enough for Clock to know the day's punches if the signal drops just after a sync. */
@@ -15,7 +15,7 @@ export interface PunchQueue {
   /** A mirror of what is stored, oldest first. */
   store: StoreApi<{ entries: QueueEntry[] }>;
   /** Resolves once the punch is on the device or, failing that, on the server. Rejects if it is on neither. */
-  add(punch: DevicePunch, lateFix?: Promise<Position | null>): Promise<void>;
+  add(punch: QueuedPunch, lateFix?: Promise<Position | null>): Promise<void>;
   /** Sends what is pending, oldest first. Rejects when it should be tried again. */
   sync(): Promise<void>;
   retry(punchId: string): Promise<void>;
@@ -23,6 +23,8 @@ export interface PunchQueue {
   resume(): Promise<void>;
   /** Takes note of punches that the server lists, since HR may have accepted one that had failed. */
   confirm(listed: Pick<Punch, 'id' | 'nsr'>[]): Promise<void>;
+  /** Erases every punch that the server has accepted or refused. */
+  forgetAnswered(): Promise<void>;
 }
 
 interface Options {
@@ -114,8 +116,8 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     if (ready.length > answered.length) await sendPending(ids);
   }
 
-  async function dropOldSynced(): Promise<void> {
-    for (const entry of inState('synced').slice(0, -SYNCED_KEPT)) {
+  async function drop(entries: QueueEntry[]): Promise<void> {
+    for (const entry of entries) {
       await storage.remove(entry).then(() => known.delete(entry.punch.id), ignoreError);
     }
     mirror([]);
@@ -124,7 +126,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
   const sync = (): Promise<void> =>
     inTurn(async () => {
       await sendPending(await reload());
-      await dropOldSynced();
+      await drop(inState('synced').slice(0, -SYNCED_KEPT));
     });
 
   /** The last resort for a punch that the device cannot store. Older punches still go first. */
@@ -172,6 +174,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
       if (lateFix) void attachFix(punch.id, lateFix);
       onReadyToSend?.();
     },
+    forgetAnswered: () => inTurn(() => drop([...inState('synced'), ...inState('failed')])),
     retry: (punchId) => requeue(({ punch }) => punch.id === punchId),
     resume: () => inTurn(reload).then(() => requeue(({ error }) => error === 'session_ended')),
     async confirm(listed) {

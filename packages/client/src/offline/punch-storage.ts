@@ -1,11 +1,15 @@
-import { devicePunch } from '@batente/domain';
+import { devicePunch, id } from '@batente/domain';
 import { z } from 'zod';
 import { type KeyValueStorage, parseStored } from './storage';
+
+/** A shared clock's punches each name their person. */
+const queuedPunch = devicePunch.extend({ personId: id.optional() });
+export type QueuedPunch = z.output<typeof queuedPunch>;
 
 /** Stored on people's phones, so every later version of the app must still read it. */
 const queueEntry = z.object({
   format: z.literal(1),
-  punch: devicePunch,
+  punch: queuedPunch,
   state: z.enum(['pending', 'synced', 'failed']),
   /** A fix may still be attached, so the punch is not sent just yet. */
   awaitingFix: z.boolean().optional(),
@@ -21,8 +25,8 @@ export interface PunchStorage {
 }
 
 /** One key for each punch, so that no write, whether early, failed or from another tab, can erase another punch. */
-export function createPunchStorage(storage: KeyValueStorage, personId: string): PunchStorage {
-  const prefix = `punch:${personId}:`;
+export function createPunchStorage(storage: KeyValueStorage, ownerId: string): PunchStorage {
+  const prefix = `punch:${ownerId}:`;
   return {
     async readAll() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));

@@ -15,6 +15,8 @@ export interface SealedFacts {
 
 const workerField = (workerId: string): string => workerId.padStart(12, '0');
 
+const COLLECTOR_CODES = { phone: '01', browser: '02', shared_clock: '04' };
+
 const legalTimestamp = (zone: string, moment: number): string =>
   spellMoment(zonedMinute(zone, minuteOf(moment)));
 
@@ -29,7 +31,7 @@ export function sealedText(facts: SealedFacts): string {
     legalTimestamp(facts.zone, facts.at),
     workerField(facts.workerId),
     legalTimestamp(facts.zone, facts.storedAt),
-    facts.collector === 'browser' ? '02' : '01',
+    COLLECTOR_CODES[facts.collector ?? 'phone'],
     facts.offline ? '1' : '0',
   ].join('');
 }

@@ -1,20 +1,21 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { EngineName } from './link.ts';
+import type { EngineName, PackedPages } from './link.ts';
 import { packedPageUri } from './packed-pages.ts';
 import type { PageBridge } from './page-bridge.ts';
 
 export interface EnginePageProps {
   name: EngineName;
+  packed: PackedPages;
   bridge: PageBridge;
   onLost(): void;
 }
 
-export function EnginePage({ name, bridge, onLost }: EnginePageProps): ReactNode {
+export function EnginePage({ name, packed, bridge, onLost }: EnginePageProps): ReactNode {
   const webView = useRef<WebView>(null);
   const [uri, setUri] = useState<string>();
-  useEffect(() => void packedPageUri(name).then(setUri, onLost), [name, onLost]);
+  useEffect(() => void packedPageUri(name, packed).then(setUri, onLost), [name, packed, onLost]);
 
   if (!uri) return null;
   return (

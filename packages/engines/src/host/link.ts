@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 
 export type EngineName = 'face' | 'ocr' | 'pdf';
 
+/** The engines' pages that a phone app carries as assets. `npm run build:engines` writes them. */
+export type PackedPages = Partial<Record<EngineName, number>>;
+
 /** Somewhere to run an engine's script, away from the thread that draws the screen. */
 export interface Host {
   /** `onLost` is called, later, if the script cannot be loaded or its process ends. */

@@ -1,11 +1,11 @@
 import { File } from 'expo-file-system';
 import { createElement, type ReactNode, useSyncExternalStore } from 'react';
 import { EnginePage, type EnginePageProps } from './EnginePage.tsx';
-import type { Host } from './link.ts';
+import type { Host, PackedPages } from './link.ts';
 import { createPageBridge } from './page-bridge.ts';
 
 /** Each running engine is a page of its own, which `EngineHost` keeps mounted. */
-export function createHost(): Host {
+export function createHost(packed: PackedPages): Host {
   let pages: (EnginePageProps & { key: number })[] = [];
   let pagesStarted = 0;
   const listeners = new Set<() => void>();
@@ -28,7 +28,7 @@ export function createHost(): Host {
     EngineHost,
     start(name, onLost) {
       // A WebView whose process was killed cannot be used again, hence the new key.
-      const page = { key: ++pagesStarted, name, onLost, bridge: createPageBridge() };
+      const page = { key: ++pagesStarted, name, packed, onLost, bridge: createPageBridge() };
       show([...pages, page]);
       return { endpoint: page.bridge.endpoint, stop: () => show(pages.filter((other) => other !== page)) };
     },

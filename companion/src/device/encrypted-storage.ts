@@ -1,0 +1,50 @@
+import type { SecretStore } from '@batente/client';
+import { createTurns, ignoreError, type KeyValueStorage } from '@batente/client/offline';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+const KEY_NAME = 'companion-storage-key';
+
+/** Encrypts each value with AES-GCM, under a key that is kept with the device's secrets. */
+export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretStore): KeyValueStorage {
+  const inTurn = createTurns();
+  let loadedKey: AESEncryptionKey | undefined;
+  // The queue reads all its entries before each try, and a day offline leaves thousands.
+  const decrypted = new Map<string, string>();
+
+  async function loadKey(): Promise<AESEncryptionKey> {
+    const stored = await secrets.read(KEY_NAME);
+    if (stored) return AESEncryptionKey.import(stored, 'hex');
+    const key = await AESEncryptionKey.generate();
+    await secrets.write(KEY_NAME, await key.encoded('hex'));
+    return key;
+  }
+  const encryptionKey = (): Promise<AESEncryptionKey> => inTurn(async () => (loadedKey ??= await loadKey()));
+
+  async function read(name: string): Promise<string | null> {
+    const sealed = await disk.getItem(name);
+    if (sealed === null) return null;
+    const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), await encryptionKey()).catch(
+      ignoreError,
+    );
+    if (bytes && !decrypted.has(name)) decrypted.set(name, new TextDecoder().decode(bytes));
+    return decrypted.get(name) ?? null;
+  }
+
+  // In order, so that a large value which is slow to encrypt cannot land after its own erasure.
+  const writeInTurn = createTurns();
+  return {
+    getAllKeys: () => writeInTurn(() => disk.getAllKeys()),
+    getItem: async (name) => decrypted.get(name) ?? read(name),
+    setItem: (name, value) =>
+      writeInTurn(async () => {
+        const sealed = await aesEncryptAsync(new TextEncoder().encode(value), await encryptionKey());
+        await disk.setItem(name, await sealed.combined('base64'));
+        decrypted.set(name, value);
+      }),
+    removeItem: (name) =>
+      writeInTurn(async () => {
+        await disk.removeItem(name);
+        decrypted.delete(name);
+      }),
+  };
+}

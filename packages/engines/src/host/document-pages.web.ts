@@ -1,0 +1,4 @@
+import type { PackedPages } from './link.ts';
+
+/** A browser fetches its engines from the server. */
+export const DOCUMENT_PAGES: PackedPages = {};
