@@ -65,9 +65,9 @@ const routesWithText = Object.entries(routes).flatMap(([name, route]) => {
 
 test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
   const company = await createCompany(server);
-  const { team } = await addTeam(company);
+  const { team, supervisor } = await addTeam(company);
   const owner = await company.addEmployee({ teamId: team.id });
-  const validInput = await rows[name]?.input?.({ ...company, server, owner, team });
+  const validInput = await rows[name]?.input?.({ ...company, server, owner, team, supervisor });
   const tokens = [company.hr.token(), owner.token(), server.context.tokens.forCompanion(randomUUID())];
 
   /** As the first caller whom the route admits. */

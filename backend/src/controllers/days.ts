@@ -5,9 +5,15 @@ import { readRecentAttendance, readTodaysAttendance } from '../services/days/das
 import { listDays } from '../services/days/records.ts';
 import { remindOverdue } from '../services/days/reminders.ts';
 import { addHoliday, listHolidays, removeHoliday } from '../services/holidays.ts';
-import { decideJustification } from '../services/justifications/decide.ts';
+import { annulBatch, applyBatch, listBatches, previewBatch } from '../services/justifications/batches.ts';
+import {
+  annulJustification,
+  decideJustification,
+  withdrawJustification,
+} from '../services/justifications/decide.ts';
+import { readEffect } from '../services/justifications/effect.ts';
 import { countPending, listJustifications } from '../services/justifications/read.ts';
-import { submitJustification } from '../services/justifications/submit.ts';
+import { previewJustification, submitJustification } from '../services/justifications/submit.ts';
 
 export const dayController: Controller<typeof dayRoutes> = {
   listDays: ({ context, actor, query }) => listDays(context, actor, query),
@@ -19,6 +25,16 @@ export const dayController: Controller<typeof dayRoutes> = {
     decideJustification(context, actor, params.id, { ...body, state: 'approved' }),
   rejectJustification: ({ context, actor, params, body }) =>
     decideJustification(context, actor, params.id, { ...body, state: 'rejected' }),
+  withdrawJustification: ({ context, actor, params }) => withdrawJustification(context, actor, params.id),
+  annulJustification: ({ context, actor, params, body }) =>
+    annulJustification(context, actor, params.id, body.comment),
+  previewJustification: ({ context, actor, body }) => previewJustification(context, actor, body),
+  getJustificationEffect: ({ context, actor, params }) => readEffect(context, actor, params.id),
+
+  listCorrections: ({ context, actor, query }) => listBatches(context, actor, query),
+  previewCorrection: ({ context, actor, body }) => previewBatch(context, actor, body),
+  createCorrection: ({ context, actor, body }) => applyBatch(context, actor, body),
+  annulCorrection: ({ context, actor, params, body }) => annulBatch(context, actor, params.id, body.comment),
 
   getTodaysAttendance: ({ context, actor, query }) => readTodaysAttendance(context, actor, query),
   getRecentAttendance: ({ context, actor, query }) => readRecentAttendance(context, actor, query),

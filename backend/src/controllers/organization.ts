@@ -2,7 +2,7 @@ import type { organizationRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
 import { addEstablishment, changeEstablishment, listEstablishments } from '../services/establishments.ts';
 import * as payRules from '../services/pay-rules.ts';
-import { addTeam, archiveTeam, changeTeam, listTeams } from '../services/teams.ts';
+import { addTeam, archiveTeam, changeTeam, listTeamMembers, listTeams } from '../services/teams.ts';
 
 export const organizationController: Controller<typeof organizationRoutes> = {
   listEstablishments: ({ context, actor }) => listEstablishments(context, actor),
@@ -11,6 +11,7 @@ export const organizationController: Controller<typeof organizationRoutes> = {
     changeEstablishment(context, actor, params.id, body),
 
   listTeams: ({ context, actor }) => listTeams(context, actor),
+  listTeamMembers: ({ context, actor }) => listTeamMembers(context, actor),
   createTeam: ({ context, actor, body }) => addTeam(context, actor, body),
   updateTeam: ({ context, actor, params, body }) => changeTeam(context, actor, params.id, body),
   deleteTeam: ({ context, actor, params }) => archiveTeam(context, actor, params.id),

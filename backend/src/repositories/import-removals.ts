@@ -100,7 +100,8 @@ const OTHER_DUPLICATES = {
     matching('added', `select false from punches where ${inTheSameMinute('at')} and not ${IS_DISREGARDED}`),
     matching(
       'added',
-      `select false from justifications where ${inTheSameMinute('added_at')} and state = 'approved'`,
+      `select false from justifications where person_id = staged.person_id and state = 'approved'
+         and changes @> jsonb_build_array(jsonb_build_object('type', 'add', 'minute', staged.minute))`,
     ),
   ],
   totals: [

@@ -58,7 +58,8 @@ export const inTheSameMinute = (column: string): string =>
 
 export const IS_DISREGARDED = `exists (
   select from justifications
-  where person_id = punches.person_id and disregarded_punch_id = punches.id and state = 'approved')`;
+  where person_id = punches.person_id and state = 'approved'
+    and changes @> jsonb_build_array(jsonb_build_object('type', 'disregard', 'punchId', punches.id)))`;
 
 export async function countStaged(
   client: pg.PoolClient,
@@ -104,16 +105,16 @@ export async function storeStaged(
     ],
   );
   await client.query(
-    `insert into justifications (company_id, person_id, date, end_date, reason, text, added_at, disregarded_punch_id,
+    `insert into justifications (company_id, person_id, date, end_date, reason, text, changes,
        state, imported, created_at, decided_at)
-     select $1, person_id, date 'epoch' + day, date 'epoch' + day, 'other', details ->> 'reason', correction.*,
+     select $1, person_id, date 'epoch' + day, date 'epoch' + day, 'other', details ->> 'reason', jsonb_build_array(change),
        'approved', true, $2, $2
      from staged, lateral (
-       select ${MOMENT}, null::uuid where type = 'added'
+       select jsonb_build_object('type', 'add', 'minute', staged.minute, 'date', null) where type = 'added'
        union all
-       (select null, id from punches
+       (select jsonb_build_object('type', 'disregard', 'minute', staged.minute, 'punchId', id) from punches
         where type = 'disregarded' and ${inTheSameMinute('at')} and not ${IS_DISREGARDED} offset 0)
-     ) as correction where type in ('added', 'disregarded')
+     ) as correction (change) where type in ('added', 'disregarded')
      -- Sorting ends the look-ups in justifications before that table starts to grow.
      order by line`,
     [companyId, now],

@@ -1,35 +1,41 @@
 import type { JustificationQuery, Page, PageQuery } from '@batente/domain';
-import { and, eq, getTableColumns, gte, inArray, lte, ne, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNull, lte, ne, not, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { minuteAt } from '../db/expressions.ts';
 import { keyset } from '../db/paging.ts';
 import { justifications } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
-import { punches } from '../db/schema/punches.ts';
+import { inScope, type Scope } from './scope.ts';
 
-type Stored = typeof justifications.$inferSelect;
+export type StoredJustification = typeof justifications.$inferSelect;
+export type JustificationValues = typeof justifications.$inferInsert;
 
-export interface JustificationRow extends Stored {
+export interface JustificationRow extends StoredJustification {
   personName: string;
   authorName: string | null;
   reviewerName: string | null;
-  addedMinute: number | null;
-  disregardedMinute: number | null;
+  annulledByName: string | null;
 }
 
 interface Filter extends Pick<JustificationQuery, 'state' | 'from' | 'to'> {
-  companyId: string;
   id?: string;
-  personIds?: string[];
   exceptPersonId?: string;
 }
 
-function matching({ companyId, id, personIds, exceptPersonId, state, from, to }: Filter): SQL | undefined {
+/**
+ * Of their team's, a supervisor gets only those that people sent themselves for a reason that is not medical. What HR
+ * or an imported file wrote may speak of health under any reason.
+ */
+function shownToSupervisor(supervisorId: string): SQL | undefined {
+  const { personId, authorId, reason } = justifications;
+  return or(eq(personId, supervisorId), and(eq(authorId, personId), ne(reason, 'medical')));
+}
+
+function matching(scope: Scope, { id, exceptPersonId, state, from, to }: Filter): SQL | undefined {
   return and(
-    eq(justifications.companyId, companyId),
+    inScope(scope, justifications.companyId, justifications.personId),
+    scope.supervisorId ? shownToSupervisor(scope.supervisorId) : undefined,
     id ? eq(justifications.id, id) : undefined,
-    personIds && inArray(justifications.personId, personIds),
     exceptPersonId ? ne(justifications.personId, exceptPersonId) : undefined,
     state && eq(justifications.state, state),
     from ? gte(justifications.endDate, from) : undefined,
@@ -39,65 +45,75 @@ function matching({ companyId, id, personIds, exceptPersonId, state, from, to }:
 
 const authors = alias(people, 'authors');
 const reviewers = alias(people, 'reviewers');
+const annullers = alias(people, 'annullers');
 
 function selectWhere(db: Database, condition: SQL | undefined) {
   return db
     .select({
       ...getTableColumns(justifications),
-      personName: people.name,
-      authorName: authors.name,
-      reviewerName: reviewers.name,
-      addedMinute: minuteAt(justifications.addedAt),
-      disregardedMinute: minuteAt(punches.at),
+      personName: people.displayName,
+      authorName: authors.displayName,
+      reviewerName: reviewers.displayName,
+      annulledByName: annullers.displayName,
     })
     .from(justifications)
     .innerJoin(people, eq(people.id, justifications.personId))
     .leftJoin(authors, and(eq(authors.id, justifications.authorId), ne(authors.id, justifications.personId)))
     .leftJoin(reviewers, eq(reviewers.id, justifications.reviewerId))
-    .leftJoin(punches, eq(punches.id, justifications.disregardedPunchId))
+    .leftJoin(annullers, eq(annullers.id, justifications.annulledById))
     .where(condition);
 }
 
 /** Oldest first. */
-export function findJustifications(db: Database, filter: Filter): Promise<JustificationRow[]> {
-  return selectWhere(db, matching(filter)).orderBy(justifications.createdAt, justifications.id);
+export function findJustifications(
+  db: Database,
+  scope: Scope,
+  filter: Filter = {},
+): Promise<JustificationRow[]> {
+  return selectWhere(db, matching(scope, filter)).orderBy(justifications.createdAt, justifications.id);
 }
 
 export async function pageOfJustifications(
   db: Database,
-  filter: Filter & PageQuery,
+  scope: Scope,
+  query: Filter & PageQuery & Pick<JustificationQuery, 'personId'>,
 ): Promise<Page<JustificationRow>> {
-  const direction = filter.state === 'pending' ? 'asc' : 'desc';
-  const paging = keyset([justifications.createdAt, justifications.id], direction, filter);
-  // A file's thousands of corrections would bury the company's own decisions.
-  const ours = filter.personIds ? undefined : eq(justifications.imported, false);
-  const rows = await selectWhere(db, and(matching(filter), ours, paging.after))
+  const direction = query.state === 'pending' ? 'asc' : 'desc';
+  const paging = keyset([justifications.createdAt, justifications.id], direction, query);
+  // The thousands that a file or a correction for many makes would bury those that were decided one by one.
+  const individual = query.personId
+    ? undefined
+    : and(not(justifications.imported), isNull(justifications.batchId));
+  const listed = and(matching(scope, query), individual);
+  const rows = await selectWhere(db, and(listed, paging.after))
     .orderBy(...paging.order)
     .limit(paging.limit);
-  return paging.toPage(rows, (row) => [row.createdAt, row.id]);
+  const total = query.cursor ? undefined : await db.$count(justifications, listed);
+  return { ...paging.toPage(rows, (row) => [row.createdAt, row.id]), total };
 }
 
-export function countJustifications(db: Database, filter: Filter): Promise<number> {
-  return db.$count(justifications, matching(filter));
+export function countJustifications(db: Database, scope: Scope, filter: Filter): Promise<number> {
+  return db.$count(justifications, matching(scope, filter));
 }
 
 export async function insertJustification(
   db: Database,
-  values: typeof justifications.$inferInsert,
-): Promise<Stored> {
+  values: JustificationValues,
+): Promise<StoredJustification> {
   return onlyRow(await db.insert(justifications).values(values).returning());
 }
 
-/** Only a pending one changes, so of two decisions at once the second finds nothing to change. */
-export async function recordDecision(
+/** Changes those that are still in one of some states, so of two changes at once the second finds nothing. */
+export function changeJustificationState(
   db: Database,
-  id: string,
-  decision: Pick<Stored, 'state' | 'comment' | 'reviewerId' | 'decidedAt'>,
-): Promise<Stored | undefined> {
-  const [decided] = await db
+  which: { id: string } | { batchId: string },
+  fromStates: StoredJustification['state'][],
+  values: Partial<JustificationValues>,
+): Promise<StoredJustification[]> {
+  const chosen = 'id' in which ? eq(justifications.id, which.id) : eq(justifications.batchId, which.batchId);
+  return db
     .update(justifications)
-    .set(decision)
-    .where(and(eq(justifications.id, id), eq(justifications.state, 'pending')))
+    .set(values)
+    .where(and(chosen, inArray(justifications.state, fromStates)))
     .returning();
-  return decided;
 }

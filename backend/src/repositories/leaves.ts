@@ -1,4 +1,4 @@
-import { LEAVE_EFFECTS, type LeaveKind, type LeaveQuery, type Page, type PageQuery } from '@batente/domain';
+import type { LeaveKind, LeaveQuery, Page, PageQuery } from '@batente/domain';
 import { and, eq, getTableColumns, gte, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { keyset } from '../db/paging.ts';
@@ -59,12 +59,12 @@ export async function pageOfLeaves(
 export async function insertLeaves(
   db: Database,
   personIds: string[],
-  leave: Required<Omit<LeaveValues, 'id' | 'personId' | 'cancelledAt' | 'effect'>>,
+  leave: Required<Omit<LeaveValues, 'id' | 'personId' | 'cancelledAt'>>,
 ): Promise<{ id: string; personId: string }[]> {
   const { rows } = await db.execute<{ id: string; personId: string }>(sql`
     insert into ${leaves}
-      (person_id, company_id, author_id, kind, effect, from_date, to_date, from_time, to_time, note, attachments, created_at)
-    select unnest(${sql.param(personIds)}::uuid[]), ${leave.companyId}, ${leave.authorId}, ${leave.kind}, ${LEAVE_EFFECTS[leave.kind]},
+      (person_id, company_id, author_id, kind, from_date, to_date, from_time, to_time, note, attachments, created_at)
+    select unnest(${sql.param(personIds)}::uuid[]), ${leave.companyId}, ${leave.authorId}, ${leave.kind},
       ${leave.from}, ${leave.to}, ${leave.fromTime}, ${leave.toTime}, ${leave.note},
       ${sql.param(leave.attachments)}, ${leave.createdAt}
     returning id, person_id as "personId"`);

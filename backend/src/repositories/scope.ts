@@ -9,6 +9,8 @@ export interface Scope {
   personIds: string[] | null;
   /** What the caller's permission gives them, even after the scope is narrowed to fewer people. */
   reach: Reach;
+  /** Whose team it is, when the reach is `team`. */
+  supervisorId?: string;
 }
 
 export function companyScope(companyId: string): Scope {

@@ -1,8 +1,7 @@
 import {
-  type Approval,
+  type Correction,
   type DayPunch,
   type ImportedTotals,
-  type LeaveKind,
   type LeavePeriod,
   type MarkedPunch,
   STAFF,
@@ -17,7 +16,7 @@ import { punches } from '../db/schema/punches.ts';
 import type { PersonRow } from './people.ts';
 import { inScope, type Scope } from './scope.ts';
 
-export type Employee = Pick<PersonRow, 'id' | 'name' | 'pis' | 'cpf'>;
+export type Employee = Pick<PersonRow, 'id' | 'name' | 'displayName' | 'pis' | 'cpf'>;
 
 const EMPLOYEE_ORDERS = {
   name: sql`sort_name, id`,
@@ -32,9 +31,9 @@ export function findEmployees(
   order: 'name' | 'pis' = 'pis',
   condition?: SQL,
 ): Promise<Employee[]> {
-  const { id, name, pis, cpf } = people;
+  const { id, name, displayName, pis, cpf } = people;
   return db
-    .select({ id, name, pis, cpf })
+    .select({ id, name, displayName, pis, cpf })
     .from(people)
     .where(
       and(
@@ -97,21 +96,16 @@ export async function findDayPunches<Field extends PunchField>(
 
 type OfPerson<Row> = Row & { personId: string };
 
-export function findApprovals(
+export async function findCorrections(
   db: Database,
   personIds: string[],
   from: string,
   to: string,
-): Promise<OfPerson<Approval>[]> {
-  const { personId, date, endDate, reason, text, imported, disregardedPunchId } = justifications;
-  return db
-    .select({
-      ...{ personId, date, endDate, reason, text, imported, disregardedPunchId },
-      addedMinute: minuteAt(justifications.addedAt),
-      disregardedMinute: minuteAt(punches.at),
-    })
+): Promise<OfPerson<Correction>[]> {
+  const { personId, date, endDate, reason, text, changes } = justifications;
+  const approved = await db
+    .select({ personId, reason, text, changes })
     .from(justifications)
-    .leftJoin(punches, eq(punches.id, disregardedPunchId))
     .where(
       and(
         sql`${personId} = any(${idArray(personIds)})`,
@@ -121,6 +115,7 @@ export function findApprovals(
       ),
     )
     .orderBy(justifications.createdAt, justifications.id);
+  return approved.flatMap(({ changes, ...cause }) => changes.map((change) => ({ ...change, ...cause })));
 }
 
 export function findLeavePeriods(
@@ -131,7 +126,7 @@ export function findLeavePeriods(
 ): Promise<OfPerson<LeavePeriod>[]> {
   const { personId, from, to, fromTime, toTime } = leaves;
   return db
-    .select({ personId, kind: sql<LeaveKind>`${leaves.kind}`, from, to, fromTime, toTime })
+    .select({ personId, kind: leaves.kind, from, to, fromTime, toTime })
     .from(leaves)
     .where(
       and(

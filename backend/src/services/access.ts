@@ -14,7 +14,7 @@ async function teamScope(
   const personIds = await findSupervisedIds(context.db, company.id, supervisorId, todayAt(context, company));
   // A supervisor who is not in the team keeps what any employee may do with their own records.
   if (reachOf(permission, 'employee') && !personIds.includes(supervisorId)) personIds.push(supervisorId);
-  return { companyId: company.id, personIds, reach: 'team' };
+  return { companyId: company.id, personIds, reach: 'team', supervisorId };
 }
 
 /** The caller with the scope that a permission gives them. Refuses one who does not have it. */

@@ -3,6 +3,7 @@ import type { Actor, Context } from '../context.ts';
 import { lockCompany } from '../repositories/companies.ts';
 import { lockPeople } from '../repositories/people-bulk.ts';
 import { countTeamMembers, findTeams, insertTeam, updateTeam } from '../repositories/teams.ts';
+import { findEmployees } from '../repositories/timesheet-facts.ts';
 import { orNotFound, todayAt } from './access.ts';
 import { audited } from './audit.ts';
 import { changeEveryonesTerms } from './people/contracts.ts';
@@ -39,6 +40,14 @@ export async function listTeams(context: Context, actor: Actor): Promise<Page<Te
     ({ supervisorIds }) => actor.scope.reach === 'company' || supervisorIds.includes(actor.id),
   );
   return { items, nextCursor: null };
+}
+
+export async function listTeamMembers(
+  { db }: Context,
+  actor: Actor,
+): Promise<Page<{ id: string; displayName: string }>> {
+  const members = await findEmployees(db, actor.scope, 'name');
+  return { items: members.map(({ id, displayName }) => ({ id, displayName })), nextCursor: null };
 }
 
 export function addTeam(context: Context, actor: Actor, { name, supervisorIds }: TeamFields): Promise<Team> {

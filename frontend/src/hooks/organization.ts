@@ -8,6 +8,8 @@ export const useCreateTeam = (): Mutation<'createTeam'> => useApiMutation('creat
 export const useUpdateTeam = (): Mutation<'updateTeam'> => useApiMutation('updateTeam');
 export const useDeleteTeam = (): Mutation<'deleteTeam'> => useApiMutation('deleteTeam');
 
+export const useTeamMembers = (): List<{ id: string; displayName: string }> =>
+  useApiList('listTeamMembers', {});
 export const useEstablishments = (): List<Establishment> => useApiList('listEstablishments', {});
 export const useCreateEstablishment = (): Mutation<'createEstablishment'> =>
   useApiMutation('createEstablishment');

@@ -9,6 +9,16 @@ async function pendingJustification({ owner }: World) {
   return { params: { id }, body: { comment: 'Seen' } };
 }
 
+async function approvedJustification(world: World) {
+  const input = await pendingJustification(world);
+  await world.supervisor.api.approveJustification(input);
+  return input;
+}
+
+const powerCut = ({ owner }: World) => ({
+  body: { personIds: [owner.id], date: '2026-12-07', action: 'excuse', text: 'Power cut' },
+});
+
 export const rows: AccessRows = {
   listDays: { statuses: ITS_HR, supervisors: ITS_SUPERVISOR, input: ofOwner },
 
@@ -18,8 +28,37 @@ export const rows: AccessRows = {
     statuses: ITS_HR,
     input: ({ owner }) => ({ body: { ...errand, personId: owner.id } }),
   },
-  approveJustification: { statuses: ITS_HR, supervisors: ITS_SUPERVISOR, input: pendingJustification },
-  rejectJustification: { statuses: ITS_HR, supervisors: ITS_SUPERVISOR, input: pendingJustification },
+  approveJustification: { statuses: ITS_HR, supervisors: [404, 'ok'], input: pendingJustification },
+  rejectJustification: { statuses: ITS_HR, supervisors: [404, 'ok'], input: pendingJustification },
+  annulJustification: { statuses: ITS_HR, supervisors: [404, 'ok'], input: approvedJustification },
+  getJustificationEffect: {
+    statuses: ITS_HR,
+    supervisors: [404, 'ok'],
+    input: async (world) => ({ params: (await pendingJustification(world)).params }),
+  },
+  withdrawJustification: {
+    statuses: [401, 404, 403, 404, 'ok'],
+    async input({ hr, owner }) {
+      const { id } = await hr.api.createJustification({ body: { ...errand, personId: owner.id } });
+      return { params: { id } };
+    },
+  },
+  previewJustification: {
+    statuses: ITS_HR,
+    changesNothing: true,
+    input: ({ owner }) => ({ body: { ...errand, personId: owner.id } }),
+  },
+
+  listCorrections: { statuses: ANY_HR },
+  previewCorrection: { statuses: ITS_HR, changesNothing: true, input: powerCut },
+  createCorrection: { statuses: ITS_HR, input: powerCut },
+  annulCorrection: {
+    statuses: ITS_HR,
+    async input(world) {
+      const { id } = await world.hr.api.createCorrection(powerCut(world));
+      return { params: { id }, body: { comment: 'Wrong day' } };
+    },
+  },
 
   getTodaysAttendance: { statuses: ANY_HR, supervisors: ANY_SUPERVISOR },
   getRecentAttendance: { statuses: ANY_HR, supervisors: ANY_SUPERVISOR },

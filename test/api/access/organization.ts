@@ -56,6 +56,7 @@ export const rows: AccessRows = {
   },
 
   listTeams: { statuses: ANY_HR, supervisors: ['ok', 'ok'] },
+  listTeamMembers: { statuses: ANY_HR, supervisors: ['ok', 'ok'] },
   createTeam: { statuses: ANY_HR, input: () => ({ body: team }) },
   updateTeam: {
     statuses: ITS_HR,

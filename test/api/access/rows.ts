@@ -7,6 +7,7 @@ export interface World extends TestCompany {
   owner: Member;
   /** The owner's. */
   team: { id: string };
+  supervisor: Member;
 }
 
 /** "ok" is any 2xx. */

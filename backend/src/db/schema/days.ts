@@ -1,9 +1,11 @@
-import { type DayNotice, JUSTIFICATION_REASONS, JUSTIFICATION_STATES } from '@batente/domain';
+import { type DayChange, type DayNotice, JUSTIFICATION_REASONS, JUSTIFICATION_STATES } from '@batente/domain';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -32,20 +34,28 @@ export const justifications = pgTable(
     reason: text({ enum: JUSTIFICATION_REASONS }).notNull(),
     text: text().notNull(),
     attachments: uuid().array().notNull().default([]),
-    /** A forgotten time, which counts like a punch once approved. */
-    addedAt: timestamp({ withTimezone: true }),
-    disregardedPunchId: uuid(),
+    /** What it does to the days while it is approved. */
+    changes: jsonb().$type<DayChange[]>().notNull().default([]),
     state: text({ enum: JUSTIFICATION_STATES }).notNull().default('pending'),
     reviewerId: uuid().references(() => people.id),
     comment: text().notNull().default(''),
     /** It came from an AFDT, already approved. */
     imported: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull().defaultNow(),
+    /** When it was approved, rejected or withdrawn. */
     decidedAt: timestamp({ withTimezone: true }),
+    annulledById: uuid().references(() => people.id),
+    annulledAt: timestamp({ withTimezone: true }),
+    annulmentComment: text().notNull().default(''),
+    /** Shared by the justifications that one correction for many people made. */
+    batchId: uuid(),
   },
   (table) => [
     index('justifications_by_person').on(table.personId, table.endDate),
     index('justifications_by_state').on(table.companyId, table.state, table.createdAt),
+    index('justifications_by_batch')
+      .on(table.companyId, table.batchId)
+      .where(sql`batch_id is not null`),
   ],
 );
 

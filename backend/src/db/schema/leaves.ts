@@ -15,7 +15,6 @@ export const leaves = pgTable(
       .references(() => people.id),
     authorId: uuid().references(() => people.id),
     kind: text({ enum: LEAVE_KINDS }).notNull(),
-    effect: text().notNull(),
     /** Both dates are included. */
     from: date('from_date').notNull(),
     to: date('to_date').notNull(),

@@ -1,16 +1,15 @@
-import {
-  type AttendanceCounts,
-  type DayNotice,
-  formatDate,
-  formatDateRange,
-  type Translated,
-} from '@batente/domain';
+import { type AttendanceCounts, type DayNotice, formatDate, type Translated } from '@batente/domain';
 import type { Recipient } from '../../repositories/day-notices.ts';
 import type { Letter } from '../letter.ts';
 
 type Words = Translated<{ subject: string; text: string }>;
 
-function aboutDay({ id, email, language }: Recipient, date: string, words: Words, publicUrl: string): Letter {
+export function aboutDay(
+  { id, email, language }: Recipient,
+  date: string,
+  words: Words,
+  publicUrl: string,
+): Letter {
   const { subject, text } = words[language];
   const label = { en: 'Open the day', pt: 'Abrir o dia' }[language];
   return {
@@ -61,30 +60,6 @@ export function dayLetter(
     },
   };
   return aboutDay(recipient, date, words[kind], publicUrl);
-}
-
-/** It takes no reason, text or comment, since any of them may be medical. */
-export function decisionLetter(
-  recipient: Recipient,
-  { date, endDate, approved }: { date: string; endDate: string; approved: boolean },
-  publicUrl: string,
-): Letter {
-  const dates = formatDateRange(date, endDate);
-  const words: Words = {
-    en: {
-      subject: `Justification ${approved ? 'approved' : 'rejected'}: ${dates}`,
-      text: approved
-        ? 'HR approved your justification.'
-        : 'HR rejected your justification. Open the day to read why.',
-    },
-    pt: {
-      subject: `Justificativa ${approved ? 'aprovada' : 'rejeitada'}: ${dates}`,
-      text: approved
-        ? 'O RH aprovou a sua justificativa.'
-        : 'O RH rejeitou a sua justificativa. Abra o dia para ler o motivo.',
-    },
-  };
-  return aboutDay(recipient, date, words, publicUrl);
 }
 
 const SUMMARY_LINES = [

@@ -3,6 +3,7 @@ import {
   DAY_MINUTES,
   type DayExplanation,
   type DayRecord,
+  kindForSupervisor,
   likelyRepeat,
   type MarkedPunch,
   type Span,
@@ -11,6 +12,7 @@ import {
 } from '@batente/domain';
 import type { Actor } from '../../context.ts';
 import type { Employee, PunchWith } from '../../repositories/timesheet-facts.ts';
+import { seesAsSupervisor } from '../access.ts';
 import { timeAt } from './time-at.ts';
 
 export const SHOWN_PUNCH_FIELDS = ['id', 'nsr', 'at', 'syncedAt', 'method', 'siteId', 'flags'] as const;
@@ -24,12 +26,10 @@ export function outlineOf(
     day;
   const { zone, shift, regime } = day.plan;
   const { preassignedBreak } = day.basis;
-  // Most kinds of leave tell of someone's health or family, which is not for their supervisor.
-  const seesEveryKind = viewer.id === person.id || viewer.scope.reach === 'company';
   return {
     ...{ date, status, lateMin, workedMin, incomplete, ended, employed, excused, hours, alerts, closed },
     personId: person.id,
-    personName: person.name,
+    personName: person.displayName,
     deductedBreakMin: preassignedBreak ? preassignedBreak.end - preassignedBreak.start : 0,
     imported: day.importedTotals !== null,
     timezone: zone,
@@ -41,7 +41,7 @@ export function outlineOf(
     flexible: regime === 'flexible',
     hasSchedule: regime !== null,
     leave: day.leave.map(({ kind, fromTime, toTime }) => ({
-      kind: seesEveryKind || kind === 'vacation' ? kind : null,
+      kind: seesAsSupervisor(viewer, person.id) ? kindForSupervisor(kind) : kind,
       fromTime,
       toTime,
     })),

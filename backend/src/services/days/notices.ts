@@ -20,6 +20,7 @@ import {
   type Recipient,
 } from '../../repositories/day-notices.ts';
 import { countJustifications, findJustifications } from '../../repositories/justifications.ts';
+import { companyScope } from '../../repositories/scope.ts';
 import { findActiveHr } from '../../repositories/people.ts';
 import { todayAt } from '../access.ts';
 import { byPerson } from '../timesheet/groups.ts';
@@ -54,7 +55,7 @@ async function notifyEmployees(context: Context, company: CompanyRow): Promise<v
   const today = todayAt(context, company);
   const period = { from: addDays(today, -DAYS_BACK), to: today };
   const pendingOf = byPerson(
-    await findJustifications(context.db, { companyId: company.id, state: 'pending', ...period }),
+    await findJustifications(context.db, companyScope(company.id), { state: 'pending', ...period }),
   );
 
   const everyone = await wholeCompany(context, company);
@@ -86,7 +87,7 @@ async function summariseYesterday(context: Context, company: CompanyRow): Promis
   const date = addDays(today, -1);
   const [[counts], pending, managers] = await Promise.all([
     countAttendance(context, await wholeCompany(context, company), { from: date, to: date }),
-    countJustifications(context.db, { companyId: company.id, state: 'pending' }),
+    countJustifications(context.db, companyScope(company.id), { state: 'pending' }),
     findActiveHr(context.db, company.id),
   ]);
   if (!counts || counts.present + counts.absent === 0) return;

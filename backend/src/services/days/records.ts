@@ -64,11 +64,7 @@ export async function listDays(context: Context, actor: Actor, query: DayQuery):
   const people = waiting.splice(0, Math.ceil(DAYS_PER_PAGE / length));
   const [records, justificationsOf] = await Promise.all([
     describeDays(context, actor, people, period),
-    findJustifications(context.db, {
-      companyId: actor.companyId,
-      personIds: people.map(({ id }) => id),
-      ...period,
-    })
+    findJustifications(context.db, { ...actor.scope, personIds: people.map(({ id }) => id) }, period)
       .then((rows) => describeJustifications(context, actor, rows))
       .then(byPerson),
   ]);

@@ -3,27 +3,36 @@ import {
   ApiError,
   canClockIn,
   type Justification,
-  MINUTE_MS,
+  type JustificationEffect,
   minuteOf,
-  momentOnWorkDate,
   type NewJustification,
-  REPEAT_WINDOW_MIN,
+  type Overlap,
+  requestedChanges,
 } from '@batente/domain';
-import { type Actor, type Context, inTransaction } from '../../context.ts';
-import { findJustifications, insertJustification } from '../../repositories/justifications.ts';
+import type { Actor, Context } from '../../context.ts';
+import {
+  findJustifications,
+  insertJustification,
+  type StoredJustification,
+} from '../../repositories/justifications.ts';
 import { lockPerson } from '../../repositories/people.ts';
 import { orNotFound, visiblePerson } from '../access.ts';
+import { audited } from '../audit.ts';
 import { readOneTimesheet } from '../timesheet/read.ts';
 import { claimUploads } from '../uploads.ts';
+import { changeOf, decideJustification, requireChangeableDays } from './decide.ts';
+import { compareDays, findOverlaps } from './effect.ts';
 import { readJustification } from './read.ts';
 
-/** Checks the asked changes against the day's punches, and returns the moment of the time to add. */
-async function checkCorrections(
-  context: Context,
-  actor: Actor,
-  person: { id: string },
-  { date, addedTime, disregardedPunchId }: NewJustification,
-): Promise<Date | null> {
+type Draft = Pick<
+  StoredJustification,
+  'companyId' | 'personId' | 'date' | 'endDate' | 'reason' | 'text' | 'attachments' | 'changes'
+>;
+
+async function draftOf(context: Context, actor: Actor, fields: NewJustification): Promise<Draft> {
+  const { date, reason, text, attachments } = fields;
+  const person = await visiblePerson(context, actor, fields.personId ?? actor.id);
+  if (!canClockIn(person)) throw new ApiError('cannot_clock_in');
   const { calendar, days } = await readOneTimesheet(
     context,
     actor.company,
@@ -31,52 +40,62 @@ async function checkCorrections(
     { from: date, to: date },
     ['id'],
   );
-  const day = orNotFound(days[0]);
-  const standing = day.marks.filter((mark) => mark.kind !== 'disregarded');
-  const wrong = standing.find(({ punch }) => punch && punch.id === disregardedPunchId);
-  if (disregardedPunchId && !wrong) throw new ApiError('punch_outside_day');
-  if (!addedTime) return null;
+  return {
+    companyId: actor.companyId,
+    personId: person.id,
+    date,
+    endDate: fields.endDate ?? date,
+    reason,
+    text,
+    attachments,
+    changes: requestedChanges(fields, orNotFound(days[0]), calendar, minuteOf(context.clock.now())),
+  };
+}
 
-  const minute = momentOnWorkDate(calendar, day, addedTime);
-  if (minute === null) throw new ApiError('time_outside_day');
-  if (minute > minuteOf(context.clock.now())) throw new ApiError('time_in_future');
-  if (standing.some((mark) => mark !== wrong && Math.abs(mark.minute - minute) <= REPEAT_WINDOW_MIN))
-    throw new ApiError('time_already_marked');
-  return new Date(minute * MINUTE_MS);
+export async function previewJustification(
+  context: Context,
+  actor: Actor,
+  fields: NewJustification,
+): Promise<JustificationEffect> {
+  const draft = await draftOf(context, actor, fields);
+  return {
+    days: await compareDays(context, actor, draft, ({ db, clock }) =>
+      insertJustification(db, { ...draft, state: 'approved', createdAt: clock.now() }),
+    ),
+    overlaps: await findOverlaps(context, actor, draft),
+  };
 }
 
 export async function submitJustification(
   context: Context,
   actor: Actor,
   fields: NewJustification,
-): Promise<Justification> {
-  const { companyId } = actor;
-  const person = await visiblePerson(context, actor, fields.personId ?? actor.id);
-  if (!canClockIn(person)) throw new ApiError('cannot_clock_in');
-  const { date, reason, text, attachments } = fields;
-  const content = {
-    ...{ date, reason, text, attachments },
-    endDate: fields.endDate ?? date,
-    addedAt: await checkCorrections(context, actor, person, fields),
-    disregardedPunchId: fields.disregardedPunchId ?? null,
-  };
+): Promise<Justification & { overlaps: Overlap[] }> {
+  if (fields.approve && actor.scope.reach !== 'company') throw new ApiError('forbidden');
+  const draft = await draftOf(context, actor, fields);
+  const { personId, date } = draft;
+  const overlaps = await findOverlaps(context, actor, draft);
 
-  const { id } = await inTransaction(context, async (context) => {
-    // A form that is sent again because its answer was lost must not ask HR twice.
-    await lockPerson(context.db, person.id);
-    const pending = await findJustifications(context.db, {
-      companyId,
-      personIds: [person.id],
-      state: 'pending',
-      from: date,
-      to: date,
-    });
-    const same = pending.find((row) => isDeepStrictEqual(row, { ...row, ...content }));
-    if (same) return same;
+  const saved = await audited(context, actor, async (context, record) => {
+    const { db, clock } = context;
+    await requireChangeableDays(context, actor, [draft]);
+    // Asking for the same thing twice must not give HR two requests to decide.
+    await lockPerson(db, personId);
+    const pending = await findJustifications(
+      db,
+      { ...actor.scope, personIds: [personId] },
+      { state: 'pending', from: date, to: date },
+    );
+    const same = pending.find((row) => isDeepStrictEqual(row, { ...row, ...draft }));
+    if (!same) await claimUploads(context, actor, draft.attachments, { id: personId });
+    const { id } =
+      same ?? (await insertJustification(db, { ...draft, authorId: actor.id, createdAt: clock.now() }));
 
-    await claimUploads(context, actor, attachments, person);
-    const origin = { companyId, personId: person.id, authorId: actor.id, createdAt: context.clock.now() };
-    return insertJustification(context.db, { ...content, ...origin });
+    const sent = await readJustification(context, actor, id);
+    if (!same && personId !== actor.id) record(changeOf('justification.sent', sent));
+    return fields.approve
+      ? decideJustification(context, actor, id, { state: 'approved', comment: '' })
+      : sent;
   });
-  return readJustification(context, actor, id);
+  return { ...saved, overlaps };
 }

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  datesAlteredByEdit,
   type Leave,
   type LeaveChanges,
   MAX_ATTACHMENTS,
@@ -13,6 +14,7 @@ import { findLeaves, insertLeaves, updateLeaves } from '../../repositories/leave
 import { countStaff } from '../../repositories/people-list.ts';
 import { orNotFound } from '../access.ts';
 import { audited } from '../audit.ts';
+import { requireOpenDays } from '../closings/guard.ts';
 import { requireRevision } from '../revisions.ts';
 import { claimUploads } from '../uploads.ts';
 import { periodOfLeave, readLeave, revisionOfLeave } from './read.ts';
@@ -48,6 +50,11 @@ export function addLeaves(
     await lockCompany(db, actor.companyId);
     if ((await countStaff(db, { ...actor.scope, personIds })) < personIds.length)
       throw new ApiError('not_found');
+    await requireOpenDays(
+      db,
+      actor.companyId,
+      personIds.map((personId) => ({ ...period, personId })),
+    );
     await requireNoOverlap(context, actor, fields.personIds, period);
     await claimUploads(context, actor, attachments, { id: orNotFound(personIds[0]) });
 
@@ -70,6 +77,8 @@ export function changeLeave(
     const { personId } = before;
     if (before.cancelledAt) throw new ApiError('leave_cancelled');
     requireRevision(revisionOfLeave(before), changes.revision);
+    const altered = datesAlteredByEdit(before, period).map((dates) => ({ ...dates, personId }));
+    await requireOpenDays(context.db, actor.companyId, altered);
     await requireNoOverlap(context, actor, [personId], period, id);
 
     const attachments = [...new Set([...before.attachments, ...changes.attachments])];
@@ -93,6 +102,7 @@ export function cancelLeaves(context: Context, actor: Actor, ids: string[]): Pro
     const found = await findLeaves(db, actor.scope, { ids });
     if (found.length < new Set(ids).size) throw new ApiError('not_found');
     const standing = found.filter((leave) => !leave.cancelledAt);
+    await requireOpenDays(db, actor.companyId, standing);
     await updateLeaves(
       db,
       standing.map(({ id }) => id),

@@ -6,6 +6,7 @@ import { todayAt } from '../access.ts';
 import { accountOf } from '../accounts.ts';
 import { ownDocuments } from '../documents.ts';
 import { ownJustifications } from '../justifications/read.ts';
+import { ownLeaves } from '../leaves/read.ts';
 import { listPunches } from '../punches.ts';
 import { ownUploads } from '../uploads.ts';
 import { readProfile } from './profiles.ts';
@@ -29,6 +30,7 @@ async function* entriesOf(context: Context, actor: Actor): AsyncIterable<ZipEntr
   });
   yield jsonEntry('punches', await ownPunches(context, actor));
   yield jsonEntry('justifications', justification.array().parse(await ownJustifications(context, actor)));
+  yield jsonEntry('leave', await ownLeaves(context, actor));
   yield jsonEntry('documents', routes.getDocument.response.array().parse(await ownDocuments(context, actor)));
   for (const { id, name, content } of await ownUploads(context, actor)) {
     // The name came from a device, and must not be a path where the archive is unpacked.

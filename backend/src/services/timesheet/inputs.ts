@@ -1,15 +1,8 @@
-import {
-  correctionsOf,
-  dateOfDay,
-  DAY_MINUTES,
-  DAY_MS,
-  isHistoryEnough,
-  type TimesheetFacts,
-} from '@batente/domain';
+import { dateOfDay, DAY_MINUTES, DAY_MS, isHistoryEnough, type TimesheetFacts } from '@batente/domain';
 import { hoursInAcjef } from '@batente/domain/legal-files';
 import type { Database } from '../../db/connection.ts';
 import {
-  findApprovals,
+  findCorrections,
   findDayPunches,
   findImportedTotals,
   findLeavePeriods,
@@ -45,10 +38,10 @@ export function factsLoader<Field extends PunchField>(
       before: new Date((lastDay + 1 + DAYS_AFTER) * DAY_MS),
     };
     const [from, to] = [dateOfDay(sinceDay - NEARBY_DAYS), dateOfDay(lastDay + NEARBY_DAYS)];
-    const [calendarOf, punches, approvalsOf, leavesOf, totalsOf] = await Promise.all([
+    const [calendarOf, punches, correctionsOf, leavesOf, totalsOf] = await Promise.all([
       loadCalendars(ids, { from, to }),
       findDayPunches(db, ids, moments, punchFields),
-      findApprovals(db, ids, from, to).then(byPerson),
+      findCorrections(db, ids, from, to).then(byPerson),
       findLeavePeriods(db, ids, from, to).then(byPerson),
       findImportedTotals(db, ids, from, to).then(byPerson),
     ]);
@@ -59,7 +52,7 @@ export function factsLoader<Field extends PunchField>(
       const facts = {
         calendar: calendarOf(id),
         punches: punches[index] ?? [],
-        corrections: approvalsOf(id).flatMap(correctionsOf),
+        corrections: correctionsOf(id),
         leaves: leavesOf(id),
         importedTotals: totalsOf(id).map((totals) => ({
           ...totals,

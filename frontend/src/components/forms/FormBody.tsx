@@ -13,6 +13,20 @@ interface Props<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
+/** Asks whether what was typed may be lost. */
+export function useDiscardQuestion(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { confirm } = useMessages();
+  return () =>
+    confirm({
+      title: t('discard.title'),
+      text: t('discard.text'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    });
+}
+
 /** The fields and button of a form inside a `Page`. Leaving it with unsaved changes asks first. */
 export function FormBody<Input extends FieldValues, Output>({
   form,
@@ -21,17 +35,11 @@ export function FormBody<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useMessages();
+  const mayDiscard = useDiscardQuestion();
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
 
   usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data }) => {
-    const question = {
-      title: t('discard.title'),
-      text: t('discard.text'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-    };
-    if (await confirm({ ...question, destructive: true })) navigation.dispatch(data.action);
+    if (await mayDiscard()) navigation.dispatch(data.action);
   });
 
   return (

@@ -64,9 +64,8 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
   );
   const changes = fields.flatMap((field) => {
     const sides = [before, after].flatMap((side) => (side ? valueText(field, side[field]) : []));
-    return sides.every((side) => side === texts.nothing)
-      ? []
-      : { field: wordFor(auditFields, field), change: sides.join(' → ') };
+    const change = sides.slice(sides[0] === texts.nothing ? 1 : 0).join(' → ');
+    return change ? { field: wordFor(auditFields, field), change } : [];
   });
 
   const [record = '', verb = ''] = entry.action.split('.');

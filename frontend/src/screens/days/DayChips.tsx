@@ -1,9 +1,17 @@
-import { type AttendanceEntry, type DayStatus, endedIncomplete, unexcusedLateMin } from '@batente/domain';
+import {
+  type AttendanceEntry,
+  type DayStatus,
+  endedIncomplete,
+  isOnTime,
+  overtimeMinutes,
+  unexcusedLateMin,
+} from '@batente/domain';
 import type { IconName, Tone } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormats } from '../../i18n/formats';
+import { useLeaveWords } from '../leaves/leave-words';
 
 const LOOKS: Record<DayStatus, { tone: Tone; icon: IconName }> = {
   ok: { tone: 'success', icon: 'check-circle-outline' },
@@ -13,40 +21,75 @@ const LOOKS: Record<DayStatus, { tone: Tone; icon: IconName }> = {
   off: { tone: 'neutral', icon: 'sofa-outline' },
 };
 
-/** How a day stands, for a `Row`. */
-export function DayChips({
-  day,
-  holiday,
-}: {
+interface Chip {
+  tone: Tone;
+  icon: IconName;
+  words: string;
+}
+
+interface Props {
   day: Omit<AttendanceEntry, 'times'>;
   holiday?: string | null;
-}): ReactNode {
+  /** For where the day's hours are already shown beside it. */
+  withoutHours?: boolean;
+}
+
+/** Says how a day stands, in a few short phrases. */
+export function useDayChips(): (props: Props) => Chip[] {
   const { t } = useTranslation('timeline');
   const { duration } = useFormats();
-  const { status } = day;
-  const lateMin = unexcusedLateMin(day);
-  return (
-    <>
-      {holiday ? (
-        <StatusChip tone="neutral" icon="calendar-star">
-          {t('holiday', { name: holiday })}
-        </StatusChip>
-      ) : (
-        status && status !== 'late' && <StatusChip {...LOOKS[status]}>{t(`statuses.${status}`)}</StatusChip>
-      )}
-      {lateMin > 0 && (
-        <StatusChip {...LOOKS.late}>{t('statuses.late', { time: duration(lateMin) })}</StatusChip>
-      )}
-      {endedIncomplete(day) && (
-        <StatusChip tone="warning" icon="alert-outline">
-          {t('incomplete')}
-        </StatusChip>
-      )}
-      {day.imported && (
-        <StatusChip tone="neutral" icon="file-import-outline">
-          {t('importedTotals')}
-        </StatusChip>
-      )}
-    </>
-  );
+  const { kindName } = useLeaveWords();
+
+  return ({ day, holiday, withoutHours }) => {
+    const { status, hours, leave } = day;
+    const chips: Chip[] = [];
+    const add = (tone: Tone, icon: IconName, words: string): unknown => chips.push({ tone, icon, words });
+    const addTime = (
+      tone: Tone,
+      icon: IconName,
+      name: 'overtime' | 'night' | 'missing' | 'bank',
+      minutes: number,
+      sign = '',
+    ): unknown =>
+      minutes > 0 && !withoutHours && add(tone, icon, t(`chips.${name}`, { time: sign + duration(minutes) }));
+
+    const isAway = leave.some(({ fromTime }) => fromTime === null);
+    const goesWithoutSaying = {
+      ok: !isOnTime(day) || endedIncomplete(day),
+      late: true,
+      absent: false,
+      justified: leave.length > 0,
+      off: isAway || Boolean(holiday) || day.alerts.includes('rest_day_work'),
+    };
+    if (holiday) add('neutral', 'calendar-star', t('holiday', { name: holiday }));
+    for (const { kind, fromTime, toTime } of leave)
+      add(
+        'info',
+        'account-arrow-right-outline',
+        fromTime ? `${kindName(kind)} ${fromTime}–${toTime}` : kindName(kind),
+      );
+    if (status && !goesWithoutSaying[status])
+      chips.push({ ...LOOKS[status], words: t(`statuses.${status}`) });
+    const lateMin = unexcusedLateMin(day);
+    if (lateMin > 0) chips.push({ ...LOOKS.late, words: t('statuses.late', { time: duration(lateMin) }) });
+    if (endedIncomplete(day)) add('warning', 'alert-outline', t('incomplete'));
+
+    addTime('error', 'clock-minus-outline', 'missing', status === 'absent' ? 0 : hours.missing);
+    addTime('info', 'clock-plus-outline', 'overtime', overtimeMinutes(hours.overtime));
+    addTime('info', 'bank-outline', 'bank', hours.bankCredit, '+');
+    addTime('info', 'bank-outline', 'bank', hours.bankDebit, '−');
+    addTime('neutral', 'weather-night', 'night', hours.nightReduced);
+    for (const alert of day.alerts) add('warning', 'alert-outline', t(`alerts.${alert}`));
+    if (day.imported) add('neutral', 'file-import-outline', t('importedTotals'));
+    return chips;
+  };
+}
+
+/** How a day stands, for a `Row`. */
+export function DayChips(props: Props): ReactNode {
+  return useDayChips()(props).map(({ words, ...look }, index) => (
+    <StatusChip key={index} {...look}>
+      {words}
+    </StatusChip>
+  ));
 }

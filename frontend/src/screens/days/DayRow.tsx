@@ -11,7 +11,7 @@ import { SyncChip } from '../../components/punches/SyncChip';
 import { Quiet } from '../../components/Quiet';
 import type { TimelineDay } from '../../hooks/days';
 import { useFormats } from '../../i18n/formats';
-import { JustificationChip } from '../justifications/JustificationChip';
+import { JustificationChip, openRequestOf } from '../justifications/JustificationChip';
 import { DateColumn } from './DateColumn';
 import { DayChips } from './DayChips';
 import { lookOf } from './mark-looks';
@@ -63,8 +63,7 @@ export function DayRow({
   const { duration } = useFormats();
   const { date, status, marks, unlisted, shift } = day;
   const flags = PUNCH_FLAGS.filter((flag) => marks.some(({ punch }) => punch?.flags.includes(flag)));
-  const hasJustification = (wanted: string): boolean =>
-    day.justifications.some(({ state }) => state === wanted);
+  const request = openRequestOf(day);
 
   return (
     <Card
@@ -105,9 +104,9 @@ export function DayRow({
             <SyncChip punch={punch} />
           </Row>
         ))}
-        {(hasJustification('pending') || (hasJustification('rejected') && status !== 'justified')) && (
+        {request && (
           <Row>
-            <JustificationChip state={hasJustification('pending') ? 'pending' : 'rejected'} named />
+            <JustificationChip state={request} named />
           </Row>
         )}
       </DateColumn>

@@ -1,63 +1,76 @@
 import { ApiError, endedIncomplete } from '@batente/domain';
-import { Notice } from '@batente/ui';
+import { Button, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
-import { DetailRow } from '../../components/lists/DetailRow';
 import { Quiet } from '../../components/Quiet';
+import { useReach } from '../../hooks/account';
 import { type TimelineDay, useDays } from '../../hooks/days';
 import { useFormats } from '../../i18n/formats';
-import type { ScreenProps } from '../../navigation/screen';
+import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import { useAccount } from '../../runtime/contexts';
 import { OwnPunchCard } from '../clock/OwnPunchCard';
 import { JustificationCard } from '../justifications/JustificationCard';
 import { Justify } from '../justifications/Justify';
+import { RepeatSuggestion } from '../justifications/RepeatSuggestion';
 import { DayChips } from './DayChips';
+import { DayFigures } from './DayFigures';
 import { MarkCard } from './MarkCard';
 
-function DayFigures({ day }: { day: TimelineDay }): ReactNode {
+/** The other alerts are explained beside their figures. */
+const WARNINGS = ['long_overtime', 'seventh_day', 'trainee_overtime', 'punch_during_leave'] as const;
+
+function Punches({ day, mayJustify }: { day: TimelineDay; mayJustify: boolean }): ReactNode {
   const { t } = useTranslation('timeline');
-  const { duration } = useFormats();
-  const { shift, workedMin, deductedBreakMin, lateMin } = day;
+  const { marks, unlisted, latePunches } = day;
   return (
-    <Card>
-      {day.status && (
-        <Row>
-          <DayChips day={day} holiday={day.holiday} />
-        </Row>
+    <View style={styles.section}>
+      <SectionHeading>{t('day.punches')}</SectionHeading>
+      {marks.map((mark, index) => (
+        <MarkCard key={index} mark={mark} personId={day.personId} />
+      ))}
+      {unlisted.map((punch) => (
+        <OwnPunchCard key={punch.id} punch={punch} zone={day.timezone} />
+      ))}
+      {marks.length + unlisted.length === 0 && <Quiet>{t('day.noPunches')}</Quiet>}
+      {latePunches.length > 0 && (
+        <Notice tone="warning">
+          {t('day.latePunches', { times: latePunches.map(({ time }) => time).join(', ') })}
+        </Notice>
       )}
-      {shift && <DetailRow label={t('day.shift')} value={`${shift.start}–${shift.end}`} />}
-      <DetailRow label={t('totals.worked')} value={duration(workedMin)} />
-      {deductedBreakMin > 0 && (
-        <DetailRow label={t('day.deductedBreak')} value={duration(deductedBreakMin)} />
+      {day.likelyRepeatPunchId ? (
+        <RepeatSuggestion day={day} mayJustify={mayJustify} />
+      ) : (
+        endedIncomplete(day) && <Notice tone="warning">{t('day.incomplete')}</Notice>
       )}
-      {day.excused && lateMin > 0 && <DetailRow label={t('day.excusedLateness')} value={duration(lateMin)} />}
-    </Card>
+    </View>
   );
 }
 
 function DayDetail({ day }: { day: TimelineDay }): ReactNode {
-  const { t } = useTranslation(['timeline', 'justifications']);
-  const { marks, unlisted, justifications } = day;
+  const { t } = useTranslation(['timeline', 'justifications', 'leaves']);
+  const navigation = useScreenNavigation();
+  const { personId, date, justifications } = day;
+  const isOwn = useAccount().person.id === personId;
+  const corrects = useReach('days.correct') !== undefined;
+  const mayJustify = (isOwn || corrects) && !day.closed;
   return (
     <>
-      <PageOpening heading={useFormats().longDate(day.date)} intro={day.personName} />
+      <PageOpening heading={useFormats().longDate(date)} intro={day.personName} />
+      <Row>
+        <DayChips day={day} holiday={day.holiday} />
+      </Row>
+      {WARNINGS.filter((alert) => day.alerts.includes(alert)).map((alert) => (
+        <Notice key={alert} tone="warning">
+          {t(`warnings.${alert}`)}
+        </Notice>
+      ))}
+      <Punches day={day} mayJustify={mayJustify} />
       <DayFigures day={day} />
-      <View style={styles.section}>
-        <SectionHeading>{t('day.punches')}</SectionHeading>
-        {marks.map((mark, index) => (
-          <MarkCard key={index} mark={mark} />
-        ))}
-        {unlisted.map((punch) => (
-          <OwnPunchCard key={punch.id} punch={punch} zone={day.timezone} />
-        ))}
-        {marks.length + unlisted.length === 0 && <Quiet>{t('day.noPunches')}</Quiet>}
-        {endedIncomplete(day) && <Notice tone="warning">{t('day.incomplete')}</Notice>}
-      </View>
       {justifications.length > 0 && (
         <View style={styles.section}>
           <SectionHeading>{t('justifications:title')}</SectionHeading>
@@ -66,7 +79,17 @@ function DayDetail({ day }: { day: TimelineDay }): ReactNode {
           ))}
         </View>
       )}
-      <Justify day={day} />
+      {day.closed && (
+        <Notice tone="neutral" icon="lock-outline">
+          {t('day.closed')}
+        </Notice>
+      )}
+      {mayJustify && <Justify day={day} />}
+      {corrects && !day.closed && (
+        <Button kind="text" icon="beach" onPress={() => navigation.navigate('NewLeave', { personId, date })}>
+          {t('leaves:add')}
+        </Button>
+      )}
     </>
   );
 }

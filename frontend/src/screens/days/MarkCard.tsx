@@ -7,21 +7,26 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { PunchFlags } from '../../components/punches/PunchFlags';
 import { SyncChip } from '../../components/punches/SyncChip';
 import { StatusChip } from '../../components/StatusChip';
+import { useReach } from '../../hooks/account';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { lookOf } from './mark-looks';
 
-export function MarkCard({ mark }: { mark: DayMark }): ReactNode {
+export function MarkCard({ mark, personId }: { mark: DayMark; personId: string }): ReactNode {
   const { t } = useTranslation('timeline');
   const navigation = useScreenNavigation();
-  const screen = useAccount().person.role === 'hr' ? 'PunchDetail' : 'Receipt';
-  const { time, kind, punch } = mark;
+  const isOwn = useAccount().person.id === personId;
+  // A supervisor opens neither, since both show the PIS.
+  const screen = useReach('punches.review') ? 'PunchDetail' : isOwn && 'Receipt';
+  const { time, dayOffset, punch } = mark;
+  const kind = t(`marks.${mark.kind}`);
+  const subtitle = dayOffset ? t(dayOffset > 0 ? 'marks.dayAfter' : 'marks.dayBefore', { kind }) : kind;
   return (
     <Card
       style={{ paddingVertical: 10 }}
-      onPress={punch ? () => navigation.navigate(screen, { id: punch.id }) : undefined}
+      onPress={punch && screen ? () => navigation.navigate(screen, { id: punch.id }) : undefined}
     >
-      <ItemHeading title={time} subtitle={t(`marks.${kind}`)} {...lookOf(mark)}>
+      <ItemHeading title={time} subtitle={subtitle} {...lookOf(mark)}>
         {punch ? (
           <SyncChip punch={{ ...punch, state: 'synced' }} />
         ) : (
@@ -30,8 +35,13 @@ export function MarkCard({ mark }: { mark: DayMark }): ReactNode {
           </StatusChip>
         )}
       </ItemHeading>
-      {punch && punch.flags.length > 0 && (
+      {punch && (punch.flags.length > 0 || mark.moved) && (
         <Row>
+          {mark.moved && (
+            <StatusChip tone="info" icon="calendar-arrow-right">
+              {t('marks.moved')}
+            </StatusChip>
+          )}
           <PunchFlags punch={punch} />
         </Row>
       )}

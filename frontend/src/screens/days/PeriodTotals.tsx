@@ -1,4 +1,4 @@
-import { type DayRecord, periodTotals } from '@batente/domain';
+import { type DayRecord, overtimeMinutes, periodTotals, sumHours } from '@batente/domain';
 import { useIsDesktop, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +12,21 @@ export function PeriodTotals({ days }: { days: DayRecord[] }): ReactNode {
   const { duration } = useFormats();
   const cell = { flexGrow: 1, flexBasis: useIsDesktop() ? 'auto' : '45%' } as const;
   const { workedMin, lateMin, absences, incomplete } = periodTotals(days);
-  const totals = [
-    ['worked', duration(workedMin)],
-    ['late', duration(lateMin)],
-    ['absences', absences],
-    ['incomplete', incomplete],
+  const hours = sumHours(days.map((day) => day.hours));
+  const extras = [
+    ['overtime', overtimeMinutes(hours.overtime)],
+    ['nightReduced', hours.nightReduced],
+    ['missing', hours.missing],
+    ['bankCredit', hours.bankCredit],
+    ['bankDebit', hours.bankDebit],
   ] as const;
+  const totals = [
+    [t('totals.worked'), duration(workedMin)],
+    [t('totals.late'), duration(lateMin)],
+    [t('totals.absences'), absences],
+    [t('totals.incomplete'), incomplete],
+    ...extras.flatMap(([name, minutes]) => (minutes > 0 ? [[t(`hours.${name}`), duration(minutes)]] : [])),
+  ];
 
   return (
     <View
@@ -28,7 +37,7 @@ export function PeriodTotals({ days }: { days: DayRecord[] }): ReactNode {
       {totals.map(([name, value]) => (
         <View key={name} accessible style={cell}>
           <Text variant="labelLarge" style={{ color: colors.onFrame }}>
-            {t(`totals.${name}`)}
+            {name}
           </Text>
           <Text variant="titleLarge" style={{ color: colors.onFrame }}>
             {value}

@@ -1,19 +1,21 @@
-import { canClockIn, isoDate, wallClock } from '@batente/domain';
+import { canClockIn, isoDate, timelinePeriod, wallClock } from '@batente/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layouts/Row';
 import { FilterButton } from '../../components/lists/FilterButton';
-import { ListPage } from '../../components/lists/ListPage';
 import { monthUpTo, PeriodFilter } from '../../components/lists/PeriodFilter';
-import { PersonPicker } from '../../components/modals/PersonPicker';
+import { PersonPicker, TeamMemberPicker } from '../../components/modals/PersonPicker';
+import { TablePage, useShowsTables } from '../../components/tables/TablePage';
+import { useReach } from '../../hooks/account';
 import { type TimelineDay, useDays } from '../../hooks/days';
 import { usePerson } from '../../hooks/people';
 import { useOwnZone } from '../../hooks/punches';
 import { useServerNow } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
+import { JustifyDialog } from '../justifications/JustifyDialog';
 import { DayRow } from './DayRow';
 import { PeriodTotals } from './PeriodTotals';
+import { useTimesheetColumns } from './use-timesheet-columns';
 
 const isWorthARow = ({ employed, imported, marks, unlisted }: TimelineDay): boolean =>
   employed || imported || marks.length + unlisted.length > 0;
@@ -22,29 +24,43 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
   const { t } = useTranslation(['timeline', 'common']);
   const { person: viewer } = useAccount();
   const [picking, setPicking] = useState(false);
+  const [mendedDate, setMendedDate] = useState<string>();
+  const showsTable = useShowsTables();
+  const reach = useReach('days.read');
   const today = wallClock(useOwnZone(), useServerNow()).date;
 
-  const isHr = viewer.role === 'hr';
-  const personId = (isHr && params?.personId) || (canClockIn(viewer) ? viewer.id : undefined);
+  const isHr = reach === 'company';
+  const personId = (reach !== 'self' && params?.personId) || (canClockIn(viewer) ? viewer.id : undefined);
   const chosen = usePerson(isHr ? personId : undefined).data;
   const to = isoDate.catch(today).parse(params?.to);
-  const period = { from: isoDate.catch(monthUpTo(to).from).parse(params?.from), to };
+  const period = timelinePeriod.catch(monthUpTo(to)).parse({ from: params?.from, to });
   const listed = useDays(personId, period);
   const days = personId ? listed.data?.filter(isWorthARow) : [];
+  const name = chosen?.displayName ?? listed.data?.[0]?.personName ?? '…';
+  const mendedDay = days?.find(({ date }) => date === mendedDate);
+  const columns = useTimesheetColumns(
+    days ?? [],
+    listed.isWhole,
+    isHr ? ({ date }) => setMendedDate(date) : undefined,
+  );
+  const Picker = isHr ? PersonPicker : TeamMemberPicker;
   const pick = (): void => setPicking(true);
+  const open = (day: TimelineDay): void =>
+    navigation.navigate('Day', { personId: day.personId, date: day.date });
 
   return (
     <>
-      <ListPage
-        list={{ ...listed, data: days }}
+      <TablePage
+        label={t('title')}
+        // A timesheet is read from its first day, and a phone opens on today.
+        list={{ ...listed, data: showsTable ? days && [...days].reverse() : days }}
         keyOf={(day) => day.date}
-        renderItem={(day) => (
-          <DayRow
-            day={day}
-            isToday={day.date === today}
-            onPress={() => navigation.navigate('Day', { personId: day.personId, date: day.date })}
-          />
-        )}
+        columns={columns}
+        onOpen={open}
+        stripeOf={({ status, date }) => (status === 'absent' ? 'error' : date === today ? 'info' : undefined)}
+        renderItem={(day) => <DayRow day={day} isToday={day.date === today} onPress={() => open(day)} />}
+        countText={(count) => t('table.count', { count })}
+        exportName={reach === 'self' || !listed.isWhole ? null : `${name} ${period.from} ${period.to}`}
         empty={
           personId
             ? {
@@ -59,24 +75,31 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
                 action: { label: t('nobody.action'), onPress: pick },
               }
         }
-      >
-        {personId && (
-          <Row>
-            {isHr && (
-              <FilterButton
-                icon="account-outline"
-                name={t('common:roles.employee')}
-                value={chosen?.name ?? '…'}
-                onPress={pick}
+        filters={
+          personId ? (
+            <>
+              {reach !== 'self' && (
+                <FilterButton
+                  icon="account-outline"
+                  name={t('common:roles.employee')}
+                  value={name}
+                  onPress={pick}
+                />
+              )}
+              <PeriodFilter
+                value={period}
+                schema={timelinePeriod}
+                onChange={(dates) => navigation.setParams(dates)}
               />
-            )}
-            <PeriodFilter value={period} onChange={(dates) => navigation.setParams(dates)} />
-          </Row>
-        )}
-        {listed.isWhole && days && days.length > 0 && <PeriodTotals days={days} />}
-      </ListPage>
+            </>
+          ) : null
+        }
+      >
+        {!showsTable && listed.isWhole && days && days.length > 0 && <PeriodTotals days={days} />}
+      </TablePage>
+      {mendedDay && <JustifyDialog day={mendedDay} onClose={() => setMendedDate(undefined)} />}
       {picking && (
-        <PersonPicker
+        <Picker
           onClose={() => setPicking(false)}
           onPick={({ id }) => {
             setPicking(false);

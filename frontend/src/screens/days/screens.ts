@@ -1,6 +1,8 @@
 import { type AttendanceFigure, type DashboardGroup, HR, STAFF } from '@batente/domain';
 import { usePendingJustificationCount } from '../../hooks/justifications';
 import type { Screens } from '../../navigation/screen';
+import { CorrectionsScreen } from '../corrections/CorrectionsScreen';
+import { NewCorrectionScreen } from '../corrections/NewCorrectionScreen';
 import { AttendanceScreen } from '../dashboard/AttendanceScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
 import { HolidaysScreen } from '../holidays/HolidaysScreen';
@@ -15,6 +17,8 @@ export type DayParams = {
   Dashboard: DashboardGroup | undefined;
   Attendance: DashboardGroup & { figure: AttendanceFigure };
   Justifications: undefined;
+  Corrections: undefined;
+  NewCorrection: undefined;
   Holidays: { year?: string } | undefined;
   NewHoliday: undefined;
 };
@@ -52,13 +56,27 @@ export const dayScreens: Screens<DayParams> = {
     path: 'justifications',
     title: 'justifications:title',
     component: JustificationsScreen,
-    access: HR,
+    access: 'justifications.decide',
     drawer: {
       group: 'attendance',
       order: 10,
       icon: 'text-box-check-outline',
       useCount: usePendingJustificationCount,
     },
+  },
+  Corrections: {
+    path: 'corrections',
+    title: 'justifications:batch.title',
+    component: CorrectionsScreen,
+    access: 'days.correct',
+    drawer: { group: 'attendance', order: 35, icon: 'account-multiple-check-outline' },
+  },
+  NewCorrection: {
+    path: 'corrections/new',
+    title: 'justifications:batch.add',
+    component: NewCorrectionScreen,
+    access: 'days.correct',
+    parent: 'Corrections',
   },
   Holidays: {
     path: 'holidays',

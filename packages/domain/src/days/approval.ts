@@ -1,29 +1,12 @@
 export const JUSTIFICATION_REASONS = ['medical', 'personal', 'work_outside', 'other'] as const;
 export type JustificationReason = (typeof JUSTIFICATION_REASONS)[number];
 
-export const JUSTIFICATION_STATES = ['pending', 'approved', 'rejected'] as const;
-
-/** An approved justification, as far as it changes days. */
-export interface Approval {
-  date: string;
-  endDate: string;
-  reason: JustificationReason;
-  text: string;
-  /** It came from an AFDT, whose words are its text. */
-  imported: boolean;
-  addedMinute: number | null;
-  disregardedPunchId: string | null;
-  disregardedMinute: number | null;
-}
+export const JUSTIFICATION_STATES = ['pending', 'approved', 'rejected', 'withdrawn', 'annulled'] as const;
 
 /**
- * Whether approval forgives lateness and missing hours. Mending one day's punches does not, or a forgotten exit
- * would pardon a late arrival. Illness and outside work always do.
+ * Whether a justification that names no hours forgives its days whole. Mending one day's punches does not, or a
+ * forgotten exit would pardon a late arrival. Illness and outside work always do.
  */
-export function excusesTime(
-  justification: Pick<Approval, 'date' | 'endDate' | 'reason' | 'addedMinute' | 'disregardedPunchId'>,
-): boolean {
-  const { date, endDate, reason, addedMinute, disregardedPunchId } = justification;
-  const mendsPunches = addedMinute !== null || disregardedPunchId !== null;
-  return !mendsPunches || endDate > date || reason === 'medical' || reason === 'work_outside';
+export function excusesWholeDays(reason: JustificationReason, mendsOneDay: boolean): boolean {
+  return !mendsOneDay || reason === 'medical' || reason === 'work_outside';
 }

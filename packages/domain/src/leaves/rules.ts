@@ -38,6 +38,21 @@ export function timesOffOverlap(a: TimeOff, b: TimeOff): boolean {
   );
 }
 
+/** Moving only one end of a leave alters only the days at that end, so the others may be closed already. */
+export function datesAlteredByEdit(before: LeavePeriod, after: LeavePeriod): { from: string; to: string }[] {
+  const isSameLeave = (['kind', 'fromTime', 'toTime'] as const).every(
+    (field) => before[field] === after[field],
+  );
+  if (!isSameLeave || !timesOffOverlap(before, after)) return [before, after];
+  const [firstStart, lastStart] =
+    before.from < after.from ? [before.from, after.from] : [after.from, before.from];
+  const [firstEnd, lastEnd] = before.to < after.to ? [before.to, after.to] : [after.to, before.to];
+  return [
+    { from: firstStart, to: addDays(lastStart, -1) },
+    { from: addDays(firstEnd, 1), to: lastEnd },
+  ].filter(({ from, to }) => from <= to);
+}
+
 const isSickLeave = ({ kind, fromTime }: LeavePeriod): boolean =>
   (kind === 'sick' || kind === 'work_accident') && fromTime === null;
 

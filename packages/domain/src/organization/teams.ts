@@ -34,6 +34,13 @@ export const teamRoutes = defineRoutes({
     summary: "The company's teams or, for a supervisor, their own",
     response: page(team),
   },
+  listTeamMembers: {
+    method: 'GET',
+    path: '/teams/members',
+    access: 'teams.read',
+    summary: "The names of the people in a supervisor's teams or, for HR, of all who clock in",
+    response: page(z.object({ id, displayName: z.string() })),
+  },
   createTeam: {
     method: 'POST',
     path: '/teams',

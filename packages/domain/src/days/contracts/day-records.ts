@@ -3,12 +3,18 @@ import { defineErrors } from '../../api/errors.ts';
 import { id, isoDate, page, periodInOrder } from '../../api/fields.ts';
 import { defineRoutes } from '../../api/route.ts';
 import { PUNCH_FLAGS, PUNCH_METHODS } from '../../clock-in/contract.ts';
+import { daysInPeriod } from '../../leaves/rules.ts';
 import { dayFigures } from '../../timesheet/contract.ts';
 import { DAY_STATUSES } from '../../timesheet/day.ts';
 import { MARK_KINDS } from '../../timesheet/marks.ts';
 import { justification } from './justifications.ts';
 
 export const MAX_TIMELINE_DAYS = 366;
+
+export const timelinePeriod = z
+  .object({ from: isoDate, to: isoDate })
+  .check(periodInOrder)
+  .refine((period) => !(daysInPeriod(period) > MAX_TIMELINE_DAYS), { error: 'too_many_days', path: ['to'] });
 
 const markedPunch = z.object({
   id,
