@@ -1,14 +1,15 @@
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { type DeviceOptions, openDevice, signIn } from '../support/chromium.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
+import { storeSession } from '../support/stored-session.ts';
 
 interface Fixtures {
   /**
-   * Opens the dev app on a fresh device and signs in, unless `who` is null. The device's clock starts at
-   * the server's. The test fails on an uncaught error or a request to another host.
+   * Opens the dev app on a fresh device and signs in, unless `who` is null: by their token, or else through the screen.
+   * The device's clock starts at the server's. The test fails on an uncaught error or a request to another host.
    */
   open(
-    who: { email: string } | null,
+    who: { email: string; token?(): string } | null,
     options?: DeviceOptions & { path?: string; deviceTime?: string },
   ): Promise<Page>;
 }
@@ -30,8 +31,10 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       devices.push({ context: page.context(), faults });
       const time = new Date(deviceTime ?? server.clock.now());
       if (Math.abs(time.getTime() - Date.now()) > 1000) await page.clock.install({ time });
+      if (who?.token) await storeSession(page, who.token());
       await page.goto(path);
-      if (who) await signIn(page, server, who.email);
+      if (who?.token) await page.getByRole('heading').first().waitFor();
+      else if (who) await signIn(page, server, who.email);
       return page;
     });
     server.clock.reset();
