@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { foldForSearch } from '@batente/domain';
 
 export interface IncomingFile {
   name: string;
@@ -18,4 +19,9 @@ export interface OutgoingFile {
 /** Node's own `buffer()` goes through a Blob, which copies the file twice more. */
 export async function wholeFile(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
   return Buffer.concat(await Readable.from(chunks).toArray());
+}
+
+/** "perfil-joao-davila": a name that is safe on any system, whatever the words were. */
+export function fileNameOf(...words: string[]): string {
+  return (foldForSearch(words.join(' ')).match(/[a-z\d]+/g) ?? []).join('-').slice(0, 180);
 }

@@ -17,3 +17,7 @@ jest.mock('react-native-maps', () => ({
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: () => crypto.randomUUID(),
+}));

@@ -1,9 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { addDays, PROFILE_STEPS } from '@batente/domain';
+import { addDays, payrollPeriodOf, PROFILE_STEPS } from '@batente/domain';
 import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
+import { todayAt } from '../../backend/src/services/access.ts';
 import { TEST_LOGINS } from '../../dev/standins/world.ts';
 import { projectPath } from '../../scripts/expo.ts';
 import { afd, clockFile, INES } from './clock-files.ts';
+import { closePeriod } from './closings.ts';
 import { actingAs } from './company.ts';
 import type { TestServer } from './server.ts';
 
@@ -48,6 +50,13 @@ export async function screenTour(server: TestServer) {
   });
   await candidate.api.saveMyProfile({ body: { noticeAccepted: true } });
 
+  // The period that ended last stays open, as HR would find it.
+  const periodBefore = ({ from }) => payrollPeriodOf(addDays(from, -1), hr.company!.cutOffDay);
+  const closing = await closePeriod(
+    hr,
+    periodBefore(periodBefore(payrollPeriodOf(todayAt(server.context, hr.company!), hr.company!.cutOffDay))),
+  );
+
   return {
     employee: {
       who: employee,
@@ -62,6 +71,8 @@ export async function screenTour(server: TestServer) {
         'timeline',
         `timeline/${employee.id}/${punch.at.slice(0, 10)}`,
         'my-bank',
+        'my-timesheets',
+        `timesheets/${closing.id}/${employee.id}`,
         'my-documents',
         `my-documents/${ownDocument.id}`,
         'profile',
@@ -127,6 +138,8 @@ export async function screenTour(server: TestServer) {
         'holidays',
         'holidays/new',
         'closing',
+        `closing/${closing.id}/payroll`,
+        `closing/${closing.id}/acknowledgements`,
         `closing/${addDays(justification.date, -30)}/${justification.date}/${justification.personId}`,
         'bank',
         `bank/${employee.id}`,

@@ -13,6 +13,7 @@ import { leaveController } from './leaves.ts';
 import { legalFileController } from './legal-files.ts';
 import { organizationController } from './organization.ts';
 import { peopleImportController } from './people-imports.ts';
+import { payrollController } from './payroll.ts';
 import { peopleController } from './people.ts';
 import { profileController } from './profiles.ts';
 import { qrController } from './qr.ts';
@@ -22,6 +23,7 @@ import { scheduleController } from './schedules.ts';
 import { sharedClockController } from './shared-clock.ts';
 import { siteController } from './sites.ts';
 import { tableController } from './tables.ts';
+import { timesheetReportController } from './timesheet-reports.ts';
 import { uploadController } from './uploads.ts';
 
 export const controllers: Controller<typeof routes> = {
@@ -44,6 +46,8 @@ export const controllers: Controller<typeof routes> = {
   ...closingController,
   ...leaveController,
   ...auditController,
+  ...timesheetReportController,
+  ...payrollController,
   ...uploadController,
   ...tableController,
   ...documentController,

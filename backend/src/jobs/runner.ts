@@ -11,6 +11,7 @@ import { idempotencyJobs } from './idempotency.ts';
 import type { Jobs } from './job.ts';
 import { legalFileJobs } from './legal-files.ts';
 import { mailJobs, rescheduleFailedMail } from './mail.ts';
+import { timesheetJobs } from './timesheets.ts';
 import { uploadJobs } from './uploads.ts';
 
 const REPEAT_MS = 5000;
@@ -20,6 +21,7 @@ const jobs: Jobs = {
   ...mailJobs,
   ...dayJobs,
   ...employmentJobs,
+  ...timesheetJobs,
   ...uploadJobs,
   ...documentJobs,
   ...legalFileJobs,

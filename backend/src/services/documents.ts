@@ -94,9 +94,13 @@ export async function readDocument(context: Context, actor: Actor, id: string): 
 }
 
 /** Everything that was asked of a person and that they sent, for their data download. */
-export async function ownDocuments(context: Context, person: Actor): Promise<DocumentDetail[]> {
-  const day = dayOf(context, person);
-  const { items } = await pageOfRequests(context.db, personScope(person.companyId, person.id), day.today, {
+export async function allDocumentsOf(
+  context: Context,
+  actor: Actor,
+  personId: string,
+): Promise<DocumentDetail[]> {
+  const day = dayOf(context, actor);
+  const { items } = await pageOfRequests(context.db, personScope(actor.companyId, personId), day.today, {
     limit: 100_000,
   });
   const documents = [];

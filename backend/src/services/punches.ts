@@ -7,6 +7,7 @@ import {
   type Punch,
   type PunchQuery,
   type Receipt,
+  routes,
   startOfDate,
   termsOn,
 } from '@batente/domain';
@@ -37,6 +38,18 @@ export async function listPunches(context: Context, actor: Actor, query: PunchQu
     since: query.from ? startOf(query.from) : undefined,
     before: query.to ? startOf(addDays(query.to, 1)) : undefined,
   });
+}
+
+/** Latest first, and without the columns that are only the server's. */
+export async function allPunchesOf(
+  context: Context,
+  actor: Actor,
+  personId: string,
+  cursor?: string,
+): Promise<Punch[]> {
+  const page = await listPunches(context, actor, { personId, limit: 500, cursor });
+  const { items, nextCursor } = routes.listPunches.response.parse(page);
+  return nextCursor ? [...items, ...(await allPunchesOf(context, actor, personId, nextCursor))] : items;
 }
 
 export async function readReceipt(context: Context, actor: Actor, punchId: string): Promise<Receipt> {

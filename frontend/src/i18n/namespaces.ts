@@ -21,6 +21,7 @@ import { justifications } from './texts/justifications';
 import { leaves } from './texts/leaves';
 import { legalFiles } from './texts/legal-files';
 import { organization } from './texts/organization';
+import { payroll } from './texts/payroll';
 import { profile } from './texts/profile';
 import { qr } from './texts/qr';
 import { record671 } from './texts/record-671';
@@ -32,6 +33,7 @@ import { sharedClock } from './texts/shared-clock';
 import { sites } from './texts/sites';
 import { table } from './texts/table';
 import { timeline } from './texts/timeline';
+import { timesheets } from './texts/timesheets';
 import { uploads } from './texts/uploads';
 
 export const namespaces = {
@@ -58,6 +60,7 @@ export const namespaces = {
   leaves,
   legalFiles,
   organization,
+  payroll,
   profile,
   qr,
   record671,
@@ -69,5 +72,6 @@ export const namespaces = {
   sites,
   table,
   timeline,
+  timesheets,
   uploads,
 };

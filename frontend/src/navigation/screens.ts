@@ -13,6 +13,7 @@ import { type RotaParams, rotaScreens } from '../screens/rota/screens';
 import { type ScheduleParams, scheduleScreens } from '../screens/schedules/screens';
 import { type SettingsParams, settingsScreens } from '../screens/settings/screens';
 import { type SiteParams, siteScreens } from '../screens/sites/screens';
+import { type TimesheetParams, timesheetScreens } from '../screens/timesheets/screens';
 import type { Screens } from './screen';
 
 export type ScreenParams = AuditParams &
@@ -29,7 +30,8 @@ export type ScreenParams = AuditParams &
   RotaParams &
   ScheduleParams &
   SettingsParams &
-  SiteParams;
+  SiteParams &
+  TimesheetParams;
 
 export const screens: Screens<ScreenParams> = {
   ...auditScreens,
@@ -47,4 +49,5 @@ export const screens: Screens<ScreenParams> = {
   ...scheduleScreens,
   ...settingsScreens,
   ...siteScreens,
+  ...timesheetScreens,
 };

@@ -13,6 +13,7 @@ import type { Language } from './language.ts';
 import { leaveErrors, leaveRoutes } from './leaves/contract.ts';
 import { legalFileErrors, legalFileRoutes } from './legal-files/contract.ts';
 import { organizationErrors, organizationRoutes } from './organization/contract.ts';
+import { payrollErrors, payrollRoutes } from './payroll/contract.ts';
 import { peopleErrors, peopleRoutes } from './people/contract.ts';
 import { peopleImportErrors, peopleImportRoutes } from './people/import-contract.ts';
 import { profileErrors, profileRoutes } from './profiles/contract.ts';
@@ -23,6 +24,7 @@ import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
 import { sharedClockErrors, sharedClockRoutes } from './shared-clock/contract.ts';
 import { siteErrors, siteRoutes } from './sites/contract.ts';
 import { tableErrors, tableRoutes } from './tables/contract.ts';
+import { timesheetReportErrors, timesheetReportRoutes } from './timesheet-reports/contract.ts';
 import { uploadErrors, uploadRoutes } from './uploads/contract.ts';
 
 /** Every route of the API. The server, its OpenAPI page and the apps' clients are all built from this. */
@@ -48,6 +50,8 @@ export const routes = {
   ...bankRoutes,
   ...leaveRoutes,
   ...auditRoutes,
+  ...timesheetReportRoutes,
+  ...payrollRoutes,
   ...uploadRoutes,
   ...tableRoutes,
   ...documentRoutes,
@@ -76,6 +80,8 @@ export const errors = {
   ...closingErrors,
   ...bankErrors,
   ...leaveErrors,
+  ...timesheetReportErrors,
+  ...payrollErrors,
   ...uploadErrors,
   ...tableErrors,
   ...documentErrors,

@@ -17,6 +17,7 @@ import {
 import { type CompanyRow, findCompany } from '../../repositories/companies.ts';
 import { companyScope } from '../../repositories/scope.ts';
 import { packDays } from '../timesheet/closed-days.ts';
+import { queueAnnouncement } from '../timesheet-reports/issue.ts';
 import { findPeopleOfPeriod } from './open-items.ts';
 import { readPayrollTotals } from './totals.ts';
 
@@ -77,6 +78,7 @@ function takeStep(reading: Context, id: string): Promise<boolean> {
     }
     const state = storedCount < peopleCount ? 'closing' : 'closed';
     await updateClosing(db, id, { peopleCount, storedCount, state });
+    if (state === 'closed') await queueAnnouncement(context, { companyId: closing.companyId, closingId: id });
     return state === 'closing';
   });
 }

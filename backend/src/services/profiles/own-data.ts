@@ -1,24 +1,18 @@
-import { justification, type Punch, routes, STATEMENTS } from '@batente/domain';
+import { justification, routes, STATEMENTS } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
 import { type ZipEntry, zipFile } from '../../zip.ts';
 import { todayAt } from '../access.ts';
 import { accountOf } from '../accounts.ts';
-import { ownDocuments } from '../documents.ts';
+import { allDocumentsOf } from '../documents.ts';
 import { ownJustifications } from '../justifications/read.ts';
 import { ownLeaves } from '../leaves/read.ts';
-import { listPunches } from '../punches.ts';
+import { allPunchesOf } from '../punches.ts';
 import { ownUploads } from '../uploads.ts';
 import { readProfile } from './profiles.ts';
 
 function jsonEntry(name: string, value: unknown): ZipEntry {
   return { name: `${name}.json`, content: Buffer.from(JSON.stringify(value, null, 2)), compress: true };
-}
-
-async function ownPunches(context: Context, actor: Actor, cursor?: string): Promise<Punch[]> {
-  const page = await listPunches(context, actor, { personId: actor.id, limit: 500, cursor });
-  const { items, nextCursor } = routes.listPunches.response.parse(page);
-  return nextCursor ? [...items, ...(await ownPunches(context, actor, nextCursor))] : items;
 }
 
 /** Records pass through their route's schema, which drops the columns that are only the server's. */
@@ -28,10 +22,13 @@ async function* entriesOf(context: Context, actor: Actor): AsyncIterable<ZipEntr
     ...routes.getProfile.response.parse(await readProfile(context, actor, actor.id)),
     statements: STATEMENTS.map((statement) => statement[actor.language]),
   });
-  yield jsonEntry('punches', await ownPunches(context, actor));
+  yield jsonEntry('punches', await allPunchesOf(context, actor, actor.id));
   yield jsonEntry('justifications', justification.array().parse(await ownJustifications(context, actor)));
   yield jsonEntry('leave', await ownLeaves(context, actor));
-  yield jsonEntry('documents', routes.getDocument.response.array().parse(await ownDocuments(context, actor)));
+  yield jsonEntry(
+    'documents',
+    routes.getDocument.response.array().parse(await allDocumentsOf(context, actor, actor.id)),
+  );
   for (const { id, name, content } of await ownUploads(context, actor)) {
     // The name came from a device, and must not be a path where the archive is unpacked.
     const plainName = name.replace(/[^\p{L}\d.-]+/gu, '_').slice(-80);

@@ -1,6 +1,6 @@
-import { foldForSearch, type Language, profileName } from '@batente/domain';
+import { type Language, profileName } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import type { OutgoingFile } from '../../files.ts';
+import { fileNameOf, type OutgoingFile } from '../../files.ts';
 import { profilePdf } from '../../pdf/profile.ts';
 import { todayAt } from '../access.ts';
 import { readProfile } from './profiles.ts';
@@ -12,9 +12,8 @@ export async function profileReport(
   language: Language = actor.language,
 ): Promise<OutgoingFile> {
   const profile = await readProfile(context, actor, personId);
-  const nameWords = foldForSearch(profileName(profile)).match(/[a-z\d]+/g) ?? [];
   return {
-    name: `${[{ en: 'profile', pt: 'perfil' }[language], ...nameWords].join('-')}.pdf`,
+    name: `${fileNameOf({ en: 'profile', pt: 'perfil' }[language], profileName(profile))}.pdf`,
     contentType: 'application/pdf',
     content: await profilePdf(profile, {
       language,

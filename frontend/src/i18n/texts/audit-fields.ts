@@ -2,6 +2,7 @@ import { type Language, LEAVE_KINDS, LEAVE_NAMES, type Translated } from '@baten
 import { bank } from './bank';
 import { common } from './common';
 import { justifications } from './justifications';
+import { payroll } from './payroll';
 
 /** The names of the fields that audit entries hold. */
 export const auditFields: Record<string, Translated> = {
@@ -59,6 +60,11 @@ export const auditFields: Record<string, Translated> = {
   selfEnrollmentAllowed: { en: 'May enrol their own face', pt: 'Pode cadastrar a própria biometria' },
   shift: { en: 'Shift', pt: 'Horário' },
   siteIds: { en: 'Sites', pt: 'Locais' },
+  companyCodes: { en: 'Company codes', pt: 'Códigos da empresa' },
+  eventCodes: { en: 'Event codes', pt: 'Rubricas' },
+  eventDigits: { en: 'Width of an event’s code', pt: 'Tamanho do código da rubrica' },
+  format: { en: 'Format', pt: 'Formato' },
+  hourFormat: { en: 'Hours written as', pt: 'Formato das horas' },
   socialName: { en: 'Social name', pt: 'Nome social' },
   state: { en: 'State', pt: 'Situação' },
   supervisorIds: { en: 'Supervisors', pt: 'Gestores' },
@@ -78,6 +84,8 @@ export function auditValues(language: Language): Record<string, Record<string, s
   return {
     kind: Object.fromEntries(LEAVE_KINDS.map((kind) => [kind, LEAVE_NAMES[kind][language]])),
     bankEntryKind: bank[language].kinds,
+    format: payroll[language].formats,
+    hourFormat: payroll[language].hourFormats,
     role: common[language].roles,
     timezone: common[language].zones,
     reason: justifications[language].reasons,

@@ -17,6 +17,7 @@ import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { FaceNotice } from '../face/FaceNotice';
 import { ChangedShiftsNotice } from '../rota/ChangedShiftsNotice';
+import { TimesheetNotice } from '../timesheets/TimesheetNotice';
 import { DaySummary } from './DaySummary';
 import { LiveClock } from './LiveClock';
 import { OwnPunchCard } from './OwnPunchCard';
@@ -73,6 +74,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
           {t('wrongClock', { difference: duration(Math.round(Math.abs(correctionMs) / MINUTE_MS)) })}
         </Notice>
       )}
+      <TimesheetNotice />
       <DaySummary punches={punches} zone={zone} correctionMs={correctionMs} />
       <ChangedShiftsNotice />
       <SiteStatus sites={setup.sites} whereabouts={whereabouts} />

@@ -15,6 +15,7 @@ import { Quiet } from '../../components/Quiet';
 import { useClosingRows, useWaiveLostRest } from '../../hooks/closings';
 import { useFormats, useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
+import { TimesheetPdfButton } from '../timesheets/TimesheetPdfButton';
 import { OPEN_ITEM_ICONS, useOpenItem } from './open-items';
 import { TotalRows } from './TotalRows';
 
@@ -104,6 +105,7 @@ export function ClosingPersonScreen({ navigation, route }: ScreenProps<'ClosingP
                 ))}
               </Card>
               <Row>
+                <TimesheetPdfButton personId={personId} from={from} to={to} />
                 <Button
                   kind="outlined"
                   icon="timeline-clock-outline"

@@ -23,6 +23,7 @@ import { useEstablishments } from '../../hooks/organization';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
 import { Progress } from '../legal-files/Progress';
+import { ClosingFiles } from '../timesheets/ClosingFiles';
 import { CloseDialog, ReopenDialog } from './ClosingDialogs';
 import { OpenItemChips } from './open-items';
 
@@ -131,6 +132,9 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
       {closing?.state === 'closing' && <ClosingProgress closing={closing} />}
       {overlapping && !closing && !isOpen && <PartlyClosed closings={overlapping} onChange={onChange} />}
       {counts && counts.late_punch > 0 && <Quiet>{t('latePunchesHint')}</Quiet>}
+      <Row>
+        <ClosingFiles period={period} closingId={closing?.state === 'closed' ? closing.id : undefined} />
+      </Row>
       {dialog === 'close' && <CloseDialog period={period} onClose={() => setDialog(undefined)} />}
       {dialog === 'reopen' && closing && (
         <ReopenDialog closing={closing} onClose={() => setDialog(undefined)} />

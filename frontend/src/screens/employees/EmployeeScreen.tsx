@@ -11,6 +11,7 @@ import { usePerson } from '../../hooks/people';
 import { useServerNow } from '../../hooks/time';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { BadgeCard } from '../shared-clock/BadgeCard';
+import { LeavingFileCard } from '../timesheets/LeavingFileCard';
 import { AccessCard } from './AccessCard';
 import { ContractCard } from './ContractCard';
 import { EmployeeChips } from './EmployeeChips';
@@ -58,6 +59,7 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactNode {
             {person.active && canClockIn(person) && <FaceCard person={person} now={now} />}
             {person.active && canClockIn(person) && <BadgeCard personId={person.id} />}
             {person.role !== 'candidate' && <ContractCard person={person} />}
+            {canClockIn(person) && <LeavingFileCard person={person} />}
             <AccessCard person={person} />
           </>
         )}

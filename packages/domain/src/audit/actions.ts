@@ -54,6 +54,8 @@ export const AUDIT_RECORDS = {
   note: { en: 'a note', pt: 'anotação' },
   opening: { en: 'an opening', pt: 'vaga' },
   pairing_code: { en: 'a pairing code', pt: 'código de pareamento' },
+  paper_signature: { en: 'a signature on paper', pt: 'assinatura em papel' },
+  payroll_settings: { en: 'the payroll file’s settings', pt: 'a configuração do arquivo para a folha' },
   pay_rules: { en: 'pay rules', pt: 'regras de cálculo' },
   people_file: { en: 'a spreadsheet of employees', pt: 'planilha de funcionários' },
   period: { en: 'a period', pt: 'período' },

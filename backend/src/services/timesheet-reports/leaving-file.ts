@@ -1,0 +1,104 @@
+import { extname } from 'node:path';
+import { ApiError, type Punch, termsOn, wallClock } from '@batente/domain';
+import type { Actor, Context } from '../../context.ts';
+import { fileNameOf, type OutgoingFile } from '../../files.ts';
+import { findEmploymentHistory } from '../../repositories/employment.ts';
+import { findFirstAndLastPunch } from '../../repositories/timesheet-reports.ts';
+import { findClaimedUploads } from '../../repositories/uploads.ts';
+import { type Cell, spreadsheetFile } from '../../spreadsheets/write.ts';
+import { type ZipEntry, zipFile } from '../../zip.ts';
+import { todayAt, visiblePerson } from '../access.ts';
+import { allDocumentsOf } from '../documents.ts';
+import { allPunchesOf } from '../punches.ts';
+import type { Period } from '../timesheet/groups.ts';
+import { timesheetPdf } from './print.ts';
+
+const WORDS = {
+  en: {
+    title: 'records',
+    timesheets: 'timesheets',
+    punches: 'punches',
+    documents: 'documents',
+    attachments: 'attachments',
+    rejected: 'rejected',
+    headers: ['NSR', 'Date', 'Time', 'Time zone', 'Site', 'Seal'],
+  },
+  pt: {
+    title: 'registros',
+    timesheets: 'espelhos-de-ponto',
+    punches: 'marcacoes',
+    documents: 'documentos',
+    attachments: 'anexos',
+    rejected: 'rejeitado',
+    headers: ['NSR', 'Data', 'Hora', 'Fuso horário', 'Local', 'Selo'],
+  },
+};
+
+function punchRow({ nsr, at, timezone, site, seal }: Punch): Cell[] {
+  const { date, timeWithSeconds } = wallClock(timezone, at);
+  return [nsr, { date }, timeWithSeconds, timezone, site?.name, seal];
+}
+
+async function* entriesOf(
+  context: Context,
+  actor: Actor,
+  personId: string,
+  period: Period,
+): AsyncIterable<ZipEntry> {
+  const { language } = actor;
+  const words = WORDS[language];
+  yield { ...(await timesheetPdf(context, actor, personId, period)), name: `${words.timesheets}.pdf` };
+
+  const rows = (await allPunchesOf(context, actor, personId)).reverse().map(punchRow);
+  yield {
+    ...(await spreadsheetFile({
+      name: words.punches,
+      format: 'csv',
+      language,
+      headers: words.headers,
+      rows,
+    })),
+    compress: true,
+  };
+
+  const documentNames = new Map(
+    (await allDocumentsOf(context, actor, personId)).flatMap(({ docType, files }) =>
+      files.flatMap(({ upload, moreUploads, state }) =>
+        [upload, ...moreUploads].map(
+          ({ id }) => [id, fileNameOf(docType, state === 'rejected' ? words.rejected : '')] as const,
+        ),
+      ),
+    ),
+  );
+  for (const [index, { id, name, mimeType, content }] of (
+    await findClaimedUploads(context.db, personId)
+  ).entries()) {
+    const folder = documentNames.has(id) ? words.documents : words.attachments;
+    const title = documentNames.get(id) ?? fileNameOf(name.slice(0, name.length - extname(name).length));
+    yield { name: `${folder}/${index + 1}-${title}.${mimeType.split('/')[1]}`, content };
+  }
+}
+
+/** All that the company holds of someone's working time and documents, over all their contracts. */
+export async function leavingFile(context: Context, actor: Actor, personId: string): Promise<OutgoingFile> {
+  const person = await visiblePerson(context, actor, personId);
+  const today = todayAt(context, actor.company);
+  const history = await findEmploymentHistory(context.db, actor.companyId, personId);
+  if (history.length === 0) throw new ApiError('not_found');
+  const lastDay = termsOn(history, today).lastDay ?? (person.active ? null : today);
+  if (!lastDay || lastDay > today) throw new ApiError('has_not_left');
+
+  const punchDates = (await findFirstAndLastPunch(context.db, personId)).map(
+    (at) => wallClock(actor.company.timezone, at).date,
+  );
+  const dates = [
+    ...history.flatMap(({ hiredOn }) => (hiredOn && hiredOn < lastDay ? hiredOn : [])),
+    ...punchDates,
+    lastDay,
+  ].sort();
+  const period = { from: dates[0] ?? lastDay, to: dates.at(-1) ?? lastDay };
+  return zipFile(
+    `${fileNameOf(WORDS[actor.language].title, person.name)}.zip`,
+    entriesOf(context, actor, personId, period),
+  );
+}

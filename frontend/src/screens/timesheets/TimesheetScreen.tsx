@@ -1,0 +1,68 @@
+import { type ClosedTimesheet, formatDateRange, totalLines } from '@batente/domain';
+import { Notice } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card } from '../../components/layouts/Card';
+import { Page, PageOpening } from '../../components/layouts/Page';
+import { QueryView } from '../../components/layouts/QueryView';
+import { Row } from '../../components/layouts/Row';
+import { Quiet } from '../../components/Quiet';
+import { useClosedTimesheet } from '../../hooks/timesheets';
+import { useLanguage } from '../../i18n/formats';
+import type { ScreenProps } from '../../navigation/screen';
+import { useAccount } from '../../runtime/contexts';
+import { AnswerSummary } from './AcknowledgementCard';
+import { AnswerCard } from './AnswerCard';
+import { PaperSignatureButton, RemindButton } from './follow-up-buttons';
+import { ReportDays } from './ReportDays';
+import { TimesheetPdfButton } from './TimesheetPdfButton';
+
+function Timesheet({ timesheet }: { timesheet: ClosedTimesheet }): ReactNode {
+  const { t } = useTranslation('timesheets');
+  const language = useLanguage();
+  const { closingId, personId, personName, from, to, state, changed, getsMail, report } = timesheet;
+  const isOwn = useAccount().person.id === personId;
+  const followsUp = !isOwn && state === 'pending';
+
+  return (
+    <>
+      <Card>
+        <PageOpening heading={personName} intro={formatDateRange(from, to)} />
+        <AnswerSummary {...timesheet} />
+        {isOwn && state === 'pending' && <Quiet>{t('answer.below')}</Quiet>}
+        <Row>
+          <TimesheetPdfButton personId={personId} from={from} to={to} />
+          {followsUp && getsMail && <RemindButton closingId={closingId} personIds={[personId]} />}
+          {followsUp && <PaperSignatureButton closingId={closingId} personIds={[personId]} />}
+        </Row>
+      </Card>
+      {changed && state === 'pending' && <Notice tone="warning">{t('changed')}</Notice>}
+      <Card title={t('totals')}>
+        {totalLines(report.totals, language).map(({ label, value }) => (
+          <View
+            key={label}
+            accessible
+            style={{ flexDirection: 'row', justifyContent: 'space-between', gap: 16 }}
+          >
+            <Quiet>{label}</Quiet>
+            <Text variant="titleSmall">{value}</Text>
+          </View>
+        ))}
+      </Card>
+      <ReportDays days={report.days} />
+      {isOwn && <AnswerCard {...timesheet} />}
+    </>
+  );
+}
+
+export function TimesheetScreen({ route: { params } }: ScreenProps<'Timesheet'>): ReactNode {
+  return (
+    <Page>
+      <QueryView query={useClosedTimesheet(params.closingId, params.personId)}>
+        {(timesheet) => <Timesheet timesheet={timesheet} />}
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './contract.ts';
+export * from './report.ts';
+export * from './words.ts';
