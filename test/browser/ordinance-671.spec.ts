@@ -19,7 +19,7 @@ const test = base.extend<{ certificates: ReturnType<typeof createCertificates> }
     Object.assign(context.settings, devSettings({ DATABASE_URL, PUBLIC_URL, ...OPERATOR_SETTINGS }));
     context.signer = await loadSigner(certificates.pfx());
     await provide(certificates);
-    Object.assign(context.settings, before);
+    for (const name of Object.keys(context.settings)) context.settings[name] = before[name];
     context.signer = null;
     certificates.remove();
   },

@@ -20,7 +20,10 @@ export interface Recorded<Type extends LedgerChange['type']> extends Chain {
 
 export type StoredEvent = LedgerEvent & { seal: string };
 
-export interface PostedPerson extends Pick<PersonRow, 'id' | 'role' | 'name' | 'cpf' | 'pis'> {
+export interface PostedPerson extends Pick<
+  PersonRow,
+  'id' | 'role' | 'name' | 'displayName' | 'cpf' | 'pis'
+> {
   establishmentId: string;
 }
 
@@ -71,10 +74,10 @@ export function findPostedPeople(
   date: string,
   personIds?: string[],
 ): Promise<PostedPerson[]> {
-  const { id, role, name, cpf, pis } = people;
+  const { id, role, name, displayName, cpf, pis } = people;
   const isAsked: SQL | undefined = personIds && sql`${id} = any(${sql.param(personIds)}::uuid[])`;
   return db
-    .select({ id, role, name, cpf, pis, establishmentId: employmentTerms.establishmentId })
+    .select({ id, role, name, displayName, cpf, pis, establishmentId: employmentTerms.establishmentId })
     .from(people)
     .innerJoin(employmentTerms, and(eq(employmentTerms.personId, id), termsInForceOn(date)))
     .where(and(eq(people.companyId, companyId), eq(people.active, true), isAsked))

@@ -66,7 +66,7 @@ export function commitBatch(
       (submission) =>
         refusedCalls.get(submission) ?? submission.punches.map((punch) => resultOf(submission, punch)),
     );
-    if (rejections.length > 0) await recordRejections(inBatch(), companyId, rejections, facts.owners);
+    if (rejections.length > 0) await recordRejections(inBatch(), companyId, rejections);
     return results;
   });
 }

@@ -4,9 +4,9 @@ import type { Actor, Context } from '../../context.ts';
 import { databaseOn } from '../../db/connection.ts';
 import { rejectedPunchesLetter } from '../../mail/letters/clock-in.ts';
 import { queueLetters } from '../../mail/outbox.ts';
-import { type PunchOwner, readBatchFacts } from '../../repositories/ledger-facts.ts';
+import { readBatchFacts } from '../../repositories/ledger-facts.ts';
 import { appendPunches, lockLedger } from '../../repositories/ledger.ts';
-import { findActiveHr } from '../../repositories/people.ts';
+import { findActiveHr, findPerson } from '../../repositories/people.ts';
 import {
   dismissRejections,
   findPeopleWaitingSince,
@@ -23,13 +23,15 @@ export async function recordRejections(
   context: Context,
   companyId: string,
   rejections: Rejection[],
-  owners: PunchOwner[],
 ): Promise<void> {
   const { db, clock, settings } = context;
   const personIds = rejections.map(({ personId }) => personId);
   const toldIds = await findPeopleWaitingSince(db, personIds, new Date(clock.now().getTime() - DAY_MS));
   const waitingIds = await upsertRejections(db, rejections);
-  const names = owners.filter(({ id }) => waitingIds.has(id) && !toldIds.has(id)).map(({ name }) => name);
+  const names: string[] = [];
+  for (const id of waitingIds) {
+    if (!toldIds.has(id)) names.push(orNotFound(await findPerson(db, companyId, id)).displayName);
+  }
   if (names.length === 0) return;
   const letters = (await findActiveHr(db, companyId)).flatMap(({ email, language, notifyEmail }) =>
     email && notifyEmail ? [rejectedPunchesLetter(email, language, names, settings.PUBLIC_URL)] : [],

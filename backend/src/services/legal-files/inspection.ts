@@ -3,20 +3,27 @@ import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
 import { findImportsOf } from '../../repositories/imports.ts';
 import { type ZipEntry, zipFile } from '../../zip.ts';
+import { timesheetsPdf } from '../timesheet-reports/print.ts';
 import { afd671 } from './afd.ts';
 import { type FileHeading, loadHeading } from './heading.ts';
 import { originalFile } from './pieces.ts';
 import { noteEntry, signedEntries } from './signed.ts';
-import { treatedFile } from './treated.ts';
+import { establishmentScope, treatedFile } from './treated.ts';
+
+const TIMESHEETS = 'espelhos_de_ponto.pdf';
 
 /** A file's name came from whoever uploaded it, and must not name another folder. */
 const plainName = (name: string): string => name.replace(/[^\p{L}\p{N} ._-]|^\.+|^$/gu, '_');
 
-async function* entriesOf(context: Context, heading: FileHeading): AsyncGenerator<ZipEntry> {
+async function* entriesOf(context: Context, actor: Actor, heading: FileHeading): AsyncGenerator<ZipEntry> {
   const { company, from, to } = heading;
   const [afd, aej] = [afd671(context.db, heading), treatedFile(context, 'aej', heading)];
   yield* signedEntries(context, afd);
   yield* signedEntries(context, aej);
+
+  const personIds = (await establishmentScope(context, heading)).people.map(({ id }) => id);
+  const inspector: Actor = { ...actor, language: 'pt', scope: { ...actor.scope, personIds } };
+  yield { name: TIMESHEETS, content: timesheetsPdf(context, inspector, { from, to }).content };
 
   const importNotes: string[] = [];
   for (const [index, job] of (await findImportsOf(context.db, heading, heading)).entries()) {
@@ -35,6 +42,7 @@ async function* entriesOf(context: Context, heading: FileHeading): AsyncGenerato
     '',
     `${afd.name}: Arquivo Fonte de Dados (Portaria MTP 671/2021)`,
     `${aej.name}: Arquivo Eletrônico de Jornada`,
+    `${TIMESHEETS}: Espelho de Ponto Eletrônico de cada trabalhador`,
     ...importNotes,
   ]);
 }
@@ -48,6 +56,6 @@ export async function exportInspection(
   const heading = await loadHeading(context, actor, query);
   return zipFile(
     `Fiscalizacao_${heading.company.cnpj}_${query.from}_${query.to}.zip`,
-    entriesOf(context, heading),
+    entriesOf(context, actor, heading),
   );
 }

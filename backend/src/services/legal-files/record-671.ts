@@ -31,7 +31,12 @@ export async function readRecord671(context: Context, actor: Actor, id: string):
     establishment,
     started: first ? { date: wallClock(actor.company.timezone, first.at).date, nsr: first.nsr } : null,
     missing: REQUIREMENTS_671.filter((requirement) => !supplied[requirement]),
-    withoutCpf: { count: withoutCpf.length, people: withoutCpf.slice(0, MAX_PEOPLE_LISTED) },
+    withoutCpf: {
+      count: withoutCpf.length,
+      people: withoutCpf
+        .slice(0, MAX_PEOPLE_LISTED)
+        .map(({ id, displayName }) => ({ id, name: displayName })),
+    },
     inpiNumber: supplied.inpiNumber,
     developer: supplied.developer,
     certificate: signer && {
