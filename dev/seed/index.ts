@@ -5,6 +5,7 @@ import { seedCompany } from './company.ts';
 import { seedDocuments } from './documents.ts';
 import { seedHistory } from './history.ts';
 import { seedProfiles } from './profiles.ts';
+import { seedRota } from './rota.ts';
 
 /** Fills a database that has no company yet. */
 export async function seedDemoCompany(context: Context): Promise<void> {
@@ -12,6 +13,7 @@ export async function seedDemoCompany(context: Context): Promise<void> {
   const demo = await inTransaction(context, seedCompany);
   await seedHistory(context, demo);
   await seedHourBank(context, demo);
+  await seedRota(context, demo);
   await seedProfiles(context, demo);
   await seedDocuments(context, demo);
 }

@@ -104,7 +104,7 @@ export function RotaGrid({ rota, people, stacked, chosen, onPress, footer }: Pro
   );
 
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surface }]} {...gridKeyProps}>
+    <View testID="rota" style={[styles.frame, { backgroundColor: colors.surface }]} {...gridKeyProps}>
       <DatesRow rota={rota} columns={columns} stacked={stacked} />
       {/* FlashList reuses rows out of order, which the keyboard and screen readers would follow. */}
       <FlatList
