@@ -32,7 +32,7 @@ async function requireStaff({ db }: Context, actor: Actor, ids: string[]): Promi
 
 const forAudit = ({ name, supervisors }: Team): object => ({
   name,
-  supervisors: supervisors.map((supervisor) => supervisor.name),
+  supervisorIds: supervisors.map((supervisor) => supervisor.name),
 });
 
 export async function listTeams(context: Context, actor: Actor): Promise<Page<Team>> {

@@ -3,6 +3,7 @@ import {
   addDays,
   ApiError,
   canClockIn,
+  defaultCycleStart,
   type EmploymentPeriod,
   firstPeriod,
   type Language,
@@ -79,10 +80,10 @@ function withSchedule(
     return withTerms(history, date, { cycleStartsOn: changes.cycleStartsOn ?? undefined });
 
   const startsOn = date === SINCE_ALWAYS ? (inForce.hiredOn ?? rules.today) : date;
-  const hasCycle = scheduleId && rules.schedules.get(scheduleId)?.versions.some(({ weekly }) => !weekly);
+  const cycle = scheduleId && rules.schedules.get(scheduleId)?.versions.findLast(({ weekly }) => !weekly);
   return withTerms(history, date, {
     scheduleId,
-    cycleStartsOn: hasCycle ? (changes.cycleStartsOn ?? startsOn) : null,
+    cycleStartsOn: cycle ? (changes.cycleStartsOn ?? defaultCycleStart(cycle, startsOn)) : null,
   });
 }
 

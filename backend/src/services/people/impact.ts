@@ -1,12 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
-import { alteredDays, type DatedCall, dateOfDay, type Impact, type PlanTerms } from '@batente/domain';
+import { alteredDays, type DatedCall, dateOfDay, type Impact, type PlannedWork, sharedCalendars, SINCE_ALWAYS } from '@batente/domain';
 import { type Actor, type Context, withoutSaving } from '../../context.ts';
+import type { Database } from '../../db/connection.ts';
 import { findCompany, lockCompany } from '../../repositories/companies.ts';
+import { findHolidays } from '../../repositories/holidays.ts';
 import { findPersonIds } from '../../repositories/people-bulk.ts';
+import { findShiftOverrides } from '../../repositories/shift-overrides.ts';
 import { todayAt } from '../access.ts';
 import { changeCompany } from '../accounts.ts';
 import { changePayRules, removePayRulesVersion } from '../pay-rules.ts';
 import { changeSchedule, removeScheduleVersion } from '../schedules.ts';
+import { byPerson } from '../timesheet/groups.ts';
 import { cancelTermination, rehirePerson, terminatePerson, undoTermsChange } from './contracts.ts';
 import { changePerson, changeTerms } from './people.ts';
 import { planTermsLoader } from './plan-terms.ts';
@@ -56,19 +60,28 @@ function peopleNamedBy(call: DatedCall): string[] | undefined {
   }
 }
 
+async function loadPlannedWork(db: Database, companyId: string, personIds: string[], today: string): Promise<(personId: string) => PlannedWork> {
+  const loadTerms = await planTermsLoader(db, await findCompany(db, companyId));
+  const termsOf = await loadTerms(personIds);
+  const calendarFor = sharedCalendars(await findHolidays(db, companyId));
+  const overridesOf = byPerson(await findShiftOverrides(db, personIds, SINCE_ALWAYS, today));
+  return (personId) => {
+    const terms = termsOf(personId);
+    return { terms, calendar: calendarFor(terms, overridesOf(personId)) };
+  };
+}
+
 /** Makes the change and takes it back, so that the count and any refusal are those of really saving it. */
 export async function measureImpact(context: Context, actor: Actor, call: DatedCall): Promise<Impact> {
   const personIds = peopleNamedBy(call) ?? (await findPersonIds(context.db, actor.companyId));
+  const today = todayAt(context, actor.company);
   const [before, after] = await withoutSaving(context, async (context) => {
-    const loadTerms = async (): Promise<(personId: string) => PlanTerms[]> =>
-      (await planTermsLoader(context.db, await findCompany(context.db, actor.companyId)))(personIds);
     await lockCompany(context.db, actor.companyId);
-    const termsBefore = await loadTerms();
+    const workBefore = await loadPlannedWork(context.db, actor.companyId, personIds, today);
     await make(context, actor, call);
-    return [termsBefore, await loadTerms()];
+    return [workBefore, await loadPlannedWork(context.db, actor.companyId, personIds, today)];
   });
 
-  const today = todayAt(context, actor.company);
   const days = new Set<number>();
   let people = 0;
   for (const [index, id] of personIds.entries()) {

@@ -1,4 +1,4 @@
-import { canClockIn, isBlocked, type Person } from '@batente/domain';
+import { canClockIn, formatDate, isBlocked, type Person } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/layouts/Row';
@@ -26,7 +26,7 @@ function FaceChip({ person, now }: { person: Person; now: number }): ReactNode {
 }
 
 export function EmployeeChips({ person, now }: { person: Person; now: number }): ReactNode {
-  const { t } = useTranslation(['employees', 'common']);
+  const { t } = useTranslation(['employees', 'employment', 'common']);
   return (
     <Row style={{ flexShrink: 1, gap: 4, paddingVertical: 2 }}>
       {person.role === 'hr' && (
@@ -34,7 +34,12 @@ export function EmployeeChips({ person, now }: { person: Person; now: number }):
           {t('common:roles.hr')}
         </StatusChip>
       )}
-      {!person.active && (
+      {person.lastDay && (
+        <StatusChip tone={person.active ? 'warning' : 'neutral'} icon="account-arrow-right-outline">
+          {t(person.active ? 'employment:dismiss.leaves' : 'employment:dismiss.left', { date: formatDate(person.lastDay) })}
+        </StatusChip>
+      )}
+      {!person.active && !person.lastDay && (
         <StatusChip tone="neutral" icon="account-off-outline">
           {t('deactivated')}
         </StatusChip>

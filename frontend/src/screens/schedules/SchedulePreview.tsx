@@ -1,10 +1,10 @@
 import {
   dateOfDay,
   dayOfDate,
+  defaultCycleStart,
   formatDate,
   isAdvice,
   mondayOf,
-  sampleCycleStart,
   type ScheduleCycle,
   scheduleWarnings,
   shiftInCycle,
@@ -34,7 +34,7 @@ function PreviewDay({ schedule, from, day }: Props & { day: number }): ReactNode
   const { tones } = useTheme();
   const formats = useFormats();
   const date = dateOfDay(day);
-  const shift = shiftInCycle(schedule, sampleCycleStart(schedule, dayOfDate(from)), day);
+  const shift = shiftInCycle(schedule, defaultCycleStart(schedule, from), day);
   const { ink, fill } = tones[shift ? 'info' : 'neutral'];
   return (
     <View
@@ -69,7 +69,7 @@ export function SchedulePreview({ schedule, from }: Props): ReactNode {
       <Quiet>
         {t(schedule.weekly ? 'preview.weekly' : 'preview.cycle', {
           hours,
-          date: formatDate(schedule.weekly ? from : sampleCycleStart(schedule, firstDay)),
+          date: formatDate(schedule.weekly ? from : defaultCycleStart(schedule, from)),
         })}
       </Quiet>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.calendar}>

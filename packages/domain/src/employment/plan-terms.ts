@@ -1,3 +1,4 @@
+import { defaultCycleStart } from '../schedules/versions.ts';
 import { addDays } from '../time/calendar.ts';
 import { versionOn } from '../time/dated.ts';
 import type { ScheduleCycle } from '../timesheet/cycle.ts';
@@ -18,6 +19,9 @@ export function planTermsOf(history: EmploymentPeriod[], company: CompanyHistory
     const until = history[index + 1]?.effectiveOn ?? '9999-12-31';
     const schedules = period.scheduleId ? company.schedules.get(period.scheduleId) : undefined;
     const payRules = company.payRules.get(period.payRulesId);
+    // Those who were on a weekly schedule when it became a cycle have no first day of their own.
+    const firstCycle = schedules?.find(({ weekly }) => !weekly);
+    const cycleStartsOn = period.cycleStartsOn ?? (firstCycle ? defaultCycleStart(firstCycle, firstCycle.effectiveOn) : null);
     const laterDates = [
       period.hiredOn,
       period.lastDay && addDays(period.lastDay, 1),
@@ -34,7 +38,7 @@ export function planTermsOf(history: EmploymentPeriod[], company: CompanyHistory
         zone: schedule?.timezone ?? companyZoneOn(company, effectiveOn),
         siteIds: period.siteIds,
         schedule,
-        cycleStartsOn: period.cycleStartsOn,
+        cycleStartsOn,
         payRules: payRules ? versionOn(payRules, effectiveOn) : LEGAL_PAY_RULES,
       };
     });

@@ -1,4 +1,5 @@
-import { dateOfDay, DAY_MINUTES, minutesOfTime, mondayOf, weekdayOf } from '../time/calendar.ts';
+import { defaultCycleStart } from '../schedules/versions.ts';
+import { dateOfDay, DAY_MINUTES, minutesOfTime, weekdayOf } from '../time/calendar.ts';
 import { SINCE_ALWAYS, versionOn } from '../time/dated.ts';
 import {
   breakOfShift,
@@ -121,16 +122,11 @@ export function planWarnings(plans: PlannedDay[], firstDay: number): PlanWarning
   return warnings;
 }
 
-/** Where a cycle is taken to start when it is shown for nobody in particular. One of whole weeks starts on a Monday. */
-export function sampleCycleStart({ cycle }: ScheduleCycle, firstDay: number): string {
-  return dateOfDay(cycle.length % 7 === 0 ? mondayOf(firstDay) : firstDay);
-}
-
 /** The first warning of each kind for a regular employee who follows a schedule from `firstDay` on. */
 export function scheduleWarnings(schedule: ScheduleCycle, firstDay: number): PlanWarning[] {
   // After as many weeks as the cycle has days, it has met the week in every way that it can.
   const weeks = Math.max(8, schedule.cycle.length + 1);
-  const cycleStartsOn = sampleCycleStart(schedule, firstDay);
+  const cycleStartsOn = defaultCycleStart(schedule, dateOfDay(firstDay));
   const plans = Array.from({ length: weeks * 7 }, (_, index): PlannedDay => {
     const day = firstDay + index;
     const hours = shiftInCycle(schedule, cycleStartsOn, day);

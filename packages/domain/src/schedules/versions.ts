@@ -1,3 +1,4 @@
+import { dateOfDay, dayOfDate, mondayOf } from '../time/calendar.ts';
 import { type Dated, withChange } from '../time/dated.ts';
 import { breakOfShift, type CycleShift, minutesBetween, type ScheduleCycle } from '../timesheet/cycle.ts';
 import type { ScheduleFields, ScheduleVersion } from './contract.ts';
@@ -30,6 +31,11 @@ export function toScheduleVersion({
 }: ScheduleCycle & { effectiveOn: string }): ScheduleVersion {
   const days = cycle.flatMap((shift, weekday) => (shift && weekly ? [{ weekday, ...shift }] : []));
   return { ...settings, days, cycle: weekly ? null : cycle };
+}
+
+/** Day 1 for someone who starts on a cycle on `date` and was given none. A cycle of whole weeks starts on a Monday. */
+export function defaultCycleStart({ cycle }: ScheduleCycle, date: string): string {
+  return cycle.length % 7 === 0 ? dateOfDay(mondayOf(dayOfDate(date))) : date;
 }
 
 /** On average over the cycle, and on the clock. */
