@@ -115,7 +115,7 @@ export const employees = defineTexts(
     work: 'Onde e quando trabalha',
     name: 'Nome completo',
     email: 'E-mail',
-    role: 'Papel',
+    role: 'Perfil de acesso',
     pisHint: 'Basta o PIS ou o CPF.',
     schedule: 'Escala',
     noSchedule: 'Sem escala',
@@ -129,7 +129,7 @@ export const employees = defineTexts(
     saveAndInvite: 'Salvar e enviar convite',
     invited: 'Convite enviado',
     face: {
-      title: 'Reconhecimento facial',
+      title: 'Biometria facial',
       enrolled: 'Rosto cadastrado',
       missing: 'Sem rosto cadastrado',
       blocked: 'Ponto por rosto bloqueado',
@@ -146,8 +146,8 @@ export const employees = defineTexts(
     access: {
       title: 'Acesso',
       resend: 'Reenviar convite',
-      signOut: 'Desconectar de tudo',
-      signedOut: 'Desconectado de todos os aparelhos',
+      signOut: 'Encerrar todas as sessões',
+      signedOut: 'Sessões encerradas em todos os aparelhos',
       signOutQuestion:
         'Use quando um celular for perdido. {{name}} precisará de um novo código em cada aparelho.',
       deactivate: 'Desativar',

@@ -38,9 +38,6 @@ export const cycleShift = shiftTimes.check(...breakFitsShift);
 const shift = shiftTimes.extend({ weekday: z.int().min(0).max(6) }).check(...breakFitsShift);
 export type Shift = z.output<typeof shift>;
 
-export const shiftLength = ({ start, end }: Pick<Shift, 'start' | 'end'>): number =>
-  minutesBetween(start, end);
-
 const scheduleVersion = z.object({
   /** Empty for a schedule that has a `cycle`. */
   days: z.array(shift),
