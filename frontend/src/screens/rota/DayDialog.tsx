@@ -73,11 +73,6 @@ export function DayDialog({ rota, person, date, onSwap, onClose }: Props): React
       <Fact icon="calendar-blank-outline">{formats.longDate(date)}</Fact>
       {day.holiday ? <Fact icon={MARKS.holiday}>{t('holiday', { name: day.holiday })}</Fact> : null}
       {day.leave && <Fact icon={MARKS[day.leave]}>{t(`leave.${day.leave}`)}</Fact>}
-      {warningsOn(person, date).map((warning) => (
-        <Fact key={warning.code} icon={MARKS.warning}>
-          {describeWarning(warning)}
-        </Fact>
-      ))}
       <ChoiceChips
         label={t('edit.plan')}
         options={[
@@ -104,6 +99,11 @@ export function DayDialog({ rota, person, date, onSwap, onClose }: Props): React
           </Button>
         )}
       </Row>
+      {warningsOn(person, date).map((warning) => (
+        <Fact key={warning.code} icon={MARKS.warning}>
+          {describeWarning(warning)}
+        </Fact>
+      ))}
     </ShiftChangesDialog>
   );
 }

@@ -27,5 +27,5 @@ export function RotaLegend(): ReactNode {
 
 const styles = StyleSheet.create({
   legend: { columnGap: 20, padding: 12 },
-  changed: { width: 18, height: 18, borderRadius: 4, borderWidth: 1.5, borderStyle: 'dashed' },
+  changed: { width: 18, height: 18, borderRadius: 4, borderWidth: 1, borderStyle: 'dashed' },
 });

@@ -38,7 +38,8 @@ export const RotaRow = memo(function RotaRow({
 }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const words = useRotaWords();
-  const showTime = columns.length > 7 ? shortTime : String;
+  const isMonth = columns.length > 7;
+  const showTime = isMonth ? shortTime : String;
   const todayColumn = columns.findIndex(({ isToday }) => isToday);
   const tabStop = person.days[todayColumn] ? todayColumn : person.days.findIndex(Boolean);
 
@@ -71,6 +72,8 @@ export const RotaRow = memo(function RotaRow({
     const warnings = warningsOn(person, date);
     const { ink, fill } = lookOf(day, shift);
     const icon = isAway(day) ? day.leave : !shift && day.holiday && 'holiday';
+    const hours = shift && !icon ? [showTime(shift.start), showTime(shift.end)] : [icon ? ' ' : '–'];
+    const isTight = isMonth && hours.some((time) => time.length > 4);
     const corner = warnings.some((warning) => !coversWeek(warning))
       ? 'warning'
       : day.leave === 'some_hours' && day.leave;
@@ -93,12 +96,12 @@ export const RotaRow = memo(function RotaRow({
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={[
-            styles.plan,
+            styles.plan, hours.length === 1 && styles.oneLine, isTight && styles.tight,
             { color: ink, backgroundColor: fill },
             day.changed && { borderColor: colors.onSurface },
           ]}
         >
-          {shift && !icon ? `${showTime(shift.start)}\n${showTime(shift.end)}` : ' \n '}
+          {hours.join('\n')}
         </Text>
         {icon ? (
           <View style={styles.centre}>
@@ -143,7 +146,7 @@ const styles = StyleSheet.create({
   namesInLine: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   name: { fontFamily: fonts.bold, fontSize: 14, flexShrink: 1 },
   jobTitle: { fontFamily: fonts.regular, fontSize: 12, flexShrink: 10 },
-  cell: { minHeight: layout.target, justifyContent: 'center', paddingHorizontal: 1 },
+  cell: { minHeight: layout.target, justifyContent: 'center' },
   plan: {
     fontFamily: fonts.semibold,
     fontSize: 11,
@@ -151,10 +154,12 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     paddingVertical: 2,
     borderRadius: 6,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: 'transparent',
   },
+  oneLine: { lineHeight: 30 },
+  tight: { fontSize: 9, letterSpacing: -0.4 },
   centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   corner: { position: 'absolute', top: 0, right: 0, borderRadius: 6 },
 });

@@ -1,7 +1,7 @@
 import type { IconName } from '@batente/ui';
 import { StyleSheet } from 'react-native';
 
-export const NAME_WIDTH = 168;
+export const NAME_WIDTH = 160;
 
 export interface RotaColumn {
   date: string;
@@ -33,5 +33,5 @@ export const grid = StyleSheet.create({
   },
   stackedName: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingTop: 6 },
   days: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
-  cell: { flex: 1, minWidth: 0 },
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: 0.5 },
 });

@@ -2,7 +2,7 @@ import { layout } from '@batente/ui';
 import type { KeyboardEvent } from 'react';
 
 /** A mouse needs less room than a thumb, which lets a whole month fit on a laptop. */
-export const MIN_CELL_WIDTH = matchMedia('(any-pointer: coarse)').matches ? layout.target : 27;
+export const MIN_CELL_WIDTH = matchMedia('(any-pointer: coarse)').matches ? layout.target : 25;
 
 /** Rows, then columns. */
 const STEPS: Record<string, [number, number]> = {

@@ -56,6 +56,7 @@ function SwapDialog({
         <Fieldset key={id} legend={name}>
           {changes
             .filter(({ personId }) => personId === id)
+            .sort((a, b) => a.date.localeCompare(b.date))
             .map(({ date, shift }) => (
               <DetailRow key={date} label={formats.date(date, 'EEEE, dd/MM')} value={words.hours(shift)} />
             ))}
