@@ -9,6 +9,7 @@ import type { Demo } from './company.ts';
 export async function seedRota(context: Context, { hr, employees }: Demo): Promise<void> {
   const date = addDays(todayAt(context, hr.company), 2);
   const [first, second] = employees.slice(-2).map(({ id }) => ({ personId: id, date }));
-  const changes = first && second && swapChanges([await readRota(context, hr, { from: date, to: date })], first, second);
+  const changes =
+    first && second && swapChanges([await readRota(context, hr, { from: date, to: date })], first, second);
   if (changes?.length) await changeShifts(context, hr, changes);
 }

@@ -116,7 +116,10 @@ test('a weekly schedule that becomes a cycle starts it on that date', async () =
   const { hr, schedule, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
   const cycle = [{ start: '07:00', end: '16:00' }, null, null, null, null];
-  await hr.api.updateSchedule({ params: schedule, body: { ...weekdays(), days: [], cycle, effectiveOn: december(9) } });
+  await hr.api.updateSchedule({
+    params: schedule,
+    body: { ...weekdays(), days: [], cycle, effectiveOn: december(9) },
+  });
   expect(await startsOf(ana, 8, 9, 10, 14)).toEqual(['08:00', '07:00', null, '07:00']);
 });
 
@@ -126,5 +129,7 @@ test('holidays and days changed in the rota are not counted as altered', async (
   server.clock.set(moment(26, '09:00'));
   await hr.api.setShift({ params: { id, date: december(24) }, body: { shift: null } });
   const body = { ...weekdays('07:00'), effectiveOn: december(21) };
-  expect(await hr.api.measureImpact({ body: { route: 'updateSchedule', params: { id: schedule.id }, body } })).toMatchObject({ endedDays: 3 });
+  expect(
+    await hr.api.measureImpact({ body: { route: 'updateSchedule', params: { id: schedule.id }, body } }),
+  ).toMatchObject({ endedDays: 3 });
 });

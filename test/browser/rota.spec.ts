@@ -27,7 +27,13 @@ test('a month of 12x36, a rotating cycle, a swap by keyboard, a vacation and a h
   const lia = await addEmployee({ name: 'Lia', scheduleId: rotating.id, cycleStartsOn: december(1) });
   const leave = (fields) => hr.api.createLeaves({ body: { personIds: [lia.id], ...fields } });
   await leave({ kind: 'vacation', from: december(7), to: december(26) });
-  await leave({ kind: 'medical_visit', from: december(2), to: december(2), fromTime: '09:00', toTime: '14:00' });
+  await leave({
+    kind: 'medical_visit',
+    from: december(2),
+    to: december(2),
+    fromTime: '09:00',
+    toTime: '14:00',
+  });
 
   const page = await open(hr, { path: '/rota', viewport: DESKTOP });
   await expect(button(page, 'Lia, Mon 07/12: Vacation')).toBeVisible();
@@ -48,14 +54,22 @@ test('a month of 12x36, a rotating cycle, a swap by keyboard, a vacation and a h
     [ivo, [3, ...DECEMBER.filter((day) => day % 2 === 0 && day !== 4)]],
   ]) {
     await punchDates(server, guard, Object.fromEntries(days.map((day) => [december(day), '19:00'])));
-    await punchDates(server, guard, Object.fromEntries(days.map((day) => [addDays(december(day), 1), '07:00'])));
+    await punchDates(
+      server,
+      guard,
+      Object.fromEntries(days.map((day) => [addDays(december(day), 1), '07:00'])),
+    );
   }
   const wholeDays = [1, 3, 4, 27, 28, 31].map((day) => [december(day), '09:00 18:00']);
   await punchDates(server, lia, { ...Object.fromEntries(wholeDays), [december(2)]: '14:00 18:00' });
 
   const { items } = await hr.api.listDays({ query: { from: december(1), to: december(31) } });
   expect(items).toHaveLength(93);
-  expect(items.filter(({ status, hours }) => status === 'absent' || hours.missing > 0 || hours.overtime.length > 0)).toEqual([]);
+  expect(
+    items.filter(
+      ({ status, hours }) => status === 'absent' || hours.missing > 0 || hours.overtime.length > 0,
+    ),
+  ).toEqual([]);
 });
 
 test('on phones, a supervisor reminds someone overdue and changes their day, which they then see offline', async ({

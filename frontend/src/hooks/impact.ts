@@ -6,7 +6,7 @@ import { useApiMutation } from './api';
 import { useMessages } from './messages';
 
 /** Says how many ended days a change would alter, or gives null if none. It fails as saving the change would. */
-export function useDescribeImpact(): (call: DatedCall) => Promise<string | null> {
+function useDescribeImpact(): (call: DatedCall) => Promise<string | null> {
   const { t } = useTranslation('dated');
   const measure = useApiMutation('measureImpact', { refreshes: [], silent: true });
   return async (call) => {

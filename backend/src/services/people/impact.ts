@@ -1,5 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
-import { alteredDays, type DatedCall, dateOfDay, type Impact, type PlannedWork, sharedCalendars, SINCE_ALWAYS } from '@batente/domain';
+import {
+  alteredDays,
+  type DatedCall,
+  dateOfDay,
+  type Impact,
+  type PlannedWork,
+  sharedCalendars,
+  SINCE_ALWAYS,
+} from '@batente/domain';
 import { type Actor, type Context, withoutSaving } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
 import { findCompany, lockCompany } from '../../repositories/companies.ts';
@@ -60,7 +68,12 @@ function peopleNamedBy(call: DatedCall): string[] | undefined {
   }
 }
 
-async function loadPlannedWork(db: Database, companyId: string, personIds: string[], today: string): Promise<(personId: string) => PlannedWork> {
+async function loadPlannedWork(
+  db: Database,
+  companyId: string,
+  personIds: string[],
+  today: string,
+): Promise<(personId: string) => PlannedWork> {
   const loadTerms = await planTermsLoader(db, await findCompany(db, companyId));
   const termsOf = await loadTerms(personIds);
   const calendarFor = sharedCalendars(await findHolidays(db, companyId));

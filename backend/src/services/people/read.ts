@@ -53,11 +53,7 @@ function toPerson(row: PersonRow, history: EmploymentPeriod[], today: string): P
 }
 
 /** People as the API shows them. */
-export async function describePeople(
-  context: Context,
-  company: CompanyRow,
-  rows: PersonRow[],
-): Promise<Person[]> {
+async function describePeople(context: Context, company: CompanyRow, rows: PersonRow[]): Promise<Person[]> {
   const today = todayAt(context, company);
   const personIds = rows.map(({ id }) => id);
   const histories = await findEmploymentHistories(context.db, company.id, { personIds, from: today });

@@ -36,7 +36,9 @@ export function EmployeeChips({ person, now }: { person: Person; now: number }):
       )}
       {person.lastDay && (
         <StatusChip tone={person.active ? 'warning' : 'neutral'} icon="account-arrow-right-outline">
-          {t(person.active ? 'employment:dismiss.leaves' : 'employment:dismiss.left', { date: formatDate(person.lastDay) })}
+          {t(person.active ? 'employment:dismiss.leaves' : 'employment:dismiss.left', {
+            date: formatDate(person.lastDay),
+          })}
         </StatusChip>
       )}
       {!person.active && !person.lastDay && (

@@ -96,7 +96,9 @@ export const RotaRow = memo(function RotaRow({
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={[
-            styles.plan, hours.length === 1 && styles.oneLine, isTight && styles.tight,
+            styles.plan,
+            hours.length === 1 && styles.oneLine,
+            isTight && styles.tight,
             { color: ink, backgroundColor: fill },
             day.changed && { borderColor: colors.onSurface },
           ]}

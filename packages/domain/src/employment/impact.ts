@@ -15,7 +15,14 @@ export interface PlannedWork {
 
 /** What decides a working day's figures, apart from its shift. */
 function settingsOf({ kind, zone, schedule, payRules }: PlanTerms): unknown[] {
-  return [kind, zone, schedule?.regime, schedule?.breakPreassigned, schedule?.toleranceMin, ...PAY_FIGURES.map((figure) => payRules[figure])];
+  return [
+    kind,
+    zone,
+    schedule?.regime,
+    schedule?.breakPreassigned,
+    schedule?.toleranceMin,
+    ...PAY_FIGURES.map((figure) => payRules[figure]),
+  ];
 }
 
 const shiftDue = ({ employed, shift }: DatePlan): PlannedShift | null => (employed ? shift : null);

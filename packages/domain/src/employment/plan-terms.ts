@@ -21,7 +21,8 @@ export function planTermsOf(history: EmploymentPeriod[], company: CompanyHistory
     const payRules = company.payRules.get(period.payRulesId);
     // Those who were on a weekly schedule when it became a cycle have no first day of their own.
     const firstCycle = schedules?.find(({ weekly }) => !weekly);
-    const cycleStartsOn = period.cycleStartsOn ?? (firstCycle ? defaultCycleStart(firstCycle, firstCycle.effectiveOn) : null);
+    const cycleStartsOn =
+      period.cycleStartsOn ?? (firstCycle ? defaultCycleStart(firstCycle, firstCycle.effectiveOn) : null);
     const laterDates = [
       period.hiredOn,
       period.lastDay && addDays(period.lastDay, 1),
