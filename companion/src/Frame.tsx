@@ -35,6 +35,7 @@ export function Frame({
         </View>
         <Text
           role="heading"
+          aria-level={1}
           variant={large ? 'displaySmall' : 'titleLarge'}
           numberOfLines={2}
           style={{ color: colors.onFrame, flexShrink: 1 }}

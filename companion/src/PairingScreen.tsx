@@ -6,6 +6,7 @@ import { type ReactNode, use, useState } from 'react';
 import { Text } from 'react-native-paper';
 import type { Services } from './services';
 import { LanguageContext, useTexts } from './texts';
+import { useNewVersion } from './use-new-version';
 
 interface Props {
   services: Services;
@@ -18,6 +19,7 @@ interface Props {
 export function PairingScreen({ services, revokedFor, onPaired, children }: Props): ReactNode {
   const language = use(LanguageContext);
   const words = useTexts();
+  useNewVersion(services, true);
   const [typed, setTyped] = useState({});
   const values = { code: '', name: words.suggestedName, ...typed };
 

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { serveWebApps } from '../../backend/src/http/web-apps.ts';
 import type { Mail } from '../../backend/src/mail/mailer.ts';
 import { buildServer } from '../../backend/src/server.ts';
+import { servePanelRoutes } from '../../dev/server/panel-routes.ts';
 import { devSettings } from '../../dev/server/settings.ts';
 import { createMailbox } from '../../dev/standins/mailbox.ts';
 import { projectPath } from '../../scripts/expo.ts';
@@ -38,13 +39,15 @@ export function takeMailFrom(sent: Mail[], to: string, subject: RegExp) {
 /** The real server in this process, on a throwaway database, with a mailbox and a clock that the test controls. */
 export async function startTestServer({
   webApp,
+  devPanel,
   variables,
-}: { webApp?: string; variables?: Record<string, string> } = {}) {
+}: { webApp?: string; devPanel?: boolean; variables?: Record<string, string> } = {}) {
   const database = await createThrowawayDatabase();
   const settings = devSettings({ DATABASE_URL: database.url, ...variables });
   const mailbox = createMailbox();
   const clock = createTestClock();
   const { http, context } = await buildServer({ settings, mailer: mailbox, clock });
+  if (devPanel) servePanelRoutes({ http, context }, mailbox);
   if (webApp)
     await serveWebApps(http, {
       app: projectPath(webApp, 'dist/web'),

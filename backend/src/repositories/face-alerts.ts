@@ -54,8 +54,8 @@ export async function findLookalikes(db: Database, companyId: string): Promise<F
   const colleagues = alias(people, 'colleagues');
   const rows = await db
     .select({
-      person: { id: people.id, name: people.name },
-      colleague: { id: colleagues.id, name: colleagues.name },
+      person: { id: people.id, name: people.displayName },
+      colleague: { id: colleagues.id, name: colleagues.displayName },
       score: faceTemplates.lookalikeScore,
       enrolledAt: faceTemplates.consentedAt,
     })
@@ -81,7 +81,7 @@ export async function findDoubtfulPeople(
         and (flags @> '{face_misses}' or flags @> '{face_abrupt}' or flags @> '{badge_only}')
       group by person_id having count(*) >= ${MIN_DOUBTFUL_CHECKS}
     )
-    select id, name, doubtful.punches as "doubtfulPunches",
+    select id, display_name as name, doubtful.punches as "doubtfulPunches",
       (select count(*)::int from punches
        where person_id = people.id and at >= ${since} and method in ('face', 'badge')) as punches
     from doubtful join people on people.id = doubtful.person_id and active
@@ -96,7 +96,7 @@ export async function findSharedDevices(
 ): Promise<FaceAlerts['sharedDevices']> {
   const { rows } = await db.execute<FaceAlerts['sharedDevices'][number]>(sql`
     select device_id as "deviceId",
-      json_agg(json_build_object('id', id, 'name', name, 'punches', punches) order by punches desc, sort_name) as people
+      json_agg(json_build_object('id', id, 'name', display_name, 'punches', punches) order by punches desc, sort_name) as people
     from people, lateral (
       select device_id, count(*) as punches from punches
       where person_id = people.id and at >= ${since} and method <> 'import' group by device_id

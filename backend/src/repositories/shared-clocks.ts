@@ -68,7 +68,7 @@ export function findRoster(db: Database, choice: PeopleChoice): Promise<RosterRo
   return db
     .select({
       id: people.id,
-      name: people.name,
+      name: people.displayName,
       employeeNumber: people.employeeNumber,
       cpf: people.cpf,
       badgeDigest: badges.digest,
@@ -84,7 +84,7 @@ export function findRoster(db: Database, choice: PeopleChoice): Promise<RosterRo
 
 /** Changes whenever what a shared clock holds would, and reads no template. */
 export async function findRosterVersion(db: Database, choice: PeopleChoice): Promise<string> {
-  const entry = sql`(${people.id}, ${people.name}, ${people.employeeNumber}, ${people.cpf}, ${badges.digest}, ${faceTemplates.consentedAt})::text`;
+  const entry = sql`(${people.id}, ${people.displayName}, ${people.employeeNumber}, ${people.cpf}, ${badges.digest}, ${faceTemplates.consentedAt})::text`;
   const rows = await db
     .select({ version: sql<string>`md5(coalesce(string_agg(${entry}, '' order by ${people.id}), ''))` })
     .from(people)

@@ -85,7 +85,8 @@ export function useVisit(clock: SharedClock, services: Services): VisitControls 
       const now = performance.now();
       const isStillInSight = now - (badgesSeenAt.current.get(code) ?? -Infinity) < BADGE_AWAY_MS;
       badgesSeenAt.current.set(code, now);
-      if (!isStillInSight && code !== check?.visitor.badge) take(() => steps.identify(code));
+      const badgeInUse = visit.stage === 'saved' ? visit.punch.qrCode : check?.visitor.badge;
+      if (!isStillInSight && code !== badgeInUse) take(() => steps.identify(code));
     },
     onTyped: (text) => take(() => steps.identify(text.trim())),
     tryAgain: (visitor) => take(() => steps.prove(visitor)),

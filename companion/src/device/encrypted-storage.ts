@@ -1,8 +1,15 @@
 import type { SecretStore } from '@batente/client';
 import { createTurns, ignoreError, type KeyValueStorage } from '@batente/client/offline';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import { z } from 'zod';
 
 const KEY_NAME = 'companion-storage-key';
+
+async function decrypt(base64: string, key: AESEncryptionKey): Promise<string> {
+  // On Android this takes only bytes, whatever its type says.
+  const sealed = AESSealedData.fromCombined(z.util.base64ToUint8Array(base64));
+  return new TextDecoder().decode(await aesDecryptAsync(sealed, key));
+}
 
 /** Encrypts each value with AES-GCM, under a key that is kept with the device's secrets. */
 export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretStore): KeyValueStorage {
@@ -23,10 +30,9 @@ export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretSto
   async function read(name: string): Promise<string | null> {
     const sealed = await disk.getItem(name);
     if (sealed === null) return null;
-    const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), await encryptionKey()).catch(
-      ignoreError,
-    );
-    if (bytes && !decrypted.has(name)) decrypted.set(name, new TextDecoder().decode(bytes));
+    // One damaged value must not keep the others from being read.
+    const value = await decrypt(sealed, await encryptionKey()).catch(ignoreError);
+    if (value !== null && !decrypted.has(name)) decrypted.set(name, value);
     return decrypted.get(name) ?? null;
   }
 

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef 
 import type { CameraPictureProps } from './interfaces';
 import { loadQrDecoder } from './qr-decoder';
 
-const SCAN_EVERY_MS = 150;
+const SCAN_EVERY_MS = 100;
 
 /** Each photo is a new frame, so that a slow camera is not mistaken for a quick one that shows jumps. */
 async function nextFrameOf(video: HTMLVideoElement): Promise<Photo> {

@@ -1,5 +1,5 @@
 import { FACE_ALERT_DAYS, type FaceAlerts, formatDate, MAX_FACE_ALERTS, wallClock } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, Icon } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,7 +62,9 @@ function DoubtfulCard({ id, name, doubtfulPunches, punches }: FaceAlerts['doubtf
         tone="warning"
         title={name}
         subtitle={t('alerts.doubtful.item', { doubtfulPunches, punches })}
-      />
+      >
+        <Icon name="chevron-right" />
+      </ItemHeading>
     </Card>
   );
 }
@@ -76,7 +78,7 @@ function DeviceCard({ deviceId, people }: FaceAlerts['sharedDevices'][number]): 
         tone="warning"
         icon="cellphone"
         title={t('alerts.sharedDevices.item', { people: people.length })}
-        subtitle={t('alerts.device', { id: deviceId.slice(0, 8) })}
+        subtitle={t('alerts.device', { id: deviceId })}
       />
       <View style={{ alignItems: 'flex-start' }}>
         {people.map(({ id, name, punches }) => (
