@@ -43,3 +43,9 @@ test("HR is told where the operator's tiles are", async () => {
   const { hr } = await createCompany(server);
   expect(await hr.api.getMapTiles({})).toEqual({ url: variables.MAP_TILES_URL, credit: '© Mapas' });
 });
+
+test('a change based on an older revision of a site is refused', async () => {
+  const { hr, site } = await createCompany(server);
+  await hr.api.updateSite({ params: site, body: { ...site, radiusM: 300 } });
+  await expect(hr.api.updateSite({ params: site, body: { ...site, name: 'Sede' } })).rejects.toMatchObject({ code: 'edit_conflict' });
+});

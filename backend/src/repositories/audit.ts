@@ -39,7 +39,7 @@ export async function pageOfAuditEntries(
   );
   const paging = keyset([auditEntries.at, auditEntries.id], 'desc', position);
   const rows = await db
-    .select({ ...getTableColumns(auditEntries), authorName: authors.name, personName: people.name })
+    .select({ ...getTableColumns(auditEntries), authorName: authors.displayName, personName: people.displayName })
     .from(auditEntries)
     .leftJoin(authors, eq(authors.id, auditEntries.authorId))
     .leftJoin(people, eq(people.id, auditEntries.personId))
@@ -58,7 +58,7 @@ export async function findRecordNames(
 ): Promise<Map<string, string>> {
   const { rows } = await db.execute<{ id: string; name: string }>(sql`
     select id, name from (
-      select id, company_id, name from people
+      select id, company_id, display_name as name from people
       union all select id, company_id, name from sites
       union all select id, company_id, name from schedules
       union all select id, company_id, name from teams

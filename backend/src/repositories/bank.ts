@@ -89,7 +89,7 @@ export async function pageOfBankHolders(
   scope: Scope,
   query: BankQuery,
 ): Promise<Page<{ id: string; name: string }>> {
-  const { id, name, sortName } = people;
+  const { id, displayName: name, sortName } = people;
   const paging = keyset([sortName, id], 'asc', query);
   const matching = and(
     inScope(scope, people.companyId, id),

@@ -42,7 +42,7 @@ export async function pageOfPunches(
   const { personId, since, before, flag } = filter;
   const paging = keyset([punches.at, punches.id], 'desc', filter);
   const rows = await db
-    .select({ punch: punches, personName: people.name })
+    .select({ punch: punches, personName: people.displayName })
     .from(punches)
     .innerJoin(people, eq(people.id, punches.personId))
     .where(

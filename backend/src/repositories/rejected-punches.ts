@@ -93,7 +93,7 @@ export async function pageOfRejectedPunches(
   const madeAt = sql`coalesce(${rejected.at}, ${rejected.receivedAt})`;
   const paging = keyset([rejected.receivedAt, rejected.personId, madeAt, rejected.id], 'desc', query);
   const rows = await db
-    .select({ punch: rejected, personName: people.name })
+    .select({ punch: rejected, personName: people.displayName })
     .from(rejected)
     .innerJoin(people, eq(people.id, rejected.personId))
     .where(

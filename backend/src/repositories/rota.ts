@@ -18,7 +18,7 @@ export function findRotaPeople(
   return db
     .select({
       id: people.id,
-      name: people.name,
+      name: people.displayName,
       jobTitle: people.jobTitle,
       total: sql<number>`count(*) over ()`.mapWith(Number),
     })

@@ -16,7 +16,7 @@ export function findTeams(db: Database, companyId: string, id?: string): Promise
       name: teams.name,
       supervisorIds: teams.supervisorIds,
       supervisors: sql<Team['supervisors']>`to_json(array(
-        select json_build_object('id', supervisor.id, 'name', supervisor.name) from ${people} as supervisor
+        select json_build_object('id', supervisor.id, 'name', supervisor.display_name) from ${people} as supervisor
         where supervisor.id = any(${teams.supervisorIds}) order by supervisor.sort_name))`,
     })
     .from(teams)

@@ -40,7 +40,7 @@ export function AccountMenu(): ReactNode {
       anchor={anchor}
     >
       <View style={{ paddingHorizontal: layout.gap, paddingVertical: 8 }}>
-        <Text variant="titleSmall">{person.name}</Text>
+        <Text variant="titleSmall">{person.displayName}</Text>
         <Text variant="bodySmall">{person.email}</Text>
         <Text variant="bodySmall">{company.legalName}</Text>
       </View>

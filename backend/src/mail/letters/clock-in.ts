@@ -18,20 +18,20 @@ export function receiptLetter(to: string, language: Language, receipt: Receipt, 
 export function faceBlockLetter(
   to: string,
   language: Language,
-  person: { id: string; name: string },
+  person: { id: string; displayName: string },
   publicUrl: string,
 ): Letter {
   const url = `${publicUrl}/employees/${person.id}`;
   const words = {
     en: {
-      subject: `Face clock-in blocked for ${person.name}`,
+      subject: `Face clock-in blocked for ${person.displayName}`,
       paragraphs: [
         'The face did not match three times in a row. The block lapses in 12 hours, or you can lift it now. QR clock-in stays open.',
       ],
       action: { label: 'Review the block', url },
     },
     pt: {
-      subject: `Ponto por rosto bloqueado para ${person.name}`,
+      subject: `Ponto por rosto bloqueado para ${person.displayName}`,
       paragraphs: [
         'O rosto não conferiu três vezes seguidas. O bloqueio termina em 12 horas, ou você pode liberar agora. O ponto por QR code continua valendo.',
       ],

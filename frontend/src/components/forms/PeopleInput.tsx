@@ -12,7 +12,7 @@ import { Dialog } from '../modals/Dialog';
 import { PersonPicker } from '../modals/PersonPicker';
 import type { ControlProps } from './control-props';
 
-export type NamedPerson = Pick<Person, 'id' | 'name'>;
+export type NamedPerson = Pick<Person, 'id' | 'displayName'>;
 
 const NAMES_PER_STEP = 12;
 
@@ -59,7 +59,7 @@ export function PeopleInput({ label, value, onChange, error }: ControlProps<Name
     <Fieldset legend={value.length > 1 ? `${label} (${value.length})` : label}>
       {value.length > 0 && (
         <Row>
-          {value.slice(0, shown).map(({ id, name }) => (
+          {value.slice(0, shown).map(({ id, displayName: name }) => (
             <View key={id} style={[styles.chip, { backgroundColor: fill }]}>
               <Text variant="labelLarge" style={{ color: ink, flexShrink: 1 }}>
                 {name}

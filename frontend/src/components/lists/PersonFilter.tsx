@@ -36,7 +36,7 @@ export function PersonFilter({
       <FilterButton
         icon={icon}
         name={name ?? t('personPicker.person')}
-        value={personId ? (chosen?.name ?? '…') : (allLabel ?? t('personPicker.everyone'))}
+        value={personId ? (chosen?.displayName ?? '…') : (allLabel ?? t('personPicker.everyone'))}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -2,6 +2,7 @@ import { defineTexts } from '../define-texts';
 
 export const identity = defineTexts(
   {
+    legalName: 'Legal name',
     ownEmail: {
       why: 'You sign in with this address. To change it, first get a code at {{email}}.',
       sent: 'A six-digit code is on its way to {{email}}. If none arrives, check the address.',
@@ -23,6 +24,7 @@ export const identity = defineTexts(
     },
   },
   {
+    legalName: 'Nome civil',
     ownEmail: {
       why: 'Você entra com este endereço. Para trocá-lo, receba antes um código em {{email}}.',
       sent: 'Um código de seis dígitos está a caminho de {{email}}. Se não chegar, confira o endereço.',

@@ -14,7 +14,7 @@ interface Props {
   onClose(): void;
 }
 
-export function DismissDialog({ person: { id, name, lastDay }, onClose }: Props): ReactNode {
+export function DismissDialog({ person: { id, displayName: name, lastDay }, onClose }: Props): ReactNode {
   const { t } = useTranslation(['employment', 'common']);
   const today = useToday();
   const terminate = useTerminatePerson();
@@ -39,7 +39,7 @@ export function DismissDialog({ person: { id, name, lastDay }, onClose }: Props)
   );
 }
 
-export function RehireDialog({ person: { id, name, lastDay }, onClose }: Props): ReactNode {
+export function RehireDialog({ person: { id, displayName: name, lastDay }, onClose }: Props): ReactNode {
   const { t } = useTranslation('employment');
   const today = useToday();
   const rehire = useRehirePerson();

@@ -20,10 +20,11 @@ import { RecordsCard } from './RecordsCard';
 import { TermRows } from './TermRows';
 
 function DetailsCard({ person }: { person: Person }): ReactNode {
-  const { t } = useTranslation(['employees', 'employment', 'common']);
+  const { t } = useTranslation(['employees', 'employment', 'identity', 'common']);
   const navigation = useScreenNavigation();
   return (
     <Card>
+      {person.name !== person.displayName && <DetailRow label={t('identity:legalName')} value={person.name} />}
       {person.jobTitle && <DetailRow label={t('employment:jobTitle')} value={person.jobTitle} />}
       {person.employeeNumber && (
         <DetailRow label={t('employment:employeeNumber')} value={person.employeeNumber} />
@@ -52,7 +53,7 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactNode {
       <QueryView query={usePerson(route.params.id)}>
         {(person) => (
           <>
-            <PageOpening heading={person.name} intro={person.email ?? undefined} />
+            <PageOpening heading={person.displayName} intro={person.email ?? undefined} />
             <EmployeeChips person={person} now={now} />
             <DetailsCard person={person} />
             <RecordsCard person={person} />

@@ -55,7 +55,7 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
         onOpen={open}
         renderItem={(person) => (
           <Card onPress={() => open(person)}>
-            <ItemHeading title={person.name} subtitle={person.jobTitle ?? person.email}>
+            <ItemHeading title={person.displayName} subtitle={person.jobTitle ?? person.email}>
               <Icon name="chevron-right" />
             </ItemHeading>
             <EmployeeChips person={person} now={now} />

@@ -19,7 +19,7 @@ export function useEmployeeColumns(people: Person[], sortedBy: string, now: numb
     siteIds.flatMap((id) => nameIn(sites, id) ?? []).join(', ') || t('allSites');
 
   const columns: Column<Person>[] = [
-    { key: 'name', title: t('list.name'), width: 170, grow: 3, value: (person) => person.name },
+    { key: 'name', title: t('list.name'), width: 170, grow: 3, value: (person) => person.displayName },
     {
       key: 'employeeNumber',
       title: t('list.employeeNumber'),

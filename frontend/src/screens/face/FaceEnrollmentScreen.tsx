@@ -59,7 +59,7 @@ export function FaceEnrollmentScreen({ navigation, route }: ScreenProps<'FaceEnr
     );
   }
   return (
-    <Page heading={employeeId ? employee?.name : self.name}>
+    <Page heading={employeeId ? employee?.displayName : self.displayName}>
       <Card title={t('consent.title')}>
         <Fact icon="face-recognition">{t('consent.purpose')}</Fact>
         <Fact icon="lock-outline">{t('consent.stored')}</Fact>

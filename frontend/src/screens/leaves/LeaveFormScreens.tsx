@@ -63,7 +63,7 @@ export function EditLeaveScreen({ navigation, route: { params } }: ScreenProps<'
               <>
                 <LeaveForm
                   leave={leave}
-                  firstPeople={[{ id: leave.personId, name: leave.personName }]}
+                  firstPeople={[{ id: leave.personId, displayName: leave.personName }]}
                   onSave={async (body) => {
                     await updateLeave.mutateAsync({ params, body });
                     showToast(t('common:saved'));

@@ -22,7 +22,7 @@ export function TeamMembersCard({ team }: { team: Team }): ReactNode {
       <QueryView query={members}>
         {(people) => (
           <PersonList
-            people={people}
+            people={people.map((person) => ({ ...person, name: person.displayName }))}
             addLabel={t('addMember')}
             busy={changeTerms.isPending}
             onAdd={({ id }) => move(id, team.id)}

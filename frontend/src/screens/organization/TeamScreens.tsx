@@ -58,7 +58,7 @@ function TeamForm({ team, save }: { team?: Team; save(fields: TeamFields): Promi
   const known = [...(team?.supervisors ?? []), ...picked];
 
   function addSupervisor(person: Person): void {
-    setPicked([...picked, person]);
+    setPicked([...picked, { id: person.id, name: person.displayName }]);
     chosen.onChange([...new Set([...chosen.value, person.id])]);
   }
   return (

@@ -34,10 +34,10 @@ function SiteForm({ site, save }: { site?: Site; save(body: SiteFields): Promise
   const { t } = useTranslation(['sites', 'common']);
   const navigation = useScreenNavigation();
   const { showToast } = useMessages();
-  const { name = '', radiusM = USUAL_RADIUS_M } = site ?? {};
+  const { name = '', radiusM = USUAL_RADIUS_M, revision } = site ?? {};
   const form = useForm(
     siteForm,
-    { name, radiusM, centre: site ? formatCoordinates(site) : '' },
+    { revision, name, radiusM, centre: site ? formatCoordinates(site) : '' },
     async (body) => {
       await save(body);
       showToast(t('common:saved'));

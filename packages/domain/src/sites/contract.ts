@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, line, page } from '../api/fields.ts';
+import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
 
 export const latitude = z.number('invalid_latitude').min(-90).max(90);
 export const longitude = z.number('invalid_longitude').min(-180).max(180);
 
 export const siteFields = z.object({
+  revision,
   name: line(100),
   lat: latitude,
   lng: longitude,
