@@ -37,7 +37,7 @@ const STORIES: (Story | null)[] = [
   { sentDaysAgo: 1 },
   { sentDaysAgo: 380, decision: 'accept' },
   { sentDaysAgo: 40, decision: 'accept' },
-  { sentDaysAgo: 120, decision: 'accept' },
+  ...[120, 60, 200, 90, 150, 20, 240, 75].map((sentDaysAgo): Story => ({ sentDaysAgo, decision: 'accept' })),
 ];
 
 const NEWCOMER_STORIES: (Story | null)[] = [

@@ -30,6 +30,16 @@ test.each(readdirSync(projectPath('test/fixtures')))(
       expect(await apiAt(server.url, () => token)[route](input), route).toMatchObject(answer);
     }
 
+    const { api } = await actingAs(server, hrId);
+    for (const [state, stage] of Object.entries({ invited: 'invited', complete: 'in_review', hired: 'hired' })) {
+      const [candidate] = (await api.listCandidates({ query: { state } })).items;
+      expect(candidate.applications, state).toMatchObject([{ title: expect.any(String), stage }]);
+    }
+    const [accepted] = (await api.listDocuments({ query: { state: 'accepted' } })).items;
+    const [file] = (await api.getDocument({ params: accepted })).files;
+    expect(file.events).toMatchObject([{ action: 'accepted', authorName: 'Helena Prado' }]);
+    expect((await api.getUpload({ params: file.upload })).bytes).toHaveLength(file.upload.size);
+
     server.clock.advance(DAY_MS);
     const employee = await actingAs(server, employeeId);
     expect(await sync(server, employee, [facePunch(server.clock.now())])).toMatchObject([

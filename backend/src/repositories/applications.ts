@@ -78,15 +78,14 @@ export async function updateStages(
     .where(isAmong(applications.id, ids));
 }
 
-export async function moveInvitedToReview(
-  db: Database,
-  personId: string,
-  stageChangedAt: Date,
-): Promise<void> {
-  await db
-    .update(applications)
-    .set({ stage: 'in_review', stageChangedAt })
-    .where(and(eq(applications.personId, personId), eq(applications.stage, 'invited')));
+/** One that HR is moving at this very moment is left to them, since their change may be waiting for this person's lock. */
+export async function moveInvitedToReview(db: Database, personId: string, stageChangedAt: Date): Promise<void> {
+  const invited = db
+    .select({ id: applications.id })
+    .from(applications)
+    .where(and(eq(applications.personId, personId), eq(applications.stage, 'invited')))
+    .for('update', { skipLocked: true });
+  await db.update(applications).set({ stage: 'in_review', stageChangedAt }).where(inArray(applications.id, invited));
 }
 
 export async function deleteApplication(db: Database, id: string): Promise<void> {

@@ -32,7 +32,7 @@ function matching(scope: Scope, { ids, kind, state, from, to }: Filter): SQL | u
 
 function selectWhere(db: Database, condition: SQL | undefined) {
   return db
-    .select({ ...getTableColumns(leaves), personName: people.name, sortName: people.sortName })
+    .select({ ...getTableColumns(leaves), personName: people.displayName, sortName: people.sortName })
     .from(leaves)
     .innerJoin(people, eq(people.id, leaves.personId))
     .where(condition);

@@ -60,7 +60,7 @@ export async function readBank(
   let runningMin = 0;
   return {
     personId,
-    personName: person.name,
+    personName: person.displayName,
     on,
     balanceMin: bankBalance(state),
     expiring: expiringIn(state),

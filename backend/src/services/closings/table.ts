@@ -71,7 +71,7 @@ export async function listClosingRows(
     const { person, totals, days } = read;
     items.push({
       personId: person.id,
-      personName: person.name,
+      personName: person.displayName,
       totals,
       openItems: openItemsOf(read),
       closed: days.some((day) => day.closed),

@@ -37,6 +37,7 @@ export async function followApplications(
   companyId: string,
   personIds: string[],
 ): Promise<void> {
+  if (personIds.length === 0) return;
   const { db } = context;
   const returning = new Set(await updateReapplying(db, personIds));
   const offers = await findApplications(db, companyId, { personIds, stage: 'offer' });

@@ -1,6 +1,7 @@
 import { type Language, LEAVE_KINDS, LEAVE_NAMES, type Translated } from '@batente/domain';
 import { bank } from './bank';
 import { common } from './common';
+import { hiring } from './hiring';
 import { justifications } from './justifications';
 import { payroll } from './payroll';
 
@@ -16,6 +17,8 @@ export const auditFields: Record<string, Translated> = {
   breakMin: { en: 'Break (min)', pt: 'Intervalo (min)' },
   breakPreassigned: { en: 'Pre-assigned break', pt: 'Intervalo pré-assinalado' },
   breakStart: { en: 'Break starts', pt: 'Início do intervalo' },
+  checklistId: { en: 'Document checklist', pt: 'Checklist de documentos' },
+  closed: { en: 'Closed', pt: 'Encerrada' },
   cnpj: { en: 'CNPJ', pt: 'CNPJ' },
   comment: { en: 'Comment', pt: 'Comentário' },
   cpf: { en: 'CPF', pt: 'CPF' },
@@ -28,15 +31,19 @@ export const auditFields: Record<string, Translated> = {
   email: { en: 'E-mail', pt: 'E-mail' },
   employeeNumber: { en: 'Employee number', pt: 'Matrícula' },
   establishmentId: { en: 'Establishment', pt: 'Estabelecimento' },
+  expiresOn: { en: 'Expiry date', pt: 'Data de validade' },
+  forNewHires: { en: 'Asked of new hires', pt: 'Pedido a novos admitidos' },
   from: { en: 'First day', pt: 'Primeiro dia' },
   fromTime: { en: 'From', pt: 'Das' },
   hiredOn: { en: 'Hired on', pt: 'Admissão' },
+  issuedOn: { en: 'Issue date', pt: 'Data de emissão' },
   items: { en: 'Documents', pt: 'Documentos' },
   jobTitle: { en: 'Job title', pt: 'Cargo' },
   kind: { en: 'Kind', pt: 'Tipo' },
   lastDay: { en: 'Last day', pt: 'Último dia' },
   lat: { en: 'Latitude', pt: 'Latitude' },
   legalName: { en: 'Legal name', pt: 'Razão social' },
+  listed: { en: 'Candidates may apply', pt: 'Candidatura espontânea' },
   lng: { en: 'Longitude', pt: 'Longitude' },
   minBreakMin: { en: 'Least break (min)', pt: 'Intervalo mínimo (min)' },
   minutes: { en: 'Minutes', pt: 'Minutos' },
@@ -44,12 +51,14 @@ export const auditFields: Record<string, Translated> = {
   nightExtension: { en: 'Night extension', pt: 'Prorrogação noturna' },
   note: { en: 'Note', pt: 'Observação' },
   openItemCount: { en: 'Open items', pt: 'Pendências' },
+  number: { en: 'Number', pt: 'Número' },
   overtimePercent: { en: 'Overtime (%)', pt: 'Hora extra (%)' },
   overtimeTier: { en: 'Second overtime rate', pt: 'Segunda faixa de hora extra' },
   payRulesId: { en: 'Pay rules', pt: 'Regras de cálculo' },
   percent: { en: 'Rate (%)', pt: 'Adicional (%)' },
   phone: { en: 'Phone', pt: 'Telefone' },
   pis: { en: 'PIS', pt: 'PIS' },
+  places: { en: 'Places', pt: 'Posições' },
   radiusM: { en: 'Radius (m)', pt: 'Raio (m)' },
   reason: { en: 'Reason', pt: 'Motivo' },
   regime: { en: 'Kind of schedule', pt: 'Tipo de jornada' },
@@ -59,6 +68,7 @@ export const auditFields: Record<string, Translated> = {
   scheduleId: { en: 'Schedule', pt: 'Jornada' },
   selfEnrollmentAllowed: { en: 'May enrol their own face', pt: 'Pode cadastrar a própria biometria' },
   shift: { en: 'Shift', pt: 'Horário' },
+  siteId: { en: 'Site', pt: 'Local' },
   siteIds: { en: 'Sites', pt: 'Locais' },
   companyCodes: { en: 'Company codes', pt: 'Códigos da empresa' },
   eventCodes: { en: 'Event codes', pt: 'Rubricas' },
@@ -66,10 +76,12 @@ export const auditFields: Record<string, Translated> = {
   format: { en: 'Format', pt: 'Formato' },
   hourFormat: { en: 'Hours written as', pt: 'Formato das horas' },
   socialName: { en: 'Social name', pt: 'Nome social' },
+  stage: { en: 'Stage', pt: 'Etapa' },
   state: { en: 'State', pt: 'Situação' },
   supervisorIds: { en: 'Supervisors', pt: 'Gestores' },
   teamId: { en: 'Team', pt: 'Equipe' },
   timezone: { en: 'Time zone', pt: 'Fuso horário' },
+  title: { en: 'Title', pt: 'Título' },
   to: { en: 'Last day', pt: 'Último dia' },
   tolerance: { en: 'Tolerance', pt: 'Tolerância' },
   toleranceMin: { en: 'Tolerance (min)', pt: 'Tolerância (min)' },
@@ -89,6 +101,7 @@ export function auditValues(language: Language): Record<string, Record<string, s
     role: common[language].roles,
     timezone: common[language].zones,
     reason: justifications[language].reasons,
+    stage: hiring[language].stages,
     state: justifications[language].states,
   };
 }

@@ -43,6 +43,8 @@ export const checklists = defineTexts(
     },
     grid: {
       person: 'Person',
+      count_one: '1 person',
+      count_other: '{{count, number}} people',
       show: 'Show',
       everyone: 'Everyone',
       owing: 'Owing something',
@@ -85,7 +87,6 @@ export const checklists = defineTexts(
       text: 'Each person that you assign gets an e-mail with the list.',
     },
     keepsFiles: 'Its documents are no longer asked for. The files already sent are kept.',
-    deleteTitle: 'Delete {{name}}?',
     deleted: 'Checklist deleted',
   },
   {
@@ -131,6 +132,8 @@ export const checklists = defineTexts(
     },
     grid: {
       person: 'Pessoa',
+      count_one: '1 pessoa',
+      count_other: '{{count, number}} pessoas',
       show: 'Mostrar',
       everyone: 'Todos',
       owing: 'Com pendências',
@@ -173,7 +176,6 @@ export const checklists = defineTexts(
       text: 'Cada pessoa escolhida recebe um e-mail com a lista.',
     },
     keepsFiles: 'Os documentos deixam de ser pedidos. Os arquivos já enviados continuam guardados.',
-    deleteTitle: 'Excluir {{name}}?',
     deleted: 'Checklist excluído',
   },
 );

@@ -4,6 +4,8 @@ export const documents = defineTexts(
   {
     title: 'Documents',
     one: 'Document',
+    count_one: '1 document',
+    count_other: '{{count, number}} documents',
     status: 'Status',
     statuses: {
       pending: 'pending',
@@ -109,6 +111,8 @@ export const documents = defineTexts(
   {
     title: 'Documentos',
     one: 'Documento',
+    count_one: '1 documento',
+    count_other: '{{count, number}} documentos',
     status: 'Situação',
     statuses: {
       pending: 'pendente',

@@ -1,7 +1,6 @@
-import type { Checklist } from '@batente/domain';
-import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '../../components/forms/DeleteButton';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { itemOf, useFreshOnOpening } from '../../hooks/api';
@@ -11,8 +10,8 @@ import {
   useDeleteChecklist,
   useUpdateChecklist,
 } from '../../hooks/checklists';
-import { useMessages } from '../../hooks/messages';
-import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
+import { useBackToList } from '../../navigation/use-back-to-list';
 import { ChecklistForm } from './ChecklistForm';
 
 export function NewChecklistScreen(): ReactNode {
@@ -24,40 +23,18 @@ export function NewChecklistScreen(): ReactNode {
   );
 }
 
-function DeleteChecklistButton({ id, name }: Checklist): ReactNode {
-  const { t } = useTranslation(['checklists', 'common']);
-  const navigation = useScreenNavigation();
-  const { showToast, confirm } = useMessages();
-  const { mutate, isPending } = useDeleteChecklist();
-
-  function onSuccess(): void {
-    showToast(t('deleted'));
-    navigation.popTo('Checklists');
-  }
-  async function ask(): Promise<void> {
-    const question = {
-      title: t('deleteTitle', { name }),
-      text: t('keepsFiles'),
-      confirmLabel: t('common:delete'),
-    };
-    if (await confirm({ ...question, destructive: true })) mutate({ params: { id } }, { onSuccess });
-  }
-  return (
-    <Button kind="text" tone="error" icon="delete-outline" busy={isPending} onPress={ask}>
-      {t('common:delete')}
-    </Button>
-  );
-}
-
 export function EditChecklistScreen({ route: { params } }: ScreenProps<'EditChecklist'>): ReactNode {
+  const { t } = useTranslation('checklists');
   const { mutateAsync } = useUpdateChecklist();
+  const deleteChecklist = useDeleteChecklist();
+  const backToList = useBackToList('Checklists');
   return (
     <Page>
       <QueryView query={itemOf(useFreshOnOpening(useChecklists()), params.id)}>
         {(checklist) => (
           <>
             <ChecklistForm checklist={checklist} save={(body) => mutateAsync({ params, body })} />
-            <DeleteChecklistButton {...checklist} />
+            <DeleteButton record={checklist} consequence={t('keepsFiles')} mutation={deleteChecklist} onDeleted={() => backToList(t('deleted'))} />
           </>
         )}
       </QueryView>

@@ -54,6 +54,7 @@ function Grid({ checklist }: { checklist: Checklist }): ReactNode {
       list={filters.search ? people : { ...people, total: show === 'all' ? peopleCount : progress?.owing }}
       keyOf={(person) => person.id}
       columns={columns}
+      countText={(count) => t('grid.count', { count })}
       renderItem={(person) => <AssigneeCard checklist={checklist} person={person} actions={actions} />}
       stripeOf={({ owes }) => (owes ? 'warning' : undefined)}
       empty={emptyState()}

@@ -42,6 +42,7 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
       label={t('title')}
       columns={columns}
       onOpen={open}
+      countText={(count) => t('count', { count })}
       search={{ label: t('search'), value: typed, onChange: setTyped }}
       filters={<PersonFilter role="any" personId={personId} onChange={showPerson} />}
       list={{ ...documents, total: counts?.[shown] }}

@@ -20,9 +20,10 @@ function Summary({ opening }: { opening: Opening }): ReactNode {
   const navigation = useScreenNavigation();
   const choices = useOpeningChoices();
   const { id, title, places, counts } = opening;
-  const terms = OPENING_TERMS.flatMap(
-    (term) => choices[term].find((choice) => choice.id === opening[term])?.name ?? [],
-  );
+  const terms = OPENING_TERMS.flatMap((term) => {
+    const chosen = choices[term].find((choice) => choice.id === opening[term]);
+    return chosen ? `${t(`fields.${term}`)}: ${chosen.name}` : [];
+  });
   return (
     <Row>
       <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
