@@ -7,7 +7,9 @@ const server = await useServer();
 
 test('a name is found with any apostrophe or none, in every list', async () => {
   const { hr, addCandidate } = await createCompany(server);
-  const { checklist } = await askFor(hr, await addCandidate({ name: "João D'Ávila" }), [{ docType: 'Conta d’água' }]);
+  const { checklist } = await askFor(hr, await addCandidate({ name: "João D'Ávila" }), [
+    { docType: 'Conta d’água' },
+  ]);
   for (const search of ['d’avila', 'davila', "D'ÁVILA", 'd´avila']) {
     const pages = await Promise.all([
       hr.api.listPeople({ query: { search, role: 'any' } }),
@@ -15,7 +17,10 @@ test('a name is found with any apostrophe or none, in every list', async () => {
       hr.api.listDocuments({ query: { search: `${search} d'agua` } }),
       hr.api.listChecklistPeople({ params: checklist, query: { search } }),
     ]);
-    expect(pages.map(({ items }) => items.length), search).toEqual([1, 1, 1, 1]);
+    expect(
+      pages.map(({ items }) => items.length),
+      search,
+    ).toEqual([1, 1, 1, 1]);
   }
 });
 
@@ -36,12 +41,14 @@ test('a social name is shown everywhere but in legal records, and either name fi
     hr.api.listPunches({ query }),
     hr.api.listJustifications({ query }),
   ]);
-  expect(lists.map(({ items: [first] }) => first.personName ?? first.name)).toEqual(Array(5).fill('Bruna Prado'));
+  expect(lists.map(({ items: [first] }) => first.personName ?? first.name)).toEqual(
+    Array(5).fill('Bruna Prado'),
+  );
   for (const search of ['zeca', 'bruna', '']) {
     const [first] = (await hr.api.listPeople({ query: { search } })).items;
     expect(first).toMatchObject({ name: 'Zeca Prado', displayName: 'Bruna Prado' });
   }
-  const receipt = JSON.stringify(await hr.api.getPunch({ params: lists[3].items[0] }));
+  const receipt = JSON.stringify(await hr.api.getReceipt({ params: lists[3].items[0] }));
   expect(receipt).toContain('Zeca Prado');
 });
 
@@ -49,7 +56,9 @@ test("HR's own e-mail changes only with a code that reached the new address", as
   const { hr } = await createCompany(server);
   const [email, mistyped] = [uniqueEmail(), uniqueEmail()];
   const change = (body) => hr.api.updatePerson({ params: { id: hr.id }, body });
-  await expect(change({ email: mistyped })).rejects.toMatchObject({ fields: { emailCode: 'email_code_needed' } });
+  await expect(change({ email: mistyped })).rejects.toMatchObject({
+    fields: { emailCode: 'email_code_needed' },
+  });
   await change({ email: hr.email, name: 'Helena P. Prado' });
 
   await hr.api.sendOwnEmailCode({ body: { email } });

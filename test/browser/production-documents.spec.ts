@@ -33,6 +33,14 @@ test('on the production build, the real engine fills the expiry date while the p
 
   await button(page, 'Remove wall.jpg').click();
 
+  const printer = await page.context().newPage();
+  await printer.setContent('<h1>Carteira de Trabalho Digital</h1><p>CPF<br>529.982.247-25');
+  const pdf = await printer.pdf();
+  await printer.close();
+  await chooseFile(page, 'ctps.pdf', 'application/pdf', pdf);
+  await expect(field(page, 'Document number')).toHaveValue('529.982.247-25', READING);
+  await button(page, 'Remove ctps.pdf').click();
+
   // The engine is held back until the number has been typed.
   let release;
   const typed = new Promise((resolve) => (release = resolve));

@@ -31,7 +31,11 @@ test.each(readdirSync(projectPath('test/fixtures')))(
     }
 
     const { api } = await actingAs(server, hrId);
-    for (const [state, stage] of Object.entries({ invited: 'invited', complete: 'in_review', hired: 'hired' })) {
+    for (const [state, stage] of Object.entries({
+      invited: 'invited',
+      complete: 'in_review',
+      hired: 'hired',
+    })) {
       const [candidate] = (await api.listCandidates({ query: { state } })).items;
       expect(candidate.applications, state).toMatchObject([{ title: expect.any(String), stage }]);
     }

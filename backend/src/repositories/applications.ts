@@ -79,13 +79,20 @@ export async function updateStages(
 }
 
 /** One that HR is moving at this very moment is left to them, since their change may be waiting for this person's lock. */
-export async function moveInvitedToReview(db: Database, personId: string, stageChangedAt: Date): Promise<void> {
+export async function moveInvitedToReview(
+  db: Database,
+  personId: string,
+  stageChangedAt: Date,
+): Promise<void> {
   const invited = db
     .select({ id: applications.id })
     .from(applications)
     .where(and(eq(applications.personId, personId), eq(applications.stage, 'invited')))
     .for('update', { skipLocked: true });
-  await db.update(applications).set({ stage: 'in_review', stageChangedAt }).where(inArray(applications.id, invited));
+  await db
+    .update(applications)
+    .set({ stage: 'in_review', stageChangedAt })
+    .where(inArray(applications.id, invited));
 }
 
 export async function deleteApplication(db: Database, id: string): Promise<void> {

@@ -39,7 +39,11 @@ export async function pageOfAuditEntries(
   );
   const paging = keyset([auditEntries.at, auditEntries.id], 'desc', position);
   const rows = await db
-    .select({ ...getTableColumns(auditEntries), authorName: authors.displayName, personName: people.displayName })
+    .select({
+      ...getTableColumns(auditEntries),
+      authorName: authors.displayName,
+      personName: people.displayName,
+    })
     .from(auditEntries)
     .leftJoin(authors, eq(authors.id, auditEntries.authorId))
     .leftJoin(people, eq(people.id, auditEntries.personId))

@@ -19,7 +19,12 @@ export async function pageOfBlockedPeople(
 ): Promise<Page<BlockedPerson>> {
   const paging = keyset([people.sortName, people.id], 'asc', query);
   const rows = await db
-    .select({ id: people.id, name: people.displayName, sortName: people.sortName, until: people.faceBlockedUntil })
+    .select({
+      id: people.id,
+      name: people.displayName,
+      sortName: people.sortName,
+      until: people.faceBlockedUntil,
+    })
     .from(people)
     .where(and(isBlockedIn(companyId, now), paging.after))
     .orderBy(...paging.order)

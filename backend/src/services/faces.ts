@@ -26,7 +26,7 @@ import { orNotFound, visiblePerson } from './access.ts';
 import { audited } from './audit.ts';
 import { findLookalike } from './face-alerts.ts';
 
-type CheckedPerson = Pick<Actor, 'id' | 'companyId' | 'name'>;
+type CheckedPerson = Pick<Actor, 'id' | 'companyId' | 'displayName'>;
 
 export function faceGateOf(person: Pick<PersonRow, 'faceMismatches' | 'faceBlockedUntil'>): FaceGate {
   return { mismatches: person.faceMismatches, blockedUntil: person.faceBlockedUntil?.toISOString() ?? null };

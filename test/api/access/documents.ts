@@ -37,7 +37,7 @@ export const rows: AccessRows = {
     statuses: ITS_HR,
     input: async ({ hr, owner }) => ({
       params: (await askFor(hr, owner)).params,
-      body: { uploadId: (await uploadPdf(owner)).id },
+      body: { uploadId: (await uploadPdf(hr)).id },
     }),
   },
   acceptDocument: { statuses: ITS_HR, input: submitted() },

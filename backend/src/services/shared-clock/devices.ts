@@ -104,5 +104,6 @@ export async function countAttemptsAtClock(
   const place = await placeOfCompanion(context, companionId);
   if (!place.sharedClock) throw new ApiError('shared_clock_off');
   const [person] = await findRoster(context.db, { ...peopleAt(context, place), personIds: [personId] });
-  return countFaceAttempts(context, { ...orNotFound(person), companyId: place.companyId }, report);
+  const { id, name: displayName } = orNotFound(person);
+  return countFaceAttempts(context, { id, displayName, companyId: place.companyId }, report);
 }

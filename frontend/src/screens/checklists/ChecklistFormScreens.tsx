@@ -34,7 +34,12 @@ export function EditChecklistScreen({ route: { params } }: ScreenProps<'EditChec
         {(checklist) => (
           <>
             <ChecklistForm checklist={checklist} save={(body) => mutateAsync({ params, body })} />
-            <DeleteButton record={checklist} consequence={t('keepsFiles')} mutation={deleteChecklist} onDeleted={() => backToList(t('deleted'))} />
+            <DeleteButton
+              record={checklist}
+              consequence={t('keepsFiles')}
+              mutation={deleteChecklist}
+              onDeleted={() => backToList(t('deleted'))}
+            />
           </>
         )}
       </QueryView>

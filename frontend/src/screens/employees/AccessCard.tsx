@@ -12,7 +12,11 @@ import {
   useSignOutEverywhere,
 } from '../../hooks/people';
 
-export function AccessCard({ person: { id, displayName: name, email, active } }: { person: Person }): ReactNode {
+export function AccessCard({
+  person: { id, displayName: name, email, active },
+}: {
+  person: Person;
+}): ReactNode {
   const { t } = useTranslation('employees');
   const { showToast, confirm } = useMessages();
   const resend = useResendInvitation();

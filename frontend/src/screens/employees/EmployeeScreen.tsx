@@ -24,7 +24,9 @@ function DetailsCard({ person }: { person: Person }): ReactNode {
   const navigation = useScreenNavigation();
   return (
     <Card>
-      {person.name !== person.displayName && <DetailRow label={t('identity:legalName')} value={person.name} />}
+      {person.name !== person.displayName && (
+        <DetailRow label={t('identity:legalName')} value={person.name} />
+      )}
       {person.jobTitle && <DetailRow label={t('employment:jobTitle')} value={person.jobTitle} />}
       {person.employeeNumber && (
         <DetailRow label={t('employment:employeeNumber')} value={person.employeeNumber} />
