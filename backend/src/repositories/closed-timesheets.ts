@@ -2,8 +2,7 @@ import type { PayrollTotals } from '@batente/domain';
 import { and, between, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { idArray } from '../db/expressions.ts';
-import { type ClosedPunches, closedTimesheets, closings, restWaivers } from '../db/schema/closings.ts';
-import { closingCovers } from './closings.ts';
+import { closedTimesheets, restWaivers } from '../db/schema/closings.ts';
 
 export async function insertEmptyTimesheets(
   db: Database,
@@ -58,34 +57,13 @@ export function findClosedTotals(
     .where(and(eq(closedTimesheets.closingId, closingId), isNotNull(closedTimesheets.totals)));
 }
 
-/** A closed period of one person. Someone who was added after it closed has nothing stored. */
-export type ClosedStretch = { personId: string; closingId: string; punches: ClosedPunches | null };
-
-export async function findClosedStretches(
-  db: Database,
-  closingIds: string[],
-  personIds: string[],
-): Promise<ClosedStretch[]> {
-  const { rows } = await db.execute<ClosedStretch>(sql`
-    select person.id as "personId", ${closings.id} as "closingId", stored.punches
-    from ${closings} cross join unnest(${idArray(personIds)}) as person (id)
-    left join lateral (
-      select punches from ${closedTimesheets} where closing_id = ${closings.id} and person_id = person.id limit 1
-    ) as stored on true
-    where ${closings.id} = any(${idArray(closingIds)}) and ${closingCovers(sql`person.id`)}`);
-  return rows;
-}
-
-export function findStoredDays(
-  db: Database,
-  closingIds: string[],
-  personIds: string[],
-): Promise<Pick<StoredTimesheet, 'personId' | 'days'>[]> {
+export function findStoredDays(db: Database, wanted: { personId: string; closingId: string }[]): Promise<Pick<StoredTimesheet, 'personId' | 'days'>[]> {
   const { closingId, personId, days } = closedTimesheets;
+  const [closingIds, personIds] = [wanted.map((each) => each.closingId), wanted.map((each) => each.personId)];
   return db
     .select({ personId, days })
     .from(closedTimesheets)
-    .where(sql`${closingId} = any(${idArray(closingIds)}) and ${personId} = any(${idArray(personIds)})`);
+    .where(sql`(${closingId}, ${personId}) in (select * from unnest(${idArray(closingIds)}, ${idArray(personIds)}))`);
 }
 
 export function findRestWaivers(

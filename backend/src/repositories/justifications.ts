@@ -1,8 +1,9 @@
 import type { JustificationQuery, Page, PageQuery } from '@batente/domain';
-import { and, eq, getTableColumns, gte, inArray, isNull, lte, ne, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNull, lte, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { keyset } from '../db/paging.ts';
+import { askedDates, askedPeople, preparedOnce } from '../db/prepared.ts';
 import { justifications } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
 import { inScope, type Scope } from './scope.ts';
@@ -116,4 +117,21 @@ export function changeJustificationState(
     .set(values)
     .where(and(chosen, inArray(justifications.state, fromStates)))
     .returning();
+}
+
+const ofDays = preparedOnce((db) =>
+  selectWhere(
+    db,
+    sql`${justifications.id} = any(array(
+      select own.id from ${askedPeople}, ${askedDates}, lateral (
+        select id from justifications where person_id = person.id and end_date >= asked.first and date <= asked.last offset 0
+      ) as own))`,
+  )
+    .orderBy(justifications.createdAt, justifications.id)
+    .prepare('justifications-of-days'),
+);
+
+/** `findJustifications` for a timeline, whose people are known to be of the scope's company. */
+export function findJustificationsOfDays(db: Database, scope: Scope & { personIds: string[] }, period: { from: string; to: string }): Promise<JustificationRow[]> {
+  return scope.supervisorId ? findJustifications(db, scope, period) : ofDays(db).execute({ ...scope, ...period });
 }

@@ -1,6 +1,7 @@
 import { and, eq, exists, type SQL, sql } from 'drizzle-orm';
 import type { AccountHolder } from '../context.ts';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { preparedOnce } from '../db/prepared.ts';
 import { companies } from '../db/schema/companies.ts';
 import { people } from '../db/schema/people.ts';
 import { teams } from '../db/schema/teams.ts';
@@ -15,38 +16,32 @@ export const hasAccess = sql<boolean>`(${people.active} or ${people.reapplying})
 /** An ex-employee who applies again is a candidate to the API, whatever they were before. */
 const AS_CANDIDATE = { role: 'candidate', active: true, supervises: false } as const;
 
-async function selectAccountHolders(db: Database, condition: SQL | undefined): Promise<AccountHolder[]> {
+function selectAccounts(db: Database, condition: SQL | undefined) {
   const ownTeams = db.select({ id: teams.id }).from(teams).where(supervisedBy(people.companyId, people.id));
-  const rows = await db
+  return db
     .select({ person: people, company: companies, supervises: exists(ownTeams).mapWith(Boolean) })
     .from(people)
     .leftJoin(companies, eq(companies.id, people.companyId))
     .where(condition);
-  return rows.map(({ person, ...account }) => ({
-    ...person,
-    ...account,
-    ...(person.reapplying && AS_CANDIDATE),
-  }));
 }
+
+const toHolders = (rows: Awaited<ReturnType<typeof selectAccounts>>): AccountHolder[] =>
+  rows.map(({ person, ...account }) => ({ ...person, ...account, ...(person.reapplying && AS_CANDIDATE) }));
+
+const accountById = preparedOnce((db) => selectAccounts(db, eq(people.id, sql.placeholder('id'))).prepare('account-by-id'));
 
 export async function findAccountHolder(db: Database, id: string): Promise<AccountHolder | undefined> {
-  return (await selectAccountHolders(db, eq(people.id, id)))[0];
+  return toHolders(await accountById(db).execute({ id }))[0];
 }
 
-export function findActiveAccountHolders(db: Database, email: string): Promise<AccountHolder[]> {
-  return selectAccountHolders(db, and(eq(people.email, email), hasAccess));
+export async function findActiveAccountHolders(db: Database, email: string): Promise<AccountHolder[]> {
+  return toHolders(await selectAccounts(db, and(eq(people.email, email), hasAccess)));
 }
 
-export async function findPerson(
-  db: Database,
-  companyId: string,
-  id: string,
-): Promise<PersonRow | undefined> {
-  const [person] = await db
-    .select()
-    .from(people)
-    .where(and(eq(people.companyId, companyId), eq(people.id, id)));
-  return person;
+const personById = preparedOnce((db) => db.select().from(people).where(eq(people.id, sql.placeholder('id'))).prepare('person-by-id'));
+
+export async function findPerson(db: Database, companyId: string, id: string): Promise<PersonRow | undefined> {
+  return (await personById(db).execute({ id })).find((person) => person.companyId === companyId);
 }
 
 /** Reads a person and keeps others from changing them until the transaction ends. */

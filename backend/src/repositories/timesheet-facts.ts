@@ -6,13 +6,14 @@ import {
   type MarkedPunch,
   STAFF,
 } from '@batente/domain';
-import { and, between, eq, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { idArray, minuteAt } from '../db/expressions.ts';
-import { importedDayTotals, justifications } from '../db/schema/days.ts';
+import { askedDates, askedPeople, preparedOnce, rowsAsJson } from '../db/prepared.ts';
+import type { ClosedPunches } from '../db/schema/closings.ts';
 import { leaves } from '../db/schema/leaves.ts';
 import { people } from '../db/schema/people.ts';
-import { punches } from '../db/schema/punches.ts';
+import { closingCovers } from './closings.ts';
 import type { PersonRow } from './people.ts';
 import { inScope, type Scope } from './scope.ts';
 
@@ -67,55 +68,78 @@ const PUNCH_FIELDS: Record<PunchField, string> = {
   recorder: "case when method = 'import' then device_id end",
 };
 
-/**
- * The punches of some people between two moments: one list for each person, in the order asked. Minutes, `method` and
- * `recorder` come straight from an index; any other field costs a read of each row.
- */
-export async function findDayPunches<Field extends PunchField>(
-  db: Database,
-  personIds: string[],
-  { since, before }: { since: Date; before: Date },
-  fields: readonly Field[],
-): Promise<PunchWith<Field>[][]> {
-  const lists = fields.map((field) => `, to_json(array_agg(${PUNCH_FIELDS[field]})) as "${field}"`);
-  // One row for each person rather than each punch spares the driver most of its work.
-  const { rows } = await db.execute<{ minutes: number[] | null } & Record<string, unknown[] | null>>(sql`
-    select own.* from unnest(${idArray(personIds)}) with ordinality as person (id, position), lateral (
-      select to_json(array_agg(${minuteAt(punches.at)})) as minutes ${sql.raw(lists.join(''))} from (
-        select * from ${punches} where person_id = person.id and at >= ${since} and at < ${before} order by at
-      ) as punches
-    ) as own order by position`);
-  return rows.map((row) =>
-    (row.minutes ?? []).map((minute, index) => {
-      const punch: Record<string, unknown> = { minute };
-      for (const field of fields) punch[field] = row[field]?.[index];
-      return punch as PunchWith<Field>;
-    }),
-  );
+/** All that a person's days depend on besides their plans. */
+export interface DayFacts<Punch> {
+  punches: Punch[];
+  corrections: Correction[];
+  leaves: LeavePeriod[];
+  importedTotals: Omit<ImportedTotals, 'hours'>[];
+  /** Someone who was added after a period closed has nothing stored for it. */
+  closedPeriods: { closingId: string; from: string; to: string; punches: ClosedPunches | null }[];
 }
 
-type OfPerson<Row> = Row & { personId: string };
+// One list for each field rather than one row for each punch spares the driver most of its work.
+type PunchLists = [minutes: number[] | null, ...fields: (unknown[] | null)[]];
 
-export async function findCorrections(
+function punchLists(fields: readonly PunchField[]): SQL<PunchLists> {
+  const lists = fields.map((field) => `, array_agg(${PUNCH_FIELDS[field]})`);
+  return sql`(
+    select json_build_array(array_agg(${minuteAt(sql`at`)}) ${sql.raw(lists.join(''))}) from (
+      select * from punches where person_id = person.id
+        and at >= (select ${sql.placeholder('since')}::timestamptz) and at < (select ${sql.placeholder('before')}::timestamptz)
+      order by at
+    ) as punches)`;
+}
+
+const otherFacts = {
+  corrections: sql<Correction[]>`to_json(array(
+    select change || jsonb_build_object('reason', reason, 'text', text)
+    from (
+      select * from justifications where person_id = person.id and end_date >= asked.first offset 0
+    ) as own, jsonb_array_elements(changes) as change
+    where date <= asked.last and state = 'approved' order by created_at, id))`,
+  leaves: rowsAsJson<LeavePeriod>(sql`
+    select kind, from_date as "from", to_date as "to", from_time as "fromTime", to_time as "toTime" from leaves
+    where person_id = person.id and to_date >= asked.first and from_date <= asked.last and cancelled_at is null`),
+  importedTotals: rowsAsJson<Omit<ImportedTotals, 'hours'>>(sql`
+    select date, first_entry as "firstEntry", worked_min as "workedMin", missing_min as "missingMin", acjef_columns as "acjefColumns"
+    from imported_day_totals where person_id = person.id and date between asked.first and asked.last`),
+  closedPeriods: rowsAsJson<DayFacts<never>['closedPeriods'][number]>(sql`
+    select id as "closingId", from_date as "from", to_date as "to",
+      (select punches from closed_timesheets where closing_id = closings.id and person_id = person.id)
+    from closings where company_id = (select ${sql.placeholder('companyId')}::uuid) and state = 'closed'
+      and to_date >= asked.first and from_date <= asked.last and ${closingCovers(sql`person.id`)}`),
+};
+
+type FactRow = Omit<DayFacts<never>, 'punches'> & { punches: PunchLists };
+const statementsByFields = new Map<string, (db: Database) => { execute(values: Record<string, unknown>): Promise<FactRow[]> }>();
+
+/**
+ * For each person, in the order asked: their punches from `since` until `before`, and their other facts between two
+ * dates. Minutes, `method` and `recorder` come straight from an index; any other field costs a read of each punch.
+ */
+export async function findDayFacts<Field extends PunchField>(
   db: Database,
-  personIds: string[],
-  from: string,
-  to: string,
-): Promise<OfPerson<Correction>[]> {
-  const { personId, date, endDate, reason, text, changes } = justifications;
-  const approved = await db
-    .select({ personId, reason, text, changes })
-    .from(justifications)
-    .where(
-      and(
-        sql`${personId} = any(${idArray(personIds)})`,
-        eq(justifications.state, 'approved'),
-        gte(endDate, from),
-        lte(date, to),
-      ),
-    )
-    .orderBy(justifications.createdAt, justifications.id);
-  return approved.flatMap(({ changes, ...cause }) => changes.map((change) => ({ ...change, ...cause })));
+  asked: { companyId: string; personIds: string[]; from: string; to: string; since: Date; before: Date },
+  fields: readonly Field[],
+): Promise<DayFacts<PunchWith<Field>>[]> {
+  let statement = statementsByFields.get(fields.join());
+  if (!statement) {
+    const name = `day-facts-${statementsByFields.size}`;
+    statement = preparedOnce((db) =>
+      db.select({ ...otherFacts, punches: punchLists(fields) }).from(sql`${askedPeople}, ${askedDates}`).orderBy(sql`position`).prepare(name),
+    );
+    statementsByFields.set(fields.join(), statement);
+  }
+
+  function punchesIn([minutes, ...lists]: PunchLists): PunchWith<Field>[] {
+    return (minutes ?? []).map((minute, index) => {
+      const punch: Record<string, unknown> = { minute };
+      for (let at = 0; at < fields.length; at++) punch[fields[at] as Field] = lists[at]?.[index];
+      return punch as PunchWith<Field>;
+    });
+  }
+  return (await statement(db).execute(asked)).map((row) => ({ ...row, punches: punchesIn(row.punches) }));
 }
 
 export function findLeavePeriods(
@@ -123,7 +147,7 @@ export function findLeavePeriods(
   personIds: string[],
   first: string,
   last: string,
-): Promise<OfPerson<LeavePeriod>[]> {
+): Promise<(LeavePeriod & { personId: string })[]> {
   const { personId, from, to, fromTime, toTime } = leaves;
   return db
     .select({ personId, kind: leaves.kind, from, to, fromTime, toTime })
@@ -134,23 +158,6 @@ export function findLeavePeriods(
         isNull(leaves.cancelledAt),
         gte(to, first),
         lte(from, last),
-      ),
-    );
-}
-
-export function findImportedTotals(
-  db: Database,
-  personIds: string[],
-  from: string,
-  to: string,
-): Promise<OfPerson<Omit<ImportedTotals, 'hours'>>[]> {
-  return db
-    .select()
-    .from(importedDayTotals)
-    .where(
-      and(
-        sql`${importedDayTotals.personId} = any(${idArray(personIds)})`,
-        between(importedDayTotals.date, from, to),
       ),
     );
 }

@@ -24,10 +24,10 @@ function ReadyToClockInOffline(): null {
 
 function SignedIn({ invitation }: { invitation: Invitation | undefined }): ReactNode {
   const query = useAccountQuery();
-  const { person, company, supervises = false } = query.data ?? {};
+  const { person, company, supervises = false, hasBank = false } = query.data ?? {};
   const account = useMemo(
-    () => (person && company ? { person, company, supervises } : null),
-    [person, company, supervises],
+    () => (person && company ? { person, company, supervises, hasBank } : null),
+    [person, company, supervises, hasBank],
   );
   const [justFounded, setJustFounded] = useState(false);
 

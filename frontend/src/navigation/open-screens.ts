@@ -1,6 +1,5 @@
 import { reachOf, type Role } from '@batente/domain';
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../hooks/account';
 import { useAccount } from '../runtime/contexts';
 import type { Screen, ScreenName } from './screen';
 import { screens } from './screens';
@@ -19,8 +18,8 @@ export interface OpenScreen extends Omit<Screen, 'title'> {
 /** The screens that the signed-in person may open, with their titles translated. */
 export function useOpenScreens(): OpenScreen[] {
   const { t } = useTranslation();
-  const { person, supervises } = useAccount();
-  const account = useAccountQuery().data;
+  const account = useAccount();
+  const { person, supervises } = account;
 
   function mayOpen({ access }: Screen): boolean {
     if (typeof access === 'string') return reachOf(access, person.role, supervises) !== undefined;

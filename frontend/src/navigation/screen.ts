@@ -18,7 +18,7 @@ export interface Screen<Name extends ScreenName = ScreenName> {
   path: string;
   title: TextKey;
   component: ComponentType<ScreenProps<Name>>;
-  access: Permission | readonly Role[] | ((person: Person, account?: Account) => boolean);
+  access: Permission | readonly Role[] | ((person: Person, account: Pick<Account, 'hasBank'>) => boolean);
   /** Where Back leads when the screen was opened by its address. A screen has either this or a drawer item. */
   parent?: ScreenName;
   drawer?: {

@@ -8,6 +8,7 @@ interface Member {
   person: Person;
   company: Company;
   supervises: boolean;
+  hasBank: boolean;
 }
 
 export const AppContext = createContext<AppRuntime | null>(null);

@@ -15,7 +15,7 @@ import type { SettledBank } from '../../db/schema/closings.ts';
 import { findBankEntries, findBankSettlements, findFirstActivity } from '../../repositories/bank.ts';
 import { findEmploymentHistories } from '../../repositories/employment.ts';
 import { todayAt } from '../access.ts';
-import { planTermsLoader } from '../people/plan-terms.ts';
+import { loadPlanTerms } from '../people/plan-terms.ts';
 import type { Employer } from '../timesheet/calendars.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
 import { readTimesheet } from '../timesheet/read.ts';
@@ -52,7 +52,7 @@ export async function loadBankLedgers(
   givenFrom = from,
 ): Promise<LedgerOf> {
   const { db } = context;
-  const termsOf = await (await planTermsLoader(db, company))(personIds);
+  const termsOf = await loadPlanTerms(db, company, personIds);
   const firstDates = new Map(
     personIds.flatMap((id) => {
       const date = termsOf(id).find(usesBank)?.effectiveOn;
@@ -62,12 +62,10 @@ export async function loadBankLedgers(
   const ids = [...firstDates.keys()];
   if (ids.length === 0) return () => null;
 
-  const [settlementsOf, enteredOf, firstActivity, histories] = await Promise.all([
-    findBankSettlements(db, ids, from).then(byPerson),
-    findBankEntries(db, ids).then(byPerson),
-    findFirstActivity(db, ids),
-    findEmploymentHistories(db, company.id, { personIds: ids }),
-  ]);
+  const settlementsOf = byPerson(await findBankSettlements(db, ids, from));
+  const enteredOf = byPerson(await findBankEntries(db, ids));
+  const firstActivity = await findFirstActivity(db, ids);
+  const histories = await findEmploymentHistories(db, company.id, { personIds: ids });
 
   /** From when days still move the bank. An opening balance stands for all that came before it. */
   function openSince(id: string): string {

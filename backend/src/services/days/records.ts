@@ -4,16 +4,18 @@ import {
   dayOfDate,
   type DayQuery,
   type DayRecord,
+  type MarkedPunch,
   MAX_TIMELINE_DAYS,
   type Page,
+  type TimesheetDay,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { findJustifications } from '../../repositories/justifications.ts';
-import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
-import { todayAt, visiblePerson } from '../access.ts';
+import { findJustificationsOfDays } from '../../repositories/justifications.ts';
+import { type Employee, findEmployees, type PunchWith } from '../../repositories/timesheet-facts.ts';
+import { orNotFound, todayAt, visiblePerson } from '../access.ts';
 import { describeJustifications } from '../justifications/read.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
-import { readTimesheet } from '../timesheet/read.ts';
+import { type PersonDays, readTimesheet } from '../timesheet/read.ts';
 import { describeDay, SHOWN_PUNCH_FIELDS } from './describe.ts';
 
 /** A page holds whole people, and about this many days. */
@@ -41,38 +43,20 @@ async function peopleAskedFor(
   return everyone.slice(start);
 }
 
-async function describeDays(
-  context: Context,
-  actor: Actor,
-  people: Employee[],
-  period: Period,
-): Promise<Omit<DayRecord, 'justifications'>[]> {
-  const records = [];
-  for await (const { person, days } of readTimesheet(
-    context,
-    { company: actor.company, people },
-    period,
-    SHOWN_PUNCH_FIELDS,
-  ))
-    records.push(...days.map((day) => describeDay(actor, person, day)));
-  return records;
-}
-
 export async function listDays(context: Context, actor: Actor, query: DayQuery): Promise<Page<DayRecord>> {
   const { length, ...period } = periodOf(query, todayAt(context, actor.company));
   const waiting = await peopleAskedFor(context, actor, query);
   const people = waiting.splice(0, Math.ceil(DAYS_PER_PAGE / length));
-  const [records, justificationsOf] = await Promise.all([
-    describeDays(context, actor, people, period),
-    findJustifications(context.db, { ...actor.scope, personIds: people.map(({ id }) => id) }, period)
-      .then((rows) => describeJustifications(context, actor, rows))
-      .then(byPerson),
-  ]);
-  const items = records.map((record) => ({
-    ...record,
-    justifications: justificationsOf(record.personId).filter(
-      ({ date, endDate }) => date <= record.date && record.date <= endDate,
-    ),
-  }));
+  const read = new Map<string, PersonDays<Employee, TimesheetDay<PunchWith<keyof MarkedPunch>>>>();
+  for await (const own of readTimesheet(context, { company: actor.company, people }, period, SHOWN_PUNCH_FIELDS)) read.set(own.person.id, own);
+  const rows = await findJustificationsOfDays(context.db, { ...actor.scope, personIds: [...read.keys()] }, period);
+  const justificationsOf = byPerson(await describeJustifications(context, actor, rows, (id) => orNotFound(read.get(id)).calendar));
+
+  const items = [...read.values()].flatMap(({ person, days }) =>
+    days.map((day) => {
+      const justifications = justificationsOf(person.id).filter(({ date, endDate }) => date <= day.date && day.date <= endDate);
+      return Object.assign(describeDay(actor, person, day), { justifications });
+    }),
+  );
   return { items, nextCursor: waiting[0]?.id ?? null };
 }

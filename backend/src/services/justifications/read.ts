@@ -17,7 +17,7 @@ import { findActiveHr } from '../../repositories/people.ts';
 import { personScope } from '../../repositories/scope.ts';
 import { narrowScope, orNotFound, seesAsSupervisor } from '../access.ts';
 import { timeAt } from '../days/time-at.ts';
-import { loadCalendars } from '../timesheet/calendars.ts';
+import { type CalendarOf, loadCalendars } from '../timesheet/calendars.ts';
 import { describeUploads } from '../uploads.ts';
 
 /** Nobody decides their own justifications, but for a company's only HR manager, who has nobody to ask. */
@@ -49,16 +49,17 @@ export async function describeJustifications(
   context: Context,
   actor: Actor,
   rows: JustificationRow[],
+  loadedCalendarOf?: CalendarOf,
 ): Promise<Justification[]> {
   if (rows.length === 0) return [];
-  const calendarOf = await loadCalendars(context.db, actor.company, [
+  const calendarOf = loadedCalendarOf ?? await loadCalendars(context.db, actor.company, [
     ...new Set(rows.map((row) => row.personId)),
   ]);
   const files = await describeUploads(
     context,
     rows.flatMap((row) => row.attachments),
   );
-  const barred = await barredPersonId(context, actor);
+  const barred = rows.some(({ personId }) => personId === actor.id) && (await barredPersonId(context, actor));
 
   return rows.map((row) => {
     const { personId, state, changes, annulledAt } = row;

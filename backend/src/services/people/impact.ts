@@ -5,23 +5,20 @@ import {
   dateOfDay,
   type Impact,
   type PlannedWork,
-  sharedCalendars,
   SINCE_ALWAYS,
 } from '@batente/domain';
 import { type Actor, type Context, withoutSaving } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
 import { findCompany, lockCompany } from '../../repositories/companies.ts';
-import { findHolidays } from '../../repositories/holidays.ts';
 import { findPersonIds } from '../../repositories/people-bulk.ts';
-import { findShiftOverrides } from '../../repositories/shift-overrides.ts';
 import { todayAt } from '../access.ts';
 import { changeCompany } from '../accounts.ts';
 import { changePayRules, removePayRulesVersion } from '../pay-rules.ts';
 import { changeSchedule, removeScheduleVersion } from '../schedules.ts';
-import { byPerson } from '../timesheet/groups.ts';
+import { loadCalendars } from '../timesheet/calendars.ts';
 import { cancelTermination, rehirePerson, terminatePerson, undoTermsChange } from './contracts.ts';
 import { changePerson, changeTerms } from './people.ts';
-import { planTermsLoader } from './plan-terms.ts';
+import { loadPlanTerms } from './plan-terms.ts';
 
 const PEOPLE_PER_TURN = 200;
 
@@ -74,14 +71,10 @@ async function loadPlannedWork(
   personIds: string[],
   today: string,
 ): Promise<(personId: string) => PlannedWork> {
-  const loadTerms = await planTermsLoader(db, await findCompany(db, companyId));
-  const termsOf = await loadTerms(personIds);
-  const calendarFor = sharedCalendars(await findHolidays(db, companyId));
-  const overridesOf = byPerson(await findShiftOverrides(db, personIds, SINCE_ALWAYS, today));
-  return (personId) => {
-    const terms = termsOf(personId);
-    return { terms, calendar: calendarFor(terms, overridesOf(personId)) };
-  };
+  const company = await findCompany(db, companyId);
+  const termsOf = await loadPlanTerms(db, company, personIds);
+  const calendarOf = await loadCalendars(db, company, personIds, { from: SINCE_ALWAYS, to: today });
+  return (personId) => ({ terms: termsOf(personId), calendar: calendarOf(personId) });
 }
 
 /** Makes the change and takes it back, so that the count and any refusal are those of really saving it. */

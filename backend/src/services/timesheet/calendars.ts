@@ -1,11 +1,10 @@
-import { type CompanyZones, sharedCalendars, type WorkCalendar } from '@batente/domain';
+import { sharedCalendars, type WorkCalendar } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
-import { findHolidays } from '../../repositories/holidays.ts';
-import { findShiftOverrides } from '../../repositories/shift-overrides.ts';
-import { type PlanTermsLoader, planTermsLoader } from '../people/plan-terms.ts';
-import { byPerson, loadInGroups, type Period } from './groups.ts';
+import { findCompanyPlanFacts, findPersonPlanFacts } from '../../repositories/plan-facts.ts';
+import { type Employer, termsResolver } from '../people/plan-terms.ts';
+import { loadInGroups, type Period } from './groups.ts';
 
-export type Employer = CompanyZones & { id: string };
+export type { Employer };
 
 /** A calendar is right on any date, but for overrides, which it has only within the period that it was loaded for. */
 export type CalendarOf = (personId: string) => WorkCalendar;
@@ -15,18 +14,12 @@ export function calendarLoader(
   db: Database,
   company: Employer,
 ): (personIds: string[], period?: Period) => Promise<CalendarOf> {
-  const loadShared = (): Promise<[PlanTermsLoader, ReturnType<typeof sharedCalendars>]> =>
-    Promise.all([planTermsLoader(db, company), findHolidays(db, company.id).then(sharedCalendars)]);
-  let shared: ReturnType<typeof loadShared> | undefined;
-
+  let shared: Promise<[ReturnType<typeof termsResolver>, ReturnType<typeof sharedCalendars>]> | undefined;
   return async (personIds, period) => {
-    const [loadTerms, calendarFor] = await (shared ??= loadShared());
-    const [termsOf, overrides] = await Promise.all([
-      loadTerms(personIds),
-      period ? findShiftOverrides(db, personIds, period.from, period.to) : [],
-    ]);
-    const overridesOf = byPerson(overrides);
-    return (personId) => calendarFor(termsOf(personId), overridesOf(personId));
+    shared ??= findCompanyPlanFacts(db, company.id).then((facts) => [termsResolver(company, facts), sharedCalendars(facts.holidays)]);
+    const [termsOf, calendarFor] = await shared;
+    const facts = await findPersonPlanFacts(db, personIds, period);
+    return (personId) => calendarFor(termsOf(facts.get(personId)?.history), facts.get(personId)?.overrides);
   };
 }
 

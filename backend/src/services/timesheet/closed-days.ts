@@ -1,7 +1,6 @@
 import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
 import {
-  addDays,
   type ClosedSpan,
   dayOfDate,
   type DayPunch,
@@ -11,15 +10,12 @@ import {
 } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import type { ClosedPunches } from '../../db/schema/closings.ts';
-import { findClosedStretches, findStoredDays } from '../../repositories/closed-timesheets.ts';
-import { type ClosingRecord, findClosedPeriods } from '../../repositories/closings.ts';
-import { byPerson, type Period } from './groups.ts';
-
-/** A closed period this near can hold punches that would otherwise go to the dates that are read. */
-const NEARBY_DAYS = 2;
+import { findStoredDays } from '../../repositories/closed-timesheets.ts';
+import { byPerson } from './groups.ts';
 
 /** A closed period of one person. */
-interface ClosedPeriod {
+export interface ClosedPeriod {
+  closingId: string;
   firstDay: number;
   lastDay: number;
   /** Null for someone who was added after it closed. */
@@ -47,51 +43,10 @@ export async function packDays(days: TimesheetDay[]): Promise<{ days: Buffer; pu
 const unpackDays = (packed: Buffer): TimesheetDay[] =>
   JSON.parse(gunzipSync(packed).toString()) as TimesheetDay[];
 
-interface ClosedGroup {
-  periodsOf: (personId: string) => ClosedPeriod[];
-  /** The stored days of some of the group, which are unpacked only when asked for. */
-  loadDays(personIds: string[]): Promise<(personId: string) => TimesheetDay[]>;
-}
-
-/** Finds, for one group of people after another, their closed periods in and around a period. */
-export function closedPeriodLoader(
-  db: Database,
-  companyId: string,
-  { from, to }: Period,
-): (personIds: string[]) => Promise<ClosedGroup> {
-  let nearby: ClosingRecord[] | undefined;
-  return async (personIds) => {
-    const closings = (nearby ??= await findClosedPeriods(db, companyId, {
-      from: addDays(from, -NEARBY_DAYS),
-      to: addDays(to, NEARBY_DAYS),
-    }));
-    const stretches =
-      closings.length > 0
-        ? await findClosedStretches(
-            db,
-            closings.map(({ id }) => id),
-            personIds,
-          )
-        : [];
-    const periods = closings.flatMap((closing) => {
-      const [firstDay, lastDay] = [dayOfDate(closing.from), dayOfDate(closing.to)];
-      return stretches
-        .filter(({ closingId }) => closingId === closing.id)
-        .map(({ personId, punches }) => ({ personId, punches, firstDay, lastDay }));
-    });
-    const withinIds = closings
-      .filter((closing) => closing.from <= to && closing.to >= from)
-      .map(({ id }) => id);
-    return {
-      periodsOf: byPerson(periods),
-      async loadDays(ids) {
-        const rowsOf = byPerson(
-          withinIds.length > 0 && ids.length > 0 ? await findStoredDays(db, withinIds, ids) : [],
-        );
-        return (personId) => rowsOf(personId).flatMap(({ days }) => (days ? unpackDays(days) : []));
-      },
-    };
-  };
+/** The stored days of some people's closed periods, which are unpacked only when asked for. */
+export async function loadStoredDays(db: Database, wanted: { personId: string; closingId: string }[]): Promise<(personId: string) => TimesheetDay[]> {
+  const rowsOf = byPerson(wanted.length > 0 ? await findStoredDays(db, wanted) : []);
+  return (personId) => rowsOf(personId).flatMap(({ days }) => (days ? unpackDays(days) : []));
 }
 
 export function closedSpansOf(periods: ClosedPeriod[]): ClosedSpan[] {

@@ -1,16 +1,9 @@
-import { dateOfDay, DAY_MINUTES, DAY_MS, isHistoryEnough, type TimesheetFacts } from '@batente/domain';
+import { dateOfDay, DAY_MINUTES, DAY_MS, dayOfDate, isHistoryEnough, type TimesheetFacts } from '@batente/domain';
 import { hoursInAcjef } from '@batente/domain/legal-files';
 import type { Database } from '../../db/connection.ts';
-import {
-  findCorrections,
-  findDayPunches,
-  findImportedTotals,
-  findLeavePeriods,
-  type PunchField,
-  type PunchWith,
-} from '../../repositories/timesheet-facts.ts';
+import { findDayFacts, type PunchField, type PunchWith } from '../../repositories/timesheet-facts.ts';
 import { calendarLoader, type Employer } from './calendars.ts';
-import { byPerson } from './groups.ts';
+import { type ClosedPeriod, closedSpansOf } from './closed-days.ts';
 
 /** Punches this far back nearly always show where the first date's work begins. */
 const DAYS_BEFORE = 2;
@@ -19,58 +12,35 @@ const DAYS_AFTER = 3;
 /** Dating a punch looks at the plans of the dates around it. */
 const NEARBY_DAYS = 5;
 
+type Facts<Field extends PunchField> = TimesheetFacts<PunchWith<Field>> & { closedPeriods: ClosedPeriod[] };
+
 /** Loads, for one group of people after another, all that their days from `firstDay` to `lastDay` depend on. */
 export function factsLoader<Field extends PunchField>(
   db: Database,
   company: Employer,
   { firstDay, lastDay }: { firstDay: number; lastDay: number },
   punchFields: readonly Field[],
-): (personIds: string[]) => Promise<Map<string, TimesheetFacts<PunchWith<Field>>>> {
+): (personIds: string[]) => Promise<Map<string, Facts<Field>>> {
   const loadCalendars = calendarLoader(db, company);
 
-  async function load(
-    ids: string[],
-    daysBefore: number,
-  ): Promise<Map<string, TimesheetFacts<PunchWith<Field>>>> {
+  async function load(personIds: string[], daysBefore: number): Promise<Map<string, Facts<Field>>> {
     const sinceDay = firstDay - daysBefore;
-    const moments = {
-      since: new Date(sinceDay * DAY_MS),
-      before: new Date((lastDay + 1 + DAYS_AFTER) * DAY_MS),
-    };
-    const [from, to] = [dateOfDay(sinceDay - NEARBY_DAYS), dateOfDay(lastDay + NEARBY_DAYS)];
-    const [calendarOf, punches, correctionsOf, leavesOf, totalsOf] = await Promise.all([
-      loadCalendars(ids, { from, to }),
-      findDayPunches(db, ids, moments, punchFields),
-      findCorrections(db, ids, from, to).then(byPerson),
-      findLeavePeriods(db, ids, from, to).then(byPerson),
-      findImportedTotals(db, ids, from, to).then(byPerson),
-    ]);
+    const moments = { since: new Date(sinceDay * DAY_MS), before: new Date((lastDay + 1 + DAYS_AFTER) * DAY_MS) };
+    const dates = { from: dateOfDay(sinceDay - NEARBY_DAYS), to: dateOfDay(lastDay + NEARBY_DAYS) };
+    const calendarOf = await loadCalendars(personIds, dates);
+    const rows = await findDayFacts(db, { companyId: company.id, personIds, ...dates, ...moments }, punchFields);
 
-    const factsById = new Map<string, TimesheetFacts<PunchWith<Field>>>();
+    const factsById = new Map<string, Facts<Field>>();
     const needMore: string[] = [];
-    ids.forEach((id, index) => {
-      const facts = {
-        calendar: calendarOf(id),
-        punches: punches[index] ?? [],
-        corrections: correctionsOf(id),
-        leaves: leavesOf(id),
-        importedTotals: totalsOf(id).map((totals) => ({
-          ...totals,
-          hours: hoursInAcjef(totals.acjefColumns),
-        })),
-      };
-      factsById.set(id, facts);
-      if (
-        !isHistoryEnough(facts.calendar, facts.punches, facts.corrections, {
-          since: sinceDay * DAY_MINUTES,
-          firstDay,
-        })
-      )
-        needMore.push(id);
+    rows.forEach(({ punches, corrections, leaves, ...row }, index) => {
+      const id = personIds[index] as string;
+      const calendar = calendarOf(id);
+      const importedTotals = row.importedTotals.map((totals) => ({ ...totals, hours: hoursInAcjef(totals.acjefColumns) }));
+      const closedPeriods = row.closedPeriods.map(({ from, to, ...period }) => ({ ...period, firstDay: dayOfDate(from), lastDay: dayOfDate(to) }));
+      factsById.set(id, { calendar, punches, corrections, leaves, importedTotals, closedPeriods, closedSpans: closedSpansOf(closedPeriods) });
+      if (!isHistoryEnough(calendar, punches, corrections, { since: sinceDay * DAY_MINUTES, firstDay })) needMore.push(id);
     });
-    return needMore.length === 0
-      ? factsById
-      : new Map([...factsById, ...(await load(needMore, daysBefore * 4))]);
+    return needMore.length === 0 ? factsById : new Map([...factsById, ...(await load(needMore, daysBefore * 4))]);
   }
 
   return (personIds) => load(personIds, DAYS_BEFORE);

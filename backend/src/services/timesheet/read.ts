@@ -18,7 +18,7 @@ import {
 } from '../../repositories/timesheet-facts.ts';
 import { orNotFound } from '../access.ts';
 import type { Employer } from './calendars.ts';
-import { closedPeriodLoader, closedSpansOf, hasLatePunches, withClosedDays } from './closed-days.ts';
+import { type ClosedPeriod, hasLatePunches, loadStoredDays, withClosedDays } from './closed-days.ts';
 import { loadInGroups, type Period } from './groups.ts';
 import { factsLoader } from './inputs.ts';
 
@@ -56,27 +56,23 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
     { firstDay: firstDay - (withHours ? WEEKLY_RULES_DAYS : 0), lastDay },
     punchFields,
   );
-  const loadClosed = closedPeriodLoader(db, company.id, period);
+  const closedWithin = (personId: string, periods: ClosedPeriod[]): { personId: string; closingId: string }[] =>
+    periods.filter((closed) => closed.firstDay <= lastDay && closed.lastDay >= firstDay).map(({ closingId }) => ({ personId, closingId }));
 
   const groups = loadInGroups(people, period, async (group) => {
-    const ids = group.map(({ id }) => id);
-    const [factsById, closed] = await Promise.all([loadFacts(ids), loadClosed(ids)]);
-    return { group, factsById, closed, storedOf: await closed.loadDays(withHours ? ids : []) };
+    const factsById = await loadFacts(group.map(({ id }) => id));
+    const wanted = withHours ? [...factsById].flatMap(([id, facts]) => closedWithin(id, facts.closedPeriods)) : [];
+    return { group, factsById, storedOf: await loadStoredDays(db, wanted) };
   });
-  for await (const { group, factsById, closed, storedOf } of groups) {
+  for await (const { group, factsById, storedOf } of groups) {
     for (const person of group) {
-      const periods = closed.periodsOf(person.id);
-      const facts = { ...orNotFound(factsById.get(person.id)), closedSpans: closedSpansOf(periods) };
+      const facts = orNotFound(factsById.get(person.id));
+      const { calendar, punches, closedPeriods } = facts;
       const computed = compute(facts, firstDay, lastDay, now);
       // Only a late punch can make a closed day's attendance differ from what is computed now.
-      const stored = (
-        !withHours && hasLatePunches(computed, periods) ? await closed.loadDays([person.id]) : storedOf
-      )(person.id);
-      yield {
-        person,
-        calendar: facts.calendar,
-        days: withClosedDays(computed, facts.punches, periods, stored),
-      };
+      const differs = !withHours && hasLatePunches(computed, closedPeriods);
+      const stored = (differs ? await loadStoredDays(db, closedWithin(person.id, closedPeriods)) : storedOf)(person.id);
+      yield { person, calendar, days: withClosedDays(computed, punches, closedPeriods, stored) };
     }
   }
 }

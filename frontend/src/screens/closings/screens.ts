@@ -50,7 +50,7 @@ export const closingScreens: Screens<ClosingParams> = {
     path: 'my-bank',
     title: 'bank:mine',
     component: MyBankScreen,
-    access: (_person, account) => account?.hasBank ?? false,
+    access: (_person, { hasBank }) => hasBank,
     drawer: { group: 'personal', order: 25, icon: 'scale-balance' },
   },
 };

@@ -13,8 +13,11 @@ export interface CompanyHistory extends CompanyZones {
   payRules: Map<string, (PayRules & { effectiveOn: string })[]>;
 }
 
+/** As much of a period of employment as planning reads. */
+export type PlannedPeriod = Omit<EmploymentPeriod, 'changed' | 'establishmentId' | 'teamId'>;
+
 /** Merges a person's employment with what their schedules, their pay rules and the company's zone said on each date. */
-export function planTermsOf(history: EmploymentPeriod[], company: CompanyHistory): PlanTerms[] {
+export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): PlanTerms[] {
   return history.flatMap((period, index) => {
     const until = history[index + 1]?.effectiveOn ?? '9999-12-31';
     const schedules = period.scheduleId ? company.schedules.get(period.scheduleId) : undefined;
