@@ -15,7 +15,8 @@ export function preparedOnce<Statement>(prepare: (db: Database) => Statement): (
 }
 
 /** A query's rows as one value, so that one statement can read several tables. */
-export const rowsAsJson = <Row>(query: SQL): SQL<Row[]> => sql`(select coalesce(json_agg(found), '[]') from (${query}) as found)`;
+export const rowsAsJson = <Row>(query: SQL): SQL<Row[]> =>
+  sql`(select coalesce(json_agg(found), '[]') from (${query}) as found)`;
 
 /**
  * The table `person (id, position)` of the placeholder `personIds`. The subquery hides their number from PostgreSQL,

@@ -57,13 +57,18 @@ export function findClosedTotals(
     .where(and(eq(closedTimesheets.closingId, closingId), isNotNull(closedTimesheets.totals)));
 }
 
-export function findStoredDays(db: Database, wanted: { personId: string; closingId: string }[]): Promise<Pick<StoredTimesheet, 'personId' | 'days'>[]> {
+export function findStoredDays(
+  db: Database,
+  wanted: { personId: string; closingId: string }[],
+): Promise<Pick<StoredTimesheet, 'personId' | 'days'>[]> {
   const { closingId, personId, days } = closedTimesheets;
   const [closingIds, personIds] = [wanted.map((each) => each.closingId), wanted.map((each) => each.personId)];
   return db
     .select({ personId, days })
     .from(closedTimesheets)
-    .where(sql`(${closingId}, ${personId}) in (select * from unnest(${idArray(closingIds)}, ${idArray(personIds)}))`);
+    .where(
+      sql`(${closingId}, ${personId}) in (select * from unnest(${idArray(closingIds)}, ${idArray(personIds)}))`,
+    );
 }
 
 export function findRestWaivers(

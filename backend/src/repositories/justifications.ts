@@ -132,6 +132,12 @@ const ofDays = preparedOnce((db) =>
 );
 
 /** `findJustifications` for a timeline, whose people are known to be of the scope's company. */
-export function findJustificationsOfDays(db: Database, scope: Scope & { personIds: string[] }, period: { from: string; to: string }): Promise<JustificationRow[]> {
-  return scope.supervisorId ? findJustifications(db, scope, period) : ofDays(db).execute({ ...scope, ...period });
+export function findJustificationsOfDays(
+  db: Database,
+  scope: Scope & { personIds: string[] },
+  period: { from: string; to: string },
+): Promise<JustificationRow[]> {
+  return scope.supervisorId
+    ? findJustifications(db, scope, period)
+    : ofDays(db).execute({ ...scope, ...period });
 }

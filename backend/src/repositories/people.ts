@@ -28,7 +28,9 @@ function selectAccounts(db: Database, condition: SQL | undefined) {
 const toHolders = (rows: Awaited<ReturnType<typeof selectAccounts>>): AccountHolder[] =>
   rows.map(({ person, ...account }) => ({ ...person, ...account, ...(person.reapplying && AS_CANDIDATE) }));
 
-const accountById = preparedOnce((db) => selectAccounts(db, eq(people.id, sql.placeholder('id'))).prepare('account-by-id'));
+const accountById = preparedOnce((db) =>
+  selectAccounts(db, eq(people.id, sql.placeholder('id'))).prepare('account-by-id'),
+);
 
 export async function findAccountHolder(db: Database, id: string): Promise<AccountHolder | undefined> {
   return toHolders(await accountById(db).execute({ id }))[0];
@@ -38,9 +40,19 @@ export async function findActiveAccountHolders(db: Database, email: string): Pro
   return toHolders(await selectAccounts(db, and(eq(people.email, email), hasAccess)));
 }
 
-const personById = preparedOnce((db) => db.select().from(people).where(eq(people.id, sql.placeholder('id'))).prepare('person-by-id'));
+const personById = preparedOnce((db) =>
+  db
+    .select()
+    .from(people)
+    .where(eq(people.id, sql.placeholder('id')))
+    .prepare('person-by-id'),
+);
 
-export async function findPerson(db: Database, companyId: string, id: string): Promise<PersonRow | undefined> {
+export async function findPerson(
+  db: Database,
+  companyId: string,
+  id: string,
+): Promise<PersonRow | undefined> {
   return (await personById(db).execute({ id })).find((person) => person.companyId === companyId);
 }
 

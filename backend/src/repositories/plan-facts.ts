@@ -58,7 +58,11 @@ const personFacts = preparedOnce((db) =>
 );
 
 /** Each person's whole history, and their overrides between the dates if any are given. */
-export async function findPersonPlanFacts(db: Database, personIds: string[], dates?: { from: string; to: string }): Promise<Map<string, PersonPlanFacts | undefined>> {
+export async function findPersonPlanFacts(
+  db: Database,
+  personIds: string[],
+  dates?: { from: string; to: string },
+): Promise<Map<string, PersonPlanFacts | undefined>> {
   const rows = await personFacts(db).execute({ personIds, from: dates?.from ?? null, to: dates?.to ?? null });
   return new Map(personIds.map((id, index) => [id, rows[index]]));
 }

@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { shiftOverrides } from '../db/schema/employment.ts';
 
-
 /** Clears some people's dates, and stores the overrides that are to stand on them. */
 export async function replaceShiftOverrides(
   db: Database,

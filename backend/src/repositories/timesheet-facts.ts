@@ -112,7 +112,10 @@ const otherFacts = {
 };
 
 type FactRow = Omit<DayFacts<never>, 'punches'> & { punches: PunchLists };
-const statementsByFields = new Map<string, (db: Database) => { execute(values: Record<string, unknown>): Promise<FactRow[]> }>();
+const statementsByFields = new Map<
+  string,
+  (db: Database) => { execute(values: Record<string, unknown>): Promise<FactRow[]> }
+>();
 
 /**
  * For each person, in the order asked: their punches from `since` until `before`, and their other facts between two
@@ -127,7 +130,11 @@ export async function findDayFacts<Field extends PunchField>(
   if (!statement) {
     const name = `day-facts-${statementsByFields.size}`;
     statement = preparedOnce((db) =>
-      db.select({ ...otherFacts, punches: punchLists(fields) }).from(sql`${askedPeople}, ${askedDates}`).orderBy(sql`position`).prepare(name),
+      db
+        .select({ ...otherFacts, punches: punchLists(fields) })
+        .from(sql`${askedPeople}, ${askedDates}`)
+        .orderBy(sql`position`)
+        .prepare(name),
     );
     statementsByFields.set(fields.join(), statement);
   }

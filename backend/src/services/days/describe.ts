@@ -27,7 +27,17 @@ export function outlineOf(
   const { zone, shift, regime } = day.plan;
   const { preassignedBreak } = day.basis;
   return {
-    date, status, lateMin, workedMin, incomplete, ended, employed, excused, hours, alerts, closed,
+    date,
+    status,
+    lateMin,
+    workedMin,
+    incomplete,
+    ended,
+    employed,
+    excused,
+    hours,
+    alerts,
+    closed,
     personId: person.id,
     personName: person.displayName,
     deductedBreakMin: preassignedBreak ? preassignedBreak.end - preassignedBreak.start : 0,

@@ -48,13 +48,27 @@ export async function listDays(context: Context, actor: Actor, query: DayQuery):
   const waiting = await peopleAskedFor(context, actor, query);
   const people = waiting.splice(0, Math.ceil(DAYS_PER_PAGE / length));
   const read = new Map<string, PersonDays<Employee, TimesheetDay<PunchWith<keyof MarkedPunch>>>>();
-  for await (const own of readTimesheet(context, { company: actor.company, people }, period, SHOWN_PUNCH_FIELDS)) read.set(own.person.id, own);
-  const rows = await findJustificationsOfDays(context.db, { ...actor.scope, personIds: [...read.keys()] }, period);
-  const justificationsOf = byPerson(await describeJustifications(context, actor, rows, (id) => orNotFound(read.get(id)).calendar));
+  for await (const own of readTimesheet(
+    context,
+    { company: actor.company, people },
+    period,
+    SHOWN_PUNCH_FIELDS,
+  ))
+    read.set(own.person.id, own);
+  const rows = await findJustificationsOfDays(
+    context.db,
+    { ...actor.scope, personIds: [...read.keys()] },
+    period,
+  );
+  const justificationsOf = byPerson(
+    await describeJustifications(context, actor, rows, (id) => orNotFound(read.get(id)).calendar),
+  );
 
   const items = [...read.values()].flatMap(({ person, days }) =>
     days.map((day) => {
-      const justifications = justificationsOf(person.id).filter(({ date, endDate }) => date <= day.date && day.date <= endDate);
+      const justifications = justificationsOf(person.id).filter(
+        ({ date, endDate }) => date <= day.date && day.date <= endDate,
+      );
       return Object.assign(describeDay(actor, person, day), { justifications });
     }),
   );

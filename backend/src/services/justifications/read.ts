@@ -52,9 +52,9 @@ export async function describeJustifications(
   loadedCalendarOf?: CalendarOf,
 ): Promise<Justification[]> {
   if (rows.length === 0) return [];
-  const calendarOf = loadedCalendarOf ?? await loadCalendars(context.db, actor.company, [
-    ...new Set(rows.map((row) => row.personId)),
-  ]);
+  const calendarOf =
+    loadedCalendarOf ??
+    (await loadCalendars(context.db, actor.company, [...new Set(rows.map((row) => row.personId))]));
   const files = await describeUploads(
     context,
     rows.flatMap((row) => row.attachments),

@@ -16,7 +16,10 @@ export function calendarLoader(
 ): (personIds: string[], period?: Period) => Promise<CalendarOf> {
   let shared: Promise<[ReturnType<typeof termsResolver>, ReturnType<typeof sharedCalendars>]> | undefined;
   return async (personIds, period) => {
-    shared ??= findCompanyPlanFacts(db, company.id).then((facts) => [termsResolver(company, facts), sharedCalendars(facts.holidays)]);
+    shared ??= findCompanyPlanFacts(db, company.id).then((facts) => [
+      termsResolver(company, facts),
+      sharedCalendars(facts.holidays),
+    ]);
     const [termsOf, calendarFor] = await shared;
     const facts = await findPersonPlanFacts(db, personIds, period);
     return (personId) => calendarFor(termsOf(facts.get(personId)?.history), facts.get(personId)?.overrides);

@@ -1,13 +1,6 @@
 import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
-import {
-  type ClosedSpan,
-  dayOfDate,
-  type DayPunch,
-  NO_BASIS,
-  NO_HOURS,
-  type TimesheetDay,
-} from '@batente/domain';
+import { type ClosedSpan, type DayPunch, NO_BASIS, NO_HOURS, type TimesheetDay } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import type { ClosedPunches } from '../../db/schema/closings.ts';
 import { findStoredDays } from '../../repositories/closed-timesheets.ts';
@@ -44,7 +37,10 @@ const unpackDays = (packed: Buffer): TimesheetDay[] =>
   JSON.parse(gunzipSync(packed).toString()) as TimesheetDay[];
 
 /** The stored days of some people's closed periods, which are unpacked only when asked for. */
-export async function loadStoredDays(db: Database, wanted: { personId: string; closingId: string }[]): Promise<(personId: string) => TimesheetDay[]> {
+export async function loadStoredDays(
+  db: Database,
+  wanted: { personId: string; closingId: string }[],
+): Promise<(personId: string) => TimesheetDay[]> {
   const rowsOf = byPerson(wanted.length > 0 ? await findStoredDays(db, wanted) : []);
   return (personId) => rowsOf(personId).flatMap(({ days }) => (days ? unpackDays(days) : []));
 }

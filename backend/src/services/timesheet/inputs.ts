@@ -1,4 +1,11 @@
-import { dateOfDay, DAY_MINUTES, DAY_MS, dayOfDate, isHistoryEnough, type TimesheetFacts } from '@batente/domain';
+import {
+  dateOfDay,
+  DAY_MINUTES,
+  DAY_MS,
+  dayOfDate,
+  isHistoryEnough,
+  type TimesheetFacts,
+} from '@batente/domain';
 import { hoursInAcjef } from '@batente/domain/legal-files';
 import type { Database } from '../../db/connection.ts';
 import { findDayFacts, type PunchField, type PunchWith } from '../../repositories/timesheet-facts.ts';
@@ -25,22 +32,47 @@ export function factsLoader<Field extends PunchField>(
 
   async function load(personIds: string[], daysBefore: number): Promise<Map<string, Facts<Field>>> {
     const sinceDay = firstDay - daysBefore;
-    const moments = { since: new Date(sinceDay * DAY_MS), before: new Date((lastDay + 1 + DAYS_AFTER) * DAY_MS) };
+    const moments = {
+      since: new Date(sinceDay * DAY_MS),
+      before: new Date((lastDay + 1 + DAYS_AFTER) * DAY_MS),
+    };
     const dates = { from: dateOfDay(sinceDay - NEARBY_DAYS), to: dateOfDay(lastDay + NEARBY_DAYS) };
     const calendarOf = await loadCalendars(personIds, dates);
-    const rows = await findDayFacts(db, { companyId: company.id, personIds, ...dates, ...moments }, punchFields);
+    const rows = await findDayFacts(
+      db,
+      { companyId: company.id, personIds, ...dates, ...moments },
+      punchFields,
+    );
 
     const factsById = new Map<string, Facts<Field>>();
     const needMore: string[] = [];
     rows.forEach(({ punches, corrections, leaves, ...row }, index) => {
       const id = personIds[index] as string;
       const calendar = calendarOf(id);
-      const importedTotals = row.importedTotals.map((totals) => ({ ...totals, hours: hoursInAcjef(totals.acjefColumns) }));
-      const closedPeriods = row.closedPeriods.map(({ from, to, ...period }) => ({ ...period, firstDay: dayOfDate(from), lastDay: dayOfDate(to) }));
-      factsById.set(id, { calendar, punches, corrections, leaves, importedTotals, closedPeriods, closedSpans: closedSpansOf(closedPeriods) });
-      if (!isHistoryEnough(calendar, punches, corrections, { since: sinceDay * DAY_MINUTES, firstDay })) needMore.push(id);
+      const importedTotals = row.importedTotals.map((totals) => ({
+        ...totals,
+        hours: hoursInAcjef(totals.acjefColumns),
+      }));
+      const closedPeriods = row.closedPeriods.map(({ from, to, ...period }) => ({
+        ...period,
+        firstDay: dayOfDate(from),
+        lastDay: dayOfDate(to),
+      }));
+      factsById.set(id, {
+        calendar,
+        punches,
+        corrections,
+        leaves,
+        importedTotals,
+        closedPeriods,
+        closedSpans: closedSpansOf(closedPeriods),
+      });
+      if (!isHistoryEnough(calendar, punches, corrections, { since: sinceDay * DAY_MINUTES, firstDay }))
+        needMore.push(id);
     });
-    return needMore.length === 0 ? factsById : new Map([...factsById, ...(await load(needMore, daysBefore * 4))]);
+    return needMore.length === 0
+      ? factsById
+      : new Map([...factsById, ...(await load(needMore, daysBefore * 4))]);
   }
 
   return (personIds) => load(personIds, DAYS_BEFORE);

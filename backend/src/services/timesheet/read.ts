@@ -56,12 +56,19 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
     { firstDay: firstDay - (withHours ? WEEKLY_RULES_DAYS : 0), lastDay },
     punchFields,
   );
-  const closedWithin = (personId: string, periods: ClosedPeriod[]): { personId: string; closingId: string }[] =>
-    periods.filter((closed) => closed.firstDay <= lastDay && closed.lastDay >= firstDay).map(({ closingId }) => ({ personId, closingId }));
+  const closedWithin = (
+    personId: string,
+    periods: ClosedPeriod[],
+  ): { personId: string; closingId: string }[] =>
+    periods
+      .filter((closed) => closed.firstDay <= lastDay && closed.lastDay >= firstDay)
+      .map(({ closingId }) => ({ personId, closingId }));
 
   const groups = loadInGroups(people, period, async (group) => {
     const factsById = await loadFacts(group.map(({ id }) => id));
-    const wanted = withHours ? [...factsById].flatMap(([id, facts]) => closedWithin(id, facts.closedPeriods)) : [];
+    const wanted = withHours
+      ? [...factsById].flatMap(([id, facts]) => closedWithin(id, facts.closedPeriods))
+      : [];
     return { group, factsById, storedOf: await loadStoredDays(db, wanted) };
   });
   for await (const { group, factsById, storedOf } of groups) {
@@ -71,7 +78,9 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
       const computed = compute(facts, firstDay, lastDay, now);
       // Only a late punch can make a closed day's attendance differ from what is computed now.
       const differs = !withHours && hasLatePunches(computed, closedPeriods);
-      const stored = (differs ? await loadStoredDays(db, closedWithin(person.id, closedPeriods)) : storedOf)(person.id);
+      const stored = (differs ? await loadStoredDays(db, closedWithin(person.id, closedPeriods)) : storedOf)(
+        person.id,
+      );
       yield { person, calendar, days: withClosedDays(computed, punches, closedPeriods, stored) };
     }
   }
