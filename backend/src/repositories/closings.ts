@@ -1,10 +1,11 @@
-import { SINCE_ALWAYS } from '@batente/domain';
+import { type ClosingPeriod, SINCE_ALWAYS } from '@batente/domain';
 import {
   and,
   desc,
   eq,
   getTableColumns,
   gte,
+  lte,
   max,
   min,
   ne,
@@ -27,11 +28,30 @@ export function findClosings(
   id?: string,
 ): Promise<(ClosingRecord & { authorName: string })[]> {
   return db
-    .select({ ...getTableColumns(closings), authorName: people.displayName })
+    .select({ ...getTableColumns(closings), authorName: people.name })
     .from(closings)
     .innerJoin(people, eq(people.id, closings.authorId))
     .where(and(eq(closings.companyId, companyId), id ? eq(closings.id, id) : undefined))
     .orderBy(desc(closings.to), desc(closings.createdAt));
+}
+
+/** The finished closings that have any of the dates. */
+export function findClosedPeriods(
+  db: Database,
+  companyId: string,
+  { from, to }: ClosingPeriod,
+): Promise<ClosingRecord[]> {
+  return db
+    .select()
+    .from(closings)
+    .where(
+      and(
+        eq(closings.companyId, companyId),
+        eq(closings.state, 'closed'),
+        gte(closings.to, from),
+        lte(closings.from, to),
+      ),
+    );
 }
 
 export function findUnfinishedClosings(db: Database): Promise<ClosingRecord[]> {
