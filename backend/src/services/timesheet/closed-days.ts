@@ -15,16 +15,18 @@ export interface ClosedPeriod {
   punches: ClosedPunches | null;
 }
 
-const punchesOf = <P extends DayPunch>({ marks }: Pick<TimesheetDay<P>, 'marks'>): P[] =>
-  marks.flatMap(({ punch }) => (punch ? [punch] : []));
+function punchesOf<P extends DayPunch>(...days: TimesheetDay<P>[]): P[] {
+  const punches: P[] = [];
+  for (const { marks } of days) for (const { punch } of marks) if (punch) punches.push(punch);
+  return punches;
+}
 
 export async function packDays(days: TimesheetDay[]): Promise<{ days: Buffer; punches: ClosedPunches }> {
-  const minutes = days
-    .flatMap(punchesOf)
+  const minutes = punchesOf(...days)
     .map(({ minute }) => minute)
     .sort((a, b) => a - b);
   return {
-    days: await promisify(gzip)(JSON.stringify(days), { level: 3 }),
+    days: await promisify(gzip)(JSON.stringify(days), { level: 1 }),
     punches: {
       counts: days.map((day) => punchesOf(day).length),
       first: minutes[0] ?? null,
@@ -59,11 +61,7 @@ const periodOn = (periods: ClosedPeriod[], day: number): ClosedPeriod | undefine
 export function hasLatePunches(days: TimesheetDay[], periods: ClosedPeriod[]): boolean {
   return days.some((day) => {
     const period = periodOn(periods, day.day);
-    return (
-      period?.punches &&
-      period.punches.counts[day.day - period.firstDay] !==
-        day.marks.reduce((count, { punch }) => count + (punch ? 1 : 0), 0)
-    );
+    return period?.punches && period.punches.counts[day.day - period.firstDay] !== punchesOf(day).length;
   });
 }
 
@@ -92,6 +90,23 @@ function blankDay<P extends DayPunch>(day: TimesheetDay<P>): TimesheetDay<P> {
   };
 }
 
+/** Gives each stored mark the punch of its minute, with the details that were read. The punches are in time order. */
+function claimPunches(stored: TimesheetDay[], punches: readonly DayPunch[]): Set<DayPunch> {
+  const claimed = new Set<DayPunch>();
+  let next = 0;
+  for (const { marks } of stored) {
+    for (const mark of marks) {
+      if (!mark.punch) continue;
+      // A moved punch is out of order.
+      while ((punches[next - 1]?.minute ?? -Infinity) >= mark.minute) next--;
+      let punch = punches[next];
+      while (punch && (punch.minute < mark.minute || claimed.has(punch))) punch = punches[++next];
+      if (punch?.minute === mark.minute) claimed.add((mark.punch = punch));
+    }
+  }
+  return claimed;
+}
+
 /**
  * Puts stored days in the place of computed ones. Their marks get back the details of their punches, and a punch that
  * no stored day has is a late one. A closed day that is not among `stored` is taken to be unchanged.
@@ -103,22 +118,15 @@ export function withClosedDays<P extends DayPunch>(
   stored: TimesheetDay[],
 ): TimesheetDay<P>[] {
   if (periods.length === 0) return computed;
-  const unclaimed = new Map<number, P[]>();
-  if (stored.length > 0)
-    for (const punch of allPunches)
-      unclaimed.set(punch.minute, [...(unclaimed.get(punch.minute) ?? []), punch]);
-  for (const mark of stored.flatMap(({ marks }) => marks))
-    mark.punch &&= unclaimed.get(mark.minute)?.shift() ?? mark.punch;
+  const claimed = claimPunches(stored, allPunches);
   const storedByDay = new Map(stored.map((day) => [day.day, day as TimesheetDay<P>]));
 
   return computed.map((day) => {
     const period = periodOn(periods, day.day);
     if (!period) return day;
-    if (!period.punches) return { ...blankDay(day), closed: true, latePunches: punchesOf(day) };
-    const storedDay = storedByDay.get(day.day);
-    const latePunches = storedDay
-      ? punchesOf(day).filter((punch) => unclaimed.get(punch.minute)?.includes(punch))
-      : [];
-    return Object.assign(storedDay ?? day, { closed: true, latePunches });
+    const closedDay = period.punches ? (storedByDay.get(day.day) ?? day) : blankDay(day);
+    closedDay.closed = true;
+    if (closedDay !== day) closedDay.latePunches = punchesOf(day).filter((punch) => !claimed.has(punch));
+    return closedDay;
   });
 }

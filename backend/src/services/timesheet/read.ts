@@ -49,7 +49,6 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
   withHours: boolean,
 ): AsyncGenerator<PersonDays<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
   const [firstDay, lastDay, now] = [dayOfDate(period.from), dayOfDate(period.to), minuteOf(clock.now())];
-  const compute = withHours ? computeTimesheet : daysWithStatuses;
   const loadFacts = factsLoader(
     db,
     company,
@@ -75,7 +74,15 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
     for (const person of group) {
       const facts = orNotFound(factsById.get(person.id));
       const { calendar, punches, closedPeriods } = facts;
-      const computed = compute(facts, firstDay, lastDay, now);
+      const isAllStored = closedPeriods.some(
+        (closed) => closed.firstDay <= firstDay && closed.lastDay >= lastDay,
+      );
+      const computed = (withHours && !isAllStored ? computeTimesheet : daysWithStatuses)(
+        facts,
+        firstDay,
+        lastDay,
+        now,
+      );
       // Only a late punch can make a closed day's attendance differ from what is computed now.
       const differs = !withHours && hasLatePunches(computed, closedPeriods);
       const stored = (differs ? await loadStoredDays(db, closedWithin(person.id, closedPeriods)) : storedOf)(

@@ -7,7 +7,8 @@ export const DAY_MINUTES = 1440;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 export function dayOfDate(isoDate: string): number {
-  return Date.parse(isoDate) / DAY_MS;
+  // Rounding makes it a small integer, so that the minutes derived from it need no memory of their own.
+  return Math.round(Date.parse(isoDate) / DAY_MS);
 }
 
 export function dateOfDay(day: number): string {

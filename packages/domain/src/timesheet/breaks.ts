@@ -52,6 +52,12 @@ export function preassignedBreak(
   return fits ? { start: usualStart, end: usualStart + length } : centredIn({ start, end }, length);
 }
 
+/** Takes out of `planned` as much of the shift's break as is not yet placed and fits in `spans`. */
+function withBreakIn(spans: Spans, planned: Spans, shift: PlannedShift, take = firstMinutesOf): Spans {
+  const leftMin = lengthOfSpans(planned) - plannedMinutes(shift);
+  return leftMin > 0 ? subtractSpans(planned, take(intersectSpans(spans, planned), leftMin)) : planned;
+}
+
 /**
  * The shift less its break. The break is judged by its length and not its hour, so it goes where the person really
  * paused, and only what is left of it falls on time that was worked.
@@ -61,24 +67,22 @@ export function plannedWork(shift: PlannedShift, worked: Spans, allPauses: Spans
   if (shift.breakMin === 0) return [{ start: shift.start, end: shift.end }];
   if (shift.breakStart !== null) return subtractSpans([shift], [usual]);
 
-  let planned: Spans = [shift];
-  let leftMin = shift.breakMin;
-  /** Answers whether the whole break has been placed. */
-  function placeIn(spans: Spans, take = firstMinutesOf): boolean {
-    const taken = take(intersectSpans(spans, planned), leftMin);
-    planned = subtractSpans(planned, taken);
-    leftMin -= lengthOfSpans(taken);
-    return leftMin === 0;
-  }
-
   // A visit to the doctor in mid-morning is not the lunch break.
-  if (placeIn(subtractSpans(allPauses, timeOff)) || placeIn(allPauses)) return planned;
-  if (placeIn(subtractSpans([usual], worked))) return planned;
+  let planned = withBreakIn(
+    subtractSpans(allPauses, timeOff),
+    [{ start: shift.start, end: shift.end }],
+    shift,
+  );
+  if (lengthOfSpans(planned) === plannedMinutes(shift)) return planned;
+  planned = withBreakIn(allPauses, planned, shift);
+  planned = withBreakIn(subtractSpans([usual], worked), planned, shift);
 
-  const [firstPause] = intersectSpans(allPauses, [shift]);
+  const whole = [{ start: shift.start, end: shift.end }];
+  const firstPause = intersectSpans(allPauses, whole)[0];
   const later = [{ start: firstPause?.end ?? usual.start, end: shift.end }];
-  if (!firstPause && !placeIn(subtractSpans(later, worked)))
-    placeIn(subtractSpans([shift], worked), lastMinutesOf);
-  if (!placeIn(later)) placeIn([shift], lastMinutesOf);
-  return planned;
+  if (!firstPause) {
+    planned = withBreakIn(subtractSpans(later, worked), planned, shift);
+    planned = withBreakIn(subtractSpans(whole, worked), planned, shift, lastMinutesOf);
+  }
+  return withBreakIn(whole, withBreakIn(later, planned, shift), shift, lastMinutesOf);
 }

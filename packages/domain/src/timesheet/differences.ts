@@ -4,6 +4,7 @@ import {
   firstMinutesOf,
   type Instant,
   intersectSpans,
+  lastMinutesOf,
   lengthOfSpans,
   type Minutes,
   NO_SPANS,
@@ -49,6 +50,12 @@ const smallBalance = (side: Spans): Spans => (lengthOfSpans(side) > TOLERANCE_PE
 export const netsTheDay = ({ regime, payRules }: DatePlan): boolean =>
   regime === 'flexible' || payRules.tolerance === 'net';
 
+/** What is left of each side once extra time has made up for time owed. */
+function offset(owed: Spans, extra: Spans): [owed: Spans, extra: Spans] {
+  const balance = lengthOfSpans(extra) - lengthOfSpans(owed);
+  return [lastMinutesOf(owed, -balance), lastMinutesOf(extra, balance)];
+}
+
 function againstShift(plan: DatePlan, shift: PlannedShift, attendance: Attendance): Differences {
   const { worked, pauses, arrival, timeOff, settledUntil } = attendance;
   const flexible = plan.regime === 'flexible';
@@ -64,13 +71,8 @@ function againstShift(plan: DatePlan, shift: PlannedShift, attendance: Attendanc
     : NO_SPANS;
   short = subtractSpans(short, forgivenLateness);
 
-  function makeUp(owed: Spans): Spans {
-    const minutes = Math.min(lengthOfSpans(extra), lengthOfSpans(owed));
-    extra = subtractSpans(extra, firstMinutesOf(extra, minutes));
-    return subtractSpans(owed, firstMinutesOf(owed, minutes));
-  }
-  if (netsTheDay(plan)) short = makeUp(short);
-  if (flexible) covered = makeUp(covered);
+  if (netsTheDay(plan)) [short, extra] = offset(short, extra);
+  if (flexible) [covered, extra] = offset(covered, extra);
   if (settledUntil < shift.end) short = intersectSpans(short, [{ start: shift.start, end: settledUntil }]);
 
   const tolerate = netsTheDay(plan) ? smallBalance : smallDifferences;

@@ -89,8 +89,11 @@ function correctedMarks<P extends DayPunch>(
       givenDays.set(mark, dayOfDate(correction.date));
     }
   }
+  let inOrder = true;
+  for (let index = 1; inOrder && index < marks.length; index++)
+    inOrder = (marks[index - 1] as TimeMark).minute < (marks[index] as TimeMark).minute;
   // Of two punches in one minute the moved one goes first, so that its repeat follows it.
-  marks.sort((a, b) => a.minute - b.minute || Number(b.moved) - Number(a.moved));
+  if (!inOrder) marks.sort((a, b) => a.minute - b.minute || Number(b.moved) - Number(a.moved));
   return { marks, givenDays };
 }
 
@@ -108,6 +111,12 @@ export function dayOfNextPunch(
   return Math.max(current.day, dayByPlan(calendar, minute));
 }
 
+function keptInClosed(closedSpans: readonly ClosedSpan[], minute: Instant, day: number): number {
+  for (const { first, last, firstDay, lastDay } of closedSpans)
+    if (first <= minute && minute <= last) return Math.min(Math.max(day, firstDay), lastDay);
+  return day;
+}
+
 /** Gives each punch and added time its work date, and pairs each date's marks. The lists may come in any order. */
 export function markDates<P extends DayPunch>(
   calendar: ShiftCalendar,
@@ -119,15 +128,10 @@ export function markDates<P extends DayPunch>(
   const dates = new Map<number, MarkedDate<P>>();
   let current: MarkedDate<P> | undefined;
 
-  function dayOf(minute: Instant): number {
-    const day = dayOfNextPunch(calendar, current, minute);
-    for (const { first, last, firstDay, lastDay } of closedSpans)
-      if (first <= minute && minute <= last) return Math.min(Math.max(day, firstDay), lastDay);
-    return day;
-  }
-
   for (const mark of marks) {
-    const day = (mark.moved || !mark.punch ? givenDays.get(mark) : undefined) ?? dayOf(mark.minute);
+    const day =
+      (mark.moved || !mark.punch ? givenDays.get(mark) : undefined) ??
+      keptInClosed(closedSpans, mark.minute, dayOfNextPunch(calendar, current, mark.minute));
     let date = day === current?.day ? current : dates.get(day);
     if (!date) dates.set(day, (date = { day, marks: [], counted: [], latest: null }));
     date.marks.push(mark);
@@ -139,6 +143,13 @@ export function markDates<P extends DayPunch>(
     if (!current || day > current.day) current = date;
   }
   return dates;
+}
+
+/** Whether any history could keep a mark on `latestDay` or before. An open entry at `previous` holds on longest. */
+function mayStay(calendar: ShiftCalendar, latestDay: number, previous: Instant, minute: Instant): boolean {
+  return [0, 1, 2, 3].some((daysBack) =>
+    staysOnDate(calendar, { day: latestDay - daysBack, counted: [previous] }, minute),
+  );
 }
 
 /**
@@ -168,11 +179,8 @@ export function isHistoryEnough(
     if (latestDay >= firstDay) break;
     if (mark.minute < since) continue;
     const day = givenDays.get(mark) ?? dayByPlan(calendar, mark.minute);
-    // An open entry at the previous mark is what holds on to the next one longest.
-    const mayStay = (daysBack: number): boolean =>
-      staysOnDate(calendar, { day: latestDay - daysBack, counted: [previous] }, mark.minute);
     const counts = mark.kind !== 'disregarded' && mark.minute - previous > REPEAT_WINDOW_MIN;
-    if (counts && day > latestDay && ![0, 1, 2, 3].some(mayStay)) return true;
+    if (counts && day > latestDay && !mayStay(calendar, latestDay, previous, mark.minute)) return true;
     previous = mark.minute;
     latestDay = Math.max(latestDay, day);
   }

@@ -39,10 +39,12 @@ export function subtractSpans(spans: Spans, holes: Spans): Spans {
 }
 
 export function intersectSpans(spans: Spans, others: Spans): Spans {
+  if (spans.length === 0 || others.length === 0) return NO_SPANS;
   const shared: Span[] = [];
   for (const span of spans) {
     for (const other of others) {
-      const [start, end] = [Math.max(span.start, other.start), Math.min(span.end, other.end)];
+      const start = Math.max(span.start, other.start);
+      const end = Math.min(span.end, other.end);
       if (start < end) shared.push({ start, end });
     }
   }

@@ -37,7 +37,8 @@ export function dayByPlan(calendar: ShiftCalendar, minute: Instant): number {
 
 /** Whether the next punch continues a work date. */
 export function staysOnDate(calendar: ShiftCalendar, { day, counted }: DateSoFar, minute: Instant): boolean {
-  const [first, last] = [counted[0], counted[counted.length - 1]];
+  const first = counted[0];
+  const last = counted[counted.length - 1];
   if (first === undefined || last === undefined) return false;
   const { shift } = calendar(day);
   const closesEntry = counted.length % 2 === 1;
