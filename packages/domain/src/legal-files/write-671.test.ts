@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { expect, test } from 'vitest';
-import { factsOf, ZONE } from '../../../../test/support/timesheets.ts';
+import { factsOf, ZONE } from '../../../../test/support/computed-days.ts';
 import { sealedText } from '../clock-in/seal.ts';
 import { dayOfDate, minuteOf } from '../time/calendar.ts';
 import { toWallMinute } from '../time/zones.ts';

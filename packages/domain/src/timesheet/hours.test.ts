@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { at, dayOn, daysOf, excuse, leave, punchesOn, week } from '../../../../test/support/timesheets.ts';
+import { at, dayOn, daysOf, excuse, leave, punchesOn, week } from '../../../../test/support/computed-days.ts';
 import { isOnTime } from './alerts.ts';
 
 /** The figures that are not zero. Overtime is "50%" by day and "50%n" by night. */

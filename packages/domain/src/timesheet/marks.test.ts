@@ -11,7 +11,7 @@ import {
   punchesOn,
   terms,
   week,
-} from '../../../../test/support/timesheets.ts';
+} from '../../../../test/support/computed-days.ts';
 import { dayOfDate, minuteOf } from '../time/calendar.ts';
 import { likelyRepeat } from './marks.ts';
 import { computeTimesheet } from './period.ts';

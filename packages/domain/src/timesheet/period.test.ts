@@ -11,7 +11,7 @@ import {
   terms,
   week,
   ZONE,
-} from '../../../../test/support/timesheets.ts';
+} from '../../../../test/support/computed-days.ts';
 import { COUNTS_AS, currentDay, noticesDue } from '../days/attendance.ts';
 import { TODAY_FIGURES } from '../days/contracts/dashboard.ts';
 import { nextEvent } from './next-event.ts';

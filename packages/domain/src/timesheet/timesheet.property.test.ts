@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, daysOf, terms, week, ZONE } from '../../../../test/support/timesheets.ts';
+import { at, daysOf, terms, week, ZONE } from '../../../../test/support/computed-days.ts';
 import { dateOfDay, DAY_MINUTES, dayOfDate, timeOfMinutes } from '../time/calendar.ts';
 import { sharedCalendars } from './calendars.ts';
 import { minutesBetween, REGIMES } from './cycle.ts';
