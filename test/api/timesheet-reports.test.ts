@@ -134,10 +134,14 @@ test('after a reopening, only a timesheet that changed asks again', async () => 
     await server.takeMail(member.email, /your timesheet/);
     await answer(member, first);
   }
+  await answer(zeca, first, { answer: 'disputed', comment: 'I worked on the 7th' });
   const { hash } = await read(zeca, first);
 
   await hr.api.reopenClosing({ params: first, body: { comment: 'Zeca’s phone was offline' } });
   await expect(read(ana, first)).rejects.toMatchObject({ code: 'period_not_closed' });
+  expect((await hr.api.listDisputes({ query: PERIOD })).items).toEqual([
+    { personId: zeca.id, personName: 'Zeca Lima', comment: 'I worked on the 7th' },
+  ]);
   await punchDates(server, zeca, { [december(7)]: '08:00 17:00' });
   await hr.api.updatePerson({ params: ana, body: { jobTitle: 'Confeiteira' } });
   const second = await closePeriod(hr);
@@ -153,7 +157,8 @@ test('after a reopening, only a timesheet that changed asks again', async () => 
 });
 
 test('the leaving file has the person’s timesheets, punches and files, from their last day on', async () => {
-  const { hr, ana, zeca } = await bakery();
+  const { hr, hire, zeca } = await bakery();
+  const ana = await hire('Ana Antiga', { hiredOn: '2015-03-02' });
   for (const member of [ana, zeca]) {
     await workPeriod(server, member);
     await sendDocument(member, (await askFor(hr, member)).params);
@@ -174,7 +179,7 @@ test('the leaving file has the person’s timesheets, punches and files, from th
     'attachments/2-declaracao.pdf',
   ]);
   expect(pagesOf({ bytes: files['timesheets.pdf'] }).map((page) => page.match(/\S+ to \S+/)![0])).toEqual([
-    '21/11/2026 to 30/11/2026',
+    '01/11/2026 to 30/11/2026',
     '01/12/2026 to 24/12/2026',
   ]);
   const punches = rowsOf({ bytes: files['punches.csv'] });

@@ -1,8 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
+import { unzipSync } from 'fflate';
+import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
+import { todayAt } from '../../backend/src/services/access.ts';
 import { seedDemoCompany } from '../../dev/seed/index.ts';
 import { TEST_LOGINS } from '../../dev/standins/world.ts';
 import { button, DESKTOP, field, openDevice, openFromDrawer, signIn, text } from '../support/chromium.ts';
+import { actingAs } from '../support/company.ts';
 import { startTestServer } from '../support/server.ts';
 import { pagesOf, rowsOf } from '../support/timesheets.ts';
 
@@ -66,6 +70,15 @@ test('HR takes the demo company from an open period to a payroll file, and an em
     expect(pagesOf(await download(phone, 'Timesheet PDF'))).toEqual([
       expect.stringContaining('agreed in the app'),
     ]);
+
+    const [leaver] = await findActiveAccountHolders(server.context.db, employee.email);
+    const [manager] = await findActiveAccountHolders(server.context.db, hr.email);
+    const lastDay = todayAt(server.context, manager.company!);
+    await (await actingAs(server, manager.id)).api.terminatePerson({ params: leaver, body: { lastDay } });
+    await desk.goto(`/employees/${leaver.id}`);
+    expect(Object.keys(unzipSync((await download(desk, 'Download the ZIP')).bytes))).toContain(
+      'timesheets.pdf',
+    );
     expect([...faults, ...phoneFaults]).toEqual([]);
   } finally {
     for (const page of [desk, phone]) await page.context().close();

@@ -4,6 +4,7 @@ import {
   answerTimesheet,
   countAcknowledgements,
   listAcknowledgements,
+  listDisputes,
   readClosedTimesheet,
   recordPaperSignatures,
   remindOfTimesheets,
@@ -17,6 +18,7 @@ export const timesheetReportController: Controller<typeof timesheetReportRoutes>
   downloadLeavingFile: ({ context, actor, params }) => leavingFile(context, actor, params.id),
   listAcknowledgements: ({ context, actor, query }) => listAcknowledgements(context, actor, query),
   countAcknowledgements: ({ context, actor, query }) => countAcknowledgements(context, actor, query),
+  listDisputes: ({ context, actor, query }) => listDisputes(context, actor, query),
   getClosedTimesheet: ({ context, actor, params }) =>
     readClosedTimesheet(context, actor, params.id, params.personId),
   answerTimesheet: ({ context, actor, params, body }) => answerTimesheet(context, actor, params.id, body),

@@ -1,4 +1,10 @@
-import type { Acknowledgement, AcknowledgementQuery, AcknowledgementState, Page } from '@batente/domain';
+import type {
+  Acknowledgement,
+  AcknowledgementQuery,
+  AcknowledgementState,
+  Dispute,
+  Page,
+} from '@batente/domain';
 import { and, count, desc, eq, gte, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/connection.ts';
@@ -207,4 +213,26 @@ export async function hasAnsweredOther(
     )
     .limit(1);
   return rows.length > 0;
+}
+
+/** By name, from reopened closings too. */
+export function findDisputes(
+  db: Database,
+  scope: Scope,
+  { from, to }: Record<'from' | 'to', string>,
+): Promise<Dispute[]> {
+  const { id, personId, answer, comment } = timesheetAnswers;
+  const last = db
+    .selectDistinctOn([personId], { personId, answer, comment })
+    .from(timesheetAnswers)
+    .innerJoin(closings, eq(closings.id, timesheetAnswers.closingId))
+    .where(and(inScope(scope, closings.companyId, personId), lte(closings.from, to), gte(closings.to, from)))
+    .orderBy(personId, desc(id))
+    .as('last_answer');
+  return db
+    .select({ personId: people.id, personName: people.displayName, comment: last.comment })
+    .from(last)
+    .innerJoin(people, eq(people.id, last.personId))
+    .where(eq(last.answer, 'disputed'))
+    .orderBy(people.sortName);
 }

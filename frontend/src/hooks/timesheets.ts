@@ -13,6 +13,9 @@ export const useAcknowledgementCounts = (
 export const useUnansweredTimesheetCount = (): number | undefined =>
   useAcknowledgementCounts({ personId: useAccount().person.id }).data?.pending;
 
+export const useDisputes = (from: string, to: string): Query<'listDisputes'> =>
+  useApiQuery('listDisputes', { query: { from, to } });
+
 export const useClosedTimesheet = (id: string, personId: string): Query<'getClosedTimesheet'> =>
   useApiQuery('getClosedTimesheet', { params: { id, personId } });
 

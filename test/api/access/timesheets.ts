@@ -26,6 +26,7 @@ export const rows: AccessRows = {
   },
   listAcknowledgements: { statuses: ITS_HR, input: ofOwner },
   countAcknowledgements: { statuses: ITS_HR, input: ofOwner },
+  listDisputes: { statuses: ANY_HR, input: () => ({ query: PERIOD }) },
   getClosedTimesheet: { statuses: ITS_HR, input: closing },
   // Everyone answers only for themselves, so the owner's hash is of no use to a colleague or to HR.
   answerTimesheet: {

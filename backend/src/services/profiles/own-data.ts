@@ -8,6 +8,7 @@ import { allDocumentsOf } from '../documents.ts';
 import { ownJustifications } from '../justifications/read.ts';
 import { ownLeaves } from '../leaves/read.ts';
 import { allPunchesOf } from '../punches.ts';
+import { listAcknowledgements } from '../timesheet-reports/acknowledge.ts';
 import { ownUploads } from '../uploads.ts';
 import { readProfile } from './profiles.ts';
 
@@ -24,6 +25,8 @@ async function* entriesOf(context: Context, actor: Actor): AsyncIterable<ZipEntr
   });
   yield jsonEntry('punches', await allPunchesOf(context, actor, actor.id));
   yield jsonEntry('justifications', justification.array().parse(await ownJustifications(context, actor)));
+  const answers = await listAcknowledgements(context, actor, { personId: actor.id, limit: 500 });
+  yield jsonEntry('timesheet-answers', routes.listAcknowledgements.response.parse(answers).items);
   yield jsonEntry('leave', await ownLeaves(context, actor));
   yield jsonEntry(
     'documents',

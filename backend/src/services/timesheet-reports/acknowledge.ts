@@ -5,6 +5,7 @@ import {
   type AcknowledgementState,
   ApiError,
   type ClosedTimesheet,
+  type Dispute,
   formatDateRange,
   type Page,
   type TimesheetAnswer,
@@ -14,6 +15,7 @@ import { disputeLetter } from '../../mail/letters/timesheets.ts';
 import { queueLetters } from '../../mail/outbox.ts';
 import {
   countByState,
+  findDisputes,
   findStandings,
   hasAnsweredOther,
   insertAnswers,
@@ -24,6 +26,7 @@ import type { ClosingRecord } from '../../repositories/closings.ts';
 import { findActiveHr } from '../../repositories/people.ts';
 import { narrowScope, orNotFound } from '../access.ts';
 import { audited } from '../audit.ts';
+import type { Period } from '../timesheet/groups.ts';
 import { issueTimesheets, mailTimesheets } from './issue.ts';
 import { hashOf, readReports, requireClosed } from './read.ts';
 
@@ -44,6 +47,10 @@ export async function countAcknowledgements(
   const scope = await narrowScope(context, actor, filter.personId);
   for (const { state, count } of await countByState(context.db, scope, filter)) counts[state] = count;
   return counts;
+}
+
+export async function listDisputes({ db }: Context, actor: Actor, period: Period): Promise<Page<Dispute>> {
+  return { items: await findDisputes(db, actor.scope, period), nextCursor: null };
 }
 
 export async function readClosedTimesheet(

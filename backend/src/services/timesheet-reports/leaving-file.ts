@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { ApiError, type Punch, termsOn, wallClock } from '@batente/domain';
+import { ApiError, payrollPeriodOf, type Punch, termsOn, wallClock } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { fileNameOf, type OutgoingFile } from '../../files.ts';
 import { findEmploymentHistory } from '../../repositories/employment.ts';
@@ -88,15 +88,17 @@ export async function leavingFile(context: Context, actor: Actor, personId: stri
   const lastDay = termsOn(history, today).lastDay ?? (person.active ? null : today);
   if (!lastDay || lastDay > today) throw new ApiError('has_not_left');
 
-  const punchDates = (await findFirstAndLastPunch(context.db, personId)).map(
-    (at) => wallClock(actor.company.timezone, at).date,
-  );
-  const dates = [
-    ...history.flatMap(({ hiredOn }) => (hiredOn && hiredOn < lastDay ? hiredOn : [])),
-    ...punchDates,
-    lastDay,
-  ].sort();
-  const period = { from: dates[0] ?? lastDay, to: dates.at(-1) ?? lastDay };
+  const dateOf = (moment: Date): string => wallClock(actor.company.timezone, moment).date;
+  const punchDates = (await findFirstAndLastPunch(context.db, personId)).map(dateOf);
+  const earliest = (dates: string[]): string =>
+    [...dates, ...punchDates].reduce((a, b) => (a < b ? a : b), lastDay);
+  const latest = (dates: string[]): string => dates.reduce((a, b) => (a > b ? a : b));
+  // The years before the company used Batente would read as absences.
+  const firstRecordedMonth = payrollPeriodOf(earliest([dateOf(person.createdAt)]), actor.company.cutOffDay);
+  const period = {
+    from: latest([firstRecordedMonth.from, earliest(history.flatMap(({ hiredOn }) => hiredOn ?? []))]),
+    to: latest([lastDay, ...punchDates]),
+  };
   return zipFile(
     `${fileNameOf(WORDS[actor.language].title, person.name)}.zip`,
     entriesOf(context, actor, personId, period),

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     minHeight: layout.target,
+    paddingVertical: 4,
     paddingLeft: 12,
     paddingRight: 6,
     borderRadius: 10,

@@ -15,7 +15,7 @@ const EVENT_NAMES = {
   bank_deducted: { en: 'Bank hours to deduct', pt: 'Banco de horas a descontar' },
   missing: { en: 'Lateness and hours missed', pt: 'Atrasos e faltas parciais' },
   absence: { en: 'Absence', pt: 'Falta' },
-  lost_rest: { en: 'Weekly rest lost', pt: 'DSR descontado' },
+  lost_rest: { en: 'Weekly rest lost', pt: 'DSR perdido' },
   leave: { en: 'Leave', pt: 'Afastamento' },
   leave_hours: { en: 'Hours of leave', pt: 'Horas de afastamento' },
 } satisfies Record<string, Translated>;

@@ -57,6 +57,9 @@ const closedTimesheet = acknowledgement.extend({
 });
 export type ClosedTimesheet = z.output<typeof closedTimesheet>;
 
+const dispute = acknowledgement.pick({ personId: true, personName: true, comment: true });
+export type Dispute = z.output<typeof dispute>;
+
 const acknowledgementFilter = z.object({ closingId: id.optional(), personId: id.optional() });
 export type AcknowledgementFilter = z.output<typeof acknowledgementFilter>;
 
@@ -123,6 +126,14 @@ export const timesheetReportRoutes = defineRoutes({
     summary: 'How many closed timesheets are in each state',
     query: acknowledgementFilter,
     response: z.record(z.enum(ACKNOWLEDGEMENT_STATES), z.number()),
+  },
+  listDisputes: {
+    method: 'GET',
+    path: '/acknowledgements/disputes',
+    access: 'closings.manage',
+    summary: 'Those whose last answer about a period was a dispute, which HR needs after reopening it',
+    query: z.object({ from: isoDate, to: isoDate }).check(periodInOrder),
+    response: page(dispute),
   },
   getClosedTimesheet: {
     method: 'GET',

@@ -46,7 +46,7 @@ const pt: typeof en = {
     incomplete: 'Marcação faltando',
     excused: 'Abono',
     imported: 'Totais importados',
-    lostRest: 'DSR descontado',
+    lostRest: 'DSR perdido',
   },
   marksKey: 'i incluída · d desconsiderada · p intervalo pré-assinalado · + dia seguinte · − dia anterior',
   totals: {
@@ -59,7 +59,7 @@ const pt: typeof en = {
     night: 'Noturnas, já reduzidas',
     missing: 'Faltas e atrasos',
     absences: 'Dias de falta',
-    lostRest: 'DSR descontados',
+    lostRest: 'DSR perdidos',
     excused: 'Abonadas',
     breakShort: 'Intrajornada suprimida',
     restShort: 'Interjornada suprimida',
