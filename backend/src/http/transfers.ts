@@ -7,14 +7,19 @@ import { createWorkLimit } from '../work-limit.ts';
 const uploads = createWorkLimit({ total: 10, perCaller: 2, maxWaitMs: 8000 });
 const downloads = createWorkLimit({ total: 40, perCaller: 4, maxWaitMs: 8000 });
 
+let pausedBodies = 0;
+
 /**
- * A browser reads no answer until it has sent everything. Node would drop the body at full speed,
- * and a hundred of those at once leave other requests no turn.
+ * A browser reads no answer until it has sent everything. Node would drop the body at full speed, and a hundred of
+ * those at once leave other requests no turn. Here all of them together get about one chunk a millisecond.
  */
 function discardSlowly(body: IncomingMessage): void {
   body.on('data', () => {
     body.pause();
-    setTimeout(() => body.resume(), 20);
+    setTimeout(() => {
+      pausedBodies--;
+      body.resume();
+    }, ++pausedBodies);
   });
 }
 
