@@ -178,7 +178,7 @@ test('a manager with no CPF yet is matched by e-mail, and a spreadsheet cannot c
     updated: 1,
   });
   expect((await previewLines(hr, 'cpf;email', `${CPF_C};${uniqueEmail()}`)).errors).toMatchObject([
-    { code: 'row_changes_hr_email' },
+    { code: 'email_code_needed' },
   ]);
 });
 

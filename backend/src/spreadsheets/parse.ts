@@ -1,6 +1,7 @@
 import { analyse } from 'chardet';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import readExcelFile from 'read-excel-file/node';
 
 export interface SheetRow {
@@ -52,7 +53,7 @@ function separatorOf(text: string): string {
 
 function readCsv(bytes: Buffer): Sheet {
   const encoding = analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name;
-  const text = new TextDecoder(encoding).decode(bytes);
+  const text = iconv.decode(bytes, encoding ?? 'UTF-8');
   // eslint-disable-next-line no-control-regex
   if (/^(%PDF|\s*<)|[\u0001-\u0008]/.test(text.slice(0, 2000))) throw new Error('Not a table of text.');
   const records = parseCsv(text, {

@@ -55,6 +55,7 @@ function plainText(cell: string): string {
 /** Undoes what a spreadsheet does to digits that it takes for a number. */
 function restoreDigits(field: PeopleColumn, cell: string): string {
   let text = cell.replace(/[０-９]/g, (digit) => digit.normalize('NFKC')).replace(/^(\d+)[.,]00?$/, '$1');
+  if (/^\d{1,3}(,\d{3})+$/.test(text)) text = text.replaceAll(',', '');
   const [, first, decimals = '', exponent] = /^(\d)(?:[.,](\d+))?e\+(\d\d?)$/i.exec(text) ?? [];
   if (first) {
     if (decimals.length < Number(exponent)) throw new RowProblem('cell_digits_lost', field);

@@ -84,8 +84,6 @@ function personAfter(
     establishmentId: idOf('establishment'),
     siteIds: values.sites ? siteIdsIn(directory, values.sites) : undefined,
   };
-  // One slip in a spreadsheet could otherwise lock the company's only manager out.
-  if (email && before?.role === 'hr') throw new RowProblem('row_changes_hr_email', 'email');
 
   let person: PersonRecord;
   if (before) person = editPerson(rules, before, changes);

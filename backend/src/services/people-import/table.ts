@@ -59,6 +59,7 @@ export type NamedColumn = keyof typeof LOOSE_TITLES;
 // A wall clock's list of users has these. They are dropped before anything is stored or shown.
 const SECRET_TITLE =
   /senha|pass(word|code|wd)|\b(pin|pwd|face|facial|foto|photo)\b|digita(l|is)|biometri|finger|template|rfid|barras/;
+const TOTAL_LABEL = /^((sub|grand )?tota(l|is)|quantidade|qtde?)( geral| de \p{L}+)?[\s\d:.=]*$/iu;
 const FILLER_WORDS =
   /\b(d[aeo]s?|of|a|data|dt|date|obrigatorio|opcional|required|optional|dd|mm|aaaa|yyyy)\b/g;
 const OWNER_WORDS = /\b(funcionario|colaborador|empregado|trabalhador|employee|numero|num|nro?|no?)\b/g;
@@ -113,12 +114,7 @@ export function guessMapping(
 const namesSomeone = ({ cells }: SheetRow): boolean =>
   cells.some((cell) => /^\d{3}/.test(cell) && (cpf.safeParse(cell).success || pis.safeParse(cell).success));
 
-function isTotal(row: SheetRow): boolean {
-  return (
-    /^((sub)?tota(l|is)|grand total|quantidade|qtde?)\b/i.test(row.cells.find(Boolean) ?? '') &&
-    !namesSomeone(row)
-  );
-}
+const isTotal = (row: SheetRow): boolean => row.cells.some((cell) => TOTAL_LABEL.test(cell)) && !namesSomeone(row);
 
 /** The header is the row with the most known titles or, if none is known, the first of the widest. */
 function tableIn({ name, rows }: Sheet): Omit<PeopleTable, 'otherSheets'> & { name: string; known: number } {

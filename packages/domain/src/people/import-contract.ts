@@ -172,8 +172,4 @@ export const peopleImportErrors = defineErrors({
     en: 'This person has left, but the row has no last day.',
     pt: 'A pessoa consta como desligada, mas a linha não tem a data de desligamento.',
   },
-  row_changes_hr_email: {
-    en: 'An HR manager’s e-mail is changed in their own form.',
-    pt: 'O e-mail de quem é do RH só pode ser alterado no próprio cadastro.',
-  },
 });
