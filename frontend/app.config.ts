@@ -44,6 +44,8 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
+    // Without it a shift reminder may come late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACTIVITY_RECOGNITION'],
     adaptiveIcon: { foregroundImage: art('mark'), monochromeImage: art('mark'), backgroundColor: BLUE },
   },
@@ -57,6 +59,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
+    ['expo-notifications', { icon: art('mark'), color: BLUE }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     '@react-native-community/datetimepicker',

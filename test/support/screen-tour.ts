@@ -7,6 +7,7 @@ import { projectPath } from '../../scripts/expo.ts';
 import { afd, clockFile, INES } from './clock-files.ts';
 import { closePeriod } from './closings.ts';
 import { actingAs } from './company.ts';
+import { previewLines } from './people-files.ts';
 import type { TestServer } from './server.ts';
 
 /** The address patterns of all screens. They are read as text, since importing a screen needs React Native. */
@@ -39,6 +40,13 @@ export async function screenTour(server: TestServer) {
   const justification = await first(hr.api.listJustifications({ query: { state: 'pending' } }));
   const finalists = (await hr.api.listCandidates({ query: { state: 'complete', limit: 3 } })).items.map(
     ({ personId }) => personId,
+  );
+  const peopleFile = await previewLines(
+    hr,
+    'Nome;PIS;Cargo;Salário',
+    'Iracema;13001821379;Caixa;1',
+    `;${employee.pis};Gerente`,
+    'Bia;1',
   );
   const preview = await hr.api.previewImport({
     body: clockFile([
@@ -94,6 +102,8 @@ export async function screenTour(server: TestServer) {
         'justifications',
         'employees',
         'employees/new',
+        'employees/import',
+        `employees/import/${peopleFile.id}`,
         `employees/${employee.id}`,
         `employees/${employee.id}/edit`,
         'punches',

@@ -1,4 +1,4 @@
-import { type CompanyChoice, type Permission, type Reach, reachOf } from '@batente/domain';
+import { type Account, type CompanyChoice, type Permission, type Reach, reachOf } from '@batente/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ interface SignInActions {
   requestCode(email: string): Promise<unknown>;
   /** Signs in, or answers with the companies to choose from. */
   verifyCode(answer: { email: string; code: string; companyId?: string }): Promise<CompanyChoice | null>;
+  activate(code: string): Promise<void>;
 }
 
 export function useSignIn(): SignInActions {
@@ -30,22 +31,33 @@ export function useSignIn(): SignInActions {
       await session.getState().signIn(result.token);
       return null;
     },
+    async activate(code) {
+      const { token } = await send('activate', { code }, (options) =>
+        api.activate({ body: { code, language } }, options),
+      );
+      await session.getState().signIn(token);
+    },
   };
 }
 
 export function useSignOut(): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'activation']);
   const { session } = useAppRuntime();
-  const { queue } = usePersonRuntime();
+  const { queue, queries } = usePersonRuntime();
   const { confirm } = useMessages();
   return async () => {
     const count = queue.store.getState().entries.filter((entry) => entry.state === 'pending').length;
+    const needsNewCode = queries.getQueryData<Account>(['getAccount'])?.person.email === null;
+    const warnings = [
+      count > 0 && t('unsentPunches.text', { count }),
+      needsNewCode && t('activation:signOut.text'),
+    ];
     const question = {
-      title: t('unsentPunches.title'),
-      text: t('unsentPunches.text', { count }),
+      title: t(count > 0 ? 'unsentPunches.title' : 'activation:signOut.title'),
+      text: warnings.filter(Boolean).join(' '),
       confirmLabel: t('signOut'),
     };
-    if (count === 0 || (await confirm(question))) await session.getState().signOut();
+    if (!question.text || (await confirm(question))) await session.getState().signOut();
   };
 }
 

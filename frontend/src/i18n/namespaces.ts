@@ -1,4 +1,5 @@
 import { account } from './texts/account';
+import { activation } from './texts/activation';
 import { audit } from './texts/audit';
 import { bank } from './texts/bank';
 import { candidates } from './texts/candidates';
@@ -22,9 +23,11 @@ import { leaves } from './texts/leaves';
 import { legalFiles } from './texts/legal-files';
 import { organization } from './texts/organization';
 import { payroll } from './texts/payroll';
+import { peopleImport } from './texts/people-import';
 import { profile } from './texts/profile';
 import { qr } from './texts/qr';
 import { record671 } from './texts/record-671';
+import { reminders } from './texts/reminders';
 import { review } from './texts/review';
 import { rota } from './texts/rota';
 import { schedules } from './texts/schedules';
@@ -38,6 +41,7 @@ import { uploads } from './texts/uploads';
 
 export const namespaces = {
   account,
+  activation,
   audit,
   bank,
   candidates,
@@ -52,6 +56,7 @@ export const namespaces = {
   device,
   documents,
   employees,
+  peopleImport,
   employment,
   face,
   groups,
@@ -69,6 +74,7 @@ export const namespaces = {
   schedules,
   settings,
   sharedClock,
+  reminders,
   sites,
   table,
   timeline,

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAccountQuery } from '../hooks/account';
 import { useFaceReadiness } from '../hooks/faces';
 import { useClockSetup } from '../hooks/punches';
+import { useShiftReminders } from '../hooks/reminders';
 import { AccountContext, PersonContext, useAppRuntime } from '../runtime/contexts';
 import { type PersonRuntime, startPerson } from '../runtime/person-runtime';
 import { AccountLoadingScreen } from '../screens/account/AccountLoadingScreen';
@@ -22,7 +23,13 @@ function ReadyToClockInOffline(): null {
   return null;
 }
 
+function ShiftReminders(): null {
+  useShiftReminders();
+  return null;
+}
+
 function SignedIn({ invitation }: { invitation: Invitation | undefined }): ReactNode {
+  const { notifications } = useAppRuntime().services;
   const query = useAccountQuery();
   const { person, company, supervises = false, hasBank = false } = query.data ?? {};
   const account = useMemo(
@@ -46,6 +53,7 @@ function SignedIn({ invitation }: { invitation: Invitation | undefined }): React
   return (
     <AccountContext value={account}>
       {canClockIn(person) && <ReadyToClockInOffline />}
+      {canClockIn(person) && notifications && <ShiftReminders />}
       <MainNavigator key={person.role} firstScreen={justFounded ? 'Employees' : undefined} />
     </AccountContext>
   );
@@ -78,9 +86,5 @@ export function Root(): ReactNode {
       </PersonScope>
     );
   }
-  return (
-    <LoneScreen path="sign-in">
-      {({ email }) => <SignInScreen invitedEmail={invitation?.email ?? email} />}
-    </LoneScreen>
-  );
+  return <LoneScreen path="sign-in">{(params) => <SignInScreen link={invitation ?? params} />}</LoneScreen>;
 }

@@ -7,6 +7,7 @@ import { type EmployeeParams, employeeScreens } from '../screens/employees/scree
 import { type LeaveParams, leaveScreens } from '../screens/leaves/screens';
 import { type LegalFileParams, legalFileScreens } from '../screens/legal-files/screens';
 import { type OrganizationParams, organizationScreens } from '../screens/organization/screens';
+import { type PeopleImportParams, peopleImportScreens } from '../screens/people-import/screens';
 import { type ProfileParams, profileScreens } from '../screens/profiles/screens';
 import { type ReviewParams, reviewScreens } from '../screens/review/screens';
 import { type RotaParams, rotaScreens } from '../screens/rota/screens';
@@ -22,6 +23,7 @@ export type ScreenParams = AuditParams &
   DayParams &
   DocumentParams &
   EmployeeParams &
+  PeopleImportParams &
   LeaveParams &
   LegalFileParams &
   OrganizationParams &
@@ -40,6 +42,7 @@ export const screens: Screens<ScreenParams> = {
   ...dayScreens,
   ...documentScreens,
   ...employeeScreens,
+  ...peopleImportScreens,
   ...leaveScreens,
   ...legalFileScreens,
   ...organizationScreens,

@@ -1,3 +1,4 @@
+import { ignoreError } from '@batente/client/offline';
 import { type Account, ApiError } from '@batente/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
@@ -10,7 +11,7 @@ import type { Connection } from './person-api';
 
 /** At the end of a session. Unsent punches stay, and so do unsent profile changes of someone who can come back. */
 export async function eraseSession(
-  { storage, secrets, files }: Services,
+  { storage, secrets, files, notifications }: Services,
   personId: string,
   wasDeactivated: boolean,
 ): Promise<void> {
@@ -19,6 +20,7 @@ export async function eraseSession(
     forgetReads(storage),
     forgetTemplate(secrets),
     forgetDrafts(storage),
+    notifications?.replaceAll([]).catch(ignoreError),
     wasDeactivated && forgetProfileDraft(storage, personId),
   ]);
 }

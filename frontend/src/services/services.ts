@@ -23,6 +23,23 @@ export interface DeviceFiles {
   eraseCopies(spared?: LocalFile): void;
 }
 
+export interface LocalNotification {
+  /** In milliseconds, by the device's clock. */
+  at: number;
+  title: string;
+  body: string;
+}
+
+/** Scheduled on the phone itself, with no push service. */
+export interface LocalNotifications {
+  /** `channelName` is what Android's settings call them. */
+  isAllowed(options: { channelName: string; ask: boolean }): Promise<boolean>;
+  /** Also clears those that are showing. */
+  replaceAll(wanted: LocalNotification[]): Promise<void>;
+  /** Opens the setting without which Android may deliver them late. */
+  askForExactTiming?: () => Promise<unknown>;
+}
+
 /** Everything outside the app. An entry point builds these and hands them to `<App>`. */
 export interface Services {
   createApi(currentToken: () => string | null): Api;
@@ -46,6 +63,8 @@ export interface Services {
   watchMotion(onSwing: () => void): () => void;
   /** Absent in browsers, whose settings a page cannot open. */
   openSettings?: () => void;
+  /** Absent in browsers. */
+  notifications?: LocalNotifications;
   camera: Camera;
   QrScanner: ComponentType<QrScannerProps>;
   files: DeviceFiles;
@@ -57,5 +76,11 @@ export interface Services {
 
 export type PlatformServices = Pick<
   Services,
-  'collector' | 'description' | 'askForLastingStorage' | 'askForLocation' | 'watchMotion' | 'openSettings'
+  | 'collector'
+  | 'description'
+  | 'askForLastingStorage'
+  | 'askForLocation'
+  | 'watchMotion'
+  | 'openSettings'
+  | 'notifications'
 >;

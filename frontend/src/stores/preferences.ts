@@ -8,6 +8,8 @@ const KEY = 'preferences';
 const preferences = z.object({
   language: z.enum([...LANGUAGES, 'system']),
   appearance: z.enum(['system', 'light', 'dark']),
+  /** On unless false. Absent until the phone has been asked to allow notifications. */
+  shiftReminders: z.boolean().optional(),
   installHintSeen: z.boolean().optional(),
 });
 export type Preferences = z.output<typeof preferences>;

@@ -53,7 +53,9 @@ test.each(['JOÃO', 'IRMÃ DULCE', 'ÂNGELA', 'Mª José', 'Nguyễn Văn', 'Žo
 );
 
 test('a curly apostrophe survives Windows-1252', async () => {
-  expect(await read(Buffer.from(`nome;cpf\nJoão D\x92Ávila;${CPF}`, 'latin1'))).toMatchObject([{ name: 'João D’Ávila' }]);
+  expect(await read(Buffer.from(`nome;cpf\nJoão D\x92Ávila;${CPF}`, 'latin1'))).toMatchObject([
+    { name: 'João D’Ávila' },
+  ]);
 });
 
 test('where most accents are garbled, none is believed', async () => {

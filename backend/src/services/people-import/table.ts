@@ -114,7 +114,8 @@ export function guessMapping(
 const namesSomeone = ({ cells }: SheetRow): boolean =>
   cells.some((cell) => /^\d{3}/.test(cell) && (cpf.safeParse(cell).success || pis.safeParse(cell).success));
 
-const isTotal = (row: SheetRow): boolean => row.cells.some((cell) => TOTAL_LABEL.test(cell)) && !namesSomeone(row);
+const isTotal = (row: SheetRow): boolean =>
+  row.cells.some((cell) => TOTAL_LABEL.test(cell)) && !namesSomeone(row);
 
 /** The header is the row with the most known titles or, if none is known, the first of the widest. */
 function tableIn({ name, rows }: Sheet): Omit<PeopleTable, 'otherSheets'> & { name: string; known: number } {

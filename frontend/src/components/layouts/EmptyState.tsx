@@ -11,7 +11,13 @@ export interface EmptyStateProps {
   action?: { label: string; onPress(): void; busy?: boolean };
 }
 
-export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  text,
+  action,
+  children,
+}: EmptyStateProps & { children?: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.state}>
@@ -27,6 +33,7 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
           {action.label}
         </Button>
       )}
+      {children}
     </View>
   );
 }

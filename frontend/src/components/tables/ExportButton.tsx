@@ -1,29 +1,24 @@
-import { type CellValue, type SpreadsheetFormat, spreadsheetFormat } from '@batente/domain';
+import { type DownloadedFile, type SpreadsheetFormat, spreadsheetFormat } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMessages } from '../../hooks/messages';
-import { usePersonRuntime, useServices } from '../../runtime/contexts';
+import { useServices } from '../../runtime/contexts';
 import { IconButton } from '../IconButton';
 import { Dialog } from '../modals/Dialog';
 import { Quiet } from '../Quiet';
 
-interface Props {
-  /** The file's name, without its ending. */
-  name: string;
-  headers: string[];
-  readRows(): Promise<CellValue[][]>;
-}
-
-export function ExportButton({ name, headers, readRows }: Props): ReactNode {
+export function ExportButton({
+  fetchFile,
+}: {
+  fetchFile(format: SpreadsheetFormat): Promise<DownloadedFile>;
+}): ReactNode {
   const { t } = useTranslation('table');
-  const { api } = usePersonRuntime();
   const { files } = useServices();
   const [open, setOpen] = useState(false);
   const download = useMutation({
-    mutationFn: async (format: SpreadsheetFormat) =>
-      files.share(await api.exportTable({ body: { name, format, headers, rows: await readRows() } })),
+    mutationFn: async (format: SpreadsheetFormat) => files.share(await fetchFile(format)),
     onSuccess: () => setOpen(false),
     onError: useMessages().showError,
   });

@@ -1,3 +1,4 @@
+import type { DownloadedFile, SpreadsheetFormat } from '@batente/domain';
 import { Button, layout, useTheme } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { ActivityIndicator, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { List } from '../../hooks/api';
 import { useMessages } from '../../hooks/messages';
+import { usePersonRuntime } from '../../runtime/contexts';
 import { EmptyState } from '../layouts/EmptyState';
 import { QueryView } from '../layouts/QueryView';
 import { Row } from '../layouts/Row';
@@ -43,6 +45,7 @@ function WideList<Item>(props: Props<Item>): ReactNode {
   const { t } = useTranslation('table');
   const { tones } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { api } = usePersonRuntime();
   const { showError } = useMessages();
   const [ownOrder, setOwnOrder] = useState<SortOrder>();
   const { list, columns, keyOf, selection, search, add, exportName = props.label } = props;
@@ -54,6 +57,10 @@ function WideList<Item>(props: Props<Item>): ReactNode {
   const items = sortItems(list.data ?? [], columns, order);
   const total = list.total ?? (list.loadMore ? undefined : list.data?.length);
   const readAll = async (): Promise<Item[]> => (list.loadMore && list.readAll ? list.readAll() : items);
+  async function exportRows(name: string, format: SpreadsheetFormat): Promise<DownloadedFile> {
+    const rows = (await readAll()).map((item) => valued.map((column) => column.value?.(item) ?? null));
+    return api.exportTable({ body: { name, format, headers: valued.map(({ title }) => title), rows } });
+  }
   const selectedCount = selection?.keys.size ?? 0;
 
   return (
@@ -81,13 +88,7 @@ function WideList<Item>(props: Props<Item>): ReactNode {
           <Row style={styles.trailing}>
             {total ? <Quiet>{props.countText?.(total) ?? t('count', { count: total })}</Quiet> : null}
             {exportName !== null && items.length > 0 && (
-              <ExportButton
-                name={exportName}
-                headers={valued.map(({ title }) => title)}
-                readRows={async () =>
-                  (await readAll()).map((item) => valued.map((column) => column.value?.(item) ?? null))
-                }
-              />
+              <ExportButton fetchFile={(format) => exportRows(exportName, format)} />
             )}
             {props.actions}
             {add && (

@@ -69,7 +69,7 @@ export const dashboard = defineTexts(
       done: 'Done',
       sites: { title: 'Add a site', text: 'Punches made away from it are flagged.' },
       schedules: { title: 'Add a schedule', text: 'Lateness and absences are judged by its hours.' },
-      employees: { title: 'Add your employees', text: 'Each gets an invitation by e-mail.' },
+      employees: { title: 'Add your employees', text: 'One by one, or from a spreadsheet.' },
     },
   },
   {
@@ -140,7 +140,7 @@ export const dashboard = defineTexts(
       done: 'Feito',
       sites: { title: 'Cadastre um local', text: 'Marcações feitas longe dele recebem um alerta.' },
       schedules: { title: 'Cadastre uma escala', text: 'Atrasos e faltas seguem os horários dela.' },
-      employees: { title: 'Cadastre os funcionários', text: 'Cada um recebe um convite por e-mail.' },
+      employees: { title: 'Cadastre os funcionários', text: 'Um a um, ou com uma planilha.' },
     },
   },
 );

@@ -8,7 +8,7 @@ export const employees = defineTexts(
     editTitle: 'Edit employee',
     empty: {
       title: 'Add your first employee',
-      text: 'They get an invitation by e-mail, and can clock in once their face is enrolled.',
+      text: 'Add people one by one, or all at once from a spreadsheet. An e-mail is optional.',
     },
     show: 'Show',
     list: {
@@ -32,7 +32,6 @@ export const employees = defineTexts(
     },
     states: { active: 'Active', inactive: 'Deactivated' },
     deactivated: 'Deactivated',
-    noLogin: 'Needs an e-mail',
     identity: 'Who they are',
     work: 'Where and when they work',
     name: 'Full name',
@@ -105,12 +104,11 @@ export const employees = defineTexts(
     },
     empty: {
       title: 'Adicione seu primeiro funcionário',
-      text: 'A pessoa recebe um convite por e-mail e bate ponto assim que cadastrar o rosto.',
+      text: 'Cadastre um a um, ou todos de uma vez com uma planilha. O e-mail é opcional.',
     },
     show: 'Mostrar',
     states: { active: 'Ativos', inactive: 'Desativados' },
     deactivated: 'Desativado',
-    noLogin: 'Falta o e-mail',
     identity: 'Quem é',
     work: 'Onde e quando trabalha',
     name: 'Nome completo',

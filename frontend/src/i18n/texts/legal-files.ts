@@ -90,7 +90,7 @@ export const legalFiles = defineTexts(
       errors: 'Lines with errors',
       errorsHint: 'These lines are left out.',
       warnings: 'Worth checking',
-      peopleHint: 'They can sign in once you give them an e-mail in Employees.',
+      peopleHint: 'They can sign in once you give them an e-mail or an activation code in Employees.',
       line: 'Line {{line}}',
       nothingNew: 'This file has nothing new to import.',
       permanent: 'What you import cannot be deleted afterwards.',
@@ -204,7 +204,8 @@ export const legalFiles = defineTexts(
       errors: 'Linhas com erro',
       errorsHint: 'Estas linhas ficam de fora.',
       warnings: 'Vale conferir',
-      peopleHint: 'Elas poderão entrar quando você informar o e-mail em Funcionários.',
+      peopleHint:
+        'Elas poderão entrar quando você informar o e-mail ou gerar um código de ativação em Funcionários.',
       line: 'Linha {{line}}',
       nothingNew: 'Este arquivo não tem nada de novo para importar.',
       permanent: 'O que for importado não poderá ser excluído depois.',

@@ -6,20 +6,25 @@ import { Quiet } from '../../components/Quiet';
 import { useSignOut } from '../../hooks/account';
 
 interface Props {
-  invitedEmail: string;
+  /** Absent for an activation code. */
+  invitedEmail?: string;
   signedIn: Person;
   onStay(): void;
 }
 
 /** An invitation was opened on a device where someone else is signed in, such as a family's phone. */
 export function OtherAccountScreen({ invitedEmail: email, signedIn, onStay }: Props): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'activation']);
   const signOut = useSignOut();
   const name = signedIn.displayName;
   return (
     <WelcomeLayout tagline={t('tagline')} icon="account-switch-outline" title={t('otherAccount.title')}>
-      <Quiet centered>{t('otherAccount.text', { email, name })}</Quiet>
-      <Button onPress={signOut}>{t('otherAccount.switch', { email })}</Button>
+      <Quiet centered>
+        {email ? t('otherAccount.text', { email, name }) : t('activation:otherAccount', { name })}
+      </Quiet>
+      <Button onPress={signOut}>
+        {email ? t('otherAccount.switch', { email }) : t('activation:switch')}
+      </Button>
       <Button kind="outlined" onPress={onStay}>
         {t('otherAccount.stay', { name })}
       </Button>

@@ -10,9 +10,11 @@ import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useSignIn } from '../../hooks/account';
 import { useMessages } from '../../hooks/messages';
+import type { SignInLink } from '../../navigation/invitation-link';
 import { useLanguage } from '../../i18n/formats';
 import { useAppRuntime } from '../../runtime/contexts';
 import { LeftPunches } from '../clock/LeftPunches';
+import { ActivationStep } from './ActivationStep';
 
 function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
   const { t } = useTranslation('account');
@@ -87,20 +89,35 @@ function DeactivationNotice(): ReactNode {
   return wasDeactivated && <Notice tone="warning">{errorText('person_inactive', language)}</Notice>;
 }
 
-export function SignInScreen({ invitedEmail = '' }: { invitedEmail?: string }): ReactNode {
-  const { t } = useTranslation('account');
-  const [{ email, codeSent }, setStep] = useState({ email: invitedEmail, codeSent: false });
+const STEP_ICONS = {
+  email: 'clock-check-outline',
+  code: 'email-check-outline',
+  activation: 'qrcode',
+} as const;
+
+export function SignInScreen({ link }: { link: SignInLink }): ReactNode {
+  const { t } = useTranslation(['account', 'activation']);
+  const [step, setStep] = useState<keyof typeof STEP_ICONS>(link.activation ? 'activation' : 'email');
+  const [email, setEmail] = useState(link.email ?? '');
+
+  function onSent(sentTo: string): void {
+    setEmail(sentTo);
+    setStep('code');
+  }
   return (
-    <WelcomeLayout
-      tagline={t('tagline')}
-      icon={codeSent ? 'email-check-outline' : 'clock-check-outline'}
-      title={t('signIn')}
-    >
+    <WelcomeLayout tagline={t('tagline')} icon={STEP_ICONS[step]} title={t('signIn')}>
       <DeactivationNotice />
-      {codeSent ? (
-        <CodeStep email={email} onChangeEmail={() => setStep({ email, codeSent: false })} />
-      ) : (
-        <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, codeSent: true })} />
+      {step === 'email' && (
+        <>
+          <EmailStep email={email} onSent={onSent} />
+          <Button kind="text" onPress={() => setStep('activation')}>
+            {t('activation:open')}
+          </Button>
+        </>
+      )}
+      {step === 'code' && <CodeStep email={email} onChangeEmail={() => setStep('email')} />}
+      {step === 'activation' && (
+        <ActivationStep code={link.activation ?? ''} onUseEmail={() => setStep('email')} />
       )}
       <LeftPunches />
     </WelcomeLayout>

@@ -1,4 +1,4 @@
-import type { Person } from '@batente/domain';
+import { needsActivationCode, type Person } from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,10 @@ import {
   useResendInvitation,
   useSignOutEverywhere,
 } from '../../hooks/people';
+import { ActivationCodeButton } from './ActivationCode';
 
-export function AccessCard({
-  person: { id, displayName: name, email, active },
-}: {
-  person: Person;
-}): ReactNode {
+export function AccessCard({ person }: { person: Person }): ReactNode {
+  const { id, displayName: name, email, active } = person;
   const { t } = useTranslation('employees');
   const { showToast, confirm } = useMessages();
   const resend = useResendInvitation();
@@ -57,11 +55,10 @@ export function AccessCard({
             {t('access.resend')}
           </Button>
         )}
-        {email && (
-          <Button kind="outlined" icon="cellphone-off" busy={signOut.isPending} onPress={askToSignOut}>
-            {t('access.signOut')}
-          </Button>
-        )}
+        {needsActivationCode(person) && <ActivationCodeButton person={person} />}
+        <Button kind="outlined" icon="cellphone-off" busy={signOut.isPending} onPress={askToSignOut}>
+          {t('access.signOut')}
+        </Button>
         {active ? (
           <Button
             kind="outlined"

@@ -46,11 +46,6 @@ export function EmployeeChips({ person, now }: { person: Person; now: number }):
           {t('deactivated')}
         </StatusChip>
       )}
-      {person.active && !person.email && (
-        <StatusChip tone="warning" icon="email-off-outline">
-          {t('noLogin')}
-        </StatusChip>
-      )}
       {person.active && canClockIn(person) && !person.scheduleId && person.kind !== 'exempt' && (
         <StatusChip tone="warning" icon="calendar-alert">
           {t('noSchedule')}

@@ -2,17 +2,21 @@ import { PEOPLE_SORTS } from '@batente/domain';
 import { Button, Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import type { SortOrder } from '../../components/tables/columns';
+import { ExportButton } from '../../components/tables/ExportButton';
 import { TablePage } from '../../components/tables/TablePage';
 import { useSelection } from '../../components/tables/use-selection';
 import { useTeams } from '../../hooks/organization';
 import { usePeople } from '../../hooks/people';
 import { useServerNow, useSettled } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
+import { usePersonRuntime } from '../../runtime/contexts';
+import { PrintActivationCodesButton } from './ActivationCode';
 import { ChangeTermsDialog } from './ChangeTermsDialog';
 import { EmployeeChips } from './EmployeeChips';
 import { EmployeeFilters } from './EmployeeFilters';
@@ -23,7 +27,8 @@ const STATES = ['active', 'inactive'] as const;
 const TERMS = ['schedule', 'team', 'sites'] as const;
 
 export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenProps<'Employees'>): ReactNode {
-  const { t } = useTranslation(['employees', 'common']);
+  const { t } = useTranslation(['employees', 'common', 'peopleImport']);
+  const { api } = usePersonRuntime();
   const now = useServerNow();
   const hasTeams = Boolean(useTeams().data?.length);
   const [search, setSearch] = useState('');
@@ -32,16 +37,18 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
   const [changing, setChanging] = useState<(typeof TERMS)[number]>();
 
   const filters = { ...params, state, search: useSettled(search) };
-  const people = usePeople({
+  const query = {
     ...filters,
     sort: PEOPLE_SORTS.find((key) => key === order.key),
     direction: order.descending ? 'desc' : 'asc',
-  });
+  } as const;
+  const people = usePeople(query);
   // A search keeps the selection, so that people can be found and ticked one by one.
   const selection = useSelection([params, state]);
   // The list is never empty, since it holds the HR manager who is looking at it.
   const hasNoEmployees = usePeople({ role: 'employee', limit: 1 }).data?.length === 0;
   const add = { label: t('add'), onPress: () => navigation.navigate('NewEmployee') };
+  const openImport = (): void => navigation.navigate('ImportPeople');
   const open = ({ id }: { id: string }): void => navigation.navigate('Employee', { id });
 
   return (
@@ -85,12 +92,26 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
             <EmployeeFilters value={params} onChange={(change) => navigation.setParams(change)} />
           </>
         }
+        exportName={null}
+        actions={
+          !hasNoEmployees && (
+            <>
+              <IconButton icon="tray-arrow-up" label={t('peopleImport:open')} onPress={openImport} />
+              <ExportButton fetchFile={(format) => api.exportPeople({ query: { ...query, format } })} />
+            </>
+          )
+        }
         selection={selection}
-        selectionActions={TERMS.filter((term) => term !== 'team' || hasTeams).map((term) => (
-          <Button key={term} kind="text" onPress={() => setChanging(term)}>
-            {t(`list.change.${term}`)}
-          </Button>
-        ))}
+        selectionActions={
+          <>
+            {TERMS.filter((term) => term !== 'team' || hasTeams).map((term) => (
+              <Button key={term} kind="text" onPress={() => setChanging(term)}>
+                {t(`list.change.${term}`)}
+              </Button>
+            ))}
+            <PrintActivationCodesButton kind="text" personIds={[...selection.keys]} />
+          </>
+        }
       >
         {hasNoEmployees && (
           <EmptyState
@@ -98,7 +119,11 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
             title={t('empty.title')}
             text={t('empty.text')}
             action={add}
-          />
+          >
+            <Button kind="outlined" icon="tray-arrow-up" onPress={openImport}>
+              {t('peopleImport:open')}
+            </Button>
+          </EmptyState>
         )}
         {params.scheduleId !== 'missing' && <UnscheduledNotice />}
       </TablePage>

@@ -16,6 +16,7 @@ import { useAccount, useAppRuntime } from '../../runtime/contexts';
 import type { Preferences } from '../../stores/preferences';
 import { EraseFaceButton } from '../face/EraseFaceButton';
 import { ConsentNotice } from '../shared-clock/ConsentNotice';
+import { NotificationsCard } from './NotificationsCard';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -36,14 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
   return (
     <Page>
-      <Card title={t('notifications')}>
-        <Toggle
-          label={t('notifyEmail')}
-          hint={t('notifyEmailHint', { email: person.email })}
-          value={person.notifyEmail}
-          onChange={(notifyEmail) => updatePreferences.mutate({ body: { notifyEmail } })}
-        />
-      </Card>
+      <NotificationsCard />
       {person.role === 'hr' && (
         <Card title={t('company')}>
           <Quiet>{`${company.legalName} · ${formatCnpj(company.cnpj)}`}</Quiet>

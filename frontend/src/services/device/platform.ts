@@ -3,6 +3,7 @@ import { Gyroscope } from 'expo-sensors';
 import { Linking, Platform } from 'react-native';
 import type { PlatformServices } from '../services';
 import { askForLocation } from './location';
+import { notifications } from './notifications';
 
 // A hand's tremor stays well below this; swinging the phone round a still face does not.
 const SWING_RADIANS_PER_SECOND = 0.8;
@@ -12,6 +13,7 @@ export const platformServices: PlatformServices = {
   openSettings: () => void Linking.openSettings(),
   description: `Batente ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}`,
   askForLocation,
+  notifications,
   askForLastingStorage: async () => true,
   watchMotion(onSwing) {
     const subscription = Gyroscope.isAvailableAsync().then((available) => {

@@ -14,6 +14,7 @@ export { overtimeMinutes, usesBank } from './overtime.ts';
 export * from './pay-rules.ts';
 export * from './period.ts';
 export * from './plan.ts';
+export * from './reminders.ts';
 export { type Instant, lengthOfSpans, type Minutes, type Span } from './spans.ts';
 export { daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 export * from './totals.ts';

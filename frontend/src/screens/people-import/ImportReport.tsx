@@ -1,0 +1,150 @@
+import {
+  errorText,
+  formatDate,
+  PEOPLE_COLUMNS,
+  PEOPLE_DATE_COLUMNS,
+  type PeopleColumn,
+  type PeopleImport,
+  type PeopleRowChanges,
+  type PeopleRowError,
+} from '@batente/domain';
+import { layout, type Tone, useTheme } from '@batente/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card } from '../../components/layouts/Card';
+import { Row } from '../../components/layouts/Row';
+import { Quiet } from '../../components/Quiet';
+import { useLanguage } from '../../i18n/formats';
+import { ShortList } from '../legal-files/ShortList';
+
+export function ImportCounts({ report }: { report: PeopleImport }): ReactNode {
+  const { t } = useTranslation('peopleImport');
+  const { tones } = useTheme();
+  const counts = [
+    ['added', report.added, 'success'],
+    ['updated', report.updated, 'info'],
+    ['unchanged', report.unchanged, 'neutral'],
+    ['errors', report.errors.length, 'error'],
+  ] as const;
+  return (
+    <Row style={styles.counts}>
+      {counts.map(([name, value, tone]) => {
+        const { ink, fill } = tones[value > 0 ? tone : 'neutral'];
+        return (
+          <View key={name} style={[styles.count, { backgroundColor: fill }]}>
+            <Text variant="headlineSmall" style={{ color: ink }}>
+              {t('number', { value })}
+            </Text>
+            <Text variant="labelLarge" style={{ color: ink }}>
+              {t(`counts.${name}`)}
+            </Text>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+interface RowsProps<Item> {
+  title: string;
+  hint?: string;
+  stripe: Tone;
+  total: number;
+  items: Item[];
+  linesOf(item: Item): string[];
+}
+
+function RowsCard<Item extends { row: number; name?: string }>({
+  title,
+  hint,
+  stripe,
+  total,
+  items,
+  linesOf,
+}: RowsProps<Item>): ReactNode {
+  const { t } = useTranslation('peopleImport');
+  if (total === 0) return null;
+  return (
+    <Card title={title} stripe={stripe}>
+      {hint ? <Quiet>{hint}</Quiet> : null}
+      <ShortList items={items} total={total} gap={12}>
+        {(item) => (
+          <View>
+            <Text variant="labelLarge">
+              {[t('row', { row: item.row }), item.name].filter(Boolean).join(' · ')}
+            </Text>
+            <Quiet>{linesOf(item).join('\n')}</Quiet>
+          </View>
+        )}
+      </ShortList>
+    </Card>
+  );
+}
+
+export function ImportErrors({ errors }: { errors: PeopleRowError[] }): ReactNode {
+  const { t } = useTranslation('peopleImport');
+  const language = useLanguage();
+  function linesOf({ code, field, value }: PeopleRowError): string[] {
+    const cell = field ? [`${PEOPLE_COLUMNS[field][language]}: ${value ?? t('blank')}`] : [];
+    return [...cell, errorText(code, language)];
+  }
+  return (
+    <RowsCard
+      title={t('errors.title')}
+      hint={t('errors.hint')}
+      stripe="error"
+      total={errors.length}
+      items={errors}
+      linesOf={linesOf}
+    />
+  );
+}
+
+export function ImportChanges({ report }: { report: PeopleImport }): ReactNode {
+  const { t } = useTranslation('peopleImport');
+  const language = useLanguage();
+  const shown = (field: PeopleColumn, value: string | null): string =>
+    value && PEOPLE_DATE_COLUMNS.includes(field) ? formatDate(value) : (value ?? t('blank'));
+  const changesOf = ({ changes }: PeopleRowChanges): string[] =>
+    changes.map(
+      ({ field, before, after }) =>
+        `${PEOPLE_COLUMNS[field][language]}: ${shown(field, before)} → ${shown(field, after)}`,
+    );
+  const valuesOf = ({ changes }: PeopleRowChanges): string[] => [
+    changes
+      .filter(({ field }) => field !== 'name')
+      .map(({ field, after }) => `${PEOPLE_COLUMNS[field][language]}: ${shown(field, after)}`)
+      .join(' · '),
+  ];
+  return (
+    <>
+      <RowsCard
+        title={t('updates')}
+        stripe="info"
+        total={report.updated}
+        items={report.updates}
+        linesOf={changesOf}
+      />
+      <RowsCard
+        title={t('additions')}
+        stripe="success"
+        total={report.added}
+        items={report.additions}
+        linesOf={valuesOf}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { alignItems: 'stretch' },
+  count: {
+    flexGrow: 1,
+    flexBasis: 130,
+    paddingVertical: 10,
+    paddingHorizontal: layout.gap,
+    borderRadius: layout.radius,
+  },
+});

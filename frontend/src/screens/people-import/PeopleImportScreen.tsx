@@ -1,0 +1,116 @@
+import type { PeopleImport } from '@batente/domain';
+import { Button, Notice } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Toggle } from '../../components/forms/Toggle';
+import { Card } from '../../components/layouts/Card';
+import { Page, PageOpening } from '../../components/layouts/Page';
+import { QueryView } from '../../components/layouts/QueryView';
+import { Row } from '../../components/layouts/Row';
+import { Quiet } from '../../components/Quiet';
+import { useMessages } from '../../hooks/messages';
+import { useCommitPeopleImport, useMapColumns, usePeopleImport } from '../../hooks/people-import';
+import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import { PrintActivationCodesButton } from '../employees/ActivationCode';
+import { UnscheduledNotice } from '../employees/UnscheduledNotice';
+import { ColumnsCard } from './ColumnsCard';
+import { ImportChanges, ImportCounts, ImportErrors } from './ImportReport';
+import { SpreadsheetPicker } from './SpreadsheetPicker';
+
+function Preview({ report }: { report: PeopleImport }): ReactNode {
+  const { t } = useTranslation('peopleImport');
+  const { describe } = useMessages();
+  const [invite, setInvite] = useState(false);
+  const mapping = useMapColumns(report.id);
+  const commit = useCommitPeopleImport();
+
+  const columns = report.columns.map((column, index) =>
+    mapping.isPending ? { ...column, field: mapping.variables[index] ?? null } : column,
+  );
+  const identifiesPeople = report.columns.some(
+    ({ field }) => field === 'cpf' || field === 'pis' || field === 'employeeNumber',
+  );
+  const count = report.added + report.updated;
+  const save = (): void =>
+    commit.mutate({ params: { id: report.id }, query: { invite: invite ? 'true' : 'false' } });
+
+  return (
+    <>
+      <PageOpening heading={report.fileName} intro={t('nothingSaved')} />
+      {identifiesPeople ? (
+        <ImportCounts report={report} />
+      ) : (
+        <Notice tone="warning">{t('noIdentifier')}</Notice>
+      )}
+      {report.otherSheets.length > 0 && (
+        <Notice tone="warning">{t('otherSheets', { names: report.otherSheets.join(', ') })}</Notice>
+      )}
+      <ColumnsCard columns={columns} startsOpen={count + report.unchanged === 0} onChange={mapping.mutate} />
+      {mapping.error && <Notice tone="error">{describe(mapping.error)}</Notice>}
+      {identifiesPeople && <ImportErrors errors={report.errors} />}
+      <ImportChanges report={report} />
+      {report.invitable > 0 && (
+        <Card>
+          <Toggle
+            label={t('invite', { count: report.invitable })}
+            hint={t('inviteHint')}
+            value={invite}
+            onChange={setInvite}
+          />
+        </Card>
+      )}
+      {count > 0 ? (
+        <Button icon="check" busy={commit.isPending || mapping.isPending} onPress={save}>
+          {t('commit', { count })}
+        </Button>
+      ) : (
+        report.unchanged > 0 && <Notice>{t('nothingToSave')}</Notice>
+      )}
+      <SpreadsheetPicker kind="outlined">{t('another')}</SpreadsheetPicker>
+    </>
+  );
+}
+
+function Outcome({ report }: { report: PeopleImport }): ReactNode {
+  const { t } = useTranslation('peopleImport');
+  const navigation = useScreenNavigation();
+  return (
+    <>
+      <PageOpening heading={report.fileName} />
+      <Notice tone="success" title={t('done.title')}>
+        {t('done.text')}
+      </Notice>
+      <ImportCounts report={report} />
+      {report.idsWithoutEmail.length > 0 && (
+        <Card title={t('withoutEmail', { count: report.idsWithoutEmail.length })}>
+          <Quiet>{t('withoutEmailText')}</Quiet>
+          <Row>
+            <PrintActivationCodesButton kind="outlined" personIds={report.idsWithoutEmail} />
+          </Row>
+        </Card>
+      )}
+      <UnscheduledNotice />
+      <ImportErrors errors={report.errors} />
+      <Button onPress={() => navigation.popTo('Employees')}>{t('done.open')}</Button>
+      {report.errors.length > 0 && <SpreadsheetPicker kind="outlined">{t('another')}</SpreadsheetPicker>}
+    </>
+  );
+}
+
+export function PeopleImportScreen({ route }: ScreenProps<'PeopleImport'>): ReactNode {
+  const query = usePeopleImport(route.params.id);
+  return (
+    // The outcome starts at the top, wherever the preview was scrolled to.
+    <Page key={query.data?.state}>
+      <QueryView query={query}>
+        {(report) =>
+          report.state === 'preview' ? (
+            <Preview key={report.id} report={report} />
+          ) : (
+            <Outcome report={report} />
+          )
+        }
+      </QueryView>
+    </Page>
+  );
+}
