@@ -1,7 +1,8 @@
-import { routes } from '@batente/domain';
+import { isPermission, reachOf, type Route, routes } from '@batente/domain';
 import { expect, test } from 'vitest';
 import { send } from '../support/client.ts';
-import { createCompany } from '../support/company.ts';
+import { createCompany, type Member } from '../support/company.ts';
+import { addTeam } from '../support/teams.ts';
 import type { AccessRows } from './access/rows.ts';
 import { useServer } from './use-server.ts';
 
@@ -18,22 +19,57 @@ test('every route that the server serves has a row', async () => {
   expect(served.sort()).toEqual(Object.keys(rows).sort());
 });
 
-test.each(Object.entries(rows))('%s admits only who it should', async (name, row) => {
-  const company = await createCompany(server);
-  const [owner, employee, candidate] = await Promise.all([
-    company.addEmployee(),
-    company.addEmployee(),
-    company.addCandidate(),
-  ]);
-  const input = await row.input?.({ ...company, server, owner });
+async function countAuditEntries(author: Member) {
+  const sql = 'select count(*)::int from audit_entries where author_id = $1';
+  return (await server.context.pool.query(sql, [author.id])).rows[0].count;
+}
 
-  const statuses = [];
-  for (const caller of [null, employee, candidate, otherCompany.hr, company.hr]) {
-    const response = await send(server.url, caller?.token() ?? null, { route: routes[name], ...input });
-    const answer = await response.text();
-    statuses.push(response.ok ? 'ok' : response.status);
-    if (caller !== company.hr)
-      expect(answer, 'nothing of the owner reaches anyone else').not.toContain(owner.id);
-  }
-  expect(statuses).toEqual(row.statuses);
-});
+/** A write that an employee could not make, or one that names somebody else. */
+function mustBeAudited({ method, access }: Route, input: object | undefined, owner: Member) {
+  if (method === 'GET' || !isPermission(access)) return false;
+  return (
+    !reachOf(access, 'employee') || Boolean(input?.params) || JSON.stringify(input ?? {}).includes(owner.id)
+  );
+}
+
+test.each(Object.entries(rows))(
+  '%s admits only who it should, and logs what it changes',
+  async (name, row) => {
+    const route = routes[name];
+    const company = await createCompany(server);
+    const [own, other] = await Promise.all([addTeam(company), addTeam(company, 'Entregas')]);
+    const [owner, employee, candidate] = await Promise.all([
+      company.addEmployee({ teamId: own.team.id }),
+      company.addEmployee(),
+      company.addCandidate(),
+    ]);
+    const makeInput = () => row.input?.({ ...company, server, owner, ...own });
+    let input = await makeInput();
+
+    async function statusFor(caller: Member | null) {
+      const manages = caller === company.hr || caller === own.supervisor;
+      const entriesBefore = manages && (await countAuditEntries(caller));
+      const response = await send(server.url, caller?.token() ?? null, { route, ...input });
+      const answer = await response.text();
+      if (!manages) expect(answer, 'nothing of the owner reaches anyone else').not.toContain(owner.id);
+      if (caller !== company.hr) expect(answer, 'only HR gets a PIS').not.toContain(owner.pis);
+      if (manages && response.ok && !row.changesNothing && mustBeAudited(route, input, owner))
+        expect(await countAuditEntries(caller), 'the change is in the audit log').toBeGreaterThan(
+          entriesBefore,
+        );
+      return response.ok ? 'ok' : response.status;
+    }
+
+    const statuses = [];
+    for (const caller of [null, employee, candidate, otherCompany.hr]) statuses.push(await statusFor(caller));
+    if (isPermission(route.access)) {
+      const supervisors = [await statusFor(other.supervisor), await statusFor(own.supervisor)];
+      expect(supervisors, 'the supervisors').toEqual(row.supervisors ?? [row.statuses[1], row.statuses[1]]);
+    }
+    // The supervisor may have used up what the call acts on.
+    if (row.supervisors && route.method !== 'GET') input = await makeInput();
+    statuses.push(await statusFor(company.hr));
+
+    expect(statuses).toEqual(row.statuses);
+  },
+);

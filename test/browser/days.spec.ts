@@ -46,10 +46,11 @@ test('acceptance check 8: justified absence', async ({ server, open }) => {
   await expect(rowOf(page, 7)).toHaveAccessibleName(/absent.*justification pending/);
 
   const hrPage = await open(hr, { viewport: DESKTOP });
+  await button(hrPage, 'Attendance 1').click();
   await hrPage.getByRole('link', { name: 'Justifications 1' }).click();
   await expect(text(hrPage, 'Fever all day')).toBeVisible();
+  await button(hrPage, 'Approve: Ana Souza, 07/12/2026').click();
   await expect(button(hrPage, 'Enlarge atestado.jpg').locator('img')).toHaveJSProperty('naturalWidth', 640);
-  await button(hrPage, 'Approve').click();
   await confirm(hrPage, 'Approve');
   await expect(text(hrPage, 'No justification is waiting')).toBeVisible();
   await expect(hrPage.getByRole('link', { name: 'Justifications', exact: true })).toBeVisible();

@@ -37,7 +37,8 @@ export const rows: AccessRows = {
   },
   updatePerson: { statuses: ITS_HR, input: (world) => ({ ...owner(world), body: { role: 'hr' } }) },
   deactivatePerson: { statuses: ITS_HR, input: owner },
-  reactivatePerson: { statuses: ITS_HR, input: owner },
+  reactivatePerson: {
+ statuses: ITS_HR, async input(world) { await world.hr.api.deactivatePerson(owner(world)); return owner(world); } },
   resendInvitation: { statuses: ITS_HR, input: owner },
   signOutEverywhere: { statuses: ITS_HR, input: owner },
 
@@ -49,7 +50,7 @@ export const rows: AccessRows = {
   createSchedule: { statuses: ANY_HR, input: () => ({ body: weekdays() }) },
   updateSchedule: {
     statuses: ITS_HR,
-    input: ({ schedule }) => ({ params: { id: schedule.id }, body: weekdays() }),
+    input: ({ schedule }) => ({ params: { id: schedule.id }, body: weekdays('09:00') }),
   },
   deleteSchedule: { statuses: ITS_HR, input: ({ schedule }) => ({ params: { id: schedule.id } }) },
 

@@ -30,7 +30,7 @@ export const rows: AccessRows = {
     },
   },
   summarizeExport: { statuses: ANY_HR, input: period },
-  previewImport: { statuses: ANY_HR, input: file },
+  previewImport: { statuses: ANY_HR, changesNothing: true, input: file },
   commitImport: { statuses: ITS_HR, input: previewed },
   getImport: { statuses: ITS_HR, input: previewed },
   listImports: { statuses: ANY_HR },

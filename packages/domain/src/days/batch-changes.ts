@@ -59,6 +59,8 @@ function subsetsOf<Item>(items: Item[]): Item[][] {
 function timesToFill(working: WorkingDay): Instant[] {
   const { day, shift, window, now } = working;
   const owed = owedWork(working);
+  const punchedWork = workBetween(working, day.counted);
+  const unworkedMinutes = (work: Spans): number => lengthOfSpans(subtractSpans(owed, work));
   const usable = plannedTimes(shift).filter(
     ({ minute }) =>
       window.start <= minute &&
@@ -77,9 +79,10 @@ function timesToFill(working: WorkingDay): Instant[] {
     if (marks.length % 2 === 1 && now >= shift.end) continue;
     if (added.some(({ minute, isEntry }) => isEntry !== (marks.indexOf(minute) % 2 === 0))) continue;
     const work = workBetween(working, marks);
-    if (!mayCutWork && lengthOfSpans(work) < lengthOfSpans(workBetween(working, day.counted))) continue;
+    if (!mayCutWork && lengthOfSpans(work) < lengthOfSpans(punchedWork)) continue;
+    if (unworkedMinutes(work) > unworkedMinutes(punchedWork)) continue;
 
-    const distance = lengthOfSpans(subtractSpans(owed, work)) + lengthOfSpans(subtractSpans(work, owed));
+    const distance = unworkedMinutes(work) + lengthOfSpans(subtractSpans(work, owed));
     if (distance < best.distance) best = { minutes, distance };
   }
   return best.minutes;
