@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { send } from '../support/client.ts';
 import { createCompany, type Member } from '../support/company.ts';
 import { addTeam } from '../support/teams.ts';
-import type { AccessRows } from './access/rows.ts';
+import type { AccessRow, AccessRows } from './access/rows.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
@@ -32,44 +32,49 @@ function mustBeAudited({ method, access }: Route, input: object | undefined, own
   );
 }
 
-test.each(Object.entries(rows))(
-  '%s admits only who it should, and logs what it changes',
-  async (name, row) => {
-    const route = routes[name];
-    const company = await createCompany(server);
-    const [own, other] = await Promise.all([addTeam(company), addTeam(company, 'Entregas')]);
-    const [owner, employee, candidate] = await Promise.all([
-      company.addEmployee({ teamId: own.team.id }),
-      company.addEmployee(),
-      company.addCandidate(),
-    ]);
-    const makeInput = () => row.input?.({ ...company, server, owner, ...own });
-    let input = await makeInput();
+/** A company with one of each caller, and a function that makes the row's call as one of them. */
+async function prepare(route: Route, row: AccessRow) {
+  const company = await createCompany(server);
+  const { hr } = company;
+  const [own, other] = await Promise.all([addTeam(company), addTeam(company, 'Entregas')]);
+  const [owner, employee, candidate] = await Promise.all([
+    company.addEmployee({ teamId: own.team.id }),
+    company.addEmployee(),
+    company.addCandidate(),
+  ]);
+  const input = await row.input?.({ ...company, ...own, server, owner });
 
-    async function statusFor(caller: Member | null) {
-      const manages = caller === company.hr || caller === own.supervisor;
-      const entriesBefore = manages && (await countAuditEntries(caller));
-      const response = await send(server.url, caller?.token() ?? null, { route, ...input });
-      const answer = await response.text();
-      if (!manages) expect(answer, 'nothing of the owner reaches anyone else').not.toContain(owner.id);
-      if (caller !== company.hr) expect(answer, 'only HR gets a PIS').not.toContain(owner.pis);
-      if (manages && response.ok && !row.changesNothing && mustBeAudited(route, input, owner))
-        expect(await countAuditEntries(caller), 'the change is in the audit log').toBeGreaterThan(
-          entriesBefore,
-        );
-      return response.ok ? 'ok' : response.status;
-    }
+  async function statusFor(caller: Member | null) {
+    const manages = caller === hr || caller === own.supervisor;
+    const entriesBefore = manages && (await countAuditEntries(caller));
+    const response = await send(server.url, caller?.token() ?? null, { route, ...input });
+    const answer = await response.text();
+    if (!manages) expect(answer, 'nothing of the owner reaches anyone else').not.toContain(owner.id);
+    if (caller !== hr) expect(answer, 'only HR gets a PIS').not.toContain(owner.pis);
+    if (manages && response.ok && !row.changesNothing && mustBeAudited(route, input, owner))
+      expect(await countAuditEntries(caller), 'the change is in the audit log').toBeGreaterThan(
+        entriesBefore,
+      );
+    return response.ok ? 'ok' : response.status;
+  }
 
+  async function statusesFor(callers: (Member | null)[]) {
     const statuses = [];
-    for (const caller of [null, employee, candidate, otherCompany.hr]) statuses.push(await statusFor(caller));
-    if (isPermission(route.access)) {
-      const supervisors = [await statusFor(other.supervisor), await statusFor(own.supervisor)];
-      expect(supervisors, 'the supervisors').toEqual(row.supervisors ?? [row.statuses[1], row.statuses[1]]);
-    }
-    // The supervisor may have used up what the call acts on.
-    if (row.supervisors && route.method !== 'GET') input = await makeInput();
-    statuses.push(await statusFor(company.hr));
+    for (const caller of callers) statuses.push(await statusFor(caller));
+    return statuses;
+  }
+  return { hr, employee, candidate, supervisors: [other.supervisor, own.supervisor], statusesFor };
+}
 
-    expect(statuses).toEqual(row.statuses);
-  },
-);
+test.each(Object.entries(rows))('%s admits only who it should, and logs its changes', async (name, row) => {
+  const route = routes[name];
+  let world = await prepare(route, row);
+  if (isPermission(route.access)) {
+    const expected = row.supervisors ?? [row.statuses[1], row.statuses[1]];
+    expect(await world.statusesFor(world.supervisors), 'the supervisors').toEqual(expected);
+    // A change that the supervisor has made leaves nothing for HR to change.
+    if (row.supervisors && route.method !== 'GET') world = await prepare(route, row);
+  }
+  const { employee, candidate, hr, statusesFor } = world;
+  expect(await statusesFor([null, employee, candidate, otherCompany.hr, hr])).toEqual(row.statuses);
+});

@@ -5,13 +5,16 @@ import { dayOf, december, moment, punchAt } from '../support/days.ts';
 import { addTeam } from '../support/teams.ts';
 import { expect, test } from './fixtures.ts';
 
-const inDialog = (page: Page, name: string | RegExp) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const inDialog = (page: Page, name: string | RegExp) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
 const rowOf = (page: Page, words: string) => page.getByRole('row').filter({ hasText: words, visible: true });
 
 test('a power cut at a site is mended in eight actions and undone as one', async ({ server, open }) => {
   const { hr, site, addEmployee } = await createCompany(server);
   const branch = await hr.api.createSite({ body: { name: 'Filial', lat: -23, lng: -46, radiusM: 100 } });
-  const people = await Promise.all([site, site, branch].map(({ id }, index) => addEmployee({ name: `Pessoa ${index}`, siteIds: [id] })));
+  const people = await Promise.all(
+    [site, site, branch].map(({ id }, index) => addEmployee({ name: `Pessoa ${index}`, siteIds: [id] })),
+  );
   await punchAt(server, people[0], 7, '13:00', '17:00');
   async function afd() {
     server.clock.set(moment(8, '09:00'));
@@ -67,11 +70,18 @@ test('HR records a vacation and a half-day note, and the month has no absence', 
   await openFromDrawer(page, 'Timeline');
   await button(page, 'Choose an employee').click();
   await inDialog(page, /Ana Souza/).click();
-  await expect(rowOf(page, 'Total').getByRole('cell').filter({ hasText: /\d/ })).toHaveText(['120:00', '4:00', '116:00']);
+  await expect(rowOf(page, 'Total').getByRole('cell').filter({ hasText: /\d/ })).toHaveText([
+    '120:00',
+    '4:00',
+    '116:00',
+  ]);
   await expect(page.getByRole('table')).not.toContainText(/absent|missing|overtime|late|incomplete/i);
 });
 
-test("HR mends days from the timesheet's rows, sees them first, and annuls a mistake", async ({ server, open }) => {
+test("HR mends days from the timesheet's rows, sees them first, and annuls a mistake", async ({
+  server,
+  open,
+}) => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee({ hiredOn: december(7) });
   await punchAt(server, ana, 7, '08:00');
@@ -110,14 +120,21 @@ test("HR mends days from the timesheet's rows, sees them first, and annuls a mis
   await expect(button(page, /07:04 Disregarded/)).toBeVisible();
 });
 
-test("a supervisor approves on a phone, and nothing medical reaches the phone's storage", async ({ server, open }) => {
+test("a supervisor approves on a phone, and nothing medical reaches the phone's storage", async ({
+  server,
+  open,
+}) => {
   server.clock.set(moment(10, '09:00'));
   const company = await createCompany(server);
   const { team, supervisor } = await addTeam(company);
   const ana = await company.addEmployee({ teamId: team.id });
-  await ana.api.createJustification({ body: { date: december(7), reason: 'personal', text: 'Moving house' } });
+  await ana.api.createJustification({
+    body: { date: december(7), reason: 'personal', text: 'Moving house' },
+  });
   await ana.api.createJustification({ body: { date: december(8), reason: 'medical', text: 'Dengue' } });
-  await company.hr.api.createLeaves({ body: { personIds: [ana.id], kind: 'sick', from: december(9), to: december(11), note: 'Dengue' } });
+  await company.hr.api.createLeaves({
+    body: { personIds: [ana.id], kind: 'sick', from: december(9), to: december(11), note: 'Dengue' },
+  });
   const page = await open(supervisor);
 
   await openFromDrawer(page, 'Justifications');

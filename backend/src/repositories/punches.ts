@@ -6,9 +6,10 @@ import { keyset } from '../db/paging.ts';
 import { companies } from '../db/schema/companies.ts';
 import { people } from '../db/schema/people.ts';
 import { punches } from '../db/schema/punches.ts';
+import { inScope, type Scope } from './scope.ts';
 import { identityOfPunch } from './sealed-identities.ts';
 
-interface PunchFilter extends PageQuery, Pick<PunchQuery, 'personId' | 'flag'> {
+interface PunchFilter extends PageQuery, Pick<PunchQuery, 'flag'> {
   since?: Date;
   before?: Date;
 }
@@ -34,12 +35,8 @@ export function isFlaggedBetween(since: Date | undefined, before: Date | undefin
   return since ? or(madeThen, arrivedLate) : madeThen;
 }
 
-export async function pageOfPunches(
-  db: Database,
-  companyId: string,
-  filter: PunchFilter,
-): Promise<Page<Punch>> {
-  const { personId, since, before, flag } = filter;
+export async function pageOfPunches(db: Database, scope: Scope, filter: PunchFilter): Promise<Page<Punch>> {
+  const { since, before, flag } = filter;
   const paging = keyset([punches.at, punches.id], 'desc', filter);
   const rows = await db
     .select({ punch: punches, personName: people.displayName })
@@ -47,8 +44,7 @@ export async function pageOfPunches(
     .innerJoin(people, eq(people.id, punches.personId))
     .where(
       and(
-        eq(punches.companyId, companyId),
-        personId ? eq(punches.personId, personId) : undefined,
+        inScope(scope, punches.companyId, punches.personId),
         flag ? isFlaggedBetween(since, before) : isBetween(punches.at, since, before),
         flag && flag !== 'any' ? arrayContains(punches.flags, [flag]) : undefined,
         paging.after,

@@ -29,7 +29,9 @@ export function covers({ personIds }: Scope, personId: string): boolean {
 /** The condition that keeps a query within a scope. */
 export function inScope(scope: Scope, companyColumn: PgColumn, personColumn: SQLWrapper): SQL {
   const ofCompany = eq(companyColumn, scope.companyId);
-  return scope.personIds
-    ? sql`(${ofCompany} and ${personColumn} = any(${sql.param(scope.personIds)}::uuid[]))`
-    : ofCompany;
+  const { personIds } = scope;
+  if (!personIds) return ofCompany;
+  // Only a plain equality lets an index by person give its rows already in order.
+  const people = personIds.length === 1 ? sql`${personIds[0]}` : sql`any(${sql.param(personIds)}::uuid[])`;
+  return sql`(${ofCompany} and ${personColumn} = ${people})`;
 }

@@ -17,24 +17,25 @@ import { receiptPdf } from '../pdf/receipt.ts';
 import { findEmploymentHistory } from '../repositories/employment.ts';
 import { findTemplate } from '../repositories/faces.ts';
 import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
+import { personScope } from '../repositories/scope.ts';
 import { findSites } from '../repositories/sites.ts';
 import { signerAt } from '../signing/certificate.ts';
-import { orNotFound, requireInScope, todayAt, visiblePerson } from './access.ts';
+import { narrowScope, orNotFound, requireInScope, todayAt } from './access.ts';
 import { faceGateOf } from './faces.ts';
 import { loadCalendars } from './timesheet/calendars.ts';
 import { readClockDays } from './timesheet/clock-days.ts';
 
 export async function listPunches(context: Context, actor: Actor, query: PunchQuery): Promise<Page<Punch>> {
-  const personId = query.personId ?? (actor.role === 'hr' ? undefined : actor.id);
-  if (personId) await visiblePerson(context, actor, personId);
+  // A supervisor who names nobody is looking at their own receipts.
+  const personId = query.personId ?? (actor.scope.reach === 'company' ? undefined : actor.id);
+  const scope = await narrowScope(context, actor, personId);
 
   // One person's dates are read in their own zone, and the whole company's in its zone.
   const calendar = personId ? (await loadCalendars(context.db, actor.company, [personId]))(personId) : null;
   const startOf = (date: string): Date =>
     startOfDate(calendar ? calendar(dayOfDate(date)).zone : actor.company.timezone, date);
-  return pageOfPunches(context.db, actor.companyId, {
+  return pageOfPunches(context.db, scope, {
     ...query,
-    personId,
     since: query.from ? startOf(query.from) : undefined,
     before: query.to ? startOf(addDays(query.to, 1)) : undefined,
   });
@@ -76,7 +77,7 @@ export async function readClockSetup(context: Context, actor: Actor): Promise<Cl
   const [history, sites, recent] = await Promise.all([
     findEmploymentHistory(db, actor.companyId, actor.id),
     findSites(db, actor.companyId),
-    pageOfPunches(db, actor.companyId, { personId: actor.id, limit: 20 }),
+    pageOfPunches(db, personScope(actor.companyId, actor.id), { limit: 20 }),
   ]);
   return {
     // Read last, because the phone takes every recent punch to be in its day already.

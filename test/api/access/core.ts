@@ -38,7 +38,12 @@ export const rows: AccessRows = {
   updatePerson: { statuses: ITS_HR, input: (world) => ({ ...owner(world), body: { role: 'hr' } }) },
   deactivatePerson: { statuses: ITS_HR, input: owner },
   reactivatePerson: {
- statuses: ITS_HR, async input(world) { await world.hr.api.deactivatePerson(owner(world)); return owner(world); } },
+    statuses: ITS_HR,
+    async input(world) {
+      await world.hr.api.deactivatePerson(owner(world));
+      return owner(world);
+    },
+  },
   resendInvitation: { statuses: ITS_HR, input: owner },
   signOutEverywhere: { statuses: ITS_HR, input: owner },
 

@@ -12,7 +12,14 @@ export const rows: AccessRows = {
   downloadMyData: { statuses: ANY_MEMBER },
   getProfile: { statuses: ITS_HR, input: owner },
   getProfilePdf: { statuses: ITS_HR, input: owner },
-  reopenQuestionnaire: { statuses: ITS_HR, input: owner },
+  reopenQuestionnaire: {
+    statuses: ITS_HR,
+    async input(world) {
+      await world.owner.api.saveMyProfile({ body: { answers: Array(40).fill(3) } });
+      await world.owner.api.submitMyProfile({});
+      return owner(world);
+    },
+  },
 
   listCandidates: { statuses: ANY_HR },
   listPositions: { statuses: ANY_HR },

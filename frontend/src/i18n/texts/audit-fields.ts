@@ -2,12 +2,16 @@ import { type Language, LEAVE_KINDS, LEAVE_NAMES, type Translated } from '@baten
 import { bank } from './bank';
 import { common } from './common';
 import { hiring } from './hiring';
+import { employment } from './employment';
 import { justifications } from './justifications';
+import { organization } from './organization';
+import { schedules } from './schedules';
 import { payroll } from './payroll';
 
 /** The names of the fields that audit entries hold. */
 export const auditFields: Record<string, Translated> = {
   active: { en: 'Active', pt: 'Ativo' },
+  addedTimes: { en: 'Added times', pt: 'Horários incluídos' },
   address: { en: 'Address', pt: 'Endereço' },
   afterMin: { en: 'After (min)', pt: 'Após (min)' },
   allowNoLocation: { en: 'Punches with no location', pt: 'Marcações sem localização' },
@@ -26,6 +30,7 @@ export const auditFields: Record<string, Translated> = {
   cycle: { en: 'Hours', pt: 'Horários' },
   cycleStartsOn: { en: 'Cycle starts', pt: 'Início do ciclo' },
   date: { en: 'Date', pt: 'Data' },
+  disregardedTime: { en: 'Disregarded punch', pt: 'Marcação desconsiderada' },
   docType: { en: 'Document', pt: 'Documento' },
   effectiveOn: { en: 'From', pt: 'A partir de' },
   email: { en: 'E-mail', pt: 'E-mail' },
@@ -33,6 +38,7 @@ export const auditFields: Record<string, Translated> = {
   establishmentId: { en: 'Establishment', pt: 'Estabelecimento' },
   expiresOn: { en: 'Expiry date', pt: 'Data de validade' },
   forNewHires: { en: 'Asked of new hires', pt: 'Pedido a novos admitidos' },
+  excusesTime: { en: 'Hours excused', pt: 'Horas abonadas' },
   from: { en: 'First day', pt: 'Primeiro dia' },
   fromTime: { en: 'From', pt: 'Das' },
   hiredOn: { en: 'Hired on', pt: 'Admissão' },
@@ -47,6 +53,8 @@ export const auditFields: Record<string, Translated> = {
   lng: { en: 'Longitude', pt: 'Longitude' },
   minBreakMin: { en: 'Least break (min)', pt: 'Intervalo mínimo (min)' },
   minutes: { en: 'Minutes', pt: 'Minutos' },
+  movedTime: { en: 'Moved punch', pt: 'Marcação transferida' },
+  movedTo: { en: 'Moved to', pt: 'Transferida para' },
   name: { en: 'Name', pt: 'Nome' },
   nightExtension: { en: 'Night extension', pt: 'Prorrogação noturna' },
   note: { en: 'Note', pt: 'Observação' },
@@ -61,11 +69,11 @@ export const auditFields: Record<string, Translated> = {
   places: { en: 'Places', pt: 'Posições' },
   radiusM: { en: 'Radius (m)', pt: 'Raio (m)' },
   reason: { en: 'Reason', pt: 'Motivo' },
-  regime: { en: 'Kind of schedule', pt: 'Tipo de jornada' },
+  regime: { en: 'Kind of schedule', pt: 'Tipo de escala' },
   required: { en: 'Required', pt: 'Obrigatório' },
   restDayPercent: { en: 'Rest days and holidays (%)', pt: 'Folgas e feriados (%)' },
   role: { en: 'Role', pt: 'Perfil de acesso' },
-  scheduleId: { en: 'Schedule', pt: 'Jornada' },
+  scheduleId: { en: 'Schedule', pt: 'Escala' },
   selfEnrollmentAllowed: { en: 'May enrol their own face', pt: 'Pode cadastrar a própria biometria' },
   shift: { en: 'Shift', pt: 'Horário' },
   siteId: { en: 'Site', pt: 'Local' },
@@ -78,10 +86,11 @@ export const auditFields: Record<string, Translated> = {
   socialName: { en: 'Social name', pt: 'Nome social' },
   stage: { en: 'Stage', pt: 'Etapa' },
   state: { en: 'State', pt: 'Situação' },
-  supervisorIds: { en: 'Supervisors', pt: 'Gestores' },
+  supervisorIds: { en: 'Supervisors', pt: 'Supervisores' },
   teamId: { en: 'Team', pt: 'Equipe' },
   timezone: { en: 'Time zone', pt: 'Fuso horário' },
   title: { en: 'Title', pt: 'Título' },
+  timezoneEffectiveOn: { en: 'From', pt: 'A partir de' },
   to: { en: 'Last day', pt: 'Último dia' },
   tolerance: { en: 'Tolerance', pt: 'Tolerância' },
   toleranceMin: { en: 'Tolerance (min)', pt: 'Tolerância (min)' },
@@ -94,7 +103,13 @@ export const auditFields: Record<string, Translated> = {
 /** For the fields that hold one of a few choices, the words that their own screens use. */
 export function auditValues(language: Language): Record<string, Record<string, string>> {
   return {
-    kind: Object.fromEntries(LEAVE_KINDS.map((kind) => [kind, LEAVE_NAMES[kind][language]])),
+    kind: {
+      ...Object.fromEntries(LEAVE_KINDS.map((kind) => [kind, LEAVE_NAMES[kind][language]])),
+      ...employment[language].kinds,
+    },
+    regime: { ...schedules[language].presets, fixed: { en: 'Fixed hours', pt: 'Horário fixo' }[language] },
+    nightExtension: organization[language].payRules.nightExtensions,
+    tolerance: organization[language].payRules.tolerances,
     bankEntryKind: bank[language].kinds,
     format: payroll[language].formats,
     hourFormat: payroll[language].hourFormats,

@@ -28,7 +28,6 @@ export const timeline = defineTexts(
       night: 'night {{time}}',
       missing: 'missing {{time}}',
       bank: 'bank {{time}}',
-      closed: 'closed',
     },
     alerts: {
       left_early: 'left early',
@@ -155,7 +154,6 @@ export const timeline = defineTexts(
       night: 'noturno {{time}}',
       missing: 'faltante {{time}}',
       bank: 'banco {{time}}',
-      closed: 'fechado',
     },
     alerts: {
       left_early: 'saída antecipada',

@@ -13,6 +13,7 @@ import { useServerNow } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { JustifyDialog } from '../justifications/JustifyDialog';
+import { TimesheetPdfButton } from '../timesheets/TimesheetPdfButton';
 import { DayRow } from './DayRow';
 import { PeriodTotals } from './PeriodTotals';
 import { useTimesheetColumns } from './use-timesheet-columns';
@@ -74,6 +75,11 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
                 text: t('nobody.text'),
                 action: { label: t('nobody.action'), onPress: pick },
               }
+        }
+        actions={
+          personId && (isHr || personId === viewer.id) && days?.length ? (
+            <TimesheetPdfButton personId={personId} {...period} />
+          ) : null
         }
         filters={
           personId ? (

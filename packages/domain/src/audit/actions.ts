@@ -65,7 +65,7 @@ export const AUDIT_RECORDS = {
   rejected_punch: { en: 'a rejected punch', pt: 'marcação recusada' },
   reminder: { en: 'a reminder', pt: 'lembrete' },
   rest_waiver: { en: 'a waiver of lost weekly rest', pt: 'abono de DSR' },
-  schedule: { en: 'a schedule', pt: 'jornada' },
+  schedule: { en: 'a schedule', pt: 'escala' },
   sessions: { en: 'all sessions', pt: 'todas as sessões' },
   shared_clock: { en: 'the use of a shared clock', pt: 'o uso do relógio compartilhado' },
   shift: { en: 'a day of the rota', pt: 'dia da escala' },

@@ -18,7 +18,10 @@ test('a whole-day correction never costs anyone hours, and a second one changes 
       const now = at(31, '12:00');
       const [before] = daysOf(given);
       const changes = batchChanges({ action }, before, now);
-      const [after] = daysOf({ ...given, corrections: changes.map((change) => ({ ...change, reason: 'other', text: '' })) });
+      const [after] = daysOf({
+        ...given,
+        corrections: changes.map((change) => ({ ...change, reason: 'other', text: '' })),
+      });
 
       expect(after.workedMin).toBeGreaterThanOrEqual(before.workedMin);
       expect(after.hours.missing).toBeLessThanOrEqual(action === 'excuse' ? 0 : before.hours.missing);
