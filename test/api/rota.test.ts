@@ -134,7 +134,7 @@ test('a closed day cannot be changed', async () => {
   ).rejects.toMatchObject({ status: 409, code: 'period_closed' });
 });
 
-test('people are told of new hours and of a new schedule, but not of a new tolerance', async () => {
+test('people are told of new hours, a new schedule and their undoing, but not of a new tolerance', async () => {
   const { hr, schedule, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
   const subject = async () => (await server.takeMail(ana.email, /working hours change/)).subject;
@@ -144,10 +144,14 @@ test('people are told of new hours and of a new schedule, but not of a new toler
     body: { ...weekdays('07:00', '16:00'), effectiveOn: december(14) },
   });
   expect(await subject()).toContain('14/12/2026');
+  await hr.api.deleteScheduleVersion({ params: { id: schedule.id, date: december(14) } });
+  expect(await subject()).toContain('14/12/2026');
 
   const night = await hr.api.createSchedule({ body: weekdays('22:00', '06:00') });
   await hr.api.changeTerms({
     body: { personIds: [ana.id], scheduleId: night.id, effectiveOn: december(21) },
   });
+  expect(await subject()).toContain('21/12/2026');
+  await hr.api.undoTermsChange({ params: { id: ana.id, date: december(21) } });
   expect(await subject()).toContain('21/12/2026');
 });

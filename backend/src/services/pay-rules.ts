@@ -53,4 +53,11 @@ export async function archivePayRules(context: Context, actor: Actor, id: string
   await payRules.archive(context, actor, id);
 }
 
-export const removePayRulesVersion = payRules.removeVersion;
+export async function removePayRulesVersion(
+  context: Context,
+  actor: Actor,
+  id: string,
+  date: string,
+): Promise<void> {
+  await payRules.removeVersion(context, actor, id, date);
+}

@@ -49,4 +49,16 @@ export function changeSchedule(
   });
 }
 
-export const { archive: archiveSchedule, removeVersion: removeScheduleVersion } = schedules;
+export function removeScheduleVersion(
+  context: Context,
+  actor: Actor,
+  id: string,
+  effectiveOn: string,
+): Promise<void> {
+  return inTransaction(context, async (context) => {
+    const { before, after } = await schedules.removeVersion(context, actor, id, effectiveOn);
+    await announceNewShifts(context, actor, { id, effectiveOn }, before.versions, after.versions);
+  });
+}
+
+export const archiveSchedule = schedules.archive;

@@ -15,6 +15,8 @@ interface VersionedRecord<Values> {
   versions: Dated<Values>[];
 }
 
+type Edit<Values> = Record<'before' | 'after', VersionedRecord<Values>>;
+
 interface VersionedRecords<Values> {
   list(context: Context, actor: Actor): Promise<VersionedRecord<Values>[]>;
   add(context: Context, actor: Actor, name: string, values: Values): Promise<VersionedRecord<Values>>;
@@ -23,8 +25,8 @@ interface VersionedRecords<Values> {
     actor: Actor,
     request: { id: string; effectiveOn: string; name?: string; revision?: string },
     change: (versions: Dated<Values>[]) => Dated<Values>[],
-  ): Promise<Record<'before' | 'after', VersionedRecord<Values>>>;
-  removeVersion: (context: Context, actor: Actor, id: string, date: string) => Promise<void>;
+  ): Promise<Edit<Values>>;
+  removeVersion(context: Context, actor: Actor, id: string, date: string): Promise<Edit<Values>>;
   archive: (context: Context, actor: Actor, id: string) => Promise<void>;
 }
 
@@ -78,8 +80,8 @@ export function versionedRecords<Values extends object>(
         return lock(db, actor, id);
       }),
     change,
-    async removeVersion(context, actor, id, effectiveOn) {
-      await change(context, actor, { id, effectiveOn }, (versions) => {
+    removeVersion(context, actor, id, effectiveOn) {
+      return change(context, actor, { id, effectiveOn }, (versions) => {
         orNotFound(versions.find((version) => version.effectiveOn === effectiveOn));
         return withoutChange<Values>(versions, effectiveOn);
       });

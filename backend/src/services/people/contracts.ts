@@ -9,14 +9,15 @@ import {
   withRehiring,
   withTermsFrom,
 } from '@batente/domain';
-import type { Actor, Context } from '../../context.ts';
+import { type Actor, type Context, inTransaction } from '../../context.ts';
 import { findActivePastLastDay } from '../../repositories/employment.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited, type RecordChange } from '../audit.ts';
+import { announceNewSchedules } from '../rota/announcements.ts';
 import { withActive, withHistory } from './edit.ts';
 import { updatePersonRecord } from './people.ts';
 import { readPerson } from './read.ts';
-import { lockPersonRecords, savePeople } from './save.ts';
+import { lockPersonRecords, type PersonEdit, savePeople } from './save.ts';
 
 /** A night shift that starts on the last day ends on the next, and its exit must still be punched. */
 const LAST_SHIFT_MS = 12 * 60 * MINUTE_MS;
@@ -26,7 +27,7 @@ function changeHistory(
   actor: Actor,
   id: string,
   change: (history: EmploymentPeriod[]) => EmploymentPeriod[],
-): Promise<void> {
+): Promise<PersonEdit[]> {
   return updatePersonRecord(context, actor, id, (person, today) => {
     if (person.role === 'candidate') throw new ApiError('not_hired');
     return withHistory(person, change(person.history), today);
@@ -43,8 +44,8 @@ export async function terminatePerson(
   return readPerson(context, actor, id);
 }
 
-export function cancelTermination(context: Context, actor: Actor, id: string): Promise<void> {
-  return changeHistory(context, actor, id, (history) => withLastDay(history, null));
+export async function cancelTermination(context: Context, actor: Actor, id: string): Promise<void> {
+  await changeHistory(context, actor, id, (history) => withLastDay(history, null));
 }
 
 export async function rehirePerson(
@@ -58,9 +59,12 @@ export async function rehirePerson(
 }
 
 export function undoTermsChange(context: Context, actor: Actor, id: string, date: string): Promise<void> {
-  return changeHistory(context, actor, id, (history) =>
-    withoutTermsChange(history, orNotFound(history.find(({ effectiveOn }) => effectiveOn === date))),
-  );
+  return inTransaction(context, async (context) => {
+    const edits = await changeHistory(context, actor, id, (history) =>
+      withoutTermsChange(history, orNotFound(history.find(({ effectiveOn }) => effectiveOn === date))),
+    );
+    await announceNewSchedules(context, actor, edits, date);
+  });
 }
 
 /** Rewrites everyone's terms from today on, planned ones included, as when a site or a team is deleted. */

@@ -17,7 +17,7 @@ import { announceNewSchedules } from '../rota/announcements.ts';
 import { draftPerson, editPerson, type PersonRecord, withActive, withHistory } from './edit.ts';
 import { provenEmailIn } from './own-email.ts';
 import { personRevision, readPerson } from './read.ts';
-import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from './save.ts';
+import { invitePeople, loadPeopleRules, lockPersonRecords, type PersonEdit, savePeople } from './save.ts';
 
 async function lockPersonRecord(context: Context, actor: Actor, id: string): Promise<PersonRecord> {
   return orNotFound((await lockPersonRecords(context, actor.companyId, [id]))[0]);
@@ -29,11 +29,11 @@ export function updatePersonRecord(
   actor: Actor,
   id: string,
   change: (person: PersonRecord, today: string) => PersonRecord,
-): Promise<void> {
+): Promise<PersonEdit[]> {
   return audited(context, actor, async (context, record) => {
     const before = await lockPersonRecord(context, actor, id);
     const after = change(before, todayAt(context, actor.company));
-    await savePeople(context, actor.companyId, record, [{ before, after }]);
+    return savePeople(context, actor.companyId, record, [{ before, after }]);
   });
 }
 
@@ -95,16 +95,16 @@ export function changeTerms(
   });
 }
 
-export function deactivatePerson(context: Context, actor: Actor, id: string): Promise<void> {
-  return updatePersonRecord(context, actor, id, (person, today) =>
+export async function deactivatePerson(context: Context, actor: Actor, id: string): Promise<void> {
+  await updatePersonRecord(context, actor, id, (person, today) =>
     person.role === 'candidate' || !person.active
       ? withActive(person, false)
       : withHistory(person, withDeactivated(person.history, today, true), today),
   );
 }
 
-export function reactivatePerson(context: Context, actor: Actor, id: string): Promise<void> {
-  return updatePersonRecord(context, actor, id, (person, today) =>
+export async function reactivatePerson(context: Context, actor: Actor, id: string): Promise<void> {
+  await updatePersonRecord(context, actor, id, (person, today) =>
     withActive(
       person.role === 'candidate' ? person : { ...person, history: withReactivation(person.history, today) },
       true,

@@ -59,7 +59,7 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
         <Button kind="outlined" icon="cellphone-off" busy={signOut.isPending} onPress={askToSignOut}>
           {t('access.signOut')}
         </Button>
-        {active ? (
+        {active && (
           <Button
             kind="outlined"
             tone="error"
@@ -69,7 +69,9 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
           >
             {t('access.deactivate')}
           </Button>
-        ) : (
+        )}
+        {/* Someone who was dismissed comes back by being rehired. */}
+        {!active && !person.lastDay && (
           <Button
             icon="account-check-outline"
             busy={reactivate.isPending}
