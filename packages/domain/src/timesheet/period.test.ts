@@ -149,10 +149,10 @@ test.each([
   [week(), '', '08:30', 'notYetIn'],
   [week(), '', '19:30', 'missed'],
   [nights, '', '19:30', 'notYetDue'],
-  [week(), '08:30 12:00', '12:30', 'present late'],
+  [week(), '08:30 12:00', '12:30', 'onBreak present late'],
   [week(), '08:00 12:00', '15:00', 'left'],
   [week(), '08:00 17:00', '19:30', 'left'],
-  [week(), '08:00', '19:30', 'present'],
+  [week(), '08:00', '19:30', 'atWork present'],
 ])('today counts a person where they are (%#)', (schedule, punches, time, figures) => {
   const now = at(7, time);
   const day = dayOn(7, punches, { schedule, now });
