@@ -3,6 +3,8 @@ import { dayOfDate } from '@batente/domain';
 
 const MAX_GROUP_PEOPLE = 500;
 const MAX_GROUP_DAYS = 5000;
+/** The database reads these while the one before them is computed. */
+const GROUPS_AHEAD = 2;
 
 /** Both dates are included. */
 export interface Period {
@@ -27,16 +29,23 @@ export async function* loadInGroups<Person, Loaded>(
   load: (group: Person[]) => Promise<Loaded>,
 ): AsyncGenerator<Loaded> {
   const size = Math.min(MAX_GROUP_PEOPLE, Math.ceil(MAX_GROUP_DAYS / (dayOfDate(to) - dayOfDate(from) + 1)));
-  let loading: Promise<Loaded> | undefined;
-  for (let start = 0; start < people.length; start += size) {
-    const loaded = await (loading ?? load(people.slice(0, size)));
-    if (start + size < people.length) {
-      // The database reads the next group while this one is used. If the caller stops early, nobody awaits it.
-      loading = load(people.slice(start + size, start + 2 * size));
+  const loadings: Promise<Loaded>[] = [];
+  let next = 0;
+  function loadUpTo(count: number): void {
+    for (; loadings.length < count && next < people.length; next += size) {
+      const loading = load(people.slice(next, next + size));
+      // If the caller stops early, nobody awaits it.
       loading.catch(() => undefined);
-      // Its queries leave only once the event loop turns.
-      await setImmediate();
+      loadings.push(loading);
     }
+  }
+
+  loadUpTo(1);
+  for (let loading = loadings.shift(); loading; loading = loadings.shift()) {
+    const loaded = await loading;
+    loadUpTo(GROUPS_AHEAD);
+    // Queries leave only once the event loop turns.
+    if (loadings.length > 0) await setImmediate();
     yield loaded;
   }
 }
