@@ -128,3 +128,12 @@ test('an opening balance stands for all earlier days, and HR adjusts, pays and d
   ])
     expect(await codeOf(enter(kind, date, minutes))).toBe(code);
 });
+
+test('credit is still paid when the last day is recorded after its period closed', async () => {
+  const { hr, ana, enter, totalsOf } = await openBank('2027-04-05');
+  await enter('opening', '2027-02-01', 600);
+  await closePeriod(hr, { from: '2027-02-01', to: '2027-02-28' });
+  await hr.api.terminatePerson({ params: ana, body: { lastDay: '2027-02-28' } });
+  expect(await totalsOf('2027-02-01', '2027-02-28')).toMatchObject({ balanceMin: 600, paidMin: 0 });
+  expect(await totalsOf('2027-03-01', '2027-03-31')).toMatchObject({ balanceMin: 0, paidMin: 600 });
+});

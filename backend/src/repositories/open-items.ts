@@ -1,5 +1,5 @@
 import { addDays, type ClosingPeriod, startOfDate } from '@batente/domain';
-import { and, eq, gte, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { minuteAt } from '../db/expressions.ts';
 import { matchesSearch } from '../db/paging.ts';
@@ -10,7 +10,7 @@ import { punches, rejectedPunches } from '../db/schema/punches.ts';
 import { hasTermsOn } from './employment.ts';
 import { isWaiting } from './rejected-punches.ts';
 
-/** For a query on `people`: those who were employed or worked in a period, by their establishment on its last date. */
+/** For a query on `people`: those who were employed, worked or have a bank to settle in a period. */
 export function belongsInClosing(
   { from, to, establishmentId, search }: ClosingPeriod & { search?: string },
   zone: string,
@@ -21,8 +21,11 @@ export function belongsInClosing(
   const punched = sql`select from ${punches} where person_id = ${people.id}
     and at >= ${startOfDate(zone, from)} and at < ${startOfDate(zone, addDays(to, 1))} offset 0`;
   const hasTotals = sql`select from ${importedDayTotals} where person_id = ${people.id} and date between ${from} and ${to} offset 0`;
+  const hasBankEntries = sql`select from bank_entries where person_id = ${people.id} and date between ${from} and ${to} offset 0`;
+  const bringsCredit = sql`select from closed_timesheets join closings on closings.id = closing_id
+    where person_id = ${people.id} and to_date = ${addDays(from, -1)} and bank -> 'state' -> 'credits' <> '[]' offset 0`;
   return and(
-    sql`(exists (${wasEmployed}) or exists (${punched}) or exists (${hasTotals}))`,
+    or(...[wasEmployed, punched, hasTotals, hasBankEntries, bringsCredit].map((query) => sql`exists (${query})`)),
     matchesSearch(people.searchText, search),
     hasTermsOn(people.id, to, { establishmentId: establishmentId ?? undefined }),
   );

@@ -7,8 +7,12 @@ const PROGRESS_EVERY_MS = 1000;
 
 export const useClosings = (): List<Closing> => useApiList('listClosings', {});
 
-export const useClosingRows = (query: RouteInput<'listClosingRows'>['query']): List<ClosingRow> =>
-  useApiList('listClosingRows', { query });
+export function useClosingRows(query: RouteInput<'listClosingRows'>['query']): List<ClosingRow> {
+  const list = useApiList('listClosingRows', { query });
+  // A list keeps its last rows while new ones load, and another period's figures must not stand under these dates.
+  const isOfOtherDates = list.data?.some(({ from, to }) => from !== query.from || to !== query.to);
+  return isOfOtherDates ? { ...list, data: undefined, total: undefined } : list;
+}
 
 export const useOpenItemCounts = (query: ClosingPeriod): Query<'countOpenItems'> =>
   useApiQuery('countOpenItems', { query });

@@ -6,6 +6,7 @@ import {
   type BankState,
   type BankTotals,
   EMPTY_BANK,
+  type PlanTerms,
   settleBank,
   type TimesheetDay,
   usesBank,
@@ -13,7 +14,6 @@ import {
 import type { Context } from '../../context.ts';
 import type { SettledBank } from '../../db/schema/closings.ts';
 import { findBankEntries, findBankSettlements, findFirstActivity } from '../../repositories/bank.ts';
-import { findEmploymentHistories } from '../../repositories/employment.ts';
 import { todayAt } from '../access.ts';
 import { loadPlanTerms } from '../people/plan-terms.ts';
 import type { Employer } from '../timesheet/calendars.ts';
@@ -43,6 +43,13 @@ const sumOfEntries = (entries: BankEntry[]): number => entries.reduce((sum, { mi
 
 const latestOf = (...dates: string[]): string => dates.reduce((a, b) => (a > b ? a : b));
 
+/** The last day of each contract, or before a deactivation, that no closing has settled. */
+function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
+  const firstDaysAway = terms.filter(({ employed }, index) => !employed && terms[index - 1]?.employed).map(({ effectiveOn }) => effectiveOn);
+  // HR may record a closed period's last date as a last day afterwards. The next period then pays.
+  return firstDaysAway.filter((date) => date > closedThrough).map((date) => (addDays(date, -1) === closedThrough ? date : addDays(date, -1)));
+}
+
 /** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */
 export async function loadBankLedgers(
   context: Pick<Context, 'db' | 'clock'>,
@@ -65,7 +72,6 @@ export async function loadBankLedgers(
   const settlementsOf = byPerson(await findBankSettlements(db, ids, from));
   const enteredOf = byPerson(await findBankEntries(db, ids));
   const firstActivity = await findFirstActivity(db, ids);
-  const histories = await findEmploymentHistories(db, company.id, { personIds: ids });
 
   /** From when days still move the bank. An opening balance stands for all that came before it. */
   function openSince(id: string): string {
@@ -105,7 +111,7 @@ export async function loadBankLedgers(
       ...[...(earlier.get(id) ?? []), ...bankEntriesOf(days)].filter(({ date }) => date >= since),
       ...entered.filter(({ kind }) => kind !== 'opening'),
     ];
-    const lastDays = [...new Set(histories.get(id)?.flatMap(({ lastDay }) => lastDay ?? []))].filter(isOpen);
+    const lastDays = unsettledLastDays(termsOf(id), latest?.through);
     const unsettled = isOpen(to)
       ? settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays })
       : null;

@@ -72,6 +72,8 @@ export async function listClosingRows(
     items.push({
       personId: person.id,
       personName: person.displayName,
+      from: query.from,
+      to: query.to,
       totals,
       openItems: openItemsOf(read),
       closed: days.some((day) => day.closed),

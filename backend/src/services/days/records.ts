@@ -43,23 +43,22 @@ async function peopleAskedFor(
   return everyone.slice(start);
 }
 
+type ShownDays = PersonDays<Employee, TimesheetDay<PunchWith<keyof MarkedPunch>>>;
+
+async function readShownDays(context: Context, { company }: Actor, people: Employee[], period: Period): Promise<Map<string, ShownDays>> {
+  const read = new Map<string, ShownDays>();
+  for await (const own of readTimesheet(context, { company, people }, period, SHOWN_PUNCH_FIELDS)) read.set(own.person.id, own);
+  return read;
+}
+
 export async function listDays(context: Context, actor: Actor, query: DayQuery): Promise<Page<DayRecord>> {
   const { length, ...period } = periodOf(query, todayAt(context, actor.company));
   const waiting = await peopleAskedFor(context, actor, query);
   const people = waiting.splice(0, Math.ceil(DAYS_PER_PAGE / length));
-  const read = new Map<string, PersonDays<Employee, TimesheetDay<PunchWith<keyof MarkedPunch>>>>();
-  for await (const own of readTimesheet(
-    context,
-    { company: actor.company, people },
-    period,
-    SHOWN_PUNCH_FIELDS,
-  ))
-    read.set(own.person.id, own);
-  const rows = await findJustificationsOfDays(
-    context.db,
-    { ...actor.scope, personIds: [...read.keys()] },
-    period,
-  );
+  const [read, rows] = await Promise.all([
+    readShownDays(context, actor, people, period),
+    findJustificationsOfDays(context.db, { ...actor.scope, personIds: people.map(({ id }) => id) }, period),
+  ]);
   const justificationsOf = byPerson(
     await describeJustifications(context, actor, rows, (id) => orNotFound(read.get(id)).calendar),
   );

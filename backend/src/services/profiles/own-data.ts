@@ -5,6 +5,7 @@ import { type ZipEntry, zipFile } from '../../zip.ts';
 import { todayAt } from '../access.ts';
 import { accountOf } from '../accounts.ts';
 import { allDocumentsOf } from '../documents.ts';
+import { readBank } from '../bank/statements.ts';
 import { ownJustifications } from '../justifications/read.ts';
 import { ownLeaves } from '../leaves/read.ts';
 import { allPunchesOf } from '../punches.ts';
@@ -25,6 +26,8 @@ async function* entriesOf(context: Context, actor: Actor): AsyncIterable<ZipEntr
   });
   yield jsonEntry('punches', await allPunchesOf(context, actor, actor.id));
   yield jsonEntry('justifications', justification.array().parse(await ownJustifications(context, actor)));
+  const bank = await readBank(context, actor, actor.id);
+  if (bank.entries.length > 0) yield jsonEntry('hour-bank', bank);
   const answers = await listAcknowledgements(context, actor, { personId: actor.id, limit: 500 });
   yield jsonEntry('timesheet-answers', routes.listAcknowledgements.response.parse(answers).items);
   yield jsonEntry('leave', await ownLeaves(context, actor));

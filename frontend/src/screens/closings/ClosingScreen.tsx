@@ -79,7 +79,8 @@ export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): Re
   const { t } = useTranslation('closings');
   const { cutOffDay = null } = useAccount().company;
   const lastEnded = payrollPeriodOf(addDays(payrollPeriodOf(useToday(), cutOffDay).from, -1), cutOffDay);
-  const period = closingPeriod.catch(lastEnded).parse({ ...lastEnded, ...route.params });
+  const asked = route.params?.from ? route.params : { ...route.params, ...lastEnded };
+  const period = closingPeriod.catch(lastEnded).parse(asked);
   const { from, to } = period;
   const [search, setSearch] = useState('');
   const rows = useClosingRows({ ...period, search: useSettled(search) });

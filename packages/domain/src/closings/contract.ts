@@ -84,6 +84,8 @@ export type OpenItemCounts = z.output<typeof openItemCounts>;
 const closingRow = z.object({
   personId: id,
   personName: z.string(),
+  from: z.string(),
+  to: z.string(),
   totals: payrollTotals,
   openItems: z.array(openItem),
   /** Some of its days are closed. */
