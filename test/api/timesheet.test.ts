@@ -12,7 +12,10 @@ server.clock.set(moment(31, '12:00'));
 
 test('a night is the same alone as in its month, although only the first of 40 shows where nights begin', async () => {
   const ana = await (await createCompany(server)).addEmployee({ scheduleId: null });
-  const dates = Array.from({ length: 40 }, (_, index) => [addDays('2026-11-20', index), index === 0 ? '19:00' : '07:00 19:00']);
+  const dates = Array.from({ length: 40 }, (_, index) => [
+    addDays('2026-11-20', index),
+    index === 0 ? '19:00' : '07:00 19:00',
+  ]);
   await punchDates(server, ana, Object.fromEntries(dates));
   const { items } = await ana.api.listDays({ query: {} });
   for (const day of [24, 25]) {
@@ -24,23 +27,46 @@ test('a night is the same alone as in its month, although only the first of 40 s
 test('a forgotten 02:00 ends the day that it is added to', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
-  await punchDates(server, ana, { [december(7)]: '08:00 12:00 13:00', [december(8)]: '08:40 12:00 13:00 17:00' });
-  const { id } = await ana.api.createJustification({ body: { date: december(7), reason: 'personal', addedTime: '02:00' } });
+  await punchDates(server, ana, {
+    [december(7)]: '08:00 12:00 13:00',
+    [december(8)]: '08:40 12:00 13:00 17:00',
+  });
+  const { id } = await ana.api.createJustification({
+    body: { date: december(7), reason: 'personal', addedTime: '02:00' },
+  });
   await hr.api.approveJustification({ params: { id }, body: {} });
-  expect([await dayOf(ana, 7), await dayOf(ana, 8)]).toMatchObject([{ workedMin: 1020 }, { lateMin: 30, workedMin: 440 }]);
+  expect([await dayOf(ana, 7), await dayOf(ana, 8)]).toMatchObject([
+    { workedMin: 1020 },
+    { lateMin: 30, workedMin: 440 },
+  ]);
 });
 
 test('the Timeline and the ACJEF agree on every day', async () => {
-  const schedules = fc.constantFrom(weekdays(), weekdays('22:00', '06:00'), { ...weekdays(), regime: 'flexible' });
+  const schedules = fc.constantFrom(weekdays(), weekdays('22:00', '06:00'), {
+    ...weekdays(),
+    regime: 'flexible',
+  });
   const minutes = fc.array(fc.noBias(fc.nat(10 * 1440)), { minLength: 30, maxLength: 50 });
-  const duration = (line: string, at: number) => Number(line.slice(at, at + 2)) * 60 + Number(line.slice(at + 2, at + 4));
+  const duration = (line: string, at: number) =>
+    Number(line.slice(at, at + 2)) * 60 + Number(line.slice(at + 2, at + 4));
 
   await fc.assert(
     fc.asyncProperty(schedules, fc.constantFrom(null, 6), minutes, async (body, bankMonths, punched) => {
       const { hr, addEmployee } = await createCompany(server);
-      const rules = await hr.api.createPayRules({ body: { name: 'Acordo', bankMonths, overtimeTier: { afterMin: 120, percent: 75 } } });
-      const ana = await addEmployee({ scheduleId: (await hr.api.createSchedule({ body })).id, payRulesId: rules.id });
-      await sync(server, ana, punched.map((minute) => facePunch(new Date(Date.parse(moment(7, '00:00')) + minute * 60_000), { offline: true })));
+      const rules = await hr.api.createPayRules({
+        body: { name: 'Acordo', bankMonths, overtimeTier: { afterMin: 120, percent: 75 } },
+      });
+      const ana = await addEmployee({
+        scheduleId: (await hr.api.createSchedule({ body })).id,
+        payRulesId: rules.id,
+      });
+      await sync(
+        server,
+        ana,
+        punched.map((minute) =>
+          facePunch(new Date(Date.parse(moment(7, '00:00')) + minute * 60_000), { offline: true }),
+        ),
+      );
 
       const query = { from: december(6), to: december(18) };
       const records = linesOf(await hr.api.exportAcjef({ query })).filter((line) => line[9] === '3');

@@ -1,5 +1,4 @@
-import type { PayrollTotals } from '@batente/domain';
-import { and, between, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { idArray } from '../db/expressions.ts';
 import { closedTimesheets, restWaivers } from '../db/schema/closings.ts';
@@ -45,16 +44,6 @@ export async function storeTimesheets(db: Database, rows: StoredTimesheet[]): Pr
 
 export async function deleteTimesheets(db: Database, closingId: string): Promise<void> {
   await db.delete(closedTimesheets).where(eq(closedTimesheets.closingId, closingId));
-}
-
-export function findClosedTotals(
-  db: Database,
-  closingId: string,
-): Promise<{ personId: string; totals: PayrollTotals }[]> {
-  return db
-    .select({ personId: closedTimesheets.personId, totals: sql<PayrollTotals>`${closedTimesheets.totals}` })
-    .from(closedTimesheets)
-    .where(and(eq(closedTimesheets.closingId, closingId), isNotNull(closedTimesheets.totals)));
 }
 
 export function findStoredDays(

@@ -25,7 +25,11 @@ export function belongsInClosing(
   const bringsCredit = sql`select from closed_timesheets join closings on closings.id = closing_id
     where person_id = ${people.id} and to_date = ${addDays(from, -1)} and bank -> 'state' -> 'credits' <> '[]' offset 0`;
   return and(
-    or(...[wasEmployed, punched, hasTotals, hasBankEntries, bringsCredit].map((query) => sql`exists (${query})`)),
+    or(
+      ...[wasEmployed, punched, hasTotals, hasBankEntries, bringsCredit].map(
+        (query) => sql`exists (${query})`,
+      ),
+    ),
     matchesSearch(people.searchText, search),
     hasTermsOn(people.id, to, { establishmentId: establishmentId ?? undefined }),
   );

@@ -45,9 +45,13 @@ const latestOf = (...dates: string[]): string => dates.reduce((a, b) => (a > b ?
 
 /** The last day of each contract, or before a deactivation, that no closing has settled. */
 function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
-  const firstDaysAway = terms.filter(({ employed }, index) => !employed && terms[index - 1]?.employed).map(({ effectiveOn }) => effectiveOn);
+  const firstDaysAway = terms
+    .filter(({ employed }, index) => !employed && terms[index - 1]?.employed)
+    .map(({ effectiveOn }) => effectiveOn);
   // HR may record a closed period's last date as a last day afterwards. The next period then pays.
-  return firstDaysAway.filter((date) => date > closedThrough).map((date) => (addDays(date, -1) === closedThrough ? date : addDays(date, -1)));
+  return firstDaysAway
+    .filter((date) => date > closedThrough)
+    .map((date) => (addDays(date, -1) === closedThrough ? date : addDays(date, -1)));
 }
 
 /** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */

@@ -45,9 +45,15 @@ async function peopleAskedFor(
 
 type ShownDays = PersonDays<Employee, TimesheetDay<PunchWith<keyof MarkedPunch>>>;
 
-async function readShownDays(context: Context, { company }: Actor, people: Employee[], period: Period): Promise<Map<string, ShownDays>> {
+async function readShownDays(
+  context: Context,
+  { company }: Actor,
+  people: Employee[],
+  period: Period,
+): Promise<Map<string, ShownDays>> {
   const read = new Map<string, ShownDays>();
-  for await (const own of readTimesheet(context, { company, people }, period, SHOWN_PUNCH_FIELDS)) read.set(own.person.id, own);
+  for await (const own of readTimesheet(context, { company, people }, period, SHOWN_PUNCH_FIELDS))
+    read.set(own.person.id, own);
   return read;
 }
 

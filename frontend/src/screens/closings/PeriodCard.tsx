@@ -2,6 +2,7 @@ import {
   addDays,
   type Closing,
   type ClosingPeriod,
+  closingPeriod,
   establishmentName,
   formatDate,
   formatDateRange,
@@ -91,6 +92,7 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
           <IconButton icon="chevron-left" label={t('previous')} onPress={() => turnTo(addDays(from, -1))} />
           <View style={styles.shrink}>
             <PeriodFilter
+              schema={closingPeriod}
               value={{ from, to }}
               onChange={(dates) => onChange({ establishmentId, ...dates })}
             />

@@ -77,7 +77,7 @@ function splitByEffect(covered: Spans, covers: readonly Cover[]): Record<LeaveEf
 }
 
 /** Nothing is missing while it can still be worked. Infinity once no more work is expected. */
-export function settledUntil({ plan, counted, incomplete, ended }: AttendanceDay, now: Instant): Instant {
+function settledUntil({ plan, counted, incomplete, ended }: AttendanceDay, now: Instant): Instant {
   if (ended) return Infinity;
   if (!plan.shift || netsTheDay(plan)) return -Infinity;
   if (incomplete) return counted.at(-1) as Instant;
