@@ -91,11 +91,10 @@ export async function submitJustification(
     const { id } =
       same ?? (await insertJustification(db, { ...draft, authorId: actor.id, createdAt: clock.now() }));
 
+    if (fields.approve) return decideJustification(context, actor, id, { state: 'approved', comment: '' });
     const sent = await readJustification(context, actor, id);
     if (!same && personId !== actor.id) record(changeOf('justification.sent', sent));
-    return fields.approve
-      ? decideJustification(context, actor, id, { state: 'approved', comment: '' })
-      : sent;
+    return sent;
   });
   return { ...saved, overlaps };
 }
