@@ -48,6 +48,11 @@ export async function screenTour(server: TestServer) {
     `;${employee.pis};Gerente`,
     'Bia;1',
   );
+  const leave = await first(
+    hr.api.createLeaves({
+      body: { personIds: [employee.id], kind: 'sick', from: '2199-01-01', to: '2199-01-20' },
+    }),
+  );
   const preview = await hr.api.previewImport({
     body: clockFile([
       afd.header(),
@@ -100,6 +105,12 @@ export async function screenTour(server: TestServer) {
         'timeline',
         `timeline/${justification.personId}/${justification.date}`,
         'justifications',
+        'corrections',
+        'corrections/new',
+        'leave',
+        'leave/new',
+        `leave/${leave.id}`,
+        'audit-log',
         'employees',
         'employees/new',
         'employees/import',
