@@ -2,8 +2,21 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { people } from '../db/schema/people.ts';
 import { activationCodes } from '../db/schema/sign-in.ts';
+import type { PersonRow } from './people.ts';
 
 export type ActivationCodeRow = typeof activationCodes.$inferSelect;
+
+export type CodeHolder = Pick<PersonRow, 'id' | 'role' | 'active' | 'email' | 'displayName' | 'employeeNumber' | 'sessionEpoch'>;
+
+export function lockCodeHolders(db: Database, companyId: string, personIds: string[]): Promise<CodeHolder[]> {
+  const { id, role, active, email, displayName, employeeNumber, sessionEpoch } = people;
+  return db
+    .select({ id, role, active, email, displayName, employeeNumber, sessionEpoch })
+    .from(people)
+    .where(and(eq(people.companyId, companyId), sql`${id} = any(${sql.param(personIds)}::uuid[])`))
+    .orderBy(id)
+    .for('no key update');
+}
 
 /** Those that still work at that moment. */
 export async function findActivationCodes(

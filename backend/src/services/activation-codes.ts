@@ -16,7 +16,6 @@ import type { Actor, Context } from '../context.ts';
 import type { OutgoingFile } from '../files.ts';
 import { cardsPdf } from '../pdf/cards.ts';
 import * as codes from '../repositories/activation-codes.ts';
-import { lockPeople, type PersonDetails } from '../repositories/people-bulk.ts';
 import { findAccountHolder, updatePerson } from '../repositories/people.ts';
 import { orNotFound, visiblePerson } from './access.ts';
 import { audited } from './audit.ts';
@@ -42,9 +41,9 @@ const CARD_WORDS = {
   },
 };
 
-type PersonCode = IssuedActivationCode & { person: PersonDetails };
+type PersonCode = IssuedActivationCode & { person: codes.CodeHolder };
 
-function newCodeRow({ vault, clock }: Context, { id, sessionEpoch }: PersonDetails): codes.ActivationCodeRow {
+function newCodeRow({ vault, clock }: Context, { id, sessionEpoch }: codes.CodeHolder): codes.ActivationCodeRow {
   const code = newActivationCode(randomInt);
   return {
     personId: id,
@@ -55,7 +54,7 @@ function newCodeRow({ vault, clock }: Context, { id, sessionEpoch }: PersonDetai
   };
 }
 
-async function codesOf(context: Context, people: PersonDetails[]): Promise<PersonCode[]> {
+async function codesOf(context: Context, people: codes.CodeHolder[]): Promise<PersonCode[]> {
   const { db, clock, vault, settings } = context;
   const ids = people.map(({ id }) => id);
   const kept = await codes.findActivationCodes(db, ids, new Date(clock.now().getTime() + MIN_TIME_LEFT_MS));
@@ -82,7 +81,7 @@ async function codesOf(context: Context, people: PersonDetails[]): Promise<Perso
 /** Each showing is logged, since whoever sees a code can sign in with it. */
 function issueCodes(context: Context, actor: Actor, personIds: string[]): Promise<PersonCode[]> {
   return audited(context, actor, async (context, record) => {
-    const named = await lockPeople(context.db, actor.companyId, personIds);
+    const named = await codes.lockCodeHolders(context.db, actor.companyId, personIds);
     if (named.length < new Set(personIds).size) throw new ApiError('not_found');
     const people = named.filter(needsActivationCode);
     if (people.length === 0) throw new ApiError('activation_not_needed');
@@ -113,8 +112,8 @@ export async function printActivationCodes(
   const { host } = new URL(context.settings.PUBLIC_URL);
   const { compare } = new Intl.Collator(language);
   const cards = (await issueCodes(context, actor, personIds))
-    .sort((a, b) => compare(a.person.name, b.person.name))
-    .map(({ person: { name, employeeNumber }, code, url, expiresAt }) => {
+    .sort((a, b) => compare(a.person.displayName, b.person.displayName))
+    .map(({ person: { displayName: name, employeeNumber }, code, url, expiresAt }) => {
       const { date, time } = wallClock(company.timezone, new Date(expiresAt));
       return {
         employer: company.legalName,

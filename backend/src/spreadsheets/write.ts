@@ -1,68 +1,26 @@
-import type { Language, SpreadsheetFormat } from '@batente/domain';
-import { stringify } from 'csv-stringify/sync';
-import writeExcelFile, { type Cell as ExcelCell } from 'write-excel-file/node';
 import type { OutgoingFile } from '../files.ts';
+import { createWorkLimit } from '../work-limit.ts';
+import { encodeSpreadsheet, type Spreadsheet } from './encode.ts';
+import { runInOwnProcess } from './own-process.ts';
 
-/** A string is always text, never a formula. A date is written as `{ date: '2026-12-07' }`. */
-export type Cell = string | number | { date: string } | null | undefined;
-
-export interface Spreadsheet {
-  /** The file's name, without its ending. */
-  name: string;
-  format: SpreadsheetFormat;
-  language: Language;
-  headers: string[];
-  rows: Cell[][];
-}
+export type { Cell, Spreadsheet } from './encode.ts';
 
 const CONTENT_TYPES = {
   csv: 'text/csv; charset=utf-8',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-const ROWS_THAT_SET_WIDTHS = 200;
-const MIN_COLUMN_WIDTH = 12;
-const MAX_COLUMN_WIDTH = 45;
+// Encoding cannot be interrupted, and 10,000 rows of an XLSX would hold up every punch for over a second.
+const MAX_CELLS_IN_THIS_PROCESS = { xlsx: 3000, csv: 30_000 };
+const LIMITS = { heapMb: 1024, timeMs: 60_000, outputMb: 64 };
 
-/** As Excel opens it with a double click: with a byte order mark and, in Brazil, semicolons and decimal commas. */
-function csvOf({ language, headers, rows }: Spreadsheet): Buffer {
-  const brazilian = language === 'pt';
-  const text = stringify([headers, ...rows], {
-    bom: true,
-    delimiter: brazilian ? ';' : ',',
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-    escape_formulas: true,
-    cast: {
-      number: (number) => (brazilian ? String(number).replace('.', ',') : String(number)),
-      object: ({ date }) => (brazilian ? String(date).split('-').reverse().join('/') : String(date)),
-    },
-  });
-  return Buffer.from(text);
-}
-
-function excelCell(cell: Cell): ExcelCell {
-  if (cell == null || typeof cell === 'number') return cell;
-  // The text format keeps a CPF's leading zeros when someone edits the cell.
-  if (typeof cell === 'string') return { type: String, value: cell, format: '@' };
-  return { type: Date, value: new Date(cell.date), format: 'dd/mm/yyyy' };
-}
-
-function xlsxOf({ headers, rows }: Spreadsheet): Promise<Buffer> {
-  const firstRows = [headers, ...rows.slice(0, ROWS_THAT_SET_WIDTHS)];
-  const columns = headers.map((_, index) => {
-    const lengths = firstRows.map((row) => (typeof row[index] === 'string' ? row[index].length + 2 : 0));
-    return { width: Math.min(Math.max(MIN_COLUMN_WIDTH, ...lengths), MAX_COLUMN_WIDTH) };
-  });
-  const headerRow = headers.map((value): ExcelCell => ({ type: String, value, fontWeight: 'bold' }));
-  const data = [headerRow, ...rows.map((row) => row.map(excelCell))];
-  return writeExcelFile(data, { sheet: 'Batente', columns, stickyRowsCount: 1 }).toBuffer();
-}
+const encoding = createWorkLimit({ total: 1, perCaller: 1, maxWaitMs: 12_000 });
 
 export async function spreadsheetFile(sheet: Spreadsheet): Promise<OutgoingFile & { content: Buffer }> {
-  return {
-    name: `${sheet.name}.${sheet.format}`,
-    contentType: CONTENT_TYPES[sheet.format],
-    content: sheet.format === 'csv' ? csvOf(sheet) : await xlsxOf(sheet),
-  };
+  const { name, format, headers, rows } = sheet;
+  const content =
+    rows.length * headers.length <= MAX_CELLS_IN_THIS_PROCESS[format]
+      ? await encodeSpreadsheet(sheet)
+      : await encoding(name, () => runInOwnProcess('encode-process.ts', JSON.stringify(sheet), LIMITS));
+  return { name: `${name}.${format}`, contentType: CONTENT_TYPES[format], content };
 }
