@@ -10,7 +10,7 @@ test('an empty company imports 120 people, and one with no e-mail signs in with 
   open,
 }) => {
   const { hr } = await createEmptyCompany(server);
-  const page = await open(hr, { viewport: DESKTOP });
+  const page = await open({ email: hr.email }, { viewport: DESKTOP });
   const download = async (name: string) => {
     const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
     return readFileSync(await file.path());
@@ -40,6 +40,10 @@ test('an empty company imports 120 people, and one with no e-mail signs in with 
   await page.goto(`/sign-in?activation=${code}`);
   await button(page, 'Sign out and use the code').click();
   await expect(field(page, 'Activation code')).toHaveValue(code);
+  await field(page, 'Activation code').clear();
+  await button(page, 'Scan the code').click();
+  await page.waitForFunction(() => Boolean(globalThis.scanQrCode));
+  await page.evaluate((url) => globalThis.scanQrCode(url), `${server.url}/sign-in?activation=${code}`);
   await button(page, 'Sign in').click();
   await expect(button(page, 'Scan QR')).toBeVisible();
   await openFromDrawer(page, 'Settings');

@@ -4,6 +4,7 @@ export const peopleImport = defineTexts(
   {
     title: 'Import employees',
     open: 'Import a spreadsheet',
+    openShort: 'Import',
     intro:
       'Send the list that you already have, from payroll, your accountant or a wall clock. You see what it would change before anything is saved.',
     choose: 'Choose a spreadsheet',
@@ -60,6 +61,7 @@ export const peopleImport = defineTexts(
   {
     title: 'Importar funcionários',
     open: 'Importar planilha',
+    openShort: 'Importar',
     intro:
       'Envie a lista que você já tem, da folha, do contador ou do relógio de ponto. Você confere o que muda antes de salvar.',
     choose: 'Escolher planilha',
@@ -79,7 +81,7 @@ export const peopleImport = defineTexts(
       download: 'Baixar o modelo',
     },
     nothingSaved: 'Nada é salvo até você confirmar.',
-    counts: { added: 'Novos', updated: 'Alterados', unchanged: 'Sem alteração', errors: 'Com erro' },
+    counts: { added: 'Novo cadastro', updated: 'Com alteração', unchanged: 'Sem alteração', errors: 'Com erro' },
     number: '{{value, number}}',
     otherSheets: 'Só uma aba foi lida. Para importar estas também, salve cada uma em um arquivo: {{names}}.',
     noIdentifier: 'Nenhuma coluna foi reconhecida como CPF, PIS ou matrícula. Indique qual é em Colunas.',

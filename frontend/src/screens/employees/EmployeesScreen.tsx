@@ -2,7 +2,6 @@ import { PEOPLE_SORTS } from '@batente/domain';
 import { Button, Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
@@ -96,7 +95,7 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
         actions={
           !hasNoEmployees && (
             <>
-              <IconButton icon="tray-arrow-up" label={t('peopleImport:open')} onPress={openImport} />
+              <Button kind="text" icon="tray-arrow-up" label={t('peopleImport:open')} onPress={openImport}>{t('peopleImport:openShort')}</Button>
               <ExportButton fetchFile={(format) => api.exportPeople({ query: { ...query, format } })} />
             </>
           )
