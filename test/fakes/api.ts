@@ -46,6 +46,7 @@ function personWith(fields: Partial<Person>): Person {
     companyId: company.id,
     role: 'employee',
     name: '',
+    displayName: fields.name ?? '',
     email: null,
     pis: null,
     cpf: null,

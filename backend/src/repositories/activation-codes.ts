@@ -6,7 +6,10 @@ import type { PersonRow } from './people.ts';
 
 export type ActivationCodeRow = typeof activationCodes.$inferSelect;
 
-export type CodeHolder = Pick<PersonRow, 'id' | 'role' | 'active' | 'email' | 'displayName' | 'employeeNumber' | 'sessionEpoch'>;
+export type CodeHolder = Pick<
+  PersonRow,
+  'id' | 'role' | 'active' | 'email' | 'displayName' | 'employeeNumber' | 'sessionEpoch'
+>;
 
 export function lockCodeHolders(db: Database, companyId: string, personIds: string[]): Promise<CodeHolder[]> {
   const { id, role, active, email, displayName, employeeNumber, sessionEpoch } = people;

@@ -43,7 +43,10 @@ const CARD_WORDS = {
 
 type PersonCode = IssuedActivationCode & { person: codes.CodeHolder };
 
-function newCodeRow({ vault, clock }: Context, { id, sessionEpoch }: codes.CodeHolder): codes.ActivationCodeRow {
+function newCodeRow(
+  { vault, clock }: Context,
+  { id, sessionEpoch }: codes.CodeHolder,
+): codes.ActivationCodeRow {
   const code = newActivationCode(randomInt);
   return {
     personId: id,

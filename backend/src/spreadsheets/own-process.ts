@@ -9,7 +9,11 @@ interface Limits {
 }
 
 /** Runs a script of this folder and gives its standard output. Passing a limit ends only that process. */
-export async function runInOwnProcess(script: string, input: Buffer | string, limits: Limits): Promise<Buffer> {
+export async function runInOwnProcess(
+  script: string,
+  input: Buffer | string,
+  limits: Limits,
+): Promise<Buffer> {
   const running = promisify(execFile)(
     process.execPath,
     [`--max-old-space-size=${limits.heapMb}`, '--import', 'tsx', script],
@@ -27,6 +31,8 @@ export async function runInOwnProcess(script: string, input: Buffer | string, li
     return (await running).stdout;
   } catch (error) {
     const { signal, code } = error as ExecFileException;
-    throw signal || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER' ? new ApiError('spreadsheet_too_large') : error;
+    throw signal || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER'
+      ? new ApiError('spreadsheet_too_large')
+      : error;
   }
 }

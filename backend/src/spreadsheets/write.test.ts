@@ -32,6 +32,8 @@ test('an XLSX keeps text as text, and has real numbers and dates', async () => {
 
 test('a large sheet, which another process writes, reads the same', async () => {
   const rows = Array(1000).fill(sheet.rows[0]);
-  const read = await readSheet((await spreadsheetFile({ ...sheet, rows, language: 'pt', format: 'xlsx' })).content);
+  const read = await readSheet(
+    (await spreadsheetFile({ ...sheet, rows, language: 'pt', format: 'xlsx' })).content,
+  );
   expect([read.length, read.at(-1)]).toEqual([1001, ['=1+1', '00123456010', -7.5, new Date('2024-03-04')]]);
 });

@@ -46,7 +46,11 @@ export function QrScanner({ onCode }: QrScannerProps): ReactNode {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.choices, { backgroundColor: colors.surfaceVariant }]}>
-      {use(PersonContext) ? <SiteCodeButtons onCode={onCode} /> : <Text variant="labelMedium">Dev: no camera, so type the code</Text>}
+      {use(PersonContext) ? (
+        <SiteCodeButtons onCode={onCode} />
+      ) : (
+        <Text variant="labelMedium">Dev: no camera, so type the code</Text>
+      )}
     </View>
   );
 }

@@ -81,7 +81,12 @@ export const peopleImport = defineTexts(
       download: 'Baixar o modelo',
     },
     nothingSaved: 'Nada é salvo até você confirmar.',
-    counts: { added: 'Novo cadastro', updated: 'Com alteração', unchanged: 'Sem alteração', errors: 'Com erro' },
+    counts: {
+      added: 'Novo cadastro',
+      updated: 'Com alteração',
+      unchanged: 'Sem alteração',
+      errors: 'Com erro',
+    },
     number: '{{value, number}}',
     otherSheets: 'Só uma aba foi lida. Para importar estas também, salve cada uma em um arquivo: {{names}}.',
     noIdentifier: 'Nenhuma coluna foi reconhecida como CPF, PIS ou matrícula. Indique qual é em Colunas.',

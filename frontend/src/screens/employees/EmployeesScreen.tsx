@@ -95,7 +95,9 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
         actions={
           !hasNoEmployees && (
             <>
-              <Button kind="text" icon="tray-arrow-up" label={t('peopleImport:open')} onPress={openImport}>{t('peopleImport:openShort')}</Button>
+              <Button kind="text" icon="tray-arrow-up" label={t('peopleImport:open')} onPress={openImport}>
+                {t('peopleImport:openShort')}
+              </Button>
               <ExportButton fetchFile={(format) => api.exportPeople({ query: { ...query, format } })} />
             </>
           )

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { id, idParams, isoDate, page, pageQuery, periodInOrder } from '../api/fields.ts';
+import { boundedText, id, idParams, isoDate, page, pageQuery, periodInOrder } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import { dayOfDate } from '../time/calendar.ts';
 import { record671Errors, record671Routes } from './record-671-contract.ts';
@@ -29,7 +29,7 @@ const exportQuery = exportPeriod.safeExtend({ establishmentId: id.optional() });
 export type ExportQuery = z.output<typeof exportQuery>;
 
 /** `signed=true` gives a ZIP of the file and its signature. */
-const signableQuery = exportQuery.safeExtend({ signed: z.string().max(5).pipe(z.stringbool()).optional() });
+const signableQuery = exportQuery.safeExtend({ signed: boundedText(5).pipe(z.stringbool()).optional() });
 
 const exportSummaryQuery = exportQuery.safeExtend({
   kind: z.enum(EXPORT_KINDS),
