@@ -85,8 +85,9 @@ test('an afternoon is excused, and those who were sent home get an exit', async 
   expect(await dayOf(people.Whole, 7)).toMatchObject({ status: 'ok', justifications: [] });
 });
 
-test('while the shift runs, only the times that have come are filled in', async () => {
-  const { hr, people, batch } = await siteWith({ Nothing: [], Working: ['07:58'] });
+test('while the shift runs, only the times that have come are filled in, and none for someone who says they are ill', async () => {
+  const { hr, people, batch } = await siteWith({ Ill: [], Nothing: [], Working: ['07:58'] });
+  await people.Ill.api.createJustification({ body: { date, reason: 'medical' } });
   server.clock.set(moment(7, '10:00'));
   expect(await hr.api.createCorrection({ body: { ...batch, action: 'fill' } })).toMatchObject({
     peopleCount: 1,

@@ -15,6 +15,7 @@ import {
 import { type Actor, type Context, withoutSaving } from '../../context.ts';
 import { lockCompany } from '../../repositories/companies.ts';
 import { findBatchPeople, insertBatch, pageOfBatches } from '../../repositories/correction-batches.ts';
+import { findJustifications } from '../../repositories/justifications.ts';
 import { countStaff } from '../../repositories/people-list.ts';
 import { findSites } from '../../repositories/sites.ts';
 import type { Employee } from '../../repositories/timesheet-facts.ts';
@@ -62,7 +63,13 @@ async function saveBatch(
   const { date, text } = batch;
   const at = context.clock.now();
   const days = await readDayOfEach(context, actor, await chosenPeople(context, actor, batch), date);
-  const planned = days.map((each) => ({ ...each, changes: batchChanges(batch, each.day, minuteOf(at)) }));
+  // Someone who says that they were ill that day must not be filled in as having worked.
+  const pending = await findJustifications(context.db, actor.scope, { state: 'pending', from: date, to: date });
+  const undecidedIds = new Set(pending.map(({ personId }) => personId));
+  const planned = days.map((each) => ({
+    ...each,
+    changes: undecidedIds.has(each.person.id) ? [] : batchChanges(batch, each.day, minuteOf(at)),
+  }));
   const members = planned.flatMap(({ person, changes }) =>
     changes.length > 0 ? { personId: person.id, date, endDate: date, changes } : [],
   );

@@ -27,7 +27,7 @@ interface Props<Item> extends TableProps<Item>, ListPageProps<Item> {
   filters?: ReactNode;
   /** Buttons for the whole list. */
   actions?: ReactNode;
-  /** Buttons for the selected rows, which take the place of the filters. */
+  /** Buttons for the selected rows, in a bar below the table. */
   selectionActions?: ReactNode;
   /** "12 employees" */
   countText?: (count: number) => string;
@@ -67,17 +67,6 @@ function WideList<Item>(props: Props<Item>): ReactNode {
     <View role="main" style={[styles.page, { paddingBottom: bottom + 12 }]}>
       {props.header}
       {props.children}
-      {selection && selectedCount > 0 ? (
-        <Row style={[styles.toolbar, styles.selectionBar, { backgroundColor: tones.info.fill }]}>
-          <Text role="status" variant="titleSmall" style={{ color: tones.info.ink }}>
-            {t('selected', { count: selectedCount })}
-          </Text>
-          <Row style={styles.stretch}>{props.selectionActions}</Row>
-          <Button kind="text" onPress={() => selection.set([])}>
-            {t('clearSelection')}
-          </Button>
-        </Row>
-      ) : (
         <Row style={styles.toolbar}>
           {search && (
             <View style={styles.search}>
@@ -98,7 +87,6 @@ function WideList<Item>(props: Props<Item>): ReactNode {
             )}
           </Row>
         </Row>
-      )}
       <Table
         {...props}
         items={items}
@@ -113,6 +101,17 @@ function WideList<Item>(props: Props<Item>): ReactNode {
         onEndReached={list.loadMore}
         onSelectAll={() => void readAll().then((all) => selection?.set(all.map(keyOf)), showError)}
       />
+      {selection && selectedCount > 0 && (
+        <Row style={[styles.toolbar, styles.selectionBar, { backgroundColor: tones.info.fill }]}>
+          <Text role="status" variant="titleSmall" style={{ color: tones.info.ink }}>
+            {t('selected', { count: selectedCount })}
+          </Text>
+          <Row style={styles.stretch}>{props.selectionActions}</Row>
+          <Button kind="text" onPress={() => selection.set([])}>
+            {t('clearSelection')}
+          </Button>
+        </Row>
+      )}
     </View>
   );
 }

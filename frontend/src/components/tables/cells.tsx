@@ -94,7 +94,7 @@ export const cellStyles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: ROW_HEIGHT },
   content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8 },
   right: { justifyContent: 'flex-end' },
-  text: { flexShrink: 1, lineHeight: 18, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, lineHeight: 18, marginVertical: 3, fontVariant: ['tabular-nums'] },
   check: { width: layout.target, justifyContent: 'center' },
   control: {
     minWidth: layout.target,

@@ -73,7 +73,7 @@ export const timeline = defineTexts(
       overtime: 'Work outside the planned hours: {{times}}.',
       restDay: 'It is a rest day or a holiday, which has a rate of its own.',
       nightExcess: 'Night hours count for more, which takes the day {{time}} past its normal length.',
-      nightOvertime: 'At night, each 52 min 30 s counts as an hour.',
+      reducedHour: 'At night, each 52 min 30 s counts as an hour.',
       bankCredit: 'It goes to the hour bank instead of being paid.',
       night:
         'Night work: {{times}}. That is {{time}} on the clock, and each 52 min 30 s counts as an hour. It is already part of the hours above.',
@@ -199,7 +199,7 @@ export const timeline = defineTexts(
       overtime: 'Trabalho fora do horário previsto: {{times}}.',
       restDay: 'É folga ou feriado, que tem adicional próprio.',
       nightExcess: 'Com a hora noturna reduzida, o dia passa {{time}} da jornada normal.',
-      nightOvertime: 'À noite, cada 52 min 30 s contam como uma hora.',
+      reducedHour: 'À noite, cada 52 min 30 s contam como uma hora.',
       bankCredit: 'Esse tempo vai para o banco de horas em vez de ser pago.',
       night:
         'Trabalho noturno: {{times}}. Isso dá {{time}} de relógio, e cada 52 min 30 s contam como uma hora. Já faz parte das horas acima.',

@@ -49,7 +49,7 @@ export function AuditLogScreen({ navigation, route }: ScreenProps<'AuditLog'>): 
     { key: 'when', title: t('when'), width: 140, value: (entry) => words(entry).when },
     { key: 'author', title: t('author'), width: 140, grow: 1, value: (entry) => words(entry).author },
     { key: 'action', title: t('action'), width: 190, grow: 1, value: (entry) => words(entry).action },
-    { key: 'about', title: t('about'), width: 190, grow: 1, value: (entry) => words(entry).about },
+    { key: 'about', title: t('about'), width: 230, grow: 5, value: (entry) => words(entry).about },
     {
       key: 'changes',
       title: t('changes'),

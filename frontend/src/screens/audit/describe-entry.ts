@@ -62,7 +62,7 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
   const fields = Object.entries({ ...before, ...after }).flatMap(([field, value]) =>
     id.safeParse([value].flat()[0]).success ? [] : field,
   );
-  const changes = fields.flatMap((field) => {
+  const changes = fields.sort().flatMap((field) => {
     const sides = [before, after].flatMap((side) => (side ? valueText(field, side[field]) : []));
     const change = sides.slice(sides[0] === texts.nothing ? 1 : 0).join(' → ');
     return change ? { field: wordFor(auditFields, field), change } : [];

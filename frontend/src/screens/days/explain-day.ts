@@ -51,6 +51,7 @@ export function explainDay(
     t('hours.normal'),
     hours.normal,
     t(day.hasSchedule ? 'why.normal' : 'why.noSchedule'),
+    hours.normal > hours.expected && hours.nightClock > 0 && t('why.reducedHour'),
     basis.toleratedShortMin > 0 && t('why.toleratedShort', time(basis.toleratedShortMin)),
     basis.toleratedExtraMin > 0 && t('why.toleratedExtra', time(basis.toleratedExtraMin)),
   );
@@ -69,7 +70,7 @@ export function explainDay(
           t(`hours.overtimeAt.${part}`, rate),
           rate[part],
           ...causes.splice(0),
-          part === 'night' && t('why.nightOvertime'),
+          part === 'night' && t('why.reducedHour'),
         );
     }
   }

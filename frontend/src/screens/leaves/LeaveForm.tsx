@@ -33,6 +33,7 @@ import { useUploadTray } from '../../hooks/uploads';
 import { useLeaveWords } from './leave-words';
 
 const formFields = newLeave.safeExtend({ revision: leaveChanges.shape.revision });
+const hoursFormFields = formFields.refine(({ fromTime }) => fromTime, { error: 'required', path: ['fromTime'] });
 
 interface WarningsProps {
   id: string | undefined;
@@ -86,7 +87,7 @@ export function LeaveForm({ leave, firstPeople, firstDate = '', firstKind, onSav
   const [someHours, setSomeHours] = useState(Boolean(leave?.fromTime));
   const takesFiles = people.length <= 1 && files.length < MAX_ATTACHMENTS;
   const form = useForm(
-    formFields,
+    someHours ? hoursFormFields : formFields,
     {
       personIds: firstPeople.map(({ id }) => id),
       kind: leave?.kind ?? LEAVE_KINDS.find((kind) => kind === firstKind),
