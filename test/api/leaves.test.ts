@@ -41,7 +41,10 @@ test('a half-day note excuses the morning, and its file passes to the employee',
     toTime: '12:00',
     attachments: [file.id],
   });
-  expect((await dayOf(ana, 7)).hours).toMatchObject({ normal: 240, excused: 240, missing: 0, overtime: [] });
+  expect(await dayOf(ana, 7)).toMatchObject({
+    excused: true,
+    hours: { normal: 240, excused: 240, missing: 0, overtime: [] },
+  });
   expect((await ana.api.listLeaves({ query: {} })).items).toMatchObject([{ files: [file] }]);
   expect((await ana.api.getUpload({ params: { id: file.id } })).mimeType).toBe('application/pdf');
 });

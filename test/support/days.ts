@@ -45,7 +45,7 @@ export const DAY_CASES: DayCase[] = [
     records: {
       7: { status: 'ok', lateMin: 0, marks: [{ time: '08:00', punch: { at: '2026-12-07T12:00:00.000Z' } }] },
     },
-    rows: { 7: /on time.*Entry 08:00/ },
+    rows: { 7: /2026 incomplete.*Entry 08:00/ },
   },
   {
     name: 'a missed exit does not invert the next day',
@@ -92,7 +92,7 @@ export const DAY_CASES: DayCase[] = [
     punches: { 7: ['08:05'], 14: ['08:05'] },
     newHours: { ...weekdays('07:00'), effectiveOn: december(14) },
     records: { 7: { status: 'ok' }, 14: { status: 'late', lateMin: 55 } },
-    rows: { 7: /on time/ },
+    rows: { 7: /2026 incomplete/, 14: /late 55 min/ },
   },
 ];
 

@@ -64,7 +64,11 @@ async function saveBatch(
   const at = context.clock.now();
   const days = await readDayOfEach(context, actor, await chosenPeople(context, actor, batch), date);
   // Someone who says that they were ill that day must not be filled in as having worked.
-  const pending = await findJustifications(context.db, actor.scope, { state: 'pending', from: date, to: date });
+  const pending = await findJustifications(context.db, actor.scope, {
+    state: 'pending',
+    from: date,
+    to: date,
+  });
   const undecidedIds = new Set(pending.map(({ personId }) => personId));
   const planned = days.map((each) => ({
     ...each,

@@ -67,26 +67,26 @@ function WideList<Item>(props: Props<Item>): ReactNode {
     <View role="main" style={[styles.page, { paddingBottom: bottom + 12 }]}>
       {props.header}
       {props.children}
-        <Row style={styles.toolbar}>
-          {search && (
-            <View style={styles.search}>
-              <SearchBar {...search} />
-            </View>
+      <Row style={styles.toolbar}>
+        {search && (
+          <View style={styles.search}>
+            <SearchBar {...search} />
+          </View>
+        )}
+        {props.filters}
+        <Row style={styles.trailing}>
+          {total ? <Quiet>{props.countText?.(total) ?? t('count', { count: total })}</Quiet> : null}
+          {exportName !== null && items.length > 0 && (
+            <ExportButton fetchFile={(format) => exportRows(exportName, format)} />
           )}
-          {props.filters}
-          <Row style={styles.trailing}>
-            {total ? <Quiet>{props.countText?.(total) ?? t('count', { count: total })}</Quiet> : null}
-            {exportName !== null && items.length > 0 && (
-              <ExportButton fetchFile={(format) => exportRows(exportName, format)} />
-            )}
-            {props.actions}
-            {add && (
-              <Button icon={add.icon ?? 'plus'} onPress={add.onPress}>
-                {add.label}
-              </Button>
-            )}
-          </Row>
+          {props.actions}
+          {add && (
+            <Button icon={add.icon ?? 'plus'} onPress={add.onPress}>
+              {add.label}
+            </Button>
+          )}
         </Row>
+      </Row>
       <Table
         {...props}
         items={items}

@@ -33,7 +33,10 @@ import { useUploadTray } from '../../hooks/uploads';
 import { useLeaveWords } from './leave-words';
 
 const formFields = newLeave.safeExtend({ revision: leaveChanges.shape.revision });
-const hoursFormFields = formFields.refine(({ fromTime }) => fromTime, { error: 'required', path: ['fromTime'] });
+const hoursFormFields = formFields.refine(({ fromTime }) => fromTime, {
+  error: 'required',
+  path: ['fromTime'],
+});
 
 interface WarningsProps {
   id: string | undefined;

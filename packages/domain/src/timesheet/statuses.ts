@@ -1,4 +1,4 @@
-import { preassignedBreak, spansBetween } from './breaks.ts';
+import { preassignedBreak, spansBetween, usualBreak } from './breaks.ts';
 import type { WorkCalendar } from './calendars.ts';
 import type { Correction } from './corrections.ts';
 import type { AttendanceDay, DayStatus, ImportedTotals, TimesheetDay } from './day.ts';
@@ -53,9 +53,15 @@ function statusBeforeApproval(day: AttendanceDay): DayStatus | null {
   return day.ended ? 'absent' : null;
 }
 
-/** Covers forgive a day that they span whole, and a late arrival if they span as long as it was late. */
+/**
+ * Covers forgive a day that they span whole, and a late arrival if they span as long as it was late. A break that
+ * follows them counts with them: after a note for 08:00–12:00, coming back from lunch at 13:00 is not late.
+ */
 function isExcused({ plan, lateMin }: AttendanceDay, covers: Cover[]): boolean {
-  const forgiven = mergeSpans(covers.filter(({ effect }) => effect !== 'deducted'));
+  const covered = covers.filter(({ effect }) => effect !== 'deducted');
+  const pause = plan.shift && usualBreak(plan.shift);
+  const reachesBreak = pause && covered.some(({ start, end }) => start < pause.start && end >= pause.start);
+  const forgiven = mergeSpans(reachesBreak ? [...covered, pause] : covered);
   const { start, end } = plan.shift ?? { start: plan.startsAt, end: plan.endsAt };
   const forgivenUntil = (until: Instant): number =>
     lengthOfSpans(intersectSpans(forgiven, [{ start, end: until }]));
