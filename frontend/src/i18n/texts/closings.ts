@@ -45,6 +45,7 @@ export const closings = defineTexts(
     figures: {
       expected: 'Expected',
       worked: 'Worked',
+      excused: 'Excused',
       overtime: 'Overtime {{percent}}%',
       night: 'Night',
       missing: 'Missing',
@@ -140,6 +141,7 @@ export const closings = defineTexts(
     figures: {
       expected: 'Previstas',
       worked: 'Trabalhadas',
+      excused: 'Abonos',
       overtime: 'Extras {{percent}}%',
       night: 'Noturnas',
       missing: 'Faltantes',

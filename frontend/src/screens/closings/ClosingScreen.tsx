@@ -46,6 +46,7 @@ function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
       key: 'openItems',
       title: t('attention'),
       width: 132,
+      optional: rows.every(({ openItems }) => openItems.length === 0),
       value: ({ openItems }) => openItems.length || null,
       render({ personId, personName, openItems: [first, ...others] }) {
         if (!first) return null;

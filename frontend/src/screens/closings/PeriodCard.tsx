@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     flexGrow: 1,
     flexShrink: 1,
-    marginHorizontal: -8,
+    marginHorizontal: -12,
   },
   shrink: { flexShrink: 1 },
   // It takes nearly all the spare room in a wide row, and the others fill their own lines in a narrow one.

@@ -31,6 +31,12 @@ export function useFigures(percents: number[]): Figure[] {
   return [
     { key: 'expected', title: t('figures.expected'), value: ({ hours }) => timeOfMinutes(hours.expected) },
     { key: 'worked', title: t('figures.worked'), value: ({ workedMin }) => timeOfMinutes(workedMin) },
+    {
+      key: 'excused',
+      title: t('figures.excused'),
+      value: ({ hours }) => hoursOrNull(hours.excused),
+      rare: true,
+    },
     ...overtime,
     {
       key: 'night',
