@@ -176,7 +176,7 @@ test('a dismissed punch leaves the count, also when it is sent again, and can st
 });
 
 test.each(['active', 'deactivated'])(
-  'past the day’s limit, an %s person’s new punches get 429',
+  'past the day’s limit, the new punches of someone %s get 429',
   async (state) => {
     const { hr, ana, addEmployee } = await companyWithAna();
     await ana.api.updatePreferences({ body: { notifyEmail: false } });

@@ -2,6 +2,7 @@ import type { JudgedPunch } from '@batente/domain';
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 import type { Database } from '../db/connection.ts';
+import type { punchIntakes } from '../db/schema/punches.ts';
 import { MAIL_ATTEMPTS } from './jobs.ts';
 import type { SealedIdentity } from './sealed-identities.ts';
 
@@ -13,10 +14,8 @@ export interface ChainEnd {
 }
 
 /** How many new punches a person has sent since a moment, whether or not they were accepted. */
-export interface Intake {
-  personId: string;
+export interface Intake extends Omit<typeof punchIntakes.$inferSelect, 'since'> {
   since: number;
-  count: number;
 }
 
 export interface SealedPunch extends JudgedPunch, ChainEnd {
