@@ -65,12 +65,13 @@ function scheduleRecord(plan: DatePlan, shift: PlannedShift): Values<'schedule'>
   return { minutes: plannedMinutes(shift) - nightMin + reduceNight(nightMin), entry1, exit1, entry2, exit2 };
 }
 
+const isDayOff = ({ shift, regime }: DatePlan): boolean => !shift && regime !== null;
+
 /** The paid weekly rest is the last day off, or the last two, of the week that ends on Sunday. */
 function isWeeklyRest(
   { day, date, plan, employed, counted, leave }: TreatedDay,
   calendar: WorkCalendar,
 ): boolean {
-  const isDayOff = ({ shift, regime }: DatePlan): boolean => !shift && regime !== null;
   if (!employed || !isDayOff(plan) || counted.length > 0 || leave.length > 0) return false;
   let laterDaysOff = 0;
   for (let next = day + 1; weekdayOf(next) !== 1; next++) if (isDayOff(calendar(next))) laterDaysOff++;
@@ -104,9 +105,8 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
     trailer: 0,
   };
   function add<Name extends RecordName>(name: Name, values: Values<Name>, target = sheet): void {
-    let line: string = AEJ[name].type;
-    for (const field of AEJ[name].fields) line += `|${values[field as keyof Values<Name>] ?? ''}`;
-    target.addLine(line);
+    const { type, fields } = AEJ[name];
+    target.addLine([type, ...fields.map((field) => values[field as keyof Values<Name>])].join('|'));
     counts[name]++;
   }
 

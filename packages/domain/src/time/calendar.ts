@@ -46,9 +46,10 @@ export function minutesOfTime(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
 /** "HH:MM" for a number of minutes, which may exceed a day. */
 export function timeOfMinutes(minutes: number): string {
-  const twoDigits = (value: number): string => String(value).padStart(2, '0');
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
