@@ -136,7 +136,7 @@ test('a malformed punch holds up neither its own queue nor anyone else', async (
     { at: '2026-12-07 08:00' },
     { lat: 91 },
     { matchScore: '0.9' },
-    { method: 'badge' },
+    { method: 'fingerprint' },
   ].map(punchNow);
   const [own, ...others] = await Promise.all([
     sync(server, ana, [punchNow(), ...malformed]),
