@@ -23,7 +23,7 @@ import {
   type SQL,
   sql,
 } from 'drizzle-orm';
-import type { Database } from '../db/connection.ts';
+import { type Database, onlyRow } from '../db/connection.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import {
   checklistItems,
@@ -180,18 +180,19 @@ export async function countRequests(
   today: string,
   search?: string,
 ): Promise<DocumentCounts> {
-  const groups = await db
-    .select({ ...statusOn(today), size: count() })
+  const countOf = (filter: DocumentFilter): SQL<number> =>
+    sql`count(*) filter (where ${filtersOn(today)[filter]})`.mapWith(Number);
+  const rows = await db
+    .select({
+      all: count(),
+      pending: countOf('pending'),
+      submitted: countOf('submitted'),
+      accepted: countOf('accepted'),
+      expired: countOf('expired'),
+      expiring: countOf('expiring'),
+    })
     .from(requests)
     .innerJoin(people, eq(people.id, requests.personId))
-    .where(await listed(db, scope, today, search))
-    .groupBy(sql`1, 2`);
-
-  const counts = { all: 0, pending: 0, submitted: 0, accepted: 0, expired: 0, expiring: 0 };
-  for (const { state, expiring, size } of groups) {
-    counts.all += size;
-    counts[state] += size;
-    if (expiring) counts.expiring += size;
-  }
-  return counts;
+    .where(await listed(db, scope, today, search));
+  return onlyRow(rows);
 }
