@@ -122,7 +122,7 @@ export function RotaGrid({ rota, people, stacked, chosen, onPress, footer }: Pro
         )}
         ListFooterComponent={footer}
         initialNumToRender={18}
-        maxToRenderPerBatch={3}
+        maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={16}
         windowSize={5}
         // A scroll bar would narrow the rows, and they would no longer line up with the dates.

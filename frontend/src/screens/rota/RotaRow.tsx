@@ -8,9 +8,10 @@ import {
   shiftOfDay,
   warningsOn,
 } from '@batente/domain';
-import { fonts, Icon, layout, useTheme } from '@batente/ui';
+import { fonts, Icon, useTheme } from '@batente/ui';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { DayCell } from './DayCell';
 import { grid, MARKS, type RotaColumn } from './grid-layout';
 import { useRotaWords } from './use-rota-words';
 
@@ -27,7 +28,7 @@ interface Props {
 /** "7h" and "7:30" fit a month's narrow cells. */
 const shortTime = (time: string): string => time.replace(/^0/, '').replace(':00', 'h');
 
-// A month has 31 cells a row, so they are plain views that share the row's theme and words.
+// A month has 31 cells a row, so they share the row's theme and words.
 export const RotaRow = memo(function RotaRow({
   person,
   shifts,
@@ -54,7 +55,7 @@ export const RotaRow = memo(function RotaRow({
   function renderDay(column: RotaColumn, index: number): ReactNode {
     const { date, label, isWeekend } = column;
     const day = person.days[index];
-    const ground = isWeekend && { backgroundColor: colors.background };
+    const ground = isWeekend ? colors.background : undefined;
     // It stays a button, so that the arrow keys find the same columns in every row.
     if (!day)
       return (
@@ -64,7 +65,7 @@ export const RotaRow = memo(function RotaRow({
           aria-disabled
           aria-label={`${person.name}, ${label}`}
           tabIndex={-1}
-          style={[grid.cell, ground]}
+          style={[grid.cell, { backgroundColor: ground }]}
         />
       );
 
@@ -72,39 +73,26 @@ export const RotaRow = memo(function RotaRow({
     const warnings = warningsOn(person, date);
     const { ink, fill } = lookOf(day, shift);
     const icon = isAway(day) ? day.leave : !shift && day.holiday && 'holiday';
-    const hours = shift && !icon ? [showTime(shift.start), showTime(shift.end)] : [icon ? ' ' : '–'];
-    const isTight = isMonth && hours.some((time) => time.length > 4);
+    const shown = shift && { start: showTime(shift.start), end: showTime(shift.end) };
+    const lines = shown && !icon ? [shown.start, shown.end] : [icon ? ' ' : '–'];
+    const warned = warnings.length > 0;
+    const usualGround = warned ? tones.warning.fill : ground;
     const corner = warnings.some((warning) => !coversWeek(warning))
       ? 'warning'
       : day.leave === 'some_hours' && day.leave;
     return (
-      <Pressable
+      <DayCell
         key={date}
-        role="button"
-        aria-label={`${person.name}, ${label}: ${words.day(day, shift, warnings.length > 0)}`}
-        tabIndex={index === tabStop ? 0 : -1}
+        label={`${person.name}, ${label}: ${words.day(day, shown, warned)}`}
+        lines={lines}
+        tight={isMonth && lines.some((time) => time.length > 4)}
+        ink={ink}
+        fill={fill}
+        outline={day.changed ? colors.onSurface : 'transparent'}
+        ground={date === chosenDate ? colors.outline : usualGround}
+        isTabStop={index === tabStop}
         onPress={() => onPress({ personId: person.id, date })}
-        style={({ pressed }) => [
-          grid.cell,
-          styles.cell,
-          ground,
-          warnings.length > 0 && { backgroundColor: tones.warning.fill },
-          (pressed || date === chosenDate) && { backgroundColor: colors.outline },
-        ]}
       >
-        <Text
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={[
-            styles.plan,
-            hours.length === 1 && styles.oneLine,
-            isTight && styles.tight,
-            { color: ink, backgroundColor: fill },
-            day.changed && { borderColor: colors.onSurface },
-          ]}
-        >
-          {hours.join('\n')}
-        </Text>
         {icon ? (
           <View style={styles.centre}>
             <Icon name={MARKS[icon]} size={18} color={ink} />
@@ -115,7 +103,7 @@ export const RotaRow = memo(function RotaRow({
             <Icon name={MARKS[corner]} size={11} color={tones.warning.ink} />
           </View>
         )}
-      </Pressable>
+      </DayCell>
     );
   }
 
@@ -148,20 +136,6 @@ const styles = StyleSheet.create({
   namesInLine: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   name: { fontFamily: fonts.bold, fontSize: 14, flexShrink: 1 },
   jobTitle: { fontFamily: fonts.regular, fontSize: 12, flexShrink: 10 },
-  cell: { minHeight: layout.target, justifyContent: 'center' },
-  plan: {
-    fontFamily: fonts.semibold,
-    fontSize: 11,
-    lineHeight: 15,
-    textAlign: 'center',
-    paddingVertical: 2,
-    borderRadius: 6,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: 'transparent',
-  },
-  oneLine: { lineHeight: 30 },
-  tight: { fontSize: 9, letterSpacing: -0.4 },
   centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   corner: { position: 'absolute', top: 0, right: 0, borderRadius: 6 },
 });

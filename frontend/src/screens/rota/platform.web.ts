@@ -16,7 +16,7 @@ const STEPS: Record<string, [number, number]> = {
   End: [0, Infinity],
 };
 
-const cellsIn = (row: Element): HTMLElement[] => [...row.querySelectorAll<HTMLElement>('[role=button]')];
+const cellsIn = (row: Element): HTMLElement[] => [...row.querySelectorAll<HTMLElement>('button')];
 const nearest = <T>(items: T[], index: number): T | undefined =>
   items[Math.min(Math.max(index, 0), items.length - 1)];
 
