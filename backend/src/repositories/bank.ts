@@ -67,7 +67,7 @@ export async function findFirstActivity(
   const { rows } = await db.execute<{ id: string; date: string | null }>(sql`
     select person.id, least(
       (select min(at)::date - 3 from ${punches} where person_id = person.id),
-      (select min(date) from ${justifications} where person_id = person.id),
+      (select min(date) from ${justifications} where person_id = person.id and changes @> '[{"type": "add"}]'),
       (select min(from_date) from ${leaves} where person_id = person.id and kind = 'bank_day_off')
     )::text as date from unnest(${idArray(personIds)}) as person (id)`);
   return new Map(rows.map(({ id, date }) => [id, date]));

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import { type Context, inTransaction } from '../../context.ts';
 import { logFailure } from '../../logging.ts';
@@ -22,6 +23,8 @@ import { findPeopleOfPeriod } from './open-items.ts';
 import { readPayrollTotals } from './totals.ts';
 
 const PEOPLE_PER_STEP = 500;
+/** A punch takes several turns of the event loop, and waits for this many people at each. */
+const PEOPLE_PER_TURN = 5;
 
 /** A step holds one connection while it reads through others, so a process takes one step at a time. */
 const steps = new PQueue({ concurrency: 1 });
@@ -54,9 +57,9 @@ async function computeTimesheets(
     closing,
   )) {
     const row = { closingId: closing.id, personId: person.id, totals, bank: ledger?.unsettled ?? null };
-    rows.push(packDays(days).then((packed) => ({ ...row, ...packed })));
+    if (rows.push({ ...row, ...packDays(days) }) % PEOPLE_PER_TURN === 0) await setImmediate();
   }
-  return Promise.all(rows);
+  return rows;
 }
 
 /** Takes a closing one step on, in one transaction, and says whether it needs another. */

@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { gunzipSync, gzip } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { type ClosedSpan, type DayPunch, NO_BASIS, NO_HOURS, type TimesheetDay } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import type { ClosedPunches } from '../../db/schema/closings.ts';
@@ -21,12 +20,12 @@ function punchesOf<P extends DayPunch>(...days: TimesheetDay<P>[]): P[] {
   return punches;
 }
 
-export async function packDays(days: TimesheetDay[]): Promise<{ days: Buffer; punches: ClosedPunches }> {
+export function packDays(days: TimesheetDay[]): { days: Buffer; punches: ClosedPunches } {
   const minutes = punchesOf(...days)
     .map(({ minute }) => minute)
     .sort((a, b) => a - b);
   return {
-    days: await promisify(gzip)(JSON.stringify(days), { level: 1 }),
+    days: gzipSync(JSON.stringify(days), { level: 1 }),
     punches: {
       counts: days.map((day) => punchesOf(day).length),
       first: minutes[0] ?? null,
