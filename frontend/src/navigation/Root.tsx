@@ -14,7 +14,7 @@ import { OtherAccountScreen } from '../screens/account/OtherAccountScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { type Invitation, useInvitation } from './invitation-link';
 import { LoneScreen } from './LoneScreen';
-import { MainNavigator } from './MainNavigator';
+import { useMainNavigator } from './use-main-navigator';
 
 /** Fetches all that a punch needs, whichever screen is open: the signal may be gone by the time Clock is. */
 function ReadyToClockInOffline(): null {
@@ -30,6 +30,7 @@ function ShiftReminders(): null {
 
 function SignedIn({ invitation }: { invitation: Invitation | undefined }): ReactNode {
   const { notifications } = useAppRuntime().services;
+  const screens = useMainNavigator();
   const query = useAccountQuery();
   const { person, company, supervises = false, hasBank = false } = query.data ?? {};
   const account = useMemo(
@@ -50,6 +51,8 @@ function SignedIn({ invitation }: { invitation: Invitation | undefined }): React
       </LoneScreen>
     );
   }
+  const MainNavigator = screens.data;
+  if (!MainNavigator) return <AccountLoadingScreen query={screens} />;
   return (
     <AccountContext value={account}>
       {canClockIn(person) && <ReadyToClockInOffline />}
