@@ -13,7 +13,7 @@ export interface Manner {
   closedMs(): number;
 }
 
-export const BRISK: Manner = { reactionMs: () => 400, closedMs: () => 700 };
+const BRISK: Manner = { reactionMs: () => 400, closedMs: () => 700 };
 
 export const cueOf = ({ step, side }: LivenessProgress): Cue =>
   step === 'turnHead' ? side! : step === 'closeEyes' ? 'closed' : 'rest';

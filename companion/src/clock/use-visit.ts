@@ -6,6 +6,14 @@ import type { SharedClock } from './shared-clock';
 import { createVisitSteps, type Visit, type Visitor } from './visit';
 
 const WAITING: Visit = { stage: 'waiting' };
+const FIRST_STEP: PromptProgress = {
+  step: 'lookAhead',
+  side: null,
+  turn: 0,
+  turnsDone: 0,
+  misses: 0,
+  hint: null,
+};
 /** A badge counts again once it has been out of the camera's sight for this long. */
 const BADGE_AWAY_MS = 2000;
 
@@ -78,7 +86,8 @@ export function useVisit(clock: SharedClock, services: Services): VisitControls 
 
   return {
     visit,
-    progress,
+    // The camera is already open, so the first instruction need not wait for a frame.
+    progress: progress === 'starting' ? FIRST_STEP : progress,
     camera,
     onScanned(code) {
       if (!code.startsWith(BADGE_PREFIX) || isBusy.current) return;
