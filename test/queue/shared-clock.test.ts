@@ -108,6 +108,25 @@ test('a badge with another’s face blocks at the third try, offline too, until 
   await tablet.reconnect(async () => (await tablet.identify('42')).stage === 'face');
 });
 
+test('someone over their daily limit holds up nobody, and their punch is sent again later', async () => {
+  const { ana, bruno, brunos, line, start, stored } = await createTablet();
+  await server.context.pool.query(
+    'insert into punch_intakes (person_id, since, count) values ($1, now(), 2000)',
+    [bruno.id],
+  );
+  const tablet = await start();
+  line.state = 'down';
+  await tablet.identify(brunos);
+  await tablet.showFace('42', EMPLOYEE_FACE);
+  await tablet.reconnect();
+  expect(await stored()).toMatchObject([{ personId: ana.id }]);
+
+  tablet.stop();
+  await server.context.pool.query('delete from punch_intakes where person_id = $1', [bruno.id]);
+  await start();
+  await eventually(async () => (await stored())[1]?.personId === bruno.id, 'the punch');
+});
+
 test('a revoked badge is refused as soon as the clock has heard', async () => {
   const { hr, bruno, brunos, start } = await createTablet();
   const tablet = await start();

@@ -17,6 +17,7 @@ import type { Services } from '../services';
 import { createFaceGates, type FaceGates } from './face-gates';
 
 const SITE_KEY = 'site';
+const OVER_LIMIT_RETRY_MS = 3_600_000;
 
 /** Stored on devices, so every later version of the companion must still read it. */
 const storedSite = z.object({ format: z.literal(1), siteName: z.string(), timezone: z.string(), roster });
@@ -111,11 +112,22 @@ export async function startSharedClock(
     store.setState({ released: savedSite === null && (waitingPunches() === 0 || isTokenRefused) });
   }
 
+  let retriedAt = -Infinity;
+  /** A punch that was over its person's daily limit is on no server, so it is offered again now and then. */
+  async function retryOverLimit(): Promise<void> {
+    if (performance.now() - retriedAt < OVER_LIMIT_RETRY_MS) return;
+    retriedAt = performance.now();
+    for (const { punch, error } of queue.store.getState().entries) {
+      if (error === 'too_many_punches') await queue.retry(punch.id);
+    }
+  }
+
   async function sync(): Promise<{ finished: boolean }> {
     time.observe();
     // Mismatches go first, so that the server knows of a block when it judges the badge punch that followed.
     await gates.report().catch(ignoreError);
     const sendError = await queue.sync().catch((error: unknown) => error);
+    await retryOverLimit();
     await checkIn().catch(async (error: unknown) => {
       if (error instanceof ApiError && error.status === 401) await noteRevocation(error.code, sendError);
       else if (error instanceof ApiError) store.setState({ online: false });

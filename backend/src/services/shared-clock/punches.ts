@@ -81,5 +81,13 @@ export async function syncSharedClock(
   }
 
   const oldestFirst = punches.toSorted((a, b) => madeAt(a) - madeAt(b));
-  return { results: (await Promise.all(oldestFirst.map(submit))).flat() };
+  const results = oldestFirst.map((punch) =>
+    submit(punch).catch((error: unknown): SyncResult[] => {
+      // One person's daily limit must not hold up everyone else's punches.
+      if (error instanceof ApiError && error.code === 'too_many_punches')
+        return [{ id: punch.id, error: error.code }];
+      throw error;
+    }),
+  );
+  return { results: (await Promise.all(results)).flat() };
 }
