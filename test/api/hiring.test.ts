@@ -1,6 +1,6 @@
-import { admissionGaps, routes } from '@batente/domain';
+import { admissionGaps, isPermission, reachOf, type Route, routes } from '@batente/domain';
 import { expect, test } from 'vitest';
-import { apiAt, send } from '../support/client.ts';
+import { apiAt } from '../support/client.ts';
 import { actingAs, createCompany, facePunch, sync, weekdays } from '../support/company.ts';
 import { askFor, documentsOf, sendDocument } from '../support/documents.ts';
 import { addFormerEmployee, applicationsOf, invite } from '../support/hiring.ts';
@@ -193,16 +193,24 @@ test("a former HR manager who applies has a candidate's rights only, and only wh
   expect(person.role).toBe('candidate');
   expect((await api.updatePreferences({ body: { notifyEmail: true } })).person.role).toBe('candidate');
 
-  const candidate = await addCandidate();
-  for (const [name, route] of Object.entries(routes)) {
-    if (route.method !== 'GET' || route.params) continue;
-    const [theirs, candidates] = await Promise.all(
-      [token, candidate.token()].map((each) => send(server.url, each, { route })),
-    );
-    await Promise.all([theirs.arrayBuffer(), candidates.arrayBuffer()]);
-    expect(theirs.status, name).toBe(candidates.status);
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    if (!isPermission(route.access) || reachOf(route.access, 'candidate')) continue;
+    const answer = await fetch(`${server.url}/api${route.path.replace(/:\w+/g, former.id)}`, {
+      method: route.method,
+      headers: { authorization: `Bearer ${token}` },
+    });
+    await answer.arrayBuffer();
+    expect(answer.status, name).toBe(403);
   }
-  expect(await sync(server, { api }, [facePunch(server.clock.now())])).toMatchObject([
+  const stranger = await addCandidate();
+  await expect(api.getProfile({ params: { personId: stranger.id } })).rejects.toMatchObject({ status: 403 });
+  await expect(api.listDocuments({ query: { personId: stranger.id } })).rejects.toMatchObject({
+    status: 403,
+  });
+
+  const punches = [facePunch(server.clock.now())];
+  await expect(sync(server, { api }, punches)).rejects.toMatchObject({ status: 403 });
+  expect(await sync(server, former, punches), 'left on their old phone, for HR to judge').toMatchObject([
     { error: expect.anything() },
   ]);
   for (const remove of [api.eraseCandidate, hr.api.eraseCandidate, hr.api.revokeCandidateInvitation])
@@ -252,4 +260,20 @@ test('an ex-employee who applies owes nothing from their old checklists, and rea
 
   await hr.api.reactivatePerson({ params: { id: ana.id } });
   expect(await actingAs(server, ana.id)).toMatchObject({ role: 'employee', reapplying: false });
+});
+
+test('a former supervisor has no team or bank as a candidate, and does not get the team back when hired', async () => {
+  const world = await setUp();
+  const { hr } = world;
+  const rules = await hr.api.createPayRules({ body: { name: 'Banco', bankMonths: 6 } });
+  const { former } = await addFormerEmployee(server, world, { payRulesId: rules.id });
+  const colleague = await world.addEmployee();
+  await hr.api.createTeam({ body: { name: 'Forno', supervisorIds: [former.id, colleague.id] } });
+
+  const { person, params } = await invite(server, hr, 'Baker', former.email);
+  expect(await person.api.getAccount({})).toMatchObject({ supervises: false, hasBank: false });
+  await hr.api.hireApplicant({ params, body: {} });
+  const hired = await actingAs(server, former.id);
+  expect(await hired.api.getAccount({})).toMatchObject({ supervises: false, hasBank: true });
+  expect((await hr.api.listTeams({})).items).toMatchObject([{ supervisorIds: [colleague.id] }]);
 });

@@ -7,7 +7,7 @@ import type { SealedIdentity } from './sealed-identities.ts';
 
 export interface PunchOwner extends Pick<
   PersonRow,
-  'id' | 'name' | 'role' | 'active' | 'pis' | 'cpf' | 'sessionEpoch' | 'everEnrolled'
+  'id' | 'name' | 'role' | 'active' | 'reapplying' | 'pis' | 'cpf' | 'sessionEpoch' | 'everEnrolled'
 > {
   wantsReceipts: boolean;
   blocks: TimeSpan[];
@@ -59,7 +59,7 @@ const READ_BATCH_FACTS = `
     )) as establishments,
     to_json(array(
       select json_build_object(
-        'id', id, 'name', name, 'role', role, 'active', active, 'pis', pis, 'cpf', cpf,
+        'id', id, 'name', name, 'role', role, 'active', active, 'reapplying', reapplying, 'pis', pis, 'cpf', cpf,
         'sessionEpoch', session_epoch, 'everEnrolled', ever_enrolled, 'wantsReceipts', notify_email and email is not null,
         'blocks', array(
           select json_build_object('from', ${ms('started_at')}, 'until', ${ms('ends_at')})

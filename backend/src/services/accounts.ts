@@ -41,7 +41,7 @@ export async function accountOf(context: Context, holder: AccountHolder): Promis
     person: await describePerson(context, holder.company, holder),
     company: holder.company,
     supervises: holder.supervises,
-    hasBank: await isBankHolder(context.db, holder.id),
+    hasBank: holder.role !== 'candidate' && (await isBankHolder(context.db, holder.id)),
     serverTime: context.clock.now().toISOString(),
   };
 }

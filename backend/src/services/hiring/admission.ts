@@ -9,6 +9,8 @@ import {
 import { findAssignments, lockChecklists } from '../../repositories/checklists.ts';
 import { findOpenings } from '../../repositories/openings.ts';
 import { markApplied } from '../../repositories/profiles.ts';
+import { findTeams, updateTeam } from '../../repositories/teams.ts';
+import type { RecordChange } from '../audit.ts';
 import { addAssignees, removeAssignees } from '../checklist-assignments.ts';
 
 // What follows from a change of stage or a hiring. Callers hold the company's lock.
@@ -66,8 +68,31 @@ export interface Hire {
   isNewContract: boolean;
 }
 
+/** Otherwise a former supervisor who is hired as a cashier would see their old team's days again. */
+async function endSupervision(
+  { db }: Context,
+  companyId: string,
+  record: RecordChange,
+  personIds: Set<string>,
+): Promise<void> {
+  for (const { id, name, supervisors } of await findTeams(db, companyId)) {
+    const kept = supervisors.filter((supervisor) => !personIds.has(supervisor.id));
+    if (kept.length === supervisors.length) continue;
+    await updateTeam(db, id, { supervisorIds: kept.map((supervisor) => supervisor.id) });
+    const [before, after] = [supervisors, kept].map((list) => ({
+      supervisorIds: list.map((supervisor) => supervisor.name),
+    }));
+    record({ action: 'team.changed', subject: name, before, after });
+  }
+}
+
 /** For people who have just joined the staff or come back to it, by whichever route. Their other applications end. */
-export async function admitPeople(context: Context, companyId: string, hires: Hire[]): Promise<void> {
+export async function admitPeople(
+  context: Context,
+  companyId: string,
+  record: RecordChange,
+  hires: Hire[],
+): Promise<void> {
   if (hires.length === 0) return;
   const { db, clock } = context;
   const personIds = hires.map(({ personId }) => personId);
@@ -98,6 +123,7 @@ export async function admitPeople(context: Context, companyId: string, hires: Hi
   );
 
   const newcomers = hires.filter((hire) => hire.isNewContract).map(({ personId }) => personId);
+  await endSupervision(context, companyId, record, new Set(newcomers));
   const hiredWith = await peopleByChecklist(context, companyId, winners);
   for (const checklist of await lockChecklists(db, companyId)) {
     const assignees = [...hiredWith(checklist.id), ...(checklist.forNewHires ? newcomers : [])];

@@ -57,6 +57,8 @@ function refusalOfCall({ session, punches, receivedAt }: Submission, owner: Punc
   if (owner.role === 'candidate') return 'forbidden';
   if (!session) return null;
   if (session.epoch !== owner.sessionEpoch) return punches.length === 0 ? 'signed_out' : null;
+  // An ex-employee's current session is a candidate's. Punches from their older ones were let through above.
+  if (owner.reapplying) return 'forbidden';
   // Someone who is still active signs in again, and their punches then need no decision by HR.
   return owner.active && session.expiresAt <= receivedAt ? 'session_expired' : null;
 }

@@ -187,7 +187,7 @@ export async function savePeople(
       applicationId: edit.applicationId,
       isNewContract: startsContract(edit),
     }));
-  await admitPeople(context, companyId, hires);
+  await admitPeople(context, companyId, record, hires);
   return edits;
 }
 

@@ -88,6 +88,7 @@ export const hiring = defineTexts(
       notAsked: 'Will be asked for on hiring: {{names}}.',
       mayHire: 'You can hire now and collect the rest afterwards.',
       none: 'Every required document is accepted.',
+      unknown: 'We could not check which documents are missing.',
       open: 'See the documents',
     },
     mine: {
@@ -99,6 +100,8 @@ export const hiring = defineTexts(
       withdraw: 'Withdraw',
       withdrawFrom: 'Withdraw from {{title}}',
       withdrawText: 'The company sees that you gave up on this opening. Your profile stays.',
+      withdrawLastText:
+        'This is your only open application. Without it you cannot sign in until HR invites you again.',
     },
   },
   {
@@ -192,6 +195,7 @@ export const hiring = defineTexts(
       notAsked: 'A pedir na contratação: {{names}}.',
       mayHire: 'Você pode contratar agora e receber o restante depois.',
       none: 'Todos os documentos obrigatórios foram aceitos.',
+      unknown: 'Não foi possível conferir quais documentos faltam.',
       open: 'Ver os documentos',
     },
     mine: {
@@ -203,6 +207,8 @@ export const hiring = defineTexts(
       withdraw: 'Desistir',
       withdrawFrom: 'Desistir da vaga {{title}}',
       withdrawText: 'A empresa vê que você desistiu desta vaga. Seu perfil continua.',
+      withdrawLastText:
+        'Esta é sua única candidatura aberta. Sem ela, você só volta a entrar com um novo convite do RH.',
     },
   },
 );

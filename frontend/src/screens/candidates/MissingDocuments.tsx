@@ -14,11 +14,23 @@ interface Props {
 
 /** What a person still lacks as they are hired. It does not stand in the way of hiring them. */
 export function MissingDocuments({ personId, checklistId }: Props): ReactNode {
-  const { t } = useTranslation('hiring');
+  const { t } = useTranslation(['hiring', 'common']);
   const navigation = useScreenNavigation();
-  const requests = useDocuments({ personId, limit: 500 }).data;
-  const checklists = useChecklists().data?.filter(({ id, forNewHires }) => forNewHires || id === checklistId);
-  if (!requests || !checklists) return null;
+  const requestsQuery = useDocuments({ personId, limit: 500 });
+  const checklistsQuery = useChecklists();
+  const requests = requestsQuery.data;
+  const checklists = checklistsQuery.data?.filter(({ id, forNewHires }) => forNewHires || id === checklistId);
+  if (!requests || !checklists) {
+    const failed = [requestsQuery, checklistsQuery].filter(({ error }) => error);
+    const retry = { label: t('common:retry'), onPress: () => failed.forEach((query) => query.refetch()) };
+    return (
+      failed.length > 0 && (
+        <Notice tone="warning" action={retry}>
+          {t('missing.unknown')}
+        </Notice>
+      )
+    );
+  }
 
   const gaps = admissionGaps(requests, checklists);
   const groups = (['owed', 'underReview', 'notAsked'] as const).filter((group) => gaps[group].length > 0);

@@ -38,14 +38,15 @@ function ApplyButton({
   );
 }
 
-function WithdrawButton({ id, title }: Application): ReactNode {
+function WithdrawButton({ id, title, endsAccess }: Application & { endsAccess: boolean }): ReactNode {
   const { t } = useTranslation('hiring');
   const { confirm } = useMessages();
   const withdraw = useWithdrawApplication();
   const label = t('mine.withdrawFrom', { title });
 
   async function ask(): Promise<void> {
-    const question = { title: `${label}?`, text: t('mine.withdrawText'), confirmLabel: t('mine.withdraw') };
+    const text = t(endsAccess ? 'mine.withdrawLastText' : 'mine.withdrawText');
+    const question = { title: `${label}?`, text, confirmLabel: t('mine.withdraw') };
     if (await confirm({ ...question, destructive: true })) withdraw.mutate({ params: { id } });
   }
   return (
@@ -72,7 +73,8 @@ function OwedDocuments({ personId }: Profile): ReactNode {
 
 export function MyApplicationsCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation('hiring');
-  const { personId, applications, completedAt } = profile;
+  const { personId, applications, completedAt, formerEmployee } = profile;
+  const endsAccess = formerEmployee && applications.filter(({ stage }) => isOpenStage(stage)).length === 1;
   const others = (useListedOpenings().data?.items ?? []).filter(({ id }) =>
     applications.every(
       ({ openingId, stage, withdrawn }) => openingId !== id || withdrawn || stage === 'hired',
@@ -88,7 +90,7 @@ export function MyApplicationsCard({ profile }: { profile: Profile }): ReactNode
           {application.stage === 'invited' && completedAt && (
             <ApplyButton personId={personId} {...application} />
           )}
-          {isOpenStage(application.stage) && <WithdrawButton {...application} />}
+          {isOpenStage(application.stage) && <WithdrawButton {...application} endsAccess={endsAccess} />}
         </ApplicationRow>
       ))}
       <OwedDocuments {...profile} />
