@@ -75,11 +75,14 @@ export async function recordSignIn(db: Database, caller: Caller, signedInAt: Dat
     .onConflictDoUpdate({ target: [knownNetworks.email, knownNetworks.network], set: { signedInAt } });
 }
 
-/** For an address that no longer belongs to anyone, in any company. */
+/** For an address that no longer belongs to anyone, in any company, and for any that its owner had before. */
 export async function forgetUnusedAddress(db: Database, email: string): Promise<void> {
   const unused = sql`not exists (select from people where people.email = ${email})`;
-  for (const table of [signInCodes, signInFailures, knownNetworks])
+  for (const table of [signInCodes, signInFailures])
     await db.delete(table).where(and(eq(table.email, email), unused));
+  await db
+    .delete(knownNetworks)
+    .where(sql`not exists (select from people where email = known_networks.email)`);
 }
 
 export async function deleteSignInRecords(
