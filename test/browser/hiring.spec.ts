@@ -37,7 +37,7 @@ test('an ex-employee applies for two openings, sends both sides of a card, is hi
   await expect(button(phone, /^Withdraw from/)).toHaveCount(2);
 
   await button(desk, 'Ana Souza (ex-employee)').click();
-  await button(desk, 'Change stage: Baker').click();
+  await button(desk, 'Change stage: Baker').dblclick();
   await radio(desk, 'Offer').click();
   await button(desk, 'Move').click();
   await server.takeMail(former.email, /has an offer for you/);

@@ -1,5 +1,5 @@
 import { Button, layout, useTheme } from '@batente/ui';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -11,6 +11,18 @@ export interface DialogProps {
   closeLabel?: string;
   action?: { label: string; onPress(): void; busy?: boolean; tone?: 'success' | 'error' };
   children: ReactNode;
+}
+
+const DOUBLE_TAP_MS = 300;
+
+/** Takes the second half of a double tap on the button that opened the dialog, which would else close or confirm it. */
+function DoubleTapCover(): ReactNode {
+  const [covering, setCovering] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setCovering(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return covering && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.cover]} />;
 }
 
 /** Shown for as long as it is mounted. React Native's own modal traps the focus and answers Escape and Back. */
@@ -45,6 +57,7 @@ export function Dialog({ title, onClose, closeLabel, action, children }: DialogP
           </View>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <DoubleTapCover />
       </KeyboardAvoidingView>
       <Toast />
     </Modal>
@@ -62,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: 20,
     borderRadius: layout.radius,
   },
+  cover: { zIndex: 2, userSelect: 'none' },
   padded: { paddingHorizontal: 20 },
   body: { gap: 12, paddingVertical: 4 },
   actions: { flexDirection: 'row', gap: 12 },
