@@ -1,4 +1,4 @@
-import { suggestFields } from '@batente/domain';
+import { suggestFields, suggestFromPages } from '@batente/domain';
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { openPhoneEngines, openWebEngines } from '../support/engines.ts';
@@ -42,6 +42,33 @@ test('the phone’s page reads a tilted, shadowed and turned document with no ne
 
     expect(engines.requests).toEqual([]);
     await expect.poll(() => engines.context.pages().length, 'the engine is ended after each read').toBe(0);
+  } finally {
+    await engines.close();
+  }
+});
+
+test('both sides of an identity card are read together, in either order', async ({ browser, page }) => {
+  const sides = [
+    `<tr><th colspan="2">REPÚBLICA FEDERATIVA DO BRASIL<br>CARTEIRA DE IDENTIDADE
+     <tr>${cell('Nome / Name', 'MARINA EXEMPLO LUZ')}${cell('Registro Geral - CPF / Personal Number', '529.982.247-25')}
+     <tr>${cell('Data de Nascimento / Date of Birth', '04/07/1990')}${cell('Validade / Expiry', '09/05/2035')}`,
+    `<tr>${cell('Filiação / Filiation', 'ANA EXEMPLO LUZ')}${cell('Órgão Expedidor / Card Issuer', 'SSP SP')}
+     <tr>${cell('Local / Place of Issue', 'SÃO PAULO')}${cell('Data de Emissão / Issue Date', '09/05/2025')}
+     <tr><td colspan="2">VÁLIDA EM TODO O TERRITÓRIO NACIONAL - LEI Nº 7.116, DE 29 DE AGOSTO DE 1983`,
+  ];
+  const engines = await openWebEngines(browser);
+  try {
+    const texts: string[] = [];
+    for (const rows of sides) {
+      await page.setContent(LICENCE.replace(/<tr>.*(?=<\/table>)/s, rows));
+      texts.push(await engines.ocrEngine.read(photoOf(await page.screenshot({ type: 'jpeg' }))));
+    }
+    for (const pages of [texts, texts.toReversed()])
+      expect(suggestFromPages(pages, TODAY), pages.join('\n')).toEqual({
+        number: '529.982.247-25',
+        issuedOn: '2025-05-09',
+        expiresOn: '2035-05-09',
+      });
   } finally {
     await engines.close();
   }
