@@ -60,21 +60,23 @@ export async function pageOfAssignees(
     .limit(paging.limit);
   const page = paging.toPage(rows, (row) => [row.sortName, row.id]);
 
+  // One row for each person, since mapping a row for each cell takes longer than the query.
+  const { state, expiring } = statusOn(today);
   const personIds = page.items.map((person) => person.id);
   const cells = await db
     .select({
-      ...statusOn(today),
-      id: requests.id,
-      itemId: requests.itemId,
       personId: requests.personId,
-      owed: sql<boolean>`${owed} is true`,
+      owes: sql<boolean>`bool_or(${owed} is true)`,
+      requests: sql<ChecklistPerson['requests']>`json_agg(
+        json_build_object('id', id, 'itemId', item_id, 'state', ${state}, 'expiring', ${expiring}))`,
     })
     .from(requests)
-    .where(and(inArray(requests.personId, personIds), asksFor(checklist.items)));
-  const items = page.items.map((person) => {
-    const own = cells.filter((cell) => cell.personId === person.id);
-    return { ...person, requests: own, owes: own.some((cell) => cell.owed) };
-  });
+    .where(and(inArray(requests.personId, personIds), asksFor(checklist.items)))
+    .groupBy(requests.personId);
+  const items = page.items.map((person) => ({
+    ...person,
+    ...(cells.find(({ personId }) => personId === person.id) ?? { owes: false, requests: [] }),
+  }));
   return { ...page, items };
 }
 

@@ -23,8 +23,6 @@ const inUseBy = (companyId: string, id?: string): SQL | undefined =>
     id ? eq(checklists.id, id) : undefined,
   );
 
-const activeAssignee = and(eq(people.id, checklistAssignments.personId), hasAccess);
-
 /** All of a company's checklists, or the one with this id. */
 export async function findChecklists(db: Database, companyId: string, id?: string): Promise<Checklist[]> {
   const lists = await db
@@ -36,7 +34,10 @@ export async function findChecklists(db: Database, companyId: string, id?: strin
     })
     .from(checklists)
     .leftJoin(checklistAssignments, eq(checklistAssignments.checklistId, checklists.id))
-    .leftJoin(people, activeAssignee)
+    .leftJoin(
+      people,
+      and(eq(people.id, checklistAssignments.personId), eq(people.companyId, companyId), hasAccess),
+    )
     .where(inUseBy(companyId, id))
     .groupBy(checklists.id)
     .orderBy(checklists.name);
