@@ -5,11 +5,11 @@ import {
   type ChecklistFields,
   type ChecklistPeopleQuery,
   type ChecklistPerson,
-  type ChecklistItemFields,
   type ChecklistProgress,
   isRespelling,
   matchChecklistItems,
   type Page,
+  requireRenameChoices,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import { findProgress, pageOfAssignees } from '../repositories/checklist-grid.ts';
@@ -93,16 +93,6 @@ export function addChecklist(
   });
 }
 
-/** Otherwise renaming "CNH" to "Proof of address" would turn every accepted licence into one. */
-function requireRenameChoices(items: ChecklistItemFields[], stored: Checklist['items']): void {
-  const undecided = items.flatMap(({ id, docType, askAgain }, index) => {
-    const old = stored.find((item) => item.id === id);
-    const needsChoice = askAgain === undefined && old?.hasFiles && !isRespelling(old.docType, docType);
-    return needsChoice ? [[`items.${index}.docType`, 'rename_choice_needed']] : [];
-  });
-  if (undecided.length > 0) throw new ApiError('invalid_request', Object.fromEntries(undecided));
-}
-
 export function changeChecklist(
   context: Context,
   actor: Actor,
@@ -113,7 +103,7 @@ export function changeChecklist(
     const { db } = context;
     requireRevision(before.revision, revision);
     const stored = await findItems(db, [id]);
-    requireRenameChoices(items, stored);
+    requireRenameChoices(items, stored, isRespelling);
     await updateChecklist(db, id, { name, forNewHires });
     await replaceItems(db, id, matchChecklistItems(items, stored));
     await closeRequests(db, actor.companyId, id);

@@ -144,7 +144,9 @@ export function useApiList<Name extends PagedRoute>(
 /** One item of a list that is read whole. */
 export function itemOf<Item extends { id: string }>(list: Loadable<Item[]>, id: string): Loadable<Item> {
   const data = list.data?.find((item) => item.id === id);
-  return { ...list, data, error: list.data && !data ? new ApiError('not_found') : list.error };
+  // An item that was just added is not missing while the list that holds it is still on its way.
+  const isMissing = list.data && !data && !list.isFetching;
+  return { ...list, data, error: list.error ?? (isMissing ? new ApiError('not_found') : null) };
 }
 
 /** Holds cached data back until it has been refreshed, so that a form does not save old values over new ones. */

@@ -109,7 +109,5 @@ function Grid({ checklist }: { checklist: Checklist }): ReactNode {
 
 export function ChecklistScreen({ route: { params } }: ScreenProps<'Checklist'>): ReactNode {
   const query = itemOf(useChecklists(), params.id);
-  // A checklist that was just added is not missing: the list that holds it is still on its way.
-  const error = query.isFetching ? null : query.error;
-  return <QueryView query={{ ...query, error }}>{(checklist) => <Grid checklist={checklist} />}</QueryView>;
+  return <QueryView query={query}>{(checklist) => <Grid checklist={checklist} />}</QueryView>;
 }

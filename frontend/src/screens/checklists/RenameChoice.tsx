@@ -1,10 +1,4 @@
-import {
-  type Checklist,
-  type ChecklistFields,
-  type checklistFields,
-  foldForSearch,
-  isRespelling,
-} from '@batente/domain';
+import { type Checklist, type ChecklistFields, type checklistFields, isSameName } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,10 +19,9 @@ export function RenameChoice({ control, index, checklist, onChosen }: Props): Re
   const [id, docType = ''] = useWatch({ control, name: [`items.${index}.id`, `items.${index}.docType`] });
   const { value, onChange } = useField({ control, name: `items.${index}.askAgain` }, null as boolean | null);
   const stored = checklist.items.find((item) => item.id === id);
-  if (!stored?.hasFiles || foldForSearch(stored.docType) === foldForSearch(docType.trim())) return null;
+  if (!stored?.hasFiles || isSameName(stored.docType, docType)) return null;
 
-  const askAgain = value ?? (isRespelling(stored.docType, docType) ? false : null);
-  const choice = askAgain === null ? 'undecided' : askAgain ? 'different' : 'same';
+  const choice = value === null ? 'undecided' : value ? 'different' : 'same';
   return (
     <ChoiceChips<typeof choice>
       label={t('rename.question', { name: stored.docType })}

@@ -44,10 +44,8 @@ export function OpeningScreen({ route: { params } }: ScreenProps<'Opening'>): Re
   const { t } = useTranslation('hiring');
   const [stage, setStage] = useState<Stage>();
   const query = itemOf(useOpenings(), params.id);
-  // An opening that was just added is not missing: the list that holds it is still on its way.
-  const error = query.isFetching ? null : query.error;
   return (
-    <QueryView query={{ ...query, error }}>
+    <QueryView query={query}>
       {(opening) => (
         <CandidateList
           opening={opening}
@@ -60,7 +58,7 @@ export function OpeningScreen({ route: { params } }: ScreenProps<'Opening'>): Re
                 tiles={STAGES.map((value) => ({
                   ...STAGE_LOOKS[value],
                   value,
-                  label: t(`stageGroups.${value}`),
+                  label: t(opening.counts[value] === 1 ? `stages.${value}` : `stageGroups.${value}`),
                   count: opening.counts[value],
                 }))}
                 value={stage}

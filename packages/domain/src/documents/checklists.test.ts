@@ -34,6 +34,8 @@ test.each([
   ['Comprovatne', 'Comprovante', true],
   ['CNH', 'CNH (frente e verso)', true],
   ['CNH', 'CNS', false],
+  ['Exame admissional', 'Exame demissional', false],
+  ['CNH categoria B', 'CNH categoria D', false],
   ['RG', 'Declaração de cargo', false],
   ['Treinamento NR-12', 'Treinamento NR-35', false],
   ['Comprovante de residência', 'Comprovante de escolaridade', false],
