@@ -1,6 +1,6 @@
 import type { DayAlert } from './contract.ts';
 import type { TimesheetDay } from './day.ts';
-import { isRestDay } from './differences.ts';
+import { isRestDay, TOLERANCE_PER_PUNCH_MIN } from './differences.ts';
 import { spanOfTimeOff } from './leave.ts';
 import { isTrainee, MAX_OVERTIME_MIN, overtimeMinutes } from './overtime.ts';
 
@@ -14,7 +14,10 @@ export function alertsOf(
   if (counted.length === 0) return [];
   const alerts: DayAlert[] = [];
   const extraMin = overtimeMinutes(hours.overtime) + hours.bankCredit;
-  const missesTheEnd = basis.missing.some(({ end }) => end === plan.shift?.end);
+  // After a late arrival even a last minute is missing, but that is not leaving early.
+  const missesTheEnd = basis.missing.some(
+    ({ start, end }) => end === plan.shift?.end && end - start > TOLERANCE_PER_PUNCH_MIN,
+  );
   const leaveSpans = leave.map((period) => spanOfTimeOff(period, plan));
   const isOnLeaveAt = (minute: number): boolean =>
     leaveSpans.some(({ start, end }) => start < minute && minute < end);

@@ -13,7 +13,7 @@ import {
 } from './spans.ts';
 
 // Article 58 of the labour code.
-const TOLERANCE_PER_PUNCH_MIN = 5;
+export const TOLERANCE_PER_PUNCH_MIN = 5;
 const TOLERANCE_PER_DAY_MIN = 10;
 export const NORMAL_DAY_MIN = 480;
 

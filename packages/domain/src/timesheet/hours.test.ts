@@ -91,6 +91,8 @@ describe('other terms', () => {
     ['an agreement may halve the break', '08:00 12:00 12:30 16:30', { normal: 480 }, { schedule: strict('08:00–16:30/30'), rules: { minBreakMin: 30 } }],
     ['most of the night is extended', '23:00 30:00', { normal: 480, ...night(420, 480) }, lateNight('most')],
     ['unless all of it is asked for', '23:00 30:00', { normal: 471, ...night(360, 411) }, lateNight('whole')],
+    ['a break of 2 hours does not end the extension', '22:00 28:00 30:05 32:00', { normal: 480, '50%n': 63, ...night(475, 543) }, { schedule: strict('22:00–08:00/125') }],
+    ['a call-out at night does not make the office day night work', '00:30 04:30 08:00 12:00 13:00 17:00', { normal: 480, '50%n': 274, ...night(240, 274) }],
     ['an absence is not taken from the bank', '', { missing: 480 }, BANK],
     ['unless it is granted', '', { bankDebit: 480 }, { ...BANK, leaves: [leave('bank_day_off', 8)] }],
     ['an apprentice has no bank', '08:00 12:00 13:00 18:00', { normal: 480, '50%': 60 }, { ...BANK, kind: 'apprentice' }],
@@ -134,6 +136,10 @@ describe('alerts', () => {
   ])('%s keeps a day from reading on time', (alert, day, punches, given) => {
     const result = dayOn(day, punches, given);
     expect([result.alerts, isOnTime(result)]).toEqual([[alert], false]);
+  });
+
+  test('an exit a minute early is no alert, even when lateness makes that minute count', () => {
+    expect(dayOn(7, '08:29 12:00 13:00 16:59')).toMatchObject({ hours: { missing: 30 }, alerts: [] });
   });
 
   test('a week with no day off ends in one, even if only that day is asked for', () => {

@@ -3,6 +3,7 @@ import { fromWallMinute, toWallMinute } from '../time/zones.ts';
 import type { NightExtension } from './pay-rules.ts';
 import type { DatePlan } from './plan.ts';
 import {
+  type Instant,
   intersectSpans,
   lengthOfSpans,
   mergeSpans,
@@ -18,6 +19,9 @@ const NIGHT_ENDS = 5 * 60;
 const HALF_THE_NIGHT_MIN = 210;
 export const NIGHT_FACTOR = 8 / 7;
 
+/** Article 71's longest break of 2 hours, with room to overrun it. */
+const MAX_PAUSE_MIN = 150;
+
 /** More than any change of the clocks. */
 const CLOCK_CHANGE_MIN = 60;
 
@@ -29,6 +33,16 @@ const EXTENDS: Record<NightExtension, (night: Span, presence: Span, workedMin: M
   whole: (night, presence) => presence.start <= night.start && presence.end >= night.end,
   never: () => false,
 };
+
+/** Where the work that goes on past a night ends. Someone who was called out and went home starts afresh later. */
+function endOfExtension(night: Span, worked: Spans): Instant {
+  let end = night.start;
+  for (const span of worked) {
+    if (span.start >= night.end && span.start - end > MAX_PAUSE_MIN) break;
+    end = span.end;
+  }
+  return Math.max(end, night.end);
+}
 
 export interface NightWork {
   spans: Spans;
@@ -54,7 +68,8 @@ export function nightWork({ zone, startsAt, regime, payRules }: DatePlan, allWor
     const night = { start, end: fromWallMinute(zone, (day + 1) * DAY_MINUTES + NIGHT_ENDS) };
     const workedMin = lengthOfSpans(intersectSpans(worked, [night]));
     withinNightsMin += workedMin;
-    nights.push(isExtended(night, presence, workedMin) ? { start, end: presence.end } : night);
+    const end = isExtended(night, presence, workedMin) ? endOfExtension(night, worked) : night.end;
+    nights.push({ start, end });
   }
   const spans = intersectSpans(worked, mergeSpans(nights));
   return { spans, extensionMin: lengthOfSpans(spans) - withinNightsMin };

@@ -14,7 +14,7 @@ export interface PayRules {
   /** A higher rate for a working day's overtime past `afterMin`. */
   overtimeTier: { afterMin: number; percent: number } | null;
   nightExtension: NightExtension;
-  /** The least break in a day of over 6 hours. */
+  /** The shortest lawful break in a day of over 6 hours. */
   minBreakMin: number;
   tolerance: ToleranceRule;
   /** How long a credit stays in the hour bank. Null is no bank. */
