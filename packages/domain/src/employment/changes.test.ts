@@ -30,6 +30,12 @@ test('a new hiring date after a deactivation is a second contract', () => {
   expect(employedDays(history)).toEqual([1, 2, 3, 9, 10, 11, 12]);
 });
 
+test('dating the return of someone who has left again does not let them back in', () => {
+  const back = withReactivation(withDeactivated(hired, date(3), true), date(6));
+  const history = withHiringDate(withDeactivated(back, date(9), true), date(6));
+  expect([employedDays(history), maySignIn(history, date(12))]).toEqual([[1, 2, 6, 7, 8], false]);
+});
+
 test('the first day of a second contract can be corrected, but not into the first', () => {
   const history = withRehiring(withLastDay(hired, date(3)), date(9));
   expect(employedDays(withHiringDate(history, date(11)))).toEqual([1, 2, 3, 11, 12]);

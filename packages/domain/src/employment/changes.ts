@@ -43,25 +43,37 @@ function contractEndBefore(history: EmploymentPeriod[], date: string): string | 
     : null;
 }
 
-/** Begins another contract, with the terms that the last one ended on. */
-export function withRehiring(history: EmploymentPeriod[], hiredOn: string): EmploymentPeriod[] {
-  const lastDay = contractEndBefore(history, hiredOn);
-  if (!lastDay) throw new ApiError('contracts_overlap');
-  // The gap between the contracts now stands for any deactivation after the last day.
-  const ended = history
-    .filter(({ effectiveOn }) => effectiveOn > lastDay)
+/** Forgets the deactivations and reactivations that come after one date, up to another. */
+function withoutDeactivations(history: EmploymentPeriod[], after: string, upTo = '9999'): EmploymentPeriod[] {
+  return history
+    .filter(({ effectiveOn }) => after < effectiveOn && effectiveOn <= upTo)
     .reduce(
       (periods, { effectiveOn }) => withoutChange<EmploymentTerms>(periods, effectiveOn, ['deactivated']),
-      withLastDay(history, lastDay),
+      history,
     );
+}
+
+/** The gap between the two contracts takes the place of any deactivation in it. */
+function withNextContract(history: EmploymentPeriod[], hiredOn: string): EmploymentPeriod[] {
+  const lastDay = contractEndBefore(history, hiredOn);
+  if (!lastDay) throw new ApiError('contracts_overlap');
+  const ended = withoutDeactivations(withLastDay(history, lastDay), lastDay, hiredOn);
   return withTerms(ended, hiredOn, { hiredOn, lastDay: null, deactivated: false });
 }
 
-/** Corrects the first day of the latest contract. A date after that contract ended begins another. */
+/** Begins another contract, with the terms that the last one ended on, and lets the person back in. */
+export function withRehiring(history: EmploymentPeriod[], hiredOn: string): EmploymentPeriod[] {
+  return withoutDeactivations(withNextContract(history, hiredOn), hiredOn);
+}
+
+/**
+ * Corrects the first day of the latest contract. A date after that contract ended begins another, in which a later
+ * deactivation still holds.
+ */
 export function withHiringDate(history: EmploymentPeriod[], hiredOn: string): EmploymentPeriod[] {
   const { hiredOn: current, lastDay } = latestTerms(history);
   if (hiredOn === current) return history;
-  if (contractEndBefore(history, hiredOn)) return withRehiring(history, hiredOn);
+  if (contractEndBefore(history, hiredOn)) return withNextContract(history, hiredOn);
   const beganOn = latestContractDate(history);
   if (beganOn === SINCE_ALWAYS) return withTerms(history, SINCE_ALWAYS, { hiredOn });
   const beforeRehiring = withoutChange<EmploymentTerms>(history, beganOn, CONTRACT);
@@ -81,12 +93,7 @@ export function withDeactivated(
   today: string,
   deactivated: boolean,
 ): EmploymentPeriod[] {
-  return history
-    .filter(({ effectiveOn }) => effectiveOn > today)
-    .reduce(
-      (periods, { effectiveOn }) => withoutChange<EmploymentTerms>(periods, effectiveOn, ['deactivated']),
-      withTerms(history, today, { deactivated }),
-    );
+  return withoutDeactivations(withTerms(history, today, { deactivated }), today);
 }
 
 /** Undoes what a period set, a rehiring included. A deactivation is undone by reactivating. */
