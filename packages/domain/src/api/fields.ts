@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { SINCE_ALWAYS } from '../time/dated.ts';
 
-// Every validation message is an error code, which the server and the forms translate alike.
 z.config({
-  jitless: true,
+  // Generated validators are four times as fast, but the apps' content policy forbids them. Only Node has no `self`.
+  jitless: 'self' in globalThis,
+  // Every validation message is an error code, which the server and the forms translate alike.
   customError: (issue) => {
     if (issue.input == null || issue.input === '') return 'required';
     return issue.code === 'too_big' && issue.origin !== 'number' ? 'too_long' : 'invalid';
