@@ -1,5 +1,6 @@
 import { button, field, openFromDrawer, setScene, text } from '../support/chromium.ts';
 import { allowFounder, createCompany } from '../support/company.ts';
+import { firstReleaseReads } from '../support/first-release-reads.ts';
 import { expect, test } from './fixtures.ts';
 
 test('acceptance check 1: empty-state sign-in', async ({ server, open }) => {
@@ -96,4 +97,28 @@ test('the next event counts a forgotten entry that HR approved', async ({ server
   await button(page, 'Clock').click();
   await button(page, 'Done').click();
   await expect(text(page, 'Back from break')).toBeVisible();
+});
+
+test('a device updated from 1.0.0 clocks in before it has reached the server', async ({ server, open }) => {
+  const { addEmployee, site } = await createCompany(server);
+  const ana = await addEmployee();
+  const page = await open(ana);
+  await expect(button(page, 'Clock')).toBeEnabled();
+  await page.goto('/manifest.json');
+  await page.evaluate(
+    (reads) => localStorage.setItem('cached-reads', reads),
+    firstReleaseReads(await ana.api.getAccount({}), [site]),
+  );
+
+  await page.context().route('**/api/**', (route) => route.abort());
+  await page.goto('/');
+  await button(page, 'Clock').click();
+  await expect(text(page, 'pending sync')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'My account').click();
+  await expect(text(page, 'Ana Souza')).toBeVisible();
+
+  await page.context().unrouteAll();
+  await page.reload();
+  await expect(text(page, 'NSR 1')).toBeVisible();
 });

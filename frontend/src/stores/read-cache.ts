@@ -1,4 +1,5 @@
 import { ignoreError, type KeyValueStorage } from '@batente/client/offline';
+import type { Account, ClockSetup } from '@batente/domain';
 import { dehydrate, type DehydratedState, hydrate, type QueryClient } from '@tanstack/react-query';
 
 const KEY = 'cached-reads';
@@ -22,14 +23,18 @@ function withinBudget(reads: CachedRead[]): CachedRead[] {
     .filter((read) => (used += JSON.stringify(read).length) <= MAX_CHARACTERS);
 }
 
-/** A phone that is updated and then opened offline must still clock in. Its first format had no days. */
+/** A phone that is updated and then opened offline must still clock in, so two answers get what they lacked. */
 function keptOfFirstFormat(reads: CachedRead[]): CachedRead[] {
-  return reads
-    .filter((read) => NEEDED_TO_CLOCK_IN.includes(read.queryKey[0]))
-    .map((read) => ({
+  return reads.flatMap((read) => {
+    const withFields = (fields: Partial<Account | ClockSetup>): CachedRead => ({
       ...read,
-      state: { ...read.state, data: { ...(read.state.data as object), days: [] } },
-    }));
+      state: { ...read.state, data: { ...(read.state.data as object), ...fields } },
+    });
+    if (read.queryKey[0] === 'getClockSetup') return withFields({ days: [], faceMisses: 0 });
+    if (read.queryKey[0] !== 'getAccount') return [];
+    const { person } = read.state.data as Account;
+    return withFields({ person: { ...person, displayName: person.name }, supervises: false, hasBank: false });
+  });
 }
 
 export async function restoreReads(
