@@ -64,7 +64,7 @@ export const organization = defineTexts(
         whole: 'After the whole night',
         never: 'Never',
       },
-      minBreakMin: 'Least break (minutes)',
+      minBreakMin: 'Minimum break (minutes)',
       minBreakHint: 'In a day of over 6 hours. An agreement may lower it to 30.',
       tolerance: 'Tolerance',
       tolerances: { per_punch: '5 minutes a punch, 10 a day', net: "10 minutes on the day's balance" },
@@ -76,7 +76,7 @@ export const organization = defineTexts(
       facts: {
         overtime: 'Overtime +{{percent}}%, and +{{restDay}}% on rest days',
         tier: '+{{percent}}% after {{time}}',
-        day: 'Least break {{time}} · {{tolerance}}',
+        day: 'Minimum break {{time}} · {{tolerance}}',
         noBank: 'No hour bank',
         bank_one: 'Hour bank of 1 month',
         bank_other: 'Hour bank of {{count}} months',

@@ -45,7 +45,8 @@ export const schedules = defineTexts(
     preassigned: 'The break is pre-assigned',
     preassignedHint: 'It is deducted even when it is not punched.',
     worksHolidays: 'Works on holidays',
-    worksHolidaysHint: 'A holiday is then an ordinary day of the schedule.',
+    worksHolidaysHint:
+      'A holiday is then an ordinary day, with no overtime. Outside 12x36, the law asks for another day off in its place.',
     preview: {
       title: 'The coming weeks',
       weekly: '{{hours}} a week, from {{date}}. Holidays are not shown.',
@@ -122,7 +123,8 @@ export const schedules = defineTexts(
     preassigned: 'Intervalo pré-assinalado',
     preassignedHint: 'É descontado mesmo sem marcação.',
     worksHolidays: 'Trabalha em feriados',
-    worksHolidaysHint: 'O feriado passa a ser um dia comum da escala.',
+    worksHolidaysHint:
+      'O feriado passa a ser um dia comum, sem hora extra. Fora da 12x36, a lei exige uma folga compensatória.',
     preview: {
       title: 'Próximas semanas',
       weekly: '{{hours}} por semana, a partir de {{date}}. Os feriados não aparecem.',

@@ -92,7 +92,7 @@ export const payRulesErrors = defineErrors({
     pt: 'A segunda faixa começa depois de 1 a 600 minutos.',
   },
   invalid_least_break: {
-    en: 'The least break is 30 to 120 minutes.',
+    en: 'The minimum break is 30 to 120 minutes.',
     pt: 'O intervalo mínimo é de 30 a 120 minutos.',
   },
   invalid_bank_term: {
