@@ -4,7 +4,7 @@ import { serveWebApps } from './http/web-apps.ts';
 import { reasonOf } from './logging.ts';
 import { createSmtpMailer } from './mail/smtp.ts';
 import { buildServer } from './server.ts';
-import { blameSetting, readSettings } from './settings.ts';
+import { failWithSetting, readSettings } from './settings.ts';
 
 // Under the 30 seconds that most supervisors wait before they kill.
 const SHUTDOWN_LIMIT_MS = 25_000;
@@ -19,7 +19,7 @@ try {
 
   // The listeners stay, because npm and a terminal each pass on the same Ctrl+C.
   const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  await http.listen({ host: settings.HOST, port: settings.PORT }).catch(blameSetting('HOST or PORT'));
+  await http.listen({ host: settings.HOST, port: settings.PORT }).catch(failWithSetting('HOST or PORT'));
   // Punches are taken without mail, so this does not stop the start.
   mailer.verify().catch((error) => http.log.warn(`Mail waits until SMTP_URL works: ${reasonOf(error)}`));
 

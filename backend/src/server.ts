@@ -11,7 +11,7 @@ import { checkSecret } from './security/check-secret.ts';
 import { createTokens } from './security/tokens.ts';
 import { createVault } from './security/vault.ts';
 import { startHeartbeat } from './services/ledger/availability.ts';
-import { blameSetting, trustedProxies } from './settings.ts';
+import { failWithSetting, trustedProxies } from './settings.ts';
 import { loadSigner, signerAt } from './signing/certificate.ts';
 
 const SILENT_CONNECTION_MS = 300_000;
@@ -56,7 +56,7 @@ export async function buildServer({
     ...connect(settings.DATABASE_URL, http.log, { min: 1, max: 5, query_timeout: LEDGER_STATEMENT_MS }),
   };
 
-  await migrateDatabase(pool, settings.RECORDER_NUMBER).catch(blameSetting('DATABASE_URL'));
+  await migrateDatabase(pool, settings.RECORDER_NUMBER).catch(failWithSetting('DATABASE_URL'));
   await checkSecret(context);
   const stopHeartbeat = await startHeartbeat(ledgerContext);
   const jobs = startJobs(context);

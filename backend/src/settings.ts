@@ -99,7 +99,7 @@ export function trustedProxies({ TRUSTED_PROXIES, PUBLIC_URL }: Settings): strin
 }
 
 /** For `.catch()` on the first use of a setting, so that the operator learns which one to look at. */
-export function blameSetting(name: string): (error: unknown) => never {
+export function failWithSetting(name: string): (error: unknown) => never {
   return (error) => {
     throw new Error(`${name} cannot be used: ${reasonOf(error)}`);
   };

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@batente/domain';
 import { expect, test } from 'vitest';
-import { forgetOldPeopleImports } from '../../backend/src/services/people-import/imports.ts';
+import { purgeOldPeopleImports } from '../../backend/src/services/people-import/imports.ts';
 import { SITE_CENTRE } from '../../dev/standins/world.ts';
 import { fileOf } from '../support/client.ts';
 import { createCompany, createEmptyCompany, uniqueEmail, weekdays } from '../support/company.ts';
@@ -186,6 +186,6 @@ test('a preview is forgotten after a day', async () => {
   const { hr } = await createEmptyCompany(server);
   const preview = await previewLines(hr, 'nome;cpf', `Ana;${CPF_A}`);
   server.clock.advance(DAY_MS + 1000);
-  await forgetOldPeopleImports(server.context);
+  await purgeOldPeopleImports(server.context);
   await expect(commit(hr, preview)).rejects.toMatchObject({ status: 404 });
 });

@@ -61,7 +61,7 @@ test('the roster is sent again only after a change, and holds a template only wh
   }
   expect((await news())![2]).toMatchObject({ id: carla.id, face: null });
   expect(await news()).toBeUndefined();
-  expect(await carla.api.getSharedClockStanding({ params: carla })).toEqual({
+  expect(await carla.api.getSharedClockStatus({ params: carla })).toEqual({
     available: true,
     badgeIssuedAt: null,
     needsConsent: true,
@@ -141,7 +141,7 @@ test('a badge works only for its owner, until it is revoked or they leave', asyn
   ]);
 
   await hr.api.deactivatePerson({ params: bruno });
-  expect(await hr.api.getSharedClockStanding({ params: bruno })).toMatchObject({ badgeIssuedAt: null });
+  expect(await hr.api.getSharedClockStatus({ params: bruno })).toMatchObject({ badgeIssuedAt: null });
 });
 
 test('a device cannot punch for, or block, someone of another site or company', async () => {

@@ -11,8 +11,8 @@ import { type Installation, startProduction } from '../support/production.ts';
 import { hasSamples, NO_SAMPLES } from '../support/samples.ts';
 
 // A busy machine studies few frames a second.
-const PATIENCE_MS = 40_000;
-const expect = baseExpect.configure({ timeout: PATIENCE_MS });
+const TIMEOUT_MS = 40_000;
+const expect = baseExpect.configure({ timeout: TIMEOUT_MS });
 
 interface Faces {
   anasClip: string;
@@ -192,7 +192,7 @@ test('with no network from a cold start, the app opens on Clock and takes a real
   await button(page, 'Clock').click();
   await page.waitForEvent('requestfailed', {
     predicate: (request) => request.url().endsWith('/punches/sync'),
-    timeout: PATIENCE_MS,
+    timeout: TIMEOUT_MS,
   });
   await expect(text(page, 'pending sync')).toBeVisible();
   const punches = async () => (await hr.api.listPunches({ query: { personId: ana.id } })).items;

@@ -169,7 +169,7 @@ export function createFakeServer() {
       faceMisses: 0,
       recentPunches: punchesOf(caller),
     }),
-    getSharedClockStanding: () => ({ available: false, badgeIssuedAt: null, needsConsent: false }),
+    getSharedClockStatus: () => ({ available: false, badgeIssuedAt: null, needsConsent: false }),
     getFaceTemplate: () => ({ vector: EMPLOYEE_FACE, engine: null, enrolledAt }),
     reportFaceAttempts: ({ body }) => (faceGate = body.attempts.reduce(afterAttempt, faceGate)),
     syncPunches: ({ caller, body }) => ({

@@ -13,7 +13,7 @@ import { type ServerProcess, spawnServer } from './server-process.ts';
 import { takeMailFrom } from './server.ts';
 import { startSmtpServer } from './smtp.ts';
 
-const MOST_COMPANIES = 30;
+const MAX_COMPANIES = 30;
 
 /**
  * What an operator provides: an empty database, an SMTP server and the settings.
@@ -25,7 +25,7 @@ export async function createInstallation(variables: Record<string, string> = {})
     startSmtpServer(),
     freePort(),
   ]);
-  const founders = Array.from({ length: MOST_COMPANIES }, () => uniqueEmail('hr'));
+  const founders = Array.from({ length: MAX_COMPANIES }, () => uniqueEmail('hr'));
   const settings = {
     DATABASE_URL: database.url,
     SMTP_URL: smtp.url,

@@ -23,7 +23,7 @@ export const profileController: Controller<typeof profileRoutes> = {
   listPositions: ({ context, actor }) => listPositions(context, actor),
   inviteCandidates: ({ context, actor, body }) => invitations.inviteCandidates(context, actor, body),
   resendCandidateInvitation: ({ context, actor, params }) =>
-    invitations.resendInvitation(context, actor, params.personId),
+    invitations.resendCandidateInvitation(context, actor, params.personId),
   revokeCandidateInvitation: ({ context, actor, params }) =>
     candidates.revokeInvitation(context, actor, params.personId),
   eraseCandidate: ({ context, actor, params }) => candidates.eraseCandidate(context, actor, params.personId),

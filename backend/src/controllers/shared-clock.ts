@@ -3,7 +3,7 @@ import type { Controller } from '../http/controller.ts';
 import { printBadges, revokeBadge } from '../services/shared-clock/badges.ts';
 import { checkIn, countAttemptsAtClock, setCompanionMode } from '../services/shared-clock/devices.ts';
 import { syncSharedClock } from '../services/shared-clock/punches.ts';
-import { agreeToSharedClocks, readStanding } from '../services/shared-clock/standing.ts';
+import { agreeToSharedClocks, readSharedClockStatus } from '../services/shared-clock/status.ts';
 
 export const sharedClockController: Controller<typeof sharedClockRoutes> = {
   setCompanionMode: ({ context, actor, params, body }) =>
@@ -14,6 +14,6 @@ export const sharedClockController: Controller<typeof sharedClockRoutes> = {
     countAttemptsAtClock(context, actor.companionId, params.id, body),
   printBadges: ({ context, actor, body }) => printBadges(context, actor, body),
   revokeBadge: ({ context, actor, params }) => revokeBadge(context, actor, params.id),
-  getSharedClockStanding: ({ context, actor, params }) => readStanding(context, actor, params.id),
+  getSharedClockStatus: ({ context, actor, params }) => readSharedClockStatus(context, actor, params.id),
   agreeToSharedClocks: ({ context, actor }) => agreeToSharedClocks(context, actor),
 };

@@ -1,8 +1,8 @@
-import { forgetOldPeopleImports } from '../services/people-import/imports.ts';
+import { purgeOldPeopleImports } from '../services/people-import/imports.ts';
 import { deactivateAfterLastDay } from '../services/people/contracts.ts';
 import type { Jobs } from './job.ts';
 
 export const employmentJobs = {
   deactivateAfterLastDay: { every: '*/15 * * * *', run: deactivateAfterLastDay },
-  forgetOldPeopleImports: { every: '37 * * * *', run: forgetOldPeopleImports },
+  purgeOldPeopleImports: { every: '37 * * * *', run: purgeOldPeopleImports },
 } satisfies Jobs;

@@ -4,11 +4,11 @@ import type { Context } from '../context.ts';
 import { reasonOf } from '../logging.ts';
 import { layOut, type Letter } from '../mail/letter.ts';
 import { receiptLetter } from '../mail/letters/clock-in.ts';
-import { blamesRecipient, isRecipientReply } from '../mail/refusals.ts';
+import { isUndeliverable, isRecipientReply } from '../mail/refusals.ts';
 import { capRetryDelay, moveRetriesBehindFreshJobs } from '../repositories/jobs.ts';
 import { findReceipt } from '../repositories/punches.ts';
-import { giveWayToSyncs } from '../services/ledger/right-of-way.ts';
-import { forgetOldSignIns } from '../services/sign-in-codes.ts';
+import { waitForSyncs } from '../services/ledger/syncs-in-flight.ts';
+import { purgeOldSignIns } from '../services/sign-in-codes.ts';
 import type { Jobs } from './job.ts';
 
 const MAIL_TASKS = ['sendLetter', 'sendReceipt'];
@@ -22,7 +22,7 @@ async function deliver({ mailer, log }: Context, id: string, letter: Letter): Pr
   try {
     await mailer.send({ id, ...layOut(letter) });
   } catch (error) {
-    if (blamesRecipient(error, letter.to))
+    if (isUndeliverable(error, letter.to))
       return log.warn(`Mail to ${letter.to} was given up: ${reasonOf(error)}`);
     // Without a pause, a backlog would spin through its failures at full speed.
     if (!isRecipientReply(error)) await sleep(PAUSE_IN_OUTAGE_MS);
@@ -45,7 +45,7 @@ export const mailJobs = {
   sendReceipt: {
     async run(context, payload): Promise<void> {
       const { punchId } = receiptPayload.parse(payload);
-      await giveWayToSyncs();
+      await waitForSyncs();
       const found = await findReceipt(context.db, punchId);
       if (found?.email)
         await deliver(
@@ -55,5 +55,5 @@ export const mailJobs = {
         );
     },
   },
-  forgetSignInCodes: { every: '17 * * * *', run: forgetOldSignIns },
+  forgetSignInCodes: { every: '17 * * * *', run: purgeOldSignIns },
 } satisfies Jobs;

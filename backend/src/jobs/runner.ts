@@ -72,16 +72,16 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
   const { signal } = stopping;
   const stopped = once(signal, 'abort');
 
-  async function keepDoing(what: string, work: () => Promise<void>): Promise<void> {
+  async function runForever(what: string, work: () => Promise<void>): Promise<void> {
     while (!signal.aborted) {
       await work().catch((error: unknown) => logFailure(context.log, `${what} failed`, error));
       await sleep(REPEAT_MS, undefined, { signal }).catch(() => undefined);
     }
   }
   const loops = [
-    keepDoing('The job queue', () => workQueue(context, stopped)),
+    runForever('The job queue', () => workQueue(context, stopped)),
     // Not a job itself, so that it does not wait behind the mail that it is there to free.
-    keepDoing('Rescheduling mail', () => rescheduleFailedMail(context)),
+    runForever('Rescheduling mail', () => rescheduleFailedMail(context)),
   ];
 
   return {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { blamesRecipient } from './refusals.ts';
+import { isUndeliverable } from './refusals.ts';
 
 const ADDRESS = 'quota.silva@batente.test';
 
@@ -12,7 +12,7 @@ test.each([
   '553 Bad address',
   `550 No mail is taken for ${ADDRESS}`,
 ])('"%s" blames the recipient', (response) => {
-  expect(blamesRecipient({ command: 'RCPT TO', response }, ADDRESS)).toBe(true);
+  expect(isUndeliverable({ command: 'RCPT TO', response }, ADDRESS)).toBe(true);
 });
 
 test.each([
@@ -30,5 +30,5 @@ test.each([
   ['AUTH PLAIN', '535 Wrong password'],
   ['CONN', undefined],
 ])('%s answered with "%s" does not', (command, response) => {
-  expect(blamesRecipient({ command, response }, ADDRESS)).toBe(false);
+  expect(isUndeliverable({ command, response }, ADDRESS)).toBe(false);
 });

@@ -18,7 +18,7 @@ export function isRecipientReply(error: unknown): boolean {
 }
 
 /** Whether a reply says that this address will never take mail. In doubt it does not, and the mail is tried again. */
-export function blamesRecipient(error: unknown, address: string): boolean {
+export function isUndeliverable(error: unknown, address: string): boolean {
   const { response = '' } = error as SmtpFailure;
   const words = response.replaceAll(address, '');
   if (!isRecipientReply(error) || !response.startsWith('5') || ABOUT_THE_SENDER.test(words)) return false;

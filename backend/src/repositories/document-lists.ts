@@ -100,11 +100,11 @@ async function matchesWords(db: Database, companyId: string, search = ''): Promi
  */
 async function listed(db: Database, scope: Scope, today: string, search?: string): Promise<SQL | undefined> {
   const { submitted, accepted } = filtersOn(today);
-  const worthChasing = and(hasAccess, or(not(requests.archived), submitted, accepted));
+  const needsAttention = and(hasAccess, or(not(requests.archived), submitted, accepted));
   return and(
     eq(requests.companyId, scope.companyId),
     inScope(scope, people.companyId, people.id),
-    scope.personIds ? undefined : or(worthChasing, search ? isNotNull(requests.uploadId) : undefined),
+    scope.personIds ? undefined : or(needsAttention, search ? isNotNull(requests.uploadId) : undefined),
     await matchesWords(db, scope.companyId, search),
   );
 }

@@ -1,4 +1,4 @@
-import type { DocumentAction, DocumentStanding, Language } from '@batente/domain';
+import type { DocumentAction, RequestStatus, Language } from '@batente/domain';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { documentEvents, documentFiles, documentRequests } from '../db/schema/documents.ts';
@@ -14,27 +14,27 @@ export type Addressee = {
   documents: { docType: string; required: boolean; validThrough: string | null }[];
 };
 
-export const takesNotices = sql`${hasAccess} and people.notify_email and people.email is not null`;
+export const acceptsMail = sql`${hasAccess} and people.notify_email and people.email is not null`;
 
-export async function findNoticeReader(
+export async function findMailRecipient(
   db: Database,
   personId: string,
 ): Promise<Omit<Addressee, 'documents'> | undefined> {
   const { rows } = await db.execute<Addressee>(
-    sql`select email, language from people where id = ${personId} and ${takesNotices}`,
+    sql`select email, language from people where id = ${personId} and ${acceptsMail}`,
   );
   return rows[0];
 }
 
 /** Runs a statement that changes requests, and gathers the changed ones by the person to be told. */
-async function changeAndAddress(db: Database, change: SQL): Promise<Addressee[]> {
+async function changeAndGroupByPerson(db: Database, change: SQL): Promise<Addressee[]> {
   const { rows } = await db.execute<Addressee>(sql`
     with changed as (${change} returning person_id, item_id, valid_through, sequence)
     select email, language, json_agg(
       json_build_object('docType', doc_type, 'required', required, 'validThrough', valid_through) order by sequence
     ) as documents
     from changed
-    join people on people.id = person_id and ${takesNotices}
+    join people on people.id = person_id and ${acceptsMail}
     join checklist_items on checklist_items.id = item_id
     group by people.id`);
   return rows;
@@ -59,7 +59,7 @@ export async function openRequests(
     update document_requests set archived = false
     where company_id = ${companyId} and archived and ${among(personIds)}
       and (person_id, item_id) in (select person_id, item.id ${askedFor(checklistId, personIds)})`);
-  return changeAndAddress(
+  return changeAndGroupByPerson(
     db,
     sql`insert into document_requests (company_id, person_id, item_id)
         select ${companyId}, person_id, item.id ${askedFor(checklistId, personIds)} order by person_id, position
@@ -93,12 +93,12 @@ export function claimReminders(
   from: string,
   to: string,
 ): Promise<Addressee[]> {
-  return changeAndAddress(
+  return changeAndGroupByPerson(
     db,
     sql`update document_requests set reminded_of = valid_through
         where company_id = ${companyId} and state = 'accepted' and not archived
           and valid_through between ${from} and ${to} and reminded_of is distinct from valid_through
-          and exists (select from people where people.id = person_id and ${takesNotices})`,
+          and exists (select from people where people.id = person_id and ${acceptsMail})`,
   );
 }
 
@@ -110,10 +110,10 @@ export async function lockRequest(db: Database, companyId: string, id: string): 
     .for('no key update');
 }
 
-export async function saveStanding(db: Database, id: string, standing: DocumentStanding): Promise<void> {
+export async function updateRequestStatus(db: Database, id: string, status: RequestStatus): Promise<void> {
   await db
     .update(documentRequests)
-    .set({ ...standing, hasFiles: true })
+    .set({ ...status, hasFiles: true })
     .where(eq(documentRequests.id, id));
 }
 

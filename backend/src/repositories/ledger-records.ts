@@ -4,7 +4,7 @@ import { type Database, onlyRow } from '../db/connection.ts';
 import type { Chain, NsrRange } from './ledger-audit.ts';
 import { identityOfPunch, type PunchIdentity } from './sealed-identities.ts';
 
-const WIDEST_OFFSET_MS = 14 * 60 * MINUTE_MS;
+const MAX_OFFSET_MS = 14 * 60 * MINUTE_MS;
 
 type LedgerPunch = { nsr: number; personId: string; minute: number; zone: string };
 
@@ -24,12 +24,12 @@ function isWithin({ from, to }: ExportPeriod, widenedByMs: number): SQL {
 
 /** A punch's date is the one where it was made. Only those near the ends of the period need their zone. */
 function madeIn(period: ExportPeriod): SQL {
-  return sql`${isWithin(period, WIDEST_OFFSET_MS)}
-    and (${isWithin(period, -WIDEST_OFFSET_MS)} or ${punchDate} between ${period.from} and ${period.to})`;
+  return sql`${isWithin(period, MAX_OFFSET_MS)}
+    and (${isWithin(period, -MAX_OFFSET_MS)} or ${punchDate} between ${period.from} and ${period.to})`;
 }
 
 /** How many punches a period has, and the NSRs from its first record to its last. With no records, the range is empty. */
-export async function surveyRecords(
+export async function summarizeRecords(
   db: Database,
   chain: Chain,
   period: ExportPeriod,
@@ -52,7 +52,7 @@ export async function widenToRange(
 ): Promise<ExportPeriod> {
   const { rows } = await db.execute<ExportPeriod>(sql`
     select least(min(date), ${period.from})::text as "from", greatest(max(date), ${period.to})::text as "to" from (
-      select ${punchDate} as date from ${punchesOf(chain)} and ${isIn(range)} and not ${isWithin(period, -WIDEST_OFFSET_MS)}
+      select ${punchDate} as date from ${punchesOf(chain)} and ${isIn(range)} and not ${isWithin(period, -MAX_OFFSET_MS)}
       union all
       select ${eventDate} from ${eventsOf(chain)} and ${isIn(range)}
     ) as records`);
@@ -79,7 +79,7 @@ export async function findImportedRecorders(
   const { rows } = await db.execute<{ number: string }>(sql`
     select distinct device_id as number from unnest(${sql.param(personIds)}::uuid[]) as person (id)
     join punches on person_id = person.id
-    where method = 'import' and ${isWithin({ from: addDays(from, -2), to: addDays(to, 2) }, WIDEST_OFFSET_MS)} order by 1`);
+    where method = 'import' and ${isWithin({ from: addDays(from, -2), to: addDays(to, 2) }, MAX_OFFSET_MS)} order by 1`);
   return rows.map(({ number }) => number);
 }
 

@@ -19,7 +19,7 @@ export function findSites(db: Database, companyId: string): Promise<Site[]> {
 }
 
 /** The site cannot be archived until the transaction ends. */
-export async function holdSite(db: Database, companyId: string, id: string): Promise<Site | undefined> {
+export async function lockSite(db: Database, companyId: string, id: string): Promise<Site | undefined> {
   const [site] = await db
     .select(siteColumns)
     .from(sites)

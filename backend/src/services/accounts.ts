@@ -27,7 +27,7 @@ import { audited } from './audit.ts';
 import { keepingClosedPlans } from './closings/guard.ts';
 import { describePerson } from './people/read.ts';
 import { requireRevision, revisionOf } from './revisions.ts';
-import { mayFoundCompany } from './sign-in.ts';
+import { mayCreateCompany } from './sign-in.ts';
 
 export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
   await context.pool.query('select').catch(() => {
@@ -63,7 +63,7 @@ export function createCompany(
   return inTransaction(context, async (context) => {
     const founder = await lockPerson(context.db, holder.id);
     if (founder.role === 'hr' && founder.companyId) throw new ApiError('company_exists');
-    if (founder.companyId || !mayFoundCompany(context, founder.email)) throw new ApiError('forbidden');
+    if (founder.companyId || !mayCreateCompany(context, founder.email)) throw new ApiError('forbidden');
 
     const company = await insertCompany(context.db, { ...details, createdAt: context.clock.now() });
     await updatePerson(context.db, founder.id, {

@@ -5,7 +5,7 @@ import {
   type DocumentDetail,
   documentExpiry,
   type DocumentFields,
-  documentStanding,
+  requestStatusOf,
   type DocumentSubmission,
   hasExpired,
   wallClock,
@@ -17,12 +17,12 @@ import { findRequest, type RequestRow } from '../repositories/document-lists.ts'
 import {
   type FileRow,
   findFiles,
-  findNoticeReader,
+  findMailRecipient,
   insertEvent,
   insertFile,
   lockRequest,
   returnFileToReview,
-  saveStanding,
+  updateRequestStatus,
   updateFile,
 } from '../repositories/document-requests.ts';
 import { actorWith, orNotFound, requireInScope, todayAt } from './access.ts';
@@ -70,7 +70,7 @@ function changingFiles(
         record({ action: `document.${verb}`, personId, subject: docType, ...details });
       },
     });
-    await saveStanding(db, id, documentStanding(await findFiles(db, id), today));
+    await updateRequestStatus(db, id, requestStatusOf(await findFiles(db, id), today));
     return readDocument(context, actor, id);
   });
 }
@@ -149,7 +149,7 @@ export function rejectDocument(
     await updateFile(context.db, uploadId, { state: 'rejected', comment });
     await document.log(uploadId, 'rejected', { after: { comment } });
 
-    const reader = await findNoticeReader(context.db, document.request.personId);
+    const reader = await findMailRecipient(context.db, document.request.personId);
     if (!reader) return;
     await queueLetters(context, [
       documentRejectedLetter(reader, document.request, comment, context.settings.PUBLIC_URL),

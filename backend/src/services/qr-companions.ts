@@ -23,7 +23,7 @@ import {
   touchCompanion,
   wasSiteDeleted,
 } from '../repositories/qr-companions.ts';
-import { holdSite } from '../repositories/sites.ts';
+import { lockSite } from '../repositories/sites.ts';
 import { orNotFound } from './access.ts';
 import { audited } from './audit.ts';
 
@@ -37,7 +37,7 @@ export async function offerPairing(context: Context, actor: Actor, siteId: strin
   const expiresAt = new Date(now.getTime() + PAIRING_MINUTES * MINUTE_MS);
   await deleteExpiredOffers(context.db, now);
   const offer = await audited(context, actor, async ({ db, vault }, record) => {
-    const site = orNotFound(await holdSite(db, companyId, siteId));
+    const site = orNotFound(await lockSite(db, companyId, siteId));
     record({ action: 'pairing_code.issued', subject: site.name });
     return insertOffer(db, { companyId, siteId, codeDigest: vault.digest(code), expiresAt });
   });

@@ -14,7 +14,7 @@ import { isSpent, markSpent } from '../repositories/qr-scans.ts';
 import { genuineClaims } from './qr-codes.ts';
 
 /** A check is sent as the code is read, so a scan said to be older than this comes from a wrong clock. */
-const LONGEST_TRIP_MS = 3000;
+const MAX_TRANSIT_MS = 3000;
 
 export interface QrScan {
   punchId: string;
@@ -58,7 +58,7 @@ export async function verifyQrCode(
   const now = context.clock.now().getTime();
   const claimedAt = scannedAt ? Date.parse(scannedAt) : now;
   const judge = await judgeOf(context, actor.companyId, [code]);
-  const finding = judge(code, Math.min(Math.max(claimedAt, now - LONGEST_TRIP_MS), now));
+  const finding = judge(code, Math.min(Math.max(claimedAt, now - MAX_TRANSIT_MS), now));
   if ('error' in finding) throw new ApiError(finding.error);
 
   const { claims, ...site } = finding;

@@ -82,7 +82,7 @@ export async function checkCode(context: Context, caller: stored.Caller, code: s
   return isRight;
 }
 
-export function forgetOldSignIns({ db, clock }: Context): Promise<void> {
+export function purgeOldSignIns({ db, clock }: Context): Promise<void> {
   const ago = (ms: number): Date => new Date(clock.now().getTime() - ms);
   return stored.deleteSignInRecords(db, {
     codes: ago(0),

@@ -18,7 +18,7 @@ import {
 import { recordSignIn } from '../repositories/sign-in-codes.ts';
 import { callerOf, checkCode, CODE_LIFETIME_MS, issueCode } from './sign-in-codes.ts';
 
-export function mayFoundCompany(context: Context, email: string | null): boolean {
+export function mayCreateCompany(context: Context, email: string | null): boolean {
   return email !== null && context.settings.HR_SIGNUP_EMAILS.includes(email);
 }
 
@@ -30,7 +30,7 @@ export async function sendCode(
   await inTransaction(context, async (context) => {
     const code = await issueCode(context, callerOf(context, email, ip));
     const [holder] = await findActiveAccountHolders(context.db, email);
-    if (!holder && !mayFoundCompany(context, email)) return;
+    if (!holder && !mayCreateCompany(context, email)) return;
     await queueLetters(context, [signInCodeLetter(email, language ?? holder?.language ?? 'pt', code)], {
       urgent: true,
     });
@@ -57,7 +57,7 @@ export async function signIn(
       holders.length === 1 ? holders[0] : holders.find((holder) => holder.companyId === companyId);
     if (!chosen && holders.length > 0)
       return { companies: holders.flatMap((holder) => holder.company ?? []) };
-    if (!chosen && !mayFoundCompany(context, email)) return null;
+    if (!chosen && !mayCreateCompany(context, email)) return null;
 
     await recordSignIn(context.db, caller, context.clock.now());
     if (chosen) await updatePerson(context.db, chosen.id, { language });

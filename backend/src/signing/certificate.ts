@@ -2,7 +2,7 @@ import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import forge from 'node-forge';
 import { reasonOf } from '../logging.ts';
-import { blameSetting, type Settings } from '../settings.ts';
+import { failWithSetting, type Settings } from '../settings.ts';
 
 export interface Signer {
   key: KeyObject;
@@ -65,7 +65,7 @@ export async function loadSigner({
   } catch (error) {
     if (isWrongPassword(error))
       throw new Error('SIGNING_PFX_PASSWORD is not the password of the certificate file.');
-    return blameSetting('SIGNING_PFX')(error);
+    return failWithSetting('SIGNING_PFX')(error);
   }
 }
 

@@ -3,7 +3,7 @@ import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts
 import { within } from '../services/within';
 
 /** Sync judges the code again, so a punch waits no longer than this for the server's opinion. */
-const PATIENCE_MS = 1500;
+const TIMEOUT_MS = 1500;
 
 /** Why a code that was read at `at`, by the device's clock, gives no punch. Null for a good code. */
 export function useQrCheck(): (code: string, at: Date) => Promise<QrRefusal | null> {
@@ -29,6 +29,6 @@ export function useQrCheck(): (code: string, at: Date) => Promise<QrRefusal | nu
         },
         (error: unknown) => (error instanceof ApiError && isQrRefusal(error.code) ? error.code : ownVerdict),
       );
-    return within(PATIENCE_MS, serverVerdict, ownVerdict);
+    return within(TIMEOUT_MS, serverVerdict, ownVerdict);
   };
 }

@@ -10,7 +10,7 @@ import { useMessages } from './messages';
 import { useWhereabouts } from './whereabouts';
 
 /** A phone that slept with the screen open may wake somewhere else. */
-const OLDEST_USABLE_FIX_MS = 30_000;
+const MAX_FIX_AGE_MS = 30_000;
 
 type Proof = { method: 'face'; matchScore: number; faceCheck: FaceCheck } | { method: 'qr'; qrCode: string };
 
@@ -43,7 +43,7 @@ export function useRecordPunch(): PunchRecorder {
 
   function currentPosition(): Position | null {
     const age = Math.abs(Date.now() - latest.current.dataUpdatedAt);
-    return age < OLDEST_USABLE_FIX_MS ? positionOf(latest.current.whereabouts) : null;
+    return age < MAX_FIX_AGE_MS ? positionOf(latest.current.whereabouts) : null;
   }
 
   const nextPosition = (): Promise<Position | null> =>

@@ -1,8 +1,8 @@
 import { type Mutation, type Query, useApiMutation, useApiQuery } from './api';
 import { type Download, useDownload } from './download';
 
-export const useSharedClockStanding = (id: string): Query<'getSharedClockStanding'> =>
-  useApiQuery('getSharedClockStanding', { params: { id } });
+export const useSharedClockStatus = (id: string): Query<'getSharedClockStatus'> =>
+  useApiQuery('getSharedClockStatus', { params: { id } });
 
 export const useSetCompanionMode = (): Mutation<'setCompanionMode'> => useApiMutation('setCompanionMode');
 export const useRevokeBadge = (): Mutation<'revokeBadge'> => useApiMutation('revokeBadge');

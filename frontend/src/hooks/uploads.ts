@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime, usePersonRuntime } from '../runtime/contexts';
-import { lendAddress } from '../services/device/local-files';
+import { createFileUrl } from '../services/device/local-files';
 import type { DeviceFiles } from '../services/services';
 import { createUploadTray, type UploadTray } from '../stores/upload-tray';
 import { type Loadable, useApiQuery } from './api';
@@ -35,7 +35,7 @@ function useAddressOf(file: DownloadedFile | undefined): string | undefined {
   const [lent, setLent] = useState<{ file: DownloadedFile; uri: string }>();
   useEffect(() => {
     if (!file) return;
-    const { uri, release } = lendAddress(file);
+    const { uri, release } = createFileUrl(file);
     setLent({ file, uri });
     return release;
   }, [file]);

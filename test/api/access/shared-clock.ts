@@ -23,7 +23,7 @@ export const rows: AccessRows = {
     input: (world) =>
       badgeOf(world.server, world, world.owner).then(() => ({ params: { id: world.owner.id } })),
   },
-  getSharedClockStanding: { statuses: ITS_HR, input: ({ owner }) => ({ params: { id: owner.id } }) },
+  getSharedClockStatus: { statuses: ITS_HR, input: ({ owner }) => ({ params: { id: owner.id } }) },
   agreeToSharedClocks: {
     // The other company's HR has no template.
     statuses: [401, 'ok', 403, 404, 'ok'],

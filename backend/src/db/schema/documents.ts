@@ -80,7 +80,7 @@ export const documentRequests = pgTable(
       .references(() => checklistItems.id),
     archived: boolean().notNull().default(false),
     hasFiles: boolean().notNull().default(false),
-    // The `documentStanding` of its files, so that lists and counts need not read them.
+    // The `requestStatusOf` of its files, so that lists and counts need not read them.
     state: text({ enum: ['pending', 'submitted', 'accepted'] })
       .notNull()
       .default('pending'),

@@ -34,7 +34,7 @@ async function peopleByChecklist(
  * Call it after these people's applications change. An ex-employee may sign in while one of theirs is open.
  * An offer asks for its opening's documents, and they stop being asked for if it falls through.
  */
-export async function followApplications(
+export async function applyStageEffects(
   context: Context,
   companyId: string,
   personIds: string[],
@@ -129,7 +129,7 @@ export async function admitPeople(
     const assignees = [...hiredWith(checklist.id), ...(checklist.forNewHires ? newcomers : [])];
     await addAssignees(context, checklist, assignees);
   }
-  await followApplications(
+  await applyStageEffects(
     context,
     companyId,
     open.map(({ personId }) => personId),

@@ -22,7 +22,7 @@ import { orNotFound, requireInScope } from '../access.ts';
 import { editPerson, withHistory } from '../people/edit.ts';
 import { readPerson } from '../people/read.ts';
 import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from '../people/save.ts';
-import { followApplications } from './admission.ts';
+import { applyStageEffects } from './admission.ts';
 import { mailInvitations } from './invitations.ts';
 import { changingHiring, findOpening } from './openings.ts';
 
@@ -71,7 +71,7 @@ export function addApplication(
 
     const started = await startApplications(db, openingId, [personId], 'invited', clock.now());
     if (started.length === 0) return;
-    await followApplications(context, actor.companyId, started);
+    await applyStageEffects(context, actor.companyId, started);
     await mailInvitations(context, actor, [stored], opening.title);
     record({ action: 'candidate.invited', personId, subject: opening.title });
   });
@@ -114,7 +114,7 @@ export function changeStage(
       { stage },
       clock.now(),
     );
-    await followApplications(context, companyId, personIds);
+    await applyStageEffects(context, companyId, personIds);
     for (const { personId, title, stage: former } of moving)
       record({
         action: 'application.changed',
@@ -132,7 +132,7 @@ export function withdrawApplication(context: Context, actor: Actor, id: string):
     const { personId, title, stage } = await findApplication(context, actor, id);
     if (!isOpenStage(stage)) throw new ApiError('application_ended');
     await updateStages(context.db, [id], { stage: 'not_selected', withdrawn: true }, context.clock.now());
-    await followApplications(context, actor.companyId, [personId]);
+    await applyStageEffects(context, actor.companyId, [personId]);
     record({ action: 'application.withdrawn', personId, subject: title });
   });
 }
@@ -142,7 +142,7 @@ export function removeApplication(context: Context, actor: Actor, id: string): P
     const { personId, title, stage } = await findApplication(context, actor, id);
     if (stage === 'hired') throw new ApiError('application_ended');
     await deleteApplication(context.db, id);
-    await followApplications(context, actor.companyId, [personId]);
+    await applyStageEffects(context, actor.companyId, [personId]);
     record({ action: 'application.deleted', personId, subject: title, before: { stage } });
   });
 }

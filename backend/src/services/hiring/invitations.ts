@@ -17,7 +17,7 @@ import {
   type StoredProfile,
 } from '../../repositories/profiles.ts';
 import { orNotFound } from '../access.ts';
-import { followApplications } from './admission.ts';
+import { applyStageEffects } from './admission.ts';
 import { changingHiring, openingTitled } from './openings.ts';
 
 export function mailInvitations(
@@ -72,7 +72,7 @@ export function inviteCandidates(
     const known = await findProfiles(db, companyId, { addresses: invitees.map(({ email }) => email) });
     const eligibleIds = known.filter((stored) => !obstacleFor(stored)).map(({ person }) => person.id);
     const started = new Set(await startApplications(db, opening.id, eligibleIds, 'invited', now));
-    await followApplications(context, companyId, [...started]);
+    await applyStageEffects(context, companyId, [...started]);
     await mailInvitations(
       context,
       actor,
@@ -94,7 +94,7 @@ export function inviteCandidates(
   });
 }
 
-export function resendInvitation(context: Context, actor: Actor, personId: string): Promise<void> {
+export function resendCandidateInvitation(context: Context, actor: Actor, personId: string): Promise<void> {
   return changingHiring(context, actor, async (context, record) => {
     const stored = orNotFound(await findProfile(context.db, actor.companyId, personId));
     const { role, email, active, reapplying } = stored.person;

@@ -24,7 +24,7 @@ import { orNotFound } from '../access.ts';
 import { audited, type RecordChange } from '../audit.ts';
 import { loadPeopleRules } from '../people/save.ts';
 import { requireRevision, revisionOf } from '../revisions.ts';
-import { followApplications } from './admission.ts';
+import { applyStageEffects } from './admission.ts';
 
 type EditableFields = Omit<OpeningRow, 'id' | 'companyId' | 'createdAt'>;
 
@@ -150,7 +150,7 @@ export function changeOpening(
 
     if (after.checklistId !== before.checklistId) {
       const offers = await findApplications(context.db, actor.companyId, { openingId: id, stage: 'offer' });
-      await followApplications(
+      await applyStageEffects(
         context,
         actor.companyId,
         offers.map(({ personId }) => personId),

@@ -4,7 +4,7 @@ import { type JudgedPunch, sealedText } from '@batente/domain';
 import type { BatchFacts, PunchOwner } from '../../repositories/ledger-facts.ts';
 import type { LedgerAdditions } from '../../repositories/ledger.ts';
 import { orNotFound } from '../access.ts';
-import { postingAt } from './posting.ts';
+import { termsAt } from './terms-at.ts';
 
 /** A punch that is about to get its NSR. */
 export interface Admitted {
@@ -33,7 +33,7 @@ export function linkPunches(
   for (const { punch, owner, storedAt, receiptPriority } of admitted) {
     const { id: personId, name: personName, pis, cpf } = owner;
     const { at, collector, offline } = punch;
-    const { zone, establishmentId } = postingAt(owner, facts, at);
+    const { zone, establishmentId } = termsAt(owner, facts, at);
     const chain = orNotFound(chains.get(establishmentId));
     const nsr = ++chain.nsr;
     const text = sealedText({ nsr, at, storedAt, zone, workerId: cpf ?? pis ?? '', collector, offline });

@@ -9,7 +9,7 @@ import type { Context } from '../../context.ts';
 import { findAccountHolder } from '../../repositories/people.ts';
 import { commitBatch } from './batch.ts';
 import { createGroupCommit } from './group-commit.ts';
-import { withRightOfWay } from './right-of-way.ts';
+import { trackSync } from './syncs-in-flight.ts';
 import type { Submission } from './validate-batch.ts';
 
 const MAX_WAITING_CALLS = 10_000;
@@ -37,7 +37,7 @@ export function submitPunches(
   companyId: string,
   submission: Submission,
 ): Promise<SyncResult[]> {
-  return withRightOfWay(ledgerOf(context)(companyId, submission));
+  return trackSync(ledgerOf(context)(companyId, submission));
 }
 
 export function submissionOf(

@@ -16,7 +16,7 @@ import type { Intake } from '../../repositories/ledger.ts';
 import type { QrScan, QrVerdict } from '../qr-scans.ts';
 import type { Admitted } from './chain.ts';
 import { createIntakeCounter } from './intake.ts';
-import { allowedSitesAt } from './posting.ts';
+import { allowedSitesAt } from './terms-at.ts';
 
 /** Each this many of a person's punches in a day put their next receipts one place further back in the mail queue. */
 const PUNCHES_PER_PRIORITY = 10;

@@ -13,7 +13,7 @@ import { readEvents, type StoredEvent } from '../../repositories/ledger-events.t
 import {
   readPunches,
   readSealedLines,
-  surveyRecords,
+  summarizeRecords,
   widenToRange,
 } from '../../repositories/ledger-records.ts';
 import { loadSealedNumbers } from '../../repositories/sealed-identities.ts';
@@ -42,7 +42,7 @@ async function* recordsOn1510Dates(
   db: Database,
   heading: FileHeading,
 ): AsyncGenerator<(RawPunch | StoredEvent)[]> {
-  const range = await surveyRecords(db, heading, heading);
+  const range = await summarizeRecords(db, heading, heading);
   const numbersOf = await loadSealedNumbers(db, heading.establishmentId);
   const readPart = async (part: NsrRange): Promise<RawPunch[]> =>
     (await readPunches(db, heading, part)).map((punch) => {
@@ -68,7 +68,7 @@ export function afd1510(db: Database, heading: FileHeading): LegalFile {
 /** A gap would break the chain of hashes, so it holds every record between the period's first and last, of any date. */
 export function afd671(db: Database, heading: FileHeading): LegalFile {
   async function* pieces(): AsyncGenerator<Uint8Array> {
-    const range = await surveyRecords(db, heading, heading);
+    const range = await summarizeRecords(db, heading, heading);
     const records = readRecords(db, heading, range, (part) => readSealedLines(db, heading, part));
     yield* writeAfd671({ ...heading, ...(await widenToRange(db, heading, heading, range)) }, records);
   }

@@ -22,7 +22,7 @@ import { pageOfPeople } from '../../repositories/people-list.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import { tryToWorkOn } from './import-work.ts';
-import { storeUpload } from './pieces.ts';
+import { storeImportFile } from './pieces.ts';
 
 /** How long a request waits for its work before it answers with a working state. The apps give up at 20 s. */
 const MAX_WAIT_MS = 12_000;
@@ -78,7 +78,7 @@ export async function previewImport(
   const id = randomUUID();
   // Behind a proxy that buffers uploads, the app is already waiting while the file is stored.
   const answerBy = performance.now() + MAX_WAIT_MS;
-  const upload = await storeUpload(context, id, receive);
+  const upload = await storeImportFile(context, id, receive);
   const employees = await pageOfPeople(
     context.db,
     actor.scope,

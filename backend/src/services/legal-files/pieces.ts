@@ -49,7 +49,7 @@ async function storePieces(
 }
 
 /** Keeps an upload in the database, where whichever process gets the commit can read it. */
-export async function storeUpload(
+export async function storeImportFile(
   context: Context,
   importId: string,
   receive: ReceiveFile,

@@ -9,7 +9,7 @@ import { countStaged, createStaging, stage, type StagedRecord } from '../../repo
 import type { ImportRow } from '../../repositories/imports.ts';
 import { findNumberedPeople, type Newcomer } from '../../repositories/legal-files.ts';
 import { loadCalendars } from '../timesheet/calendars.ts';
-import { Intake } from './intake.ts';
+import { RecordCollector } from './record-collector.ts';
 import { textOfPiece } from './pieces.ts';
 import { ImportPeople } from './import-people.ts';
 
@@ -17,7 +17,7 @@ interface StagedImport {
   totals: ImportTotals;
   lists: ImportLists;
   newcomers: Newcomer[];
-  sources: Intake['sources'];
+  sources: RecordCollector['sources'];
   /** Everyone for whom it adds something. */
   personIds: string[];
   cnpjs: string[];
@@ -41,22 +41,22 @@ export async function stageImport(
     people.map(({ id }) => id),
   );
   const importPeople = new ImportPeople(people, calendarOf, job.movingIn);
-  const intake = new Intake(
+  const collector = new RecordCollector(
     importPeople,
     (await findEstablishments(db, company.id)).map(({ cnpj }) => cnpj),
   );
-  const { errors, warnings, sources } = intake;
-  const reader = new LegalFileReader(intake);
+  const { errors, warnings, sources } = collector;
+  const reader = new LegalFileReader(collector);
 
   await createStaging(client);
   for (let position = 0; position < job.pieceCount; position++) {
     reader.push(await textOfPiece(db, job.id, position));
     if (position === job.pieceCount - 1) reader.end();
-    await stage(client, intake.takeRecords());
+    await stage(client, collector.takeRecords());
   }
 
   errors.addRemoved(await removeRecordsOf(client, importPeople.strangerIds()), 'unknown_pis');
-  const duplicates = await removeDuplicates(client, company.id, intake);
+  const duplicates = await removeDuplicates(client, company.id, collector);
   for (const removal of duplicates) warnings.addRemoved(removal, 'different_duplicate');
 
   const staged = await countStaged(client);
@@ -72,11 +72,11 @@ export async function stageImport(
     newcomers,
     sources,
     personIds: [...withRecords],
-    cnpjs: [...intake.employerIds],
+    cnpjs: [...collector.employerIds],
     totals: {
       kind: reader.kind,
-      from: dateOrNull(intake.firstDay),
-      to: dateOrNull(intake.lastDay),
+      from: dateOrNull(collector.firstDay),
+      to: dateOrNull(collector.lastDay),
       rows: countOf('punch'),
       corrections: countOf('added') + countOf('disregarded'),
       days: countOf('totals'),

@@ -45,7 +45,7 @@ export async function establishmentScope(
 }
 
 /** A client that reads as fast as we write would otherwise leave other requests no turn. */
-async function* takingTurns(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+async function* yieldingToEventLoop(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
   for await (const piece of pieces) yield await setImmediate(piece);
 }
 
@@ -67,5 +67,5 @@ export function treatedFile(
     const importedRecorders = await findImportedRecorders(context.db, personIds, heading);
     yield* writeAej(heading, { people: scope.people, importedRecorders, calendars, workforce });
   }
-  return { name: legalFileName(kind, heading), pieces: takingTurns(pieces()) };
+  return { name: legalFileName(kind, heading), pieces: yieldingToEventLoop(pieces()) };
 }

@@ -161,6 +161,6 @@ export function commitPeopleImport(
   });
 }
 
-export function forgetOldPeopleImports({ db, clock }: Context): Promise<void> {
+export function purgeOldPeopleImports({ db, clock }: Context): Promise<void> {
   return imports.deletePeopleImportsBefore(db, new Date(clock.now().getTime() - DAY_MS));
 }

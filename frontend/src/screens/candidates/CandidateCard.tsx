@@ -29,7 +29,7 @@ const STATE_LOOKS: Record<CandidateState, { icon: IconName; tone: Tone }> = {
   archived: { icon: 'archive-outline', tone: 'neutral' },
 };
 
-export function Standing({
+export function ProfileStatus({
   candidate: { state, completion, formerEmployee },
 }: {
   candidate: CandidateSummary;
@@ -106,7 +106,7 @@ export function CandidateCard({ candidate, chosen, onPress }: Props): ReactNode 
           <StageChip application={application} />
         </Row>
       ))}
-      <Standing candidate={candidate} />
+      <ProfileStatus candidate={candidate} />
       {candidate.traits && <Scores traits={candidate.traits} />}
     </Card>
   );

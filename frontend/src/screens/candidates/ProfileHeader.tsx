@@ -10,7 +10,7 @@ import { useDownload } from '../../hooks/download';
 import { useLanguage } from '../../i18n/formats';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
-import { Standing } from './CandidateCard';
+import { ProfileStatus } from './CandidateCard';
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation(['candidates', 'common', 'documents']);
@@ -27,7 +27,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   return (
     <Card>
       <PageOpening heading={name} intro={position ?? t(`common:roles.${role}`)} />
-      <Standing candidate={profile} />
+      <ProfileStatus candidate={profile} />
       {email && email !== name && <Fact icon="email-outline">{email}</Fact>}
       {phone && <Fact icon="phone-outline">{formatPhone(phone)}</Fact>}
       {(completedAt ?? state) && (

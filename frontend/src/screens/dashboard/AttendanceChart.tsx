@@ -10,7 +10,7 @@ import { Quiet } from '../../components/Quiet';
 
 const HEIGHT = 88;
 // One absence among thousands of people still shows.
-const THINNEST_BAND = 3;
+const MIN_BAND_HEIGHT = 3;
 const SERIES = ['onTime', 'late', 'absent'] as const;
 
 /** One stacked bar for each day. */
@@ -51,7 +51,7 @@ export function AttendanceChart({ days }: { days: AttendanceCounts[] }): ReactNo
                   style={[
                     styles.band,
                     looks[name],
-                    { height: Math.max(THINNEST_BAND, (HEIGHT * counts[name]) / most) },
+                    { height: Math.max(MIN_BAND_HEIGHT, (HEIGHT * counts[name]) / most) },
                   ]}
                 />
               ))}

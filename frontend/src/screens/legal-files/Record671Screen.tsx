@@ -42,7 +42,7 @@ function StartForm({ record: { establishment, missing } }: { record: Record671 }
   );
 }
 
-function Standing({ record: { started, missing } }: { record: Record671 }): ReactNode {
+function RecordStatus({ record: { started, missing } }: { record: Record671 }): ReactNode {
   const { t } = useTranslation('record671');
   if (started) {
     return (
@@ -76,7 +76,7 @@ export function Record671Screen({ navigation, route }: ScreenProps<'Record671'>)
               value={establishmentId}
               onChange={(id) => navigation.setParams({ establishmentId: id })}
             />
-            <Standing record={record} />
+            <RecordStatus record={record} />
             <Requirements record={record} />
             {!record.started && (
               <StartForm key={establishmentId + record.establishment.address} record={record} />

@@ -6,7 +6,7 @@ import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
-import { usePrintBadges, useRevokeBadge, useSharedClockStanding } from '../../hooks/shared-clock';
+import { usePrintBadges, useRevokeBadge, useSharedClockStatus } from '../../hooks/shared-clock';
 import { useAccount } from '../../runtime/contexts';
 
 /** Nothing, for someone with no badge and no shared clock at their sites. */
@@ -14,11 +14,11 @@ export function BadgeCard({ personId }: { personId: string }): ReactNode {
   const { t } = useTranslation('sharedClock');
   const { showToast, confirm } = useMessages();
   const { timezone } = useAccount().company;
-  const { data: standing, refetch } = useSharedClockStanding(personId);
+  const { data: status, refetch } = useSharedClockStatus(personId);
   const print = usePrintBadges();
   const revoke = useRevokeBadge();
-  if (!standing?.available && !standing?.badgeIssuedAt) return null;
-  const { badgeIssuedAt, needsConsent } = standing;
+  if (!status?.available && !status?.badgeIssuedAt) return null;
+  const { badgeIssuedAt, needsConsent } = status;
 
   async function askToRevoke(): Promise<void> {
     const question = {

@@ -9,14 +9,14 @@ import { useServices } from '../../runtime/contexts';
 import { within } from '../../services/within';
 
 /** A fix that came much later would overwrite whatever was typed meanwhile. */
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 export function LocateButton({ onFound }: { onFound(point: Coordinates): void }): ReactNode {
   const { t } = useTranslation('sites');
   const { distance } = useFormats();
   const { locate } = useServices();
   const { data, isPending, mutate } = useMutation({
-    mutationFn: () => within(PATIENCE_MS, locate(), { status: 'unavailable' }),
+    mutationFn: () => within(TIMEOUT_MS, locate(), { status: 'unavailable' }),
     onSuccess: (whereabouts) => whereabouts.status === 'found' && onFound(whereabouts.fix),
   });
 

@@ -33,7 +33,7 @@ function writeToCache(name: string, bytes: Uint8Array): File {
 }
 
 /** Gives downloaded bytes an address that an image can show, until it is released. */
-export function lendAddress({ bytes }: DownloadedFile): { uri: string; release(): void } {
+export function createFileUrl({ bytes }: DownloadedFile): { uri: string; release(): void } {
   const file = writeToCache(randomUUID(), bytes);
   return {
     uri: file.uri,

@@ -22,13 +22,13 @@ export async function saveSmallerJpeg(uri: string, maxSide: number, quality: num
 }
 
 /** Gives downloaded bytes an address that an image can show, until it is released. */
-export function lendAddress({ mimeType, bytes }: DownloadedFile): { uri: string; release(): void } {
+export function createFileUrl({ mimeType, bytes }: DownloadedFile): { uri: string; release(): void } {
   const uri = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   return { uri, release: () => URL.revokeObjectURL(uri) };
 }
 
 export async function share(file: DownloadedFile): Promise<void> {
-  const { uri, release } = lendAddress(file);
+  const { uri, release } = createFileUrl(file);
   const link = document.createElement('a');
   link.href = uri;
   link.download = file.name;

@@ -5,7 +5,7 @@ import { ROLES } from '../api/permissions.ts';
 import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
 import { foldForSearch } from '../language.ts';
-import { REQUEST_STATES } from './standing.ts';
+import { REQUEST_STATES } from './status.ts';
 
 export const MAX_CHECKLIST_ITEMS = 50;
 

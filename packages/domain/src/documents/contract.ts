@@ -5,7 +5,7 @@ import { revision } from '../api/revision.ts';
 import { defineRoutes } from '../api/route.ts';
 import { upload } from '../uploads/contract.ts';
 import { checklistErrors, checklistItem, checklistRoutes } from './checklist-contract.ts';
-import { REQUEST_STATES } from './standing.ts';
+import { REQUEST_STATES } from './status.ts';
 
 export const MAX_DOCUMENT_PAGES = 4;
 

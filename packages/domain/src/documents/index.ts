@@ -2,4 +2,4 @@ export * from './admission.ts';
 export * from './checklist-contract.ts';
 export * from './checklists.ts';
 export * from './contract.ts';
-export * from './standing.ts';
+export * from './status.ts';

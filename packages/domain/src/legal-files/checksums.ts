@@ -8,7 +8,7 @@ export type Checksum = (line: string) => boolean;
 
 const CRC_WIDTH = 4;
 /** Below this share of lines, a variant fits only by chance. */
-const LEAST_SHARE = 0.1;
+const MIN_SHARE = 0.1;
 
 const scratch = new Uint8Array(512);
 
@@ -31,5 +31,5 @@ const VARIANTS = [crc16kermit, crc16modbus, crc16ccitt].map((crc16): Checksum =>
 export function checksumFitting(lines: string[]): Checksum | null {
   const fits = VARIANTS.map((variant) => lines.filter(variant).length);
   const most = Math.max(...fits);
-  return most > lines.length * LEAST_SHARE ? (VARIANTS[fits.indexOf(most)] ?? null) : null;
+  return most > lines.length * MIN_SHARE ? (VARIANTS[fits.indexOf(most)] ?? null) : null;
 }

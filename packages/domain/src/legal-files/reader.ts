@@ -5,7 +5,7 @@ import { headerIn, isGarbled, isNumbered, isTrailer, withoutPadding } from './re
 import { Section } from './section.ts';
 
 /** Longer than any record. A file with no line ends is cut here, so that it never fills the memory. */
-const LONGEST_LINE = 1000;
+const MAX_LINE_LENGTH = 1000;
 const SIGNATURE_LENGTH = 100;
 
 /** An editor's byte order mark, as Latin-1 shows it, and the end-of-file mark that DOS tools leave. */
@@ -28,7 +28,7 @@ export class LegalFileReader {
     // A last CR waits, since its LF may open the next piece.
     const lines = (this.unfinished + piece).split(/\r\n|\n|\r(?!$)/);
     const rest = lines.pop() ?? '';
-    this.unfinished = rest.length > LONGEST_LINE ? rest.slice(0, LONGEST_LINE) + rest.slice(-1) : rest;
+    this.unfinished = rest.length > MAX_LINE_LENGTH ? rest.slice(0, MAX_LINE_LENGTH) + rest.slice(-1) : rest;
     for (const line of lines) this.read(line);
   }
 
@@ -39,7 +39,7 @@ export class LegalFileReader {
 
   private read(rawLine: string): void {
     const number = ++this.lineNumber;
-    const padded = rawLine.slice(0, LONGEST_LINE).replace(FILE_MARKS, '');
+    const padded = rawLine.slice(0, MAX_LINE_LENGTH).replace(FILE_MARKS, '');
     const line = withoutPadding(padded);
     if (line === '' || FILE_NAME.test(line)) return;
     const isSignature = this.afterTrailer && (padded.length === SIGNATURE_LENGTH || !isNumbered(line));

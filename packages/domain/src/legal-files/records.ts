@@ -89,10 +89,10 @@ function shift(values: Read<typeof ACJEF.shift>, line: string): Entry | LineErro
 }
 
 /** How much longer than its layout a line can get when each accent is saved as two bytes. */
-const MOST_STRETCH = 50;
+const MAX_EXTRA_LENGTH = 50;
 
 const stretched = (line: string, length: number): boolean =>
-  line.length >= length && line.length <= length + MOST_STRETCH;
+  line.length >= length && line.length <= length + MAX_EXTRA_LENGTH;
 
 const stretchedBeforeChecksum = (line: string, length: number): boolean =>
   stretched(line, length) && /^[\da-f]{4}$/i.test(line.slice(-4));
@@ -101,7 +101,7 @@ const stretchedBeforeChecksum = (line: string, length: number): boolean =>
 const endingInText =
   (width: number) =>
   (line: string, length: number): boolean =>
-    line.length >= length - width && line.length <= length + MOST_STRETCH;
+    line.length >= length - width && line.length <= length + MAX_EXTRA_LENGTH;
 
 const FURTHER_BREAK_WIDTH = 8;
 

@@ -60,14 +60,14 @@ const badgeOrder = z.union([
 ]);
 export type BadgeOrder = z.output<typeof badgeOrder>;
 
-const sharedClockStanding = z.object({
+const sharedClockStatus = z.object({
   /** One of the person's sites has a shared clock. */
   available: z.boolean(),
   badgeIssuedAt: z.string().nullable(),
   /** Their face was enrolled under a notice that did not mention shared clocks. */
   needsConsent: z.boolean(),
 });
-export type SharedClockStanding = z.output<typeof sharedClockStanding>;
+export type SharedClockStatus = z.output<typeof sharedClockStatus>;
 
 export const sharedClockRoutes = defineRoutes({
   setCompanionMode: {
@@ -118,13 +118,13 @@ export const sharedClockRoutes = defineRoutes({
     summary: 'Revoke a badge. Punches that were made with it before now stay good',
     params: idParams,
   },
-  getSharedClockStanding: {
+  getSharedClockStatus: {
     method: 'GET',
     path: '/people/:id/shared-clock',
     access: 'faces.manage',
     summary: 'Whether a person has a shared clock to use, a badge, and a template that it may hold',
     params: idParams,
-    response: sharedClockStanding,
+    response: sharedClockStatus,
   },
   agreeToSharedClocks: {
     method: 'POST',

@@ -14,7 +14,7 @@ const PLACES: [Landmark, number, number][] = [
 ];
 
 /** A dim or backlit face drifts from its owner's vector, so it is brightened until its highlights reach this. */
-const LEAST_HIGHLIGHT = 0.6;
+const MIN_HIGHLIGHT = 0.6;
 
 /** The mean of the face's vector and its mirror image's. The match threshold assumes that it is not normalised. */
 export function embedFace({ recogniser }: Models, photo: ImageBitmap, face: Face): FaceVector {
@@ -23,7 +23,7 @@ export function embedFace({ recogniser }: Models, photo: ImageBitmap, face: Face
     PLACES.map(([landmark, x, y]) => ({ point: face.at(landmark), place: { x: x / side, y: y / side } })),
   );
   const picture = crop(photo, view, side);
-  const exposure = Math.max(1, LEAST_HIGHLIGHT / highlightOf(picture));
+  const exposure = Math.max(1, MIN_HIGHLIGHT / highlightOf(picture));
   const [plain = []] = recogniser.run(picture, exposure);
   const [mirror = []] = recogniser.run(crop(photo, { ...view, mirrored: true }, side), exposure);
   return Array.from(plain, (value, index) => (value + (mirror[index] ?? NaN)) / 2);

@@ -24,8 +24,8 @@ export interface Face {
 
 const MESH_POINTS = 468;
 const MARGIN = 1.5;
-const LEAST_CONFIDENCE = 0.5;
-const MOST_PASSES = 3;
+const MIN_CONFIDENCE = 0.5;
+const MAX_PASSES = 3;
 /** In face sizes, or radians. */
 const CLOSE_ENOUGH = 0.06;
 
@@ -43,7 +43,7 @@ function meshOnce({ mesh }: Models, photo: ImageBitmap, guess: Region): Face | n
   const view = { ...guess, side: guess.side * MARGIN };
   const [flag, , values] = mesh.run(crop(photo, view, mesh.side));
   const confidence = flag?.[0] ?? 0;
-  if (confidence < LEAST_CONFIDENCE) return null;
+  if (confidence < MIN_CONFIDENCE) return null;
 
   const point = pointReader(values, mesh, view);
   const at = (landmark: Landmark): Point => point(LANDMARKS[landmark]);
@@ -59,7 +59,7 @@ export function fitFace(
   models: Models,
   photo: ImageBitmap,
   guess: Region,
-  passes = MOST_PASSES,
+  passes = MAX_PASSES,
 ): Face | null {
   const face = meshOnce(models, photo, guess);
   if (!face || passes === 1 || difference(face.region, guess) < CLOSE_ENOUGH) return face;

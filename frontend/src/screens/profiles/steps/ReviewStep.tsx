@@ -9,7 +9,7 @@ import { useScreenNavigation } from '../../../navigation/screen';
 import { StepPage, type StepProps } from '../StepPage';
 import { Statements } from './Statements';
 
-const MOST_ASKED_HERE = 5;
+const MAX_ASKED_HERE = 5;
 
 export function ReviewStep(props: StepProps): ReactNode {
   const { t } = useTranslation('profile');
@@ -23,11 +23,11 @@ export function ReviewStep(props: StepProps): ReactNode {
   const unanswered = unansweredStatements(profile.answers);
   const count = unanswered.length;
   const numbers = unanswered
-    .slice(0, MOST_ASKED_HERE)
+    .slice(0, MAX_ASKED_HERE)
     .map((place) => place + 1)
     .join(', ');
   // A few skipped statements are asked right here, and stay in sight once they are answered.
-  const [askedHere] = useState(count <= MOST_ASKED_HERE ? unanswered : []);
+  const [askedHere] = useState(count <= MAX_ASKED_HERE ? unanswered : []);
 
   return (
     <StepPage
@@ -61,7 +61,7 @@ export function ReviewStep(props: StepProps): ReactNode {
               : { label: t('review.answerNow'), onPress: () => open('questionnaire') }
           }
         >
-          {count > MOST_ASKED_HERE
+          {count > MAX_ASKED_HERE
             ? t('review.startingWith', { numbers })
             : t('review.which', { count, numbers })}
         </Notice>

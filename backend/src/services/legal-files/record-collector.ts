@@ -34,7 +34,7 @@ class Remarks<Code> {
 }
 
 /** Turns what the reader finds into records of the company's people, at true moments. */
-export class Intake implements Listener, StagedFile {
+export class RecordCollector implements Listener, StagedFile {
   readonly errors = new Remarks<LineError>();
   readonly warnings = new Remarks<LineWarning>();
   /** The CNPJs in the file's headers. */

@@ -1,4 +1,4 @@
-import { ApiError, type SharedClockStanding } from '@batente/domain';
+import { ApiError, type SharedClockStatus } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { findBadgesInForce } from '../../repositories/badges.ts';
 import { findTemplate } from '../../repositories/faces.ts';
@@ -6,11 +6,11 @@ import { hasSharedClockFor, recordFaceConsent } from '../../repositories/shared-
 import { todayAt, visiblePerson } from '../access.ts';
 import { audited } from '../audit.ts';
 
-export async function readStanding(
+export async function readSharedClockStatus(
   context: Context,
   actor: Actor,
   personId: string,
-): Promise<SharedClockStanding> {
+): Promise<SharedClockStatus> {
   await visiblePerson(context, actor, personId);
   const [available, [badge], template] = await Promise.all([
     hasSharedClockFor(context.db, actor.companyId, personId, todayAt(context, actor.company)),

@@ -28,7 +28,7 @@ interface SentFile {
 }
 
 /** What a request's files add up to. It holds until `validThrough`, after which the request is expired. */
-export interface DocumentStanding {
+export interface RequestStatus {
   state: 'pending' | 'submitted' | 'accepted';
   /** The file under review, or else the accepted one. */
   uploadId: string | null;
@@ -37,7 +37,7 @@ export interface DocumentStanding {
 }
 
 /** `files` are latest first. An accepted file that is still valid stands again if its renewal is rejected. */
-export function documentStanding(files: SentFile[], today: string): DocumentStanding {
+export function requestStatusOf(files: SentFile[], today: string): RequestStatus {
   const [latest] = files;
   const accepted = files.find((file) => file.state === 'accepted');
   const valid = accepted && !hasExpired(accepted.expiresOn, today) ? accepted : undefined;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../time/calendar.ts';
-import { documentExpiry, documentStanding, hasExpired } from './standing.ts';
+import { documentExpiry, requestStatusOf, hasExpired } from './status.ts';
 
 const TODAY = '2026-12-07';
 const fields = (issuedOn, expiresOn) => ({ number: null, issuedOn, expiresOn });
@@ -29,7 +29,7 @@ const rejections = fc.array(file('rejected'), { minLength: 1 });
 test('no number of rejected renewals loses a valid document', () => {
   fc.assert(
     fc.property(validFile, rejections, (valid, rejected) => {
-      expect(documentStanding([...rejected, valid], TODAY)).toEqual({
+      expect(requestStatusOf([...rejected, valid], TODAY)).toEqual({
         state: 'accepted',
         uploadId: valid.uploadId,
         validThrough: valid.expiresOn,
@@ -42,9 +42,9 @@ test('no number of rejected renewals loses a valid document', () => {
 test('a request with a renewal under review expires with that renewal', () => {
   fc.assert(
     fc.property(validFile, file('submitted'), expiry(0, 60), (valid, renewal, day) => {
-      const standing = documentStanding([renewal, valid], TODAY);
-      expect(standing).toMatchObject({ state: 'submitted', uploadId: renewal.uploadId });
-      expect(hasExpired(standing.validThrough, day)).toBe(hasExpired(renewal.expiresOn, day));
+      const status = requestStatusOf([renewal, valid], TODAY);
+      expect(status).toMatchObject({ state: 'submitted', uploadId: renewal.uploadId });
+      expect(hasExpired(status.validThrough, day)).toBe(hasExpired(renewal.expiresOn, day));
     }),
   );
 });
@@ -52,7 +52,7 @@ test('a request with a renewal under review expires with that renewal', () => {
 test('a rejection with no valid document behind it returns the request to pending', () => {
   fc.assert(
     fc.property(rejections, fc.array(file('accepted', expiry(-50, -1))), (rejected, expired) => {
-      expect(documentStanding([...rejected, ...expired], TODAY)).toEqual({
+      expect(requestStatusOf([...rejected, ...expired], TODAY)).toEqual({
         state: 'pending',
         uploadId: null,
         validThrough: null,

@@ -10,18 +10,18 @@ import {
 } from '@batente/domain';
 import type { BatchFacts, PunchOwner } from '../../repositories/ledger-facts.ts';
 
-interface Posting {
+interface PunchTerms {
   zone: string;
   establishmentId: string;
   siteIds: string[];
 }
 
 /** Where a person was employed at a moment. The zone is their schedule's, else the company's. */
-export function postingAt(
+export function termsAt(
   owner: PunchOwner,
   { company, scheduleZones }: BatchFacts,
   moment: number,
-): Posting {
+): PunchTerms {
   const { date } = wallClock(company.timezone, moment);
   const { scheduleId, establishmentId, siteIds } = termsOn(owner.terms, date);
   const version = scheduleZones.findLast(
@@ -35,7 +35,7 @@ export function allowedSitesAt(owner: PunchOwner, facts: BatchFacts, moment: num
   // A time from before the company was set up is wrong, and cannot tell which sites had been added.
   const addedBy = moment < facts.company.createdAt ? Infinity : moment;
   const sites = facts.sites.filter((site) => (site.createdAt ?? 0) <= addedBy && !wasDeletedBy(site, moment));
-  const allowed = allowedSites(sites, postingAt(owner, facts, moment).siteIds);
+  const allowed = allowedSites(sites, termsAt(owner, facts, moment).siteIds);
   // Deleting a site takes it out of people's terms for the whole of that day, so it counts for all until then.
   const justDeleted = sites.filter((site) => wasDeletedBy(site, moment + DAY_MS));
   return [...new Set([...allowed, ...justDeleted])].map((site) => siteAsOf(site, moment));
