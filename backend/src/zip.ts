@@ -38,3 +38,6 @@ export function zipFile(name: string, entries: ZipEntries): OutgoingFile {
     content: Readable.from(zipChunks(entries), { objectMode: false }),
   };
 }
+
+/** For a name that a user gave, which must not become a path where the archive is unpacked. */
+export const safeEntryName = (name: string): string => name.replace(/[^\p{L}\p{N} ._-]|^\.+|^$/gu, '_');

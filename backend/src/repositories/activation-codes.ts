@@ -1,5 +1,6 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { people } from '../db/schema/people.ts';
 import { activationCodes } from '../db/schema/sign-in.ts';
 import type { PersonRow } from './people.ts';
@@ -16,7 +17,7 @@ export function lockCodeHolders(db: Database, companyId: string, personIds: stri
   return db
     .select({ id, role, active, email, displayName, employeeNumber, sessionEpoch })
     .from(people)
-    .where(and(eq(people.companyId, companyId), sql`${id} = any(${sql.param(personIds)}::uuid[])`))
+    .where(and(eq(people.companyId, companyId), isAmong(id, personIds)))
     .orderBy(id)
     .for('no key update');
 }
@@ -34,7 +35,7 @@ export async function findActivationCodes(
       people,
       and(eq(people.id, activationCodes.personId), eq(people.sessionEpoch, activationCodes.sessionEpoch)),
     )
-    .where(and(sql`${people.id} = any(${sql.param(personIds)}::uuid[])`, gt(activationCodes.expiresAt, at)));
+    .where(and(isAmong(people.id, personIds), gt(activationCodes.expiresAt, at)));
   return rows.map(({ code }) => code);
 }
 

@@ -1,13 +1,11 @@
 import { OPEN_STAGES, type Stage } from '@batente/domain';
-import { and, desc, eq, getTableColumns, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { idArray, isAmong } from '../db/expressions.ts';
 import { applications, openings } from '../db/schema/hiring.ts';
 import { people } from '../db/schema/people.ts';
 
 export type ApplicationRow = typeof applications.$inferSelect & { title: string };
-
-/** One parameter, however many ids there are. */
-const isAmong = (column: SQLWrapper, ids: string[]): SQL => sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 const isOpen = inArray(applications.stage, OPEN_STAGES);
 
@@ -56,7 +54,7 @@ export async function startApplications(
   const { rows } = await db.execute<{ id: string }>(sql`
     with started as (
       insert into applications (person_id, opening_id, stage, created_at, stage_changed_at)
-      select unnest(${sql.param(personIds)}::uuid[]), ${openingId}, ${stage}, ${now}, ${now}
+      select unnest(${idArray(personIds)}), ${openingId}, ${stage}, ${now}, ${now}
       on conflict (person_id, opening_id) where stage <> 'hired' do update
         set stage = excluded.stage, withdrawn = false, created_at = ${now}, stage_changed_at = ${now}
         where applications.stage = 'not_selected'

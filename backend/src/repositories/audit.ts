@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@batente/domain';
 import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import { keyset } from '../db/paging.ts';
 import { auditEntries } from '../db/schema/audit.ts';
 import { people } from '../db/schema/people.ts';
@@ -70,6 +71,6 @@ export async function findRecordNames(
       union all select id, company_id, name from checklists
       union all select id, company_id, legal_name from establishments
     ) as records
-    where company_id = ${companyId} and id = any(${sql.param(ids)}::uuid[])`);
+    where company_id = ${companyId} and id = any(${idArray(ids)})`);
   return new Map(rows.map(({ id, name }) => [id, name]));
 }

@@ -1,11 +1,12 @@
 import { and, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { badges } from '../db/schema/badges.ts';
 
 export type BadgeRow = typeof badges.$inferSelect;
 
 const inForceFor = (personIds: string[]): SQL | undefined =>
-  and(sql`${badges.personId} = any(${sql.param(personIds)}::uuid[])`, isNull(badges.revokedAt));
+  and(isAmong(badges.personId, personIds), isNull(badges.revokedAt));
 
 export function findBadgesInForce(db: Database, personIds: string[]): Promise<BadgeRow[]> {
   return db.select().from(badges).where(inForceFor(personIds));

@@ -1,7 +1,7 @@
 import type { BankQuery, Page } from '@batente/domain';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { idArray } from '../db/expressions.ts';
+import { idArray, isAmong } from '../db/expressions.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import { bankEntries, closedTimesheets, closings, type SettledBank } from '../db/schema/closings.ts';
 import { justifications } from '../db/schema/days.ts';
@@ -18,7 +18,7 @@ export function findBankEntries(db: Database, personIds: string[]): Promise<Bank
   return db
     .select()
     .from(bankEntries)
-    .where(sql`${bankEntries.personId} = any(${idArray(personIds)})`)
+    .where(isAmong(bankEntries.personId, personIds))
     .orderBy(bankEntries.date, bankEntries.createdAt);
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@batente/domain';
 import { and, count, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import { companies } from '../db/schema/companies.ts';
 import { checklistAssignments, checklistItems, checklists } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
@@ -123,7 +124,7 @@ export async function findAssignable(
 const ofPeople = (checklistId: string, personIds: string[]): SQL | undefined =>
   and(
     eq(checklistAssignments.checklistId, checklistId),
-    sql`person_id = any(${sql.param(personIds)}::uuid[])`,
+    sql`person_id = any(${idArray(personIds)})`,
   );
 
 export function findAssignments(
@@ -152,7 +153,7 @@ export async function insertAssignments(
 ): Promise<string[]> {
   const { rows } = await db.execute<{ id: string }>(sql`
     insert into checklist_assignments (checklist_id, person_id, by_offer)
-    select ${checklistId}, unnest(${sql.param(personIds)}::uuid[]), ${byOffer}
+    select ${checklistId}, unnest(${idArray(personIds)}), ${byOffer}
     on conflict do nothing returning person_id as id`);
   return rows.map((row) => row.id);
 }

@@ -1,7 +1,7 @@
 import type { AttendanceEntry, Language } from '@batente/domain';
 import { and, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { idArray } from '../db/expressions.ts';
+import { isAmong } from '../db/expressions.ts';
 import { companies } from '../db/schema/companies.ts';
 import { dayNotices } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
@@ -45,7 +45,7 @@ export async function findRecipients(db: Database, personIds: string[]): Promise
   const rows = await db
     .select({ id, email: sql<string>`${email}`, language, createdAt })
     .from(people)
-    .where(and(sql`${id} = any(${idArray(personIds)})`, takesMail));
+    .where(and(isAmong(id, personIds), takesMail));
   return new Map(rows.map((row) => [row.id, row]));
 }
 

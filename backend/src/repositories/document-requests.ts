@@ -1,6 +1,7 @@
 import type { DocumentAction, RequestStatus, Language } from '@batente/domain';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import { documentEvents, documentFiles, documentRequests } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
 import { hasAccess } from './people.ts';
@@ -41,7 +42,7 @@ async function changeAndGroupByPerson(db: Database, change: SQL): Promise<Addres
 }
 
 const among = (personIds?: string[]): SQL =>
-  personIds ? sql`person_id = any(${sql.param(personIds)}::uuid[])` : sql`true`;
+  personIds ? sql`person_id = any(${idArray(personIds)})` : sql`true`;
 
 /** The pairs of person and item that a checklist asks for. */
 const askedFor = (checklistId: string, personIds?: string[]): SQL => sql`

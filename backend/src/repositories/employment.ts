@@ -1,6 +1,7 @@
 import { type EmploymentPeriod, isEmployedOn } from '@batente/domain';
 import { and, arrayContains, eq, gt, lt, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { companies } from '../db/schema/companies.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
 import { people } from '../db/schema/people.ts';
@@ -26,7 +27,7 @@ export function hasTermsOn(
 ): SQL | undefined {
   const terms = employmentTerms;
   const matches = and(
-    teamIds && sql`${terms.teamId} = any(${sql.param(teamIds)}::uuid[])`,
+    teamIds && isAmong(terms.teamId, teamIds),
     siteId ? arrayContains(terms.siteIds, [siteId]) : undefined,
     scheduleId === undefined ? undefined : sql`${terms.scheduleId} is not distinct from ${scheduleId}`,
     establishmentId ? eq(terms.establishmentId, establishmentId) : undefined,
@@ -77,7 +78,7 @@ export async function findEmploymentHistories(
     .where(
       and(
         eq(employmentTerms.companyId, companyId),
-        personIds && sql`${employmentTerms.personId} = any(${sql.param(personIds)}::uuid[])`,
+        personIds && isAmong(employmentTerms.personId, personIds),
         from ? gt(employmentTerms.until, from) : undefined,
         to ? lte(employmentTerms.effectiveOn, to) : undefined,
       ),
@@ -117,7 +118,7 @@ export async function replaceEmploymentHistories(
   );
   await db
     .delete(employmentTerms)
-    .where(sql`${employmentTerms.personId} = any(${sql.param([...histories.keys()])}::uuid[])`);
+    .where(isAmong(employmentTerms.personId, [...histories.keys()]));
   await db.execute(sql`
     insert into ${employmentTerms} (company_id, person_id, effective_on, until, changed, hired_on, last_day,
       deactivated, kind, establishment_id, team_id, site_ids, schedule_id, cycle_starts_on, pay_rules_id)

@@ -7,6 +7,7 @@ import {
 } from '@batente/domain';
 import { and, eq, getTableColumns, inArray, lt, ne, notExists, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import { keyset } from '../db/paging.ts';
 import { importPieces, imports } from '../db/schema/imports.ts';
 import type { Chain } from './ledger-audit.ts';
@@ -71,7 +72,7 @@ export async function findEstablishmentsOfFile(
     select id from establishments where company_id = ${companyId} and cnpj = any(${sql.param(file.cnpjs)}::text[])
     union
     select establishment_id from employment_terms
-    where person_id = any(${sql.param(file.personIds)}::uuid[]) and effective_on <= ${file.to} and until > ${file.from}`);
+    where person_id = any(${idArray(file.personIds)}) and effective_on <= ${file.to} and until > ${file.from}`);
   return rows.map(({ id }) => id);
 }
 

@@ -1,6 +1,7 @@
 import type { LeaveKind, LeaveQuery, Page, PageQuery } from '@batente/domain';
 import { and, eq, getTableColumns, gte, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { idArray, isAmong } from '../db/expressions.ts';
 import { keyset } from '../db/paging.ts';
 import { leaves } from '../db/schema/leaves.ts';
 import { people } from '../db/schema/people.ts';
@@ -17,7 +18,7 @@ interface Filter {
   to?: string;
 }
 
-const hasId = (ids: string[]): SQL => sql`${leaves.id} = any(${sql.param(ids)}::uuid[])`;
+const hasId = (ids: string[]): SQL => isAmong(leaves.id, ids);
 
 function matching(scope: Scope, { ids, kind, state, from, to }: Filter): SQL | undefined {
   return and(
@@ -64,7 +65,7 @@ export async function insertLeaves(
   const { rows } = await db.execute<{ id: string; personId: string }>(sql`
     insert into ${leaves}
       (person_id, company_id, author_id, kind, from_date, to_date, from_time, to_time, note, attachments, created_at)
-    select unnest(${sql.param(personIds)}::uuid[]), ${leave.companyId}, ${leave.authorId}, ${leave.kind},
+    select unnest(${idArray(personIds)}), ${leave.companyId}, ${leave.authorId}, ${leave.kind},
       ${leave.from}, ${leave.to}, ${leave.fromTime}, ${leave.toTime}, ${leave.note},
       ${sql.param(leave.attachments)}, ${leave.createdAt}
     returning id, person_id as "personId"`);

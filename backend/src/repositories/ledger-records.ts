@@ -1,6 +1,7 @@
 import { addDays, type ExportPeriod, MINUTE_MS } from '@batente/domain';
 import { type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import type { Chain, NsrRange } from './ledger-audit.ts';
 import { identityOfPunch, type PunchIdentity } from './sealed-identities.ts';
 
@@ -77,7 +78,7 @@ export async function findImportedRecorders(
   { from, to }: ExportPeriod,
 ): Promise<string[]> {
   const { rows } = await db.execute<{ number: string }>(sql`
-    select distinct device_id as number from unnest(${sql.param(personIds)}::uuid[]) as person (id)
+    select distinct device_id as number from unnest(${idArray(personIds)}) as person (id)
     join punches on person_id = person.id
     where method = 'import' and ${isWithin({ from: addDays(from, -2), to: addDays(to, 2) }, MAX_OFFSET_MS)} order by 1`);
   return rows.map(({ number }) => number);

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { people } from '../db/schema/people.ts';
 import type { PersonRow } from './people.ts';
 
@@ -32,7 +33,7 @@ export function lockPeople(db: Database, companyId: string, ids?: string[]): Pro
   return db
     .select(DETAILS)
     .from(people)
-    .where(and(eq(people.companyId, companyId), ids && sql`${people.id} = any(${sql.param(ids)}::uuid[])`))
+    .where(and(eq(people.companyId, companyId), ids && isAmong(people.id, ids)))
     .orderBy(people.id)
     .for('no key update');
 }

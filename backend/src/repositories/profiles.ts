@@ -1,6 +1,7 @@
 import { type CandidatesQuery, type CandidateState, type Page, STAFF } from '@batente/domain';
 import { and, count, eq, exists, inArray, isNotNull, isNull, not, or, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { idArray } from '../db/expressions.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import { applications, openings } from '../db/schema/hiring.ts';
 import { people } from '../db/schema/people.ts';
@@ -84,7 +85,7 @@ export async function putProfile(db: Database, values: ProfileValues): Promise<v
 
 export async function markApplied(db: Database, personIds: string[]): Promise<void> {
   await db.execute(sql`
-    insert into profiles (person_id, applied) select unnest(${sql.param(personIds)}::uuid[]), true
+    insert into profiles (person_id, applied) select unnest(${idArray(personIds)}), true
     on conflict (person_id) do update set applied = true`);
 }
 

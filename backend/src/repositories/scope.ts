@@ -1,6 +1,7 @@
 import type { Reach } from '@batente/domain';
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { idArray } from '../db/expressions.ts';
 
 /** The people whose records a query may touch. */
 export interface Scope {
@@ -32,6 +33,6 @@ export function inScope(scope: Scope, companyColumn: PgColumn, personColumn: SQL
   const { personIds } = scope;
   if (!personIds) return ofCompany;
   // Only a plain equality lets an index by person give its rows already in order.
-  const people = personIds.length === 1 ? sql`${personIds[0]}` : sql`any(${sql.param(personIds)}::uuid[])`;
+  const people = personIds.length === 1 ? sql`${personIds[0]}` : sql`any(${idArray(personIds)})`;
   return sql`(${ofCompany} and ${personColumn} = ${people})`;
 }

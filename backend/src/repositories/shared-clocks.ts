@@ -12,6 +12,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { badges } from '../db/schema/badges.ts';
 import { companies } from '../db/schema/companies.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
@@ -44,15 +45,13 @@ function isAllowedAt(personId: SQLWrapper | string, siteId: SQLWrapper | string,
     and ${termsInForceOn(date)} and (${siteIds} = '{}' or ${siteId} = any(${siteIds})))`;
 }
 
-const isAmong = (personIds: string[]): SQL => sql`${people.id} = any(${sql.param(personIds)}::uuid[])`;
-
 function canClockInAmong({ companyId, personIds, site }: PeopleChoice): SQL | undefined {
   return and(
     eq(people.companyId, companyId),
     eq(people.active, true),
     ne(people.role, 'candidate'),
     or(isNotNull(people.pis), isNotNull(people.cpf)),
-    personIds && isAmong(personIds),
+    personIds && isAmong(people.id, personIds),
     site && isAllowedAt(people.id, site.id, site.date),
   );
 }
@@ -123,7 +122,7 @@ export function findFaceConsents(
     .select({ personId: people.id, consentAt: faceTemplates.sharedClockConsentAt })
     .from(people)
     .leftJoin(faceTemplates, theirSharedTemplate)
-    .where(and(eq(people.companyId, companyId), ne(people.role, 'candidate'), isAmong(personIds)));
+    .where(and(eq(people.companyId, companyId), ne(people.role, 'candidate'), isAmong(people.id, personIds)));
 }
 
 /** Answers false if the person has no template. */

@@ -8,7 +8,7 @@ import {
 } from '@batente/domain';
 import { and, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { idArray, minuteAt } from '../db/expressions.ts';
+import { isAmong, minuteAt } from '../db/expressions.ts';
 import { askedDates, askedPeople, preparedOnce, rowsAsJson } from '../db/prepared.ts';
 import type { ClosedPunches } from '../db/schema/closings.ts';
 import { leaves } from '../db/schema/leaves.ts';
@@ -161,7 +161,7 @@ export function findLeavePeriods(
     .from(leaves)
     .where(
       and(
-        sql`${personId} = any(${idArray(personIds)})`,
+        isAmong(personId, personIds),
         isNull(leaves.cancelledAt),
         gte(to, first),
         lte(from, last),

@@ -1,14 +1,4 @@
-import {
-  ApiError,
-  canClockIn,
-  dayOfDate,
-  type DayQuery,
-  type DayRecord,
-  type MarkedPunch,
-  MAX_TIMELINE_DAYS,
-  type Page,
-  type TimesheetDay,
-} from '@batente/domain';
+import { ApiError, canClockIn, dayOfDate, type DayQuery, type DayRecord, firstOfMonth, type MarkedPunch, MAX_TIMELINE_DAYS, type Page, type TimesheetDay } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { findJustificationsOfDays } from '../../repositories/justifications.ts';
 import { type Employee, findEmployees, type PunchWith } from '../../repositories/timesheet-facts.ts';
@@ -23,7 +13,7 @@ const DAYS_PER_PAGE = 1000;
 
 function periodOf(query: DayQuery, today: string): Period & { length: number } {
   const to = query.to ?? (query.from && query.from > today ? query.from : today);
-  const from = query.from ?? `${to.slice(0, 8)}01`;
+  const from = query.from ?? firstOfMonth(to);
   const length = dayOfDate(to) - dayOfDate(from) + 1;
   if (length > MAX_TIMELINE_DAYS) throw new ApiError('too_many_days');
   return { from, to, length };

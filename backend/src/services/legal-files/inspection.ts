@@ -2,7 +2,7 @@ import { type ExportQuery, formatCnpj, formatDateRange } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
 import { findImportsOf } from '../../repositories/imports.ts';
-import { type ZipEntry, zipFile } from '../../zip.ts';
+import { safeEntryName, type ZipEntry, zipFile } from '../../zip.ts';
 import { timesheetsPdf } from '../timesheet-reports/print.ts';
 import { afd671 } from './afd.ts';
 import { type FileHeading, loadHeading } from './heading.ts';
@@ -11,9 +11,6 @@ import { noteEntry, signedEntries } from './signed.ts';
 import { establishmentScope, treatedFile } from './treated.ts';
 
 const TIMESHEETS = 'espelhos_de_ponto.pdf';
-
-/** A file's name came from whoever uploaded it, and must not name another folder. */
-const plainName = (name: string): string => name.replace(/[^\p{L}\p{N} ._-]|^\.+|^$/gu, '_');
 
 async function* entriesOf(context: Context, actor: Actor, heading: FileHeading): AsyncGenerator<ZipEntry> {
   const { company, from, to } = heading;
@@ -28,7 +25,7 @@ async function* entriesOf(context: Context, actor: Actor, heading: FileHeading):
   const importNotes: string[] = [];
   for (const [index, job] of (await findImportsOf(context.db, heading, heading)).entries()) {
     // A clock gives each of its files the same name, so each gets a folder.
-    const name = `relogios/${index + 1}/${plainName(job.fileName)}`;
+    const name = `relogios/${index + 1}/${safeEntryName(job.fileName)}`;
     if (job.isKept) yield { name, content: originalFile(context.db, job) };
     importNotes.push(
       job.isKept

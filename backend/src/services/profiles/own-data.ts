@@ -1,7 +1,7 @@
 import { justification, routes, STATEMENTS } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
-import { type ZipEntry, zipFile } from '../../zip.ts';
+import { safeEntryName, type ZipEntry, zipFile } from '../../zip.ts';
 import { todayAt } from '../access.ts';
 import { accountOf } from '../accounts.ts';
 import { allDocumentsOf } from '../documents.ts';
@@ -36,9 +36,7 @@ async function* entriesOf(context: Context, actor: Actor): AsyncIterable<ZipEntr
     routes.getDocument.response.array().parse(await allDocumentsOf(context, actor, actor.id)),
   );
   for (const { id, name, content } of await ownUploads(context, actor)) {
-    // The name came from a device, and must not be a path where the archive is unpacked.
-    const plainName = name.replace(/[^\p{L}\d.-]+/gu, '_').slice(-80);
-    yield { name: `files/${id}-${plainName}`, content };
+    yield { name: `files/${id}-${safeEntryName(name).slice(-80)}`, content };
   }
 }
 

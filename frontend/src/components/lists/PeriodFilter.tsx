@@ -1,4 +1,4 @@
-import { addDays, formatDateRange, isoDate, periodInOrder } from '@batente/domain';
+import { addDays, firstOfMonth, formatDateRange, isoDate, periodInOrder } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ const periodFields = z.object({ from: isoDate, to: isoDate }).check(periodInOrde
 export type Period = z.output<typeof periodFields>;
 
 /** From the first of a date's month up to that date. */
-export const monthUpTo = (date: string): Period => ({ from: `${date.slice(0, 8)}01`, to: date });
+export const monthUpTo = (date: string): Period => ({ from: firstOfMonth(date), to: date });
 
 interface Props {
   /** Absent for all dates. */

@@ -1,10 +1,8 @@
 import { type DownloadedFile, type SpreadsheetFormat, spreadsheetFormat } from '@batente/domain';
 import { Button } from '@batente/ui';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMessages } from '../../hooks/messages';
-import { useServices } from '../../runtime/contexts';
+import { useFileDownload } from '../../hooks/download';
 import { IconButton } from '../IconButton';
 import { Dialog } from '../modals/Dialog';
 import { Quiet } from '../Quiet';
@@ -15,13 +13,8 @@ export function ExportButton({
   fetchFile(format: SpreadsheetFormat): Promise<DownloadedFile>;
 }): ReactNode {
   const { t } = useTranslation('table');
-  const { files } = useServices();
   const [open, setOpen] = useState(false);
-  const download = useMutation({
-    mutationFn: async (format: SpreadsheetFormat) => files.share(await fetchFile(format)),
-    onSuccess: () => setOpen(false),
-    onError: useMessages().showError,
-  });
+  const download = useFileDownload(fetchFile);
 
   return (
     <>
@@ -34,7 +27,7 @@ export function ExportButton({
               key={format}
               kind={format === 'xlsx' ? 'filled' : 'outlined'}
               busy={download.isPending && download.variables === format}
-              onPress={() => download.mutate(format)}
+              onPress={() => download.mutate(format, { onSuccess: () => setOpen(false) })}
             >
               {t(`export.${format}`)}
             </Button>

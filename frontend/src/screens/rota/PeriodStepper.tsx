@@ -1,4 +1,4 @@
-import { addDays, dateOfDay, dayOfDate, mondayOf } from '@batente/domain';
+import { addDays, dateOfDay, dayOfDate, firstOfMonth, mondayOf } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +14,8 @@ export function periodAround(date: string, view: RotaView): { from: string; to: 
     const from = dateOfDay(mondayOf(dayOfDate(date)));
     return { from, to: addDays(from, 6) };
   }
-  const from = `${date.slice(0, 8)}01`;
-  return { from, to: addDays(`${addDays(from, 31).slice(0, 8)}01`, -1) };
+  const from = firstOfMonth(date);
+  return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
 }
 
 interface Props {

@@ -48,6 +48,8 @@ export function minutesOfTime(time: string): number {
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+export const firstOfMonth = (date: string): string => `${date.slice(0, 8)}01`;
+
 /** "HH:MM" for a number of minutes, which may exceed a day. */
 export function timeOfMinutes(minutes: number): string {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
