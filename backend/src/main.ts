@@ -17,7 +17,7 @@ try {
   const { http } = await buildServer({ settings, mailer, clock: { now: () => new Date() } });
   await serveWebApps(http, { app: builtApp('frontend'), companion: builtApp('companion') });
 
-  // The listeners stay, because npm and a terminal each pass on the same Ctrl+C.
+  // `on` and not `once`: npm and the terminal each forward a Ctrl+C, and the second would kill the process.
   const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await http.listen({ host: settings.HOST, port: settings.PORT }).catch(failWithSetting('HOST or PORT'));
   // Punches are taken without mail, so this does not stop the start.

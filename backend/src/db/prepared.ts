@@ -24,5 +24,8 @@ export const rowsAsJson = <Row>(query: SQL): SQL<Row[]> =>
  */
 export const askedPeople = sql`unnest((select ${sql.placeholder('personIds')}::uuid[])) with ordinality as person (id, position)`;
 
-/** The one row `asked (first, last)` of the placeholders `from` and `to`, hidden by the offset for the same reason. */
+/**
+ * The one-row table `asked (first, last)` of the placeholders `from` and `to`. `offset 0` hides their
+ * values likewise.
+ */
 export const askedDates = sql`(select ${sql.placeholder('from')}::date as first, ${sql.placeholder('to')}::date as last offset 0) as asked`;

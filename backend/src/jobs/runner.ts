@@ -53,7 +53,7 @@ async function workQueue(context: Context, stopped: Promise<unknown>): Promise<v
     parsedCronItems: parseCronItems(timetable),
     preset: {
       worker: {
-        // Unbatched, a connection that breaks while a job is being ticked off ends the whole process.
+        // Unbatched, a connection that breaks while a job is being marked done ends the whole process.
         completeJobBatchDelay: 20,
         failJobBatchDelay: 20,
         // A plan made while the queue was empty would sort a rush's whole backlog to find each next job.
@@ -80,7 +80,7 @@ export function startJobs(requestContext: Context): { stop(): Promise<void> } {
   }
   const loops = [
     runForever('The job queue', () => workQueue(context, stopped)),
-    // Not a job itself, so that it does not wait behind the mail that it is there to free.
+    // This runs outside the queue, where it could wait behind the very mail that it reschedules.
     runForever('Rescheduling mail', () => rescheduleFailedMail(context)),
   ];
 

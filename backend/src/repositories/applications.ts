@@ -76,7 +76,7 @@ export async function updateStages(
     .where(isAmong(applications.id, ids));
 }
 
-/** One that HR is moving at this very moment is left to them, since their change may be waiting for this person's lock. */
+/** Skips an application that HR has locked: HR's change may be waiting for this person's lock, which would deadlock. */
 export async function moveInvitedToReview(
   db: Database,
   personId: string,

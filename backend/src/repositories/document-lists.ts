@@ -35,7 +35,7 @@ import { people } from '../db/schema/people.ts';
 import { hasAccess } from './people.ts';
 import { inScope, type Scope } from './scope.ts';
 
-/** Expiry is judged as documents are read, so every read says whose they are and what day it is there. */
+/** Expiry is worked out at each read, against today's date in the company's zone. */
 export interface CompanyDay {
   companyId: string;
   today: string;
@@ -162,7 +162,7 @@ export async function pageOfRequests(
 ): Promise<Page<RequestRow>> {
   const byPerson = [people.sortName, people.id];
   const paging = keyset([...byPerson, requests.sequence], 'asc', query);
-  // The same position in terms of people alone, which their index can jump to.
+  // The cursor again, on the columns of `people` alone, so that PostgreSQL can seek to it in their index.
   const fromPerson = keyset([...byPerson, sql`${Number.MAX_SAFE_INTEGER}::bigint`], 'asc', query).after;
   const condition = and(
     await listed(db, scope, today, query.search),

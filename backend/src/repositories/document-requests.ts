@@ -82,7 +82,7 @@ export async function closeRequests(
   const unwanted = leaverIds
     ? sql`${among(leaverIds)} and item_id in (${items})`
     : sql`company_id = ${companyId} and item_id in (${items} and archived)`;
-  // In this order, a request whose first file arrives meanwhile escapes the first statement and meets the second.
+  // Deleting comes first, so a request that gets its first file between the two statements is still archived.
   await db.execute(sql`delete from document_requests where ${unwanted} and not has_files`);
   await db.execute(sql`update document_requests set archived = true where ${unwanted} and not archived`);
 }

@@ -73,7 +73,7 @@ export async function findDoubtfulPeople(
   companyId: string,
   since: Date,
 ): Promise<FaceAlerts['doubtful']> {
-  // Each flag has an index of its own, which only this spelling of the condition uses.
+  // Each flag has a partial index, which is used only if the condition is written as the index has it.
   const { rows } = await db.execute<FaceAlerts['doubtful'][number]>(sql`
     with doubtful as (
       select person_id, count(*)::int as punches from punches

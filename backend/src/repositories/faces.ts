@@ -11,7 +11,7 @@ export async function findTemplate(db: Database, personId: string): Promise<Temp
 }
 
 export async function putTemplate(db: Database, template: TemplateRow): Promise<void> {
-  // Those reports were about the template that this one replaces.
+  // Colleagues' lookalike alerts were about this person's old template.
   await db
     .update(faceTemplates)
     .set({ lookalikeId: null })

@@ -84,7 +84,7 @@ const SAME_MINUTE_STORED = `${matching('punch', SAME_PUNCH)}
 
 const OTHER_DUPLICATES = {
   disregarded: [
-    // Where the file also counts a punch of that minute, ours are told apart as a punch and its repeat.
+    // A file may list 08:00 twice, once counted and once disregarded. Importing the second would disregard the first.
     `select ctid, false from (
        select ctid, type, bool_or(counted) over (partition by person_id, minute) as counts
        from staged where person_id in (select person_id from staged where type = 'disregarded')

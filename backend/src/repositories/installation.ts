@@ -19,7 +19,7 @@ export async function keepFirstSecretCheck(db: Database, secretCheck: string): P
 }
 
 export async function endAllSessions(db: Database, now: Date): Promise<void> {
-  // Adding one would revive a token that was issued, with a higher epoch, after the backup was taken.
+  // Adding 1 to each epoch is not enough: a token issued after the backup was taken may carry that very epoch.
   const unusedEpoch = Math.floor((now.getTime() - Date.UTC(2026, 0)) / 1000);
   await db.transaction(async (db) => {
     await db.update(people).set({ sessionEpoch: sql`greatest(${people.sessionEpoch} + 1, ${unusedEpoch})` });

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { ChainEnd } from './ledger.ts';
 
-/** A punch as it is stored now. Someone who went round the server may have emptied any of its columns. */
+/** A punch as it is stored now. Someone who edited the database directly may have emptied any of its columns. */
 export interface StoredLink {
   id: string;
   personId: string;
@@ -42,7 +42,7 @@ const STRAY_EVENT = `(
 
 /**
  * Undefined for an establishment of another company. One statement, so that a punch which is committed meanwhile is
- * not taken for a stray. `named` hops through the index to each establishment that a punch names.
+ * not taken for a stray. `named` finds the punches' distinct establishments, one index look-up each.
  */
 export async function readCounter(pool: pg.Pool, chain: Chain): Promise<Counter | undefined> {
   const firstWhere = (condition: string): string =>

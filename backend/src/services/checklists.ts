@@ -67,7 +67,7 @@ export async function readProgress(context: Context, actor: Actor, id: string): 
   return findProgress(context.db, await readChecklist(context, actor, id), todayAt(context, actor.company));
 }
 
-/** A checklist's changes take turns, so that an item and a person who are added at once still meet. */
+/** Locks the checklist, so that a person who is assigned while an item is being added is still asked for it. */
 export function changingChecklist<T>(
   context: Context,
   actor: Actor,

@@ -42,7 +42,7 @@ interface LockedDocument {
   log(uploadId: string, action: DocumentAction, details?: Pick<Change, 'before' | 'after'>): Promise<void>;
 }
 
-/** A request's files change one at a time, and its standing follows them. */
+/** Locks a request while its files change, and then stores the status that they give it. */
 function changingFiles(
   context: Context,
   actor: Actor,

@@ -8,7 +8,10 @@ import { claimReminders } from '../repositories/document-requests.ts';
 import { todayAt } from './access.ts';
 import { changingChecklist } from './checklists.ts';
 
-/** The mark and the mail are written together, so each expiry date is mailed once however many servers run this. */
+/**
+ * A reminder is recorded and queued in one transaction, so each expiry date is mailed once however many
+ * servers run this.
+ */
 export async function remindOfExpiry(context: Context): Promise<void> {
   for (const company of await findCompaniesWithChecklists(context.db)) {
     const today = todayAt(context, company);

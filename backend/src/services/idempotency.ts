@@ -16,7 +16,7 @@ const MAX_HANDLING_MS = 2 * MINUTE_MS;
 
 interface KeyedWrite {
   key: string;
-  /** The route and the caller, so that nobody else's key can meet this one. */
+  /** The route and the caller, so that two callers' keys cannot collide. */
   scope: string;
   input: unknown;
 }

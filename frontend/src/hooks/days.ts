@@ -19,7 +19,7 @@ export interface TimelineDay extends DayRecord {
   unlisted: OwnPunch[];
 }
 
-/** Stands in for a day that has such punches and was never read from the server. */
+/** A blank day, to show this device's punches on a date that was never read from the server. */
 const UNREAD_DAY: Omit<DayRecord, 'personId' | 'personName' | 'date' | 'timezone'> = {
   status: null,
   lateMin: 0,

@@ -14,7 +14,7 @@ async function fetchMainNavigator(): Promise<typeof MainNavigator> {
   }
 }
 
-/** The screens are a file of their own, so that Sign-in opens without them. It is no query, since those get erased. */
+/** Loads the screens' own bundle, so that Sign-in opens without it. A mutation, because the query cache gets erased. */
 export function useMainNavigator(): Loadable<typeof MainNavigator> {
   const { data, error, isPending, mutate } = useMutation({ mutationFn: fetchMainNavigator });
   useEffect(() => mutate(), [mutate]);

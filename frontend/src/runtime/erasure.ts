@@ -36,7 +36,7 @@ export function eraseOnLostRights(
 ): () => void {
   function eraseAllButClockIn(): void {
     files.eraseCopies();
-    // A reset would bring back the answers that were restored from the device.
+    // Not `resetQueries`, which would go back to the answers that were restored from the device.
     for (const query of queries.getQueryCache().getAll())
       if (!isNeededToClockIn(query.queryKey)) query.setState({ data: undefined, status: 'pending' });
     void queries.refetchQueries({
@@ -62,7 +62,7 @@ export function eraseOnLostRights(
       account = currentAccount();
       if (before && account && hasLostRights(before, account)) eraseAllButClockIn();
     }),
-    // The server says no more about an expired sign-in, whose owner may have been dismissed since.
+    // Once a sign-in has expired the app cannot learn of a dismissal, so it erases as if there had been one.
     connection.subscribe(
       (now, before) => now.sessionExpired && !before.sessionExpired && eraseAllButClockIn(),
     ),

@@ -34,7 +34,7 @@ function editableFields(opening: OpeningFields): EditableFields {
   return { title, places, teamId, siteId, scheduleId, checklistId, listed, closed };
 }
 
-/** Changes to openings and applications take their turn with changes to the company's people. */
+/** An audited change under the company's lock, which changes to people take too. */
 export function changingHiring<T>(
   context: Context,
   actor: Actor,

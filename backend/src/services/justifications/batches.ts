@@ -128,7 +128,7 @@ export function applyBatch(context: Context, actor: Actor, batch: NewBatch): Pro
   const { date, text } = batch;
   const id = randomUUID();
   return audited(context, actor, async (context, record) => {
-    // Of two at once, the second must find the days already mended.
+    // If two corrections are sent at once, the second must see what the first one changed.
     await lockCompany(context.db, actor.companyId);
     const mended = (await saveBatch(context, actor, id, batch)).filter(({ changes }) => changes.length > 0);
     if (mended.length === 0) throw new ApiError('nothing_to_correct');

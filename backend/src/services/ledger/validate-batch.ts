@@ -18,7 +18,10 @@ import type { Admitted } from './chain.ts';
 import { createIntakeCounter } from './intake.ts';
 import { allowedSitesAt } from './terms-at.ts';
 
-/** Each this many of a person's punches in a day put their next receipts one place further back in the mail queue. */
+/**
+ * A person's first 10 receipts of a day have priority 0, the next 10 have 1, and so on, so a flood delays
+ * nobody else's.
+ */
 const PUNCHES_PER_PRIORITY = 10;
 
 /** One person's punches from one call to sync. */

@@ -27,7 +27,7 @@ function faultOfEvent(event: StoredEvent, previousSeal: string): LedgerFault | n
   try {
     if (event.seal === sealOf(lineOfEvent(event), previousSeal)) return null;
   } catch {
-    // It was altered so much that it no longer makes a line.
+    // An event that cannot even be written as a record has been altered too.
   }
   return { kind: 'altered', nsr: event.nsr, punchId: null };
 }

@@ -46,7 +46,8 @@ export class ImportPeople {
   declare(column: string, name: string): void {
     const worker = this.find(column);
     if (worker?.standing === 'unknown') worker.standing = 'newcomer';
-    // A slice of a string keeps all of it in memory, so what is kept is copied.
+    // The name is copied, because V8 keeps the whole piece of the file in memory for as long as a substring of
+    // it lives.
     if (worker && name) worker.name = structuredClone(name.replace(/ +/g, ' '));
   }
 
@@ -70,7 +71,8 @@ export class ImportPeople {
 
   private meet(numbers: WorkerNumbers): ImportedPerson {
     const person = this.people.get(workerColumn(numbers));
-    // A new id is twenty small strings until it is copied, and it is written out for every record.
+    // V8 holds a new UUID as a chain of concatenated parts. Copying flattens it, which makes writing each
+    // record faster.
     const id = person?.id ?? structuredClone(randomUUID());
     const calendar = this.calendarOf(id);
     const ifKnown = person?.role === 'candidate' ? 'candidate' : 'staff';

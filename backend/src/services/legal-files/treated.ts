@@ -44,7 +44,7 @@ export async function establishmentScope(
   };
 }
 
-/** A client that reads as fast as we write would otherwise leave other requests no turn. */
+/** A client that reads as fast as we write would otherwise block every other request. */
 async function* yieldingToEventLoop(pieces: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
   for await (const piece of pieces) yield await setImmediate(piece);
 }

@@ -83,7 +83,7 @@ export function createRowReader(
   const hasAccents = (text: string): boolean => /[^\0-~]/.test(text);
 
   const monthFirst = looksMonthFirst(PEOPLE_DATE_COLUMNS.flatMap(cellsOf));
-  // A wrong encoding also makes mistakes that look like text, so where it shows often no accent is believed.
+  // A wrong encoding can also give plausible letters. So if most accented names are garbled, all of them are refused.
   const accented = cellsOf('name').filter(hasAccents);
   const wrongEncoding = accented.filter((name) => GARBLED.test(name)).length > accented.length / 2;
 

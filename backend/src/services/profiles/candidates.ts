@@ -40,7 +40,7 @@ export async function listCandidates(
   return { ...page, items, total };
 }
 
-/** Takes its turn with changes to people and to checklists, which must not lose a person halfway through. */
+/** Locks the company and its checklists, so that no change to either is under way when the person is deleted. */
 function removeCandidate(
   context: Context,
   actor: Actor,

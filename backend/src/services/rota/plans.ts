@@ -71,7 +71,7 @@ export async function loadPlans(
     });
     const warnings = planWarnings(toBeWorked, firstDay).filter(
       (warning) =>
-        // The schedule's form has given its advice already, and it would mark every row.
+        // Advice about an unchanged schedule was shown in its form, and here it would appear on every row.
         (!isAdvice(warning) || calendar(dayOfDate(warning.date)).overridden) &&
         warning.date <= to &&
         lastDateOf(warning) >= from,

@@ -14,7 +14,7 @@ import { findReportHeadings } from '../../repositories/timesheet-reports.ts';
 import { orNotFound } from '../access.ts';
 import { readPayrollTotals } from '../closings/totals.ts';
 
-/** Whose timesheets are read. An actor is one of these. */
+/** Whose timesheets are read. An `Actor` can be passed as one. */
 export interface Readership {
   company: CompanyRow;
   scope: Scope;

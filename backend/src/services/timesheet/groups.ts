@@ -3,7 +3,7 @@ import { dayOfDate } from '@batente/domain';
 
 const MAX_GROUP_PEOPLE = 500;
 const MAX_GROUP_DAYS = 5000;
-/** The database reads these while the one before them is computed. */
+/** How many groups are being fetched while the current one is computed. */
 const GROUPS_AHEAD = 2;
 
 /** Both dates are included. */
@@ -44,7 +44,7 @@ export async function* loadInGroups<Person, Loaded>(
   for (let loading = loadings.shift(); loading; loading = loadings.shift()) {
     const loaded = await loading;
     loadUpTo(GROUPS_AHEAD);
-    // Queries leave only once the event loop turns.
+    // Yields to the event loop, so that the next groups' queries are sent before this one is computed.
     if (loadings.length > 0) await setImmediate();
     yield loaded;
   }

@@ -21,7 +21,7 @@ import { momentText } from './moment-text';
 import { usePunchColumns } from './punch-columns';
 import { type Decidable, RejectionButtons } from './RejectionButtons';
 
-/** The usual words for these speak to the worker. */
+/** These errors' usual texts address the employee, so HR gets others. */
 const REWORDED = ['person_inactive', 'qr_revoked', 'companion_revoked'] as const;
 
 const STATE_LOOKS = {

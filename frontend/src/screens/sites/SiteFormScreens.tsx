@@ -27,7 +27,7 @@ import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { LocateButton } from './LocateButton';
 
 const USUAL_RADIUS_M = 100;
-/** Half-typed coordinates are somewhere far away too. */
+/** Waits for typing to stop, since half-typed coordinates would raise the warning about a point far from Brazil. */
 const TYPING_PAUSE_MS = 1000;
 
 function SiteForm({ site, save }: { site?: Site; save(body: SiteFields): Promise<unknown> }): ReactNode {

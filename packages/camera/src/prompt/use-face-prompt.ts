@@ -15,7 +15,7 @@ export interface LiveFace extends Omit<LivenessPass, 'photos'> {
   faces: FrontalFaces;
 }
 
-/** Neither word is a failed attempt. */
+/** Neither 'unfinished' nor 'broken' counts as a failed attempt. */
 export type PromptOutcome = LiveFace | 'unfinished' | 'broken';
 
 export type PromptProgress = LivenessProgress | 'starting' | 'checking';
@@ -58,7 +58,7 @@ function onlyNoticeable(show: (progress: LivenessProgress) => void): (progress: 
       hint: hint ?? (shown && isBeingRead ? shown.hint : null),
     };
     if (JSON.stringify(next) === JSON.stringify(shown)) return;
-    // These two come while the person's head is turned or their eyes are closed.
+    // These steps vibrate, because the person cannot see the screen when they begin.
     if (step !== shown?.step && (step === 'lookBack' || step === 'openEyes')) Vibration.vibrate(BUZZ_MS);
     shown = next;
     show(next);

@@ -31,7 +31,7 @@ export interface FaceGateKeeper {
   store: StoreApi<z.output<typeof gateState>>;
   count(attempt: { id: string; matched: boolean }): void;
   keepMisses(misses: number): void;
-  /** A saved face punch has taken the misses with it. */
+  /** Call it once a face punch is saved. The punch reports the misses, so their count starts again. */
   notePunch(mirrored: boolean): void;
   /** Takes the server's counts, which cover other devices and HR's unblocking. */
   adopt(gate: FaceGate, misses: number): void;

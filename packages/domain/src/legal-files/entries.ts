@@ -53,7 +53,7 @@ interface ShiftTotals {
   acjefColumns: string;
 }
 
-/** Is told what a file holds, in the order of its lines. */
+/** The reader's callbacks, called in the order of the file's lines. */
 export interface Listener {
   source(line: number, source: Source): void;
   entry(line: number, entry: Entry): void;

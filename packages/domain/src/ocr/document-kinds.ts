@@ -15,7 +15,7 @@ export interface NumberKind {
   tidy(printed: string): string;
   /** Whether a number is surely of this kind, even if its label was not read. */
   proves?(number: string): boolean;
-  /** Then a number that `proves` refuses was misread. */
+  /** With check digits, a number that fails `proves` was misread and is not suggested. */
   hasCheckDigits?: boolean;
 }
 

@@ -40,7 +40,7 @@ const DAY_FIRST = [
   `(?!${DIGIT}${MARK}0)${SHORT}${MARK}${SHORT}${MARK}${YEAR}`,
   `${DAY_BEFORE_NAME}${JOINT}(${MONTH_NAME})${ITS_TRANSLATION}${JOINT}${YEAR}`,
   String.raw`(\d\d) (\d\d) ((?:19|20)\d\d)`,
-  // One of the two strokes read as a character.
+  // One of the two slashes was read as 1, 7, i or l, as in "12103/2028".
   String.raw`(?=\w{2}/|\w{5}/)(\d\d)[/17il](\d\d)[/17il]((?:19|20)\d\d)`,
 ];
 const YEAR_FIRST = String.raw`(\d{4})-(\d\d)-(\d\d)`;

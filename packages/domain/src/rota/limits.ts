@@ -124,7 +124,7 @@ export function planWarnings(plans: PlannedDay[], firstDay: number): PlanWarning
 
 /** The first warning of each kind for a regular employee who follows a schedule from `firstDay` on. */
 export function scheduleWarnings(schedule: ScheduleCycle, firstDay: number): PlanWarning[] {
-  // After as many weeks as the cycle has days, it has met the week in every way that it can.
+  // Within N weeks, a cycle of N days has started on every weekday that it ever will.
   const weeks = Math.max(8, schedule.cycle.length + 1);
   const cycleStartsOn = defaultCycleStart(schedule, dateOfDay(firstDay));
   const plans = Array.from({ length: weeks * 7 }, (_, index): PlannedDay => {

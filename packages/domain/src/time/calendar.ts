@@ -7,7 +7,7 @@ export const DAY_MINUTES = 1440;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 export function dayOfDate(isoDate: string): number {
-  // Rounding makes it a small integer, so that the minutes derived from it need no memory of their own.
+  // Rounding lets V8 store it, and the minutes derived from it, as small integers instead of heap numbers.
   return Math.round(Date.parse(isoDate) / DAY_MS);
 }
 

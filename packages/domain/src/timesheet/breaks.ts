@@ -12,7 +12,7 @@ import {
   subtractSpans,
 } from './spans.ts';
 
-/** From 0, the stretches between each entry and its exit. From 1, the pauses between them. */
+/** With `from` 0, the spans from each entry to its exit. With 1, the pauses from each exit to the next entry. */
 export function spansBetween(counted: readonly Instant[], from: 0 | 1): Spans {
   const spans: Span[] = [];
   for (let index = from; index + 1 < counted.length; index += 2)

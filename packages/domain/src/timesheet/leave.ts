@@ -7,7 +7,7 @@ import { intersectSpans, lengthOfSpans, type Span } from './spans.ts';
 /**
  * What leave does to the planned time that it covers.
  * - `paid`: it is excused.
- * - `suspended`: the contract is, so nothing is expected.
+ * - `suspended`: the contract is suspended, so nothing is expected.
  * - `deducted`: it is missing, and a whole day costs the week's rest pay.
  * - `bank`: it is debited from the hour bank.
  */

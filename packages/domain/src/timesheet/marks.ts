@@ -145,7 +145,10 @@ export function markDates<P extends DayPunch>(
   return dates;
 }
 
-/** Whether any history could keep a mark on `latestDay` or before. An open entry at `previous` holds on longest. */
+/**
+ * Whether the punch at `minute` could belong to `latestDay` or before. It assumes the worst: `previous` is
+ * an open entry.
+ */
 function mayStay(calendar: ShiftCalendar, latestDay: number, previous: Instant, minute: Instant): boolean {
   return [0, 1, 2, 3].some((daysBack) =>
     staysOnDate(calendar, { day: latestDay - daysBack, counted: [previous] }, minute),
