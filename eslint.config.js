@@ -5,6 +5,21 @@ import tseslint from 'typescript-eslint';
 
 const tests = ['test/**', '**/*.test.{ts,tsx}'];
 
+const DEV_ONLY = {
+  group: ['**/dev/**', '**/test/**', '**/bench/**', '@batente/dev-app'],
+  message: 'Only a dev entry point hands in stand-ins.',
+};
+
+/** A later block's patterns replace an earlier one's, so each repeats `DEV_ONLY`. */
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns: [DEV_ONLY, { group, message }] }] },
+});
+
+const APPS = ['frontend', 'companion', 'backend'].flatMap((app) => [`**/${app}/**`, `@batente/${app}`]);
+const HTTP = ['**/http/**', '**/controllers/**'];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/public', '**/vendor', '**/.expo', '**/.cache', 'test-results']),
   js.configs.recommended,
@@ -27,16 +42,16 @@ export default defineConfig(
     ignores: tests,
     rules: {
       'no-restricted-globals': ['error', '__DEV__'],
-      'no-restricted-imports': [
-        'error',
-        { patterns: ['**/dev/**', '**/test/**', '**/bench/**', '@batente/dev-app'] },
-      ],
+      'no-restricted-imports': ['error', { patterns: [DEV_ONLY] }],
       'no-restricted-syntax': [
         'error',
         { selector: "Identifier[name='NODE_ENV']", message: 'Take a setting or an argument instead.' },
       ],
     },
   },
+  forbidImports(['packages/**'], APPS, 'The apps and the server import packages, never the reverse.'),
+  forbidImports(['backend/src/{services,jobs,mail,pdf}/**'], HTTP, 'Only controllers know about HTTP.'),
+  forbidImports(['backend/src/{repositories,db}/**'], [...HTTP, '**/services/**'], 'Services call repositories, never the reverse.'),
   {
     files: tests,
     rules: {
