@@ -51,7 +51,11 @@ export default defineConfig(
   },
   forbidImports(['packages/**'], APPS, 'The apps and the server import packages, never the reverse.'),
   forbidImports(['backend/src/{services,jobs,mail,pdf}/**'], HTTP, 'Only controllers know about HTTP.'),
-  forbidImports(['backend/src/{repositories,db}/**'], [...HTTP, '**/services/**'], 'Services call repositories, never the reverse.'),
+  forbidImports(
+    ['backend/src/{repositories,db}/**'],
+    [...HTTP, '**/services/**'],
+    'Services call repositories, never the reverse.',
+  ),
   {
     files: tests,
     rules: {

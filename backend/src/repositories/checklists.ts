@@ -122,10 +122,7 @@ export async function findAssignable(
 }
 
 const ofPeople = (checklistId: string, personIds: string[]): SQL | undefined =>
-  and(
-    eq(checklistAssignments.checklistId, checklistId),
-    sql`person_id = any(${idArray(personIds)})`,
-  );
+  and(eq(checklistAssignments.checklistId, checklistId), sql`person_id = any(${idArray(personIds)})`);
 
 export function findAssignments(
   db: Database,

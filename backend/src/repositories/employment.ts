@@ -116,9 +116,7 @@ export async function replaceEmploymentHistories(
       until: history[index + 1]?.effectiveOn ?? 'infinity',
     })),
   );
-  await db
-    .delete(employmentTerms)
-    .where(isAmong(employmentTerms.personId, [...histories.keys()]));
+  await db.delete(employmentTerms).where(isAmong(employmentTerms.personId, [...histories.keys()]));
   await db.execute(sql`
     insert into ${employmentTerms} (company_id, person_id, effective_on, until, changed, hired_on, last_day,
       deactivated, kind, establishment_id, team_id, site_ids, schedule_id, cycle_starts_on, pay_rules_id)

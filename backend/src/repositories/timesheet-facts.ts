@@ -159,12 +159,5 @@ export function findLeavePeriods(
   return db
     .select({ personId, kind: leaves.kind, from, to, fromTime, toTime })
     .from(leaves)
-    .where(
-      and(
-        isAmong(personId, personIds),
-        isNull(leaves.cancelledAt),
-        gte(to, first),
-        lte(from, last),
-      ),
-    );
+    .where(and(isAmong(personId, personIds), isNull(leaves.cancelledAt), gte(to, first), lte(from, last)));
 }

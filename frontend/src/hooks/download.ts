@@ -16,11 +16,17 @@ export function useFileDownload<Input>(
 ): UseMutationResult<void, unknown, Input> {
   const { files } = useServices();
   const { showError } = useMessages();
-  return useMutation({ mutationFn: async (input) => files[purpose](await fetchFile(input)), onError: showError });
+  return useMutation({
+    mutationFn: async (input) => files[purpose](await fetchFile(input)),
+    onError: showError,
+  });
 }
 
 /** `useFileDownload` of a route's file. */
 export function useDownload<Name extends FileRoute>(name: Name, purpose?: Purpose): Download<Name> {
   const { api } = usePersonRuntime();
-  return useFileDownload((input: RouteInput<Name>) => callRoute(api, name, input) as Promise<DownloadedFile>, purpose);
+  return useFileDownload(
+    (input: RouteInput<Name>) => callRoute(api, name, input) as Promise<DownloadedFile>,
+    purpose,
+  );
 }

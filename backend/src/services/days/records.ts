@@ -1,4 +1,15 @@
-import { ApiError, canClockIn, dayOfDate, type DayQuery, type DayRecord, firstOfMonth, type MarkedPunch, MAX_TIMELINE_DAYS, type Page, type TimesheetDay } from '@batente/domain';
+import {
+  ApiError,
+  canClockIn,
+  dayOfDate,
+  type DayQuery,
+  type DayRecord,
+  firstOfMonth,
+  type MarkedPunch,
+  MAX_TIMELINE_DAYS,
+  type Page,
+  type TimesheetDay,
+} from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { findJustificationsOfDays } from '../../repositories/justifications.ts';
 import { type Employee, findEmployees, type PunchWith } from '../../repositories/timesheet-facts.ts';

@@ -55,12 +55,7 @@ const difference = (a: Region, b: Region): number =>
   Math.max(distance(a, b) / a.side, Math.abs(b.side / a.side - 1), Math.acos(Math.cos(a.angle - b.angle)));
 
 /** The face near a guess. Its points are only true once it is centred, which one pass does unless it moved. */
-export function fitFace(
-  models: Models,
-  photo: ImageBitmap,
-  guess: Region,
-  passes = MAX_PASSES,
-): Face | null {
+export function fitFace(models: Models, photo: ImageBitmap, guess: Region, passes = MAX_PASSES): Face | null {
   const face = meshOnce(models, photo, guess);
   if (!face || passes === 1 || difference(face.region, guess) < CLOSE_ENOUGH) return face;
   return fitFace(models, photo, face.region, passes - 1);
