@@ -23,13 +23,10 @@ interface Filter extends Pick<JustificationQuery, 'state' | 'from' | 'to'> {
   exceptPersonId?: string;
 }
 
-/**
- * Of their team's, a supervisor gets only those that people sent themselves for a reason that is not medical. What HR
- * or an imported file wrote may speak of health under any reason.
- */
+/** Withdrawing takes a justification back from the supervisor too, as when the wrong reason was chosen. */
 function shownToSupervisor(supervisorId: string): SQL | undefined {
-  const { personId, authorId, reason } = justifications;
-  return or(eq(personId, supervisorId), and(eq(authorId, personId), ne(reason, 'medical')));
+  const { personId, sharedWithSupervisor, state } = justifications;
+  return or(eq(personId, supervisorId), and(sharedWithSupervisor, ne(state, 'withdrawn')));
 }
 
 function matching(scope: Scope, { id, exceptPersonId, state, from, to }: Filter): SQL | undefined {

@@ -1,6 +1,7 @@
-import { and, eq, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNotNull, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
+import { people } from '../db/schema/people.ts';
 import { teams } from '../db/schema/teams.ts';
 import { termsInForceOn } from './employment.ts';
 
@@ -13,7 +14,7 @@ export function supervisedBy(companyId: string | SQLWrapper, personId: string | 
   );
 }
 
-/** Who is in a supervisor's teams on a date. */
+/** Who is in a supervisor's teams on a date. Someone who has left the company is in none. */
 export async function findSupervisedIds(
   db: Database,
   companyId: string,
@@ -24,6 +25,12 @@ export async function findSupervisedIds(
     .select({ id: employmentTerms.personId })
     .from(teams)
     .innerJoin(employmentTerms, and(eq(employmentTerms.teamId, teams.id), termsInForceOn(date)))
+    .innerJoin(people, and(eq(people.id, employmentTerms.personId), people.active))
     .where(and(supervisedBy(companyId, supervisorId), eq(employmentTerms.companyId, companyId)));
   return members.map(({ id }) => id);
+}
+
+export async function isInTeam(db: Database, personId: string, date: string): Promise<boolean> {
+  const own = and(eq(employmentTerms.personId, personId), termsInForceOn(date));
+  return (await db.$count(employmentTerms, and(own, isNotNull(employmentTerms.teamId)))) > 0;
 }

@@ -20,10 +20,13 @@ import { findReceipt, pageOfPunches } from '../repositories/punches.ts';
 import { personScope } from '../repositories/scope.ts';
 import { findSites } from '../repositories/sites.ts';
 import { signerAt } from '../signing/certificate.ts';
-import { narrowScope, orNotFound, requireInScope, todayAt } from './access.ts';
+import { narrowScope, orNotFound, requireInScope, seesAsSupervisor, todayAt } from './access.ts';
 import { faceGateOf } from './faces.ts';
 import { loadCalendars } from './timesheet/calendars.ts';
 import { readClockDays } from './timesheet/clock-days.ts';
+
+/** A seal is a hash of the CPF and the seal before it, so two in a row give the CPF away. A place may be a clinic. */
+const HIDDEN_FROM_SUPERVISORS = { seal: null, lat: null, lng: null };
 
 export async function listPunches(context: Context, actor: Actor, query: PunchQuery): Promise<Page<Punch>> {
   // A supervisor who names nobody is looking at their own receipts.
@@ -34,11 +37,13 @@ export async function listPunches(context: Context, actor: Actor, query: PunchQu
   const calendar = personId ? (await loadCalendars(context.db, actor.company, [personId]))(personId) : null;
   const startOf = (date: string): Date =>
     startOfDate(calendar ? calendar(dayOfDate(date)).zone : actor.company.timezone, date);
-  return pageOfPunches(context.db, scope, {
+  const page = await pageOfPunches(context.db, scope, {
     ...query,
     since: query.from ? startOf(query.from) : undefined,
     before: query.to ? startOf(addDays(query.to, 1)) : undefined,
   });
+  if (!personId || !seesAsSupervisor(actor, personId)) return page;
+  return { ...page, items: page.items.map((punch) => ({ ...punch, ...HIDDEN_FROM_SUPERVISORS })) };
 }
 
 /** Latest first, and without the columns that are only the server's. */

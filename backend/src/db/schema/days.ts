@@ -39,6 +39,8 @@ export const justifications = pgTable(
     state: text({ enum: JUSTIFICATION_STATES }).notNull().default('pending'),
     reviewerId: uuid().references(() => people.id),
     comment: text().notNull().default(''),
+    /** Its writer was told that their supervisor could read it. All others were written for HR alone. */
+    sharedWithSupervisor: boolean().notNull().default(false),
     /** It came from an AFDT, already approved. */
     imported: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull().defaultNow(),

@@ -3,7 +3,8 @@ import {
   DAY_MINUTES,
   type DayExplanation,
   type DayRecord,
-  kindForSupervisor,
+  figuresForSupervisor,
+  type LeaveFigures,
   likelyRepeat,
   type MarkedPunch,
   type Span,
@@ -17,13 +18,16 @@ import { timeAt } from './time-at.ts';
 
 export const SHOWN_PUNCH_FIELDS = ['id', 'nsr', 'at', 'syncedAt', 'method', 'siteId', 'flags'] as const;
 
+const figuresFor = (viewer: Actor, person: Employee, day: TimesheetDay): LeaveFigures =>
+  seesAsSupervisor(viewer, person.id) ? figuresForSupervisor(day) : day;
+
 export function outlineOf(
   viewer: Actor,
   person: Employee,
   day: TimesheetDay,
 ): Omit<AttendanceEntry, 'times'> {
-  const { date, status, lateMin, workedMin, incomplete, ended, employed, excused, hours, alerts, closed } =
-    day;
+  const { date, status, lateMin, workedMin, incomplete, ended, employed, alerts, closed } = day;
+  const { hours, excused, leave } = figuresFor(viewer, person, day);
   const { zone, shift, regime } = day.plan;
   const { preassignedBreak } = day.basis;
   return {
@@ -50,15 +54,11 @@ export function outlineOf(
     },
     flexible: regime === 'flexible',
     hasSchedule: regime !== null,
-    leave: day.leave.map(({ kind, fromTime, toTime }) => ({
-      kind: seesAsSupervisor(viewer, person.id) ? kindForSupervisor(kind) : kind,
-      fromTime,
-      toTime,
-    })),
+    leave: leave.map(({ kind, fromTime, toTime }) => ({ kind, fromTime, toTime })),
   };
 }
 
-function explanationOf({ basis, plan: { zone } }: TimesheetDay): DayExplanation {
+function explanationOf({ basis }: LeaveFigures, zone: string): DayExplanation {
   const stretchOf = ({ start, end }: Span): DayExplanation['night'][number] => ({
     start: timeAt(zone, start),
     end: timeAt(zone, end),
@@ -83,7 +83,7 @@ export function describeDay(
   return {
     ...outlineOf(viewer, person, day),
     holiday,
-    explanation: explanationOf(day),
+    explanation: explanationOf(figuresFor(viewer, person, day), zone),
     likelyRepeatPunchId: likelyRepeat(day)?.id ?? null,
     latePunches: day.latePunches.map((punch) => ({ time: timeAt(zone, punch.minute), punch })),
     marks: day.marks.map(({ minute, kind, moved, punch }) => ({

@@ -16,7 +16,8 @@ import {
   type StoredJustification,
 } from '../../repositories/justifications.ts';
 import { lockPerson } from '../../repositories/people.ts';
-import { orNotFound, visiblePerson } from '../access.ts';
+import { isInTeam } from '../../repositories/supervisors.ts';
+import { orNotFound, todayAt, visiblePerson } from '../access.ts';
 import { audited } from '../audit.ts';
 import { readOneTimesheet } from '../timesheet/read.ts';
 import { claimUploads } from '../uploads.ts';
@@ -52,6 +53,12 @@ async function draftOf(context: Context, actor: Actor, fields: NewJustification)
   };
 }
 
+/** What HR writes for someone may speak of health under any reason. */
+async function isSharedWithSupervisor(context: Context, actor: Actor, { personId, reason }: Draft): Promise<boolean> {
+  if (personId !== actor.id || reason === 'medical') return false;
+  return isInTeam(context.db, personId, todayAt(context, actor.company));
+}
+
 export async function previewJustification(
   context: Context,
   actor: Actor,
@@ -75,6 +82,7 @@ export async function submitJustification(
   const draft = await draftOf(context, actor, fields);
   const { personId, date } = draft;
   const overlaps = await findOverlaps(context, actor, draft);
+  const sharedWithSupervisor = await isSharedWithSupervisor(context, actor, draft);
 
   const saved = await audited(context, actor, async (context, record) => {
     const { db, clock } = context;
@@ -89,7 +97,7 @@ export async function submitJustification(
     const same = pending.find((row) => isDeepStrictEqual(row, { ...row, ...draft }));
     if (!same) await claimUploads(context, actor, draft.attachments, { id: personId });
     const { id } =
-      same ?? (await insertJustification(db, { ...draft, authorId: actor.id, createdAt: clock.now() }));
+      same ?? (await insertJustification(db, { ...draft, sharedWithSupervisor, authorId: actor.id, createdAt: clock.now() }));
 
     if (fields.approve) return decideJustification(context, actor, id, { state: 'approved', comment: '' });
     const sent = await readJustification(context, actor, id);

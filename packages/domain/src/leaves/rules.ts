@@ -24,10 +24,6 @@ export function usualLeaveDays(kind: LeaveKind, startsOn: string): number | unde
   return startsOn >= '2027' ? 10 : 5;
 }
 
-/** Supervisors learn that someone is away, but why only if it is a vacation. */
-export const kindForSupervisor = (kind: LeaveKind | null): LeaveKind | null =>
-  kind === 'vacation' ? kind : null;
-
 export function timesOffOverlap(a: TimeOff, b: TimeOff): boolean {
   if (a.to < b.from || b.to < a.from) return false;
   if (!a.fromTime || !a.toTime || !b.fromTime || !b.toTime) return true;

@@ -1,0 +1,1 @@
+ALTER TABLE "justifications" ADD COLUMN "shared_with_supervisor" boolean DEFAULT false NOT NULL;
