@@ -78,3 +78,35 @@ test('a supervisor sees the phone of their own overdue people, and reminds each 
     'reminder.sent',
   );
 });
+
+test('at 19:30, a shift that ended was missed, one at 22:00 is not yet due, and who went home has left', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  await addEmployee();
+  await addEmployee({ scheduleId: (await hr.api.createSchedule({ body: weekdays('22:00', '06:00') })).id });
+  await punchAt(server, await addEmployee(), 7, '08:00', '17:00');
+  expect(await statesAt(hr, '19:30')).toEqual(['left', 'notYetDue', 'missed']);
+});
+
+test.each([
+  ['08:00–10:00', { '09:00': 'onLeave', '10:05': 'notYetDue', '10:11': 'notYetIn', '17:00': 'missed' }],
+  ['08:00–12:00', { '12:30': 'onLeave', '13:11': 'notYetIn' }],
+  ['15:00–17:00', { '07:00': 'notYetDue', '08:30': 'notYetIn' }],
+  ['08:00–17:00', { '07:00': 'onLeave', '18:00': 'onLeave' }],
+])('someone who is excused for %s is due for the rest of the shift', async (hours, states) => {
+  const { hr, addEmployee } = await createCompany(server);
+  const [fromTime, toTime] = hours.split('–');
+  const excuse = { date: december(7), reason: 'personal', fromTime, toTime, approve: true };
+  await hr.api.createJustification({ body: { ...excuse, personId: (await addEmployee()).id } });
+  for (const [time, state] of Object.entries(states)) expect(await statesAt(hr, time), time).toEqual([state]);
+});
+
+test('after a visit to the doctor that runs into lunch, someone is on a break and not gone home', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  const visit = { from: december(7), to: december(7), fromTime: '09:30', toTime: '12:00' };
+  await hr.api.createLeaves({ body: { ...visit, personIds: [ana.id], kind: 'medical_visit' } });
+  await punchAt(server, ana, 7, '08:00', '09:25');
+  expect(await statesAt(hr, '11:00')).toEqual(['onLeave']);
+  expect(await statesAt(hr, '12:30')).toEqual(['onBreak']);
+  expect(await statesAt(hr, '15:30')).toEqual(['left']);
+});

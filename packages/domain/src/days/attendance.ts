@@ -19,11 +19,18 @@ const isAbsence = (day: DayOutcome): boolean => day.status === 'absent';
 
 export const cameToWork = (day: AttendanceDay): boolean => day.counted.length > 0 || day.workedMin > 0;
 
+/** The moment itself or, if it falls in time off, the end of that. */
+function afterTimeOff({ timeOff }: AttendanceDay, moment: Instant): Instant {
+  return timeOff.find(({ start, end }) => start <= moment && moment < end)?.end ?? moment;
+}
+
 /** They are out, but have a break still to come back from. */
-function isOnBreak({ counted, plan: { shift } }: AttendanceDay, now: Instant): boolean {
+function isOnBreak({ counted, timeOff, plan: { shift } }: AttendanceDay, now: Instant): boolean {
   const exit = counted.at(-1);
-  if (!shift || exit === undefined || exit >= shift.end - LAST_STRETCH_MIN) return false;
-  return now < Math.min(shift.end, exit + shift.breakMin + OVERSTAYED_BREAK_MIN);
+  if (!shift || exit === undefined) return false;
+  const outSince = Math.max(exit, ...timeOff.flatMap(({ start, end }) => (start <= now ? end : [])));
+  if (outSince >= shift.end - LAST_STRETCH_MIN) return false;
+  return now < Math.min(shift.end, outSince + shift.breakMin + OVERSTAYED_BREAK_MIN);
 }
 
 function isOnLeave({ leave, plan }: AttendanceDay, now: Instant): boolean {
@@ -37,8 +44,9 @@ export function todayStateOf(day: AttendanceDay, now: Instant): TodayState | nul
   if (isOnLeave(day, now)) return 'onLeave';
   if (cameToWork(day)) return isOnBreak(day, now) ? 'onBreak' : 'left';
   if (!shift || day.status === 'off') return null;
-  if (day.excused || (day.status === 'justified' && day.leave.length === 0)) return 'onLeave';
-  if (regime === 'flexible' || now <= shift.start + toleranceMin) return 'notYetDue';
+  const dueAt = afterTimeOff(day, shift.start);
+  if (dueAt >= shift.end || afterTimeOff(day, now) > now) return 'onLeave';
+  if (regime === 'flexible' || now <= dueAt + toleranceMin) return 'notYetDue';
   return now < shift.end ? 'notYetIn' : 'missed';
 }
 

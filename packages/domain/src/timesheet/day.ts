@@ -53,6 +53,8 @@ export interface TimesheetDay<P extends DayPunch = DayPunch> {
   /** An excuse or leave forgives the day's lateness. */
   excused: boolean;
   leave: readonly LeavePeriod[];
+  /** When leave or an excuse lets the person be away from their shift. */
+  timeOff: Spans;
   /** Stands in for punches on a day that has none. */
   importedTotals: ImportedTotals | null;
   hours: DayHours;

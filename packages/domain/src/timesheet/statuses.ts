@@ -7,7 +7,7 @@ import { LEAVE_EFFECTS, type LeavePeriod, spanOfTimeOff, type TimeOff } from './
 import { type ClosedSpan, type DayPunch, markDates } from './marks.ts';
 import { usesBank } from './overtime.ts';
 import type { DatePlan } from './plan.ts';
-import { type Instant, intersectSpans, lengthOfSpans, mergeSpans } from './spans.ts';
+import { type Instant, intersectSpans, lengthOfSpans, mergeSpans, NO_SPANS, type Spans } from './spans.ts';
 import { exitAwaitedUntil, momentOnWorkDate } from './work-dates.ts';
 
 /** What is known about one person. The lists may come in any order. */
@@ -53,15 +53,16 @@ function statusBeforeApproval(day: AttendanceDay): DayStatus | null {
   return day.ended ? 'absent' : null;
 }
 
-/**
- * Covers forgive a day that they span whole, and a late arrival if they span as long as it was late. A break that
- * follows them counts with them: after a note for 08:00–12:00, coming back from lunch at 13:00 is not late.
- */
+/** A break that follows a cover counts with it: after a note for 08:00–12:00, the person is due at 13:00. */
+function withFollowingBreak({ shift }: DatePlan, covers: Cover[]): Spans {
+  const pause = shift && usualBreak(shift);
+  const reachesBreak = pause && covers.some(({ start, end }) => start < pause.start && end >= pause.start);
+  return mergeSpans(reachesBreak ? [...covers, pause] : covers);
+}
+
+/** Covers forgive a day that they span whole, and a late arrival if they span as long as it was late. */
 function isExcused({ plan, lateMin }: AttendanceDay, covers: Cover[]): boolean {
-  const covered = covers.filter(({ effect }) => effect !== 'deducted');
-  const pause = plan.shift && usualBreak(plan.shift);
-  const reachesBreak = pause && covered.some(({ start, end }) => start < pause.start && end >= pause.start);
-  const forgiven = mergeSpans(reachesBreak ? [...covered, pause] : covered);
+  const forgiven = withFollowingBreak(plan, covers.filter(({ effect }) => effect !== 'deducted'));
   const { start, end } = plan.shift ?? { start: plan.startsAt, end: plan.endsAt };
   const forgivenUntil = (until: Instant): number =>
     lengthOfSpans(intersectSpans(forgiven, [{ start, end: until }]));
@@ -115,6 +116,7 @@ export function daysWithStatuses<P extends DayPunch>(
       employed,
       excused: false,
       leave: facts.leaves.filter((leave) => employed && includesDate(leave, date)),
+      timeOff: NO_SPANS,
       importedTotals,
       hours: NO_HOURS,
       basis: NO_BASIS,
@@ -128,7 +130,10 @@ export function daysWithStatuses<P extends DayPunch>(
       const covers = coversOn(facts, plan);
       if (covers.length > 0 || marks.some(({ cause, moved }) => cause !== null || moved))
         day.status = 'justified';
-      day.excused = covers.length > 0 && isExcused(day, covers);
+      if (covers.length > 0) {
+        day.excused = isExcused(day, covers);
+        day.timeOff = withFollowingBreak(plan, covers);
+      }
     }
     days.push(day);
   }
