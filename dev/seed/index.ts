@@ -5,7 +5,7 @@ import { seedCompany } from './company.ts';
 import { seedDocuments } from './documents.ts';
 import { seedHistory } from './history.ts';
 import { seedProfiles } from './profiles.ts';
-import { seedRota } from './rota.ts';
+import { seedLeave, seedRota } from './rota.ts';
 
 /** Fills a database that has no company yet. */
 export async function seedDemoCompany(context: Context): Promise<void> {
@@ -14,6 +14,7 @@ export async function seedDemoCompany(context: Context): Promise<void> {
   await seedHistory(context, demo);
   await seedHourBank(context, demo);
   await seedRota(context, demo);
+  await seedLeave(context, demo);
   await seedProfiles(context, demo);
   await seedDocuments(context, demo);
 }

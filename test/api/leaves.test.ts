@@ -120,3 +120,23 @@ test('no leave or correction changes a closed day, but leave that runs past it c
     to: december(10),
   });
 });
+
+test("a note that was filed under the wrong person is erased, even after the leave is cancelled", async () => {
+  const ana = await addEmployee();
+  const [file, own] = [await uploadPdf(hr), await uploadPdf(ana)];
+  const [{ id }] = await record([ana], { attachments: [file.id] });
+  await hr.api.cancelLeaves({ body: { ids: [id] } });
+  const remove = (uploadId: string) => hr.api.removeLeaveAttachment({ params: { id, uploadId } });
+
+  await expect(remove(own.id)).rejects.toMatchObject({ status: 404 });
+  await remove(file.id);
+  expect((await hr.api.getLeave({ params: { id } })).files).toEqual([]);
+  await expect(ana.api.getUpload({ params: file })).rejects.toMatchObject({ status: 404 });
+});
+
+test('an approved excuse does not pay a day of suspension', async () => {
+  const ana = await addEmployee();
+  await record([ana], { kind: 'suspension' });
+  await hr.api.createJustification({ body: { personId: ana.id, date: december(7), reason: 'personal', approve: true } });
+  expect((await dayOf(ana, 7)).hours).toMatchObject({ missing: 480, excused: 0 });
+});

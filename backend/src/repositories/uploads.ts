@@ -93,3 +93,7 @@ export async function keepNewestUnclaimed(db: Database, personId: string, count:
 export async function deleteUnclaimedBefore(db: Database, moment: Date): Promise<void> {
   await db.delete(uploads).where(and(unclaimed, lt(uploads.createdAt, moment)));
 }
+
+export async function deleteUpload(db: Database, id: string): Promise<void> {
+  await db.delete(uploads).where(eq(uploads.id, id));
+}

@@ -1,9 +1,10 @@
+import { uploadPdf } from '../../support/uploads.ts';
 import { type AccessRows, ITS_HR, ITS_SUPERVISOR, type World } from './rows.ts';
 
 const illness = { kind: 'sick', from: '2026-12-07', to: '2026-12-11' } as const;
 
-async function leaveId({ hr, owner }: World) {
-  return (await hr.api.createLeaves({ body: { ...illness, personIds: [owner.id] } })).items[0].id;
+async function leaveId({ hr, owner }: World, attachments: string[] = []) {
+  return (await hr.api.createLeaves({ body: { ...illness, personIds: [owner.id], attachments } })).items[0].id;
 }
 
 export const rows: AccessRows = {
@@ -20,6 +21,13 @@ export const rows: AccessRows = {
       params: { id: await leaveId(world) },
       body: { ...illness, to: '2026-12-09' },
     }),
+  },
+  removeLeaveAttachment: {
+    statuses: ITS_HR,
+    async input(world) {
+      const uploadId = (await uploadPdf(world.hr)).id;
+      return { params: { id: await leaveId(world, [uploadId]), uploadId } };
+    },
   },
   cancelLeaves: { statuses: ITS_HR, input: async (world) => ({ body: { ids: [await leaveId(world)] } }) },
 };

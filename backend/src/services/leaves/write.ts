@@ -10,8 +10,9 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { lockCompany } from '../../repositories/companies.ts';
-import { findLeaves, insertLeaves, updateLeaves } from '../../repositories/leaves.ts';
+import { findLeaves, insertLeaves, type LeaveRow, updateLeaves } from '../../repositories/leaves.ts';
 import { countStaff } from '../../repositories/people-list.ts';
+import { deleteUpload } from '../../repositories/uploads.ts';
 import { orNotFound } from '../access.ts';
 import { audited } from '../audit.ts';
 import { requireOpenDays } from '../closings/guard.ts';
@@ -36,6 +37,11 @@ async function requireNoOverlap(
   const paths = overlapping.slice(0, 20).map(({ personId }) => `personIds.${personIds.indexOf(personId)}`);
   const fields = exceptId ? ['from'] : ['from', ...paths];
   throw new ApiError('leave_overlaps', Object.fromEntries(fields.map((field) => [field, 'leave_overlaps'])));
+}
+
+async function lockLeave({ db }: Context, actor: Actor, id: string): Promise<LeaveRow> {
+  await lockCompany(db, actor.companyId);
+  return orNotFound((await findLeaves(db, actor.scope, { ids: [id] }))[0]);
 }
 
 export function addLeaves(
@@ -72,8 +78,7 @@ export function changeLeave(
 ): Promise<Leave> {
   const period = periodOfLeave(changes);
   return audited(context, actor, async (context, record) => {
-    await lockCompany(context.db, actor.companyId);
-    const before = orNotFound((await findLeaves(context.db, actor.scope, { ids: [id] }))[0]);
+    const before = await lockLeave(context, actor, id);
     const { personId } = before;
     if (before.cancelledAt) throw new ApiError('leave_cancelled');
     requireRevision(revisionOfLeave(before), changes.revision);
@@ -89,10 +94,32 @@ export function changeLeave(
       action: 'leave.changed',
       personId,
       subject: period.from,
-      before: { ...periodOfLeave(before), note: before.note },
-      after: { ...period, note: changes.note },
+      before: { ...periodOfLeave(before), note: before.note, attachments: before.attachments.length },
+      after: { ...period, note: changes.note, attachments: attachments.length },
     });
     return readLeave(context, actor, id);
+  });
+}
+
+/** The employee can open their leave's files, so a colleague's doctor's note must not stay among them. */
+export function removeLeaveAttachment(
+  context: Context,
+  actor: Actor,
+  { id, uploadId }: { id: string; uploadId: string },
+): Promise<void> {
+  return audited(context, actor, async (context, record) => {
+    const leave = await lockLeave(context, actor, id);
+    if (!leave.attachments.includes(uploadId)) throw new ApiError('not_found');
+    const attachments = leave.attachments.filter((each) => each !== uploadId);
+    await updateLeaves(context.db, [id], { attachments });
+    await deleteUpload(context.db, uploadId);
+    record({
+      action: 'leave.changed',
+      personId: leave.personId,
+      subject: leave.from,
+      before: { attachments: leave.attachments.length },
+      after: { attachments: attachments.length },
+    });
   });
 }
 

@@ -16,6 +16,7 @@ export const auditFields: Record<string, Translated> = {
   afterMin: { en: 'After (min)', pt: 'Após (min)' },
   allowNoLocation: { en: 'Punches with no location', pt: 'Marcações sem localização' },
   at: { en: 'Time', pt: 'Horário' },
+  attachments: { en: 'Attachments', pt: 'Anexos' },
   bankEntryKind: { en: 'Kind', pt: 'Tipo' },
   bankMonths: { en: 'Hour bank’s term (months)', pt: 'Prazo do banco de horas (meses)' },
   breakMin: { en: 'Break (min)', pt: 'Intervalo (min)' },

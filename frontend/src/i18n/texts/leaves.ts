@@ -25,6 +25,7 @@ export const leaves = defineTexts(
     note: 'Note',
     noteHint: 'Optional. HR and the employee can read it; supervisors cannot.',
     attachments: 'Attachments',
+    erase: { action: 'Erase', title: 'Erase this attachment?', text: '{{name}} cannot be brought back.' },
     count_one: '1 leave',
     count_other: '{{count, number}} leaves',
     empty: {
@@ -90,6 +91,7 @@ export const leaves = defineTexts(
     note: 'Observação',
     noteHint: 'Opcional. O RH e o funcionário podem ler; os supervisores, não.',
     attachments: 'Anexos',
+    erase: { action: 'Apagar', title: 'Apagar este anexo?', text: 'Não será possível recuperar {{name}}.' },
     count_one: '1 afastamento',
     count_other: '{{count, number}} afastamentos',
     empty: {

@@ -27,10 +27,10 @@ import { type NamedPerson, PeopleInput } from '../../components/forms/PeopleInpu
 import { Toggle } from '../../components/forms/Toggle';
 import { useForm } from '../../components/forms/use-form';
 import { UploadPicker } from '../../components/uploads/UploadPicker';
-import { UploadViewer } from '../../components/uploads/UploadViewer';
 import { useLeaves } from '../../hooks/leaves';
 import { useUploadTray } from '../../hooks/uploads';
 import { useLeaveWords } from './leave-words';
+import { LeaveFiles } from './LeaveFiles';
 
 const formFields = newLeave.safeExtend({ revision: leaveChanges.shape.revision });
 const hoursFormFields = formFields.refine(({ fromTime }) => fromTime, {
@@ -85,7 +85,7 @@ export function LeaveForm({ leave, firstPeople, firstDate = '', firstKind, onSav
   const { t } = useTranslation('leaves');
   const { kindName, length } = useLeaveWords();
   const files = leave?.files ?? [];
-  const tray = useUploadTray(MAX_ATTACHMENTS - files.length);
+  const tray = useUploadTray(Math.max(MAX_ATTACHMENTS - files.length, 1));
   const [people, setPeople] = useState(firstPeople);
   const [someHours, setSomeHours] = useState(Boolean(leave?.fromTime));
   const takesFiles = people.length <= 1 && files.length < MAX_ATTACHMENTS;
@@ -170,9 +170,7 @@ export function LeaveForm({ leave, firstPeople, firstDate = '', firstKind, onSav
       )}
       {hasDates && <Warnings id={leave?.id} kind={kind} period={period} personIds={personIds.value} />}
       <TextField control={control} name="note" label={t('note')} hint={t('noteHint')} multiline />
-      {files.map((file) => (
-        <UploadViewer key={file.id} upload={file} compact />
-      ))}
+      {leave && <LeaveFiles leave={leave} />}
       {takesFiles && <UploadPicker tray={tray} label={t('attachments')} />}
     </FormBody>
   );

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { NamedPerson } from '../../components/forms/PeopleInput';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { UploadViewer } from '../../components/uploads/UploadViewer';
 import { useFreshOnOpening } from '../../hooks/api';
 import { useCreateLeaves, useLeave, useUpdateLeave } from '../../hooks/leaves';
 import { useMessages } from '../../hooks/messages';
 import { usePerson } from '../../hooks/people';
 import type { ScreenProps } from '../../navigation/screen';
 import { useLeaveWords } from './leave-words';
+import { LeaveFiles } from './LeaveFiles';
 import { LeaveForm } from './LeaveForm';
 import { useCancelling } from './use-cancelling';
 
@@ -55,9 +55,7 @@ export function EditLeaveScreen({ navigation, route: { params } }: ScreenProps<'
             {leave.cancelled ? (
               <>
                 <Notice tone="neutral">{t('cancel.done')}</Notice>
-                {leave.files.map((file) => (
-                  <UploadViewer key={file.id} upload={file} compact />
-                ))}
+                <LeaveFiles leave={leave} />
               </>
             ) : (
               <>

@@ -25,7 +25,7 @@ const STATES = ['standing', 'cancelled'] as const;
 
 const PHASE_LOOKS = {
   coming: { tone: 'info', icon: 'calendar-clock-outline' },
-  current: { tone: 'success', icon: 'beach' },
+  current: { tone: 'success', icon: 'account-arrow-right-outline' },
   ended: { tone: 'neutral', icon: 'check' },
   cancelled: { tone: 'neutral', icon: 'cancel' },
 } satisfies Record<string, { tone: Tone; icon: IconName }>;

@@ -120,6 +120,13 @@ export const leaveRoutes = defineRoutes({
     body: leaveChanges,
     response: leave,
   },
+  removeLeaveAttachment: {
+    method: 'DELETE',
+    path: '/leaves/:id/attachments/:uploadId',
+    access: 'leaves.manage',
+    summary: 'Erase a file that was attached by mistake, also after the leave was cancelled',
+    params: idParams.extend({ uploadId: id }),
+  },
   cancelLeaves: {
     method: 'POST',
     path: '/leaves/cancellations',

@@ -62,9 +62,9 @@ export const NO_EXPLANATION = {
 
 export const NO_BASIS: HoursBasis = { ...NO_EXPLANATION, normalNightMin: 0 };
 
-const NOTHING_COVERED = { suspended: NO_SPANS, paid: NO_SPANS, bank: NO_SPANS, deducted: NO_SPANS };
+const NOTHING_COVERED = { suspended: NO_SPANS, bank: NO_SPANS, deducted: NO_SPANS, paid: NO_SPANS };
 
-/** Where covers overlap, the effect that comes first in `NOTHING_COVERED` holds. */
+/** Where covers overlap, the effect that comes first in `NOTHING_COVERED` holds: no excuse pays a suspension. */
 function splitByEffect(covered: Spans, covers: readonly Cover[]): Record<LeaveEffect, Spans> {
   if (covered.length === 0) return NOTHING_COVERED;
   const split = { ...NOTHING_COVERED };
