@@ -155,3 +155,25 @@ test('people are told of new hours, a new schedule and their undoing, but not of
   await hr.api.undoTermsChange({ params: { id: ana.id, date: december(21) } });
   expect(await subject()).toContain('21/12/2026');
 });
+
+test('planning a rest day that was worked takes its overtime away, so the person is told', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  await setShift(hr, ana, 5, OFFICE);
+  expect((await server.takeMail(ana.email, /shifts have changed/)).text).toContain('05/12/2026: 08:00–17:00');
+});
+
+test('no shift is swapped with someone who is on leave', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const [ana, bia] = [await addEmployee(), await addEmployee()];
+  await setShift(hr, ana, 12, OFFICE);
+  await hr.api.createLeaves({ body: { personIds: [bia.id], kind: 'vacation', ...WEEK } });
+  expect(swapChanges([await hr.api.getRota({ query: WEEK })], cell(ana, 12), cell(bia, 12))).toBeNull();
+});
+
+test('a supervisor who is not in the team is not on its rota', async () => {
+  const company = await createCompany(server);
+  const { team, supervisor } = await addTeam(company);
+  const { id } = await company.addEmployee({ teamId: team.id });
+  expect((await supervisor.api.getRota({ query: WEEK })).people).toMatchObject([{ id }]);
+});

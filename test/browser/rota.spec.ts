@@ -25,6 +25,8 @@ test('a month of 12x36, a rotating cycle, a swap by keyboard, a vacation and a h
   const gil = await addEmployee({ name: 'Gil', scheduleId: guards.id, cycleStartsOn: december(1) });
   const ivo = await addEmployee({ name: 'Ivo', scheduleId: guards.id, cycleStartsOn: december(2) });
   const lia = await addEmployee({ name: 'Lia', scheduleId: rotating.id, cycleStartsOn: december(1) });
+  // Her days have no contract, so the arrow keys pass over her row.
+  await addEmployee({ name: 'Hana', hiredOn: december(31), scheduleId: null });
   const leave = (fields) => hr.api.createLeaves({ body: { personIds: [lia.id], ...fields } });
   await leave({ kind: 'vacation', from: december(7), to: december(26) });
   await leave({
@@ -64,7 +66,7 @@ test('a month of 12x36, a rotating cycle, a swap by keyboard, a vacation and a h
   await punchDates(server, lia, { ...Object.fromEntries(wholeDays), [december(2)]: '14:00 18:00' });
 
   const { items } = await hr.api.listDays({ query: { from: december(1), to: december(31) } });
-  expect(items).toHaveLength(93);
+  expect(items).toHaveLength(4 * 31);
   expect(
     items.filter(
       ({ status, hours }) => status === 'absent' || hours.missing > 0 || hours.overtime.length > 0,

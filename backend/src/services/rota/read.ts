@@ -8,7 +8,7 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { findRotaPeople } from '../../repositories/rota.ts';
-import { todayAt } from '../access.ts';
+import { actorWith, todayAt } from '../access.ts';
 import { loadPlans, shiftOfPlan } from './plans.ts';
 
 /** Gathers the different shifts of a rota. People share their plans, so each plan is looked at once. */
@@ -28,7 +28,9 @@ function shiftList(): { shifts: RotaShift[]; positionOf(plan: DatePlan): number 
   return { shifts, positionOf };
 }
 
-export async function readRota(context: Context, { company, scope }: Actor, query: RotaQuery): Promise<Rota> {
+export async function readRota(context: Context, actor: Actor, query: RotaQuery): Promise<Rota> {
+  // A supervisor who is not in their own team is not on its rota, nor in its counts.
+  const { company, scope } = actor.scope.reach === 'team' ? await actorWith(context, actor, 'rota.edit') : actor;
   const { from, to } = query;
   const today = todayAt(context, company);
   const [, nearestToToday = today] = [from, today, to].sort();

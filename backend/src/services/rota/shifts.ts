@@ -65,12 +65,11 @@ async function requireChangeable(context: Context, actor: Actor, changes: Change
   await requireOpenDays(context.db, actor.companyId, dates);
 }
 
-/** Each person gets one mail, about their days from today on. */
+/** Each person gets one mail. It names past days too, since a new plan for one changes what they are paid. */
 async function tellOfChanges(context: Context, actor: Actor, days: ChangedDay[]): Promise<void> {
-  const today = todayAt(context, actor.company);
-  const coming = days.filter(({ personId, date }) => date >= today && personId !== actor.id);
-  const daysOf = byPerson(coming.sort((a, b) => a.date.localeCompare(b.date)));
-  const recipients = await findRecipients(context.db, peopleIn(coming));
+  const told = days.filter(({ personId }) => personId !== actor.id);
+  const daysOf = byPerson(told.sort((a, b) => a.date.localeCompare(b.date)));
+  const recipients = await findRecipients(context.db, peopleIn(told));
   await queueLetters(
     context,
     [...recipients.values()].map((to) => changedShiftsLetter(to, daysOf(to.id), context.settings.PUBLIC_URL)),

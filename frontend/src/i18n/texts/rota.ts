@@ -30,6 +30,7 @@ export const rota = defineTexts(
       plan: 'Plan for the day',
       otherHours: 'Other hours',
       swap: 'Swap with another day',
+      notOvertime: 'Planned hours count as normal hours, so give another day off. To pay them as overtime, leave this a day off.',
       reset: 'Back to the schedule',
       endedDays_one: 'This changes a day that has ended. Its hours are worked out again.',
       endedDays_other: 'This changes {{count}} days that have ended. Their hours are worked out again.',
@@ -39,7 +40,7 @@ export const rota = defineTexts(
       title: 'Swap these days?',
       confirm: 'Swap',
       same: 'Those days have the same plan, so there is nothing to swap.',
-      noContract: 'Both people need a contract on both dates.',
+      unavailable: 'Someone is on leave or has no contract on one of those dates.',
     },
     mine: {
       title: 'My shifts',
@@ -78,6 +79,7 @@ export const rota = defineTexts(
       plan: 'Previsto para o dia',
       otherHours: 'Outro horário',
       swap: 'Trocar com outro dia',
+      notOvertime: 'Horas previstas contam como normais, então dê outra folga. Para pagá-las como extras, mantenha a folga.',
       reset: 'Voltar à escala normal',
       endedDays_one: 'Isto altera um dia já encerrado. As horas serão recalculadas.',
       endedDays_other: 'Isto altera {{count}} dias já encerrados. As horas serão recalculadas.',
@@ -87,7 +89,7 @@ export const rota = defineTexts(
       title: 'Trocar estes dias?',
       confirm: 'Trocar',
       same: 'Esses dias têm o mesmo horário, então não há o que trocar.',
-      noContract: 'As duas pessoas precisam ter contrato nas duas datas.',
+      unavailable: 'Alguém está de férias, afastado ou sem contrato em uma dessas datas.',
     },
     mine: {
       title: 'Minha escala',

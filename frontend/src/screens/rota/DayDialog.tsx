@@ -2,6 +2,7 @@ import {
   type CycleShift,
   cycleShift,
   dayOfDate,
+  isAway,
   plainShift,
   type Rota,
   type RotaPerson,
@@ -84,10 +85,11 @@ export function DayDialog({ rota, person, date, onSwap, onClose }: Props): React
         onChange={setChoice}
       />
       {choice === 'other' && <ShiftInput value={typed} onChange={setTyped} withBreak />}
+      {shift && !own && !day.changed && <Fact icon="information-outline">{t('edit.notOvertime')}</Fact>}
       <Row>
-        <Button kind="text" icon="swap-horizontal" onPress={onSwap}>
+        {!isAway(day) && (<Button kind="text" icon="swap-horizontal" onPress={onSwap}>
           {t('edit.swap')}
-        </Button>
+        </Button>)}
         {day.changed && (
           <Button
             kind="text"

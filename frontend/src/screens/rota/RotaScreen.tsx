@@ -2,7 +2,7 @@ import { isoDate } from '@batente/domain';
 import { layout, Notice } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckChips, ChoiceChips } from '../../components/forms/Chips';
 import { EmptyState } from '../../components/layouts/EmptyState';
@@ -47,7 +47,8 @@ function Planner({
 
   return (
     <>
-      <Row>
+      <ScrollView style={styles.controls} contentContainerStyle={styles.controlsContent} keyboardShouldPersistTaps="handled">
+<Row>
         <PeriodStepper view={view} date={date} onChange={(next) => navigation.setParams({ date: next })} />
         {monthFits && (
           <ChoiceChips
@@ -75,6 +76,7 @@ function Planner({
         )}
       </Row>
       {prompt}
+</ScrollView>
       <QueryView query={query}>
         {(rota) =>
           rota.total === 0 ? (
@@ -123,5 +125,8 @@ export function RotaScreen(props: ScreenProps<'Rota'>): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, gap: 10, paddingTop: 10 },
+  // With large text on a small phone, they would leave the grid no room.
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  controlsContent: { gap: 10, padding: 2 },
   search: { flexGrow: 1, flexBasis: 170, maxWidth: 360 },
 });

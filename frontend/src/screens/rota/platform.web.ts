@@ -16,22 +16,22 @@ const STEPS: Record<string, [number, number]> = {
   End: [0, Infinity],
 };
 
-const cellsIn = (row: Element): HTMLElement[] => [...row.querySelectorAll<HTMLElement>('button')];
-const nearest = <T>(items: T[], index: number): T | undefined =>
-  items[Math.min(Math.max(index, 0), items.length - 1)];
+const cellsIn = (row: Element): HTMLButtonElement[] => [...row.querySelectorAll('button')];
 
 /** Tab stops once in each row. The arrow, page, Home and End keys move between the days. */
 export const gridKeyProps = {
   onKeyDownCapture(event: KeyboardEvent<HTMLElement>): void {
     const [down, right] = STEPS[event.key] ?? [];
     if (down === undefined || right === undefined || event.altKey) return;
-    const focused = event.target as HTMLElement;
+    const focused = event.target as HTMLButtonElement;
     const rows = [...event.currentTarget.querySelectorAll('[role=group]')].map(cellsIn);
-    const row = rows.findIndex((cells) => cells.includes(focused));
-    const column = rows[row]?.indexOf(focused);
-    if (column === undefined) return;
+    const row = rows.find((cells) => cells.includes(focused));
+    if (!row) return;
     event.preventDefault();
-    const next = nearest(nearest(rows, row + down) ?? [], column + right);
+    const column = rows.flatMap((cells) => cells[row.indexOf(focused)] ?? []);
+    // A day outside the person's contract cannot take the focus.
+    const line = (down ? column : row).filter(({ disabled }) => !disabled);
+    const next = line[Math.min(Math.max(line.indexOf(focused) + down + right, 0), line.length - 1)];
     next?.focus({ preventScroll: true });
     next?.closest('[role=group]')?.scrollIntoView({ block: 'nearest' });
   },

@@ -106,7 +106,7 @@ export function useRotaEditing(rota: Rota | undefined): RotaEditing {
     <Notice
       icon="swap-horizontal"
       tone={second ? 'warning' : 'info'}
-      title={second && t(changes ? 'swap.same' : 'swap.noContract')}
+      title={second && t(changes ? 'swap.same' : 'swap.unavailable')}
       action={{ label: t('common:cancel'), onPress: close }}
     >
       {instruction}

@@ -35,13 +35,14 @@ export function warningsOn({ warnings }: RotaPerson, date: string): PlanWarning[
 
 /**
  * What swapping two cells changes. One person's two dates trade places. Two people trade with each other on each of
- * the dates, so that Ana works Bruno's Tuesday and he her Monday. Null if one of them has no contract on a date.
+ * the dates, so that Ana works Bruno's Tuesday and he her Monday. Null if one of them has no contract on a date, or is on
+ * leave, since nobody would then work the shift that they are given.
  */
 export function swapChanges(rotas: Rota[], first: RotaCell, second: RotaCell): ShiftChange[] | null {
   function shiftIn({ personId, date }: RotaCell): RotaShift | null | undefined {
     for (const rota of rotas) {
       const day = rota.people.find(({ id }) => id === personId)?.days[dayOfDate(date) - dayOfDate(rota.from)];
-      if (day) return shiftOfDay(rota, day);
+      if (day && !isAway(day)) return shiftOfDay(rota, day);
     }
     return undefined;
   }
