@@ -121,7 +121,7 @@ test('no leave or correction changes a closed day, but leave that runs past it c
   });
 });
 
-test("a note that was filed under the wrong person is erased, even after the leave is cancelled", async () => {
+test('a note that was filed under the wrong person is erased, even after the leave is cancelled', async () => {
   const ana = await addEmployee();
   const [file, own] = [await uploadPdf(hr), await uploadPdf(ana)];
   const [{ id }] = await record([ana], { attachments: [file.id] });
@@ -137,6 +137,8 @@ test("a note that was filed under the wrong person is erased, even after the lea
 test('an approved excuse does not pay a day of suspension', async () => {
   const ana = await addEmployee();
   await record([ana], { kind: 'suspension' });
-  await hr.api.createJustification({ body: { personId: ana.id, date: december(7), reason: 'personal', approve: true } });
+  await hr.api.createJustification({
+    body: { personId: ana.id, date: december(7), reason: 'personal', approve: true },
+  });
   expect((await dayOf(ana, 7)).hours).toMatchObject({ missing: 480, excused: 0 });
 });

@@ -58,7 +58,9 @@ test('someone who has left the company is in no team', async () => {
   const { hr, supervisor, ana } = await teamOfOne();
   await hr.api.terminatePerson({ params: ana, body: { lastDay: december(4) } });
   expect((await supervisor.api.listTeamMembers({})).items).toEqual([]);
-  await expect(supervisor.api.listDays({ query: { personId: ana.id } })).rejects.toMatchObject({ status: 403 });
+  await expect(supervisor.api.listDays({ query: { personId: ana.id } })).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
 test('what was written before joining a team, or was withdrawn, is for HR alone', async () => {
@@ -66,7 +68,9 @@ test('what was written before joining a team, or was withdrawn, is for HR alone'
   const bia = await addEmployee();
   await bia.api.createJustification(errand(7, { text: 'Therapy' }));
   await hr.api.changeTerms({ body: { personIds: [bia.id], teamId: team.id, effectiveOn: december(1) } });
-  await bia.api.withdrawJustification({ params: await bia.api.createJustification(errand(8, { text: 'Therapy' })) });
+  await bia.api.withdrawJustification({
+    params: await bia.api.createJustification(errand(8, { text: 'Therapy' })),
+  });
   await bia.api.createJustification(errand(9, { text: 'Moving house' }));
 
   const textsFor = async ({ api }) =>
@@ -148,7 +152,9 @@ test("no read and no mail gives a supervisor anything medical, a PIS, a CPF or a
   }
   keep(await ana.api.createJustification(errand(7, { endDate: december(16) })));
   keep(await zuleica.api.createJustification(errand(7)));
-  await hr.api.createLeaves({ body: { personIds: [zuleica.id], kind: 'vacation', from: december(1), to: december(4) } });
+  await hr.api.createLeaves({
+    body: { personIds: [zuleica.id], kind: 'vacation', from: december(1), to: december(4) },
+  });
   await punchAt(server, zuleica, 16, '12:00');
 
   const period = { from: december(1), to: december(31), month: '2026-12' };

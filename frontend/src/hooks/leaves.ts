@@ -10,4 +10,5 @@ export const useCreateLeaves = (): Mutation<'createLeaves'> =>
   useApiMutation('createLeaves', { silent: true });
 export const useUpdateLeave = (): Mutation<'updateLeave'> => useApiMutation('updateLeave', { silent: true });
 export const useCancelLeaves = (): Mutation<'cancelLeaves'> => useApiMutation('cancelLeaves');
-export const useRemoveLeaveAttachment = (): Mutation<'removeLeaveAttachment'> => useApiMutation('removeLeaveAttachment');
+export const useRemoveLeaveAttachment = (): Mutation<'removeLeaveAttachment'> =>
+  useApiMutation('removeLeaveAttachment');

@@ -4,7 +4,8 @@ import { type AccessRows, ITS_HR, ITS_SUPERVISOR, type World } from './rows.ts';
 const illness = { kind: 'sick', from: '2026-12-07', to: '2026-12-11' } as const;
 
 async function leaveId({ hr, owner }: World, attachments: string[] = []) {
-  return (await hr.api.createLeaves({ body: { ...illness, personIds: [owner.id], attachments } })).items[0].id;
+  return (await hr.api.createLeaves({ body: { ...illness, personIds: [owner.id], attachments } })).items[0]
+    .id;
 }
 
 export const rows: AccessRows = {

@@ -54,7 +54,11 @@ async function draftOf(context: Context, actor: Actor, fields: NewJustification)
 }
 
 /** What HR writes for someone may speak of health under any reason. */
-async function isSharedWithSupervisor(context: Context, actor: Actor, { personId, reason }: Draft): Promise<boolean> {
+async function isSharedWithSupervisor(
+  context: Context,
+  actor: Actor,
+  { personId, reason }: Draft,
+): Promise<boolean> {
   if (personId !== actor.id || reason === 'medical') return false;
   return isInTeam(context.db, personId, todayAt(context, actor.company));
 }
@@ -97,7 +101,13 @@ export async function submitJustification(
     const same = pending.find((row) => isDeepStrictEqual(row, { ...row, ...draft }));
     if (!same) await claimUploads(context, actor, draft.attachments, { id: personId });
     const { id } =
-      same ?? (await insertJustification(db, { ...draft, sharedWithSupervisor, authorId: actor.id, createdAt: clock.now() }));
+      same ??
+      (await insertJustification(db, {
+        ...draft,
+        sharedWithSupervisor,
+        authorId: actor.id,
+        createdAt: clock.now(),
+      }));
 
     if (fields.approve) return decideJustification(context, actor, id, { state: 'approved', comment: '' });
     const sent = await readJustification(context, actor, id);

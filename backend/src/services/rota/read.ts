@@ -30,7 +30,8 @@ function shiftList(): { shifts: RotaShift[]; positionOf(plan: DatePlan): number 
 
 export async function readRota(context: Context, actor: Actor, query: RotaQuery): Promise<Rota> {
   // A supervisor who is not in their own team is not on its rota, nor in its counts.
-  const { company, scope } = actor.scope.reach === 'team' ? await actorWith(context, actor, 'rota.edit') : actor;
+  const { company, scope } =
+    actor.scope.reach === 'team' ? await actorWith(context, actor, 'rota.edit') : actor;
   const { from, to } = query;
   const today = todayAt(context, company);
   const [, nearestToToday = today] = [from, today, to].sort();

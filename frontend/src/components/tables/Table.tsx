@@ -2,10 +2,10 @@ import { layout, type Tone, useTheme } from '@batente/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckCell } from './cells';
 import { type Column, columnsThatFit, widthOf } from './columns';
-import { arrowKeyProps, stickyFooter } from './platform';
+import { arrowKeyProps, focusMargins, sidewaysStyles, stickyFooter } from './platform';
 import { type Sorting, TableHeader } from './TableHeader';
 import { TableRow, TotalsRow } from './TableRow';
 import type { Selection } from './use-selection';
@@ -40,8 +40,16 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
   const isFocused = useIsFocused();
   const [room, setRoom] = useState(Infinity);
   const checkWidth = selection ? layout.target : 0;
-  const columns = columnsThatFit(table.columns, room - checkWidth);
-  const allSelected = Boolean(total) && selection?.keys.size === total;
+  const scale = Math.max(useWindowDimensions().fontScale, 1);
+  const scaled = table.columns.map((column) => ({ ...column, width: column.width * scale }));
+  const columns = columnsThatFit(scaled, room - checkWidth);
+  const width = widthOf(columns) + checkWidth;
+  const sideways = width > room ? sidewaysStyles(width) : {};
+  const rowLayout = { columns, firstColumnStyle: sideways.firstColumn };
+  const isSelected = (item: Item): boolean | undefined => selection?.keys.has(keyOf(item));
+  const toggle = (item: Item): void => selection?.toggle(keyOf(item));
+  const allSelected =
+    (selection?.keys.size ?? 0) >= (total || 1) && items.length > 0 && items.every(isSelected);
 
   return (
     <ScrollView
@@ -49,7 +57,7 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
       // A screen that is hidden below another measures 0.
       onLayout={({ nativeEvent: { layout: box } }) => box.width > 0 && setRoom(box.width)}
       style={[styles.frame, { backgroundColor: colors.surface }]}
-      contentContainerStyle={{ flex: 1, minWidth: widthOf(columns) + checkWidth }}
+      contentContainerStyle={[styles.fill, sideways.frame]}
     >
       <View style={styles.fill}>
         <View
@@ -63,10 +71,12 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
           <FlatList
             role="rowgroup"
             tabIndex={onOpen || selection ? undefined : 0}
+            style={[focusMargins, sideways.list]}
+            contentContainerStyle={sideways.rows}
             data={items}
             keyExtractor={keyOf}
             ListHeaderComponent={
-              <TableHeader columns={columns} sorting={table.sorting}>
+              <TableHeader {...rowLayout} sorting={table.sorting}>
                 {selection && (
                   <CheckCell
                     role="columnheader"
@@ -82,21 +92,23 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
               <TableRow
                 item={item}
                 index={index}
-                columns={columns}
-                selected={selection?.keys.has(keyOf(item))}
+                {...rowLayout}
+                selected={isSelected(item)}
                 stripe={table.stripeOf?.(item)}
-                onToggle={() => selection?.toggle(keyOf(item))}
-                onOpen={onOpen && (() => onOpen(item))}
+                onToggle={toggle}
+                onOpen={onOpen}
               />
             )}
             ListFooterComponent={
               items.length > 0 && columns.some((column) => column.total) ? (
-                <TotalsRow columns={columns} selectable={Boolean(selection)} />
+                <TotalsRow {...rowLayout} selectable={Boolean(selection)} />
               ) : null
             }
             ListFooterComponentStyle={stickyFooter}
             initialNumToRender={32}
-            windowSize={5}
+            maxToRenderPerBatch={4}
+            updateCellsBatchingPeriod={16}
+            windowSize={4}
             onEndReached={isFocused ? table.onEndReached : undefined}
           />
         </View>

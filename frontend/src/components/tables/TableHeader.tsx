@@ -1,8 +1,8 @@
 import { Icon, layout, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { cellStyles, sizeOfColumn } from './cells';
+import { cellStyles, FirstColumn, sizeOfColumn } from './cells';
 import type { Column, SortOrder } from './columns';
 
 export interface Sorting {
@@ -12,7 +12,15 @@ export interface Sorting {
   onChange?: (order: SortOrder) => void;
 }
 
-function HeaderCell<Item>({ column, sorting }: { column: Column<Item>; sorting: Sorting }): ReactNode {
+function HeaderCell<Item>({
+  column,
+  sorting,
+  size,
+}: {
+  column: Column<Item>;
+  sorting: Sorting;
+  size: ViewStyle;
+}): ReactNode {
   const { ink } = useTheme().tones.info;
   const { key, title, alignRight } = column;
   const order = sorting.order?.key === key ? sorting.order : undefined;
@@ -32,7 +40,7 @@ function HeaderCell<Item>({ column, sorting }: { column: Column<Item>; sorting: 
     <View
       role="columnheader"
       aria-sort={order && (order.descending ? 'descending' : 'ascending')}
-      style={sizeOfColumn(column)}
+      style={size}
     >
       {sorting.keys.includes(key) ? (
         <TouchableRipple
@@ -53,12 +61,14 @@ function HeaderCell<Item>({ column, sorting }: { column: Column<Item>; sorting: 
 }
 
 export function TableHeader<Item>({
-  columns,
+  columns: [first, ...others],
   sorting,
+  firstColumnStyle,
   children,
 }: {
   columns: Column<Item>[];
   sorting: Sorting;
+  firstColumnStyle: object | undefined;
   /** Stands before the first column. */
   children: ReactNode;
 }): ReactNode {
@@ -69,9 +79,11 @@ export function TableHeader<Item>({
       aria-rowindex={1}
       style={[cellStyles.row, { minHeight: layout.target, backgroundColor: fill }]}
     >
-      {children}
-      {columns.map((column) => (
-        <HeaderCell key={column.key} column={column} sorting={sorting} />
+      <FirstColumn column={first} check={children} style={firstColumnStyle}>
+        {first && <HeaderCell column={first} sorting={sorting} size={cellStyles.fill} />}
+      </FirstColumn>
+      {others.map((column) => (
+        <HeaderCell key={column.key} column={column} sorting={sorting} size={sizeOfColumn(column)} />
       ))}
     </View>
   );

@@ -1,8 +1,8 @@
 import { type CellValue, formatDate } from '@batente/domain';
-import { Icon, type IconName, layout, type Tone, useTheme } from '@batente/ui';
+import { fonts, Icon, type IconName, layout, type Tone, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { Checkable } from '../forms/Checkable';
 import type { Column } from './columns';
 import { ROW_HEIGHT } from './platform';
@@ -11,8 +11,31 @@ export function textOfCell(value: CellValue | undefined): string {
   return value && typeof value === 'object' ? formatDate(value.date) : String(value ?? '');
 }
 
-export function sizeOfColumn<Item>({ width, grow = 0 }: Column<Item>): ViewStyle {
-  return { flexBasis: width, flexGrow: grow, minWidth: 0 };
+type ColumnSize = Pick<Column<unknown>, 'width' | 'grow'>;
+
+export function sizeOfColumn({ width, grow = 0 }: ColumnSize): ViewStyle {
+  return { flexBasis: width, flexGrow: grow, flexShrink: grow, minWidth: 0 };
+}
+
+/** A row's check box and first cell, which stay in view together. */
+export function FirstColumn({
+  column = { width: 0 },
+  check,
+  style,
+  children,
+}: {
+  column: ColumnSize | undefined;
+  check: ReactNode;
+  style: object | undefined;
+  children: ReactNode;
+}): ReactNode {
+  const width = column.width + (check ? layout.target : 0);
+  return (
+    <View style={[cellStyles.row, sizeOfColumn({ width, grow: column.grow }), style]}>
+      {check}
+      {children}
+    </View>
+  );
 }
 
 export function CellText({
@@ -24,13 +47,10 @@ export function CellText({
   strong?: boolean;
   children: ReactNode;
 }): ReactNode {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
+  const color = tone ? tones[tone].ink : colors.onSurface;
   return (
-    <Text
-      variant={strong ? 'labelLarge' : 'bodyMedium'}
-      numberOfLines={2}
-      style={[cellStyles.text, tone && { color: tones[tone].ink }]}
-    >
+    <Text numberOfLines={2} style={[cellStyles.text, strong && cellStyles.strong, { color }]}>
       {children}
     </Text>
   );
@@ -59,13 +79,19 @@ export function CellButton({ icon, label, tone, onPress, children }: CellButtonP
     >
       <>
         <Icon name={icon} color={color} />
-        {children ? (
-          <Text variant="labelLarge" style={{ color }}>
-            {children}
-          </Text>
-        ) : null}
+        {children ? <Text style={[cellStyles.text, cellStyles.strong, { color }]}>{children}</Text> : null}
       </>
     </TouchableRipple>
+  );
+}
+
+export function CheckIcon({ checked }: { checked: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Icon
+      name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      color={checked ? colors.primary : undefined}
+    />
   );
 }
 
@@ -77,14 +103,10 @@ interface CheckCellProps {
 }
 
 export function CheckCell({ role, ...checkbox }: CheckCellProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <View role={role} style={cellStyles.check}>
       <Checkable role="checkbox" {...checkbox} style={cellStyles.control}>
-        <Icon
-          name={checkbox.checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={checkbox.checked ? colors.primary : undefined}
-        />
+        <CheckIcon checked={checkbox.checked} />
       </Checkable>
     </View>
   );
@@ -94,7 +116,16 @@ export const cellStyles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: ROW_HEIGHT },
   content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8 },
   right: { justifyContent: 'flex-end' },
-  text: { flexShrink: 1, lineHeight: 18, marginVertical: 3, fontVariant: ['tabular-nums'] },
+  fill: { flex: 1 },
+  text: {
+    flexShrink: 1,
+    marginVertical: 3,
+    fontFamily: fonts.regular,
+    fontSize: 14,
+    lineHeight: 18,
+    fontVariant: ['tabular-nums'],
+  },
+  strong: { fontFamily: fonts.semibold },
   check: { width: layout.target, justifyContent: 'center' },
   control: {
     minWidth: layout.target,

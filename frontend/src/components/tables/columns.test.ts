@@ -24,3 +24,18 @@ test('a narrow window drops optional columns from the end, and no others', () =>
       .join('');
   expect([400, 399, 50].map(keysAt)).toEqual(['abcd', 'abd', 'ad']);
 });
+
+test('when that is not enough, as few columns as it takes share one', () => {
+  const columns = [
+    column('a'),
+    ...[...'bcde'].map((key) => column(key, { foldsInto: 'Others' })),
+    column('f'),
+  ];
+  const keysOf = (some) => some.map(({ key, folded }) => (folded ? `(${keysOf(folded)})` : key)).join('');
+  expect([600, 599, 499, 50].map((room) => keysOf(columnsThatFit(columns, room)))).toEqual([
+    'abcdef',
+    'ab(cde)f',
+    'a(bcde)f',
+    'a(bcde)f',
+  ]);
+});

@@ -12,6 +12,10 @@ export interface Column<Item> {
   alignRight?: boolean;
   /** Left out, last first, when the window has no room for it. It is still exported. */
   optional?: boolean;
+  /** Where leaving columns out is not enough, the last ones that have this title for it share one column. */
+  foldsInto?: string;
+  /** Those that share this column. Only `columnsThatFit` sets it. */
+  folded?: Column<Item>[];
   /** What is sorted and exported, and what is shown unless there is a `render`. A column of buttons has none. */
   value?(item: Item): CellValue;
   render?(item: Item): ReactNode;
@@ -24,13 +28,30 @@ export interface SortOrder {
   descending: boolean;
 }
 
+/** What each part of a table needs in order to scroll sideways, which differs by platform. */
+export type SidewaysStyles = Partial<Record<'frame' | 'list' | 'rows' | 'firstColumn', object>>;
+
 export function widthOf<Item>(columns: Column<Item>[]): number {
   return columns.reduce((sum, { width }) => sum + width, 0);
 }
 
+/** The shared column is as wide as two, so it takes at least three. */
+function foldToFit<Item>(columns: Column<Item>[], room: number, count = 3): Column<Item>[] {
+  const foldable = columns.filter(({ foldsInto }) => foldsInto);
+  const first = foldable.at(-count);
+  if (!first?.foldsInto) return columns;
+  const folded = foldable.slice(-count);
+  const shared = { key: 'folded', title: first.foldsInto, width: 2 * first.width, grow: 6, folded };
+  const fewer = columns.flatMap((column) =>
+    column === first ? shared : folded.includes(column) ? [] : column,
+  );
+  return widthOf(fewer) <= room || count === foldable.length ? fewer : foldToFit(columns, room, count + 1);
+}
+
 export function columnsThatFit<Item>(columns: Column<Item>[], room: number): Column<Item>[] {
+  if (widthOf(columns) <= room) return columns;
   const lastOptional = columns.findLast(({ optional }) => optional);
-  if (!lastOptional || widthOf(columns) <= room) return columns;
+  if (!lastOptional) return foldToFit(columns, room);
   return columnsThatFit(
     columns.filter((column) => column !== lastOptional),
     room,

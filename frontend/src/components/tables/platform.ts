@@ -1,4 +1,5 @@
 import { layout } from '@batente/ui';
+import type { SidewaysStyles } from './columns';
 
 /** A tablet's rows are tapped, so they are as high as any other target. */
 export const ROW_HEIGHT = layout.target;
@@ -6,3 +7,8 @@ export const ROW_HEIGHT = layout.target;
 export const arrowKeyProps = {};
 
 export const stickyFooter = {};
+
+export const focusMargins = {};
+
+/** A native list scrolls only one way, so the frame around it scrolls the other. */
+export const sidewaysStyles = (minWidth: number): SidewaysStyles => ({ frame: { minWidth } });

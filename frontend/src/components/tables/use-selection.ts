@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import type { List } from '../../hooks/api';
+import { useMessages } from '../../hooks/messages';
 
 export interface Selection {
   /** The keys of the selected rows. */
@@ -22,4 +24,22 @@ export function useSelection(filters: unknown): Selection {
     set,
     toggle: (key) => set(keys.has(key) ? [...keys].filter((each) => each !== key) : [...keys, key]),
   };
+}
+
+/** Adds every row of the list to the selection, those of pages that have not loaded too. */
+export function useSelectAll<Item>({
+  list,
+  keyOf,
+  selection,
+}: {
+  list: List<Item>;
+  keyOf(item: Item): string;
+  selection?: Selection;
+}): () => void {
+  const { showError } = useMessages();
+  async function selectAll(): Promise<void> {
+    const all = (list.loadMore ? await list.readAll?.() : undefined) ?? list.data ?? [];
+    selection?.set([...selection.keys, ...all.map(keyOf)]);
+  }
+  return () => void selectAll().catch(showError);
 }

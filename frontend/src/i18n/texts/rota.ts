@@ -30,7 +30,8 @@ export const rota = defineTexts(
       plan: 'Plan for the day',
       otherHours: 'Other hours',
       swap: 'Swap with another day',
-      notOvertime: 'Planned hours count as normal hours, so give another day off. To pay them as overtime, leave this a day off.',
+      notOvertime:
+        'Planned hours count as normal hours, so give another day off. To pay them as overtime, leave this a day off.',
       reset: 'Back to the schedule',
       endedDays_one: 'This changes a day that has ended. Its hours are worked out again.',
       endedDays_other: 'This changes {{count}} days that have ended. Their hours are worked out again.',
@@ -79,7 +80,8 @@ export const rota = defineTexts(
       plan: 'Previsto para o dia',
       otherHours: 'Outro horário',
       swap: 'Trocar com outro dia',
-      notOvertime: 'Horas previstas contam como normais, então dê outra folga. Para pagá-las como extras, mantenha a folga.',
+      notOvertime:
+        'Horas previstas contam como normais, então dê outra folga. Para pagá-las como extras, mantenha a folga.',
       reset: 'Voltar à escala normal',
       endedDays_one: 'Isto altera um dia já encerrado. As horas serão recalculadas.',
       endedDays_other: 'Isto altera {{count}} dias já encerrados. As horas serão recalculadas.',

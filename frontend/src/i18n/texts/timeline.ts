@@ -89,6 +89,7 @@ export const timeline = defineTexts(
     },
     table: {
       date: 'Date',
+      otherHours: 'Other hours',
       standing: 'Status',
       count_one: '1 day',
       count_other: '{{count}} days',
@@ -215,6 +216,7 @@ export const timeline = defineTexts(
     },
     table: {
       date: 'Data',
+      otherHours: 'Outras horas',
       standing: 'Situação',
       count_one: '1 dia',
       count_other: '{{count}} dias',

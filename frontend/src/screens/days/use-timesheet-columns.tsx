@@ -100,8 +100,8 @@ export function useTimesheetColumns(
     {
       key: 'punches',
       title: t('day.punches'),
-      width: 204,
-      grow: 1,
+      width: 190,
+      grow: 3,
       value: ({ marks }) =>
         marks
           .filter(counts)
@@ -118,6 +118,7 @@ export function useTimesheetColumns(
         width: 72,
         alignRight: true,
         optional: key === 'expected',
+        foldsInto: key === 'normal' ? undefined : t('table.otherHours'),
         value,
         render: (day) => <CellText tone={tone}>{value(day)}</CellText>,
         total: isWhole ? hoursAndMinutes(minutesOf(totals)) : undefined,
@@ -126,7 +127,7 @@ export function useTimesheetColumns(
     {
       key: 'standing',
       title: t('table.standing'),
-      width: 170,
+      width: 142,
       grow: 6,
       value: (day) =>
         chipsOf({ day, holiday: day.holiday, withoutHours: true })

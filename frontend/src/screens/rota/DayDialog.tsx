@@ -87,9 +87,11 @@ export function DayDialog({ rota, person, date, onSwap, onClose }: Props): React
       {choice === 'other' && <ShiftInput value={typed} onChange={setTyped} withBreak />}
       {shift && !own && !day.changed && <Fact icon="information-outline">{t('edit.notOvertime')}</Fact>}
       <Row>
-        {!isAway(day) && (<Button kind="text" icon="swap-horizontal" onPress={onSwap}>
-          {t('edit.swap')}
-        </Button>)}
+        {!isAway(day) && (
+          <Button kind="text" icon="swap-horizontal" onPress={onSwap}>
+            {t('edit.swap')}
+          </Button>
+        )}
         {day.changed && (
           <Button
             kind="text"

@@ -47,36 +47,40 @@ function Planner({
 
   return (
     <>
-      <ScrollView style={styles.controls} contentContainerStyle={styles.controlsContent} keyboardShouldPersistTaps="handled">
-<Row>
-        <PeriodStepper view={view} date={date} onChange={(next) => navigation.setParams({ date: next })} />
-        {monthFits && (
-          <ChoiceChips
-            hideLabel
-            label={t('view')}
-            options={(['week', 'month'] as const).map((value) => ({ value, label: t(`views.${value}`) }))}
-            value={view}
-            onChange={(next) => navigation.setParams({ view: next })}
-          />
-        )}
-        {!chosen && <GroupFilter value={group} onChange={navigation.setParams} />}
-        {!chosen && warned.length > 0 && (
-          <CheckChips
-            hideLabel
-            label={t('warned')}
-            options={[{ value: 'warned', label: t('warnedPeople', { count: warned.length }) }]}
-            value={onlyWarned ? ['warned'] : []}
-            onChange={(choices) => setOnlyWarned(choices.length > 0)}
-          />
-        )}
-        {!chosen && searchable && (
-          <View style={styles.search}>
-            <SearchBar label={t('search')} value={search} onChange={setSearch} />
-          </View>
-        )}
-      </Row>
-      {prompt}
-</ScrollView>
+      <ScrollView
+        style={styles.controls}
+        contentContainerStyle={styles.controlsContent}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Row>
+          <PeriodStepper view={view} date={date} onChange={(next) => navigation.setParams({ date: next })} />
+          {monthFits && (
+            <ChoiceChips
+              hideLabel
+              label={t('view')}
+              options={(['week', 'month'] as const).map((value) => ({ value, label: t(`views.${value}`) }))}
+              value={view}
+              onChange={(next) => navigation.setParams({ view: next })}
+            />
+          )}
+          {!chosen && <GroupFilter value={group} onChange={navigation.setParams} />}
+          {!chosen && warned.length > 0 && (
+            <CheckChips
+              hideLabel
+              label={t('warned')}
+              options={[{ value: 'warned', label: t('warnedPeople', { count: warned.length }) }]}
+              value={onlyWarned ? ['warned'] : []}
+              onChange={(choices) => setOnlyWarned(choices.length > 0)}
+            />
+          )}
+          {!chosen && searchable && (
+            <View style={styles.search}>
+              <SearchBar label={t('search')} value={search} onChange={setSearch} />
+            </View>
+          )}
+        </Row>
+        {prompt}
+      </ScrollView>
       <QueryView query={query}>
         {(rota) =>
           rota.total === 0 ? (

@@ -22,7 +22,10 @@ export function figuresForSupervisor(day: TimesheetDay): LeaveFigures {
   for (const leave of hidden) {
     const covered = [spanOfTimeOff(leave, day.plan)];
     const unpaid = LEAVE_EFFECTS[leave.kind] === 'bank' ? 'bankDebit' : 'missing';
-    for (const [figure, spans] of [['excused', 'excused'], [unpaid, 'missing']] as const) {
+    for (const [figure, spans] of [
+      ['excused', 'excused'],
+      [unpaid, 'missing'],
+    ] as const) {
       const minutes = Math.min(hours[figure], lengthOfSpans(intersectSpans(basis[spans], covered)));
       hours[figure] -= minutes;
       hours.expected -= minutes;

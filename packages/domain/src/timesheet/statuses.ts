@@ -62,7 +62,10 @@ function withFollowingBreak({ shift }: DatePlan, covers: Cover[]): Spans {
 
 /** Covers forgive a day that they span whole, and a late arrival if they span as long as it was late. */
 function isExcused({ plan, lateMin }: AttendanceDay, covers: Cover[]): boolean {
-  const forgiven = withFollowingBreak(plan, covers.filter(({ effect }) => effect !== 'deducted'));
+  const forgiven = withFollowingBreak(
+    plan,
+    covers.filter(({ effect }) => effect !== 'deducted'),
+  );
   const { start, end } = plan.shift ?? { start: plan.startsAt, end: plan.endsAt };
   const forgivenUntil = (until: Instant): number =>
     lengthOfSpans(intersectSpans(forgiven, [{ start, end: until }]));
