@@ -37,21 +37,24 @@ export async function findCompanyPlanFacts(db: Database, companyId: string): Pro
   return onlyRow(await companyFacts(db).execute({ companyId }));
 }
 
-interface PersonPlanFacts {
+export interface PersonPlanFacts {
   history: PlannedPeriod[];
   overrides: ShiftOverride[];
 }
 
+/** For a statement on `askedPeople` and `askedDates`. */
+export const personPlanColumns = {
+  history: rowsAsJson<PlannedPeriod>(sql`
+    select effective_on as "effectiveOn", hired_on as "hiredOn", last_day as "lastDay", deactivated, kind,
+      site_ids as "siteIds", schedule_id as "scheduleId", cycle_starts_on as "cycleStartsOn", pay_rules_id as "payRulesId"
+    from employment_terms where person_id = person.id order by effective_on`),
+  overrides: rowsAsJson<ShiftOverride>(sql`
+    select date, shift from shift_overrides where person_id = person.id and date between asked.first and asked.last`),
+};
+
 const personFacts = preparedOnce((db) =>
   db
-    .select({
-      history: rowsAsJson<PlannedPeriod>(sql`
-        select effective_on as "effectiveOn", hired_on as "hiredOn", last_day as "lastDay", deactivated, kind,
-          site_ids as "siteIds", schedule_id as "scheduleId", cycle_starts_on as "cycleStartsOn", pay_rules_id as "payRulesId"
-        from employment_terms where person_id = person.id order by effective_on`),
-      overrides: rowsAsJson<ShiftOverride>(sql`
-        select date, shift from shift_overrides where person_id = person.id and date between asked.first and asked.last`),
-    })
+    .select(personPlanColumns)
     .from(sql`${askedPeople}, ${askedDates}`)
     .orderBy(sql`position`)
     .prepare('person-plan-facts'),

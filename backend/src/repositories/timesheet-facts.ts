@@ -15,6 +15,7 @@ import { leaves } from '../db/schema/leaves.ts';
 import { people } from '../db/schema/people.ts';
 import { closingCovers } from './closings.ts';
 import type { PersonRow } from './people.ts';
+import { personPlanColumns, type PersonPlanFacts } from './plan-facts.ts';
 import { inScope, type Scope } from './scope.ts';
 
 export type Employee = Pick<PersonRow, 'id' | 'name' | 'displayName' | 'pis' | 'cpf'>;
@@ -68,8 +69,8 @@ const PUNCH_FIELDS: Record<PunchField, string> = {
   recorder: "case when method = 'import' then device_id end",
 };
 
-/** All that a person's days depend on besides their plans. */
-export interface DayFacts<Punch> {
+/** All that a person's days depend on, besides what their company's people share. */
+export interface DayFacts<Punch> extends PersonPlanFacts {
   punches: Punch[];
   corrections: Correction[];
   leaves: LeavePeriod[];
@@ -131,7 +132,7 @@ export async function findDayFacts<Field extends PunchField>(
     const name = `day-facts-${statementsByFields.size}`;
     statement = preparedOnce((db) =>
       db
-        .select({ ...otherFacts, punches: punchLists(fields) })
+        .select({ ...personPlanColumns, ...otherFacts, punches: punchLists(fields) })
         .from(sql`${askedPeople}, ${askedDates}`)
         .orderBy(sql`position`)
         .prepare(name),

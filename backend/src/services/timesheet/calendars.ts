@@ -1,6 +1,10 @@
 import { sharedCalendars, type WorkCalendar } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
-import { findCompanyPlanFacts, findPersonPlanFacts } from '../../repositories/plan-facts.ts';
+import {
+  findCompanyPlanFacts,
+  findPersonPlanFacts,
+  type PersonPlanFacts,
+} from '../../repositories/plan-facts.ts';
 import { type Employer, termsResolver } from '../people/plan-terms.ts';
 import { loadInGroups, type Period } from './groups.ts';
 
@@ -9,20 +13,26 @@ export type { Employer };
 /** A calendar is right on any date, but for overrides, which it has only within the period that it was loaded for. */
 export type CalendarOf = (personId: string) => WorkCalendar;
 
+export type CalendarMaker = (facts?: PersonPlanFacts) => WorkCalendar;
+
+/** The calendars that one maker makes share their plans. */
+export async function loadCalendarMaker(db: Database, company: Employer): Promise<CalendarMaker> {
+  const companyFacts = await findCompanyPlanFacts(db, company.id);
+  const termsOf = termsResolver(company, companyFacts);
+  const calendarFor = sharedCalendars(companyFacts.holidays);
+  return (facts) => calendarFor(termsOf(facts?.history), facts?.overrides);
+}
+
 /** For loading many groups of one company's people, who then share their plans. */
 export function calendarLoader(
   db: Database,
   company: Employer,
 ): (personIds: string[], period?: Period) => Promise<CalendarOf> {
-  let shared: Promise<[ReturnType<typeof termsResolver>, ReturnType<typeof sharedCalendars>]> | undefined;
+  let maker: Promise<CalendarMaker> | undefined;
   return async (personIds, period) => {
-    shared ??= findCompanyPlanFacts(db, company.id).then((facts) => [
-      termsResolver(company, facts),
-      sharedCalendars(facts.holidays),
-    ]);
-    const [termsOf, calendarFor] = await shared;
+    const makeCalendar = await (maker ??= loadCalendarMaker(db, company));
     const facts = await findPersonPlanFacts(db, personIds, period);
-    return (personId) => calendarFor(termsOf(facts.get(personId)?.history), facts.get(personId)?.overrides);
+    return (personId) => makeCalendar(facts.get(personId));
   };
 }
 

@@ -9,7 +9,7 @@ import {
 import { hoursInAcjef } from '@batente/domain/legal-files';
 import type { Database } from '../../db/connection.ts';
 import { findDayFacts, type PunchField, type PunchWith } from '../../repositories/timesheet-facts.ts';
-import { calendarLoader, type Employer } from './calendars.ts';
+import { type CalendarMaker, type Employer, loadCalendarMaker } from './calendars.ts';
 import { type ClosedPeriod, closedSpansOf } from './closed-days.ts';
 
 /** Punches this far back nearly always show where the first date's work begins. */
@@ -28,7 +28,7 @@ export function factsLoader<Field extends PunchField>(
   { firstDay, lastDay }: { firstDay: number; lastDay: number },
   punchFields: readonly Field[],
 ): (personIds: string[]) => Promise<Map<string, Facts<Field>>> {
-  const loadCalendars = calendarLoader(db, company);
+  let maker: Promise<CalendarMaker> | undefined;
 
   async function load(personIds: string[], daysBefore: number): Promise<Map<string, Facts<Field>>> {
     const sinceDay = firstDay - daysBefore;
@@ -37,18 +37,17 @@ export function factsLoader<Field extends PunchField>(
       before: new Date((lastDay + 1 + DAYS_AFTER) * DAY_MS),
     };
     const dates = { from: dateOfDay(sinceDay - NEARBY_DAYS), to: dateOfDay(lastDay + NEARBY_DAYS) };
-    const calendarOf = await loadCalendars(personIds, dates);
-    const rows = await findDayFacts(
-      db,
-      { companyId: company.id, personIds, ...dates, ...moments },
-      punchFields,
-    );
+    const [rows, makeCalendar] = await Promise.all([
+      findDayFacts(db, { companyId: company.id, personIds, ...dates, ...moments }, punchFields),
+      (maker ??= loadCalendarMaker(db, company)),
+    ]);
 
     const factsById = new Map<string, Facts<Field>>();
     const needMore: string[] = [];
-    rows.forEach(({ punches, corrections, leaves, ...row }, index) => {
+    rows.forEach((row, index) => {
+      const { punches, corrections, leaves } = row;
       const id = personIds[index] as string;
-      const calendar = calendarOf(id);
+      const calendar = makeCalendar(row);
       const importedTotals = row.importedTotals.map((totals) => ({
         ...totals,
         hours: hoursInAcjef(totals.acjefColumns),

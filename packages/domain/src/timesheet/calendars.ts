@@ -1,5 +1,5 @@
 import { type HolidayRule, isHolidayAt, nationalHolidays } from '../days/holidays.ts';
-import { dateOfDay, dayOfDate } from '../time/calendar.ts';
+import { dayOfDate } from '../time/calendar.ts';
 import { type DatePlan, planDate, type PlanTerms, type ShiftOverride } from './plan.ts';
 
 const MAX_REMEMBERED_PLANS = 50_000;
@@ -75,12 +75,7 @@ export function sharedCalendars(
       const shared = override ? undefined : plans.get(day);
       if (shared) return shared;
 
-      const plan = planDate(
-        { ...terms, beforeHiring },
-        day,
-        holidayOn(dateOfDay(day), terms.siteIds),
-        override,
-      );
+      const plan = planDate(stage, day, holidayOn, override);
       if (!override) {
         plans.set(day, plan);
         remembered++;

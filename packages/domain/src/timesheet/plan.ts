@@ -68,22 +68,24 @@ export interface DatePlan {
 
 function placeShift(shift: CycleShift, scheduleBreakMin: Minutes, zone: string, day: number): PlannedShift {
   const start = day * DAY_MINUTES + minutesOfTime(shift.start);
-  const momentOf = (time: string): Instant => fromWallMinute(zone, start + minutesBetween(shift.start, time));
+  const { end, breakStart } = shift;
   return {
     start: fromWallMinute(zone, start),
-    end: momentOf(shift.end),
+    end: fromWallMinute(zone, start + minutesBetween(shift.start, end)),
     breakMin: breakOfShift(shift, scheduleBreakMin),
-    breakStart: shift.breakStart ? momentOf(shift.breakStart) : null,
+    breakStart: breakStart ? fromWallMinute(zone, start + minutesBetween(shift.start, breakStart)) : null,
   };
 }
 
 export function planDate(
-  terms: PlanTerms & { beforeHiring: boolean },
+  { terms, beforeHiring }: { terms: PlanTerms; beforeHiring: boolean },
   day: number,
-  holiday: string | null,
+  holidayOn: (date: string, siteIds: string[]) => string | null,
   override?: ShiftOverride,
 ): DatePlan {
-  const { zone, employed, beforeHiring, kind, payRules } = terms;
+  const date = dateOfDay(day);
+  const holiday = holidayOn(date, terms.siteIds);
+  const { zone, employed, kind, payRules } = terms;
   const schedule = kind === 'exempt' ? null : terms.schedule;
   const overridden = override !== undefined && kind !== 'exempt';
   const usual =
@@ -95,7 +97,7 @@ export function planDate(
   const shift = hours && placeShift(hours, scheduleBreakMin, zone, day);
   const nextMidnight = fromWallMinute(zone, (day + 1) * DAY_MINUTES);
   return {
-    date: dateOfDay(day),
+    date,
     zone,
     shift,
     regime: schedule?.regime ?? (overridden ? 'fixed' : null),
