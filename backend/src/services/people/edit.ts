@@ -108,13 +108,10 @@ function editHistory(
   const { companyId, today } = rules;
   const isNew = before.length === 0;
   const changes = isNew ? { ...fields, effectiveOn: SINCE_ALWAYS } : fields;
-  let history = isNew ? [firstPeriod(companyId)] : before;
+  let history = isNew ? [firstPeriod(companyId, { hiredOn: today })] : before;
   requireKnownIds(rules, history, changes);
 
-  // Someone new has no contract yet, nor has someone whom a clock file named without any punch.
-  const contract = latestTerms(history);
-  const hiredOn = changes.hiredOn ?? (contract.hiredOn || contract.lastDay ? null : today);
-  if (hiredOn) history = withHiringDate(history, hiredOn);
+  if (changes.hiredOn) history = withHiringDate(history, changes.hiredOn);
   history = withTerms(history, changes.effectiveOn ?? today, {
     kind: changes.kind,
     teamId: changes.teamId,

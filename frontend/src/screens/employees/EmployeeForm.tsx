@@ -77,7 +77,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
       cpf: person?.cpf ?? '',
       employeeNumber: person?.employeeNumber ?? '',
       jobTitle: person?.jobTitle ?? '',
-      hiredOn: person?.hiredOn ?? (person?.lastDay ? '' : today),
+      hiredOn: person?.hiredOn ?? today,
       kind: person?.kind ?? 'regular',
       establishmentId: person?.establishmentId ?? company.id,
       teamId: person?.teamId ?? '',
