@@ -188,7 +188,7 @@ test('HR compares candidates, archives one and erases them', async ({ server, op
     await api.submitMyProfile({});
   }
   const page = await open(hr, { path: '/candidates' });
-  await button(page, 'Compare candidates').click();
+  await button(page, 'Select').click();
   for (const name of ['Bia Reis', 'Davi Melo']) await page.getByRole('checkbox', { name }).click();
   await button(page, 'Compare').click();
   await expect(

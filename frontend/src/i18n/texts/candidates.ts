@@ -75,9 +75,7 @@ export const candidates = defineTexts(
     },
     compare: {
       title: 'Compare',
-      start: 'Compare candidates',
       choose: 'Choose two or three people who have submitted the questionnaire.',
-      chosen: '{{number}} of {{most}}',
       gone_one: 'One of these people’s data was erased, so they are left out.',
       gone_other: 'The data of {{count}} of these people was erased, so they are left out.',
       tooMany: 'Up to three fit on the chart. Untick someone first.',
@@ -204,9 +202,7 @@ export const candidates = defineTexts(
     },
     compare: {
       title: 'Comparar',
-      start: 'Comparar candidatos',
       choose: 'Escolha duas ou três pessoas que já enviaram o questionário.',
-      chosen: '{{number}} de {{most}}',
       gone_one: 'Os dados de uma destas pessoas foram apagados, e ela ficou de fora.',
       gone_other: 'Os dados de {{count}} destas pessoas foram apagados, e elas ficaram de fora.',
       tooMany: 'Cabem até três no gráfico. Desmarque alguém primeiro.',

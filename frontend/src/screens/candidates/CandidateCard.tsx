@@ -5,12 +5,11 @@ import {
   TRAITS,
   type Traits,
 } from '@batente/domain';
-import { Icon, type IconName, layout, type Tone, useTheme } from '@batente/ui';
+import { Icon, type IconName, type Tone, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Checkable } from '../../components/forms/Checkable';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
@@ -77,26 +76,14 @@ function Scores({ traits }: { traits: Traits }): ReactNode {
 
 interface Props {
   candidate: CandidateSummary;
-  /** Given while candidates are being chosen, which makes the card a checkbox. */
-  chosen?: boolean;
   onPress(): void;
 }
 
-export function CandidateCard({ candidate, chosen, onPress }: Props): ReactNode {
-  const { colors } = useTheme();
-  const name = profileName(candidate);
-  const choosing = chosen !== undefined;
-  const card = (
-    <Card
-      onPress={choosing ? undefined : onPress}
-      style={choosing && [styles.choice, { borderColor: chosen ? colors.primary : colors.outlineVariant }]}
-    >
-      <ItemHeading title={name} subtitle={candidate.name && candidate.email}>
-        <Icon
-          name={choosing ? (chosen ? 'checkbox-marked' : 'checkbox-blank-outline') : 'chevron-right'}
-          size={24}
-          color={chosen ? colors.primary : undefined}
-        />
+export function CandidateCard({ candidate, onPress }: Props): ReactNode {
+  return (
+    <Card onPress={onPress}>
+      <ItemHeading title={profileName(candidate)} subtitle={candidate.name && candidate.email}>
+        <Icon name="chevron-right" size={24} />
       </ItemHeading>
       {candidate.applications.map((application) => (
         <Row key={application.id} style={{ justifyContent: 'space-between' }}>
@@ -110,22 +97,9 @@ export function CandidateCard({ candidate, chosen, onPress }: Props): ReactNode 
       {candidate.traits && <Scores traits={candidate.traits} />}
     </Card>
   );
-  if (!choosing) return card;
-  return (
-    <Checkable
-      role="checkbox"
-      label={name}
-      checked={chosen}
-      onPress={onPress}
-      style={{ borderRadius: layout.radius }}
-    >
-      {card}
-    </Checkable>
-  );
 }
 
 const styles = StyleSheet.create({
   scores: { flexDirection: 'row', gap: 10 },
   score: { flex: 1, gap: 2 },
-  choice: { borderWidth: 2, padding: layout.gap - 2 },
 });

@@ -2,9 +2,8 @@ import type { CandidatesQuery, CandidateSummary, Opening } from '@batente/domain
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Quiet } from '../../components/Quiet';
 import type { SortOrder } from '../../components/tables/columns';
-import { TablePage, useShowsTables } from '../../components/tables/TablePage';
+import { TablePage } from '../../components/tables/TablePage';
 import { useSelection } from '../../components/tables/use-selection';
 import { useMessages } from '../../hooks/messages';
 import { useCandidates } from '../../hooks/profiles';
@@ -12,7 +11,6 @@ import { useSettled } from '../../hooks/time';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useCandidateColumns } from './candidate-columns';
 import { CandidateCard } from './CandidateCard';
-import { ChoosingBar } from './ChoosingBar';
 import { MAX_COMPARED } from './CompareScreen';
 import { StageDialog } from './StageDialog';
 
@@ -28,18 +26,15 @@ export function CandidateList({ opening, query, header, filters }: Props): React
   const { t } = useTranslation(['candidates', 'hiring', 'common']);
   const { showToast } = useMessages();
   const navigation = useScreenNavigation();
-  const showsTable = useShowsTables();
   const columns = useCandidateColumns(opening?.id);
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState<SortOrder>({ key: 'date', descending: true });
-  const [chosen, setChosen] = useState<string[] | null>(null);
   const [moving, setMoving] = useState(false);
 
   const search = useSettled(typed);
   const candidates = useCandidates({
     ...query,
     search,
-    state: chosen ? 'complete' : query.state,
     sort: order.key === 'name' ? 'name' : 'date',
     direction: order.descending ? 'desc' : 'asc',
   });
@@ -56,12 +51,7 @@ export function CandidateList({ opening, query, header, filters }: Props): React
         onPress: () => navigation.navigate('InviteCandidates', { position: opening?.title }),
       } as const);
 
-  function press({ personId }: CandidateSummary): void {
-    if (!chosen) navigation.navigate('PersonProfile', { personId });
-    else if (chosen.includes(personId)) setChosen(chosen.filter((id) => id !== personId));
-    else if (chosen.length < MAX_COMPARED) setChosen([...chosen, personId]);
-    else showToast(t('compare.tooMany'), 'error');
-  }
+  const openProfile = ({ personId }: CandidateSummary): void => navigation.navigate('PersonProfile', { personId });
 
   function compareSelected(): void {
     const ids = (candidates.data ?? [])
@@ -81,17 +71,16 @@ export function CandidateList({ opening, query, header, filters }: Props): React
         keyOf={keyOf}
         columns={columns}
         sorting={{ keys: ['name', 'date'], order, onChange: setOrder }}
-        onOpen={press}
+        onOpen={openProfile}
         countText={(count) => t('count', { count })}
         renderItem={(candidate) => (
           <CandidateCard
             candidate={candidate}
-            chosen={chosen?.includes(candidate.personId)}
-            onPress={() => press(candidate)}
+            onPress={() => openProfile(candidate)}
           />
         )}
         empty={
-          search || query.stage || query.state || chosen
+          search || query.stage || query.state
             ? {
                 icon: 'account-search-outline',
                 title: t('common:noResults'),
@@ -99,18 +88,9 @@ export function CandidateList({ opening, query, header, filters }: Props): React
               }
             : { icon: 'account-plus-outline', title: t('empty.title'), text: t('empty.text'), action: invite }
         }
-        add={chosen ? undefined : invite}
+        add={invite}
         search={{ label: t('search'), value: typed, onChange: setTyped }}
         filters={filters}
-        actions={
-          !showsTable &&
-          !chosen &&
-          Boolean(candidates.data?.length) && (
-            <Button kind="text" icon="compare-horizontal" onPress={() => setChosen([])}>
-              {t('compare.start')}
-            </Button>
-          )
-        }
         selection={selection}
         selectionActions={
           <>
@@ -124,10 +104,7 @@ export function CandidateList({ opening, query, header, filters }: Props): React
             )}
           </>
         }
-      >
-        {chosen && <Quiet>{t('compare.choose')}</Quiet>}
-      </TablePage>
-      {chosen && <ChoosingBar chosen={chosen} onCancel={() => setChosen(null)} />}
+      />
       {moving && opening && (
         <StageDialog
           ids={[...selection.keys]}
