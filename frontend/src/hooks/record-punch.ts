@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
-import type { Whereabouts } from '../services/services';
+import type { DeviceLocation } from '../services/services';
 import { within } from '../services/within';
 import { useMessages } from './messages';
-import { useWhereabouts } from './whereabouts';
+import { useDeviceLocation } from './device-location';
 
 /** A phone that slept with the screen open may wake somewhere else. */
 const MAX_FIX_AGE_MS = 30_000;
@@ -25,8 +25,8 @@ interface PunchRecorder {
   record(proof: Proof, at?: Date): Promise<Outcome>;
 }
 
-function positionOf(whereabouts: Whereabouts | undefined): Position | null {
-  return whereabouts?.status === 'found' ? { ...whereabouts.fix, mockLocation: whereabouts.mocked } : null;
+function positionOf(deviceLocation: DeviceLocation | undefined): Position | null {
+  return deviceLocation?.status === 'found' ? { ...deviceLocation.fix, mockLocation: deviceLocation.mocked } : null;
 }
 
 /** Looks for the location from the moment it is mounted, so that a fix is usually there when the proof is. */
@@ -37,13 +37,13 @@ export function useRecordPunch(): PunchRecorder {
   const { services, clock, deviceId } = useAppRuntime();
   const { queue } = usePersonRuntime();
   const { allowNoLocation } = useAccount().company;
-  const { data: whereabouts, dataUpdatedAt, refetch } = useWhereabouts();
-  const latest = useRef({ whereabouts, dataUpdatedAt });
-  useEffect(() => void (latest.current = { whereabouts, dataUpdatedAt }));
+  const { data: deviceLocation, dataUpdatedAt, refetch } = useDeviceLocation();
+  const latest = useRef({ deviceLocation, dataUpdatedAt });
+  useEffect(() => void (latest.current = { deviceLocation, dataUpdatedAt }));
 
   function currentPosition(): Position | null {
     const age = Math.abs(Date.now() - latest.current.dataUpdatedAt);
-    return age < MAX_FIX_AGE_MS ? positionOf(latest.current.whereabouts) : null;
+    return age < MAX_FIX_AGE_MS ? positionOf(latest.current.deviceLocation) : null;
   }
 
   const nextPosition = (): Promise<Position | null> =>
@@ -81,7 +81,7 @@ export function useRecordPunch(): PunchRecorder {
   }
 
   return {
-    locationDenied: !allowNoLocation && whereabouts?.status === 'denied',
+    locationDenied: !allowNoLocation && deviceLocation?.status === 'denied',
     async record(proof, at = new Date()) {
       const outcome = await save(proof, at);
       if (navigation.isFocused()) return outcome;

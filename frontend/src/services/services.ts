@@ -5,7 +5,7 @@ import type { Api, DevicePunch, DownloadedFile, Fix, LocalFile } from '@batente/
 import type { FaceEngine, OcrEngine } from '@batente/engines';
 import type { ComponentType } from 'react';
 
-export type Whereabouts =
+export type DeviceLocation =
   { status: 'found'; fix: Fix; mocked: boolean } | { status: 'denied' | 'unavailable' };
 
 export interface DeviceFiles {
@@ -56,7 +56,7 @@ export interface Services {
   /** Only a hint, since it can stick either way: whether the server answers is what counts. */
   watchNetwork(onChange: (connected: boolean) => void): () => void;
   /** Asks for permission if need be. It may take long, and never throws. */
-  locate(): Promise<Whereabouts>;
+  locate(): Promise<DeviceLocation>;
   /** Leads to whatever keeps a phone from giving a precise position. Absent in browsers. */
   askForLocation?: () => Promise<void>;
   /** Calls back whenever the phone itself is swung round. Silent where there is no sensor. */

@@ -8,7 +8,7 @@ const FORMAT = 2;
 // Storage holds about 5 MB in all, and the queue of punches must always find room.
 const MAX_CHARACTERS = 800_000;
 const WRITE_DELAY_MS = 200;
-const NEEDED_TO_CLOCK_IN: unknown[] = ['getAccount', 'getClockSetup', 'faceTemplate', 'whereabouts'];
+const NEEDED_TO_CLOCK_IN: unknown[] = ['getAccount', 'getClockSetup', 'faceTemplate', 'deviceLocation'];
 
 export const isNeededToClockIn = ([name]: readonly unknown[]): boolean => NEEDED_TO_CLOCK_IN.includes(name);
 

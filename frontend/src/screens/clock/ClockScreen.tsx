@@ -11,7 +11,7 @@ import { useIsOnline } from '../../hooks/account';
 import { useFaceReadiness, useWarmFaceEngine } from '../../hooks/faces';
 import { useClockSetup, useOwnPunches, useOwnZone } from '../../hooks/punches';
 import { useClockOffset } from '../../hooks/time';
-import { useWhereabouts } from '../../hooks/whereabouts';
+import { useDeviceLocation } from '../../hooks/device-location';
 import { useFormats } from '../../i18n/formats';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
@@ -30,7 +30,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
   const { duration } = useFormats();
   const { company } = useAccount();
   const zone = useOwnZone();
-  const whereabouts = useWhereabouts().data;
+  const deviceLocation = useDeviceLocation().data;
   const { status } = useFaceReadiness();
   useWarmFaceEngine(status === 'ready');
 
@@ -41,7 +41,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
   const punches = useOwnPunches(setup.recentPunches);
   const lastStanding = punches.find((punch) => punch.state !== 'failed');
   const otherUnsent = punches.filter((punch) => punch.state !== 'synced' && punch !== lastStanding);
-  const locationDenied = !company.allowNoLocation && whereabouts?.status === 'denied';
+  const locationDenied = !company.allowNoLocation && deviceLocation?.status === 'denied';
   const onlyByQr = status !== 'ready' && status !== 'loading';
 
   return (
@@ -77,7 +77,7 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
       <TimesheetNotice />
       <DaySummary punches={punches} zone={zone} correctionMs={correctionMs} />
       <ChangedShiftsNotice />
-      <SiteStatus sites={setup.sites} whereabouts={whereabouts} />
+      <SiteStatus sites={setup.sites} deviceLocation={deviceLocation} />
       {otherUnsent.length > 0 && <Text variant="titleMedium">{t('unsent')}</Text>}
       {otherUnsent.map((punch) => (
         <OwnPunchCard key={punch.id} punch={punch} zone={zone} showDate />

@@ -27,7 +27,7 @@ function FaceUnavailable({ status }: Pick<Props, 'status'>): ReactNode {
     async mutationFn() {
       await faceGate.report();
       await queries.invalidateQueries(
-        { predicate: ({ queryKey }) => queryKey[0] !== 'whereabouts' },
+        { predicate: ({ queryKey }) => queryKey[0] !== 'deviceLocation' },
         { throwOnError: true },
       );
     },

@@ -6,26 +6,26 @@ import { Text } from 'react-native-paper';
 import { SitePlan } from '../../components/maps/SitePlan';
 import { useFormats } from '../../i18n/formats';
 import { useAccount, useServices } from '../../runtime/contexts';
-import type { Whereabouts } from '../../services/services';
+import type { DeviceLocation } from '../../services/services';
 
 export function SiteStatus({
   sites,
-  whereabouts,
+  deviceLocation,
 }: {
   sites: Site[];
-  whereabouts: Whereabouts | undefined;
+  deviceLocation: DeviceLocation | undefined;
 }): ReactNode {
   const { t } = useTranslation('clock');
   const { tones } = useTheme();
   const formats = useFormats();
   const { allowNoLocation } = useAccount().company;
   const { askForLocation } = useServices();
-  const fix = whereabouts?.status === 'found' ? whereabouts.fix : null;
+  const fix = deviceLocation?.status === 'found' ? deviceLocation.fix : null;
   const placement = fix && placeAmong(sites, fix);
   const site = placement?.site ?? sites[0];
 
   function sentence(): string {
-    if (!whereabouts) return t('place.locating');
+    if (!deviceLocation) return t('place.locating');
     if (!fix) return t(allowNoLocation ? 'place.none' : 'place.missing');
     if (!placement) return t('place.noSites');
     return t(placement.outside ? 'place.outside' : 'place.inside', {
@@ -33,7 +33,7 @@ export function SiteStatus({
       distance: formats.distance(placement.distanceM),
     });
   }
-  const willBeFlagged = placement?.outside ?? (whereabouts && !fix);
+  const willBeFlagged = placement?.outside ?? (deviceLocation && !fix);
 
   return (
     <>

@@ -57,7 +57,7 @@ function Times({ day }: { day: TimelineDay }): ReactNode {
   );
 }
 
-function Standing({ day }: { day: TimelineDay }): ReactNode {
+function StatusCell({ day }: { day: TimelineDay }): ReactNode {
   const request = openRequestOf(day);
   const flags = PUNCH_FLAGS.filter((flag) => day.marks.some(({ punch }) => punch?.flags.includes(flag)));
   return (
@@ -133,7 +133,7 @@ export function useTimesheetColumns(
         chipsOf({ day, holiday: day.holiday, withoutHours: true })
           .map(({ words }) => words)
           .join(', '),
-      render: (day) => <Standing day={day} />,
+      render: (day) => <StatusCell day={day} />,
     },
   ];
   if (!onMend) return columns;

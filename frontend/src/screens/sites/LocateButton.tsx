@@ -17,7 +17,7 @@ export function LocateButton({ onFound }: { onFound(point: Coordinates): void })
   const { locate } = useServices();
   const { data, isPending, mutate } = useMutation({
     mutationFn: () => within(TIMEOUT_MS, locate(), { status: 'unavailable' }),
-    onSuccess: (whereabouts) => whereabouts.status === 'found' && onFound(whereabouts.fix),
+    onSuccess: (deviceLocation) => deviceLocation.status === 'found' && onFound(deviceLocation.fix),
   });
 
   return (

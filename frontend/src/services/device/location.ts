@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import type { Whereabouts } from '../services';
+import type { DeviceLocation } from '../services';
 
 // On the web the last two reach the browser, which would otherwise answer with an old position.
 const FRESH_FIX = {
@@ -24,7 +24,7 @@ async function isDenied(): Promise<boolean> {
   return status === Location.PermissionStatus.DENIED;
 }
 
-export async function locate(): Promise<Whereabouts> {
+export async function locate(): Promise<DeviceLocation> {
   try {
     if ((await isDenied()) || !(await Location.hasServicesEnabledAsync())) return { status: 'denied' };
     const { coords, mocked = false } = await Location.getCurrentPositionAsync(FRESH_FIX);
