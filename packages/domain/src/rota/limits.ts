@@ -1,6 +1,7 @@
 import { defaultCycleStart } from '../schedules/versions.ts';
 import { dateOfDay, DAY_MINUTES, minutesOfTime, weekdayOf } from '../time/calendar.ts';
 import { SINCE_ALWAYS, versionOn } from '../time/dated.ts';
+import { MAX_DAYS_IN_A_ROW } from '../timesheet/alerts.ts';
 import {
   breakOfShift,
   MAX_WORK_WITHOUT_BREAK_MIN,
@@ -8,6 +9,7 @@ import {
   type ScheduleCycle,
   shiftInCycle,
 } from '../timesheet/cycle.ts';
+import { NORMAL_DAY_MIN } from '../timesheet/differences.ts';
 import { LEGAL_PAY_RULES } from '../timesheet/pay-rules.ts';
 import type { DatePlan } from '../timesheet/plan.ts';
 
@@ -20,8 +22,6 @@ const WEEKLY_LIMITS = [
   { effectiveOn: '2027-12-16', workMin: 40 * HOUR, restDays: 2 },
 ];
 const INTERN_WEEK_MIN = 30 * HOUR;
-const NORMAL_DAY_MIN = 8 * HOUR;
-const MAX_DAYS_IN_A_ROW = 6;
 const MAX_SUNDAYS_IN_A_ROW = { sundays_in_commerce: 2, no_sunday_off: 6 } as const;
 
 export const PLAN_WARNINGS = [

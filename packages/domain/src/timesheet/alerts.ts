@@ -4,7 +4,7 @@ import { isRestDay, TOLERANCE_PER_PUNCH_MIN } from './differences.ts';
 import { spanOfTimeOff } from './leave.ts';
 import { isTrainee, MAX_OVERTIME_MIN, overtimeMinutes } from './overtime.ts';
 
-const MAX_DAYS_IN_A_ROW = 6;
+export const MAX_DAYS_IN_A_ROW = 6;
 
 /** `daysInARow` counts the dates worked without a gap, this one included. */
 export function alertsOf(
