@@ -52,7 +52,7 @@ export function DayDialog({ rota, person, date, onSwap, onClose }: Props): React
   const day = person.days[dayOfDate(date) - dayOfDate(rota.from)] ?? {};
   const own = shiftOfDay(rota, day);
   const [offered] = useState(() => shiftsToOffer(rota, person, own));
-  // A position in `offered`, or one of the two words.
+  // An index into `offered`, 'off' or 'other'.
   const [choice, setChoice] = useState(own ? '0' : 'off');
   const [typed, setTyped] = useState<CycleShift>(offered[0] ?? OFFICE_SHIFT);
   const shift = choice === 'other' ? plainShift(typed) : (offered[Number(choice)] ?? null);

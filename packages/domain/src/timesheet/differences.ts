@@ -38,7 +38,7 @@ export interface Differences {
   toleratedShortMin: Minutes;
 }
 
-/** One side of the day: if it totals 10 minutes or less, each of its differences of up to 5. */
+/** Of a day's extra time or its missing time, the spans of up to 5 minutes. None if it totals over 10. */
 function smallDifferences(side: Spans): Spans {
   if (lengthOfSpans(side) > TOLERANCE_PER_DAY_MIN) return NO_SPANS;
   return side.filter(({ start, end }) => end - start <= TOLERANCE_PER_PUNCH_MIN);
