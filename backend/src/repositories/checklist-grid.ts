@@ -15,7 +15,7 @@ import {
 } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
 import { filtersOn, statusOn } from './document-lists.ts';
-import { type Addressee, acceptsMail } from './document-requests.ts';
+import { type Addressee, getsDocumentMail } from './document-requests.ts';
 import { hasAccess } from './people.ts';
 
 type Items = Checklist['items'];
@@ -122,7 +122,7 @@ export function findOwingPeople(
       id: people.id,
       email: sql<string>`coalesce(${people.email}, '')`,
       language: people.language,
-      reachable: sql<boolean>`${acceptsMail}`,
+      reachable: sql<boolean>`${getsDocumentMail}`,
       remindedOn: assignments.remindedOn,
       documents: sql<Addressee['documents']>`json_agg(
         json_build_object('docType', doc_type, 'required', required, 'validThrough', valid_through) order by position)`,

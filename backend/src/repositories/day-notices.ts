@@ -6,6 +6,7 @@ import { companies } from '../db/schema/companies.ts';
 import { dayNotices } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
 import type { CompanyRow } from './companies.ts';
+import { acceptsMail } from './people.ts';
 
 type Notice = typeof dayNotices.$inferSelect;
 
@@ -37,7 +38,7 @@ export async function deleteNoticesBefore(db: Database, date: string): Promise<v
   await db.delete(dayNotices).where(lt(dayNotices.date, date));
 }
 
-const takesMail = sql`${people.active} and ${people.notifyEmail} and ${people.email} is not null`;
+const getsMail = sql`${people.active} and ${acceptsMail}`;
 
 /** Those of the people who are active, have an address and have notifications on, by id. */
 export async function findRecipients(db: Database, personIds: string[]): Promise<Map<string, Recipient>> {
@@ -45,7 +46,7 @@ export async function findRecipients(db: Database, personIds: string[]): Promise
   const rows = await db
     .select({ id, email: sql<string>`${email}`, language, createdAt })
     .from(people)
-    .where(and(isAmong(id, personIds), takesMail));
+    .where(and(isAmong(id, personIds), getsMail));
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -59,7 +60,7 @@ export async function findContacts(
   const asked = JSON.stringify(days, ['personId', 'date']);
   const { rows } = await db.execute<Contact & { id: string }>(sql`
     select id, phone,
-      case when notice.kind is not null then 'sent' when ${takesMail} then 'possible' else 'no_mail' end as reminder
+      case when notice.kind is not null then 'sent' when ${getsMail} then 'possible' else 'no_mail' end as reminder
     from json_to_recordset(${asked}) as day ("personId" uuid, date date)
     join ${people} on id = day."personId"
     left join ${dayNotices} as notice on (notice.date, notice.person_id, notice.kind) = (day.date, id, 'reminder')`);

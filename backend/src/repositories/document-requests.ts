@@ -4,7 +4,7 @@ import type { Database } from '../db/connection.ts';
 import { idArray } from '../db/expressions.ts';
 import { documentEvents, documentFiles, documentRequests } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
-import { hasAccess } from './people.ts';
+import { acceptsMail, hasAccess } from './people.ts';
 
 export type FileRow = typeof documentFiles.$inferSelect;
 
@@ -15,14 +15,14 @@ export type Addressee = {
   documents: { docType: string; required: boolean; validThrough: string | null }[];
 };
 
-export const acceptsMail = sql`${hasAccess} and people.notify_email and people.email is not null`;
+export const getsDocumentMail = sql`${hasAccess} and ${acceptsMail}`;
 
 export async function findMailRecipient(
   db: Database,
   personId: string,
 ): Promise<Omit<Addressee, 'documents'> | undefined> {
   const { rows } = await db.execute<Addressee>(
-    sql`select email, language from people where id = ${personId} and ${acceptsMail}`,
+    sql`select email, language from people where id = ${personId} and ${getsDocumentMail}`,
   );
   return rows[0];
 }
@@ -35,7 +35,7 @@ async function changeAndGroupByPerson(db: Database, change: SQL): Promise<Addres
       json_build_object('docType', doc_type, 'required', required, 'validThrough', valid_through) order by sequence
     ) as documents
     from changed
-    join people on people.id = person_id and ${acceptsMail}
+    join people on people.id = person_id and ${getsDocumentMail}
     join checklist_items on checklist_items.id = item_id
     group by people.id`);
   return rows;
@@ -99,7 +99,7 @@ export function claimReminders(
     sql`update document_requests set reminded_of = valid_through
         where company_id = ${companyId} and state = 'accepted' and not archived
           and valid_through between ${from} and ${to} and reminded_of is distinct from valid_through
-          and exists (select from people where people.id = person_id and ${acceptsMail})`,
+          and exists (select from people where people.id = person_id and ${getsDocumentMail})`,
   );
 }
 

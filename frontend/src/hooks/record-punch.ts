@@ -26,7 +26,9 @@ interface PunchRecorder {
 }
 
 function positionOf(deviceLocation: DeviceLocation | undefined): Position | null {
-  return deviceLocation?.status === 'found' ? { ...deviceLocation.fix, mockLocation: deviceLocation.mocked } : null;
+  return deviceLocation?.status === 'found'
+    ? { ...deviceLocation.fix, mockLocation: deviceLocation.mocked }
+    : null;
 }
 
 /** Looks for the location from the moment it is mounted, so that a fix is usually there when the proof is. */

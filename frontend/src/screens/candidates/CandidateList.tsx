@@ -51,7 +51,8 @@ export function CandidateList({ opening, query, header, filters }: Props): React
         onPress: () => navigation.navigate('InviteCandidates', { position: opening?.title }),
       } as const);
 
-  const openProfile = ({ personId }: CandidateSummary): void => navigation.navigate('PersonProfile', { personId });
+  const openProfile = ({ personId }: CandidateSummary): void =>
+    navigation.navigate('PersonProfile', { personId });
 
   function compareSelected(): void {
     const ids = (candidates.data ?? [])
@@ -74,10 +75,7 @@ export function CandidateList({ opening, query, header, filters }: Props): React
         onOpen={openProfile}
         countText={(count) => t('count', { count })}
         renderItem={(candidate) => (
-          <CandidateCard
-            candidate={candidate}
-            onPress={() => openProfile(candidate)}
-          />
+          <CandidateCard candidate={candidate} onPress={() => openProfile(candidate)} />
         )}
         empty={
           search || query.stage || query.state

@@ -42,7 +42,8 @@ function Grid({ checklist }: { checklist: Checklist }): ReactNode {
   }
 
   function emptyState(): EmptyStateProps {
-    if (peopleCount === 0) return { icon: 'account-plus-outline', title: t('nobody.title'), text: t('nobody.text') };
+    if (peopleCount === 0)
+      return { icon: 'account-plus-outline', title: t('nobody.title'), text: t('nobody.text') };
     if (show === 'owing' && !filters.search) return { icon: 'check-all', title: t('grid.nobodyOwes') };
     return { icon: 'account-search-outline', title: t('common:noResults') };
   }
