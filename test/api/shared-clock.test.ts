@@ -147,9 +147,12 @@ test('a badge works only for its owner, until it is revoked or they leave', asyn
 test('a device cannot punch for, or block, someone of another site or company', async () => {
   const { addEmployee, addBranch, clock, ana } = await createSite();
   const other = await createCompany(server);
-  const strangers = [await addEmployee({ siteIds: [(await addBranch()).id] }), await other.addEmployee()];
-  for (const stranger of strangers) {
-    expect(await clock.sync(clockPunch(now(), stranger))).toMatchObject([{ error: 'person_not_at_site' }]);
+  const strangers = {
+    person_not_at_site: await addEmployee({ siteIds: [(await addBranch()).id] }),
+    person_not_in_company: await other.addEmployee(),
+  };
+  for (const [error, stranger] of Object.entries(strangers)) {
+    expect(await clock.sync(clockPunch(now(), stranger))).toMatchObject([{ error }]);
     const body = { sentAt: now().toISOString(), attempts: [] };
     await expect(clock.api.reportSharedClockAttempts({ params: stranger, body })).rejects.toMatchObject({
       status: 404,

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { ApiError } from '@batente/domain';
+import { ApiError, MAX_PUNCHES_PER_DAY, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { pendingCount, startSharedClock } from '../../companion/src/clock/shared-clock.ts';
 import { createVisitSteps } from '../../companion/src/clock/visit.ts';
@@ -13,7 +13,7 @@ import { badgeOf, pairSharedClock } from '../support/shared-clock.ts';
 const server = await useServer();
 
 /** A tablet with the companion's own code, whose line can be down or lose the server's answers. */
-async function createTablet() {
+async function createTablet(disk = createFakeStorage()) {
   const company = await createCompany(server);
   const { hr, addEmployee } = company;
   const ana = await addEmployee({ employeeNumber: '42' });
@@ -32,7 +32,7 @@ async function createTablet() {
   });
   const services = {
     createApi: () => api,
-    encryptedStorage: createFakeStorage(),
+    encryptedStorage: disk,
     newId: () => crypto.randomUUID(),
     sha256: async (text: string) => hash('sha256', text),
     watchNetwork: () => () => undefined,
@@ -61,7 +61,8 @@ async function createTablet() {
     };
   }
   const stored = async () => (await hr.api.listPunches({ query: {} })).items.sort((a, b) => a.nsr! - b.nsr!);
-  return { hr, ana, bruno, anas, brunos, device, line, disk: services.encryptedStorage, start, stored };
+  const punchesOnDisk = () => [...disk.items.keys()].filter((key) => key.startsWith('punch:')).length;
+  return { hr, ana, bruno, anas, brunos, device, line, disk, punchesOnDisk, start, stored };
 }
 
 test('punches made offline, across a restart and with lost answers each get one NSR, under their own person', async () => {
@@ -108,23 +109,70 @@ test('a badge with another’s face blocks at the third try, offline too, until 
   await tablet.reconnect(async () => (await tablet.identify('42')).stage === 'face');
 });
 
-test('someone over their daily limit holds up nobody, and their punch is sent again later', async () => {
+/** Returns how to let the day pass. */
+async function reachDailyLimit({ id }) {
+  const { pool } = server.context;
+  await pool.query('insert into punch_intakes (person_id, since, count) values ($1, now(), $2)', [id, MAX_PUNCHES_PER_DAY]);
+  return () => pool.query('delete from punch_intakes where person_id = $1', [id]);
+}
+
+test('someone over their daily limit holds up nobody, and their punches are sent again later', async () => {
   const { ana, bruno, brunos, line, start, stored } = await createTablet();
-  await server.context.pool.query(
-    'insert into punch_intakes (person_id, since, count) values ($1, now(), 2000)',
-    [bruno.id],
+  const liftLimit = await reachDailyLimit(bruno);
+  const tablet = await start();
+  line.state = 'down';
+  await Promise.all(
+    Array.from({ length: MAX_PUNCHES_PER_SYNC }, () => tablet.record(bruno.id, { method: 'badge', qrCode: brunos })),
   );
+  await tablet.showFace('42', EMPLOYEE_FACE);
+  await tablet.reconnect(async () => (await stored()).length > 0);
+  expect(await stored()).toMatchObject([{ personId: ana.id }]);
+
+  await liftLimit();
+  await tablet.reconnect();
+  expect((await stored()).at(-1)).toMatchObject({ personId: bruno.id, nsr: MAX_PUNCHES_PER_SYNC + 1 });
+});
+
+test.each(['companion_revoked', 'shared_clock_off'])(
+  'a punch over the daily limit stays on the device until HR has it: %s',
+  async (error) => {
+    const { hr, bruno, brunos, device, line, punchesOnDisk, start } = await createTablet();
+    const liftLimit = await reachDailyLimit(bruno);
+    const tablet = await start();
+    line.state = 'down';
+    await tablet.identify(brunos);
+    await (error === 'companion_revoked'
+      ? device.revoke()
+      : device.setMode(false));
+    await tablet.reconnect(() => !tablet.store.getState().site);
+    await tablet.queue.forgetAnswered();
+    expect([punchesOnDisk(), tablet.store.getState().released]).toEqual([1, false]);
+
+    await liftLimit();
+    await tablet.reconnect(() => punchesOnDisk() === 0);
+    expect((await hr.api.listRejectedPunches({ query: {} })).items).toMatchObject([
+      { personName: 'Bruno Lima', error },
+    ]);
+  },
+);
+
+test('a punch outlasts a pairing with another company, and reaches its own', async () => {
+  const { bruno, brunos, line, disk, punchesOnDisk, start, stored } = await createTablet();
   const tablet = await start();
   line.state = 'down';
   await tablet.identify(brunos);
-  await tablet.showFace('42', EMPLOYEE_FACE);
-  await tablet.reconnect();
-  expect(await stored()).toMatchObject([{ personId: ana.id }]);
-
   tablet.stop();
-  await server.context.pool.query('delete from punch_intakes where person_id = $1', [bruno.id]);
-  await start();
-  await eventually(async () => (await stored())[1]?.personId === bruno.id, 'the punch');
+
+  const other = await createTablet(disk);
+  const lent = await other.start();
+  await other.device.revoke();
+  await lent.reconnect(() => lent.store.getState().released);
+  lent.stop();
+  expect(punchesOnDisk()).toBe(1);
+
+  line.state = 'up';
+  await (await start()).reconnect();
+  expect(await stored()).toMatchObject([{ personId: bruno.id }]);
 });
 
 test('a revoked badge is refused as soon as the clock has heard', async () => {

@@ -27,7 +27,7 @@ export function Greeting({ clock, place, visit: { firstName, punch } }: Props): 
     entries.findLast((each) => each.punch.id === punch.id),
   );
 
-  if (entry?.error && entry.error !== 'too_many_punches') {
+  if (entry?.state === 'failed' && entry.error) {
     const text = `${errorText(entry.error, language)} ${words.tellHr}`;
     return <Message tone="error" icon="alert-circle-outline" title={words.refused} text={text} />;
   }

@@ -17,7 +17,6 @@ import type { Services } from '../services';
 import { createFaceGates, type FaceGates } from './face-gates';
 
 const SITE_KEY = 'site';
-const OVER_LIMIT_RETRY_MS = 3_600_000;
 
 /** Stored on devices, so every later version of the companion must still read it. */
 const storedSite = z.object({ format: z.literal(1), siteName: z.string(), timezone: z.string(), roster });
@@ -49,8 +48,9 @@ export interface SharedClock {
   stop(): void;
 }
 
+/** Punches from an earlier pairing with another company stay on the device, but this pairing does not wait for them. */
 export const pendingCount = ({ entries }: ReturnType<PunchQueue['store']['getState']>): number =>
-  entries.filter(({ state }) => state === 'pending').length;
+  entries.filter(({ state, error }) => state === 'pending' && error !== 'person_not_in_company').length;
 
 /** What a paired device keeps and sends as a shared clock. It stays silent on one that only shows codes. */
 export async function startSharedClock(
@@ -109,17 +109,8 @@ export async function startSharedClock(
     await queue.forgetAnswered();
     // Punches that this token may not hand in wait for the next pairing.
     const isTokenRefused = sendError instanceof ApiError && [401, 403].includes(sendError.status);
-    store.setState({ released: savedSite === null && (waitingPunches() === 0 || isTokenRefused) });
-  }
-
-  let retriedAt = -Infinity;
-  /** A punch that was over its person's daily limit is on no server, so it is offered again now and then. */
-  async function retryOverLimit(): Promise<void> {
-    if (performance.now() - retriedAt < OVER_LIMIT_RETRY_MS) return;
-    retriedAt = performance.now();
-    for (const { punch, error } of queue.store.getState().entries) {
-      if (error === 'too_many_punches') await queue.retry(punch.id);
-    }
+    const isHandedIn = !sendError && waitingPunches() === 0;
+    store.setState({ released: savedSite === null && (isHandedIn || isTokenRefused) });
   }
 
   async function sync(): Promise<{ finished: boolean }> {
@@ -127,7 +118,6 @@ export async function startSharedClock(
     // Mismatches go first, so that the server knows of a block when it judges the badge punch that followed.
     await gates.report().catch(ignoreError);
     const sendError = await queue.sync().catch((error: unknown) => error);
-    await retryOverLimit();
     await checkIn().catch(async (error: unknown) => {
       if (error instanceof ApiError && error.status === 401) await noteRevocation(error.code, sendError);
       else if (error instanceof ApiError) store.setState({ online: false });

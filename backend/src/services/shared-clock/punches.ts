@@ -64,7 +64,7 @@ export async function syncSharedClock(
   async function submit(punch: SentPunch): Promise<SyncResult[]> {
     const { id, personId } = punch;
     const person = consents.find((each) => each.personId === personId);
-    if (!person) return [{ id, error: 'person_not_at_site' }];
+    if (!person) return [{ id, error: 'person_not_in_company' }];
     if (!('at' in punch))
       return submitPunches(context, companyId, { ...delivery, personId, punches: [punch] });
     return submitPunches(context, companyId, {

@@ -1,4 +1,4 @@
-import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC, type Punch } from '@batente/domain';
+import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC, type Punch, UNSTORED_REFUSALS } from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from './storage';
 import { wasSetBackSince } from './device-clock';
@@ -23,7 +23,7 @@ export interface PunchQueue {
   resume(): Promise<void>;
   /** Takes note of punches that the server lists, since HR may have accepted one that had failed. */
   confirm(listed: Pick<Punch, 'id' | 'nsr'>[]): Promise<void>;
-  /** Erases every punch that the server has accepted or refused. */
+  /** Erases every punch that the server has stored, with an NSR or as a rejected one. */
   forgetAnswered(): Promise<void>;
 }
 
@@ -86,9 +86,9 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     return batch.map(({ format, punch }): QueueEntry => {
       const result = results.get(punch.id);
       if (!result) throw new ApiError('server_error');
-      return 'nsr' in result
-        ? { format, punch, state: 'synced', nsr: result.nsr }
-        : { format, punch, state: 'failed', error: result.error };
+      if ('nsr' in result) return { format, punch, state: 'synced', nsr: result.nsr };
+      const { error } = result;
+      return { format, punch, state: UNSTORED_REFUSALS.includes(error) ? 'pending' : 'failed', error };
     });
   }
 
@@ -113,7 +113,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
     });
     await update(answered);
     onAnswered?.(answered);
-    if (ready.length > answered.length) await sendPending(ids);
+    await sendPending(new Set(ready.slice(answered.length).map(({ punch }) => punch.id)));
   }
 
   async function drop(entries: QueueEntry[]): Promise<void> {

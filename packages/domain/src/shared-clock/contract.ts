@@ -54,6 +54,9 @@ const sharedClockSync = z.object({
 });
 export type SharedClockSync = z.output<typeof sharedClockSync>;
 
+/** The server keeps nothing of a punch that it answers with one of these, not even among the rejected ones. */
+export const UNSTORED_REFUSALS: readonly string[] = ['too_many_punches', 'person_not_in_company'];
+
 const badgeOrder = z.union([
   z.object({ personIds: z.array(id).min(1).max(MAX_BADGES_PER_PRINT) }),
   z.object({ siteId: id, onlyMissing: z.boolean().optional() }),
@@ -143,6 +146,10 @@ export const sharedClockErrors = defineErrors({
   person_not_at_site: {
     en: 'The person was not allowed at this shared clock’s site.',
     pt: 'O local deste relógio compartilhado não estava entre os permitidos para a pessoa.',
+  },
+  person_not_in_company: {
+    en: 'The person is not of the company that this shared clock is paired with.',
+    pt: 'A pessoa não é da empresa com a qual este relógio compartilhado está pareado.',
   },
   shared_clock_off: {
     status: 403,
