@@ -7,7 +7,6 @@ import { afd, clockFile, importFile, JOSE, linesOf, mark, treated } from '../sup
 import { AFTER_PERIOD, closePeriod, PERIOD, punchDates, workPeriod } from '../support/closings.ts';
 import { createCompany, weekdays } from '../support/company.ts';
 import { dayOf, december } from '../support/days.ts';
-import { importLines } from '../support/people-files.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
@@ -120,8 +119,6 @@ describe('a closed period', async () => {
       'a last day': () => api.terminatePerson({ params: jose, body: { lastDay: closedDate } }),
       'taking one back': () => api.cancelTermination({ params: leaver }),
       rehiring: () => api.rehirePerson({ params: leaver, body: { hiredOn: closedDate } }),
-      'a spreadsheet of employees': () =>
-        importLines(hr, 'Nome;CPF;Admissão', `${JOSE.name};${JOSE.cpf};09/12/2026`),
       'an AFD': () => importFile(hr, clockFile([afd.punch(1, '09 08:00'), afd.punch(2, '22 08:00')])),
       'an AFDT': () => importFile(hr, clockFile(treated(mark('09 08:00', 'E01I', 'Esqueceu')))),
       'an ACJEF': async () =>

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { purgeOldPeopleImports } from '../../backend/src/services/people-import/imports.ts';
 import { SITE_CENTRE } from '../../dev/standins/world.ts';
 import { fileOf } from '../support/client.ts';
+import { AFTER_PERIOD, closePeriod } from '../support/closings.ts';
 import { createCompany, createEmptyCompany, uniqueEmail, weekdays } from '../support/company.ts';
 import { importLines, previewLines } from '../support/people-files.ts';
 import { useServer } from './use-server.ts';
@@ -180,6 +181,33 @@ test('a manager with no CPF yet is matched by e-mail, and a spreadsheet cannot c
   expect((await previewLines(hr, 'cpf;email', `${CPF_C};${uniqueEmail()}`)).errors).toMatchObject([
     { code: 'email_code_needed' },
   ]);
+});
+
+test('a row that would change a closed day is a bad row, and the others are saved', async () => {
+  server.clock.set(AFTER_PERIOD);
+  const { hr, addEmployee } = await createCompany(server);
+  for (const employeeNumber of ['1', '2', '3', '4', '5']) {
+    const { id } = await addEmployee({ employeeNumber });
+    if (employeeNumber === '5') await hr.api.terminatePerson({ params: { id }, body: { lastDay: '2026-11-30' } });
+  }
+  await closePeriod(hr);
+
+  const lines = [
+    'matrícula;admissão;demissão;nome;cpf',
+    '1;22/11/2026',
+    '2;01/03/2019',
+    '3;;19/12/2026',
+    '4;21/11/2026;20/12/2026',
+    '5;20/12/2026',
+    `6;01/03/2019;;Ana;${CPF_A}`,
+  ];
+  const errors = [
+    { row: 2, code: 'period_closed', field: 'hiredOn' },
+    { row: 4, code: 'period_closed', field: 'lastDay' },
+    { row: 6, code: 'period_closed', field: 'hiredOn' },
+  ];
+  expect(await previewLines(hr, ...lines)).toMatchObject({ added: 1, updated: 2, errors });
+  expect(await importLines(hr, ...lines)).toMatchObject({ state: 'committed', added: 1, updated: 2, errors });
 });
 
 test('a preview is forgotten after a day', async () => {

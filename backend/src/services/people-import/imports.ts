@@ -8,9 +8,10 @@ import { orNotFound } from '../access.ts';
 import { audited } from '../audit.ts';
 import type { PersonRecord } from '../people/edit.ts';
 import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from '../people/save.ts';
+import { withoutClosedRows } from './closed-rows.ts';
 import { loadDirectory } from './directory.ts';
 import { changesOf, type CompanyPeople, type ImportPlan, planImport, type RowEdit } from './plan.ts';
-import { findPeopleTable, guessMapping, type PeopleTable } from './table.ts';
+import { findPeopleTable, guessMapping, type Mapping, type PeopleTable } from './table.ts';
 
 const MAX_PEOPLE_LISTED = 1000;
 const SAMPLES_PER_COLUMN = 2;
@@ -19,12 +20,19 @@ const NO_DETAILS = { columns: [], otherSheets: [], additions: [], updates: [] };
 // A preview holds the whole file and all the company's people.
 const previewing = createWorkLimit({ total: 2, perCaller: 1, maxWaitMs: 8000 });
 
-async function loadCompanyPeople(context: Context, actor: Actor): Promise<CompanyPeople> {
-  return {
+async function loadPlan(
+  context: Context,
+  actor: Actor,
+  table: PeopleTable,
+  mapping: Mapping,
+): Promise<{ company: CompanyPeople; plan: ImportPlan }> {
+  const company = {
     people: await lockPersonRecords(context, actor.companyId),
     rules: await loadPeopleRules(context, actor),
     directory: await loadDirectory(context.db, actor.companyId),
   };
+  const plan = await planImport(company, table, mapping);
+  return { company, plan: await withoutClosedRows(context.db, company.rules, plan) };
 }
 
 function withNewEmail({ edits }: ImportPlan): PersonRecord[] {
@@ -74,8 +82,7 @@ async function describeImport(
 
   return previewing(actor.id, async () => {
     const table = tableOf(context, stored);
-    const company = await loadCompanyPeople(context, actor);
-    const plan = await planImport(company, table, stored.mapping);
+    const { company, plan } = await loadPlan(context, actor, table, stored.mapping);
     const list = (edits: RowEdit[]): PeopleImport['updates'] =>
       edits.slice(0, MAX_PEOPLE_LISTED).map((edit) => changesOf(company, edit));
     return {
@@ -140,11 +147,7 @@ export function commitPeopleImport(
     const stored = orNotFound(await imports.lockPeopleImport(context.db, actor.companyId, id));
     if (stored.outcome) return describeImport(context, actor, stored);
 
-    const plan = await planImport(
-      await loadCompanyPeople(context, actor),
-      tableOf(context, stored),
-      stored.mapping,
-    );
+    const { plan } = await loadPlan(context, actor, tableOf(context, stored), stored.mapping);
     await savePeople(context, actor.companyId, record, plan.edits);
     if (invite) await invitePeople(context, actor, withNewEmail(plan));
 
