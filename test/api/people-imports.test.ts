@@ -188,7 +188,8 @@ test('a row that would change a closed day is a bad row, and the others are save
   const { hr, addEmployee } = await createCompany(server);
   for (const employeeNumber of ['1', '2', '3', '4', '5']) {
     const { id } = await addEmployee({ employeeNumber });
-    if (employeeNumber === '5') await hr.api.terminatePerson({ params: { id }, body: { lastDay: '2026-11-30' } });
+    if (employeeNumber === '5')
+      await hr.api.terminatePerson({ params: { id }, body: { lastDay: '2026-11-30' } });
   }
   await closePeriod(hr);
 

@@ -112,7 +112,10 @@ test('a badge with another’s face blocks at the third try, offline too, until 
 /** Returns how to let the day pass. */
 async function reachDailyLimit({ id }) {
   const { pool } = server.context;
-  await pool.query('insert into punch_intakes (person_id, since, count) values ($1, now(), $2)', [id, MAX_PUNCHES_PER_DAY]);
+  await pool.query('insert into punch_intakes (person_id, since, count) values ($1, now(), $2)', [
+    id,
+    MAX_PUNCHES_PER_DAY,
+  ]);
   return () => pool.query('delete from punch_intakes where person_id = $1', [id]);
 }
 
@@ -122,7 +125,9 @@ test('someone over their daily limit holds up nobody, and their punches are sent
   const tablet = await start();
   line.state = 'down';
   await Promise.all(
-    Array.from({ length: MAX_PUNCHES_PER_SYNC }, () => tablet.record(bruno.id, { method: 'badge', qrCode: brunos })),
+    Array.from({ length: MAX_PUNCHES_PER_SYNC }, () =>
+      tablet.record(bruno.id, { method: 'badge', qrCode: brunos }),
+    ),
   );
   await tablet.showFace('42', EMPLOYEE_FACE);
   await tablet.reconnect(async () => (await stored()).length > 0);
@@ -141,9 +146,7 @@ test.each(['companion_revoked', 'shared_clock_off'])(
     const tablet = await start();
     line.state = 'down';
     await tablet.identify(brunos);
-    await (error === 'companion_revoked'
-      ? device.revoke()
-      : device.setMode(false));
+    await (error === 'companion_revoked' ? device.revoke() : device.setMode(false));
     await tablet.reconnect(() => !tablet.store.getState().site);
     await tablet.queue.forgetAnswered();
     expect([punchesOnDisk(), tablet.store.getState().released]).toEqual([1, false]);

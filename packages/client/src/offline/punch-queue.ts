@@ -1,4 +1,11 @@
-import { type Api, ApiError, type DevicePunch, MAX_PUNCHES_PER_SYNC, type Punch, UNSTORED_REFUSALS } from '@batente/domain';
+import {
+  type Api,
+  ApiError,
+  type DevicePunch,
+  MAX_PUNCHES_PER_SYNC,
+  type Punch,
+  UNSTORED_REFUSALS,
+} from '@batente/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from './storage';
 import { wasSetBackSince } from './device-clock';
