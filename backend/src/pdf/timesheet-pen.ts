@@ -13,6 +13,8 @@ const STYLES = {
   strong: { font: FONTS.bold, size: 7.5, ink: INKS.text },
   quiet: { font: FONTS.regular, size: 7.5, ink: INKS.quiet },
   small: { font: FONTS.regular, size: 6.5, ink: INKS.quiet },
+  // PDFKit keeps the layout of every word of an embedded font, and 10,000 hashes would take hundreds of megabytes.
+  hash: { font: 'Courier', size: 6.5, ink: INKS.quiet },
 };
 export type Style = keyof typeof STYLES;
 

@@ -78,7 +78,7 @@ function startPage(pen: Pen, report: PrintedTimesheet, { language, today }: Prin
   const bottom = rows.reduce((top, row) => drawFields(pen, row, top), TOP + 28);
 
   pen.put('small', `${words.issuedOn} ${formatDate(today)} · Batente`, LEFT, BOTTOM + LINE);
-  if (hash) pen.putRight('small', `SHA-256 ${hash}`, RIGHT, BOTTOM + LINE);
+  if (hash) pen.putRight('hash', `SHA-256 ${hash}`, RIGHT, BOTTOM + LINE + 2.5);
   return bottom + 2;
 }
 

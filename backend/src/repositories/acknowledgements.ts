@@ -31,7 +31,11 @@ const latestAnswer = subquery
   .limit(1)
   .as('latest_answer');
 
-/** Every timesheet of a closed period. Its hash is null for the moment between the closing and its issue. */
+/** False for someone exempt from time-keeping, or whose only punch in the period ended a night of the one before. */
+const hasContent = sql`(${closedTimesheets.punches} -> 'total' <> '0'
+  or ${closedTimesheets.totals} @@ '$.hours.expected > 0 || $.workedMin > 0 || $.leave.size() > 0')`;
+
+/** Every timesheet of a closed period, unless it is blank. Its hash is null for the moment between the closing and its issue. */
 const sheets = subquery
   .select({
     companyId: closings.companyId,
@@ -55,7 +59,7 @@ const sheets = subquery
     ),
   )
   .leftJoinLateral(latestAnswer, sql`true`)
-  .where(eq(closings.state, 'closed'))
+  .where(and(eq(closings.state, 'closed'), hasContent))
   .as('sheets');
 
 const getsMail = sql<boolean>`${people.active} and ${people.notifyEmail} and ${people.email} is not null`;

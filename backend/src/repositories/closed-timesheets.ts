@@ -84,3 +84,12 @@ export async function setRestWaiver(
   else
     await db.delete(restWaivers).where(and(eq(restWaivers.personId, personId), eq(restWaivers.date, date)));
 }
+
+/** Those who have no punch before a moment, and no imported day before its date. */
+export async function findUnrecordedBefore(db: Database, personIds: string[], date: string, moment: Date): Promise<Set<string>> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from unnest(${idArray(personIds)}) as person (id)
+    where not exists (select from punches where person_id = person.id and at < ${moment} offset 0)
+      and not exists (select from imported_day_totals where person_id = person.id and date < ${date} offset 0)`);
+  return new Set(rows.map(({ id }) => id));
+}

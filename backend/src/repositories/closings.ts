@@ -126,11 +126,31 @@ export interface DateRange {
   to: string;
 }
 
-export async function hasLockedDate(db: Database, companyId: string, ranges: DateRange[]): Promise<boolean> {
+async function meetsClosing(db: Database, companyId: string, ranges: DateRange[], firstDate: SQLWrapper): Promise<boolean> {
   const { rows } = await db.execute(sql`
     select from ${closings}, json_to_recordset(${JSON.stringify(ranges)}) as range ("personId" uuid, "from" date, "to" date)
     where ${and(eq(closings.companyId, companyId), ne(closings.state, 'reopened'))}
-      and ${closings.from} <= range."to" and ${closings.to} >= range."from" and ${closingCovers(sql`range."personId"`)}
+      and ${closings.to} >= range."from" and ${firstDate} <= range."to" and ${closingCovers(sql`range."personId"`)}
     limit 1`);
+  return rows.length > 0;
+}
+
+export function hasClosedDate(db: Database, companyId: string, ranges: DateRange[]): Promise<boolean> {
+  return meetsClosing(db, companyId, ranges, closings.from);
+}
+
+/** A closing locks its own dates, and the earlier ones that gave a person's bank its balance. */
+export function hasLockedDate(db: Database, companyId: string, ranges: DateRange[]): Promise<boolean> {
+  const bankSince = sql`(
+    select (bank ->> 'since')::date from ${closedTimesheets} where closing_id = ${closings.id} and person_id = range."personId")`;
+  return meetsClosing(db, companyId, ranges, sql`least(${closings.from}, ${bankSince})`);
+}
+
+/** Whether any of a closing's people is in a later one, as after a transfer to another establishment. */
+export async function isFollowedByClosing(db: Database, { id, to }: ClosingRecord): Promise<boolean> {
+  const { rows } = await db.execute(sql`
+    select from ${closedTimesheets} as own join ${closedTimesheets} as other using (person_id)
+      join ${closings} on ${closings.id} = other.closing_id
+    where own.closing_id = ${id} and ${closings.to} > ${to} limit 1`);
   return rows.length > 0;
 }

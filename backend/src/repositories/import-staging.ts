@@ -77,7 +77,7 @@ export async function findStagedWithinClosings(
 ): Promise<DateRange[]> {
   const { rows } = await client.query<DateRange>(
     `select person_id as "personId", (date 'epoch' + min(day))::text as "from", (date 'epoch' + max(day))::text as "to"
-     from closings join staged on date 'epoch' + day between from_date and to_date
+     from closings join (select distinct person_id, day from staged) as days on date 'epoch' + day <= to_date
      where company_id = $1 and state <> 'reopened' group by person_id, closings.id`,
     [companyId],
   );

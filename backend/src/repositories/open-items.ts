@@ -1,7 +1,7 @@
 import { addDays, type ClosingPeriod, startOfDate } from '@batente/domain';
 import { and, eq, gte, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { minuteAt } from '../db/expressions.ts';
+import { idArray, minuteAt } from '../db/expressions.ts';
 import { matchesSearch } from '../db/paging.ts';
 import { importedDayTotals, justifications } from '../db/schema/days.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
@@ -33,6 +33,24 @@ export function belongsInClosing(
     matchesSearch(people.searchText, search),
     hasTermsOn(people.id, to, { establishmentId: establishmentId ?? undefined }),
   );
+}
+
+/** Those whose whole period is closed, and for whom no punch has arrived since. Nothing of theirs needs attention. */
+export async function findSettledPeople(
+  db: Database,
+  companyId: string,
+  { from, to }: ClosingPeriod,
+  personIds: string[],
+): Promise<Set<string>> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select sheet.person_id as id from closings join closed_timesheets as sheet on closing_id = closings.id
+    where company_id = ${companyId} and state = 'closed' and from_date <= ${from} and to_date >= ${to}
+      and sheet.person_id = any(${idArray(personIds)})
+      and (sheet.punches ->> 'total')::int = (
+        select count(*) from ${punches} where person_id = sheet.person_id
+          and at >= to_timestamp((sheet.punches ->> 'since')::float * 60)
+          and at < to_timestamp((sheet.punches ->> 'until')::float * 60))`);
+  return new Set(rows.map(({ id }) => id));
 }
 
 export function findPendingDates(

@@ -1,11 +1,14 @@
-import type { Closing, ClosingPeriod, ClosingRow, RouteInput } from '@batente/domain';
+import { type Closing, type ClosingPeriod, type ClosingRow, type RouteInput, standingClosings } from '@batente/domain';
 import { useEffect } from 'react';
 import { usePersonRuntime } from '../runtime/contexts';
 import { type List, type Mutation, type Query, useApiList, useApiMutation, useApiQuery } from './api';
 
 const PROGRESS_EVERY_MS = 1000;
 
-export const useClosings = (): List<Closing> => useApiList('listClosings', {});
+export function useStandingClosings(establishmentId?: string | null): Closing[] | undefined {
+  const closings = useApiList('listClosings', {}).data;
+  return closings && standingClosings(closings, establishmentId);
+}
 
 export function useClosingRows(query: RouteInput<'listClosingRows'>['query']): List<ClosingRow> {
   const list = useApiList('listClosingRows', { query });

@@ -37,6 +37,8 @@ export const closings = pgTable(
 
 /** What a closing settled of a bank: its entries since the closing before, and what they left. */
 export interface SettledBank {
+  /** The first date whose hours it took in, which may be before the period. */
+  since: string;
   entries: (BankEntry & { id?: string; reason?: string })[];
   state: BankState;
 }
@@ -47,6 +49,10 @@ export interface ClosedPunches {
   counts: number[];
   first: number | null;
   last: number | null;
+  /** No punch can join the period unless one arrives from the minute `since` to before `until`. */
+  since: number;
+  until: number;
+  total: number;
 }
 
 /** One person in one closing. The row is made empty, and filled when the closing gets to them. Reopening deletes it. */

@@ -3,7 +3,6 @@ import {
   bankBalance,
   bankEntriesOf,
   type BankEntry,
-  type BankState,
   type BankTotals,
   EMPTY_BANK,
   type PlanTerms,
@@ -32,7 +31,7 @@ export interface BankLedger {
   /** Those of the period, in date order. */
   entries: Entries;
   /** What no closing has settled yet, and what it leaves. Null when closings reach the period's end. */
-  unsettled: { entries: Entries; state: BankState } | null;
+  unsettled: SettledBank | null;
   closedThrough: string | null;
 }
 
@@ -53,6 +52,10 @@ function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
     .filter((date) => date > closedThrough)
     .map((date) => (addDays(date, -1) === closedThrough ? date : addDays(date, -1)));
 }
+
+/** The first day of each contract, or after a deactivation. */
+const returnDaysIn = (terms: PlanTerms[]): string[] =>
+  terms.filter(({ employed }, index) => employed && !terms[index - 1]?.employed).map(({ effectiveOn }) => effectiveOn);
 
 /** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */
 export async function loadBankLedgers(
@@ -116,8 +119,9 @@ export async function loadBankLedgers(
       ...entered.filter(({ kind }) => kind !== 'opening'),
     ];
     const lastDays = unsettledLastDays(termsOf(id), latest?.through);
+    const returnDays = returnDaysIn(termsOf(id)).filter(isOpen);
     const unsettled = isOpen(to)
-      ? settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays })
+      ? { since, ...settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays, returnDays }) }
       : null;
 
     const all = [...settlements.flatMap(({ bank }) => bank.entries), ...(unsettled?.entries ?? [])];

@@ -6,6 +6,7 @@ import {
   type ClosingPeriod,
   type NewClosing,
   type Page,
+  standingClosings,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
@@ -13,8 +14,9 @@ import { deleteTimesheets } from '../../repositories/closed-timesheets.ts';
 import {
   type ClosingRecord,
   findClosings,
-  hasLockedDate,
+  hasClosedDate,
   insertClosing,
+  isFollowedByClosing,
   lockClosingsOf,
   updateClosing,
 } from '../../repositories/closings.ts';
@@ -49,25 +51,12 @@ export async function readClosing(context: Context, actor: Actor, id: string): P
   return toClosing(closing);
 }
 
-/** The closings that stand, of an establishment or of the whole company that it is part of. */
-async function findStandingClosings(
-  db: Database,
-  companyId: string,
-  establishmentId?: string | null,
-): Promise<ClosingRecord[]> {
-  return (await findClosings(db, companyId)).filter(
-    (other) =>
-      other.state !== 'reopened' &&
-      (!establishmentId || [null, establishmentId].includes(other.establishmentId)),
-  );
-}
-
 async function requireFreePeriod(
   db: Database,
   companyId: string,
   { from, to, establishmentId }: ClosingPeriod,
 ): Promise<void> {
-  const others = await findStandingClosings(db, companyId, establishmentId);
+  const others = standingClosings(await findClosings(db, companyId), establishmentId);
   if (others.some((other) => other.from <= to && other.to >= from)) throw new ApiError('closings_overlap');
   if (others.some(({ state }) => state === 'closing')) throw new ApiError('closing_under_way');
 }
@@ -78,7 +67,7 @@ async function requireClosablePeople(context: Context, actor: Actor, period: Clo
   const people = await findPeopleOfPeriod(context, actor, period);
   // Someone who came from another establishment may have closed some of these dates there.
   if (
-    await hasLockedDate(
+    await hasClosedDate(
       context.db,
       company.id,
       people.map(({ id }) => ({ personId: id, from, to })),
@@ -134,9 +123,11 @@ export async function reopenClosing(
 ): Promise<Closing> {
   await audited(context, actor, async ({ db, clock }, record) => {
     await lockClosingsOf(db, actor.companyId);
-    const { from, to, establishmentId, state } = orNotFound((await findClosings(db, actor.companyId, id))[0]);
+    const closing = orNotFound((await findClosings(db, actor.companyId, id))[0]);
+    const { from, to, establishmentId, state } = closing;
     if (state === 'reopened') throw new ApiError('closing_reopened');
-    if ((await findStandingClosings(db, actor.companyId, establishmentId)).some((other) => other.to > to))
+    const others = standingClosings(await findClosings(db, actor.companyId), establishmentId);
+    if (others.some((other) => other.to > to) || (await isFollowedByClosing(db, closing)))
       throw new ApiError('closing_not_latest');
     await updateClosing(db, id, { state: 'reopened', reopenedAt: clock.now(), comment });
     await deleteTimesheets(db, id);

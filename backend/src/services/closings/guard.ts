@@ -23,6 +23,8 @@ import { findPersonIds } from '../../repositories/people-bulk.ts';
 import { type CalendarOf, loadCalendars } from '../timesheet/calendars.ts';
 
 const PEOPLE_PER_TURN = 200;
+/** How far before a closed period the days that its banks took in are watched: the longest term of a bank. */
+const BANK_DAYS = 366;
 
 /**
  * Refuses a write to any closed date. Call it in the write's own transaction: a closing that begins later then waits
@@ -86,7 +88,8 @@ export async function keepingClosedPlans<T>(
   const [calendarAfter, historiesAfter] = await load();
 
   const isSame = planComparer();
-  const [firstDay, lastDay] = [dayOfDate(locked.from), dayOfDate(locked.to)];
+  const firstDay = Math.max(dayOfDate(locked.from) - BANK_DAYS, since ? dayOfDate(since) : -Infinity);
+  const lastDay = dayOfDate(locked.to);
   function alteredPlans(personId: string, before: WorkCalendar, after: WorkCalendar): DateRange[] {
     const ranges: DateRange[] = [];
     for (let day = firstDay; day <= lastDay; day++) {

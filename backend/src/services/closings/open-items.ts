@@ -8,10 +8,10 @@ import {
   type OpenItemCounts,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { belongsInClosing, findPendingDates, findWaitingMinutes } from '../../repositories/open-items.ts';
+import { belongsInClosing, findPendingDates, findSettledPeople, findWaitingMinutes } from '../../repositories/open-items.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
-import { type PersonDays, readAttendance } from '../timesheet/read.ts';
+import { type PersonDays, readAttendance, type TimesheetScope } from '../timesheet/read.ts';
 
 /** Everyone whom a closing of the period would have, by name. */
 export function findPeopleOfPeriod(
@@ -59,6 +59,21 @@ export async function loadOpenItems(
   };
 }
 
+/** Each person's open items, in the order of `people`. The days of those who can have none are not read. */
+export async function* readOpenItems(
+  context: Context,
+  { company, people }: TimesheetScope<Employee>,
+  period: Period,
+  openItemsOf: OpenItemsOf,
+): AsyncGenerator<{ person: Employee; items: OpenItem[] }> {
+  const settled = await findSettledPeople(context.db, company.id, period, people.map(({ id }) => id));
+  const others = readAttendance(context, { company, people: people.filter(({ id }) => !settled.has(id)) }, period);
+  for (const person of people) {
+    const read = settled.has(person.id) ? undefined : (await others.next()).value;
+    yield { person, items: read ? openItemsOf(read) : [] };
+  }
+}
+
 export async function countOpenItems(
   context: Context,
   actor: Actor,
@@ -75,7 +90,7 @@ export async function countOpenItems(
     no_schedule: 0,
     late_punch: 0,
   };
-  for await (const read of readAttendance(context, { company: actor.company, people }, period))
-    for (const { kind } of openItemsOf(read)) counts[kind]++;
+  for await (const { items } of readOpenItems(context, { company: actor.company, people }, period, openItemsOf))
+    for (const { kind } of items) counts[kind]++;
   return counts;
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import { type Context, inTransaction } from '../../context.ts';
 import { logFailure } from '../../logging.ts';
@@ -23,8 +22,6 @@ import { findPeopleOfPeriod } from './open-items.ts';
 import { readPayrollTotals } from './totals.ts';
 
 const PEOPLE_PER_STEP = 500;
-/** A punch takes several turns of the event loop, and waits for this many people at each. */
-const PEOPLE_PER_TURN = 5;
 
 /** A step holds one connection while it reads through others, so a process takes one step at a time. */
 const steps = new PQueue({ concurrency: 1 });
@@ -51,13 +48,13 @@ async function computeTimesheets(
   people: { id: string }[],
 ): Promise<StoredTimesheet[]> {
   const rows = [];
-  for await (const { person, days, totals, ledger } of readPayrollTotals(
+  for await (const { person, calendar, days, totals, ledger } of readPayrollTotals(
     context,
     { company, people },
     closing,
   )) {
     const row = { closingId: closing.id, personId: person.id, totals, bank: ledger?.unsettled ?? null };
-    if (rows.push({ ...row, ...packDays(days) }) % PEOPLE_PER_TURN === 0) await setImmediate();
+    rows.push({ ...row, ...packDays(days, calendar) });
   }
   return rows;
 }

@@ -5,9 +5,9 @@ import type { Employee } from '../../repositories/timesheet-facts.ts';
 import { narrowScope, visiblePerson } from '../access.ts';
 import { audited } from '../audit.ts';
 import type { Period } from '../timesheet/groups.ts';
-import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
+import type { TimesheetScope } from '../timesheet/read.ts';
 import { requireOpenDays } from './guard.ts';
-import { findPeopleOfPeriod, loadOpenItems, type OpenItemsOf } from './open-items.ts';
+import { findPeopleOfPeriod, loadOpenItems, type OpenItemsOf, readOpenItems } from './open-items.ts';
 import { readPayrollTotals } from './totals.ts';
 
 /**
@@ -24,13 +24,14 @@ async function* attentionFirst(
   let position = start;
   while (position < 2 * people.length) {
     const isFirstPass = position < people.length;
-    for await (const read of readAttendance(
+    for await (const { person, items } of readOpenItems(
       context,
       { company, people: people.slice(position % people.length) },
       period,
+      openItemsOf,
     )) {
       position++;
-      if (openItemsOf(read).length > 0 === isFirstPass) yield { person: read.person, next: position };
+      if (items.length > 0 === isFirstPass) yield { person, next: position };
     }
   }
 }

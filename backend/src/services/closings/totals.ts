@@ -1,6 +1,6 @@
-import { type PayrollTotals, type TimesheetDay, timesheetTotals } from '@batente/domain';
+import { isWholeAbsence, type PayrollTotals, startOfDate, type TimesheetDay, timesheetTotals } from '@batente/domain';
 import type { Context } from '../../context.ts';
-import { findRestWaivers } from '../../repositories/closed-timesheets.ts';
+import { findRestWaivers, findUnrecordedBefore } from '../../repositories/closed-timesheets.ts';
 import type { PunchField, PunchWith } from '../../repositories/timesheet-facts.ts';
 import { type BankLedger, bankTotalsOf, loadBankLedgers } from '../bank/ledger.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
@@ -13,6 +13,17 @@ export interface PersonTotals<Person, Day = TimesheetDay> extends PersonDays<Per
   ledger: BankLedger | null;
 }
 
+/**
+ * Whoever starts clocking in on a Wednesday, years after being hired, seems to have missed that Monday and Tuesday.
+ * In their first period, only its own absences cost a weekly rest.
+ */
+function forgiveEarlierAbsences(days: TimesheetDay[]): void {
+  for (const day of days) {
+    if (day.closed || isWholeAbsence(day)) return;
+    day.losesWeeklyRest = false;
+  }
+}
+
 /** `readTimesheet`, with each person's totals for payroll. The table, the PDF and a closing all read this. */
 export async function* readPayrollTotals<Person extends { id: string }, Field extends PunchField = never>(
   context: Pick<Context, 'db' | 'clock'>,
@@ -23,11 +34,13 @@ export async function* readPayrollTotals<Person extends { id: string }, Field ex
   for (let start = 0; start < everyone.length; start += PEOPLE_AT_ONCE) {
     const people = everyone.slice(start, start + PEOPLE_AT_ONCE);
     const ids = people.map(({ id }) => id);
-    const [ledgerOf, waiversOf] = await Promise.all([
+    const [ledgerOf, waiversOf, newcomers] = await Promise.all([
       loadBankLedgers(context, company, ids, period),
       findRestWaivers(context.db, ids, period.from, period.to).then(byPerson),
+      findUnrecordedBefore(context.db, ids, period.from, startOfDate(company.timezone, period.from)),
     ]);
     for await (const read of readTimesheet(context, { company, people }, period, punchFields)) {
+      if (newcomers.has(read.person.id)) forgiveEarlierAbsences(read.days);
       const { lostRestDates, ...sums } = timesheetTotals(read.days);
       const isWaived = (date: string): boolean =>
         waiversOf(read.person.id).some((waiver) => waiver.date === date);

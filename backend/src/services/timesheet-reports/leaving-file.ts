@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { ApiError, payrollPeriodOf, type Punch, termsOn, wallClock } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { fileNameOf, type OutgoingFile } from '../../files.ts';
+import { findClosedPeriods } from '../../repositories/closings.ts';
 import { findEmploymentHistory } from '../../repositories/employment.ts';
 import { findFirstAndLastPunch } from '../../repositories/timesheet-reports.ts';
 import { findClaimedUploads } from '../../repositories/uploads.ts';
@@ -95,10 +96,13 @@ export async function leavingFile(context: Context, actor: Actor, personId: stri
   const latest = (dates: string[]): string => dates.reduce((a, b) => (a > b ? a : b));
   // The years before the company used Batente would read as absences.
   const firstRecordedMonth = payrollPeriodOf(earliest([dateOf(person.createdAt)]), actor.company.cutOffDay);
-  const period = {
+  const worked = {
     from: latest([firstRecordedMonth.from, earliest(history.flatMap(({ hiredOn }) => hiredOn ?? []))]),
     to: latest([lastDay, ...punchDates]),
   };
+  // Only a whole closed period is the timesheet that the person answered, with its hash.
+  const spans = [worked, ...(await findClosedPeriods(context.db, actor.companyId, worked))];
+  const period = { from: earliest(spans.map(({ from }) => from)), to: latest(spans.map(({ to }) => to)) };
   return zipFile(
     `${fileNameOf(WORDS[actor.language].title, person.name)}.zip`,
     entriesOf(context, actor, personId, period),

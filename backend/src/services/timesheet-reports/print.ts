@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import {
   addDays,
   dayOfDate,
-  payrollPeriodOf,
+  periodAround,
   type PrintedPeriod,
   type TimesheetReport,
   wallClock,
@@ -25,10 +25,7 @@ async function monthsOf({ db }: Context, company: CompanyRow, period: Period): P
   const closed = await findClosedPeriods(db, company.id, period);
   const months = [];
   for (let from = period.from; from <= period.to;) {
-    const whole =
-      closed.find((each) => each.from <= from && from <= each.to) ?? payrollPeriodOf(from, company.cutOffDay);
-    const laterStarts = closed.filter((each) => each.from > from).map((each) => addDays(each.from, -1));
-    const [to = period.to] = [whole.to, period.to, ...laterStarts].sort();
+    const [to = period.to] = [periodAround(from, company.cutOffDay, closed).to, period.to].sort();
     months.push({ from, to });
     from = addDays(to, 1);
   }

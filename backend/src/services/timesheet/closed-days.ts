@@ -1,5 +1,5 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { type ClosedSpan, type DayPunch, NO_BASIS, NO_HOURS, type TimesheetDay } from '@batente/domain';
+import { type ClosedSpan, dayOfNextPunch, type DayPunch, firstMinuteOf, NO_BASIS, NO_HOURS, type TimesheetDay, type WorkCalendar } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import type { ClosedPunches } from '../../db/schema/closings.ts';
 import { findStoredDays } from '../../repositories/closed-timesheets.ts';
@@ -20,7 +20,19 @@ function punchesOf<P extends DayPunch>(...days: TimesheetDay<P>[]): P[] {
   return punches;
 }
 
-export function packDays(days: TimesheetDay[]): { days: Buffer; punches: ClosedPunches } {
+function reachOf(days: TimesheetDay[], calendar: WorkCalendar): Pick<ClosedPunches, 'since' | 'until'> {
+  const firstDay = Math.min(...days.map(({ day }) => day));
+  const nextDay = firstDay + days.length;
+  const minutes = days.flatMap(({ marks }) => marks.map(({ minute }) => minute));
+  const lastWorked = days.findLast(({ counted }) => counted.length > 0);
+  const latest = Math.max(...minutes);
+  let until = Math.max(firstMinuteOf(calendar, nextDay), latest + 1);
+  // An entry with no exit takes one well into the next date.
+  while (lastWorked && dayOfNextPunch(calendar, { ...lastWorked, latest }, until) < nextDay) until++;
+  return { since: Math.min(firstMinuteOf(calendar, firstDay), ...minutes), until };
+}
+
+export function packDays(days: TimesheetDay[], calendar: WorkCalendar): { days: Buffer; punches: ClosedPunches } {
   const minutes = punchesOf(...days)
     .map(({ minute }) => minute)
     .sort((a, b) => a - b);
@@ -30,6 +42,8 @@ export function packDays(days: TimesheetDay[]): { days: Buffer; punches: ClosedP
       counts: days.map((day) => punchesOf(day).length),
       first: minutes[0] ?? null,
       last: minutes.at(-1) ?? null,
+      total: minutes.length,
+      ...reachOf(days, calendar),
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   type AttendanceDay,
   computeTimesheet,
@@ -21,6 +22,9 @@ import type { Employer } from './calendars.ts';
 import { type ClosedPeriod, hasLatePunches, loadStoredDays, withClosedDays } from './closed-days.ts';
 import { loadInGroups, type Period } from './groups.ts';
 import { factsLoader } from './inputs.ts';
+
+/** A punch takes several turns of the event loop, and waits at each for the reader and its caller to give way. */
+const MAX_TURN_MS = 4;
 
 type Reading = Pick<Context, 'db' | 'clock'>;
 
@@ -71,7 +75,12 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
     return { group, factsById, storedOf: await loadStoredDays(db, wanted) };
   });
   for await (const { group, factsById, storedOf } of groups) {
+    let turnBegan = performance.now();
     for (const person of group) {
+      if (performance.now() - turnBegan > MAX_TURN_MS) {
+        await setImmediate();
+        turnBegan = performance.now();
+      }
       const facts = orNotFound(factsById.get(person.id));
       const { calendar, punches, closedPeriods } = facts;
       const isAllStored = closedPeriods.some(

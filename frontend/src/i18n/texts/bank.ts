@@ -28,6 +28,7 @@ export const bank = defineTexts(
       deduction: 'Deduction from pay',
       expired: 'Expired, goes to payroll',
       leaving: 'Settled on leaving',
+      written_off: 'Earlier debt written off',
     },
     empty: { title: 'No entries yet', text: 'Overtime and time not worked appear here day by day.' },
     nobody: {
@@ -82,6 +83,7 @@ export const bank = defineTexts(
       deduction: 'Desconto em folha',
       expired: 'Vencido, vai para a folha',
       leaving: 'Quitado no desligamento',
+      written_off: 'Débito anterior zerado',
     },
     empty: {
       title: 'Nenhum lançamento ainda',

@@ -21,6 +21,7 @@ export const closings = defineTexts(
     progress:
       'Closing: {{storedCount, number}} of {{peopleCount, number}} done. You can leave this screen meanwhile.',
     partlyClosed: 'Already closed:',
+    gap: { text: '{{dates}} has not been closed, so it is in no payroll file.', action: 'See those days' },
     latePunchesHint:
       'Punches that arrived after closing are on record, but in none of these figures. Reopen the period to take them in.',
     items: {
@@ -70,7 +71,7 @@ export const closings = defineTexts(
       action: 'Close period',
       anyway: 'Close anyway',
       effect:
-        'Its days and totals are stored for payroll. Nothing can change them until the period is reopened.',
+        'Its days and totals are stored for payroll, and each person is asked to check their timesheet. Nothing changes them until the period is reopened.',
       openItems: 'These are still open, and will be counted as they stand:',
     },
     reopen: {
@@ -117,6 +118,7 @@ export const closings = defineTexts(
     progress:
       'Fechando: {{storedCount, number}} de {{peopleCount, number}}. Você pode sair desta tela enquanto isso.',
     partlyClosed: 'Já fechado:',
+    gap: { text: '{{dates}} não foi fechado e não está em nenhum arquivo para a folha.', action: 'Ver esses dias' },
     latePunchesHint:
       'As marcações que chegaram após o fechamento estão registradas, mas fora destes totais. Reabra o período para incluí-las.',
     items: {
@@ -144,8 +146,8 @@ export const closings = defineTexts(
       excused: 'Abonos',
       overtime: 'Extras {{percent}}%',
       night: 'Noturnas',
-      missing: 'Faltantes',
-      absences: 'Faltas',
+      missing: 'Faltas e atrasos',
+      absences: 'Dias de falta',
       lostRest: 'DSR perdido',
       breakShort: 'Intra\u00adjornada',
       restShort: 'Inter\u00adjornada',
@@ -166,7 +168,7 @@ export const closings = defineTexts(
       action: 'Fechar período',
       anyway: 'Fechar assim mesmo',
       effect:
-        'Os dias e totais ficam guardados para a folha. Nada pode alterá-los até que o período seja reaberto.',
+        'Os dias e totais ficam guardados para a folha, e cada pessoa é avisada para conferir o espelho. Nada os altera até que o período seja reaberto.',
       openItems: 'Estas pendências serão apuradas como estão:',
     },
     reopen: {

@@ -5,6 +5,7 @@ import {
   establishmentName,
   formatDate,
   payrollPeriodOf,
+  periodAround,
 } from '@batente/domain';
 import { Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
@@ -16,7 +17,7 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { CellButton, CellText } from '../../components/tables/cells';
 import type { Column } from '../../components/tables/columns';
 import { TablePage } from '../../components/tables/TablePage';
-import { useClosingRows } from '../../hooks/closings';
+import { useClosingRows, useStandingClosings } from '../../hooks/closings';
 import { useEstablishments, usePayRules } from '../../hooks/organization';
 import { useSettled, useToday } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
@@ -79,7 +80,8 @@ function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
 export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): ReactNode {
   const { t } = useTranslation('closings');
   const { cutOffDay = null } = useAccount().company;
-  const lastEnded = payrollPeriodOf(addDays(payrollPeriodOf(useToday(), cutOffDay).from, -1), cutOffDay);
+  const closed = useStandingClosings(route.params?.establishmentId) ?? [];
+  const lastEnded = periodAround(addDays(payrollPeriodOf(useToday(), cutOffDay).from, -1), cutOffDay, closed);
   const asked = route.params?.from ? route.params : { ...route.params, ...lastEnded };
   const period = closingPeriod.catch(lastEnded).parse(asked);
   const { from, to } = period;
@@ -131,8 +133,7 @@ export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): Re
         </Card>
       )}
       empty={{ icon: 'account-search-outline', title: t(search ? 'noMatch' : 'empty') }}
-    >
-      <PeriodCard
+      header={<PeriodCard
         period={period}
         onChange={(chosen) =>
           navigation.setParams({
@@ -141,7 +142,7 @@ export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): Re
             establishmentId: chosen.establishmentId ?? undefined,
           })
         }
-      />
-    </TablePage>
+      />}
+    />
   );
 }

@@ -6,10 +6,11 @@ import {
   establishmentName,
   formatDate,
   formatDateRange,
-  payrollPeriodOf,
+  gapBefore,
+  periodAround,
   wallClock,
 } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, Notice } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,12 +20,12 @@ import { Row } from '../../components/layouts/Row';
 import { PeriodFilter } from '../../components/lists/PeriodFilter';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
-import { useClosingProgress, useClosings, useOpenItemCounts } from '../../hooks/closings';
+import { useClosingProgress, useOpenItemCounts, useStandingClosings } from '../../hooks/closings';
 import { useEstablishments } from '../../hooks/organization';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
 import { Progress } from '../legal-files/Progress';
-import { ClosingFiles } from '../timesheets/ClosingFiles';
+import { ClosingFiles, DraftFiles } from '../timesheets/ClosingFiles';
 import { CloseDialog, ReopenDialog } from './ClosingDialogs';
 import { OpenItemChips } from './open-items';
 
@@ -71,19 +72,15 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
   const ended = to < useToday();
   const [dialog, setDialog] = useState<'close' | 'reopen'>();
   const counts = useOpenItemCounts(period).data;
-  const overlapping = useClosings().data?.filter(
-    (other) =>
-      other.state !== 'reopened' &&
-      other.from <= to &&
-      other.to >= from &&
-      (!establishmentId || [null, establishmentId].includes(other.establishmentId)),
-  );
+  const standing = useStandingClosings(establishmentId);
+  const overlapping = standing?.filter((other) => other.from <= to && other.to >= from);
   const closing = overlapping?.find(
     (other) =>
       other.from === from && other.to === to && [null, establishmentId].includes(other.establishmentId),
   );
   const isOpen = overlapping?.length === 0;
-  const turnTo = (date: string): void => onChange({ establishmentId, ...payrollPeriodOf(date, cutOffDay) });
+  const gap = isOpen && ended && gapBefore(period, standing ?? []);
+  const turnTo = (date: string): void => onChange({ establishmentId, ...periodAround(date, cutOffDay, standing ?? []) });
 
   return (
     <Card style={styles.card}>
@@ -115,6 +112,7 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
           )}
           {counts && <OpenItemChips counts={counts} />}
         </Row>
+        {isOpen && <DraftFiles period={period} />}
         {isOpen && ended && (
           <Button icon="lock-outline" onPress={() => setDialog('close')} style={styles.action}>
             {t('close.action')}
@@ -134,9 +132,12 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
       {closing?.state === 'closing' && <ClosingProgress closing={closing} />}
       {overlapping && !closing && !isOpen && <PartlyClosed closings={overlapping} onChange={onChange} />}
       {counts && counts.late_punch > 0 && <Quiet>{t('latePunchesHint')}</Quiet>}
-      <Row>
-        <ClosingFiles period={period} closingId={closing?.state === 'closed' ? closing.id : undefined} />
-      </Row>
+      {gap && (
+        <Notice tone="warning" action={{ label: t('gap.action'), onPress: () => turnTo(gap.from) }}>
+          {t('gap.text', { dates: formatDateRange(gap.from, gap.to) })}
+        </Notice>
+      )}
+      {closing?.state === 'closed' && <ClosingFiles period={period} closingId={closing.id} />}
       {dialog === 'close' && <CloseDialog period={period} onClose={() => setDialog(undefined)} />}
       {dialog === 'reopen' && closing && (
         <ReopenDialog closing={closing} onClose={() => setDialog(undefined)} />

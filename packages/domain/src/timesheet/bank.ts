@@ -5,8 +5,11 @@ import type { Minutes } from './spans.ts';
 /** What HR enters. A `payment` of credit and a `deduction` of debt go to payroll. */
 export const MANUAL_BANK_KINDS = ['opening', 'adjustment', 'payment', 'deduction'] as const;
 
-/** Days give `overtime` and `missing`. Credit is paid when it has `expired`, and on `leaving`. */
-export const BANK_ENTRY_KINDS = ['overtime', 'missing', ...MANUAL_BANK_KINDS, 'expired', 'leaving'] as const;
+/**
+ * Days give `overtime` and `missing`. Credit is paid when it has `expired`, and on `leaving`. A debt that outlived a
+ * contract is `written_off` when the person comes back.
+ */
+export const BANK_ENTRY_KINDS = ['overtime', 'missing', ...MANUAL_BANK_KINDS, 'expired', 'leaving', 'written_off'] as const;
 export type BankEntryKind = (typeof BANK_ENTRY_KINDS)[number];
 
 export interface BankEntry {
@@ -53,11 +56,12 @@ export function bankEntriesOf(days: readonly TimesheetDay[]): BankEntry[] {
 /**
  * Plays entries onto a bank up to the end of `until`. A debit spends the oldest credit first, and a credit first pays
  * off any debt. Answers with the entries in date order, among them the payments at expiry and on each of `lastDays`.
+ * Each of `returnDays` begins with no debt.
  */
 export function settleBank<E extends BankEntry>(
   opening: BankState,
   movements: readonly E[],
-  { until, lastDays }: { until: string; lastDays: readonly string[] },
+  { until, lastDays, returnDays = [] }: { until: string; lastDays: readonly string[]; returnDays?: readonly string[] },
 ): { entries: (E | BankEntry)[]; state: BankState } {
   const entries: (E | BankEntry)[] = [];
   let credits = opening.credits.map((credit) => ({ ...credit }));
@@ -92,17 +96,22 @@ export function settleBank<E extends BankEntry>(
     }
   }
 
+  function writeOff(date: string): void {
+    if (debtMin > 0) entries.push({ date, kind: 'written_off', minutes: debtMin, expiresOn: null });
+    debtMin = 0;
+  }
+
   const events = [
-    ...movements.map((entry) => ({ date: entry.date, entry })),
-    ...lastDays.map((date) => ({ date, entry: null })),
+    ...returnDays.map((date) => ({ date, apply: () => writeOff(date) })),
+    ...movements.map((entry) => ({ date: entry.date, apply: () => post(entry) })),
+    ...lastDays.map((date) => ({ date, apply: () => pay(date, 'leaving', credits) })),
   ]
     .filter(({ date }) => date <= until)
     .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
   for (const event of events) {
     // A credit can still be spent on the date when it expires.
     payExpired((date) => date < event.date);
-    if (event.entry) post(event.entry);
-    else pay(event.date, 'leaving', credits);
+    event.apply();
   }
   payExpired((date) => date <= until);
   return { entries, state: { credits, debtMin } };

@@ -18,4 +18,4 @@ export * from './reminders.ts';
 export { type Instant, lengthOfSpans, type Minutes, type Span } from './spans.ts';
 export { daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 export * from './totals.ts';
-export { dayByPlan, momentOnWorkDate, type ShiftCalendar } from './work-dates.ts';
+export { dayByPlan, firstMinuteOf, momentOnWorkDate, type ShiftCalendar } from './work-dates.ts';

@@ -18,7 +18,8 @@ interface DateSoFar {
   counted: readonly Instant[];
 }
 
-function firstMinuteOf(calendar: ShiftCalendar, day: number): Instant {
+/** From when a punch that continues no other date belongs to this one. */
+export function firstMinuteOf(calendar: ShiftCalendar, day: number): Instant {
   const { shift, startsAt } = calendar(day);
   const before = calendar(day - 1).shift;
   const afterYesterday = before ? Math.max(startsAt, before.end + LATE_EXIT_MIN + 1) : startsAt;

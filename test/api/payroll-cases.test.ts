@@ -1,0 +1,162 @@
+import { addDays, dayOfDate, weekdayOf } from '@batente/domain';
+import { unzipSync } from 'fflate';
+import { beforeEach, expect, test } from 'vitest';
+import { closePeriod, punchDates } from '../support/closings.ts';
+import { createCompany, weekdays } from '../support/company.ts';
+import { pagesOf, rowsOf } from '../support/timesheets.ts';
+import { useServer } from './use-server.ts';
+
+// Months worked out by hand, from the punches to the payroll file. July and August 2027 have 22 weekdays each and no
+// holiday, and July begins on a Thursday.
+const JULY = { from: '2027-07-01', to: '2027-07-31' };
+const AUGUST = { from: '2027-08-01', to: '2027-08-31' };
+
+const server = await useServer();
+beforeEach(() => server.clock.set('2027-09-06T12:00-03:00'));
+
+const weekdaysOf = ({ from, to }) =>
+  Array.from({ length: dayOfDate(to) - dayOfDate(from) + 1 }, (_, index) => addDays(from, index)).filter(
+    (date) => weekdayOf(dayOfDate(date)) % 6 !== 0,
+  );
+const work = (member, period, exceptions = {}) =>
+  punchDates(server, member, {
+    ...Object.fromEntries(weekdaysOf(period).map((date) => [date, '08:00 17:00'])),
+    ...exceptions,
+  });
+
+async function bakery() {
+  const company = await createCompany(server);
+  const { api } = company.hr;
+  await api.savePayrollSettings({ body: { hourFormat: 'clock' } });
+  const bank = await api.createPayRules({ body: { name: 'Banco', bankMonths: 1 } });
+  const rowsIn = async (closing) => rowsOf(await api.exportPayroll({ params: closing, query: {} }));
+  return {
+    ...company,
+    rowsIn,
+    withBank: { payRulesId: bank.id },
+    close: (period) => closePeriod(company.hr, period),
+    reopen: (closing) => api.reopenClosing({ params: closing, body: { comment: 'Engano' } }),
+    payrollOf: async (closing) => (await rowsIn(closing)).map((row) => `${row.Event} ${row.Quantity}`),
+  };
+}
+
+test('a credit that expires is paid in that month, and the rest in the month of the last day', async () => {
+  const { hr, addEmployee, withBank, close, payrollOf } = await bakery();
+  const ana = await addEmployee({ ...withBank, hiredOn: '2027-07-05' });
+  await work(
+    ana,
+    { from: '2027-07-05', to: '2027-08-13' },
+    { '2027-07-06': '08:00 20:00', '2027-07-15': '08:00 16:30', '2027-07-20': '08:00 17:45' },
+  );
+  expect(await payrollOf(await close(JULY))).toEqual(['Normal hours 159:30', 'Overtime 50% 01:00']);
+
+  await hr.api.terminatePerson({ params: ana, body: { lastDay: '2027-08-13' } });
+  const august = await close(AUGUST);
+  // 1:30 expires on 6 August, and 0:45 is left on the last day.
+  expect(await payrollOf(august)).toEqual(['Normal hours 80:00', 'Bank hours to pay 02:15']);
+
+  await hr.api.recordPaperSignatures({ params: august, body: { personIds: [ana.id] } });
+  const files = unzipSync((await hr.api.downloadLeavingFile({ params: ana })).bytes);
+  expect(pagesOf({ bytes: files['timesheets.pdf'] })).toEqual([
+    expect.stringContaining('01/07/2027 to 31/07/2027'),
+    expect.stringContaining('A signature on paper was recorded'),
+  ]);
+});
+
+test('a debt of an earlier contract takes none of the overtime of the next', async () => {
+  const { hr, addEmployee, withBank, close } = await bakery();
+  const ana = await addEmployee(withBank);
+  await punchDates(server, ana, { '2027-07-01': '08:00 12:00' });
+  await hr.api.terminatePerson({ params: ana, body: { lastDay: '2027-07-01' } });
+  await close(JULY);
+  await hr.api.rehirePerson({ params: ana, body: { hiredOn: '2027-08-30' } });
+  await hr.api.addBankEntry({
+    params: { personId: ana.id },
+    body: { date: '2027-08-30', kind: 'adjustment', minutes: 60, reason: 'Treinamento' },
+  });
+  const { entries } = await hr.api.getBank({ params: { personId: ana.id }, query: {} });
+  expect(entries.map(({ kind, balanceMin }) => `${kind} ${balanceMin}`)).toEqual([
+    'missing -240',
+    'written_off 0',
+    'adjustment 60',
+  ]);
+});
+
+test('someone transferred is paid once, by the establishment of the last date, and their bank goes with them', async () => {
+  const { hr, company, addEmployee, withBank, close, reopen, rowsIn, payrollOf } = await bakery();
+  const branch = await hr.api.createEstablishment({
+    body: { legalName: 'Filial', cnpj: '11222333000262', address: 'Rua A, 1' },
+  });
+  const ana = await addEmployee(withBank);
+  await work(ana, { from: JULY.from, to: AUGUST.to }, { '2027-07-06': '08:00 19:00' });
+  await hr.api.updatePerson({ params: ana, body: { establishmentId: branch.id, effectiveOn: '2027-08-16' } });
+
+  const july = await close({ ...JULY, establishmentId: company.id });
+  const august = await close({ ...AUGUST, establishmentId: branch.id });
+  expect(await payrollOf(august)).toEqual(['Normal hours 176:00', 'Bank hours to pay 02:00']);
+  expect((await rowsIn(august))[0].CNPJ).toBe('11222333000262');
+  await expect(reopen(july)).rejects.toMatchObject({ code: 'closing_not_latest' });
+  expect(await payrollOf(await close({ ...AUGUST, establishmentId: company.id }))).toEqual([]);
+});
+
+test('the night that begins on the cut-off day is paid whole in its period, even if its exit comes late', async () => {
+  const { hr, addEmployee, close, reopen, payrollOf } = await bakery();
+  const nights = await hr.api.createSchedule({ body: weekdays('22:00', '06:00') });
+  const ana = await addEmployee({ scheduleId: nights.id, hiredOn: '2027-07-19' });
+  const first = { from: '2027-06-21', to: '2027-07-20' };
+  await punchDates(server, ana, { '2027-07-19': '22:00', '2027-07-20': '06:00 22:00' });
+  const closing = await close(first);
+  await punchDates(server, ana, { '2027-07-21': '22:00', '2027-07-22': '06:00' });
+  expect(await hr.api.countOpenItems({ query: first })).toMatchObject({ late_punch: 0 });
+  await punchDates(server, ana, { '2027-07-21': '07:00' });
+  expect(await hr.api.countOpenItems({ query: first })).toMatchObject({ late_punch: 1 });
+
+  await reopen(closing);
+  await hr.api.terminatePerson({ params: ana, body: { lastDay: '2027-07-21' } });
+  expect(await payrollOf(await close(first))).toEqual([
+    'Normal hours 16:00',
+    'Night overtime 50% (already reduced) 01:09',
+    'Night premium (hours already reduced) 17:09',
+  ]);
+  expect(await payrollOf(await close({ from: '2027-07-21', to: '2027-08-20' }))).toEqual([
+    'Normal hours 08:00',
+    'Night premium (hours already reduced) 08:00',
+  ]);
+});
+
+test('the days before the first month cost no weekly rest, and an absence at a month’s end costs one in the next', async () => {
+  const { addEmployee, close, payrollOf } = await bakery();
+  const ana = await addEmployee({ hiredOn: '2020-01-06' });
+  await work(ana, { from: JULY.from, to: AUGUST.to }, { '2027-07-30': '' });
+  expect(await payrollOf(await close(JULY))).toEqual(['Normal hours 168:00', 'Absence 1']);
+
+  await work(await addEmployee({ name: 'Bia, added later', hiredOn: '2020-01-06' }), AUGUST);
+  expect(await payrollOf(await close(AUGUST))).toEqual([
+    'Normal hours 176:00',
+    'Weekly rest lost 1',
+    'Normal hours 176:00',
+  ]);
+});
+
+test('the earlier days that gave a closed bank its balance are locked with it', async () => {
+  const { hr, addEmployee, withBank, close, reopen } = await bakery();
+  const [ana, bia] = [await addEmployee(withBank), await addEmployee()];
+  for (const member of [ana, bia]) await punchDates(server, member, { '2027-07-15': '08:00 12:00' });
+  const august = await close(AUGUST);
+  const excuse = ({ id }) =>
+    hr.api.createCorrection({ body: { personIds: [id], date: '2027-07-15', action: 'excuse', text: 'Sem luz' } });
+
+  await excuse(bia);
+  for (const write of [() => excuse(ana), () => hr.api.createHoliday({ body: { date: '2027-07-15', name: 'Local' } })])
+    await expect(write()).rejects.toMatchObject({ code: 'period_closed' });
+  await reopen(august);
+  await excuse(ana);
+  expect(await hr.api.getBank({ params: { personId: ana.id }, query: {} })).toMatchObject({ balanceMin: 0 });
+});
+
+test('someone exempt from time-keeping is not asked about a blank timesheet', async () => {
+  const { hr, addEmployee, close } = await bakery();
+  await Promise.all([addEmployee(), addEmployee({ name: 'Gil Gerente', kind: 'exempt' })]);
+  const { items } = await hr.api.listAcknowledgements({ query: { closingId: (await close(JULY)).id } });
+  expect(items.map(({ personName }) => personName)).toEqual(['Ana Souza']);
+});
