@@ -71,6 +71,12 @@ export function closedSpansOf(periods: ClosedPeriod[]): ClosedSpan[] {
 const periodOn = (periods: ClosedPeriod[], day: number): ClosedPeriod | undefined =>
   periods.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
 
+/** No punch has arrived for the period since it closed. `allPunches` must span it. */
+export function isSettled({ punches }: ClosedPeriod, allPunches: readonly DayPunch[]): boolean {
+  if (!punches) return false;
+  return allPunches.filter(({ minute }) => punches.since <= minute && minute < punches.until).length === punches.total;
+}
+
 export function hasLatePunches(days: TimesheetDay[], periods: ClosedPeriod[]): boolean {
   return days.some((day) => {
     const period = periodOn(periods, day.day);
@@ -82,7 +88,6 @@ export function hasLatePunches(days: TimesheetDay[], periods: ClosedPeriod[]): b
 function blankDay<P extends DayPunch>(day: TimesheetDay<P>): TimesheetDay<P> {
   return {
     ...day,
-    ...{
       marks: [],
       counted: [],
       status: 'off',
@@ -91,15 +96,12 @@ function blankDay<P extends DayPunch>(day: TimesheetDay<P>): TimesheetDay<P> {
       incomplete: false,
       employed: false,
       excused: false,
-    },
-    ...{
       leave: [],
       importedTotals: null,
       hours: NO_HOURS,
       basis: NO_BASIS,
       alerts: [],
       losesWeeklyRest: false,
-    },
   };
 }
 
