@@ -144,10 +144,15 @@ test('the earlier days that gave a closed bank its balance are locked with it', 
   for (const member of [ana, bia]) await punchDates(server, member, { '2027-07-15': '08:00 12:00' });
   const august = await close(AUGUST);
   const excuse = ({ id }) =>
-    hr.api.createCorrection({ body: { personIds: [id], date: '2027-07-15', action: 'excuse', text: 'Sem luz' } });
+    hr.api.createCorrection({
+      body: { personIds: [id], date: '2027-07-15', action: 'excuse', text: 'Sem luz' },
+    });
 
   await excuse(bia);
-  for (const write of [() => excuse(ana), () => hr.api.createHoliday({ body: { date: '2027-07-15', name: 'Local' } })])
+  for (const write of [
+    () => excuse(ana),
+    () => hr.api.createHoliday({ body: { date: '2027-07-15', name: 'Local' } }),
+  ])
     await expect(write()).rejects.toMatchObject({ code: 'period_closed' });
   await reopen(august);
   await excuse(ana);

@@ -86,7 +86,12 @@ export async function setRestWaiver(
 }
 
 /** Those who have no punch before a moment, and no imported day before its date. */
-export async function findUnrecordedBefore(db: Database, personIds: string[], date: string, moment: Date): Promise<Set<string>> {
+export async function findUnrecordedBefore(
+  db: Database,
+  personIds: string[],
+  date: string,
+  moment: Date,
+): Promise<Set<string>> {
   const { rows } = await db.execute<{ id: string }>(sql`
     select id from unnest(${idArray(personIds)}) as person (id)
     where not exists (select from punches where person_id = person.id and at < ${moment} offset 0)

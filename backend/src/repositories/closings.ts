@@ -126,7 +126,12 @@ export interface DateRange {
   to: string;
 }
 
-async function meetsClosing(db: Database, companyId: string, ranges: DateRange[], firstDate: SQLWrapper): Promise<boolean> {
+async function meetsClosing(
+  db: Database,
+  companyId: string,
+  ranges: DateRange[],
+  firstDate: SQLWrapper,
+): Promise<boolean> {
   const { rows } = await db.execute(sql`
     select from ${closings}, json_to_recordset(${JSON.stringify(ranges)}) as range ("personId" uuid, "from" date, "to" date)
     where ${and(eq(closings.companyId, companyId), ne(closings.state, 'reopened'))}

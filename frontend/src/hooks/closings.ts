@@ -1,4 +1,10 @@
-import { type Closing, type ClosingPeriod, type ClosingRow, type RouteInput, standingClosings } from '@batente/domain';
+import {
+  type Closing,
+  type ClosingPeriod,
+  type ClosingRow,
+  type RouteInput,
+  standingClosings,
+} from '@batente/domain';
 import { useEffect } from 'react';
 import { usePersonRuntime } from '../runtime/contexts';
 import { type List, type Mutation, type Query, useApiList, useApiMutation, useApiQuery } from './api';

@@ -55,7 +55,9 @@ function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
 
 /** The first day of each contract, or after a deactivation. */
 const returnDaysIn = (terms: PlanTerms[]): string[] =>
-  terms.filter(({ employed }, index) => employed && !terms[index - 1]?.employed).map(({ effectiveOn }) => effectiveOn);
+  terms
+    .filter(({ employed }, index) => employed && !terms[index - 1]?.employed)
+    .map(({ effectiveOn }) => effectiveOn);
 
 /** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */
 export async function loadBankLedgers(
@@ -121,7 +123,10 @@ export async function loadBankLedgers(
     const lastDays = unsettledLastDays(termsOf(id), latest?.through);
     const returnDays = returnDaysIn(termsOf(id)).filter(isOpen);
     const unsettled = isOpen(to)
-      ? { since, ...settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays, returnDays }) }
+      ? {
+          since,
+          ...settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays, returnDays }),
+        }
       : null;
 
     const all = [...settlements.flatMap(({ bank }) => bank.entries), ...(unsettled?.entries ?? [])];

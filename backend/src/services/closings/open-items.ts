@@ -8,7 +8,12 @@ import {
   type OpenItemCounts,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { belongsInClosing, findPendingDates, findSettledPeople, findWaitingMinutes } from '../../repositories/open-items.ts';
+import {
+  belongsInClosing,
+  findPendingDates,
+  findSettledPeople,
+  findWaitingMinutes,
+} from '../../repositories/open-items.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
 import { type PersonDays, readAttendance, type TimesheetScope } from '../timesheet/read.ts';
@@ -66,8 +71,17 @@ export async function* readOpenItems(
   period: Period,
   openItemsOf: OpenItemsOf,
 ): AsyncGenerator<{ person: Employee; items: OpenItem[] }> {
-  const settled = await findSettledPeople(context.db, company.id, period, people.map(({ id }) => id));
-  const others = readAttendance(context, { company, people: people.filter(({ id }) => !settled.has(id)) }, period);
+  const settled = await findSettledPeople(
+    context.db,
+    company.id,
+    period,
+    people.map(({ id }) => id),
+  );
+  const others = readAttendance(
+    context,
+    { company, people: people.filter(({ id }) => !settled.has(id)) },
+    period,
+  );
   for (const person of people) {
     const read = settled.has(person.id) ? undefined : (await others.next()).value;
     yield { person, items: read ? openItemsOf(read) : [] };
@@ -90,7 +104,12 @@ export async function countOpenItems(
     no_schedule: 0,
     late_punch: 0,
   };
-  for await (const { items } of readOpenItems(context, { company: actor.company, people }, period, openItemsOf))
+  for await (const { items } of readOpenItems(
+    context,
+    { company: actor.company, people },
+    period,
+    openItemsOf,
+  ))
     for (const { kind } of items) counts[kind]++;
   return counts;
 }

@@ -1,4 +1,10 @@
-import { isWholeAbsence, type PayrollTotals, startOfDate, type TimesheetDay, timesheetTotals } from '@batente/domain';
+import {
+  isWholeAbsence,
+  type PayrollTotals,
+  startOfDate,
+  type TimesheetDay,
+  timesheetTotals,
+} from '@batente/domain';
 import type { Context } from '../../context.ts';
 import { findRestWaivers, findUnrecordedBefore } from '../../repositories/closed-timesheets.ts';
 import type { PunchField, PunchWith } from '../../repositories/timesheet-facts.ts';

@@ -1,5 +1,14 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { type ClosedSpan, dayOfNextPunch, type DayPunch, firstMinuteOf, NO_BASIS, NO_HOURS, type TimesheetDay, type WorkCalendar } from '@batente/domain';
+import {
+  type ClosedSpan,
+  dayOfNextPunch,
+  type DayPunch,
+  firstMinuteOf,
+  NO_BASIS,
+  NO_HOURS,
+  type TimesheetDay,
+  type WorkCalendar,
+} from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import type { ClosedPunches } from '../../db/schema/closings.ts';
 import { findStoredDays } from '../../repositories/closed-timesheets.ts';
@@ -32,7 +41,10 @@ function reachOf(days: TimesheetDay[], calendar: WorkCalendar): Pick<ClosedPunch
   return { since: Math.min(firstMinuteOf(calendar, firstDay), ...minutes), until };
 }
 
-export function packDays(days: TimesheetDay[], calendar: WorkCalendar): { days: Buffer; punches: ClosedPunches } {
+export function packDays(
+  days: TimesheetDay[],
+  calendar: WorkCalendar,
+): { days: Buffer; punches: ClosedPunches } {
   const minutes = punchesOf(...days)
     .map(({ minute }) => minute)
     .sort((a, b) => a - b);
@@ -74,7 +86,10 @@ const periodOn = (periods: ClosedPeriod[], day: number): ClosedPeriod | undefine
 /** No punch has arrived for the period since it closed. `allPunches` must span it. */
 export function isSettled({ punches }: ClosedPeriod, allPunches: readonly DayPunch[]): boolean {
   if (!punches) return false;
-  return allPunches.filter(({ minute }) => punches.since <= minute && minute < punches.until).length === punches.total;
+  return (
+    allPunches.filter(({ minute }) => punches.since <= minute && minute < punches.until).length ===
+    punches.total
+  );
 }
 
 export function hasLatePunches(days: TimesheetDay[], periods: ClosedPeriod[]): boolean {
@@ -88,20 +103,20 @@ export function hasLatePunches(days: TimesheetDay[], periods: ClosedPeriod[]): b
 function blankDay<P extends DayPunch>(day: TimesheetDay<P>): TimesheetDay<P> {
   return {
     ...day,
-      marks: [],
-      counted: [],
-      status: 'off',
-      lateMin: 0,
-      workedMin: 0,
-      incomplete: false,
-      employed: false,
-      excused: false,
-      leave: [],
-      importedTotals: null,
-      hours: NO_HOURS,
-      basis: NO_BASIS,
-      alerts: [],
-      losesWeeklyRest: false,
+    marks: [],
+    counted: [],
+    status: 'off',
+    lateMin: 0,
+    workedMin: 0,
+    incomplete: false,
+    employed: false,
+    excused: false,
+    leave: [],
+    importedTotals: null,
+    hours: NO_HOURS,
+    basis: NO_BASIS,
+    alerts: [],
+    losesWeeklyRest: false,
   };
 }
 

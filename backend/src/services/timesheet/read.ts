@@ -19,7 +19,13 @@ import {
 } from '../../repositories/timesheet-facts.ts';
 import { orNotFound } from '../access.ts';
 import type { Employer } from './calendars.ts';
-import { type ClosedPeriod, hasLatePunches, isSettled, loadStoredDays, withClosedDays } from './closed-days.ts';
+import {
+  type ClosedPeriod,
+  hasLatePunches,
+  isSettled,
+  loadStoredDays,
+  withClosedDays,
+} from './closed-days.ts';
 import { loadInGroups, type Period } from './groups.ts';
 import { factsLoader } from './inputs.ts';
 
@@ -83,13 +89,25 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
       }
       const facts = orNotFound(factsById.get(person.id));
       const { calendar, punches, closedPeriods } = facts;
-      const spanning = closedPeriods.find((closed) => closed.firstDay <= firstDay && closed.lastDay >= lastDay);
-      if (withHours && spanning?.firstDay === firstDay && spanning.lastDay === lastDay && isSettled(spanning, punches)) {
+      const spanning = closedPeriods.find(
+        (closed) => closed.firstDay <= firstDay && closed.lastDay >= lastDay,
+      );
+      if (
+        withHours &&
+        spanning?.firstDay === firstDay &&
+        spanning.lastDay === lastDay &&
+        isSettled(spanning, punches)
+      ) {
         const stored = storedOf(person.id) as TimesheetDay<PunchWith<Field>>[];
         yield { person, calendar, days: withClosedDays(stored, punches, closedPeriods, stored) };
         continue;
       }
-      const computed = (withHours && !spanning ? computeTimesheet : daysWithStatuses)(facts, firstDay, lastDay, now);
+      const computed = (withHours && !spanning ? computeTimesheet : daysWithStatuses)(
+        facts,
+        firstDay,
+        lastDay,
+        now,
+      );
       // Only a late punch can make a closed day's attendance differ from what is computed now.
       const differs = !withHours && hasLatePunches(computed, closedPeriods);
       const stored = (differs ? await loadStoredDays(db, closedWithin(person.id, closedPeriods)) : storedOf)(

@@ -118,7 +118,10 @@ export const closings = defineTexts(
     progress:
       'Fechando: {{storedCount, number}} de {{peopleCount, number}}. Você pode sair desta tela enquanto isso.',
     partlyClosed: 'Já fechado:',
-    gap: { text: '{{dates}} não foi fechado e não está em nenhum arquivo para a folha.', action: 'Ver esses dias' },
+    gap: {
+      text: '{{dates}} não foi fechado e não está em nenhum arquivo para a folha.',
+      action: 'Ver esses dias',
+    },
     latePunchesHint:
       'As marcações que chegaram após o fechamento estão registradas, mas fora destes totais. Reabra o período para incluí-las.',
     items: {

@@ -133,16 +133,18 @@ export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): Re
         </Card>
       )}
       empty={{ icon: 'account-search-outline', title: t(search ? 'noMatch' : 'empty') }}
-      header={<PeriodCard
-        period={period}
-        onChange={(chosen) =>
-          navigation.setParams({
-            from: chosen.from,
-            to: chosen.to,
-            establishmentId: chosen.establishmentId ?? undefined,
-          })
-        }
-      />}
+      header={
+        <PeriodCard
+          period={period}
+          onChange={(chosen) =>
+            navigation.setParams({
+              from: chosen.from,
+              to: chosen.to,
+              establishmentId: chosen.establishmentId ?? undefined,
+            })
+          }
+        />
+      }
     />
   );
 }

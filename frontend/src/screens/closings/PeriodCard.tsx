@@ -80,7 +80,8 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
   );
   const isOpen = overlapping?.length === 0;
   const gap = isOpen && ended && gapBefore(period, standing ?? []);
-  const turnTo = (date: string): void => onChange({ establishmentId, ...periodAround(date, cutOffDay, standing ?? []) });
+  const turnTo = (date: string): void =>
+    onChange({ establishmentId, ...periodAround(date, cutOffDay, standing ?? []) });
 
   return (
     <Card style={styles.card}>

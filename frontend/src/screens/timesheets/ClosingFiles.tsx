@@ -13,7 +13,13 @@ function TimesheetsButton({ period, label }: { period: ClosingPeriod; label: str
   const pdf = useDownload('printTimesheets');
   const query = { from: period.from, to: period.to, establishmentId: period.establishmentId ?? undefined };
   return (
-    <Button style={useButtonStyle()} kind="outlined" icon="file-pdf-box" busy={pdf.isPending} onPress={() => pdf.mutate({ query })}>
+    <Button
+      style={useButtonStyle()}
+      kind="outlined"
+      icon="file-pdf-box"
+      busy={pdf.isPending}
+      onPress={() => pdf.mutate({ query })}
+    >
       {label}
     </Button>
   );
@@ -36,10 +42,19 @@ export function ClosingFiles({ period, closingId }: { period: ClosingPeriod; clo
   const style = useButtonStyle();
   return (
     <Row>
-      <Button style={style} icon="file-export-outline" onPress={() => navigation.navigate('Payroll', { closingId })}>
+      <Button
+        style={style}
+        icon="file-export-outline"
+        onPress={() => navigation.navigate('Payroll', { closingId })}
+      >
         {t('payroll:title')}
       </Button>
-      <Button style={style} kind="outlined" icon="file-sign" onPress={() => navigation.navigate('Acknowledgements', { closingId })}>
+      <Button
+        style={style}
+        kind="outlined"
+        icon="file-sign"
+        onPress={() => navigation.navigate('Acknowledgements', { closingId })}
+      >
         {t('acknowledgements.title')}
       </Button>
       <TimesheetsButton period={period} label={t('allPdf')} />

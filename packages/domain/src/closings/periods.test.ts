@@ -31,5 +31,8 @@ test('after a change of cut-off, no date is offered twice or passed over in sile
 
   const december = { from: '2026-12-01', to: '2026-12-31' };
   expect([gapBefore(december, []), gapBefore(december, [november])]).toEqual([null, null]);
-  expect(gapBefore(december, [{ from: '2026-10-21', to: '2026-11-20' }])).toEqual({ from: '2026-11-21', to: '2026-11-30' });
+  expect(gapBefore(december, [{ from: '2026-10-21', to: '2026-11-20' }])).toEqual({
+    from: '2026-11-21',
+    to: '2026-11-30',
+  });
 });

@@ -31,7 +31,10 @@ export function periodAround(date: string, cutOffDay: number | null, closed: rea
 
 /** The dates between a period and the closed one before it, which no payroll file has. */
 export function gapBefore({ from }: Period, closed: readonly Period[]): Period | null {
-  const closedThrough = closed.map(({ to }) => to).sort().findLast((to) => to < from);
+  const closedThrough = closed
+    .map(({ to }) => to)
+    .sort()
+    .findLast((to) => to < from);
   const to = addDays(from, -1);
   return closedThrough && closedThrough < to ? { from: addDays(closedThrough, 1), to } : null;
 }
@@ -42,6 +45,8 @@ export function standingClosings<Each extends Pick<Closing, 'state' | 'establish
   establishmentId?: string | null,
 ): Each[] {
   return closings.filter(
-    (each) => each.state !== 'reopened' && (!establishmentId || [null, establishmentId].includes(each.establishmentId)),
+    (each) =>
+      each.state !== 'reopened' &&
+      (!establishmentId || [null, establishmentId].includes(each.establishmentId)),
   );
 }

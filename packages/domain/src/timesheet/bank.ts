@@ -9,7 +9,14 @@ export const MANUAL_BANK_KINDS = ['opening', 'adjustment', 'payment', 'deduction
  * Days give `overtime` and `missing`. Credit is paid when it has `expired`, and on `leaving`. A debt that outlived a
  * contract is `written_off` when the person comes back.
  */
-export const BANK_ENTRY_KINDS = ['overtime', 'missing', ...MANUAL_BANK_KINDS, 'expired', 'leaving', 'written_off'] as const;
+export const BANK_ENTRY_KINDS = [
+  'overtime',
+  'missing',
+  ...MANUAL_BANK_KINDS,
+  'expired',
+  'leaving',
+  'written_off',
+] as const;
 export type BankEntryKind = (typeof BANK_ENTRY_KINDS)[number];
 
 export interface BankEntry {
@@ -61,7 +68,11 @@ export function bankEntriesOf(days: readonly TimesheetDay[]): BankEntry[] {
 export function settleBank<E extends BankEntry>(
   opening: BankState,
   movements: readonly E[],
-  { until, lastDays, returnDays = [] }: { until: string; lastDays: readonly string[]; returnDays?: readonly string[] },
+  {
+    until,
+    lastDays,
+    returnDays = [],
+  }: { until: string; lastDays: readonly string[]; returnDays?: readonly string[] },
 ): { entries: (E | BankEntry)[]; state: BankState } {
   const entries: (E | BankEntry)[] = [];
   let credits = opening.credits.map((credit) => ({ ...credit }));
