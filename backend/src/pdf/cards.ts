@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Language } from '@batente/domain';
 import QRCode from 'qrcode';
+import { yieldToRequests } from '../event-loop.ts';
 import { INKS, openSheet, type Sheet, styled } from './sheet.ts';
 
 export interface Card {
@@ -76,8 +76,8 @@ export async function* cardsPdf(
       sheet.flushPages();
       sheet.addPage();
       for (let written; (written = sheet.read());) yield written as Buffer;
-      await nextTurn();
     }
+    await yieldToRequests();
     drawCard(
       sheet,
       card,

@@ -13,6 +13,7 @@ import {
   wallClock,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
+import { mapYielding } from '../event-loop.ts';
 import type { OutgoingFile } from '../files.ts';
 import { cardsPdf } from '../pdf/cards.ts';
 import * as codes from '../repositories/activation-codes.ts';
@@ -114,9 +115,10 @@ export async function printActivationCodes(
   const words = CARD_WORDS[language];
   const { host } = new URL(context.settings.PUBLIC_URL);
   const { compare } = new Intl.Collator(language);
-  const cards = (await issueCodes(context, actor, personIds))
-    .sort((a, b) => compare(a.person.displayName, b.person.displayName))
-    .map(({ person: { displayName: name, employeeNumber }, code, url, expiresAt }) => {
+  const issued = await issueCodes(context, actor, personIds);
+  issued.sort((a, b) => compare(a.person.displayName, b.person.displayName));
+  const cards = await mapYielding(issued, ({ person, code, url, expiresAt }) => {
+      const { displayName: name, employeeNumber } = person;
       const { date, time } = wallClock(company.timezone, new Date(expiresAt));
       return {
         employer: company.legalName,

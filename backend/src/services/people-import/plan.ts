@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   ApiError,
   foldForSearch,
@@ -8,6 +7,7 @@ import {
   type PersonChanges,
   withLastDay,
 } from '@batente/domain';
+import { yieldToRequests } from '../../event-loop.ts';
 import { draftPerson, editPerson, type PeopleRules, type PersonRecord, withHistory } from '../people/edit.ts';
 import type { PersonEdit } from '../people/save.ts';
 import { createRowReader, RowProblem, type RowValues } from './cells.ts';
@@ -37,8 +37,6 @@ export interface ImportPlan {
   unchanged: number;
 }
 
-/** A few milliseconds of work, after which punches get their turn. */
-const ROWS_PER_TURN = 100;
 const HAS_LEFT = /^(inativ|demitid|desligad|rescindid|inactive|terminated|dismissed|(nao|no|n|false|falso)$)/;
 
 function idNamed({ idsNamed }: Directory, field: NamedColumn, name: string): string {
@@ -141,8 +139,8 @@ export async function planImport(
     else plan.edits.push({ row, before, after });
   }
 
-  for (const [index, { number: row, cells }] of table.rows.entries()) {
-    if (index % ROWS_PER_TURN === 0) await setImmediate();
+  for (const { number: row, cells } of table.rows) {
+    await yieldToRequests();
     try {
       planRow(row, readRow(cells));
     } catch (error) {

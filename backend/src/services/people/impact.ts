@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   alteredDays,
   type DatedCall,
@@ -9,6 +8,7 @@ import {
 } from '@batente/domain';
 import { type Actor, type Context, withoutSaving } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
+import { yieldToRequests } from '../../event-loop.ts';
 import { findCompany, lockCompany } from '../../repositories/companies.ts';
 import { findPersonIds } from '../../repositories/people-bulk.ts';
 import { todayAt } from '../access.ts';
@@ -19,8 +19,6 @@ import { loadCalendars } from '../timesheet/calendars.ts';
 import { cancelTermination, rehirePerson, terminatePerson, undoTermsChange } from './contracts.ts';
 import { changePerson, changeTerms } from './people.ts';
 import { loadPlanTerms } from './plan-terms.ts';
-
-const PEOPLE_PER_TURN = 200;
 
 function make(context: Context, actor: Actor, call: DatedCall): Promise<unknown> {
   switch (call.route) {
@@ -90,11 +88,11 @@ export async function measureImpact(context: Context, actor: Actor, call: DatedC
 
   const days = new Set<number>();
   let people = 0;
-  for (const [index, id] of personIds.entries()) {
+  for (const id of personIds) {
     const altered = alteredDays(before(id), after(id), today);
     if (altered.length > 0) people++;
     for (const day of altered) days.add(day);
-    if (index % PEOPLE_PER_TURN === 0) await setImmediate();
+    await yieldToRequests();
   }
   return { endedDays: days.size, people, firstDate: days.size > 0 ? dateOfDay(Math.min(...days)) : null };
 }

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { ApiError, BADGE_PREFIX, type BadgeOrder } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { mapYielding } from '../../event-loop.ts';
 import type { OutgoingFile } from '../../files.ts';
 import { cardsPdf } from '../../pdf/cards.ts';
 import { findBadgesInForce, insertBadges, revokeBadges } from '../../repositories/badges.ts';
@@ -52,9 +53,8 @@ export async function issueBadges(
   if (holders.length === 0) throw new ApiError('no_badges_to_print');
 
   return audited(context, actor, async ({ db, vault, clock }, record) => {
-    const offered = holders
-      .filter((holder) => !holder.badgeDigest)
-      .map(({ id }) => {
+    const withoutBadge = holders.filter((holder) => !holder.badgeDigest);
+    const offered = await mapYielding(withoutBadge, ({ id }) => {
         const code = BADGE_PREFIX + randomBytes(16).toString('hex').toUpperCase();
         return { personId: id, digest: badgeDigest(code), encryptedCode: vault.encrypt(code) };
       });
@@ -67,7 +67,7 @@ export async function issueBadges(
       record({ action: issuedIds.has(personId) ? 'badge.issued' : 'badge.printed', personId });
 
     const codes = new Map(
-      badges.map((badge) => [badge.personId, vault.decrypt(badge.encryptedCode) as string]),
+      await mapYielding(badges, (badge) => [badge.personId, vault.decrypt(badge.encryptedCode) as string] as const),
     );
     return holders.flatMap((holder) => {
       const code = codes.get(holder.id);

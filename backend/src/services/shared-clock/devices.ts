@@ -10,8 +10,8 @@ import {
   packedVector,
   type RosterEntry,
 } from '@batente/domain';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Actor, Context } from '../../context.ts';
+import { yieldToRequests } from '../../event-loop.ts';
 import {
   findFaceCounts,
   findRoster,
@@ -23,8 +23,6 @@ import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import { countFaceAttempts, faceGateOf } from '../faces.ts';
 import { placeOfCompanion } from '../qr-companions.ts';
-
-const TEMPLATES_PER_TURN = 100;
 
 export function setCompanionMode(
   context: Context,
@@ -65,8 +63,7 @@ async function rosterFor(
         ? { vector: packedVector.encode(vault.decrypt(encryptedVector) as FaceVector), engine }
         : null,
     });
-    // A large site's templates must not hold up punches.
-    if (entries.length % TEMPLATES_PER_TURN === 0) await nextTurn();
+    await yieldToRequests();
   }
   return entries;
 }
