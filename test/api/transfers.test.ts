@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { describeUploads } from '../../backend/src/services/uploads.ts';
 import { retryWhileBusy } from '../../packages/client/src/retry.ts';
 import { fileOf } from '../support/client.ts';
-import { createCompany } from '../support/company.ts';
-import { MB, pdfBytes, stallDownload, stallUpload, uploadPdf } from '../support/uploads.ts';
+import { createCompany, facePunch } from '../support/company.ts';
+import { MB, pdfBytes, stallDownload, stallJson, stallUpload, uploadPdf } from '../support/uploads.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
@@ -34,6 +34,22 @@ test.each(['uploads', 'downloads'])(
     await retryWhileBusy(() => sendAndFetch(caio));
   },
 );
+
+test.each([
+  ['a stranger', '/auth/code', ''],
+  ['an HR manager', '/spreadsheets', company.hr.token()],
+])('%s who stalls 60 large bodies at %s is refused, and holds up no sign-in or queue', async (_who, path, token) => {
+  const sockets = Array.from({ length: 60 }, () => stallJson(server.url, token, path, Buffer.alloc(MB / 2, ' ')));
+  const [answer] = await Promise.any(sockets.map((socket) => once(socket, 'data')));
+  expect(String(answer)).toMatch(/^HTTP\/1.1 429.*server_busy/s);
+
+  await server.api.requestCode({ body: { email: ana.email } });
+  const sentAt = server.clock.now().toISOString();
+  const punches = Array.from({ length: 500 }, () => facePunch(sentAt));
+  const { results } = await ana.api.syncPunches({ body: { sentAt, punches } });
+  expect(results.filter((result) => 'nsr' in result)).toHaveLength(500);
+  for (const socket of sockets) socket.destroy();
+});
 
 test('30 files sent at once are all stored, and the newest 12 are kept', async () => {
   const caio = await company.addCandidate();

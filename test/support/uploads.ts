@@ -49,6 +49,17 @@ export function stallUpload(serverUrl: string, token: string, sent: Buffer) {
   return socket;
 }
 
+/** Sends all but the last byte of a JSON body. */
+export function stallJson(serverUrl: string, token: string, path: string, sent: Buffer) {
+  const socket = rawRequest(serverUrl, token, `POST /api${path}`, [
+    'Content-Type: application/json',
+    `Content-Length: ${sent.length + 1}`,
+    '\r\n',
+  ]);
+  socket.write(sent);
+  return socket;
+}
+
 /** Asks for a file and never reads it. */
 export const stallDownload = (serverUrl: string, token: string, path: string) =>
   rawRequest(serverUrl, token, `GET /api${path}`, ['\r\n']);

@@ -1,7 +1,7 @@
 import type { tableRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
-import { spreadsheetFile } from '../spreadsheets/write.ts';
+import { tableFile } from '../spreadsheets/write.ts';
 
 export const tableController: Controller<typeof tableRoutes> = {
-  exportTable: ({ actor, body }) => spreadsheetFile({ ...body, language: actor.language }),
+  exportTable: ({ actor, body }) => tableFile(actor, body),
 };

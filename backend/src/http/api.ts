@@ -4,6 +4,7 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { Context } from '../context.ts';
 import { controllers } from '../controllers/index.ts';
 import type { OutgoingFile } from '../files.ts';
@@ -11,7 +12,7 @@ import { authorize } from './authorize.ts';
 import { fileReceiver, sendFile } from './files.ts';
 import { handleOnce } from './idempotency.ts';
 import { schemaOf, serveOpenApi } from './openapi.ts';
-import { withTransferLimit } from './transfers.ts';
+import { discardUnreadBody, keepTurnDuring, waitForTurn } from './transfers.ts';
 
 function serveRoute(http: FastifyInstance, context: Context, name: RouteName): void {
   const route: Route = routes[name];
@@ -27,18 +28,25 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
       request.setDecorator('actor', await authorize(context, route.access, request.headers.authorization));
       // Many clients name a content type on every request, even on one with no body.
       if (!route.body && !Number(request.headers['content-length'])) delete request.headers['content-type'];
+      await waitForTurn(route, reply);
     },
     async handler(request, reply) {
       const { params, query, ip } = request;
       const body = route.body === 'file' ? fileReceiver(request) : request.body;
       const call = { context, actor: request.getDecorator('actor'), ip, params, query, body };
-      const answer = await withTransferLimit(route, reply, () =>
-        handleOnce(context, route, request, () => handle(call)),
-      );
+      const answer = await keepTurnDuring(request, handleOnce(context, route, request, () => handle(call)));
       if (route.response === 'file') return sendFile(reply, answer as OutgoingFile);
       return route.response ? reply.code(route.status ?? 200).send(answer) : reply.code(204).send();
     },
   });
+}
+
+/** Parsing and checking megabytes of JSON can take seconds, so the controller gets the bytes and does both elsewhere. */
+function leaveBodiesUnparsed(http: FastifyInstance): void {
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  const bytesOrNone = (body: Buffer | null): { value: Buffer } => ({ value: body ?? Buffer.alloc(0) });
+  http.setValidatorCompiler<ZodType>((part) => (part.httpPart === 'body' ? bytesOrNone : validatorCompiler(part)));
 }
 
 async function refuseUnknown(): Promise<never> {
@@ -54,6 +62,7 @@ export async function serveApi(
     api.setValidatorCompiler(validatorCompiler);
     api.setSerializerCompiler(serializerCompiler);
     api.decorateRequest('actor', null);
+    api.addHook('onError', async (request) => discardUnreadBody(request.raw));
     await api.register(multipart, { limits: { files: 1, fields: 10 } });
     await api.register(compress, {
       encodings: ['gzip'],
@@ -61,7 +70,13 @@ export async function serveApi(
       globalDecompression: false,
     });
     await serveOpenApi(api);
-    for (const name of Object.keys(routes) as RouteName[]) serveRoute(api, contextFor(name), name);
+    const names = Object.keys(routes) as RouteName[];
+    const withLargeBody = names.filter((name) => 'maxBodyBytes' in routes[name]);
+    for (const name of names) if (!withLargeBody.includes(name)) serveRoute(api, contextFor(name), name);
+    await api.register(async (scope) => {
+      leaveBodiesUnparsed(scope);
+      for (const name of withLargeBody) serveRoute(scope, contextFor(name), name);
+    });
     for (const url of ['/api', '/api/*']) api.all(url, { onRequest: refuseUnknown }, refuseUnknown);
   });
 }

@@ -1,4 +1,5 @@
 import { type Access, ApiError } from '@batente/domain';
+import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { findAccountHolder } from '../repositories/people.ts';
 import { actorWith } from '../services/access.ts';
@@ -17,4 +18,10 @@ export async function authorize(context: Context, access: Access, header = ''): 
   if (!holder.active) throw new ApiError('person_inactive');
   if (access === 'account') return holder;
   return actorWith(context, holder, access);
+}
+
+/** The person or companion who made an authorised request. On a public route, everyone is the same caller. */
+export function callerIdOf(request: FastifyRequest): string {
+  const caller = request.getDecorator<{ id?: string; sub?: string; companionId?: string } | null>('actor');
+  return caller?.companionId ?? caller?.sub ?? caller?.id ?? '';
 }

@@ -35,6 +35,6 @@ export type Controller<T extends Routes> = {
     ip: string;
     params: Parsed<T[Name], 'params'>;
     query: Parsed<T[Name], 'query'>;
-    body: Parsed<T[Name], 'body'>;
+    body: T[Name] extends { maxBodyBytes: number } ? Buffer : Parsed<T[Name], 'body'>;
   }) => Answer<T[Name]> | Promise<Answer<T[Name]>>;
 };

@@ -2,10 +2,9 @@ import { ApiError } from '@batente/domain';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { OutgoingFile, ReceiveFile } from '../files.ts';
+import { MAX_SILENCE_MS } from './transfers.ts';
 
 const MULTIPART_FRAMING_BYTES = 16_384;
-// A transfer that stalls is cut, so that it does not keep its place from the next one.
-const MAX_SILENCE_MS = 60_000;
 
 /** React Native sends a file's name percent-encoded, and a browser as it is. */
 function asWritten(name: string): string {
@@ -21,7 +20,6 @@ export function fileReceiver(request: FastifyRequest): ReceiveFile {
     if (Number(request.headers['content-length']) > maxBytes + MULTIPART_FRAMING_BYTES) {
       throw new ApiError('too_large');
     }
-    request.socket.setTimeout(MAX_SILENCE_MS);
     // The parser cuts a file at its limit without an error, so it is allowed one byte more than we are.
     const part = await request.file({ limits: { fileSize: maxBytes + 1 } }).catch(() => undefined);
     if (!part) throw new ApiError('invalid_request', { file: 'required' });

@@ -2,6 +2,7 @@ import { ApiError, type Route } from '@batente/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { answerOnce } from '../services/idempotency.ts';
+import { callerIdOf } from './authorize.ts';
 
 /** Long enough not to be guessed, since on a public route the key is all that tells senders apart. */
 const KEY = /^[\w-]{16,128}$/;
@@ -18,8 +19,7 @@ export async function handleOnce(
   if (typeof key !== 'string' || !KEY.test(key))
     throw new ApiError('invalid_request', { 'idempotency-key': 'invalid' });
 
-  const caller = request.getDecorator<{ id?: string; sub?: string; companionId?: string } | null>('actor');
-  const scope = [method, path, caller?.companionId ?? caller?.sub ?? caller?.id].join(' ');
+  const scope = [method, path, callerIdOf(request)].join(' ');
   const input = [request.params, request.query, request.body];
   return answerOnce(context, { key, scope, input }, async () => handle());
 }

@@ -1,31 +1,30 @@
 import type { IncomingMessage } from 'node:http';
 import { ApiError, type Route } from '@batente/domain';
-import type { FastifyReply } from 'fastify';
-import { createWorkLimit } from '../work-limit.ts';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { createWorkLimit, type WorkLimit } from '../work-limit.ts';
+import { callerIdOf } from './authorize.ts';
 
-// The limits are the process's own, like the memory that they protect. An upload is held whole, and a download is not.
+// The limits are the process's own, like the memory that they protect. A body is held whole, and a download is not.
 const uploads = createWorkLimit({ total: 10, perCaller: 2, maxWaitMs: 8000 });
 const downloads = createWorkLimit({ total: 40, perCaller: 4, maxWaitMs: 8000 });
+const largeBodies = createWorkLimit({ total: 100, perCaller: 4, maxWaitMs: 8000 });
 
-let pausedBodies = 0;
+/** Node reads this much of any request, asked or not. */
+const MAX_SMALL_BODY_BYTES = 64 * 1024;
+// A transfer that stalls is cut, so that it does not keep its place from the next one.
+export const MAX_SILENCE_MS = 60_000;
 
-/**
- * A browser reads no answer until it has sent everything. Node would drop the body at full speed, and a hundred of
- * those at once leave other requests no turn. Here all of them together get about one chunk a millisecond.
- */
-function discardSlowly(body: IncomingMessage): void {
-  body.on('data', () => {
-    body.pause();
-    setTimeout(() => {
-      pausedBodies--;
-      body.resume();
-    }, ++pausedBodies);
-  });
+const runningHandlers = new WeakMap<FastifyRequest, Promise<unknown>>();
+
+function limitOf(route: Route, { headers }: FastifyRequest): WorkLimit | null {
+  if (route.body === 'file' || route.maxBodyBytes) return uploads;
+  if (route.response === 'file') return downloads;
+  const mayBeLarge = headers['transfer-encoding'] ?? Number(headers['content-length']) > MAX_SMALL_BODY_BYTES;
+  return mayBeLarge ? largeBodies : null;
 }
 
 function sentOrCut({ raw, request: { socket } }: FastifyReply): Promise<void> {
   return new Promise((resolve) => {
-    if (socket.destroyed) return resolve();
     socket.once('close', resolve);
     raw.once('close', () => {
       socket.off('close', resolve);
@@ -34,19 +33,43 @@ function sentOrCut({ raw, request: { socket } }: FastifyReply): Promise<void> {
   });
 }
 
-/** On a route that takes or answers a file, waits for a turn before `answer`, and keeps it until the reply has gone. */
-export function withTransferLimit(route: Route, reply: FastifyReply, answer: () => unknown): unknown {
-  if (route.body !== 'file' && route.response !== 'file') return answer();
+/** A request with a file or a large body waits here, before its body is read. Its turn lasts until the reply has gone. */
+export async function waitForTurn(route: Route, reply: FastifyReply): Promise<void> {
   const { request } = reply;
-  const limit = route.body === 'file' ? uploads : downloads;
-  const callerId = request.getDecorator<{ id?: string } | null>('actor')?.id ?? request.ip;
-  return new Promise((resolve, reject) => {
-    limit(callerId, async () => {
+  const limit = limitOf(route, request);
+  if (!limit) return;
+  return new Promise((start, refuse) => {
+    limit(callerIdOf(request), async () => {
       if (request.socket.destroyed) throw new ApiError('server_busy');
-      resolve(await answer());
+      if (limit !== downloads) request.socket.setTimeout(MAX_SILENCE_MS);
+      start();
       await sentOrCut(reply);
-    }).catch(reject);
-  }).finally(() => {
-    if (!request.raw.readableDidRead) discardSlowly(request.raw);
+      await runningHandlers.get(request);
+    }).catch(refuse);
+  });
+}
+
+/** Hanging up does not stop a handler, so it must not free the turn either. */
+export function keepTurnDuring<T>(request: FastifyRequest, handling: Promise<T>): Promise<T> {
+  runningHandlers.set(request, handling);
+  return handling;
+}
+
+let pausedBodies = 0;
+
+/**
+ * A browser reads no answer until it has sent everything. Node would drop a refused body at full speed, and a hundred
+ * of those at once leave other requests no turn. Here all of them together get about one chunk a millisecond.
+ */
+export function discardUnreadBody(body: IncomingMessage): void {
+  if (body.complete || body.readableDidRead) return;
+  // Node leaves alone a body whose reading has begun.
+  body.read();
+  body.on('data', () => {
+    body.pause();
+    setTimeout(() => {
+      pausedBodies--;
+      body.resume();
+    }, ++pausedBodies);
   });
 }

@@ -2,25 +2,26 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 import { ApiError } from '@batente/domain';
 
+const MAX_RUN_MS = 60_000;
+
 interface Limits {
   heapMb: number;
-  timeMs: number;
   outputMb: number;
 }
 
 /** Runs a script of this folder and gives its standard output. Passing a limit ends only that process. */
 export async function runInOwnProcess(
-  script: string,
+  command: [script: string, ...args: string[]],
   input: Buffer | string,
   limits: Limits,
 ): Promise<Buffer> {
   const running = promisify(execFile)(
     process.execPath,
-    [`--max-old-space-size=${limits.heapMb}`, '--import', 'tsx', script],
+    [`--max-old-space-size=${limits.heapMb}`, '--import', 'tsx', ...command],
     {
       cwd: import.meta.dirname,
       encoding: 'buffer',
-      timeout: limits.timeMs,
+      timeout: MAX_RUN_MS,
       killSignal: 'SIGKILL',
       maxBuffer: limits.outputMb * 1024 * 1024,
     },
@@ -30,9 +31,10 @@ export async function runInOwnProcess(
   try {
     return (await running).stdout;
   } catch (error) {
-    const { signal, code } = error as ExecFileException;
-    throw signal || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER'
-      ? new ApiError('spreadsheet_too_large')
-      : error;
+    const { signal, code, killed } = error as ExecFileException;
+    if (code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') throw new ApiError('spreadsheet_too_large');
+    // A file that is too large runs out of memory first. Time runs out when the machine is overloaded.
+    if (signal) throw new ApiError(killed ? 'server_busy' : 'spreadsheet_too_large');
+    throw error;
   }
 }

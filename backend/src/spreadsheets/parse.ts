@@ -20,6 +20,9 @@ export interface Sheet {
 export class TooLarge extends Error {}
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
+// Far over what a list of people may have. The server cannot be interrupted while it takes in the result.
+const MAX_ROWS = 60_000;
+const MAX_CELLS = 2_000_000;
 // Longer than any field, so a cut cell is still refused as too long.
 const MAX_CELL_LENGTH = 1000;
 // What spreadsheet programs in Brazil write. Left free, a short list of names can pass for Romanian.
@@ -31,9 +34,11 @@ function textOf(cell: unknown): string {
   return text.trim().slice(0, MAX_CELL_LENGTH);
 }
 
+const withoutBlankEnd = (cells: string[]): string[] => cells.slice(0, cells.findLastIndex(Boolean) + 1);
+
 function sheetOf(name: string, data: unknown[][]): Sheet {
-  const rows = data.map((cells, index) => ({ number: index + 1, cells: cells.map(textOf) }));
-  return { name, rows: rows.filter(({ cells }) => cells.some(Boolean)) };
+  const rows = data.map((cells, index) => ({ number: index + 1, cells: withoutBlankEnd(cells.map(textOf)) }));
+  return { name, rows: rows.filter(({ cells }) => cells.length > 0) };
 }
 
 /** The one that most of the first lines have outside quotes and, between equals, the most frequent. */
@@ -81,7 +86,15 @@ function repacked(bytes: Buffer): Buffer {
 }
 
 /** The content decides the format, whatever the file's name says. */
-export async function parseSpreadsheet(bytes: Buffer): Promise<Sheet[]> {
+async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   if (bytes.toString('latin1', 0, 4) !== 'PK\u0003\u0004') return [readCsv(bytes)];
   return (await readExcelFile(repacked(bytes))).map(({ sheet, data }) => sheetOf(sheet, data));
+}
+
+export async function parseSpreadsheet(bytes: Buffer): Promise<Sheet[]> {
+  const sheets = await readSheets(bytes);
+  const rows = sheets.flatMap((sheet) => sheet.rows);
+  const cellCount = rows.reduce((count, { cells }) => count + cells.length, 0);
+  if (rows.length > MAX_ROWS || cellCount > MAX_CELLS) throw new TooLarge();
+  return sheets;
 }

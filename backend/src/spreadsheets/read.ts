@@ -3,7 +3,7 @@ import { createWorkLimit } from '../work-limit.ts';
 import { runInOwnProcess } from './own-process.ts';
 import type { Sheet } from './parse.ts';
 
-const LIMITS = { heapMb: 256, timeMs: 15_000, outputMb: 32 };
+const LIMITS = { heapMb: 256, outputMb: 32 };
 
 const reading = createWorkLimit({ total: 1, perCaller: 1, maxWaitMs: 8000 });
 
@@ -12,7 +12,7 @@ const reading = createWorkLimit({ total: 1, perCaller: 1, maxWaitMs: 8000 });
  * 2 kB with one cell in the far corner asks for billions of cells.
  */
 export async function readSpreadsheet(callerId: string, bytes: Buffer): Promise<Sheet[]> {
-  const output = await reading(callerId, () => runInOwnProcess('parse-process.ts', bytes, LIMITS));
+  const output = await reading(callerId, () => runInOwnProcess(['parse-process.ts'], bytes, LIMITS));
   const answer: Sheet[] | ErrorCode = JSON.parse(output.toString());
   if (typeof answer === 'string') throw new ApiError(answer);
   return answer;

@@ -20,7 +20,7 @@ export interface Route {
   query?: z.ZodType;
   /** `file` is a multipart body with one part named "file". */
   body?: z.ZodType | 'file';
-  /** For a JSON body that may pass 1 MiB. */
+  /** For a JSON body that may pass 1 MiB. Its controller gets the bytes, and checks them against `body`. */
   maxBodyBytes?: number;
   /** `file` is a download. A route with no response answers 204. */
   response?: z.ZodType | 'file';
