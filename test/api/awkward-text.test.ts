@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { line, routes } from '@batente/domain';
+import { isDeepStrictEqual } from 'node:util';
+import { id, line, routes } from '@batente/domain';
 import { expect, test } from 'vitest';
 import { send } from '../support/client.ts';
 import { createCompany } from '../support/company.ts';
@@ -25,9 +26,8 @@ const AWKWARD = {
   'other scripts': '\u202e李ﷺİß👩🏽‍🍳',
   "an object's own key": 'constructor',
   'a thousand letters': 'a'.repeat(1001),
-};
-// Node refuses an address of this size before any route sees it.
-const OVERSIZED_IN_A_BODY = {
+  'the earliest date': '1900-01-01',
+  'the latest date': '2199-12-31',
   'a megabyte of accents': pileOfAccents(200_000),
   'a megabyte of dots and spaces': `${'a.'.repeat(200_000)}${' '.repeat(400_000)}!`,
 };
@@ -59,8 +59,13 @@ test('accents typed apart from their letters, and spaces around the text, do not
 });
 
 const routesWithText = Object.entries(routes).flatMap(([name, route]) => {
-  const paths = inputFieldsOf(route).flatMap(({ path, def }) => (def.type === 'string' ? [path] : []));
-  return paths.length > 0 ? [{ name, route, paths }] : [];
+  const fields = inputFieldsOf(route).filter(({ def }) => def.type === 'string');
+  const paths = [...new Map(fields.map(({ path }) => [path.join(), path])).values()];
+  return fields.some(({ def }) => def.format !== 'guid') ? [{ name, route, paths }] : [];
+});
+
+test('none of them passes for an id, so a route that takes only ids needs no request', () => {
+  expect(Object.values(AWKWARD).filter((text) => id.safeParse(text).success)).toEqual([]);
 });
 
 test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
@@ -79,14 +84,18 @@ test.each(routesWithText)('$name never fails on awkward text', async ({ name, ro
       : response.status;
   }
 
+  /** The server checks with this same schema, so only what it neither refuses nor drops is worth a request. */
+  function reachesController(input: object, part: string) {
+    const { success, data } = route[part].safeParse(input[part]);
+    return success && !isDeepStrictEqual(data, route[part].safeParse(validInput?.[part]).data);
+  }
+
   const failures = [];
   for (const path of paths) {
-    for (const [kind, text] of Object.entries({
-      ...AWKWARD,
-      ...(path[0] === 'body' && OVERSIZED_IN_A_BODY),
-    })) {
-      const sendable = path[0] === 'body' ? text : text.toWellFormed();
-      const status = await statusOf(withValueAt(validInput, path, sendable));
+    for (const [kind, text] of Object.entries(AWKWARD)) {
+      const input = withValueAt(validInput, path, path[0] === 'body' ? text : text.toWellFormed());
+      if (!reachesController(input, path[0])) continue;
+      const status = await statusOf(input);
       if (status >= 500) failures.push(`${path.join('.')} with ${kind}: ${status}`);
     }
   }
