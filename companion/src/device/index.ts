@@ -1,16 +1,17 @@
 import { camera } from '@batente/camera';
-import { createHttpApi, secureStore, serverUrl } from '@batente/client';
+import { createHttpApi, serverUrl } from '@batente/client';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomBytes, randomUUID } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import type { Services } from '../services';
 import { disk } from './disk';
 import { createEncryptedStorage } from './encrypted-storage';
+import { secrets } from './secrets';
 
 /** The real services of a tablet or a browser, all but the face engine. */
 export const deviceServices: Omit<Services, 'faceEngine'> = {
   createApi: (token) => createHttpApi(serverUrl(), () => token),
-  secrets: secureStore,
-  encryptedStorage: createEncryptedStorage(disk, secureStore),
+  secrets,
+  encryptedStorage: createEncryptedStorage(disk, secrets),
   // On plain HTTP a browser has no randomUUID.
   newKey: () => getRandomBytes(16).join('-'),
   newId: randomUUID,

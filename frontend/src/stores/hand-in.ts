@@ -20,6 +20,10 @@ const tokenKey = (personId: string): string => `hand-in.${personId}`;
 /** The punches that were still pending when their person's session ended. */
 const leftIds = z.array(z.string());
 
+export async function forgetHandInToken(secrets: SecretStore, personId: string): Promise<void> {
+  await secrets.remove(tokenKey(personId)).catch(ignoreError);
+}
+
 export interface HandIn {
   /** What people who are no longer signed in left on the device and the server has not accepted, oldest first. */
   store: StoreApi<{ entries: QueueEntry[] }>;

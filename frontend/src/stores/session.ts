@@ -21,10 +21,6 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export async function forgetToken(secrets: SecretStore): Promise<void> {
-  await secrets.remove(TOKEN_KEY).catch(ignoreError);
-}
-
 export function createSessionStore(secrets: SecretStore): SessionStore {
   // Where the token could not be stored, it lasts for as long as the app stays open.
   let heldInMemory = false;

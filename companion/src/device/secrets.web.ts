@@ -1,0 +1,1 @@
+export { secureStore as secrets } from '@batente/client';
