@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { createI18n } from '../../frontend/src/i18n';
 import { createFakeServer } from '../fakes/api.ts';
@@ -8,10 +9,11 @@ import { ENGLISH, fakeFiles, startPhone } from './phone';
 
 function keychainOfEarlierInstall() {
   const server = createFakeServer();
-  return createFakeSecrets({ token: server.tokenOf(server.employee), 'face-template': '{}' });
+  const token = server.tokenOf(server.employee);
+  return createFakeSecrets({ token, 'face-template': '{}', [`hand-in.${server.employee.id}`]: token });
 }
 
-test('a new install erases the token and the template that the keychain kept', async () => {
+test('a new install erases the tokens and the template that the keychain kept', async () => {
   const secrets = keychainOfEarlierInstall();
   const server = await startPhone(null, { secrets, storage: createFakeStorage(ENGLISH) });
   server.line.state = 'down';
@@ -27,7 +29,7 @@ test('storage that cannot be read is not taken for a new install', async () => {
   server.line.state = 'down';
   await startPhone(null, { secrets, storage, createApi: server.connect });
   await screen.findByText('This could not be loaded');
-  expect([...secrets.items.keys()]).toEqual(['token', 'face-template']);
+  expect(secrets.items.size).toBe(3);
 });
 
 test('copies of files are erased at the start and at sign-out', async () => {
@@ -51,6 +53,26 @@ test("a punch uses Clock's position while the next one is slow", async () => {
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Clock', disabled: false }));
   await waitFor(() => expect(server.punches).toHaveLength(1));
   expect(server.punches[0]).toMatchObject({ accuracyM: 9, flags: [] });
+});
+
+test('the device check names a camera that gives no frame, and goes on to the end', async () => {
+  const takePhoto = jest.fn(() => new Promise<never>(() => undefined));
+  function FacePreview({ ref }) {
+    useImperativeHandle(ref, () => ({ takePhoto }));
+    return null;
+  }
+  await startPhone('employee', { path: 'settings/device', camera: { requestAccess: async () => 'granted', FacePreview } });
+  const start = await screen.findByRole('button', { name: 'Start the check' });
+
+  const later = jest.spyOn(globalThis, 'setTimeout');
+  // The press itself lasts as long as the check.
+  fireEvent.press(start);
+  await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+  const [giveUp] = later.mock.calls.findLast(([, ms]) => ms === 15_000)!;
+  later.mockRestore();
+  giveUp();
+  await screen.findByText(/^The camera gave no picture/);
+  await screen.findByText('Share the result');
 });
 
 if (Platform.OS === 'android') {

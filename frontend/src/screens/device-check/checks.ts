@@ -30,7 +30,7 @@ export interface CheckTools {
   services: Services;
   api: Api;
   /** Shows the camera for as long as `work` runs. */
-  withCamera<T>(work: (takePhoto: () => Promise<unknown>) => Promise<T>): Promise<T>;
+  withCamera(work: (takePhoto: () => Promise<unknown>) => Promise<Finding>): Promise<Finding>;
 }
 
 const FRAME_COUNT_MS = 2000;

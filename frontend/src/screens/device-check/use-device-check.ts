@@ -1,10 +1,14 @@
 import type { CameraHandle } from '@batente/camera';
 import { type RefCallback, useEffect, useRef, useState } from 'react';
 import { usePersonRuntime, useServices } from '../../runtime/contexts';
+import { within } from '../../services/within';
 import { CHECK_NAMES, type CheckName, type CheckTools, type Finding, runCheck } from './checks';
 
 /** These measure the processor or ask for a permission, so they take turns. The others run meanwhile. */
 const IN_TURN: CheckName[] = ['camera', 'faceEngine', 'ocrEngine', 'location'];
+
+/** A camera that stalls never answers at all. */
+const MAX_CAMERA_MS = 15_000;
 
 interface DeviceCheck {
   stage: 'waiting' | 'running' | 'done';
@@ -30,7 +34,8 @@ export function useDeviceCheck(): DeviceCheck {
     const camera = await new Promise<CameraHandle>((resolve) =>
       setCameraRef(() => (handle: CameraHandle | null) => void (handle && resolve(handle))),
     );
-    return work(camera.takePhoto).finally(() => setCameraRef(undefined));
+    const finding = within(MAX_CAMERA_MS, work(camera.takePhoto), { verdict: 'failed', says: 'cameraFailed' });
+    return finding.finally(() => setCameraRef(undefined));
   };
 
   async function runInTurn(names: CheckName[]): Promise<void> {
