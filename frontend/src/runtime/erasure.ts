@@ -30,7 +30,7 @@ const hasLostRights = (before: Account, now: Account): boolean =>
 
 /** Erases what the person was once shown and may no longer see. Returns how to stop. */
 export function eraseOnLostRights(
-  { files }: Services,
+  { files, storage }: Services,
   queries: QueryClient,
   connection: StoreApi<Connection>,
 ): () => void {
@@ -60,7 +60,10 @@ export function eraseOnLostRights(
 
       const before = account;
       account = currentAccount();
-      if (before && account && hasLostRights(before, account)) eraseAllButClockIn();
+      if (!before || !account || !hasLostRights(before, account)) return;
+      eraseAllButClockIn();
+      // A draft may be about someone else's day.
+      void forgetDrafts(storage);
     }),
     // Once a sign-in has expired the app cannot learn of a dismissal, so it erases as if there had been one.
     connection.subscribe(
