@@ -55,6 +55,9 @@ export function keepTurnDuring<T>(request: FastifyRequest, handling: Promise<T>)
   return handling;
 }
 
+// A punch on a new connection waits until the burst ahead of it has been accepted, so that comes before any discarding.
+const DISCARD_DELAY_MS = 500;
+
 let pausedBodies = 0;
 
 /**
@@ -65,7 +68,8 @@ export function discardUnreadBody(body: IncomingMessage): void {
   if (body.complete || body.readableDidRead) return;
   // Node leaves alone a body whose reading has begun.
   body.read();
-  body.on('data', () => {
+  setTimeout(() => body.resume(), DISCARD_DELAY_MS);
+  body.pause().on('data', () => {
     body.pause();
     setTimeout(() => {
       pausedBodies--;
