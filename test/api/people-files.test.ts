@@ -121,7 +121,11 @@ test.each([
     () => workbookEndingWith('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
     'spreadsheet_too_large',
   ],
-  ['3 million cells', () => `nome\n${'Ana\n'.repeat(40)}${`${';'.repeat(1000)}a\n`.repeat(3000)}`, 'spreadsheet_too_large'],
+  [
+    '3 million cells',
+    () => `nome\n${'Ana\n'.repeat(40)}${`${';'.repeat(1000)}a\n`.repeat(3000)}`,
+    'spreadsheet_too_large',
+  ],
   ['over 10 MB', () => 'a'.repeat(10 * MB + 1), 'too_large'],
 ])('%s is refused with its cause', async (_what, content, code) => {
   await expect(preview(await content())).rejects.toMatchObject({ code });

@@ -38,18 +38,23 @@ test.each(['uploads', 'downloads'])(
 test.each([
   ['a stranger', '/auth/code', ''],
   ['an HR manager', '/spreadsheets', company.hr.token()],
-])('%s who stalls 60 large bodies at %s is refused, and holds up no sign-in or queue', async (_who, path, token) => {
-  const sockets = Array.from({ length: 60 }, () => stallJson(server.url, token, path, Buffer.alloc(MB / 2, ' ')));
-  const [answer] = await Promise.any(sockets.map((socket) => once(socket, 'data')));
-  expect(String(answer)).toMatch(/^HTTP\/1.1 429.*server_busy/s);
+])(
+  '%s who stalls 60 large bodies at %s is refused, and holds up no sign-in or queue',
+  async (_who, path, token) => {
+    const sockets = Array.from({ length: 60 }, () =>
+      stallJson(server.url, token, path, Buffer.alloc(MB / 2, ' ')),
+    );
+    const [answer] = await Promise.any(sockets.map((socket) => once(socket, 'data')));
+    expect(String(answer)).toMatch(/^HTTP\/1.1 429.*server_busy/s);
 
-  await server.api.requestCode({ body: { email: ana.email } });
-  const sentAt = server.clock.now().toISOString();
-  const punches = Array.from({ length: 500 }, () => facePunch(sentAt));
-  const { results } = await ana.api.syncPunches({ body: { sentAt, punches } });
-  expect(results.filter((result) => 'nsr' in result)).toHaveLength(500);
-  for (const socket of sockets) socket.destroy();
-});
+    await server.api.requestCode({ body: { email: ana.email } });
+    const sentAt = server.clock.now().toISOString();
+    const punches = Array.from({ length: 500 }, () => facePunch(sentAt));
+    const { results } = await ana.api.syncPunches({ body: { sentAt, punches } });
+    expect(results.filter((result) => 'nsr' in result)).toHaveLength(500);
+    for (const socket of sockets) socket.destroy();
+  },
+);
 
 test('30 files sent at once are all stored, and the newest 12 are kept', async () => {
   const caio = await company.addCandidate();

@@ -63,10 +63,11 @@ async function visit({ path, token }: (typeof tour.visits)[number], services = {
     camera: { requestAccess: async () => 'denied', FacePreview: () => null },
     ...services,
   });
+  // Counts, since each try that failed on a list of elements would print React's whole tree.
   await waitFor(() => {
     expect(unanswered).toBe(0);
-    expect(screen.queryAllByRole('heading')).not.toHaveLength(0);
-    expect(screen.queryAllByLabelText(loading)).toHaveLength(0);
+    expect(screen.queryAllByLabelText(loading).length).toBe(0);
+    expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
   });
   return failures;
 }
@@ -86,6 +87,13 @@ test.each(Object.entries(screens))('%s draws the demo company', async (_name, { 
   expect([crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length)).toEqual(
     [],
   );
+});
+
+test('the menu opens another screen', async () => {
+  await visit(tour.visits.find(({ path }) => path === 'receipts')!);
+  await fireEventAsync.press(screen.getByLabelText(namespaces.common.en.menu));
+  await fireEventAsync.press(await screen.findByRole('link', { name: 'Settings' }));
+  await screen.findByRole('heading', { name: 'Settings' });
 });
 
 test('a list draws its rows', async () => {

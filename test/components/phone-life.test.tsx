@@ -61,7 +61,10 @@ test('the device check names a camera that gives no frame, and goes on to the en
     useImperativeHandle(ref, () => ({ takePhoto }));
     return null;
   }
-  await startPhone('employee', { path: 'settings/device', camera: { requestAccess: async () => 'granted', FacePreview } });
+  await startPhone('employee', {
+    path: 'settings/device',
+    camera: { requestAccess: async () => 'granted', FacePreview },
+  });
   const start = await screen.findByRole('button', { name: 'Start the check' });
 
   const later = jest.spyOn(globalThis, 'setTimeout');

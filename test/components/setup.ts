@@ -14,6 +14,13 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   Circle: 'Circle',
 }));
+jest.mock('react-native-drawer-layout', () => {
+  const { createElement } = jest.requireActual('react');
+  return {
+    Drawer: ({ renderDrawerContent, children }) =>
+      createElement('Drawer', null, children, renderDrawerContent()),
+  };
+});
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => undefined) }));

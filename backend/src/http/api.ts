@@ -34,7 +34,10 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
       const { params, query, ip } = request;
       const body = route.body === 'file' ? fileReceiver(request) : request.body;
       const call = { context, actor: request.getDecorator('actor'), ip, params, query, body };
-      const answer = await keepTurnDuring(request, handleOnce(context, route, request, () => handle(call)));
+      const answer = await keepTurnDuring(
+        request,
+        handleOnce(context, route, request, () => handle(call)),
+      );
       if (route.response === 'file') return sendFile(reply, answer as OutgoingFile);
       return route.response ? reply.code(route.status ?? 200).send(answer) : reply.code(204).send();
     },
@@ -44,9 +47,13 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
 /** Parsing and checking megabytes of JSON can take seconds, so the controller gets the bytes and does both elsewhere. */
 function leaveBodiesUnparsed(http: FastifyInstance): void {
   http.removeAllContentTypeParsers();
-  http.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  http.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
   const bytesOrNone = (body: Buffer | null): { value: Buffer } => ({ value: body ?? Buffer.alloc(0) });
-  http.setValidatorCompiler<ZodType>((part) => (part.httpPart === 'body' ? bytesOrNone : validatorCompiler(part)));
+  http.setValidatorCompiler<ZodType>((part) =>
+    part.httpPart === 'body' ? bytesOrNone : validatorCompiler(part),
+  );
 }
 
 async function refuseUnknown(): Promise<never> {

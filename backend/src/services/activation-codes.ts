@@ -118,17 +118,17 @@ export async function printActivationCodes(
   const issued = await issueCodes(context, actor, personIds);
   issued.sort((a, b) => compare(a.person.displayName, b.person.displayName));
   const cards = await mapYielding(issued, ({ person, code, url, expiresAt }) => {
-      const { displayName: name, employeeNumber } = person;
-      const { date, time } = wallClock(company.timezone, new Date(expiresAt));
-      return {
-        employer: company.legalName,
-        // Namesakes must not be handed each other's card.
-        name: employeeNumber ? `${employeeNumber} · ${name}` : name,
-        details: [`${words.until} ${formatDate(date).slice(0, 5)}, ${time}`, words.use, host],
-        qr: url,
-        code,
-      };
-    });
+    const { displayName: name, employeeNumber } = person;
+    const { date, time } = wallClock(company.timezone, new Date(expiresAt));
+    return {
+      employer: company.legalName,
+      // Namesakes must not be handed each other's card.
+      name: employeeNumber ? `${employeeNumber} · ${name}` : name,
+      details: [`${words.until} ${formatDate(date).slice(0, 5)}, ${time}`, words.use, host],
+      qr: url,
+      code,
+    };
+  });
   return {
     name: `${words.file}.pdf`,
     contentType: 'application/pdf',

@@ -36,7 +36,10 @@ export async function spreadsheetFile(sheet: Spreadsheet): Promise<SpreadsheetFi
 }
 
 /** For a table that someone sent as JSON, which has been neither parsed nor checked. */
-export async function tableFile(caller: { id: string; language: Language }, json: Buffer): Promise<SpreadsheetFile> {
+export async function tableFile(
+  caller: { id: string; language: Language },
+  json: Buffer,
+): Promise<SpreadsheetFile> {
   const { id, language } = caller;
   const table: EncodedTable | null =
     json.length <= MAX_JSON_BYTES_IN_THIS_PROCESS

@@ -55,9 +55,9 @@ export async function issueBadges(
   return audited(context, actor, async ({ db, vault, clock }, record) => {
     const withoutBadge = holders.filter((holder) => !holder.badgeDigest);
     const offered = await mapYielding(withoutBadge, ({ id }) => {
-        const code = BADGE_PREFIX + randomBytes(16).toString('hex').toUpperCase();
-        return { personId: id, digest: badgeDigest(code), encryptedCode: vault.encrypt(code) };
-      });
+      const code = BADGE_PREFIX + randomBytes(16).toString('hex').toUpperCase();
+      return { personId: id, digest: badgeDigest(code), encryptedCode: vault.encrypt(code) };
+    });
     const issuedIds = new Set(await insertBadges(db, offered, clock.now()));
     const badges = await findBadgesInForce(
       db,
@@ -67,7 +67,10 @@ export async function issueBadges(
       record({ action: issuedIds.has(personId) ? 'badge.issued' : 'badge.printed', personId });
 
     const codes = new Map(
-      await mapYielding(badges, (badge) => [badge.personId, vault.decrypt(badge.encryptedCode) as string] as const),
+      await mapYielding(
+        badges,
+        (badge) => [badge.personId, vault.decrypt(badge.encryptedCode) as string] as const,
+      ),
     );
     return holders.flatMap((holder) => {
       const code = codes.get(holder.id);

@@ -34,7 +34,10 @@ export function useDeviceCheck(): DeviceCheck {
     const camera = await new Promise<CameraHandle>((resolve) =>
       setCameraRef(() => (handle: CameraHandle | null) => void (handle && resolve(handle))),
     );
-    const finding = within(MAX_CAMERA_MS, work(camera.takePhoto), { verdict: 'failed', says: 'cameraFailed' });
+    const finding = within(MAX_CAMERA_MS, work(camera.takePhoto), {
+      verdict: 'failed',
+      says: 'cameraFailed',
+    });
     return finding.finally(() => setCameraRef(undefined));
   };
 
