@@ -117,6 +117,9 @@ test.each([
   ['08:25', '16:00', 25],
   ['08:00 12:00', '12:59', 0],
   ['08:00 12:00', '13:30', 30],
+  ['08:00 11:00', '11:45', 0],
+  ['08:00 11:00', '12:15', 15],
+  ['08:00 15:00', '15:45', 0],
   ['08:00 11:00 12:00', '23:00', 0],
 ])('punched at "%s", by %s the day lacks %i minutes and has no alert', (punches, time, missing) => {
   expect(dayOn(7, punches, { now: at(7, time) })).toMatchObject({

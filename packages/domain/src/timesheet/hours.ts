@@ -80,10 +80,12 @@ function splitByEffect(covered: Spans, covers: readonly Cover[]): Record<LeaveEf
 function settledUntil({ plan, counted, incomplete, ended }: AttendanceDay, now: Instant): Instant {
   if (ended) return Infinity;
   if (!plan.shift || netsTheDay(plan)) return -Infinity;
-  if (incomplete) return counted.at(-1) as Instant;
-  if (now >= plan.shift.end) return Infinity;
+  if (!incomplete && now >= plan.shift.end) return Infinity;
+  const last = counted.at(-1);
   // A punch may yet come from a phone that is offline.
-  return counted.length > 0 ? now : -Infinity;
+  if (last === undefined) return -Infinity;
+  const mayBeOnBreak = now <= last + plan.shift.breakMin;
+  return incomplete || mayBeOnBreak ? last : now;
 }
 
 function breakDue(paidMin: Minutes, longBreakMin: Minutes): Minutes {
@@ -107,8 +109,9 @@ export function computeHours(
   const arrival = counted[0];
   const preassigned = preassignedBreak(plan, counted);
   const pairs = spansBetween(counted, 0);
-  const pauses = spansBetween(counted, 1);
   const settled = settledUntil(day, now);
+  // In mid-shift, the time since an exit is a pause that has not ended yet.
+  const pauses = spansBetween(settled === now && !preassigned ? [...counted, now] : counted, 1);
   const differences = differencesFromPlan(plan, {
     worked: preassigned ? subtractSpans(pairs, [preassigned]) : pairs,
     pauses,
