@@ -80,8 +80,8 @@ export function describeDay(
   day: TimesheetDay<PunchWith<keyof MarkedPunch>>,
 ): Omit<DayRecord, 'justifications'> {
   const { zone, holiday } = day.plan;
-  return {
-    ...outlineOf(viewer, person, day),
+  // Spreading an object of this size takes as long as computing the day.
+  return Object.assign(outlineOf(viewer, person, day), {
     holiday,
     explanation: explanationOf(figuresFor(viewer, person, day), zone),
     likelyRepeatPunchId: likelyRepeat(day)?.id ?? null,
@@ -93,5 +93,5 @@ export function describeDay(
       moved,
       punch,
     })),
-  };
+  });
 }
