@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { punchDates } from '../support/closings.ts';
 import { createCompany } from '../support/company.ts';
 import { dayOf, december, moment, punchAt } from '../support/days.ts';
 import { useServer } from './use-server.ts';
@@ -93,4 +94,30 @@ test('while the shift runs, only the times that have come are filled in, and non
     peopleCount: 1,
   });
   expect((await dayOf(people.Nothing, 7)).marks).toMatchObject([{ time: '08:00', punch: null }]);
+});
+
+test.each([
+  ['', '07:55 17:05', '07:55 17:05'],
+  ['', '08:40 12:00 13:00', '08:40 12:00 13:00 17:00'],
+  ['13:00 17:00', '08:06 12:04', '08:06 12:04 13:00 17:00'],
+  ['08:00 12:50 17:00', '', '08:00 12:00 12:50 17:00'],
+])('a day of "%s" is filled in, an offline clock then sends "%s", and it counts %s', async (first, late, counted) => {
+  server.clock.set(moment(8, '09:00'));
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  const send = (times: string) => times && punchDates(server, ana, { [december(7)]: times });
+  await send(first);
+  await hr.api.createCorrection({ body: { date: december(7), action: 'fill', text: 'Power cut' } });
+  await send(late);
+  expect((await dayOf(ana, 7)).marks.map(({ time }) => time).join(' ')).toBe(counted);
+});
+
+test('a morning of unpaid leave is not filled in as work', async () => {
+  server.clock.set(moment(8, '09:00'));
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  const morning = { from: december(7), to: december(7), fromTime: '08:00', toTime: '12:00' };
+  await hr.api.createLeaves({ body: { ...morning, personIds: [ana.id], kind: 'unpaid' } });
+  await hr.api.createCorrection({ body: { date: december(7), action: 'fill', text: 'Power cut' } });
+  expect((await dayOf(ana, 7)).marks).toMatchObject([{ time: '13:00' }, { time: '17:00' }]);
 });

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { punchDates } from '../support/closings.ts';
 import { createCompany, type Member } from '../support/company.ts';
 import { dayOf, december, moment, punchAt } from '../support/days.ts';
 import { useServer } from './use-server.ts';
@@ -130,4 +131,15 @@ test.each([
   [{ movedPunchId: hr.id, moveTo: 'next' }, { movedPunchId: 'punch_outside_day' }],
 ])('%j is refused beside its field', async (fields, refusal) => {
   await expect(correct(await employeeWith(), fields)).rejects.toMatchObject({ status: 400, fields: refusal });
+});
+
+test('added times give way to the punches that a phone sends later, but not to one that was already there', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  await punchAt(server, ana, 7, '10:00');
+  server.clock.set(moment(8, '09:00'));
+  const addedTimes = ['08:00', '10:15', '17:00'];
+  await hr.api.createJustification({ body: { personId: ana.id, date: december(7), reason: 'personal', addedTimes, approve: true } });
+  await punchDates(server, ana, { [december(7)]: '07:50 17:10' });
+  expect((await dayOf(ana, 7)).marks.map(({ time }) => time)).toEqual(['07:50', '10:00', '10:15', '17:10']);
 });

@@ -106,9 +106,11 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
             }
             ListFooterComponentStyle={stickyFooter}
             initialNumToRender={32}
-            maxToRenderPerBatch={4}
+            // A few rows on each frame, since many at once would hold the scrolling up.
+            scrollEventThrottle={16}
+            maxToRenderPerBatch={2}
             updateCellsBatchingPeriod={16}
-            windowSize={4}
+            windowSize={3}
             onEndReached={isFocused ? table.onEndReached : undefined}
           />
         </View>

@@ -122,9 +122,11 @@ export function RotaGrid({ rota, people, stacked, chosen, onPress, footer }: Pro
         )}
         ListFooterComponent={footer}
         initialNumToRender={18}
-        maxToRenderPerBatch={2}
+        // One row takes most of a frame to draw.
+        scrollEventThrottle={16}
+        maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
-        windowSize={5}
+        windowSize={4}
         // A scroll bar would narrow the rows, and they would no longer line up with the dates.
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

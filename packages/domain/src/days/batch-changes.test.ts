@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, daysOf, week } from '../../../../test/support/timesheets.ts';
+import { at, daysOf, week } from '../../../../test/support/computed-days.ts';
 import { batchChanges } from './batch-changes.ts';
 
 const situation = fc.record({

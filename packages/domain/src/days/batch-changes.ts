@@ -1,5 +1,5 @@
 import { preassignedBreak, spansBetween, usualBreak } from '../timesheet/breaks.ts';
-import type { DayChange } from '../timesheet/corrections.ts';
+import { addedTime, type DayChange } from '../timesheet/corrections.ts';
 import type { TimesheetDay } from '../timesheet/day.ts';
 import { spanOfTimeOff } from '../timesheet/leave.ts';
 import { REPEAT_WINDOW_MIN } from '../timesheet/marks.ts';
@@ -13,6 +13,9 @@ import {
   subtractSpans,
 } from '../timesheet/spans.ts';
 import type { NewBatch } from './contracts/corrections.ts';
+
+/** How far a real entry or exit may be from the planned time that was filled in for it. */
+const MAX_OFF_PLAN_MIN = 120;
 
 interface WorkingDay {
   day: TimesheetDay;
@@ -35,7 +38,7 @@ function plannedTimes(shift: PlannedShift): PlannedTime[] {
 }
 
 function owedWork({ day, shift }: WorkingDay): Spans {
-  return subtractSpans(subtractSpans([shift], [usualBreak(shift)]), day.basis.excused);
+  return subtractSpans(subtractSpans([shift], [usualBreak(shift)]), day.timeOff);
 }
 
 /** While the shift runs, an entry with no exit is work in progress. */
@@ -116,7 +119,10 @@ export function batchChanges(
 
   const hours = { from: date, to: date, fromTime, toTime };
   const working = { day, shift: plan.shift, window: spanOfTimeOff(hours, plan), now };
-  const add = (minute: Instant): DayChange => ({ type: 'add', minute, date });
+  function add(minute: Instant): DayChange {
+    const others = [...day.marks, ...plannedTimes(working.shift).filter((time) => time.minute !== minute)];
+    return addedTime(date, minute, others.map((time) => time.minute), MAX_OFF_PLAN_MIN);
+  }
   if (action === 'fill') return timesToFill(working).map(add);
   return needsExcuse(working) ? [...exitBeforeExcuse(working).map(add), { type: 'excuse', ...hours }] : [];
 }

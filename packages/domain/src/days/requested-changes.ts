@@ -1,12 +1,15 @@
 import { ApiError, type ErrorCode } from '../catalogue.ts';
 import { addDays } from '../time/calendar.ts';
-import type { DayChange } from '../timesheet/corrections.ts';
+import { addedTime, type DayChange } from '../timesheet/corrections.ts';
 import type { AttendanceDay } from '../timesheet/day.ts';
 import { type DayPunch, REPEAT_WINDOW_MIN } from '../timesheet/marks.ts';
 import type { Instant } from '../timesheet/spans.ts';
 import { momentOnWorkDate, type ShiftCalendar } from '../timesheet/work-dates.ts';
 import { excusesWholeDays } from './approval.ts';
 import type { NewJustification } from './contracts/justifications.ts';
+
+/** How far a punch may be from the time that someone remembers for it. */
+const MAX_MISREMEMBERED_MIN = 30;
 
 const refusal = (code: ErrorCode, field: string): ApiError => new ApiError(code, { [field]: code });
 
@@ -39,6 +42,7 @@ export function requestedChanges(
   }
 
   const counted = standing.filter(({ kind }) => kind !== 'repeat').map(({ minute }) => minute);
+  const added: Instant[] = [];
   function add(time: string, field: string): void {
     const minute = momentOnWorkDate(calendar, { day: day.day, counted }, time);
     if (minute === null) throw refusal('time_outside_day', field);
@@ -48,10 +52,14 @@ export function requestedChanges(
       throw refusal('time_already_marked', field);
     counted.push(minute);
     counted.sort((a, b) => a - b);
-    changes.push({ type: 'add', minute, date });
+    added.push(minute);
   }
   if (request.addedTime) add(request.addedTime, 'addedTime');
   request.addedTimes?.forEach((time, index) => add(time, `addedTimes.${index}`));
+  for (const minute of added) {
+    const others = [...day.marks.map((mark) => mark.minute), ...added.filter((other) => other !== minute)];
+    changes.push(addedTime(date, minute, others, MAX_MISREMEMBERED_MIN));
+  }
 
   const to = request.endDate ?? date;
   if (fromTime || excusesWholeDays(request.reason, changes.length > 0 && to === date))

@@ -117,6 +117,13 @@ function keptInClosed(closedSpans: readonly ClosedSpan[], minute: Instant, day: 
   return day;
 }
 
+function isReplacedByPunch(correction: Correction, dates: Map<number, MarkedDate>): boolean {
+  if (correction.type !== 'add' || correction.date === null) return false;
+  const { minute, replacedWithinMin = 0 } = correction;
+  const { marks = [] } = dates.get(dayOfDate(correction.date)) ?? {};
+  return marks.some((mark) => mark.punch && mark.kind !== 'disregarded' && Math.abs(mark.minute - minute) < replacedWithinMin);
+}
+
 /** Gives each punch and added time its work date, and pairs each date's marks. The lists may come in any order. */
 export function markDates<P extends DayPunch>(
   calendar: ShiftCalendar,
@@ -142,7 +149,8 @@ export function markDates<P extends DayPunch>(
     date.latest = mark.minute;
     if (!current || day > current.day) current = date;
   }
-  return dates;
+  const standing = corrections.filter((correction) => !isReplacedByPunch(correction, dates));
+  return standing.length < corrections.length ? markDates(calendar, punches, standing, closedSpans) : dates;
 }
 
 /**
