@@ -101,16 +101,19 @@ test.each([
   ['', '08:40 12:00 13:00', '08:40 12:00 13:00 17:00'],
   ['13:00 17:00', '08:06 12:04', '08:06 12:04 13:00 17:00'],
   ['08:00 12:50 17:00', '', '08:00 12:00 12:50 17:00'],
-])('a day of "%s" is filled in, an offline clock then sends "%s", and it counts %s', async (first, late, counted) => {
-  server.clock.set(moment(8, '09:00'));
-  const { hr, addEmployee } = await createCompany(server);
-  const ana = await addEmployee();
-  const send = (times: string) => times && punchDates(server, ana, { [december(7)]: times });
-  await send(first);
-  await hr.api.createCorrection({ body: { date: december(7), action: 'fill', text: 'Power cut' } });
-  await send(late);
-  expect((await dayOf(ana, 7)).marks.map(({ time }) => time).join(' ')).toBe(counted);
-});
+])(
+  'a day of "%s" is filled in, an offline clock then sends "%s", and it counts %s',
+  async (first, late, counted) => {
+    server.clock.set(moment(8, '09:00'));
+    const { hr, addEmployee } = await createCompany(server);
+    const ana = await addEmployee();
+    const send = (times: string) => times && punchDates(server, ana, { [december(7)]: times });
+    await send(first);
+    await hr.api.createCorrection({ body: { date: december(7), action: 'fill', text: 'Power cut' } });
+    await send(late);
+    expect((await dayOf(ana, 7)).marks.map(({ time }) => time).join(' ')).toBe(counted);
+  },
+);
 
 test('a morning of unpaid leave is not filled in as work', async () => {
   server.clock.set(moment(8, '09:00'));

@@ -139,7 +139,9 @@ test('added times give way to the punches that a phone sends later, but not to o
   await punchAt(server, ana, 7, '10:00');
   server.clock.set(moment(8, '09:00'));
   const addedTimes = ['08:00', '10:15', '17:00'];
-  await hr.api.createJustification({ body: { personId: ana.id, date: december(7), reason: 'personal', addedTimes, approve: true } });
+  await hr.api.createJustification({
+    body: { personId: ana.id, date: december(7), reason: 'personal', addedTimes, approve: true },
+  });
   await punchDates(server, ana, { [december(7)]: '07:50 17:10' });
   expect((await dayOf(ana, 7)).marks.map(({ time }) => time)).toEqual(['07:50', '10:00', '10:15', '17:10']);
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { cellStyles, CellText, CheckCell, FirstColumn, sizeOfColumn, textOfCell } from './cells';
 import { type Column, widthOf } from './columns';
+import { isolatedRow } from './platform';
 
 interface RowLayout<Item> {
   columns: Column<Item>[];
@@ -85,6 +86,7 @@ function ItemRow<Item>({ item, index, columns, selected, stripe, ...row }: Props
       onPointerLeave={() => setHovered(false)}
       style={({ pressed }) => [
         cellStyles.row,
+        isolatedRow,
         {
           backgroundColor: selected || (pressed && open) ? tones.neutral.fill : resting,
           boxShadow: edges.join(', '),

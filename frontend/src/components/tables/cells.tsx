@@ -114,7 +114,14 @@ export function CheckCell({ role, ...checkbox }: CheckCellProps): ReactNode {
 
 export const cellStyles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: ROW_HEIGHT },
-  content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8 },
+  content: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    outlineOffset: -2,
+  },
   right: { justifyContent: 'flex-end' },
   fill: { flex: 1 },
   text: {
@@ -136,5 +143,6 @@ export const cellStyles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
     borderRadius: 8,
+    outlineOffset: -2,
   },
 });

@@ -8,6 +8,8 @@ export const arrowKeyProps = {};
 
 export const stickyFooter = {};
 
+export const isolatedRow = {};
+
 export const focusMargins = {};
 
 /** A native list scrolls only one way, so the frame around it scrolls the other. */

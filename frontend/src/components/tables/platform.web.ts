@@ -50,6 +50,9 @@ export const arrowKeyProps = {
 
 export const stickyFooter = { position: 'sticky', bottom: 0 };
 
+/** Without it the browser paints every row again when one is added. */
+export const isolatedRow = { contain: 'content' };
+
 /** Keeps the row that has the focus from under the header and the totals. */
 export const focusMargins = { scrollPaddingTop: '64px', scrollPaddingBottom: '64px' };
 

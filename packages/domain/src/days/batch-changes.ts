@@ -121,7 +121,12 @@ export function batchChanges(
   const working = { day, shift: plan.shift, window: spanOfTimeOff(hours, plan), now };
   function add(minute: Instant): DayChange {
     const others = [...day.marks, ...plannedTimes(working.shift).filter((time) => time.minute !== minute)];
-    return addedTime(date, minute, others.map((time) => time.minute), MAX_OFF_PLAN_MIN);
+    return addedTime(
+      date,
+      minute,
+      others.map((time) => time.minute),
+      MAX_OFF_PLAN_MIN,
+    );
   }
   if (action === 'fill') return timesToFill(working).map(add);
   return needsExcuse(working) ? [...exitBeforeExcuse(working).map(add), { type: 'excuse', ...hours }] : [];

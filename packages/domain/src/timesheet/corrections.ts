@@ -25,7 +25,12 @@ export type DayChange =
 export type Correction = DayChange & CorrectionCause;
 
 /** Only a punch that is nearer to the added time than to any of the day's `otherTimes` can replace it. */
-export function addedTime(date: string, minute: Instant, otherTimes: readonly Instant[], maxDistanceMin: Minutes): DayChange {
+export function addedTime(
+  date: string,
+  minute: Instant,
+  otherTimes: readonly Instant[],
+  maxDistanceMin: Minutes,
+): DayChange {
   const halfways = otherTimes.map((other) => Math.ceil(Math.abs(other - minute) / 2));
   return { type: 'add', minute, date, replacedWithinMin: Math.min(maxDistanceMin, ...halfways) };
 }

@@ -121,7 +121,9 @@ function isReplacedByPunch(correction: Correction, dates: Map<number, MarkedDate
   if (correction.type !== 'add' || correction.date === null) return false;
   const { minute, replacedWithinMin = 0 } = correction;
   const { marks = [] } = dates.get(dayOfDate(correction.date)) ?? {};
-  return marks.some((mark) => mark.punch && mark.kind !== 'disregarded' && Math.abs(mark.minute - minute) < replacedWithinMin);
+  return marks.some(
+    (mark) => mark.punch && mark.kind !== 'disregarded' && Math.abs(mark.minute - minute) < replacedWithinMin,
+  );
 }
 
 /** Gives each punch and added time its work date, and pairs each date's marks. The lists may come in any order. */
