@@ -14,6 +14,7 @@ const CAMPINAS = { name: 'Campinas', lat: -22.9056, lng: -47.0608, radiusM: 100 
 const DECEMBER = { from: '2026-12-01', to: '2026-12-31' };
 
 const punchNow = (changes = {}) => facePunch(server.clock.now(), changes);
+const asFrozen = ({ revision: _revision, ...site }) => site;
 
 function companyOnMonday() {
   server.clock.set('2026-12-07T08:00:00-03:00');
@@ -79,7 +80,7 @@ test.each([
 
   for (const [index, member] of staff.entries()) {
     expect(await receiptOf(member, queued[index])).toMatchObject({
-      site,
+      site: asFrozen(site),
       outsideSite: false,
       flags: ['offline'],
     });
@@ -108,7 +109,7 @@ test.each([
     const other = await hr.api.createSite({ body: CAMPINAS });
     const code = await (await pairCompanion(server, { hr, site: other })).nextCode();
     expect(await receiptOf(ana, qrPunch(server.clock.now(), code, place))).toMatchObject({
-      site: other,
+      site: asFrozen(other),
       flags,
     });
   },
