@@ -150,6 +150,10 @@ const clockSetup = z.object({
 });
 export type ClockSetup = z.output<typeof clockSetup>;
 
+/** The app of 1.0.0 crashes at its start without these, and so would neither take punches nor send its queue. */
+const emptyList = z.array(z.never()).optional();
+const listsOfFirstRelease = { terms: emptyList, holidays: emptyList, corrections: emptyList };
+
 const faceVector = z.array(z.number().min(-100).max(100)).length(FACE_VECTOR_LENGTH);
 
 const enrollment = z.object({
@@ -170,7 +174,7 @@ export const punchRoutes = defineRoutes({
     path: '/me/clock',
     access: 'clock.use',
     summary: "The caller's schedule, sites, face-check state and latest punches",
-    response: clockSetup,
+    response: clockSetup.extend(listsOfFirstRelease),
   },
   syncPunches: {
     method: 'POST',
