@@ -28,6 +28,8 @@ export interface Context {
   tokens: Tokens;
   vault: Vault;
   log: FastifyBaseLogger;
+  /** Set inside `withoutSaving`. */
+  willRollBack?: boolean;
 }
 
 /** An active person who has signed in, with or without a company. */
@@ -55,7 +57,7 @@ export async function withoutSaving<T>(context: Context, work: (context: Context
   let result!: T;
   await context.db
     .transaction(async (db) => {
-      result = await work({ ...context, db });
+      result = await work({ ...context, db, willRollBack: true });
       db.rollback();
     })
     .catch((error: unknown) => {

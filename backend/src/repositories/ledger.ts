@@ -43,23 +43,15 @@ const SELECT_COUNTER = `
     set_config('idle_in_transaction_session_timeout', '5s', true)
   from nsr_counters`;
 
-/** For a change that HR has just made, in its transaction. */
+/** The company's punches wait from here until the commit, so take it after every other lock and all slow work. */
 export async function lockLedgerIn(db: Database, companyId: string): Promise<void> {
   await db.execute(sql`${sql.raw(SELECT_COUNTER)} where establishment_id = ${companyId} for update`);
 }
 
-/** HR's edit locks a person and then the ledger. Punches take the two in that order too, or they would deadlock. */
-export async function lockLedger(
-  client: pg.PoolClient,
-  companyId: string,
-  ownerIds: string[],
-): Promise<void> {
-  await client.query({
-    name: 'lock-ledger',
-    text: `with owners as (select from people where id = any($2) for key share)
-           ${SELECT_COUNTER} where establishment_id = $1 and (select count(*) from owners) >= 0 for update`,
-    values: [companyId, ownerIds],
-  });
+/** The same as a prepared statement. */
+export async function lockLedger(client: pg.PoolClient, companyId: string): Promise<void> {
+  const text = `${SELECT_COUNTER} where establishment_id = $1 for update`;
+  await client.query({ name: 'lock-ledger', text, values: [companyId] });
 }
 
 const moment = (column: string): string => `timestamptz 'epoch' + ${column} * interval '1 millisecond'`;

@@ -64,7 +64,8 @@ export function audited<T>(
       await insertAuditEntries(context.db, { companyId, authorId, at: context.clock.now() }, entries);
     }
     const forLedger = entries.filter(({ action }) => RECORDED_UNDER_671.test(action));
-    if (forLedger.length > 0) {
+    // A preview would hold the ledger's lock, and so the company's punches, for as long as it reads.
+    if (forLedger.length > 0 && !context.willRollBack) {
       const personIds = forLedger.flatMap(({ personId }) => personId ?? []);
       await recordChanges(context, companyId, authorId, { personIds });
     }

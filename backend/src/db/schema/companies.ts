@@ -1,5 +1,6 @@
 import type { CompanyZones } from '@batente/domain';
-import { boolean, integer, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, integer, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 export const companies = pgTable('companies', {
   id: uuid().primaryKey().defaultRandom(),
@@ -25,5 +26,6 @@ export const establishments = pgTable(
     cnpj: text().notNull(),
     address: text().notNull().default(''),
   },
-  (table) => [unique('cnpj_taken').on(table.companyId, table.cnpj)],
+  // Partial for the same reason as the unique indexes of people.
+  (table) => [uniqueIndex('cnpj_taken').on(table.companyId, table.cnpj).where(sql`cnpj is not null`)],
 );

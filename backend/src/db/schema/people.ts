@@ -1,6 +1,6 @@
 import { APOSTROPHES, LANGUAGES, ROLES } from '@batente/domain';
 import { type SQL, sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { companies } from './companies.ts';
 
 /** What `foldForSearch` does to the words that are searched for. */
@@ -49,12 +49,13 @@ export const people = pgTable(
         sql`${folded("name || coalesce(' ' || social_name, '')")} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '') || ' ' || lower(coalesce(employee_number, ''))`,
       ),
   },
-  // A unique constraint that is named after an error code is answered with that error.
+  // A unique index that is named after an error code is answered with that error. These are partial so that
+  // PostgreSQL does not count their columns as keys: a punch would have to wait for any edit that sets a key.
   (table) => [
-    unique('email_taken').on(table.email, table.companyId),
-    unique('pis_taken').on(table.companyId, table.pis),
-    unique('cpf_taken').on(table.companyId, table.cpf),
-    unique('employee_number_taken').on(table.companyId, table.employeeNumber),
+    uniqueIndex('email_taken').on(table.email, table.companyId).where(sql`email is not null`),
+    uniqueIndex('pis_taken').on(table.companyId, table.pis).where(sql`pis is not null`),
+    uniqueIndex('cpf_taken').on(table.companyId, table.cpf).where(sql`cpf is not null`),
+    uniqueIndex('employee_number_taken').on(table.companyId, table.employeeNumber).where(sql`employee_number is not null`),
     index('people_by_name').on(table.companyId, table.sortName, table.id),
     index('people_by_role_and_date').on(table.companyId, table.role, table.createdAt, table.id),
     index('people_by_application_date').on(

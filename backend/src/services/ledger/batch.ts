@@ -29,8 +29,8 @@ export function commitBatch(
 ): Promise<(SyncResult[] | ApiError)[]> {
   return inClientTransaction(context.pool, async (client) => {
     const inBatch = (): Context => ({ ...context, db: databaseOn(client) });
+    await lockLedger(client, companyId);
     const personIds = submissions.map(({ personId }) => personId);
-    await lockLedger(client, companyId, personIds);
     const punchIds = submissions.flatMap(({ punches }) =>
       punches.filter((punch) => 'at' in punch).map(({ id }) => id),
     );

@@ -46,11 +46,7 @@ async function acceptUnderLock(
   keys: RejectedPunchKey[],
   record: RecordChange,
 ): Promise<SyncResult[]> {
-  await lockLedger(
-    client,
-    companyId,
-    keys.map(({ personId }) => personId),
-  );
+  await lockLedger(client, companyId);
   const rejections = orNotFound(await findRejections(db, companyId, keys)).map(
     ({ personId, error, judged }) => {
       if (!judged) throw new ApiError('punch_not_acceptable');
