@@ -84,16 +84,16 @@ export function findPostedPeople(
     .orderBy(people.sortName, id);
 }
 
-/** The manager who last changed a person. */
-export async function findLastAuthorId(db: Database, personId: string): Promise<string | null> {
-  const { authorId, action, at, id } = auditEntries;
-  const [entry] = await db
-    .select({ authorId })
+/** By person, the CPF of the manager who last changed them. */
+export async function findLastAuthorCpfs(db: Database, personIds: string[]): Promise<Map<string | null, string | null>> {
+  const { personId, authorId, action, at, id } = auditEntries;
+  const rows = await db
+    .selectDistinctOn([personId], { personId, cpf: people.cpf })
     .from(auditEntries)
-    .where(and(eq(auditEntries.personId, personId), like(action, 'person.%'), isNotNull(authorId)))
-    .orderBy(desc(at), desc(id))
-    .limit(1);
-  return entry?.authorId ?? null;
+    .innerJoin(people, eq(people.id, authorId))
+    .where(and(sql`${personId} = any(${sql.param(personIds)}::uuid[])`, like(action, 'person.%')))
+    .orderBy(personId, desc(at), desc(id));
+  return new Map(rows.map((row) => [row.personId, row.cpf]));
 }
 
 export async function findFirstEvent(db: Database, establishmentId: string): Promise<EventRow | undefined> {

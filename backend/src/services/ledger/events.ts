@@ -6,7 +6,7 @@ import { findCompany } from '../../repositories/companies.ts';
 import { findEstablishments } from '../../repositories/establishments.ts';
 import type { Chain } from '../../repositories/ledger-audit.ts';
 import {
-  findLastAuthorId,
+  findLastAuthorCpfs,
   findPostedPeople,
   findRecordedEmployees,
   findRecordedEmployers,
@@ -84,6 +84,14 @@ async function findUnrecordedChanges(
   return unrecorded;
 }
 
+async function withLastAuthors(db: Database, changes: AuthoredChange[]): Promise<AuthoredChange[]> {
+  const personIds = changes.flatMap((change) => (change.type === 'employee' ? change.personId : []));
+  const cpfs = await findLastAuthorCpfs(db, personIds);
+  return changes.map((change) =>
+    change.type === 'employee' ? { ...change, authorCpf: cpfs.get(change.personId) ?? null } : change,
+  );
+}
+
 /**
  * Brings the ordinance 671 record of each establishment that has started one up to date, in the caller's transaction.
  * With no `authorId`, as when a planned transfer comes due, a change goes under whoever last changed that person.
@@ -99,17 +107,16 @@ export async function recordChanges(
   if ((await findUnrecordedChanges(context, companyId, touched)).size === 0) return;
   await lockLedgerIn(db, companyId);
 
-  const cpfOf = async (id: string | null): Promise<string | null> =>
-    (id && (await findPerson(db, companyId, id))?.cpf) ?? null;
-  const authorCpf = await cpfOf(authorId);
+  const author = authorId ? await findPerson(db, companyId, authorId) : null;
   const at = context.clock.now();
   for (const [establishmentId, changes] of await findUnrecordedChanges(context, companyId, touched)) {
-    const dated = [];
-    for (const change of changes) {
-      const lastAuthorId =
-        !authorId && change.type === 'employee' ? await findLastAuthorId(db, change.personId) : null;
-      dated.push({ at, change: { ...change, authorCpf: authorCpf ?? (await cpfOf(lastAuthorId)) } });
-    }
-    await appendEvents(db, { companyId, establishmentId }, dated);
+    const authored = author
+      ? changes.map((change) => ({ ...change, authorCpf: author.cpf }))
+      : await withLastAuthors(db, changes);
+    await appendEvents(
+      db,
+      { companyId, establishmentId },
+      authored.map((change) => ({ at, change })),
+    );
   }
 }
