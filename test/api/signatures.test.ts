@@ -8,7 +8,7 @@ import { createCertificates, SIGNER_NAME } from '../support/certificates.ts';
 import { afd, clockFile, importFile, INES, JOSE } from '../support/clock-files.ts';
 import { COMPANY, createCompany } from '../support/company.ts';
 import { punchAt } from '../support/days.ts';
-import { addBranch } from '../support/ledger.ts';
+import { addBranch, BRANCH } from '../support/ledger.ts';
 import { useServer } from './use-server.ts';
 
 const certificates = createCertificates();
@@ -142,4 +142,12 @@ test('an inspector gets one download: signed files, timesheets and the clocks’
     { from: '2025-11-01', to: '2025-11-30' },
   ])
     expect(Object.keys(await download(query)).join()).not.toContain('relogios');
+});
+
+test('the download of an establishment with nobody in it has nobody else’s records', async () => {
+  const { id } = await hr.api.createEstablishment({ body: { ...BRANCH, cnpj: '11222333000343' } });
+  const { bytes } = await hr.api.exportInspection({ query: { ...DECEMBER, establishmentId: id } });
+  const { 'espelhos_de_ponto.pdf': timesheets, ...others } = unzipSync(bytes);
+  expect(textOfPdf(timesheets)).not.toContain(JOSE.name);
+  expect(Buffer.concat(Object.values(others)).toString('latin1')).not.toContain(JOSE.cpf);
 });

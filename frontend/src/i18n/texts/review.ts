@@ -97,7 +97,7 @@ export const review = defineTexts(
       accept: 'Accept',
       acceptQuestion_one: 'Accept this punch?',
       acceptQuestion_other: 'Accept {{count}} punches?',
-      acceptText: 'An accepted punch gets an NSR and counts in the timesheet. It can never be deleted.',
+      acceptText: 'An accepted punch gets an NSR and can never be deleted. It counts in the timesheet, unless its period is closed.',
       accepted_one: 'Punch accepted',
       accepted_other: '{{count}} punches accepted',
       dismiss: 'Dismiss',
@@ -243,7 +243,7 @@ export const review = defineTexts(
       acceptQuestion_one: 'Aceitar esta marcação?',
       acceptQuestion_other: 'Aceitar {{count}} marcações?',
       acceptText:
-        'Uma marcação aceita recebe NSR e entra no espelho de ponto. Ela não pode ser excluída depois.',
+        'Uma marcação aceita recebe NSR e não pode ser excluída. Ela entra no espelho de ponto, a menos que o período esteja fechado.',
       accepted_one: 'Marcação aceita',
       accepted_other: '{{count}} marcações aceitas',
       dismiss: 'Descartar',
