@@ -75,7 +75,9 @@ test('asking what a change would alter does not take the ledger’s lock', async
 test('a rush that meets edits, an import, an acceptance and a closing fails none of them', async () => {
   server.clock.set(AFTER_PERIOD);
   const { company, hr, addEmployee } = await createCompany(server);
-  const [leaver, ...staff] = await Promise.all(Array.from({ length: 9 }, () => addEmployee({ cpf: generateCpf() })));
+  const [leaver, ...staff] = await Promise.all(
+    Array.from({ length: 9 }, () => addEmployee({ cpf: generateCpf() })),
+  );
   await start671(hr, company);
   await hr.api.deactivatePerson({ params: leaver });
   const [{ id }] = await sync(server, leaver, [facePunch('2026-12-18T17:00-03:00')]);

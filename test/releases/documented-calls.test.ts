@@ -47,7 +47,11 @@ function multipart(name: string, bytes: Buffer) {
 async function companyWithEmployee() {
   server.clock.set('2026-12-07T11:00:00Z');
   const hr = await signIn(allowFounder(server));
-  await hr('POST /company', { legalName: 'Padaria', cnpj: '11.222.333/0001-81', timezone: 'America/Sao_Paulo' });
+  await hr('POST /company', {
+    legalName: 'Padaria',
+    cnpj: '11.222.333/0001-81',
+    timezone: 'America/Sao_Paulo',
+  });
   const site = await hr('POST /sites', { name: 'Matriz', lat: -23.5617, lng: -46.6556, radiusM: 100 });
   const days = [{ weekday: 1, start: '08:00', end: '17:00' }];
   const hours = { name: 'Dia', days, breakMin: 60, toleranceMin: 10 };
@@ -124,7 +128,8 @@ test('documents and uploads', async () => {
   const path = `/checklists/${checklist.id}`;
   await hr(`PUT ${path}`, { name: 'Motoristas', items: [{ ...items[0], id: checklist.items[0].id }] });
   expect((await hr('GET /checklists')).items).toMatchObject([{ name: 'Motoristas' }]);
-  for (const who of [{ personIds: [person.id] }, { allEmployees: true }]) await hr(`POST ${path}/people`, who);
+  for (const who of [{ personIds: [person.id] }, { allEmployees: true }])
+    await hr(`POST ${path}/people`, who);
   expect(JSON.stringify(await hr(`GET ${path}/people`))).toContain(person.id);
 
   const [{ id }] = (await jose('GET /documents')).items;
@@ -150,11 +155,18 @@ test('documents and uploads', async () => {
 
 test('profiles', async () => {
   const { hr } = await companyWithEmployee();
-  const { id, email } = await hr('POST /people', { role: 'candidate', name: 'Caio', email: 'caio@example.com' });
+  const { id, email } = await hr('POST /people', {
+    role: 'candidate',
+    name: 'Caio',
+    email: 'caio@example.com',
+  });
   const caio = await signIn(email);
   const experience = [{ role: 'Padeiro', years: 3 }];
   await caio('PUT /profiles/me', { answers: Array(40).fill(3), experience });
-  await caio('PUT /profiles/me', { phone: '+55 11 98765-4321', edits: [{ list: 'answers', key: 0, value: 4 }] });
+  await caio('PUT /profiles/me', {
+    phone: '+55 11 98765-4321',
+    edits: [{ list: 'answers', key: 0, value: 4 }],
+  });
   await caio('POST /profiles/me/submit');
   expect(await hr(`GET /profiles/${id}`)).toMatchObject({
     state: 'complete',

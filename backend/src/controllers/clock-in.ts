@@ -11,7 +11,12 @@ import { syncPunches } from '../services/ledger/sync.ts';
 import { listPunches, readClockSetup, readReceipt } from '../services/punches.ts';
 
 export const clockInController: Controller<typeof punchRoutes & typeof faceRoutes> = {
-  getClockSetup: async ({ context, actor }) => ({ ...(await readClockSetup(context, actor)), terms: [], holidays: [], corrections: [] }),
+  getClockSetup: async ({ context, actor }) => ({
+    ...(await readClockSetup(context, actor)),
+    terms: [],
+    holidays: [],
+    corrections: [],
+  }),
   syncPunches: ({ context, actor, body }) => syncPunches(context, actor, body),
   issueHandInToken: ({ context, actor }) => ({ token: context.tokens.forHandIn(actor) }),
   listPunches: ({ context, actor, query }) => listPunches(context, actor, query),

@@ -1,6 +1,6 @@
 import { minuteOf } from '@batente/domain';
 import type { LedgerChange, LedgerEvent } from '@batente/domain/legal-files';
-import { and, between, desc, eq, isNotNull, like, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, like, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { auditEntries } from '../db/schema/audit.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
@@ -85,7 +85,10 @@ export function findPostedPeople(
 }
 
 /** By person, the CPF of the manager who last changed them. */
-export async function findLastAuthorCpfs(db: Database, personIds: string[]): Promise<Map<string | null, string | null>> {
+export async function findLastAuthorCpfs(
+  db: Database,
+  personIds: string[],
+): Promise<Map<string | null, string | null>> {
   const { personId, authorId, action, at, id } = auditEntries;
   const rows = await db
     .selectDistinctOn([personId], { personId, cpf: people.cpf })

@@ -27,5 +27,9 @@ export const establishments = pgTable(
     address: text().notNull().default(''),
   },
   // Partial for the same reason as the unique indexes of people.
-  (table) => [uniqueIndex('cnpj_taken').on(table.companyId, table.cnpj).where(sql`cnpj is not null`)],
+  (table) => [
+    uniqueIndex('cnpj_taken')
+      .on(table.companyId, table.cnpj)
+      .where(sql`cnpj is not null`),
+  ],
 );

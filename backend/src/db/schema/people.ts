@@ -52,10 +52,18 @@ export const people = pgTable(
   // A unique index that is named after an error code is answered with that error. These are partial so that
   // PostgreSQL does not count their columns as keys: a punch would have to wait for any edit that sets a key.
   (table) => [
-    uniqueIndex('email_taken').on(table.email, table.companyId).where(sql`email is not null`),
-    uniqueIndex('pis_taken').on(table.companyId, table.pis).where(sql`pis is not null`),
-    uniqueIndex('cpf_taken').on(table.companyId, table.cpf).where(sql`cpf is not null`),
-    uniqueIndex('employee_number_taken').on(table.companyId, table.employeeNumber).where(sql`employee_number is not null`),
+    uniqueIndex('email_taken')
+      .on(table.email, table.companyId)
+      .where(sql`email is not null`),
+    uniqueIndex('pis_taken')
+      .on(table.companyId, table.pis)
+      .where(sql`pis is not null`),
+    uniqueIndex('cpf_taken')
+      .on(table.companyId, table.cpf)
+      .where(sql`cpf is not null`),
+    uniqueIndex('employee_number_taken')
+      .on(table.companyId, table.employeeNumber)
+      .where(sql`employee_number is not null`),
     index('people_by_name').on(table.companyId, table.sortName, table.id),
     index('people_by_role_and_date').on(table.companyId, table.role, table.createdAt, table.id),
     index('people_by_application_date').on(

@@ -97,7 +97,8 @@ export const review = defineTexts(
       accept: 'Accept',
       acceptQuestion_one: 'Accept this punch?',
       acceptQuestion_other: 'Accept {{count}} punches?',
-      acceptText: 'An accepted punch gets an NSR and can never be deleted. It counts in the timesheet, unless its period is closed.',
+      acceptText:
+        'An accepted punch gets an NSR and can never be deleted. It counts in the timesheet, unless its period is closed.',
       accepted_one: 'Punch accepted',
       accepted_other: '{{count}} punches accepted',
       dismiss: 'Dismiss',
