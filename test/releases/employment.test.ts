@@ -9,6 +9,12 @@ import { startTestServer } from '../support/server.ts';
 
 const read = (name: string) => gunzipSync(readFileSync(projectPath('test/fixtures/1.0.0', name))).toString();
 
+const SHORT_DAYS = [
+  { weekday: 1, start: '08:00', end: '14:00' },
+  { weekday: 5, start: '19:00', end: '00:30' },
+  { weekday: 6, start: '14:00', end: '18:00' },
+];
+
 test("the moves, absences and schedule changes that 1.0.0 stored become one person's history", async () => {
   const { now, APP_SECRET, hrId, employeeId } = JSON.parse(read('answers.json.gz'));
   const database = await createThrowawayDatabase();
@@ -26,7 +32,11 @@ test("the moves, absences and schedule changes that 1.0.0 stored become one pers
     where id = '${employeeId}';
     insert into schedule_assignments values ('${employeeId}', '2026-03-02', '${morning}'), ('${employeeId}', '2026-07-01', null);
     insert into schedule_versions
-    select schedule_id, '2026-02-02', hours || '{"toleranceMin": 5}' from schedule_versions where schedule_id = '${day}'`);
+    select schedule_id, '2026-02-02', hours || '{"toleranceMin": 5}' from schedule_versions where schedule_id = '${day}';
+    update schedule_versions set hours = hours || '${JSON.stringify({ days: SHORT_DAYS, breakMin: 15 })}'
+    where schedule_id = '${morning}';
+    insert into schedule_versions
+    select schedule_id, '2026-02-02', hours from schedule_versions where schedule_id = '${morning}'`);
   await old.end();
 
   const server = await startTestServer({ variables: { DATABASE_URL: database.url, APP_SECRET } });
@@ -54,7 +64,11 @@ test("the moves, absences and schedule changes that 1.0.0 stored become one pers
     },
   ]);
 
-  const [schedule] = (await api.listSchedules({})).items;
+  const [schedule, short] = (await api.listSchedules({})).items;
+  // Its second version changed nothing. A break of 15 minutes stays with the shifts of over 4 hours.
+  expect(short.versions.map(({ days }) => days)).toEqual([
+    [{ ...SHORT_DAYS[0], breakMin: 15 }, { ...SHORT_DAYS[1], breakMin: 15 }, SHORT_DAYS[2]],
+  ]);
   const body = { ...schedule, ...schedule.versions[0], breakMin: 90, effectiveOn: '2026-01-05' };
   expect((await api.updateSchedule({ params: { id: day }, body })).versions).toMatchObject([
     { breakMin: 60, toleranceMin: 10 },
