@@ -52,7 +52,7 @@ export const auditFields: Record<string, Translated> = {
   legalName: { en: 'Legal name', pt: 'Razão social' },
   listed: { en: 'Candidates may apply', pt: 'Candidatura espontânea' },
   lng: { en: 'Longitude', pt: 'Longitude' },
-  minBreakMin: { en: 'Least break (min)', pt: 'Intervalo mínimo (min)' },
+  minBreakMin: { en: 'Minimum break (min)', pt: 'Intervalo mínimo (min)' },
   minutes: { en: 'Minutes', pt: 'Minutos' },
   movedTime: { en: 'Moved punch', pt: 'Marcação transferida' },
   movedTo: { en: 'Moved to', pt: 'Transferida para' },

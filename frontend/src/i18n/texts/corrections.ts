@@ -76,7 +76,7 @@ export const corrections = defineTexts(
     leftHint: 'Este ajuste não resolve o dia, ou há uma justificativa pendente.',
     noPunches: 'sem marcações',
     adds: 'inclui {{times}}',
-    missing: 'faltante {{time}}',
+    missing: '{{time}} a menos',
     showMore: 'Mostrar mais {{count, number}}',
     apply_one: 'Ajustar 1 pessoa',
     apply_other: 'Ajustar {{count, number}} pessoas',

@@ -71,6 +71,9 @@ export const timeline = defineTexts(
       toleratedShort: 'Being {{time}} short is within the tolerance, and is not deducted.',
       toleratedExtra: 'An extra {{time}} is within the tolerance, and is not paid.',
       overtime: 'Work outside the planned hours: {{times}}.',
+      allExtra: 'Extra time in all',
+      divided: 'It is divided as follows.',
+      higherRate: 'The pay rules raise the rate for the day’s later overtime.',
       restDay: 'It is a rest day or a holiday, which has a rate of its own.',
       nightExcess: 'Night hours count for more, which takes the day {{time}} past its normal length.',
       reducedHour: 'At night, each 52 min 30 s counts as an hour.',
@@ -153,7 +156,7 @@ export const timeline = defineTexts(
     chips: {
       overtime: 'extra {{time}}',
       night: 'noturno {{time}}',
-      missing: 'faltante {{time}}',
+      missing: '{{time}} a menos',
       bank: 'banco {{time}}',
     },
     alerts: {
@@ -198,6 +201,9 @@ export const timeline = defineTexts(
       toleratedShort: 'A diferença de {{time}} a menos está na tolerância e não é descontada.',
       toleratedExtra: 'A diferença de {{time}} a mais está na tolerância e não é paga.',
       overtime: 'Trabalho fora do horário previsto: {{times}}.',
+      allExtra: 'Total de horas extras',
+      divided: 'Esse tempo se divide assim.',
+      higherRate: 'É a segunda faixa de adicional das regras de cálculo.',
       restDay: 'É folga ou feriado, que tem adicional próprio.',
       nightExcess: 'Com a hora noturna reduzida, o dia passa {{time}} da jornada normal.',
       reducedHour: 'À noite, cada 52 min 30 s contam como uma hora.',

@@ -1,4 +1,4 @@
-import type { DayRecord } from '@batente/domain';
+import { type DayRecord, overtimeMinutes } from '@batente/domain';
 import type { TFunction } from 'i18next';
 
 export interface Explanation {
@@ -62,19 +62,24 @@ export function explainDay(
     day.alerts.includes('rest_day_work') && t('why.restDay'),
     basis.nightExcessMin > 0 && t('why.nightExcess', time(basis.nightExcessMin)),
   ];
-  for (const rate of hours.overtime) {
-    for (const part of ['day', 'night'] as const) {
-      // The causes are shared by all the rates, and are given once.
-      if (rate[part] > 0)
-        add(
-          t(`hours.overtimeAt.${part}`, rate),
-          rate[part],
-          ...causes.splice(0),
-          part === 'night' && t('why.reducedHour'),
-        );
-    }
+  const paid = hours.overtime
+    .flatMap((rate) => (['day', 'night'] as const).map((part) => ({ part, rate, minutes: rate[part] })))
+    .filter(({ minutes }) => minutes > 0);
+  // Several rates and the bank share the same causes, which then stand once, above them.
+  const isDivided = paid.length + Math.sign(hours.bankCredit) > 1;
+  const ownCauses = isDivided ? [] : causes;
+  if (isDivided)
+    add(t('why.allExtra'), overtimeMinutes(hours.overtime) + hours.bankCredit, ...causes, t('why.divided'));
+  for (const { part, rate, minutes } of paid) {
+    add(
+      t(`hours.overtimeAt.${part}`, rate),
+      minutes,
+      ...ownCauses,
+      rate !== hours.overtime[0] && t('why.higherRate'),
+      part === 'night' && t('why.reducedHour'),
+    );
   }
-  add(t('hours.bankCredit'), hours.bankCredit, ...causes, t('why.bankCredit'));
+  add(t('hours.bankCredit'), hours.bankCredit, ...ownCauses, t('why.bankCredit'));
   add(
     t('hours.nightReduced'),
     hours.nightReduced,
