@@ -1,12 +1,12 @@
 import {
   allowedSites,
-  companyZoneOn,
   DAY_MS,
   type Site,
   siteAsOf,
   termsOn,
   wallClock,
   wasDeletedBy,
+  workZoneOn,
 } from '@batente/domain';
 import type { BatchFacts, PunchOwner } from '../../repositories/ledger-facts.ts';
 
@@ -27,7 +27,7 @@ export function termsAt(
   const version = scheduleZones.findLast(
     (each) => each.scheduleId === scheduleId && each.effectiveOn <= date,
   );
-  return { zone: version?.timezone ?? companyZoneOn(company, date), establishmentId, siteIds };
+  return { zone: workZoneOn(company, version, date), establishmentId, siteIds };
 }
 
 /** The sites that a person was allowed at a moment, as they were then. */

@@ -14,7 +14,9 @@ function explained(hours: object, end: string) {
 
 test('the hours worked past the plan stand beside the figure that they add up to', () => {
   const overtime = [{ percent: 50, day: 60, night: 0 }];
-  expect(explained({ overtime }, '18:00')).toEqual([['Overtime 50%', 60, expect.stringContaining('17:00–18:00')]]);
+  expect(explained({ overtime }, '18:00')).toEqual([
+    ['Overtime 50%', 60, expect.stringContaining('17:00–18:00')],
+  ]);
   expect(explained({ overtime, bankCredit: 120 }, '20:00')).toEqual([
     ['Extra time in all', 180, expect.stringContaining('17:00–20:00')],
     ['Overtime 50%', 60, undefined],

@@ -11,6 +11,15 @@ export function companyZoneOn(company: CompanyZones, date: string): string {
   return (company.formerZones.find(({ until }) => date < until) ?? company).timezone;
 }
 
+/** A person's zone is that of their schedule's version on the date, or else the company's. */
+export function workZoneOn(
+  company: CompanyZones,
+  schedule: { timezone: string | null } | null | undefined,
+  date: string,
+): string {
+  return schedule?.timezone ?? companyZoneOn(company, date);
+}
+
 /** The zone holds from a date, today or earlier, until the next change of zone. */
 export function withCompanyZone(company: CompanyZones, effectiveOn: string, timezone: string): CompanyZones {
   const earlier = company.formerZones.filter(({ until }) => until <= effectiveOn);

@@ -4,7 +4,7 @@ import { versionOn } from '../time/dated.ts';
 import type { ScheduleCycle } from '../timesheet/cycle.ts';
 import { LEGAL_PAY_RULES, type PayRules } from '../timesheet/pay-rules.ts';
 import type { PlanTerms } from '../timesheet/plan.ts';
-import { companyZoneOn, type CompanyZones } from './company-zone.ts';
+import { type CompanyZones, workZoneOn } from './company-zone.ts';
 import { type EmploymentPeriod, isEmployedOn } from './terms.ts';
 
 /** All that is dated in a company. Versions are in date order, under the id of their schedule or pay rules. */
@@ -39,7 +39,7 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
         effectiveOn,
         employed: isEmployedOn(period, effectiveOn),
         kind: period.kind,
-        zone: schedule?.timezone ?? companyZoneOn(company, effectiveOn),
+        zone: workZoneOn(company, schedule, effectiveOn),
         siteIds: period.siteIds,
         schedule,
         cycleStartsOn,
