@@ -8,7 +8,7 @@ const t = await createInstance().init({ lng: 'en', resources: { en: { translatio
 
 function explained(hours: object, end: string) {
   const explanation = { ...NO_EXPLANATION, overtime: [{ start: '17:00', end }] };
-  const day = { marks: [], hours: { ...NO_HOURS, ...hours }, explanation };
+  const day = { marks: [], alerts: [], hours: { ...NO_HOURS, ...hours }, explanation };
   return explainDay(day, t, String).map(({ title, minutes, sentences }) => [title, minutes, sentences[0]]);
 }
 
