@@ -32,7 +32,7 @@ test('an ex-employee applies for two openings, sends both sides of a card, is hi
   await button(desk, 'Send invitation').click();
   await button(desk, 'See candidates').click();
 
-  const phone = await open(former);
+  const phone = await open({ email: former.email });
   await button(phone, 'Apply for Cashier').click();
   await expect(button(phone, /^Withdraw from/)).toHaveCount(2);
 
