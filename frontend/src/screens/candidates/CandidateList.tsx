@@ -55,9 +55,9 @@ export function CandidateList({ opening, query, header, filters }: Props): React
     navigation.navigate('PersonProfile', { personId });
 
   function compareSelected(): void {
-    const ids = (candidates.data ?? [])
-      .filter((candidate) => candidate.traits && selection.keys.has(keyOf(candidate)))
-      .map(({ personId }) => personId);
+    const ids = [...selection.keys].flatMap(
+      (key) => candidates.data?.find((candidate) => candidate.traits && keyOf(candidate) === key)?.personId ?? [],
+    );
     if (selection.keys.size > MAX_COMPARED) showToast(t('compare.tooMany'), 'error');
     else if (ids.length < 2) showToast(t('compare.choose'), 'error');
     else navigation.navigate('CompareCandidates', { ids: ids.join() });
