@@ -127,6 +127,6 @@ export async function storeStaged(
 }
 
 /** Autovacuum would take a minute to notice, and HR looks at what it imported at once. */
-export async function renewStatistics(client: pg.PoolClient): Promise<void> {
+export async function analyzeTables(client: pg.PoolClient): Promise<void> {
   await client.query('analyze (skip_locked) people, punches, justifications, imported_day_totals');
 }

@@ -20,7 +20,7 @@ export interface Recorded<Type extends LedgerChange['type']> extends Chain {
 
 export type StoredEvent = LedgerEvent & { seal: string };
 
-export interface PostedPerson extends Pick<
+export interface StaffMember extends Pick<
   PersonRow,
   'id' | 'role' | 'name' | 'displayName' | 'cpf' | 'pis'
 > {
@@ -68,12 +68,12 @@ export function findRecordedEmployees(
 }
 
 /** The active staff by name, each with their establishment on a date. */
-export function findPostedPeople(
+export function findStaffWithEstablishments(
   db: Database,
   companyId: string,
   date: string,
   personIds?: string[],
-): Promise<PostedPerson[]> {
+): Promise<StaffMember[]> {
   const { id, role, name, displayName, cpf, pis } = people;
   const isAsked: SQL | undefined = personIds && sql`${id} = any(${sql.param(personIds)}::uuid[])`;
   return db

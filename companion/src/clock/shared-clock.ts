@@ -2,7 +2,7 @@ import {
   createPunchQueue,
   createPunchStorage,
   createSyncLoop,
-  createTurns,
+  createSerialQueue,
   type DeviceClock,
   ignoreError,
   loadDeviceClock,
@@ -127,11 +127,11 @@ export async function startSharedClock(
     return { finished: !sendError && waitingPunches() === 0 };
   }
 
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
   let nextSync: Promise<{ finished: boolean }> | undefined;
   /** Requests that come while one sync runs share the next, or a rush on a dead line would pile them up. */
   const syncSoon = (): Promise<{ finished: boolean }> =>
-    (nextSync ??= inTurn(() => {
+    (nextSync ??= serially(() => {
       nextSync = undefined;
       return sync();
     }));

@@ -1,5 +1,5 @@
 import type { SecretStore } from '@batente/client';
-import { createTurns, ignoreError, type KeyValueStorage } from '@batente/client/offline';
+import { createSerialQueue, ignoreError, type KeyValueStorage } from '@batente/client/offline';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import { z } from 'zod';
 
@@ -13,7 +13,7 @@ async function decrypt(base64: string, key: AESEncryptionKey): Promise<string> {
 
 /** Encrypts each value with AES-GCM, under a key that is kept with the device's secrets. */
 export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretStore): KeyValueStorage {
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
   let loadedKey: AESEncryptionKey | undefined;
   // The queue reads all its entries before each try, and a day offline leaves thousands.
   const decrypted = new Map<string, string>();
@@ -25,7 +25,7 @@ export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretSto
     await secrets.write(KEY_NAME, await key.encoded('hex'));
     return key;
   }
-  const encryptionKey = (): Promise<AESEncryptionKey> => inTurn(async () => (loadedKey ??= await loadKey()));
+  const encryptionKey = (): Promise<AESEncryptionKey> => serially(async () => (loadedKey ??= await loadKey()));
 
   async function read(name: string): Promise<string | null> {
     const sealed = await disk.getItem(name);
@@ -37,7 +37,7 @@ export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretSto
   }
 
   // In order, so that a large value which is slow to encrypt cannot land after its own erasure.
-  const writeInTurn = createTurns();
+  const writeInTurn = createSerialQueue();
   return {
     getAllKeys: () => writeInTurn(() => disk.getAllKeys()),
     getItem: async (name) => decrypted.get(name) ?? read(name),

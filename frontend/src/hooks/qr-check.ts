@@ -1,6 +1,6 @@
 import { ApiError, hadExpired, isQrRefusal, type QrRefusal, readQrCode } from '@batente/domain';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
-import { within } from '../services/within';
+import { withTimeout } from '../services/with-timeout';
 
 /** Sync judges the code again, so a punch waits no longer than this for the server's opinion. */
 const TIMEOUT_MS = 1500;
@@ -29,6 +29,6 @@ export function useQrCheck(): (code: string, at: Date) => Promise<QrRefusal | nu
         },
         (error: unknown) => (error instanceof ApiError && isQrRefusal(error.code) ? error.code : ownVerdict),
       );
-    return within(TIMEOUT_MS, serverVerdict, ownVerdict);
+    return withTimeout(TIMEOUT_MS, serverVerdict, ownVerdict);
   };
 }

@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useAppRuntime, usePersonRuntime } from '../runtime/contexts';
 import type { DeviceLocation } from '../services/services';
-import { within } from '../services/within';
+import { withTimeout } from '../services/with-timeout';
 import { useMessages } from './messages';
 import { useDeviceLocation } from './device-location';
 
@@ -49,7 +49,7 @@ export function useRecordPunch(): PunchRecorder {
   }
 
   const nextPosition = (): Promise<Position | null> =>
-    within(
+    withTimeout(
       FIX_WAIT_MS,
       refetch({ cancelRefetch: false }).then(({ data }) => positionOf(data)),
       null,

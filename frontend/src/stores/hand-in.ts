@@ -2,7 +2,7 @@ import type { SecretStore } from '@batente/client';
 import {
   createPunchQueue,
   createPunchStorage,
-  createTurns,
+  createSerialQueue,
   ignoreError,
   type KeyValueStorage,
   parseStored,
@@ -45,7 +45,7 @@ interface Options {
 /** Hands in the punches of sessions that have ended, so that a dismissal or a sign-out loses none. */
 export function createHandIn({ storage, secrets, createApi, signedInId }: Options): HandIn {
   const store: HandIn['store'] = createStore(() => ({ entries: [] as QueueEntry[] }));
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
 
   async function signedOutIds(): Promise<string[]> {
     return (await storage.getAllKeys())
@@ -102,18 +102,18 @@ export function createHandIn({ storage, secrets, createApi, signedInId }: Option
   return {
     store,
     keepToken: (personId, token) =>
-      inTurn(async () => {
+      serially(async () => {
         await storage.setItem(KEY_PREFIX + personId, '[]');
         await secrets.write(tokenKey(personId), token);
       }),
     sync: () =>
-      inTurn(async () => {
+      serially(async () => {
         const outcomes = await Promise.allSettled((await review()).map(sendQueueOf));
         if (outcomes.length > 0) await review();
         return { finished: outcomes.every((outcome) => outcome.status === 'fulfilled' && outcome.value) };
       }),
     dismiss: () =>
-      inTurn(async () => {
+      serially(async () => {
         const waitingIds = await review();
         for (const personId of await signedOutIds()) {
           if (!waitingIds.includes(personId)) await storage.removeItem(KEY_PREFIX + personId);

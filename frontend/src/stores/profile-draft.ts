@@ -1,5 +1,5 @@
 import {
-  createTurns,
+  createSerialQueue,
   ignoreError,
   type KeyValueStorage,
   parseStored,
@@ -128,7 +128,7 @@ export async function loadProfileDraft({
     sendFailed: false,
     storageFailed: false,
   }));
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   /** A slot that was changed again in the meantime holds another object, and stays. */
@@ -187,9 +187,9 @@ export async function loadProfileDraft({
       clearTimeout(pause);
       pause = setTimeout(onReadyToSend, TYPING_PAUSE_MS);
     },
-    send: () => inTurn(sendUnsent),
+    send: () => serially(sendUnsent),
     submit: () =>
-      inTurn(async () => {
+      serially(async () => {
         await sendUnsent();
         await adopt(await api.submitMyProfile({}));
       }),

@@ -1,5 +1,5 @@
 import type { SecretStore } from '@batente/client';
-import { createTurns, ignoreError } from '@batente/client/offline';
+import { createSerialQueue, ignoreError } from '@batente/client/offline';
 import type { TokenClaims } from '@batente/domain';
 import { jwtDecode } from 'jwt-decode';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -24,7 +24,7 @@ export type SessionStore = StoreApi<SessionState>;
 export function createSessionStore(secrets: SecretStore): SessionStore {
   // Where the token could not be stored, it lasts for as long as the app stays open.
   let heldInMemory = false;
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
 
   return createStore<SessionState>((set, get) => {
     const hold = (token: string | null): void =>
@@ -49,11 +49,11 @@ export function createSessionStore(secrets: SecretStore): SessionStore {
       token: null,
       claims: null,
       wasDeactivated: false,
-      restore: () => inTurn(restore),
-      signIn: (token) => inTurn(() => keep(token)),
-      signOut: () => inTurn(() => keep(null)),
+      restore: () => serially(restore),
+      signIn: (token) => serially(() => keep(token)),
+      signOut: () => serially(() => keep(null)),
       renew: (token) =>
-        inTurn(async () => {
+        serially(async () => {
           await restore();
           if (get().claims?.sub === jwtDecode(token).sub) await keep(token);
         }),

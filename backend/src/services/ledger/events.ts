@@ -7,11 +7,11 @@ import { findEstablishments } from '../../repositories/establishments.ts';
 import type { Chain } from '../../repositories/ledger-audit.ts';
 import {
   findLastAuthorCpfs,
-  findPostedPeople,
+  findStaffWithEstablishments,
   findRecordedEmployees,
   findRecordedEmployers,
   insertEvents,
-  type PostedPerson,
+  type StaffMember,
   type Recorded,
   takeNsrs,
 } from '../../repositories/ledger-events.ts';
@@ -46,7 +46,7 @@ export async function appendEvents(
 }
 
 /** The ordinance knows people by CPF alone: someone with none waits for it, and a new one is an exclusion and an inclusion. */
-function employeeChanges(recorded: Recorded<'employee'>[], posted: PostedPerson[]): AuthoredChange[] {
+function employeeChanges(recorded: Recorded<'employee'>[], posted: StaffMember[]): AuthoredChange[] {
   const included = recorded.map(({ change }) => change).filter(({ operation }) => operation !== 'E');
   const leaving = new Map(included.map((change) => [change.personId + change.cpf, change]));
   const changes = posted.flatMap(({ id: personId, name, cpf, pis }): AuthoredChange[] => {
@@ -71,7 +71,7 @@ async function findUnrecordedChanges(
 
   const today = wallClock((await findCompany(db, companyId)).timezone, clock.now()).date;
   const employees = await findRecordedEmployees(db, companyId, personIds);
-  const posted = await findPostedPeople(db, companyId, today, personIds);
+  const posted = await findStaffWithEstablishments(db, companyId, today, personIds);
   for (const { id, legalName, cnpj, address } of await findEstablishments(db, companyId)) {
     const isHere = ({ establishmentId }: { establishmentId: string }): boolean => establishmentId === id;
     const last = employers.find(isHere)?.change;

@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 import { type Database, databaseOn, inClientTransaction } from '../../db/connection.ts';
 import { logFailure } from '../../logging.ts';
 import { shareDaysLock } from '../../repositories/closings.ts';
-import { findStagedWithinClosings, renewStatistics, storeStaged } from '../../repositories/import-staging.ts';
+import { findStagedWithinClosings, analyzeTables, storeStaged } from '../../repositories/import-staging.ts';
 import {
   findEstablishmentsOfFile,
   findImport,
@@ -53,7 +53,7 @@ async function previewOrCommit(context: Context, client: pg.PoolClient, job: Imp
     newcomers,
   );
   await storeStaged(client, job.companyId, sources, now);
-  if (isLarge(job)) await renewStatistics(client);
+  if (isLarge(job)) await analyzeTables(client);
   const establishmentIds = await findEstablishmentsOfFile(db, job.companyId, { ...totals, cnpjs, personIds });
   await moveImport(db, job.id, ['committing'], { state: 'committed', totals, lists, establishmentIds });
   await recordChanges({ ...context, db }, job.companyId, sender.id, {

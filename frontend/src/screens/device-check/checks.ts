@@ -2,7 +2,7 @@ import { ignoreError } from '@batente/client/offline';
 import { type Api, isImprecise, wallClock } from '@batente/domain';
 import type { device } from '../../i18n/texts/device';
 import type { Services } from '../../services/services';
-import { within } from '../../services/within';
+import { withTimeout } from '../../services/with-timeout';
 import { SAMPLE_TEXT } from './sample-text';
 
 export const CHECK_NAMES = [
@@ -94,7 +94,7 @@ const checks: Record<CheckName, (tools: CheckTools) => Promise<Finding>> = {
 
   async location({ services }) {
     const { result, ms } = await timed(() =>
-      within(MAX_FIX_WAIT_MS, services.locate(), { status: 'unavailable' }),
+      withTimeout(MAX_FIX_WAIT_MS, services.locate(), { status: 'unavailable' }),
     );
     if (result.status !== 'found')
       return { verdict: 'failed', says: result.status === 'denied' ? 'locationDenied' : 'locationFailed' };

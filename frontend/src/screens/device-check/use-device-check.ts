@@ -1,7 +1,7 @@
 import type { CameraHandle } from '@batente/camera';
 import { type RefCallback, useEffect, useRef, useState } from 'react';
 import { usePersonRuntime, useServices } from '../../runtime/contexts';
-import { within } from '../../services/within';
+import { withTimeout } from '../../services/with-timeout';
 import { CHECK_NAMES, type CheckName, type CheckTools, type Finding, runCheck } from './checks';
 
 /** These measure the processor or ask for a permission, so they take turns. The others run meanwhile. */
@@ -34,7 +34,7 @@ export function useDeviceCheck(): DeviceCheck {
     const camera = await new Promise<CameraHandle>((resolve) =>
       setCameraRef(() => (handle: CameraHandle | null) => void (handle && resolve(handle))),
     );
-    const finding = within(MAX_CAMERA_MS, work(camera.takePhoto), {
+    const finding = withTimeout(MAX_CAMERA_MS, work(camera.takePhoto), {
       verdict: 'failed',
       says: 'cameraFailed',
     });

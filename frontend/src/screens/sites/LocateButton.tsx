@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../i18n/formats';
 import { useServices } from '../../runtime/contexts';
-import { within } from '../../services/within';
+import { withTimeout } from '../../services/with-timeout';
 
 /** A fix that came much later would overwrite whatever was typed meanwhile. */
 const TIMEOUT_MS = 20_000;
@@ -16,7 +16,7 @@ export function LocateButton({ onFound }: { onFound(point: Coordinates): void })
   const { distance } = useFormats();
   const { locate } = useServices();
   const { data, isPending, mutate } = useMutation({
-    mutationFn: () => within(TIMEOUT_MS, locate(), { status: 'unavailable' }),
+    mutationFn: () => withTimeout(TIMEOUT_MS, locate(), { status: 'unavailable' }),
     onSuccess: (deviceLocation) => deviceLocation.status === 'found' && onFound(deviceLocation.fix),
   });
 

@@ -1,4 +1,4 @@
-import { createTurns } from '@batente/client/offline';
+import { createSerialQueue } from '@batente/client/offline';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -37,7 +37,7 @@ async function replaceAll(wanted: LocalNotification[]): Promise<void> {
   }
 }
 
-const inTurn = createTurns();
+const serially = createSerialQueue();
 
 export const notifications: LocalNotifications = {
   async isAllowed({ channelName, ask }) {
@@ -45,7 +45,7 @@ export const notifications: LocalNotifications = {
     return (await (ask ? Notifications.requestPermissionsAsync() : Notifications.getPermissionsAsync()))
       .granted;
   },
-  replaceAll: (wanted) => inTurn(() => replaceAll(wanted)),
+  replaceAll: (wanted) => serially(() => replaceAll(wanted)),
   askForExactTiming:
     Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_THAT_ASKS_FOR_ALARMS
       ? () => startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM)

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError, type KeyValueStorage, parseStored } from './storage';
 import type { DeviceClock } from './device-clock';
-import { createTurns } from './turns';
+import { createSerialQueue } from './serial-queue';
 
 export const FACE_GATE_PREFIX = 'face-gate:';
 
@@ -56,7 +56,7 @@ export async function loadFaceGate({ storage, api, clock, personId }: Options): 
     const text = JSON.stringify(state);
     if (text !== JSON.stringify(before)) void storage.setItem(key, text).catch(ignoreError);
   });
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
 
   function adopt(gate: FaceGate, serverMisses = store.getState().reportedMisses): void {
     const { unreported, misses, reportedMisses } = store.getState();
@@ -87,7 +87,7 @@ export async function loadFaceGate({ storage, api, clock, personId }: Options): 
       });
     },
     report: () =>
-      inTurn(async () => {
+      serially(async () => {
         const { unreported, misses, reportedMisses } = store.getState();
         const attempts = unreported.slice(0, MAX_PUNCHES_PER_SYNC);
         const newMisses = misses === reportedMisses ? undefined : misses;

@@ -4,4 +4,4 @@ export * from './punch-queue';
 export * from './punch-storage';
 export * from './storage';
 export * from './sync-loop';
-export * from './turns';
+export * from './serial-queue';

@@ -9,7 +9,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from './storage';
 import { wasSetBackSince } from './device-clock';
-import { createTurns } from './turns';
+import { createSerialQueue } from './serial-queue';
 import type { PunchStorage, QueuedPunch, QueueEntry } from './punch-storage';
 
 export const FIX_WAIT_MS = 10_000;
@@ -57,7 +57,7 @@ function asSent({ punch }: QueueEntry): DevicePunch {
 export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnswered }: Options): PunchQueue {
   const store = createStore<{ entries: QueueEntry[] }>(() => ({ entries: [] }));
   const known = new Map<string, QueueEntry>();
-  const inTurn = createTurns();
+  const serially = createSerialQueue();
   const inState = (state: QueueEntry['state']): QueueEntry[] =>
     store.getState().entries.filter((entry) => entry.state === state);
 
@@ -131,7 +131,7 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
   }
 
   const sync = (): Promise<void> =>
-    inTurn(async () => {
+    serially(async () => {
       await sendPending(await reload());
       await drop(inState('synced').slice(0, -SYNCED_KEPT));
     });
@@ -181,9 +181,9 @@ export function createPunchQueue({ storage, api, makeRoom, onReadyToSend, onAnsw
       if (lateFix) void attachFix(punch.id, lateFix);
       onReadyToSend?.();
     },
-    forgetAnswered: () => inTurn(() => drop([...inState('synced'), ...inState('failed')])),
+    forgetAnswered: () => serially(() => drop([...inState('synced'), ...inState('failed')])),
     retry: (punchId) => requeue(({ punch }) => punch.id === punchId),
-    resume: () => inTurn(reload).then(() => requeue(({ error }) => error === 'session_ended')),
+    resume: () => serially(reload).then(() => requeue(({ error }) => error === 'session_ended')),
     async confirm(listed) {
       const accepted = inState('failed').flatMap(({ format, punch }): QueueEntry[] => {
         const nsr = listed.find(({ id }) => id === punch.id)?.nsr;
