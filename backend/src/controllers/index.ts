@@ -17,7 +17,7 @@ import { payrollController } from './payroll.ts';
 import { peopleController } from './people.ts';
 import { profileController } from './profiles.ts';
 import { qrController } from './qr.ts';
-import { reviewController } from './review.ts';
+import { punchHistoryController } from './punch-history.ts';
 import { rotaController } from './rota.ts';
 import { scheduleController } from './schedules.ts';
 import { sharedClockController } from './shared-clock.ts';
@@ -39,7 +39,7 @@ export const controllers: Controller<typeof routes> = {
   ...clockInController,
   ...qrController,
   ...sharedClockController,
-  ...reviewController,
+  ...punchHistoryController,
   ...profileController,
   ...hiringController,
   ...dayController,

@@ -28,7 +28,7 @@ import { profile } from './texts/profile';
 import { qr } from './texts/qr';
 import { record671 } from './texts/record-671';
 import { reminders } from './texts/reminders';
-import { review } from './texts/review';
+import { punchHistory } from './texts/punch-history';
 import { rota } from './texts/rota';
 import { schedules } from './texts/schedules';
 import { settings } from './texts/settings';
@@ -69,7 +69,7 @@ export const namespaces = {
   profile,
   qr,
   record671,
-  review,
+  punchHistory,
   rota,
   schedules,
   settings,

@@ -9,7 +9,7 @@ import { type LegalFileParams, legalFileScreens } from '../screens/legal-files/s
 import { type OrganizationParams, organizationScreens } from '../screens/organization/screens';
 import { type PeopleImportParams, peopleImportScreens } from '../screens/people-import/screens';
 import { type ProfileParams, profileScreens } from '../screens/profiles/screens';
-import { type ReviewParams, reviewScreens } from '../screens/review/screens';
+import { type PunchHistoryParams, punchHistoryScreens } from '../screens/punch-history/screens';
 import { type RotaParams, rotaScreens } from '../screens/rota/screens';
 import { type ScheduleParams, scheduleScreens } from '../screens/schedules/screens';
 import { type SettingsParams, settingsScreens } from '../screens/settings/screens';
@@ -28,7 +28,7 @@ export type ScreenParams = AuditParams &
   LegalFileParams &
   OrganizationParams &
   ProfileParams &
-  ReviewParams &
+  PunchHistoryParams &
   RotaParams &
   ScheduleParams &
   SettingsParams &
@@ -47,7 +47,7 @@ export const screens: Screens<ScreenParams> = {
   ...legalFileScreens,
   ...organizationScreens,
   ...profileScreens,
-  ...reviewScreens,
+  ...punchHistoryScreens,
   ...rotaScreens,
   ...scheduleScreens,
   ...settingsScreens,

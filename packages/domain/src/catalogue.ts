@@ -18,7 +18,7 @@ import { peopleErrors, peopleRoutes } from './people/contract.ts';
 import { peopleImportErrors, peopleImportRoutes } from './people/import-contract.ts';
 import { profileErrors, profileRoutes } from './profiles/contract.ts';
 import { qrErrors, qrRoutes } from './qr/contract.ts';
-import { reviewErrors, reviewRoutes } from './review/contract.ts';
+import { punchHistoryErrors, punchHistoryRoutes } from './punch-history/contract.ts';
 import { rotaErrors, rotaRoutes } from './rota/contract.ts';
 import { scheduleErrors, scheduleRoutes } from './schedules/contract.ts';
 import { sharedClockErrors, sharedClockRoutes } from './shared-clock/contract.ts';
@@ -42,7 +42,7 @@ export const routes = {
   ...punchRoutes,
   ...qrRoutes,
   ...sharedClockRoutes,
-  ...reviewRoutes,
+  ...punchHistoryRoutes,
   ...profileRoutes,
   ...hiringRoutes,
   ...dayRoutes,
@@ -73,7 +73,7 @@ export const errors = {
   ...clockInErrors,
   ...qrErrors,
   ...sharedClockErrors,
-  ...reviewErrors,
+  ...punchHistoryErrors,
   ...profileErrors,
   ...hiringErrors,
   ...dayErrors,

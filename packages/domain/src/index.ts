@@ -31,7 +31,7 @@ export * from './people/import-contract.ts';
 export * from './payroll/index.ts';
 export * from './profiles/index.ts';
 export * from './qr/index.ts';
-export * from './review/contract.ts';
+export * from './punch-history/contract.ts';
 export * from './rota/index.ts';
 export * from './schedules/contract.ts';
 export * from './schedules/versions.ts';

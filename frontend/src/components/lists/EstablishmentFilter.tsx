@@ -12,7 +12,7 @@ interface Props {
 
 /** Chooses one establishment. A company with no branches is not shown it. */
 export function EstablishmentFilter({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const establishments = useEstablishments().data ?? [];
   if (establishments.length < 2) return null;
   return (

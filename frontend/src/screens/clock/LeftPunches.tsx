@@ -8,7 +8,7 @@ import { Row } from '../../components/layouts/Row';
 import { SyncChip } from '../../components/punches/SyncChip';
 import { Quiet } from '../../components/Quiet';
 import { useAppRuntime } from '../../runtime/contexts';
-import { momentText } from '../review/moment-text';
+import { momentText } from '../punch-history/moment-text';
 import { useRefusalText } from './punch-problems';
 
 const MAX_LISTED = 6;

@@ -8,7 +8,7 @@ import { useScreenNavigation } from '../../navigation/screen';
 
 const ATTENDANCE_RECORDS = [
   { screen: 'Timeline', icon: 'calendar-month-outline', title: 'timeline:title' },
-  { screen: 'PunchHistory', icon: 'history', title: 'review:title' },
+  { screen: 'PunchHistory', icon: 'history', title: 'punchHistory:title' },
   { screen: 'Leaves', icon: 'beach', title: 'leaves:title' },
 ] as const;
 
@@ -22,7 +22,7 @@ export function RecordsCard({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation([
     'employees',
     'timeline',
-    'review',
+    'punchHistory',
     'documents',
     'candidates',
     'leaves',

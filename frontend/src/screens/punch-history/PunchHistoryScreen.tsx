@@ -25,7 +25,7 @@ export function PunchHistoryScreen({
   navigation,
   route: { params = {} },
 }: ScreenProps<'PunchHistory'>): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const personId = id.safeParse(params.personId).data;
   const flag = FLAG_CHOICES.find((choice) => choice === params.flag);
   const period = periodIn([params.from, params.to]);

@@ -9,7 +9,7 @@ import type {
 import type { Actor, Context } from '../context.ts';
 import { countLookalikes } from '../repositories/face-alerts.ts';
 import { countWaitingRejections, pageOfRejectedPunches } from '../repositories/rejected-punches.ts';
-import { countBlockedPeople, pageOfBlockedPeople } from '../repositories/review.ts';
+import { countBlockedPeople, pageOfBlockedPeople } from '../repositories/blocked-people.ts';
 
 export function listBlockedPeople(
   context: Context,

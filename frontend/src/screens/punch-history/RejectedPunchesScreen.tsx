@@ -14,7 +14,7 @@ import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
 import { TablePage } from '../../components/tables/TablePage';
 import { useSelection } from '../../components/tables/use-selection';
-import { useRejectedPunches } from '../../hooks/review';
+import { useRejectedPunches } from '../../hooks/punch-history';
 import { useLanguage } from '../../i18n/formats';
 import { useAccount } from '../../runtime/contexts';
 import { momentText } from './moment-text';
@@ -31,7 +31,7 @@ const STATE_LOOKS = {
 } as const;
 
 function useReason(): (punch: RejectedPunch) => string {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const language = useLanguage();
   return ({ error }) => {
     const reworded = REWORDED.find((code) => code === error);
@@ -40,12 +40,12 @@ function useReason(): (punch: RejectedPunch) => string {
 }
 
 function StateChip({ state }: Pick<RejectedPunch, 'state'>): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   return <StatusChip {...STATE_LOOKS[state]}>{t(`rejected.states.${state}`)}</StatusChip>;
 }
 
 function RejectionDetails({ punch }: { punch: RejectedPunch }): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const reasonOf = useReason();
   const { timezone } = useAccount().company;
   const { method, at, siteName, flags, state } = punch;
@@ -73,7 +73,7 @@ function RejectionDetails({ punch }: { punch: RejectedPunch }): ReactNode {
 const keyOf = ({ personId, id, state }: RejectedPunch): string => JSON.stringify({ personId, id, state });
 
 export function RejectedPunchesScreen(): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const reasonOf = useReason();
   const { timezone } = useAccount().company;
   const [state, setState] = useState<'waiting'>();

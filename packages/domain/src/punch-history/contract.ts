@@ -78,7 +78,7 @@ const ledgerVerification = z.object({
 });
 export type LedgerVerification = z.output<typeof ledgerVerification>;
 
-export const reviewRoutes = defineRoutes({
+export const punchHistoryRoutes = defineRoutes({
   ...faceAlertRoutes,
   listBlockedPeople: {
     method: 'GET',
@@ -128,7 +128,7 @@ export const reviewRoutes = defineRoutes({
   },
 });
 
-export const reviewErrors = defineErrors({
+export const punchHistoryErrors = defineErrors({
   punch_not_acceptable: {
     status: 409,
     en: 'A punch whose face check or QR code failed cannot be accepted. Add its time with a justification.',

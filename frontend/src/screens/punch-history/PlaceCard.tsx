@@ -9,7 +9,7 @@ import { useFormats } from '../../i18n/formats';
 
 /** Where a punch was made, against the site as it was then. */
 export function PlaceCard({ punch }: { punch: Punch }): ReactNode {
-  const { t } = useTranslation(['review', 'sharedClock']);
+  const { t } = useTranslation(['punchHistory', 'sharedClock']);
   const { distance } = useFormats();
   const { site } = punch;
   const fix = fixOf(punch);

@@ -10,7 +10,7 @@ const percent = (score: number): string => `${Math.round(score * 100)}%`;
 
 /** How a punch was made and how it reached the server. */
 export function RecordCard({ punch }: { punch: Punch }): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const language = useLanguage();
   const { duration } = useFormats();
   const { nsr, at, syncedAt, timezone, method, matchScore } = punch;

@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function FlagFilter({ flag, onChange }: Props): ReactNode {
-  const { t } = useTranslation(['review', 'clock']);
+  const { t } = useTranslation(['punchHistory', 'clock']);
   return (
     <ChoiceFilter
       icon="flag-outline"

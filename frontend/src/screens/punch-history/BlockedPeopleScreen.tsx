@@ -8,13 +8,13 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { ListPage } from '../../components/lists/ListPage';
 import { useUnblockFace } from '../../hooks/faces';
 import { useMessages } from '../../hooks/messages';
-import { useBlockedPeople } from '../../hooks/review';
+import { useBlockedPeople } from '../../hooks/punch-history';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { momentText } from './moment-text';
 
 function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPerson }): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const navigation = useScreenNavigation();
   const { showToast } = useMessages();
   const { timezone } = useAccount().company;
@@ -49,7 +49,7 @@ function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPe
 }
 
 export function BlockedPeopleScreen(): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   return (
     <ListPage
       intro={t('blocked.intro')}

@@ -1,5 +1,5 @@
 import { HR } from '@batente/domain';
-import { useReviewCount } from '../../hooks/review';
+import { useReviewCount } from '../../hooks/punch-history';
 import type { Screens } from '../../navigation/screen';
 import { FaceAlertsScreen } from '../face/FaceAlertsScreen';
 import { BlockedPeopleScreen } from './BlockedPeopleScreen';
@@ -8,7 +8,7 @@ import { PunchDetailScreen } from './PunchDetailScreen';
 import { PunchHistoryScreen } from './PunchHistoryScreen';
 import { RejectedPunchesScreen } from './RejectedPunchesScreen';
 
-export type ReviewParams = {
+export type PunchHistoryParams = {
   PunchHistory: { personId?: string; flag?: string; from?: string; to?: string } | undefined;
   BlockedPeople: undefined;
   RejectedPunches: undefined;
@@ -17,24 +17,24 @@ export type ReviewParams = {
   PunchDetail: { id: string };
 };
 
-export const reviewScreens: Screens<ReviewParams> = {
+export const punchHistoryScreens: Screens<PunchHistoryParams> = {
   PunchHistory: {
     path: 'punches',
-    title: 'review:title',
+    title: 'punchHistory:title',
     component: PunchHistoryScreen,
     access: HR,
     drawer: { group: 'attendance', order: 40, icon: 'history', useCount: useReviewCount },
   },
   BlockedPeople: {
     path: 'punches/blocked',
-    title: 'review:blocked.title',
+    title: 'punchHistory:blocked.title',
     component: BlockedPeopleScreen,
     access: HR,
     parent: 'PunchHistory',
   },
   RejectedPunches: {
     path: 'punches/rejected',
-    title: 'review:rejected.title',
+    title: 'punchHistory:rejected.title',
     component: RejectedPunchesScreen,
     access: HR,
     parent: 'PunchHistory',
@@ -48,14 +48,14 @@ export const reviewScreens: Screens<ReviewParams> = {
   },
   LedgerCheck: {
     path: 'punches/verify',
-    title: 'review:check.title',
+    title: 'punchHistory:check.title',
     component: LedgerCheckScreen,
     access: HR,
     parent: 'PunchHistory',
   },
   PunchDetail: {
     path: 'punches/:id',
-    title: 'review:punch.title',
+    title: 'punchHistory:punch.title',
     component: PunchDetailScreen,
     access: HR,
     parent: 'PunchHistory',

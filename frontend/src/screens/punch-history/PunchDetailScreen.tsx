@@ -48,7 +48,7 @@ function SummaryCard({ punch }: { punch: Punch }): ReactNode {
 }
 
 function FlagsCard({ punch: { flags, at, syncedAt } }: { punch: Punch }): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   return (
     <Card title={t('punch.flags')} stripe="warning">
       {flags.map((flag) => (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
-import { useBlockedCount, useLookalikeCount, useRejectedCount } from '../../hooks/review';
+import { useBlockedCount, useLookalikeCount, useRejectedCount } from '../../hooks/punch-history';
 import { CountBadge } from '../../navigation/CountBadge';
 import { useScreenNavigation } from '../../navigation/screen';
 
@@ -16,7 +16,7 @@ const SHORTCUTS = [
 ] as const;
 
 export function ReviewShortcuts(): ReactNode {
-  const { t } = useTranslation(['review', 'face']);
+  const { t } = useTranslation(['punchHistory', 'face']);
   const color = useTheme().colors.primary;
   const navigation = useScreenNavigation();
   const isDesktop = useIsDesktop();

@@ -1,11 +1,11 @@
-import type { reviewRoutes } from '@batente/domain';
+import type { punchHistoryRoutes } from '@batente/domain';
 import type { Controller } from '../http/controller.ts';
 import { dismissLookalike, readFaceAlerts } from '../services/face-alerts.ts';
 import { acceptRejectedPunches, dismissRejectedPunches } from '../services/ledger/rejections.ts';
 import { verifyLedger } from '../services/ledger/verify.ts';
-import { countPunchReviews, listBlockedPeople, listRejectedPunches } from '../services/review.ts';
+import { countPunchReviews, listBlockedPeople, listRejectedPunches } from '../services/punch-history.ts';
 
-export const reviewController: Controller<typeof reviewRoutes> = {
+export const punchHistoryController: Controller<typeof punchHistoryRoutes> = {
   listBlockedPeople: ({ context, actor, query }) => listBlockedPeople(context, actor, query),
   listRejectedPunches: ({ context, actor, query }) => listRejectedPunches(context, actor, query),
   acceptRejectedPunches: ({ context, actor, body }) => acceptRejectedPunches(context, actor, body.punches),

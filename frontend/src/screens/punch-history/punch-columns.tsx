@@ -17,7 +17,7 @@ export function usePunchColumns<Item extends ListedPunch>(
   zoneOf: (punch: Item) => string,
   siteOf: (punch: Item) => string | null,
 ): Record<ColumnName, Column<Item>> {
-  const { t } = useTranslation(['review', 'clock']);
+  const { t } = useTranslation(['punchHistory', 'clock']);
   const language = useLanguage();
   const named = (key: ColumnName): { key: string; title: string } => ({ key, title: t(`columns.${key}`) });
   return {

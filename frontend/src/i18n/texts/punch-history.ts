@@ -1,6 +1,6 @@
 import { defineTexts } from '../define-texts';
 
-export const review = defineTexts(
+export const punchHistory = defineTexts(
   {
     title: 'Punch History',
     empty: 'No punches yet',

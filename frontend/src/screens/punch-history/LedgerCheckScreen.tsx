@@ -11,12 +11,12 @@ import { EstablishmentFilter } from '../../components/lists/EstablishmentFilter'
 import { Fact } from '../../components/lists/Fact';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
-import { useLedgerCheck } from '../../hooks/review';
+import { useLedgerCheck } from '../../hooks/punch-history';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 
 function Verdict({ result: { fault, lastNsr, lastSeal } }: { result: LedgerVerification }): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const navigation = useScreenNavigation();
   if (fault) {
     const { kind, nsr, punchId: id } = fault;
@@ -50,7 +50,7 @@ function Verdict({ result: { fault, lastNsr, lastSeal } }: { result: LedgerVerif
 }
 
 function Check({ establishmentId }: { establishmentId: string }): ReactNode {
-  const { t } = useTranslation(['review', 'common']);
+  const { t } = useTranslation(['punchHistory', 'common']);
   const { describe } = useMessages();
   const { progress, isRunning, error, run } = useLedgerCheck(establishmentId);
   const stage = isRunning ? 'running' : progress?.finished ? 'again' : 'start';
@@ -79,7 +79,7 @@ function Check({ establishmentId }: { establishmentId: string }): ReactNode {
 }
 
 export function LedgerCheckScreen(): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const [establishmentId, setEstablishmentId] = useState(useAccount().company.id);
   return (
     <Page intro={t('check.intro')}>

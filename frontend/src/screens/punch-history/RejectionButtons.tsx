@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/layouts/Row';
 import { useMessages } from '../../hooks/messages';
-import { useAcceptRejectedPunches, useDismissRejectedPunches } from '../../hooks/review';
+import { useAcceptRejectedPunches, useDismissRejectedPunches } from '../../hooks/punch-history';
 
 export type Decidable = Pick<RejectedPunch, 'personId' | 'id' | 'state'>;
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** Accepts or dismisses those of some rejected punches that allow it. */
 export function RejectionButtons({ punches, onDone }: Props): ReactNode {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('punchHistory');
   const { confirm, showToast } = useMessages();
   const acceptance = useAcceptRejectedPunches();
   const dismissal = useDismissRejectedPunches();
