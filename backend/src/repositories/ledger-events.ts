@@ -2,6 +2,7 @@ import { minuteOf } from '@batente/domain';
 import type { LedgerChange, LedgerEvent } from '@batente/domain/legal-files';
 import { and, between, desc, eq, like, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { auditEntries } from '../db/schema/audit.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
 import { ledgerEvents as events } from '../db/schema/ledger-events.ts';
@@ -75,7 +76,7 @@ export function findStaffWithEstablishments(
   personIds?: string[],
 ): Promise<StaffMember[]> {
   const { id, role, name, displayName, cpf, pis } = people;
-  const isAsked: SQL | undefined = personIds && sql`${id} = any(${sql.param(personIds)}::uuid[])`;
+  const isAsked: SQL | undefined = personIds && isAmong(id, personIds);
   return db
     .select({ id, role, name, displayName, cpf, pis, establishmentId: employmentTerms.establishmentId })
     .from(people)
@@ -94,7 +95,7 @@ export async function findLastAuthorCpfs(
     .selectDistinctOn([personId], { personId, cpf: people.cpf })
     .from(auditEntries)
     .innerJoin(people, eq(people.id, authorId))
-    .where(and(sql`${personId} = any(${sql.param(personIds)}::uuid[])`, like(action, 'person.%')))
+    .where(and(isAmong(personId, personIds), like(action, 'person.%')))
     .orderBy(personId, desc(at), desc(id));
   return new Map(rows.map((row) => [row.personId, row.cpf]));
 }

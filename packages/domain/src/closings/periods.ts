@@ -1,4 +1,4 @@
-import { addDays, addMonths } from '../time/calendar.ts';
+import { addDays, addMonths, firstOfMonth } from '../time/calendar.ts';
 import type { Closing } from './contract.ts';
 
 type Period = Pick<Closing, 'from' | 'to'>;
@@ -9,10 +9,10 @@ export const MAX_CUT_OFF_DAY = 28;
 /** The payroll period that a date is in. A cut-off on the 20th gives the 21st to the 20th, and none the calendar month. */
 export function payrollPeriodOf(date: string, cutOffDay: number | null): Period {
   const endIn = (months: number): string => {
-    const firstOfMonth = addMonths(`${date.slice(0, 8)}01`, months);
+    const monthStart = addMonths(firstOfMonth(date), months);
     return cutOffDay === null
-      ? addDays(addMonths(firstOfMonth, 1), -1)
-      : addDays(firstOfMonth, cutOffDay - 1);
+      ? addDays(addMonths(monthStart, 1), -1)
+      : addDays(monthStart, cutOffDay - 1);
   };
   const months = date > endIn(0) ? 1 : 0;
   return { from: addDays(endIn(months - 1), 1), to: endIn(months) };
