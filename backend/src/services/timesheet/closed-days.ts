@@ -127,7 +127,7 @@ function claimPunches(stored: TimesheetDay[], punches: readonly DayPunch[]): Set
   for (const { marks } of stored) {
     for (const mark of marks) {
       if (!mark.punch) continue;
-      // A moved punch is out of order.
+      // A mark that a correction moved may be earlier than the one before it, so step back first.
       while ((punches[next - 1]?.minute ?? -Infinity) >= mark.minute) next--;
       let punch = punches[next];
       while (punch && (punch.minute < mark.minute || claimed.has(punch))) punch = punches[++next];
