@@ -13,7 +13,7 @@ import { keyset, matchesSearch } from '../db/paging.ts';
 import { issuedTimesheets, timesheetAnswers } from '../db/schema/acknowledgements.ts';
 import { closedTimesheets, closings } from '../db/schema/closings.ts';
 import { people } from '../db/schema/people.ts';
-import type { PersonRow } from './people.ts';
+import { acceptsMail, type PersonRow } from './people.ts';
 import { inScope, type Scope } from './scope.ts';
 
 const subquery = new QueryBuilder({ casing: 'snake_case' });
@@ -62,7 +62,7 @@ const sheets = subquery
   .where(and(eq(closings.state, 'closed'), hasContent))
   .as('sheets');
 
-const getsMail = sql<boolean>`${people.active} and ${people.notifyEmail} and ${people.email} is not null`;
+const getsMail = sql<boolean>`${people.active} and ${acceptsMail}`;
 
 interface Filter {
   closingId?: string;

@@ -21,10 +21,7 @@ export interface Recorded<Type extends LedgerChange['type']> extends Chain {
 
 export type StoredEvent = LedgerEvent & { seal: string };
 
-export interface StaffMember extends Pick<
-  PersonRow,
-  'id' | 'role' | 'name' | 'displayName' | 'cpf' | 'pis'
-> {
+export interface StaffMember extends Pick<PersonRow, 'id' | 'role' | 'name' | 'displayName' | 'cpf' | 'pis'> {
   establishmentId: string;
 }
 

@@ -25,7 +25,8 @@ export function createEncryptedStorage(disk: KeyValueStorage, secrets: SecretSto
     await secrets.write(KEY_NAME, await key.encoded('hex'));
     return key;
   }
-  const encryptionKey = (): Promise<AESEncryptionKey> => serially(async () => (loadedKey ??= await loadKey()));
+  const encryptionKey = (): Promise<AESEncryptionKey> =>
+    serially(async () => (loadedKey ??= await loadKey()));
 
   async function read(name: string): Promise<string | null> {
     const sealed = await disk.getItem(name);

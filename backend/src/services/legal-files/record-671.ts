@@ -3,7 +3,11 @@ import { inpiNumberOf } from '@batente/domain/legal-files';
 import { type Actor, type Context, inTransaction } from '../../context.ts';
 import { lockCompany } from '../../repositories/companies.ts';
 import { updateEstablishment } from '../../repositories/establishments.ts';
-import { findFirstEvent, findStaffWithEstablishments, findRecordedEmployers } from '../../repositories/ledger-events.ts';
+import {
+  findFirstEvent,
+  findStaffWithEstablishments,
+  findRecordedEmployers,
+} from '../../repositories/ledger-events.ts';
 import { signerAt } from '../../signing/certificate.ts';
 import { todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
@@ -17,9 +21,9 @@ export async function readRecord671(context: Context, actor: Actor, id: string):
   const establishment = await ownEstablishment(context, actor, id);
   const first = await findFirstEvent(db, id);
   // Records name the manager who made each change, wherever that manager works.
-  const withoutCpf = (await findStaffWithEstablishments(db, actor.companyId, todayAt(context, actor.company))).filter(
-    ({ cpf, role, establishmentId }) => !cpf && (role === 'hr' || establishmentId === id),
-  );
+  const withoutCpf = (
+    await findStaffWithEstablishments(db, actor.companyId, todayAt(context, actor.company))
+  ).filter(({ cpf, role, establishmentId }) => !cpf && (role === 'hr' || establishmentId === id));
   const developer = developerOf(settings);
   const supplied = {
     address: establishment.address,

@@ -56,7 +56,8 @@ export function CandidateList({ opening, query, header, filters }: Props): React
 
   function compareSelected(): void {
     const ids = [...selection.keys].flatMap(
-      (key) => candidates.data?.find((candidate) => candidate.traits && keyOf(candidate) === key)?.personId ?? [],
+      (key) =>
+        candidates.data?.find((candidate) => candidate.traits && keyOf(candidate) === key)?.personId ?? [],
     );
     if (selection.keys.size > MAX_COMPARED) showToast(t('compare.tooMany'), 'error');
     else if (ids.length < 2) showToast(t('compare.choose'), 'error');

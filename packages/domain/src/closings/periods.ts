@@ -10,9 +10,7 @@ export const MAX_CUT_OFF_DAY = 28;
 export function payrollPeriodOf(date: string, cutOffDay: number | null): Period {
   const endIn = (months: number): string => {
     const monthStart = addMonths(firstOfMonth(date), months);
-    return cutOffDay === null
-      ? addDays(addMonths(monthStart, 1), -1)
-      : addDays(monthStart, cutOffDay - 1);
+    return cutOffDay === null ? addDays(addMonths(monthStart, 1), -1) : addDays(monthStart, cutOffDay - 1);
   };
   const months = date > endIn(0) ? 1 : 0;
   return { from: addDays(endIn(months - 1), 1), to: endIn(months) };
