@@ -8,6 +8,7 @@ import {
   termsOn,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { mapYielding } from '../../event-loop.ts';
 import { invitationLetter } from '../../mail/letters/accounts.ts';
 import { queueLetters } from '../../mail/outbox.ts';
 import { findLockedDates } from '../../repositories/closings.ts';
@@ -177,7 +178,7 @@ export async function savePeople(
   const leaverIds = edits.flatMap(({ before, after }) => (before?.active && !after.active ? after.id : []));
   for (const id of leaverIds) await deleteTemplate(db, id, clock.now());
   if (leaverIds.length > 0) await revokeBadges(db, leaverIds, clock.now());
-  for (const edit of edits) record(changeOf(edit));
+  await mapYielding(edits, (edit) => record(changeOf(edit)));
   const hires = edits
     .filter(
       ({ before, after }) => isAtWork(after) && (!isAtWork(before) || startsContract({ before, after })),
