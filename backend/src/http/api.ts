@@ -12,7 +12,7 @@ import { authorize } from './authorize.ts';
 import { fileReceiver, sendFile } from './files.ts';
 import { handleOnce } from './idempotency.ts';
 import { schemaOf, serveOpenApi } from './openapi.ts';
-import { discardUnreadBody, keepTurnDuring, waitForTurn } from './transfers.ts';
+import { admit, discardUnreadBody, keepTurnDuring } from './transfers.ts';
 
 function serveRoute(http: FastifyInstance, context: Context, name: RouteName): void {
   const route: Route = routes[name];
@@ -25,10 +25,11 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
     // Access comes first: a stranger's body is never read.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
-      request.setDecorator('actor', await authorize(context, route.access, request.headers.authorization));
+      await admit(route, reply, async () =>
+        request.setDecorator('actor', await authorize(context, route.access, request.headers.authorization)),
+      );
       // Many clients name a content type on every request, even on one with no body.
       if (!route.body && !Number(request.headers['content-length'])) delete request.headers['content-type'];
-      await waitForTurn(route, reply);
     },
     async handler(request, reply) {
       const { params, query, ip } = request;

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError, type Route } from '@batente/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { createWorkLimit, type WorkLimit } from '../work-limit.ts';
@@ -23,6 +24,20 @@ function limitOf(route: Route, { headers }: FastifyRequest): WorkLimit | null {
   return mayBeLarge ? largeBodies : null;
 }
 
+const BURST_SPACING_MS = 10;
+const MAX_BURST_DELAY_MS = 2000;
+
+let requestsInBurst = 0;
+
+/**
+ * Node accepts connections one by one, and would handle each request of a burst before it accepted the punch behind them.
+ * This sets them aside, to be taken up at intervals.
+ */
+async function spreadOutBurst(): Promise<void> {
+  await sleep(Math.min(++requestsInBurst * BURST_SPACING_MS, MAX_BURST_DELAY_MS));
+  requestsInBurst--;
+}
+
 function sentOrCut({ raw, request: { socket } }: FastifyReply): Promise<void> {
   return new Promise((resolve) => {
     socket.once('close', resolve);
@@ -33,11 +48,20 @@ function sentOrCut({ raw, request: { socket } }: FastifyReply): Promise<void> {
   });
 }
 
-/** A request with a file or a large body waits here, before its body is read. Its turn lasts until the reply has gone. */
-export async function waitForTurn(route: Route, reply: FastifyReply): Promise<void> {
+/**
+ * Authorises a request. One with a file or a large body then waits for a turn, before its body is read. The turn lasts
+ * until the reply has gone.
+ */
+export async function admit(
+  route: Route,
+  reply: FastifyReply,
+  authorize: () => Promise<void>,
+): Promise<void> {
   const { request } = reply;
   const limit = limitOf(route, request);
-  if (!limit) return;
+  if (!limit) return authorize();
+  await spreadOutBurst();
+  await authorize();
   return new Promise((start, refuse) => {
     limit(callerIdOf(request), async () => {
       if (request.socket.destroyed) throw new ApiError('server_busy');
@@ -55,9 +79,6 @@ export function keepTurnDuring<T>(request: FastifyRequest, handling: Promise<T>)
   return handling;
 }
 
-// A punch on a new connection waits until the burst ahead of it has been accepted, so that comes before any discarding.
-const DISCARD_DELAY_MS = 500;
-
 let pausedBodies = 0;
 
 /**
@@ -68,8 +89,7 @@ export function discardUnreadBody(body: IncomingMessage): void {
   if (body.complete || body.readableDidRead) return;
   // Node leaves alone a body whose reading has begun.
   body.read();
-  setTimeout(() => body.resume(), DISCARD_DELAY_MS);
-  body.pause().on('data', () => {
+  body.on('data', () => {
     body.pause();
     setTimeout(() => {
       pausedBodies--;
