@@ -174,10 +174,3 @@ test('profiles', async () => {
     traits: { openness: expect.any(Number) },
   });
 });
-
-test('the app of 1.0.0 gets each list that its Clock screen reads', async () => {
-  const { jose } = await companyWithEmployee();
-  const setup = await jose('GET /me/clock');
-  for (const name of ['terms', 'holidays', 'corrections', 'sites', 'recentPunches'])
-    expect(setup[name], name).toBeInstanceOf(Array);
-});

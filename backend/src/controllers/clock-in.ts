@@ -11,12 +11,7 @@ import { syncPunches } from '../services/ledger/sync.ts';
 import { listPunches, readClockSetup, readReceipt } from '../services/punches.ts';
 
 export const clockInController: Controller<typeof punchRoutes & typeof faceRoutes> = {
-  getClockSetup: async ({ context, actor }) => ({
-    ...(await readClockSetup(context, actor)),
-    terms: [],
-    holidays: [],
-    corrections: [],
-  }),
+  getClockSetup: ({ context, actor }) => readClockSetup(context, actor),
   syncPunches: ({ context, actor, body }) => syncPunches(context, actor, body),
   issueHandInToken: ({ context, actor }) => ({ token: context.tokens.forHandIn(actor) }),
   listPunches: ({ context, actor, query }) => listPunches(context, actor, query),

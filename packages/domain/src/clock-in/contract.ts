@@ -150,10 +150,6 @@ const clockSetup = z.object({
 });
 export type ClockSetup = z.output<typeof clockSetup>;
 
-/** The app of 1.0.0 crashes at its start without these, and so would neither take punches nor send its queue. */
-const emptyList = z.array(z.never()).optional();
-const listsOfFirstRelease = { terms: emptyList, holidays: emptyList, corrections: emptyList };
-
 const faceVector = z.array(z.number().min(-100).max(100)).length(FACE_VECTOR_LENGTH);
 
 const enrollment = z.object({
@@ -174,7 +170,7 @@ export const punchRoutes = defineRoutes({
     path: '/me/clock',
     access: 'clock.use',
     summary: "The caller's schedule, sites, face-check state and latest punches",
-    response: clockSetup.extend(listsOfFirstRelease),
+    response: clockSetup,
   },
   syncPunches: {
     method: 'POST',
