@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   type AttendanceDay,
   computeTimesheet,
@@ -10,6 +9,7 @@ import {
   type WorkCalendar,
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
+import { yieldToRequests } from '../../event-loop.ts';
 import { companyScope } from '../../repositories/scope.ts';
 import {
   type Employee,
@@ -28,9 +28,6 @@ import {
 } from './closed-days.ts';
 import { loadInGroups, type Period } from './groups.ts';
 import { factsLoader } from './inputs.ts';
-
-/** A punch takes several turns of the event loop, and waits at each for the reader and its caller to give way. */
-const MAX_TURN_MS = 4;
 
 type Reading = Pick<Context, 'db' | 'clock'>;
 
@@ -81,12 +78,8 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
     return { group, factsById, storedOf: await loadStoredDays(db, wanted) };
   });
   for await (const { group, factsById, storedOf } of groups) {
-    let turnBegan = performance.now();
     for (const person of group) {
-      if (performance.now() - turnBegan > MAX_TURN_MS) {
-        await setImmediate();
-        turnBegan = performance.now();
-      }
+      if (group.length > 1) await yieldToRequests();
       const facts = orNotFound(factsById.get(person.id));
       const { calendar, punches, closedPeriods } = facts;
       const spanning = closedPeriods.find(

@@ -1,0 +1,22 @@
+import { QueryClient } from '@tanstack/react-query';
+import { expect, test } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { eraseOnLostRights } from '../../frontend/src/runtime/erasure.ts';
+import { keepDraft, readDraft } from '../../frontend/src/stores/form-drafts.ts';
+import { createFakeStorage } from '../fakes/storage.ts';
+
+test('a draft outlives an expired sign-in, but not the loss of the HR role', async () => {
+  const storage = createFakeStorage();
+  const queries = new QueryClient();
+  const connection = createStore(() => ({ online: true, sessionExpired: false }));
+  queries.setQueryData(['getAccount'], { person: { role: 'hr' } });
+  eraseOnLostRights({ storage, files: { eraseCopies() {} } }, queries, connection);
+  await keepDraft(storage, 'day', { values: { text: 'Consulta da Ana' }, idempotencyKey: 'key' });
+
+  connection.setState({ sessionExpired: true });
+  await new Promise(setImmediate);
+  expect(await readDraft(storage, 'day')).not.toBeNull();
+
+  queries.setQueryData(['getAccount'], { person: { role: 'employee' } });
+  await expect.poll(() => readDraft(storage, 'day')).toBeNull();
+});
