@@ -36,7 +36,8 @@ export function ExportForm(): ReactNode {
   // Until the record starts, people may lack the CPF by which ordinance 671's files name them.
   const layout = chosenLayout ?? (record?.started ? '671' : '1510');
   const kind = KINDS[layout].includes(chosenKind) ? chosenKind : 'afd';
-  const signed = layout === '671' && record?.certificate?.expired === false;
+  // While the certificate is not known, the server decides: its ZIP has the signature or says why not.
+  const signed = layout === '671' && (!record || record.certificate?.expired === false);
   const exportFile = useExportFile(kind);
   const periodFault = exportPeriod.safeParse(period).error?.issues[0]?.message;
 
