@@ -1,9 +1,9 @@
 import type { IncomingMessage } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError, type Route } from '@batente/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { createWorkLimit, type WorkLimit } from '../work-limit.ts';
 import { callerIdOf } from './authorize.ts';
+import { waitForBurstToEnd } from './bursts.ts';
 
 // The limits are the process's own, like the memory that they protect. A body is held whole, and a download is not.
 const uploads = createWorkLimit({ total: 10, perCaller: 2, maxWaitMs: 8000 });
@@ -22,20 +22,6 @@ function limitOf(route: Route, { headers }: FastifyRequest): WorkLimit | null {
   if (route.response === 'file') return downloads;
   const mayBeLarge = headers['transfer-encoding'] ?? Number(headers['content-length']) > MAX_SMALL_BODY_BYTES;
   return mayBeLarge ? largeBodies : null;
-}
-
-const BURST_SPACING_MS = 10;
-const MAX_BURST_DELAY_MS = 2000;
-
-let requestsInBurst = 0;
-
-/**
- * Node accepts connections one by one, and would handle each request of a burst before it accepted the punch behind them.
- * This sets them aside, to be taken up at intervals.
- */
-async function spreadOutBurst(): Promise<void> {
-  await sleep(Math.min(++requestsInBurst * BURST_SPACING_MS, MAX_BURST_DELAY_MS));
-  requestsInBurst--;
 }
 
 function sentOrCut({ raw, request: { socket } }: FastifyReply): Promise<void> {
@@ -60,7 +46,7 @@ export async function admit(
   const { request } = reply;
   const limit = limitOf(route, request);
   if (!limit) return authorize();
-  await spreadOutBurst();
+  await waitForBurstToEnd();
   await authorize();
   return new Promise((start, refuse) => {
     limit(callerIdOf(request), async () => {
