@@ -6,6 +6,8 @@ export default defineConfig({
     include: ['{backend,frontend,packages,test}/**/*.test.ts'],
     setupFiles: ['test/support/seed-properties.ts'],
     maxWorkers: WORKERS,
+    // Importing the server again for each file would take a third of the run.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

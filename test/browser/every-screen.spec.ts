@@ -5,6 +5,7 @@ import { DESKTOP, openDevice, PHONE, signIn } from '../support/chromium.ts';
 import { allowFounder } from '../support/company.ts';
 import { screenPatterns, screenTour } from '../support/screen-tour.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
+import { storeSession } from '../support/stored-session.ts';
 
 const DEVICES = {
   'a dark phone in Portuguese': { viewport: PHONE, colorScheme: 'dark', locale: 'pt-BR' },
@@ -12,6 +13,10 @@ const DEVICES = {
 } as const;
 const DEVELOPER_WORDS =
   /\b(undefined|null|NaN|[a-z]+_[a-z]+|[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4})\b|^[a-z]+[.:][a-z][\w.]+(?<!jpg|pdf)$|\{\{|ran into a problem|teve um problema|could not be loaded|possível carregar/m;
+// HR has most of the screens, so several workers share them.
+const TOUR_PARTS = Object.entries({ hr: 4, employee: 1, candidate: 1 }).flatMap(([role, parts]) =>
+  Array.from({ length: parts }, (_, part) => ({ role, part, parts })),
+);
 
 let server: TestServer;
 let tour: Awaited<ReturnType<typeof screenTour>>;
@@ -69,16 +74,17 @@ test('the tour visits every screen', () => {
 });
 
 for (const [device, options] of Object.entries(DEVICES)) {
-  for (const role of ['hr', 'employee', 'candidate'] as const) {
-    test(`the ${role}'s screens are accessible and finished on ${device}`, async ({ browser }) => {
+  for (const { role, part, parts } of TOUR_PARTS) {
+    test(`the ${role}'s screens are accessible and finished on ${device}, ${part + 1} of ${parts}`, async ({
+      browser,
+    }) => {
       test.slow();
       const { page, faults } = await openDevice(browser, server.url, {
         ...options,
         scene: { stepMs: 600_000 },
       });
-      await page.goto('/');
-      await signIn(page, server, tour[role].who.email);
-      for (const path of tour[role].paths) {
+      await storeSession(page, tour[role].who.token());
+      for (const path of tour[role].paths.filter((_path, index) => index % parts === part)) {
         await page.goto(`/${path}`);
         await inspect(page);
         expect(decodeURIComponent(new URL(page.url()).pathname)).toBe(`/${path}`);
