@@ -12,7 +12,7 @@ const largeBodies = createWorkLimit({ total: 100, perCaller: 4, maxWaitMs: 8000 
 
 /** Node reads this much of any request, asked or not. */
 const MAX_SMALL_BODY_BYTES = 64 * 1024;
-// A transfer that stalls is cut, so that it does not keep its place from the next one.
+// A transfer that stalls is cut, which frees its slot for the next one.
 export const MAX_SILENCE_MS = 60_000;
 
 const runningHandlers = new WeakMap<FastifyRequest, Promise<unknown>>();
@@ -69,7 +69,7 @@ let pausedBodies = 0;
 
 /**
  * A browser reads no answer until it has sent everything. Node would drop a refused body at full speed, and a hundred
- * of those at once leave other requests no turn. Here all of them together get about one chunk a millisecond.
+ * of those at once block other requests. Here all of them together get about one chunk a millisecond.
  */
 export function discardUnreadBody(body: IncomingMessage): void {
   if (body.complete || body.readableDidRead) return;
