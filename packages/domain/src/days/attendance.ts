@@ -1,6 +1,6 @@
+import type { Instant } from '../time/calendar.ts';
 import type { AttendanceDay } from '../timesheet/day.ts';
 import { spanOfTimeOff } from '../timesheet/leave.ts';
-import type { Instant } from '../timesheet/spans.ts';
 import { endedIncomplete, unexcusedLateMin } from '../timesheet/totals.ts';
 import type { AttendanceFigure, TodayState } from './contracts/dashboard.ts';
 

@@ -1,17 +1,11 @@
+import type { Instant } from '../time/calendar.ts';
 import { preassignedBreak, spansBetween, usualBreak } from '../timesheet/breaks.ts';
 import { addedTime, type DayChange } from '../timesheet/corrections.ts';
 import type { TimesheetDay } from '../timesheet/day.ts';
 import { spanOfTimeOff } from '../timesheet/leave.ts';
 import { REPEAT_WINDOW_MIN } from '../timesheet/marks.ts';
 import type { PlannedShift } from '../timesheet/plan.ts';
-import {
-  type Instant,
-  intersectSpans,
-  lengthOfSpans,
-  type Span,
-  type Spans,
-  subtractSpans,
-} from '../timesheet/spans.ts';
+import { intersectSpans, lengthOfSpans, type Span, type Spans, subtractSpans } from '../timesheet/spans.ts';
 import type { NewBatch } from './contracts/corrections.ts';
 
 /** How far a real entry or exit may be from the planned time that was filled in for it. */

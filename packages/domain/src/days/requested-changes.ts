@@ -1,9 +1,8 @@
 import { ApiError, type ErrorCode } from '../catalogue.ts';
-import { addDays } from '../time/calendar.ts';
+import { addDays, type Instant } from '../time/calendar.ts';
 import { addedTime, type DayChange } from '../timesheet/corrections.ts';
 import type { AttendanceDay } from '../timesheet/day.ts';
 import { type DayPunch, REPEAT_WINDOW_MIN } from '../timesheet/marks.ts';
-import type { Instant } from '../timesheet/spans.ts';
 import { momentOnWorkDate, type ShiftCalendar } from '../timesheet/work-dates.ts';
 import { excusesWholeDays } from './approval.ts';
 import type { NewJustification } from './contracts/justifications.ts';

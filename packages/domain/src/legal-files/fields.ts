@@ -1,4 +1,4 @@
-import { dateOfDay, DAY_MINUTES, DAY_MS, MINUTE_MS, timeOfMinutes } from '../time/calendar.ts';
+import { dateOfDay, DAY_MINUTES, DAY_MS, type Instant, MINUTE_MS, timeOfMinutes } from '../time/calendar.ts';
 import { zoneOffset } from '../time/zones.ts';
 
 /** One kind of column of a fixed-width record. */
@@ -140,11 +140,11 @@ export const wallTime: Field<number> = {
 
 /** A moment, and how many minutes east of UTC it is written. */
 export interface ZonedMinute {
-  minute: number;
+  minute: Instant;
   offset: number;
 }
 
-export const zonedMinute = (zone: string, minute: number): ZonedMinute => ({
+export const zonedMinute = (zone: string, minute: Instant): ZonedMinute => ({
   minute,
   offset: zoneOffset(zone, minute),
 });

@@ -1,15 +1,14 @@
-import { DAY_MINUTES, dayOfDate } from '../time/calendar.ts';
+import { DAY_MINUTES, dayOfDate, type Instant, type MinuteOfDay } from '../time/calendar.ts';
 import { toWallMinute } from '../time/zones.ts';
 import { usualBreak } from '../timesheet/breaks.ts';
 import type { WorkCalendar } from '../timesheet/calendars.ts';
 import type { DatePlan, PlannedShift } from '../timesheet/plan.ts';
 import type { ExportPeriod } from './contract.ts';
 
-/** Minutes of the day. */
 export interface ShiftTimes {
-  start: number;
-  end: number;
-  pause: { start: number; end: number } | null;
+  start: MinuteOfDay;
+  end: MinuteOfDay;
+  pause: { start: MinuteOfDay; end: MinuteOfDay } | null;
 }
 
 export interface ScheduleCodes<Hours> {
@@ -21,7 +20,7 @@ export interface ScheduleCodes<Hours> {
 }
 
 export function timesOf(zone: string, shift: PlannedShift): ShiftTimes {
-  const timeOf = (minute: number): number => toWallMinute(zone, minute) % DAY_MINUTES;
+  const timeOf = (minute: Instant): MinuteOfDay => toWallMinute(zone, minute) % DAY_MINUTES;
   const { start, end } = usualBreak(shift);
   const pause = shift.breakMin > 0 ? { start: timeOf(start), end: timeOf(end) } : null;
   return { start: timeOf(shift.start), end: timeOf(shift.end), pause };

@@ -1,3 +1,4 @@
+import type { Instant } from '../time/calendar.ts';
 import type { CorrectionCause } from '../timesheet/corrections.ts';
 import type { TimesheetDay } from '../timesheet/day.ts';
 import type { DayPunch } from '../timesheet/marks.ts';
@@ -9,7 +10,7 @@ export type TreatedDay = TimesheetDay<RecordedPunch>;
 
 /** A time as the AFDT and the AEJ give it. */
 interface TreatedMark {
-  minute: number;
+  minute: Instant;
   punch: RecordedPunch | null;
   /** Entry, exit or disregarded. */
   direction: 'E' | 'S' | 'D';

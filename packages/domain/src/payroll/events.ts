@@ -1,8 +1,8 @@
 import type { PayrollTotals } from '../closings/contract.ts';
 import type { Language, Translated } from '../language.ts';
 import { LEAVE_NAMES } from '../leaves/names.ts';
+import type { Minutes } from '../time/calendar.ts';
 import { LEAVE_EFFECTS, type LeaveKind } from '../timesheet/leave.ts';
-import type { Minutes } from '../timesheet/spans.ts';
 
 const EVENT_NAMES = {
   normal: { en: 'Normal hours', pt: 'Horas normais' },

@@ -2,6 +2,18 @@
  * Dates and times as whole numbers, which keeps a month of a large company cheap to compute.
  * A "day" counts from 1970-01-01 and a "minute" from its midnight.
  */
+/** A moment, as whole minutes since 1970 in UTC. */
+export type Instant = number;
+
+/** What a zone's wall clock reads, counted like an `Instant`. In São Paulo it is the instant less 180. */
+export type WallMinute = number;
+
+/** A time of day, in minutes since midnight. */
+export type MinuteOfDay = number;
+
+/** A length of time in whole minutes. */
+export type Minutes = number;
+
 export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
@@ -38,11 +50,11 @@ export function mondayOf(day: number): number {
 }
 
 /** Seconds are dropped, never rounded up. */
-export function minuteOf(moment: Date | string | number): number {
+export function minuteOf(moment: Date | string | number): Instant {
   return Math.floor(new Date(moment).getTime() / MINUTE_MS);
 }
 
-export function minutesOfTime(time: string): number {
+export function minutesOfTime(time: string): MinuteOfDay {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 

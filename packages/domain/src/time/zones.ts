@@ -1,5 +1,5 @@
 import { boundedText } from '../api/fields.ts';
-import { DAY_MINUTES, dayOfDate, MINUTE_MS, minuteOf } from './calendar.ts';
+import { DAY_MINUTES, dayOfDate, type Instant, MINUTE_MS, minuteOf, type WallMinute } from './calendar.ts';
 
 function canonicalZone(name: string): string | null {
   try {
@@ -27,7 +27,7 @@ const DIGITS_ONLY = {
 } as const;
 
 /** Reads the zone's clock, because Hermes cannot be relied on to name its offset. Midnight may read as 24. */
-function askOffset(timeZone: string, minute: number): number {
+function askOffset(timeZone: string, minute: Instant): number {
   const clock = zoneClocks.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...DIGITS_ONLY, timeZone });
   zoneClocks.set(timeZone, clock);
   const utc = new Date(minute * MINUTE_MS);
@@ -45,19 +45,19 @@ function offsetAtUtcMidnight(zone: string, day: number): number {
 }
 
 /** Minutes east of UTC. Asking `Intl` is slow, so it is asked per moment only on days when the clocks change. */
-export function zoneOffset(zone: string, minute: number): number {
+export function zoneOffset(zone: string, minute: Instant): number {
   const day = Math.floor(minute / DAY_MINUTES);
   const offset = offsetAtUtcMidnight(zone, day);
   return offset === offsetAtUtcMidnight(zone, day + 1) ? offset : askOffset(zone, minute);
 }
 
 /** What a wall clock in the zone reads at a moment, as a minute. */
-export function toWallMinute(zone: string, minute: number): number {
+export function toWallMinute(zone: string, minute: Instant): WallMinute {
   return minute + zoneOffset(zone, minute);
 }
 
 /** The moment of a wall-clock reading. A repeated hour means its first pass; a skipped one moves forward. */
-export function fromWallMinute(zone: string, wallMinute: number): number {
+export function fromWallMinute(zone: string, wallMinute: WallMinute): Instant {
   const byEarlierOffset = wallMinute - zoneOffset(zone, wallMinute - DAY_MINUTES);
   if (toWallMinute(zone, byEarlierOffset) === wallMinute) return byEarlierOffset;
   const byLaterOffset = wallMinute - zoneOffset(zone, wallMinute + DAY_MINUTES);

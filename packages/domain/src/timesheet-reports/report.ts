@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { DAY_MINUTES, timeOfMinutes } from '../time/calendar.ts';
+import { DAY_MINUTES, type Minutes, timeOfMinutes } from '../time/calendar.ts';
 import { toWallMinute } from '../time/zones.ts';
 import { dayHours } from '../timesheet/contract.ts';
 import type { TimesheetDay } from '../timesheet/day.ts';
 import { LEAVE_KINDS } from '../timesheet/leave.ts';
 import type { TimeMark } from '../timesheet/marks.ts';
-import type { Minutes } from '../timesheet/spans.ts';
 import { endedIncomplete, isWholeAbsence } from '../timesheet/totals.ts';
 
 const reportMark = z.object({

@@ -1,3 +1,4 @@
+import type { Instant } from '../time/calendar.ts';
 import type { DayAlert } from './contract.ts';
 import type { TimesheetDay } from './day.ts';
 import { isRestDay, TOLERANCE_PER_PUNCH_MIN } from './differences.ts';
@@ -19,7 +20,7 @@ export function alertsOf(
     ({ start, end }) => end === plan.shift?.end && end - start > TOLERANCE_PER_PUNCH_MIN,
   );
   const leaveSpans = leave.map((period) => spanOfTimeOff(period, plan));
-  const isOnLeaveAt = (minute: number): boolean =>
+  const isOnLeaveAt = (minute: Instant): boolean =>
     leaveSpans.some(({ start, end }) => start < minute && minute < end);
 
   if (

@@ -1,6 +1,5 @@
-import { addMonths } from '../time/calendar.ts';
+import { addMonths, type Minutes } from '../time/calendar.ts';
 import type { TimesheetDay } from './day.ts';
-import type { Minutes } from './spans.ts';
 
 /** What HR enters. A `payment` of credit and a `deduction` of debt go to payroll. */
 export const MANUAL_BANK_KINDS = ['opening', 'adjustment', 'payment', 'deduction'] as const;

@@ -1,12 +1,11 @@
+import type { Instant, Minutes } from '../time/calendar.ts';
 import { MAX_WORK_WITHOUT_BREAK_MIN } from './cycle.ts';
 import type { DatePlan, PlannedShift } from './plan.ts';
 import {
   firstMinutesOf,
-  type Instant,
   intersectSpans,
   lastMinutesOf,
   lengthOfSpans,
-  type Minutes,
   type Span,
   type Spans,
   subtractSpans,

@@ -1,6 +1,6 @@
 import type { JustificationReason } from '../days/approval.ts';
+import type { Instant, Minutes } from '../time/calendar.ts';
 import type { TimeOff } from './leave.ts';
-import type { Instant, Minutes } from './spans.ts';
 
 /** The words of the approved justification that a correction is part of. */
 export interface CorrectionCause {

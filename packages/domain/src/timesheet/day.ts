@@ -1,8 +1,9 @@
+import type { Instant, Minutes } from '../time/calendar.ts';
 import type { DayAlert, DayExplanation, DayHours } from './contract.ts';
 import type { LeavePeriod } from './leave.ts';
 import type { DayPunch, TimeMark } from './marks.ts';
 import type { DatePlan } from './plan.ts';
-import type { Instant, Minutes, Span, Spans } from './spans.ts';
+import type { Span, Spans } from './spans.ts';
 
 export const DAY_STATUSES = ['ok', 'late', 'absent', 'justified', 'off'] as const;
 export type DayStatus = (typeof DAY_STATUSES)[number];

@@ -1,12 +1,11 @@
+import type { Instant, Minutes } from '../time/calendar.ts';
 import { plannedWork } from './breaks.ts';
 import type { DatePlan, PlannedShift } from './plan.ts';
 import {
   firstMinutesOf,
-  type Instant,
   intersectSpans,
   lastMinutesOf,
   lengthOfSpans,
-  type Minutes,
   NO_SPANS,
   type Spans,
   subtractSpans,

@@ -1,3 +1,4 @@
+import type { Instant, Minutes } from '../time/calendar.ts';
 import { plannedMinutes, preassignedBreak, spansBetween } from './breaks.ts';
 import type { DayExplanation, DayHours } from './contract.ts';
 import { MAX_WORK_WITHOUT_BREAK_MIN } from './cycle.ts';
@@ -7,11 +8,9 @@ import type { LeaveEffect } from './leave.ts';
 import { nightWork, reduceNight } from './night.ts';
 import { priceOvertime, usesBank } from './overtime.ts';
 import {
-  type Instant,
   intersectSpans,
   lengthOfSpans,
   mergeSpans,
-  type Minutes,
   NO_SPANS,
   type Span,
   type Spans,

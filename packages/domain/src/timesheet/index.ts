@@ -15,7 +15,7 @@ export * from './pay-rules.ts';
 export * from './period.ts';
 export * from './plan.ts';
 export * from './reminders.ts';
-export { type Instant, lengthOfSpans, type Minutes, type Span } from './spans.ts';
+export { lengthOfSpans, type Span } from './spans.ts';
 export { daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 export * from './totals.ts';
 export { dayByPlan, firstMinuteOf, momentOnWorkDate, type ShiftCalendar } from './work-dates.ts';

@@ -1,6 +1,5 @@
-import { dayOfDate } from '../time/calendar.ts';
+import { dayOfDate, type Instant } from '../time/calendar.ts';
 import type { Correction, CorrectionCause } from './corrections.ts';
-import type { Instant } from './spans.ts';
 import { dayByPlan, type ShiftCalendar, staysOnDate } from './work-dates.ts';
 
 /** A punch this soon after another is kept but not counted. */

@@ -1,9 +1,8 @@
-import { DAY_MINUTES, dayOfDate } from '../time/calendar.ts';
+import { DAY_MINUTES, dayOfDate, type Instant } from '../time/calendar.ts';
 import { fromWallMinute } from '../time/zones.ts';
 import type { ClockDay } from './contract.ts';
 import type { Correction } from './corrections.ts';
 import { dayOfNextPunch, type DayPunch, markDates, type MarkedDate } from './marks.ts';
-import type { Instant } from './spans.ts';
 
 /** What a phone knows: the server's days, and the punches that are not in them yet. */
 export interface OwnClock<P extends DayPunch = DayPunch> {

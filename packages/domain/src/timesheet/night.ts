@@ -1,17 +1,8 @@
-import { DAY_MINUTES } from '../time/calendar.ts';
+import { DAY_MINUTES, type Instant, type Minutes } from '../time/calendar.ts';
 import { fromWallMinute, toWallMinute } from '../time/zones.ts';
 import type { NightExtension } from './pay-rules.ts';
 import type { DatePlan } from './plan.ts';
-import {
-  type Instant,
-  intersectSpans,
-  lengthOfSpans,
-  mergeSpans,
-  type Minutes,
-  NO_SPANS,
-  type Span,
-  type Spans,
-} from './spans.ts';
+import { intersectSpans, lengthOfSpans, mergeSpans, NO_SPANS, type Span, type Spans } from './spans.ts';
 
 // Article 73 of the labour code: night runs from 22:00 to 05:00, and its hour lasts 52 minutes and 30 seconds.
 const NIGHT_STARTS = 22 * 60;

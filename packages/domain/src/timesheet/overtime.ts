@@ -1,7 +1,7 @@
+import type { Minutes } from '../time/calendar.ts';
 import type { OvertimeAtRate } from './contract.ts';
 import { isRestDay } from './differences.ts';
 import type { DatePlan } from './plan.ts';
-import type { Minutes } from './spans.ts';
 
 // Article 59 of the labour code.
 export const MAX_OVERTIME_MIN = 120;

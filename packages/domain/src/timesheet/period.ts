@@ -1,10 +1,9 @@
-import { weekdayOf } from '../time/calendar.ts';
+import { type Instant, weekdayOf } from '../time/calendar.ts';
 import { alertsOf } from './alerts.ts';
 import type { DayHours } from './contract.ts';
 import type { ImportedTotals, TimesheetDay } from './day.ts';
 import { computeHours, type Cover, NO_HOURS } from './hours.ts';
 import type { DayPunch } from './marks.ts';
-import type { Instant } from './spans.ts';
 import { coversOn, daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 import { isWholeAbsence } from './totals.ts';
 

@@ -1,4 +1,4 @@
-import { dateOfDay, DAY_MINUTES, minutesOfTime } from '../time/calendar.ts';
+import { dateOfDay, DAY_MINUTES, type Instant, type Minutes, minutesOfTime } from '../time/calendar.ts';
 import { fromWallMinute } from '../time/zones.ts';
 import {
   breakOfShift,
@@ -9,7 +9,7 @@ import {
   shiftInCycle,
 } from './cycle.ts';
 import type { PayRules } from './pay-rules.ts';
-import type { Instant, Minutes, Span } from './spans.ts';
+import type { Span } from './spans.ts';
 
 /** Someone who is `exempt` from time-keeping has no planned hours and no payroll hours. */
 export const EMPLOYEE_KINDS = ['regular', 'apprentice', 'intern', 'exempt'] as const;

@@ -1,6 +1,5 @@
-import { dayOfDate } from '../time/calendar.ts';
+import { dayOfDate, type Instant } from '../time/calendar.ts';
 import { markOwnDates, type OwnClock } from './next-event.ts';
-import type { Instant } from './spans.ts';
 
 /** `needed` is asked with the number of entries and exits that the work date has so far. */
 const KINDS = [

@@ -1,8 +1,4 @@
-/** A moment, as whole minutes since 1970 in UTC. */
-export type Instant = number;
-
-/** A length of time in whole minutes. */
-export type Minutes = number;
+import type { Instant, Minutes } from '../time/calendar.ts';
 
 /** From `start` up to, and not including, `end`. */
 export interface Span {

@@ -1,3 +1,4 @@
+import type { Instant } from '../time/calendar.ts';
 import { preassignedBreak, spansBetween, usualBreak } from './breaks.ts';
 import type { WorkCalendar } from './calendars.ts';
 import type { Correction } from './corrections.ts';
@@ -7,7 +8,7 @@ import { LEAVE_EFFECTS, type LeavePeriod, spanOfTimeOff, type TimeOff } from './
 import { type ClosedSpan, type DayPunch, markDates } from './marks.ts';
 import { usesBank } from './overtime.ts';
 import type { DatePlan } from './plan.ts';
-import { type Instant, intersectSpans, lengthOfSpans, mergeSpans, NO_SPANS, type Spans } from './spans.ts';
+import { intersectSpans, lengthOfSpans, mergeSpans, NO_SPANS, type Spans } from './spans.ts';
 import { exitAwaitedUntil, momentOnWorkDate } from './work-dates.ts';
 
 /** What is known about one person. The lists may come in any order. */

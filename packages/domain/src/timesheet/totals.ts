@@ -1,10 +1,10 @@
+import type { Minutes } from '../time/calendar.ts';
 import type { DayHours } from './contract.ts';
 import { minutesBetween } from './cycle.ts';
 import type { TimesheetDay } from './day.ts';
 import { NO_HOURS } from './hours.ts';
 import type { LeaveKind } from './leave.ts';
 import { addOvertime } from './overtime.ts';
-import type { Minutes } from './spans.ts';
 
 /** The sums of one person's days. */
 export interface TimesheetTotals {

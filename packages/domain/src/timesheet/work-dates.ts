@@ -1,7 +1,6 @@
-import { DAY_MINUTES, minutesOfTime } from '../time/calendar.ts';
+import { DAY_MINUTES, type Instant, minutesOfTime } from '../time/calendar.ts';
 import { fromWallMinute } from '../time/zones.ts';
 import type { DatePlan } from './plan.ts';
-import type { Instant } from './spans.ts';
 
 const EARLY_ENTRY_MIN = 3 * 60;
 const LATE_EXIT_MIN = 4 * 60;
