@@ -116,7 +116,7 @@ test("HR mends days from the timesheet's rows, sees them first, and annuls a mis
   await expect(button(page, /07:04 Disregarded/)).toBeVisible();
 });
 
-test("a supervisor approves on a phone, and nothing medical reaches the phone's storage", async ({
+test("a supervisor approves on a phone, whose storage has nothing medical and forgets who leaves the team", async ({
   server,
   open,
 }) => {
@@ -149,4 +149,8 @@ test("a supervisor approves on a phone, and nothing medical reaches the phone's 
   const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await expect.poll(stored).toContain('Moving house');
   expect(await stored()).not.toMatch(/dengue|medical|\bsick\b/i);
+
+  await company.hr.api.updatePerson({ params: ana, body: { teamId: null } });
+  await page.goto('/my-shifts');
+  await expect.poll(stored).not.toContain('Ana Souza');
 });

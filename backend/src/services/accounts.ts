@@ -22,6 +22,7 @@ import {
 } from '../repositories/companies.ts';
 import { replaceEmploymentHistories } from '../repositories/employment.ts';
 import { lockPerson, updatePerson } from '../repositories/people.ts';
+import { findSupervisedIds } from '../repositories/supervisors.ts';
 import { todayAt } from './access.ts';
 import { audited } from './audit.ts';
 import { keepingClosedPlans } from './closings/guard.ts';
@@ -37,10 +38,12 @@ export async function checkHealth(context: Context): Promise<{ status: 'ok' }> {
 }
 
 export async function accountOf(context: Context, holder: AccountHolder): Promise<Account> {
+  const { company, supervises } = holder;
   return {
-    person: await describePerson(context, holder.company, holder),
-    company: holder.company,
-    supervises: holder.supervises,
+    person: await describePerson(context, company, holder),
+    company,
+    supervises,
+    supervisedIds: company && supervises ? await findSupervisedIds(context.db, company.id, holder.id, todayAt(context, company)) : undefined,
     hasBank: holder.role !== 'candidate' && (await isBankHolder(context.db, holder.id)),
     serverTime: context.clock.now().toISOString(),
   };

@@ -25,8 +25,11 @@ export async function eraseSession(
   ]);
 }
 
-const hasLostRights = (before: Account, now: Account): boolean =>
-  now.person.role !== 'hr' && (before.person.role === 'hr' || (before.supervises && !now.supervises));
+function hasLostRights(before: Account, now: Account): boolean {
+  if (before === now || now.person.role === 'hr') return false;
+  const stillSupervised = new Set(now.supervisedIds);
+  return before.person.role === 'hr' || (before.supervisedIds ?? []).some((id) => !stillSupervised.has(id));
+}
 
 /** Erases what the person was once shown and may no longer see. Returns how to stop. */
 export function eraseOnLostRights(
@@ -62,8 +65,8 @@ export function eraseOnLostRights(
       account = currentAccount();
       if (!before || !account || !hasLostRights(before, account)) return;
       eraseAllButClockIn();
-      // A draft may be about someone else's day.
-      void forgetDrafts(storage);
+      // HR's draft may be about someone else's day.
+      if (before.person.role === 'hr') void forgetDrafts(storage);
     }),
     // Once a sign-in has expired the app cannot learn of a dismissal, so it erases as if there had been one.
     connection.subscribe(

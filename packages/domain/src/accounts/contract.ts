@@ -77,6 +77,8 @@ const account = z.object({
   company: company.nullable(),
   /** A team names them as its supervisor. */
   supervises: z.boolean(),
+  /** Who is in a supervisor's teams today. */
+  supervisedIds: z.array(id).optional(),
   /** They have, or had, an hour bank. */
   hasBank: z.boolean(),
   serverTime: z.string(),
