@@ -1,8 +1,8 @@
 import type { Justification } from '@batente/domain';
-import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
+import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
@@ -23,9 +23,7 @@ export function JustificationCard({ justification, onOpenDay }: Props): ReactNod
     <Card stripe={STATE_LOOKS[state].tone}>
       {onOpenDay && (
         <ItemHeading title={justification.personName}>
-          <Button kind="text" onPress={onOpenDay}>
-            {t('openDay')}
-          </Button>
+          <IconButton icon="chevron-right" label={t('openDay')} onPress={onOpenDay} />
         </ItemHeading>
       )}
       <Row style={{ justifyContent: 'space-between' }}>
