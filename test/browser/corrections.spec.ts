@@ -116,7 +116,7 @@ test("HR mends days from the timesheet's rows, sees them first, and annuls a mis
   await expect(button(page, /07:04 Disregarded/)).toBeVisible();
 });
 
-test("a supervisor approves on a phone, whose storage has nothing medical and forgets who leaves the team", async ({
+test('a supervisor approves on a phone, whose storage has nothing medical and forgets who leaves the team', async ({
   server,
   open,
 }) => {

@@ -43,7 +43,10 @@ export async function accountOf(context: Context, holder: AccountHolder): Promis
     person: await describePerson(context, company, holder),
     company,
     supervises,
-    supervisedIds: company && supervises ? await findSupervisedIds(context.db, company.id, holder.id, todayAt(context, company)) : undefined,
+    supervisedIds:
+      company && supervises
+        ? await findSupervisedIds(context.db, company.id, holder.id, todayAt(context, company))
+        : undefined,
     hasBank: holder.role !== 'candidate' && (await isBankHolder(context.db, holder.id)),
     serverTime: context.clock.now().toISOString(),
   };

@@ -120,8 +120,8 @@ export function changeChecklist(
 }
 
 export function archiveChecklist(context: Context, actor: Actor, id: string): Promise<void> {
-  return changingChecklist(context, actor, id, async ({ db }, record, { name, items }) => {
-    record({ action: 'checklist.deleted', subject: name, before: { items } });
+  return changingChecklist(context, actor, id, async ({ db }, record, before) => {
+    record({ action: 'checklist.deleted', subject: before.name, before: editableFields(before) });
     await updateChecklist(db, id, { archived: true });
     await replaceItems(db, id, []);
     await closeRequests(db, actor.companyId, id);
