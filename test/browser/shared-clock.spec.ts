@@ -48,10 +48,11 @@ function watchTheClock(): void {
   Object.assign(globalThis, { alertsShown });
   new MutationObserver(() => {
     for (const alert of document.querySelectorAll('[role=alert]')) alertsShown.add(alert.textContent);
-    [...document.querySelectorAll('button')]
-      .find((each) => each.textContent === 'Record another punch')
-      ?.click();
   }).observe(document.body, { childList: true, subtree: true, characterData: true });
+  setInterval(() => {
+    for (const each of document.querySelectorAll<HTMLElement>('[role=button]'))
+      if (each.textContent.includes('Record another punch')) each.click();
+  }, 300);
 }
 
 test.skip(!hasSamples, NO_SAMPLES);

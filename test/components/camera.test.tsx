@@ -4,11 +4,11 @@ import { fireEventAsync, renderAsync, screen } from '@testing-library/react-nati
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
 import { AppState, Platform } from 'react-native';
-import { captureFrame } from '../../packages/camera/src/frames';
 
+const mockCaptureFrame = jest.fn(async () => ({ uri: 'frame' }));
 jest.mock('../../packages/camera/src/frames', () => ({
   quickestPictureSize: async () => '800x600',
-  captureFrame: jest.fn(async () => ({ uri: 'frame' })),
+  captureFrame: () => mockCaptureFrame(),
 }));
 
 const handle = createRef<CameraHandle>();
@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 test('a frame that is asked for while the camera opens is taken once it is ready', async () => {
   const photo = handle.current?.takePhoto();
-  expect(captureFrame).not.toHaveBeenCalled();
+  expect(mockCaptureFrame).not.toHaveBeenCalled();
 
   await fireEventAsync(view(), 'cameraReady');
   expect(await photo).toEqual({ uri: 'frame' });
@@ -32,7 +32,7 @@ test('no frame is taken while the app is not in front', async () => {
   await fireEventAsync(view(), 'cameraReady');
   AppState.currentState = 'inactive';
   const photo = handle.current?.takePhoto();
-  expect(captureFrame).not.toHaveBeenCalled();
+  expect(mockCaptureFrame).not.toHaveBeenCalled();
 
   AppState.currentState = 'active';
   expect(await photo).toEqual({ uri: 'frame' });
