@@ -159,6 +159,17 @@ test('the earlier days that gave a closed bank its balance are locked with it', 
   expect(await hr.api.getBank({ params: { personId: ana.id }, query: {} })).toMatchObject({ balanceMin: 0 });
 });
 
+test('a month that was closed after the next one keeps its bank when that one is reopened', async () => {
+  const { hr, addEmployee, withBank, close, reopen, payrollOf } = await bakery();
+  const ana = await addEmployee(withBank);
+  await punchDates(server, ana, { '2027-07-15': '08:00 18:00' });
+  const august = await close(AUGUST);
+  await close(JULY);
+  await reopen(august);
+  await hr.api.terminatePerson({ params: ana, body: { lastDay: JULY.to } });
+  expect(await payrollOf(await close(AUGUST))).toEqual(['Bank hours to pay 01:00']);
+});
+
 test('someone exempt from time-keeping is not asked about a blank timesheet', async () => {
   const { hr, addEmployee, close } = await bakery();
   await Promise.all([addEmployee(), addEmployee({ name: 'Gil Gerente', kind: 'exempt' })]);

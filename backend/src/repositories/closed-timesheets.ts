@@ -98,3 +98,28 @@ export async function findUnrecordedBefore(
       and not exists (select from imported_day_totals where person_id = person.id and date < ${date} offset 0)`);
   return new Set(rows.map(({ id }) => id));
 }
+
+/** The closings that are now the latest of some people with a bank, and left that bank for a later one to settle. */
+export async function findUnsettledBanks(
+  db: Database,
+  companyId: string,
+): Promise<{ closingId: string; to: string; personIds: string[] }[]> {
+  const { rows } = await db.execute<{ closingId: string; to: string; personIds: string[] }>(sql`
+    select closing_id as "closingId", to_date::text as "to", array_agg(person_id::text) as "personIds" from (
+      select distinct on (person_id) person_id, closing_id, to_date, bank is null and totals -> 'bank' <> 'null' as unsettled
+      from ${closedTimesheets} join closings on closings.id = closing_id
+      where company_id = ${companyId} order by person_id, to_date desc
+    ) as latest where unsettled group by closing_id, to_date`);
+  return rows;
+}
+
+export async function storeSettledBanks(
+  db: Database,
+  closingId: string,
+  rows: Pick<StoredTimesheet, 'personId' | 'bank'>[],
+): Promise<void> {
+  await db.execute(sql`
+    update ${closedTimesheets} set bank = given.bank
+    from json_to_recordset(${JSON.stringify(rows)}) as given ("personId" uuid, bank jsonb)
+    where closing_id = ${closingId} and person_id = given."personId"`);
+}

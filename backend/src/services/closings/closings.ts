@@ -10,7 +10,11 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
-import { deleteTimesheets } from '../../repositories/closed-timesheets.ts';
+import {
+  deleteTimesheets,
+  findUnsettledBanks,
+  storeSettledBanks,
+} from '../../repositories/closed-timesheets.ts';
 import {
   type ClosingRecord,
   findClosings,
@@ -23,6 +27,7 @@ import {
 import { findEstablishments } from '../../repositories/establishments.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
+import { loadBankLedgers } from '../bank/ledger.ts';
 import { readAttendance } from '../timesheet/read.ts';
 import { countOpenItems, findPeopleOfPeriod } from './open-items.ts';
 import { finishClosing } from './store.ts';
@@ -115,13 +120,26 @@ export async function closePeriod(
   return readClosing(context, actor, id);
 }
 
+/** A period that was closed after a later one takes over its people's banks when the later one is reopened. */
+async function settleBanksAgain(context: Context, { company }: Actor): Promise<void> {
+  for (const { closingId, to, personIds } of await findUnsettledBanks(context.db, company.id)) {
+    const ledgerOf = await loadBankLedgers(context, company, personIds, { from: to, to }, addDays(to, 1));
+    const banks = personIds.map((personId) => ({
+      personId,
+      bank: ledgerOf(personId, [])?.unsettled ?? null,
+    }));
+    await storeSettledBanks(context.db, closingId, banks);
+  }
+}
+
 export async function reopenClosing(
   context: Context,
   actor: Actor,
   id: string,
   comment: string,
 ): Promise<Closing> {
-  await audited(context, actor, async ({ db, clock }, record) => {
+  await audited(context, actor, async (context, record) => {
+    const { db, clock } = context;
     await lockClosingsOf(db, actor.companyId);
     const closing = orNotFound((await findClosings(db, actor.companyId, id))[0]);
     const { from, to, establishmentId, state } = closing;
@@ -131,6 +149,7 @@ export async function reopenClosing(
       throw new ApiError('closing_not_latest');
     await updateClosing(db, id, { state: 'reopened', reopenedAt: clock.now(), comment });
     await deleteTimesheets(db, id);
+    await settleBanksAgain(context, actor);
     record({ action: 'period.reopened', after: { from, to, establishmentId, comment } });
   });
   return readClosing(context, actor, id);

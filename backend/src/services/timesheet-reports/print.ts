@@ -15,7 +15,7 @@ import { findClosedPeriods } from '../../repositories/closings.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { todayAt, visiblePerson } from '../access.ts';
 import type { Period } from '../timesheet/groups.ts';
-import { type Readership, readReports } from './read.ts';
+import { hashOf, type Readership, readReports } from './read.ts';
 
 const MAX_PAGE_DAYS = 31;
 
@@ -52,7 +52,8 @@ async function* readPrinted(
         answeredAt && state && state !== 'pending'
           ? { state, date: wallClock(company.timezone, answeredAt).date }
           : null;
-      yield { ...report, hash: hash ?? null, answer };
+      // HR may print before the closing's job has stored the hashes.
+      yield { ...report, hash: state ? (hash ?? hashOf(report)) : null, answer };
     }
   }
 }

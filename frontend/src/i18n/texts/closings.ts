@@ -21,7 +21,10 @@ export const closings = defineTexts(
     progress:
       'Closing: {{storedCount, number}} of {{peopleCount, number}} done. You can leave this screen meanwhile.',
     partlyClosed: 'Already closed:',
-    gap: { text: '{{dates}} has not been closed, so it is in no payroll file.', action: 'See those days' },
+    gap: {
+      text: 'The period {{dates}} has not been closed, so it is in no payroll file.',
+      action: 'See those days',
+    },
     latePunchesHint:
       'Punches that arrived after closing are on record, but in none of these figures. Reopen the period to take them in.',
     items: {
@@ -119,7 +122,7 @@ export const closings = defineTexts(
       'Fechando: {{storedCount, number}} de {{peopleCount, number}}. Você pode sair desta tela enquanto isso.',
     partlyClosed: 'Já fechado:',
     gap: {
-      text: '{{dates}} não foi fechado e não está em nenhum arquivo para a folha.',
+      text: 'O período {{dates}} não foi fechado e não está em nenhum arquivo para a folha.',
       action: 'Ver esses dias',
     },
     latePunchesHint:

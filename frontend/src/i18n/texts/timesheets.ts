@@ -11,6 +11,8 @@ export const timesheets = defineTexts(
     totals: 'Totals',
     days: 'Day by day',
     changed: 'This timesheet changed after it was answered, so it needs a new answer.',
+    reopened: 'This period was reopened',
+    reopenedText: 'Closing it again gives a new timesheet in place of this one.',
     states: { pending: 'Not answered', disputed: 'Disputed', agreed: 'Agreed', paper: 'Signed on paper' },
     mine: {
       title: 'My Timesheets',
@@ -87,6 +89,8 @@ export const timesheets = defineTexts(
     totals: 'Totais',
     days: 'Dia a dia',
     changed: 'Este espelho mudou depois de respondido e precisa de uma nova resposta.',
+    reopened: 'Este período foi reaberto',
+    reopenedText: 'O novo fechamento gera outro espelho no lugar deste.',
     states: {
       pending: 'Sem resposta',
       disputed: 'Contestado',

@@ -25,7 +25,8 @@ import { useEstablishments } from '../../hooks/organization';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
 import { Progress } from '../legal-files/Progress';
-import { ClosingFiles, DraftFiles } from '../timesheets/ClosingFiles';
+import { ClosingFiles, TimesheetsButton, useButtonStyle } from '../timesheets/ClosingFiles';
+import { DisputesButton } from '../timesheets/DisputesButton';
 import { CloseDialog, ReopenDialog } from './ClosingDialogs';
 import { OpenItemChips } from './open-items';
 
@@ -66,7 +67,8 @@ function PartlyClosed({ closings, onChange }: { closings: Closing[] } & Pick<Pro
 
 /** Which period is shown, how it stands, and the button that closes or reopens it. */
 export function PeriodCard({ period, onChange }: Props): ReactNode {
-  const { t } = useTranslation('closings');
+  const { t } = useTranslation(['closings', 'timesheets']);
+  const buttonStyle = useButtonStyle();
   const { cutOffDay = null, timezone } = useAccount().company;
   const { from, to, establishmentId = null } = period;
   const ended = to < useToday();
@@ -112,22 +114,17 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
             </StatusChip>
           )}
           {counts && <OpenItemChips counts={counts} />}
+          {isOpen && <DisputesButton from={from} to={to} />}
         </Row>
-        {isOpen && <DraftFiles period={period} />}
-        {isOpen && ended && (
-          <Button icon="lock-outline" onPress={() => setDialog('close')} style={styles.action}>
-            {t('close.action')}
-          </Button>
-        )}
-        {closing?.state === 'closed' && (
-          <Button
-            kind="outlined"
-            icon="lock-open-variant-outline"
-            onPress={() => setDialog('reopen')}
-            style={styles.action}
-          >
-            {t('reopen.action')}
-          </Button>
+        {isOpen && (
+          <Row style={styles.actions}>
+            <TimesheetsButton period={period} label={t('timesheets:draftsPdf')} />
+            {ended && (
+              <Button icon="lock-outline" onPress={() => setDialog('close')} style={buttonStyle}>
+                {t('close.action')}
+              </Button>
+            )}
+          </Row>
         )}
       </Row>
       {closing?.state === 'closing' && <ClosingProgress closing={closing} />}
@@ -138,7 +135,19 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
           {t('gap.text', { dates: formatDateRange(gap.from, gap.to) })}
         </Notice>
       )}
-      {closing?.state === 'closed' && <ClosingFiles period={period} closingId={closing.id} />}
+      {closing?.state === 'closed' && (
+        <Row>
+          <ClosingFiles period={period} closingId={closing.id} />
+          <Button
+            kind="text"
+            icon="lock-open-variant-outline"
+            onPress={() => setDialog('reopen')}
+            style={buttonStyle}
+          >
+            {t('reopen.action')}
+          </Button>
+        </Row>
+      )}
       {dialog === 'close' && <CloseDialog period={period} onClose={() => setDialog(undefined)} />}
       {dialog === 'reopen' && closing && (
         <ReopenDialog closing={closing} onClose={() => setDialog(undefined)} />
@@ -160,5 +169,5 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   // It takes nearly all the spare room in a wide row, and the others fill their own lines in a narrow one.
   standing: { flexGrow: 1000, flexShrink: 1, flexBasis: 260 },
-  action: { flexGrow: 1 },
+  actions: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,14 +2,13 @@ import type { ClosingPeriod } from '@batente/domain';
 import { Button, useIsDesktop } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layouts/Row';
 import { useDownload } from '../../hooks/download';
 import { useScreenNavigation } from '../../navigation/screen';
-import { DisputesButton } from './DisputesButton';
 
-const useButtonStyle = (): { flexGrow: number } => ({ flexGrow: useIsDesktop() ? 0 : 1 });
+/** On a phone, each button fills its line. */
+export const useButtonStyle = (): { flexGrow: number } => ({ flexGrow: useIsDesktop() ? 0 : 1 });
 
-function TimesheetsButton({ period, label }: { period: ClosingPeriod; label: string }): ReactNode {
+export function TimesheetsButton({ period, label }: { period: ClosingPeriod; label: string }): ReactNode {
   const pdf = useDownload('printTimesheets');
   const query = { from: period.from, to: period.to, establishmentId: period.establishmentId ?? undefined };
   return (
@@ -25,23 +24,13 @@ function TimesheetsButton({ period, label }: { period: ClosingPeriod; label: str
   );
 }
 
-/** What an open period gives, for a `Row`. */
-export function DraftFiles({ period }: { period: ClosingPeriod }): ReactNode {
-  const { t } = useTranslation('timesheets');
-  return (
-    <>
-      <DisputesButton from={period.from} to={period.to} />
-      <TimesheetsButton period={period} label={t('draftsPdf')} />
-    </>
-  );
-}
-
+/** What a closed period gives, for a `Row`. */
 export function ClosingFiles({ period, closingId }: { period: ClosingPeriod; closingId: string }): ReactNode {
   const { t } = useTranslation(['timesheets', 'payroll']);
   const navigation = useScreenNavigation();
   const style = useButtonStyle();
   return (
-    <Row>
+    <>
       <Button
         style={style}
         icon="file-export-outline"
@@ -58,6 +47,6 @@ export function ClosingFiles({ period, closingId }: { period: ClosingPeriod; clo
         {t('acknowledgements.title')}
       </Button>
       <TimesheetsButton period={period} label={t('allPdf')} />
-    </Row>
+    </>
   );
 }

@@ -22,13 +22,7 @@ export function DisputesButton({ from, to }: Record<'from' | 'to', string>): Rea
   }
   return (
     <>
-      <Button
-        kind="outlined"
-        tone="error"
-        icon="comment-alert-outline"
-        style={{ flexGrow: 1 }}
-        onPress={() => setOpen(true)}
-      >
+      <Button kind="outlined" tone="error" icon="comment-alert-outline" onPress={() => setOpen(true)}>
         {title}
       </Button>
       {open && (

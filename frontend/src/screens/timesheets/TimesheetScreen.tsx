@@ -1,10 +1,11 @@
-import { type ClosedTimesheet, formatDateRange, totalLines } from '@batente/domain';
+import { ApiError, type ClosedTimesheet, formatDateRange, totalLines } from '@batente/domain';
 import { Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
+import { EmptyState } from '../../components/layouts/EmptyState';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
@@ -57,12 +58,27 @@ function Timesheet({ timesheet }: { timesheet: ClosedTimesheet }): ReactNode {
   );
 }
 
-export function TimesheetScreen({ route: { params } }: ScreenProps<'Timesheet'>): ReactNode {
+export function TimesheetScreen({ navigation, route: { params } }: ScreenProps<'Timesheet'>): ReactNode {
+  const { t } = useTranslation(['timesheets', 'closings']);
+  const query = useClosedTimesheet(params.closingId, params.personId);
+  const onward =
+    useAccount().person.id === params.personId
+      ? { label: t('mine.title'), onPress: () => navigation.navigate('MyTimesheets') }
+      : { label: t('closings:title'), onPress: () => navigation.navigate('Closing') };
+  // A mail's link, and the copy on the device, outlive a reopening.
+  const isReopened = query.error instanceof ApiError && query.error.code === 'period_not_closed';
   return (
     <Page>
-      <QueryView query={useClosedTimesheet(params.closingId, params.personId)}>
-        {(timesheet) => <Timesheet timesheet={timesheet} />}
-      </QueryView>
+      {isReopened ? (
+        <EmptyState
+          icon="lock-open-variant-outline"
+          title={t('reopened')}
+          text={t('reopenedText')}
+          action={onward}
+        />
+      ) : (
+        <QueryView query={query}>{(timesheet) => <Timesheet timesheet={timesheet} />}</QueryView>
+      )}
     </Page>
   );
 }
