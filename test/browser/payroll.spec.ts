@@ -73,8 +73,13 @@ test('HR takes the demo company from an open period to a payroll file, and an em
 
     const [leaver] = await findActiveAccountHolders(server.context.db, employee.email);
     const [manager] = await findActiveAccountHolders(server.context.db, hr.email);
+    const { api } = await actingAs(server, manager.id);
+    await api.reopenClosing({ params: (await api.listClosings({})).items[0], body: { comment: 'The 3rd' } });
+    await phone.reload();
+    await expect(text(phone, 'This period was reopened')).toBeVisible();
+
     const lastDay = todayAt(server.context, manager.company!);
-    await (await actingAs(server, manager.id)).api.terminatePerson({ params: leaver, body: { lastDay } });
+    await api.terminatePerson({ params: leaver, body: { lastDay } });
     await desk.goto(`/employees/${leaver.id}`);
     expect(Object.keys(unzipSync((await download(desk, 'Download the ZIP')).bytes))).toContain(
       'timesheets.pdf',

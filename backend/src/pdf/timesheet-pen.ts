@@ -13,10 +13,15 @@ const STYLES = {
   strong: { font: FONTS.bold, size: 7.5, ink: INKS.text },
   quiet: { font: FONTS.regular, size: 7.5, ink: INKS.quiet },
   small: { font: FONTS.regular, size: 6.5, ink: INKS.quiet },
-  // PDFKit keeps the layout of every word of an embedded font, and 10,000 hashes would take hundreds of megabytes.
   hash: { font: 'Courier', size: 6.5, ink: INKS.quiet },
 };
 export type Style = keyof typeof STYLES;
+
+/**
+ * PDFKit keeps the layout of each word in an embedded font, unless features are given. Everyone's names and numbers
+ * would take hundreds of megabytes.
+ */
+const UNCACHED = { features: [] };
 
 /** Puts text at exact places, and never turns the page by itself. */
 export interface Pen {
@@ -42,7 +47,9 @@ export function createPen(sheet: Sheet): Pen {
     put,
     putRight: (style, text, right, y) => text && put(style, text, right - widthOf(style, text), y),
     putWrapped: (style, text, x, y, width) =>
-      withFont(style).fillColor(STYLES[style].ink).text(printable(text), x, y, { width }).y - y,
+      withFont(style)
+        .fillColor(STYLES[style].ink)
+        .text(printable(text), x, y, { width, ...UNCACHED }).y - y,
     fill: (ink, x, y, width, height) => void sheet.rect(x, y, width, height).fill(ink),
   };
 }
