@@ -14,7 +14,7 @@ const permissionTexts = {
 const config: ExpoConfig = {
   name: 'Batente QR',
   slug: 'batente-companion',
-  version: '1.0.0',
+  version: '2.0.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon,

@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   name: 'Batente',
   slug: 'batente',
   scheme: 'batente',
-  version: '1.0.0',
+  version: '2.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: art('icon'),
