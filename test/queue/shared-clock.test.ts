@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { ApiError, MAX_PUNCHES_PER_DAY, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
+import { MAX_PUNCHES_PER_DAY, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { pendingCount, startSharedClock } from '../../companion/src/clock/shared-clock.ts';
 import { createVisitSteps } from '../../companion/src/clock/visit.ts';
@@ -7,6 +7,7 @@ import { EMPLOYEE_FACE, STRANGER_FACE } from '../../dev/standins/world.ts';
 import { useServer } from '../api/use-server.ts';
 import { createFakeStorage } from '../fakes/storage.ts';
 import { createCompany } from '../support/company.ts';
+import { createLine } from '../support/line.ts';
 import { eventually } from '../support/server.ts';
 import { badgeOf, pairSharedClock } from '../support/shared-clock.ts';
 
@@ -22,16 +23,9 @@ async function createTablet(disk = createFakeStorage()) {
   const [anas, brunos] = [await badgeOf(server, company, ana), await badgeOf(server, company, bruno)];
   const device = await pairSharedClock(server, company);
 
-  const line = { state: 'up' as 'up' | 'down' | 'losesAnswers' };
-  const api = new Proxy(device.api, {
-    get: (target, route) => async (input) => {
-      const answer = line.state === 'down' ? null : await target[route](input);
-      if (line.state !== 'up' || !answer) throw new ApiError('unreachable');
-      return answer;
-    },
-  });
+  const line = createLine();
   const services = {
-    createApi: () => api,
+    createApi: () => line.to(device.api),
     encryptedStorage: disk,
     newId: () => crypto.randomUUID(),
     sha256: async (text: string) => hash('sha256', text),

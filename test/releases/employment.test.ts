@@ -1,13 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
-import { projectPath } from '../../scripts/expo.ts';
+import { expect, test } from 'vitest';
 import { actingAs } from '../support/company.ts';
-import { createThrowawayDatabase } from '../support/database.ts';
-import { startTestServer } from '../support/server.ts';
-
-const read = (name: string) => gunzipSync(readFileSync(projectPath('test/fixtures/1.0.0', name))).toString();
+import { restoreDatabase } from './fixtures.ts';
 
 const SHORT_DAYS = [
   { weekday: 1, start: '08:00', end: '14:00' },
@@ -16,11 +9,7 @@ const SHORT_DAYS = [
 ];
 
 test("the moves, absences and schedule changes that 1.0.0 stored become one person's history", async () => {
-  const { now, APP_SECRET, hrId, employeeId } = JSON.parse(read('answers.json.gz'));
-  const database = await createThrowawayDatabase();
-  onTestFinished(database.drop);
-  const old = new pg.Pool({ connectionString: database.url, max: 1 });
-  await old.query(read('database.sql.gz'));
+  const { hrId, employeeId, old, upgrade } = await restoreDatabase('1.0.0');
   const ids = async (table: string) =>
     (await old.query(`select id from public.${table} order by name`)).rows.map(({ id }) => id);
   const [[factory, office], [day, morning]] = [await ids('sites'), await ids('schedules')];
@@ -37,11 +26,8 @@ test("the moves, absences and schedule changes that 1.0.0 stored become one pers
     where schedule_id = '${morning}';
     insert into schedule_versions
     select schedule_id, '2026-02-02', hours from schedule_versions where schedule_id = '${morning}'`);
-  await old.end();
 
-  const server = await startTestServer({ variables: { DATABASE_URL: database.url, APP_SECRET } });
-  onTestFinished(server.stop);
-  server.clock.set(now);
+  const server = await upgrade();
   const { api } = await actingAs(server, hrId);
   const { items } = await api.listTerms({ params: { id: employeeId } });
   expect(items).toMatchObject([
