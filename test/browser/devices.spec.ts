@@ -34,6 +34,8 @@ test('a manager who loses the role, and then the job, keeps nothing of the other
   for (const page of [demoted, dismissed]) await expect.poll(() => storedOn(page)).toContain('Zuleica');
 
   await hr.api.updatePerson({ params: marta, body: { role: 'employee' } });
+  // The list is still being read again when the app learns of the change.
+  await demoted.route('**/api/people?*', () => undefined);
   await demoted.reload();
   await expect(button(demoted, 'Clock')).toBeEnabled();
   await expect.poll(() => storedOn(demoted)).toMatch(/^(?!.*Zuleica).*getClockSetup/);

@@ -12,7 +12,7 @@ const DEVICES = {
   'a light desktop in English': { viewport: DESKTOP, colorScheme: 'light' },
 } as const;
 const DEVELOPER_WORDS =
-  /\b(undefined|null|NaN|[a-z]+_[a-z]+|[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4})\b|^[a-z]+[.:][a-z][\w.]+(?<!jpg|pdf)$|\{\{|ran into a problem|teve um problema|could not be loaded|possível carregar/m;
+  /\b(undefined|null|NaN|[a-z]+_[a-z]+|[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4})\b|^[a-z]+[.:][a-z][\w.]+(?<!jpg|pdf|csv)$|\{\{|ran into a problem|teve um problema|could not be loaded|possível carregar/m;
 // HR has most of the screens, so several workers share them.
 const TOUR_PARTS = Object.entries({ hr: 4, employee: 1, candidate: 1 }).flatMap(([role, parts]) =>
   Array.from({ length: parts }, (_, part) => ({ role, part, parts })),

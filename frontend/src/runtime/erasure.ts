@@ -40,8 +40,12 @@ export function eraseOnLostRights(
   function eraseAllButClockIn(): void {
     files.eraseCopies();
     // Not `resetQueries`, which would go back to the answers that were restored from the device.
-    for (const query of queries.getQueryCache().getAll())
-      if (!isNeededToClockIn(query.queryKey)) query.setState({ data: undefined, status: 'pending' });
+    for (const query of queries.getQueryCache().getAll()) {
+      if (isNeededToClockIn(query.queryKey)) continue;
+      // A read that is under way would put the old answer back when its screen closes.
+      void query.cancel({ silent: true });
+      query.setState({ data: undefined, status: 'pending', fetchStatus: 'idle' });
+    }
     void queries.refetchQueries({
       type: 'active',
       predicate: ({ queryKey }) => !isNeededToClockIn(queryKey),
