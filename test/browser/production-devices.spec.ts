@@ -81,7 +81,7 @@ test('the device check tries the real camera and engines, and its report holds n
   expect(report.trim().split('\n').slice(2)).toEqual(
     [
       /^Camera: .* [\d.]+ frames a second/,
-      /^Face check: .* \d+ ms/,
+      /^Face check: .* [\d,]+ ms/,
       /^Document reading: Works/,
       /^Location: Attention. Accurate only to 2,000 m. Allow precise location/,
       /^Date and time: Attention. 10 min from/,

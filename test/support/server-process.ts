@@ -5,7 +5,9 @@ import { projectPath } from '../../scripts/expo.ts';
 import { eventually } from './server.ts';
 
 const { scripts } = JSON.parse(readFileSync(projectPath('package.json'), 'utf8'));
-const START_ARGUMENTS: string[] = scripts.start.replace(/^(exec )?node /, '').split(' ');
+const [startVariables, startCommand] = scripts.start.replace('exec env ', '').split(' node ');
+const START_ENVIRONMENT = Object.fromEntries(startVariables.split(' ').map((pair) => pair.split('=')));
+const START_ARGUMENTS: string[] = startCommand.split(' ');
 
 /** The same Node options, with another entry. */
 export const startArgumentsFor = (entry: string) => START_ARGUMENTS.with(-1, entry);
@@ -14,7 +16,7 @@ export const startArgumentsFor = (entry: string) => START_ARGUMENTS.with(-1, ent
 export function spawnServer(settings: Record<string, string | undefined>, nodeArguments = START_ARGUMENTS) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: projectPath(),
-    env: { PATH: process.env.PATH, ...settings },
+    env: { PATH: process.env.PATH, ...START_ENVIRONMENT, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';
