@@ -14,6 +14,7 @@ import { addSchedule } from '../../backend/src/services/schedules.ts';
 import { addSite } from '../../backend/src/services/sites.ts';
 import { addTeam, changeTeam } from '../../backend/src/services/teams.ts';
 import { EMPLOYEE_FACE, SITE_CENTRE, STAND_IN_ENGINE } from '../standins/world.ts';
+import { HISTORY_DAYS } from './history.ts';
 import { SCHEDULES } from './schedules.ts';
 
 export interface Demo {
@@ -133,7 +134,8 @@ export async function seedCompany(context: Context): Promise<Demo> {
       ...postings[post],
       scheduleId: schedule.id,
       cycleStartsOn: schedule.cycle && CYCLE_STARTS[index % 2],
-      hiredOn: addDays(today, -700 + index * 30),
+      // A working day before the first punches would count as an absence.
+      hiredOn: addDays(today, -HISTORY_DAYS),
     });
     if (employeeName === SUPERVISOR)
       await changeTeam(context, hr, shopTeam.id, { name: shopTeam.name, supervisorIds: [id] });

@@ -27,7 +27,7 @@ import type { Demo } from './company.ts';
 import { STORIES, type Story } from './history-stories.ts';
 
 /** On any date, this holds a whole ended period from a 21st to a 20th, and the week before it. */
-const HISTORY_DAYS = 68;
+export const HISTORY_DAYS = 68;
 
 interface WorkedShift {
   employee: Actor;
