@@ -68,7 +68,7 @@ test('HR records a vacation and a half-day note, and the month has no absence', 
   await inDialog(page, /Ana Souza/).click();
   await expect(rowOf(page, 'Total').getByRole('cell').filter({ hasText: /\d/ })).toHaveText([
     '120:00',
-    '4:00',
+    '04:00',
     '116:00',
   ]);
   await expect(page.getByRole('table')).not.toContainText(/absent|missing|overtime|late|incomplete/i);
@@ -98,7 +98,7 @@ test("HR mends days from the timesheet's rows, sees them first, and annuls a mis
   await field(page, 'Time to add').fill('18:20');
   await expect(page.getByRole('group', { name: 'As it would be' })).toContainText('overtime 1h 20min');
   await inDialog(page, 'Save and approve').click();
-  await expect(rowOf(page, '07/12')).toContainText('1:20');
+  await expect(rowOf(page, '07/12')).toContainText('01:20');
 
   await button(page, '07/12 Mon').click();
   await expect(text(page, 'Work outside the planned hours: 17:00–18:20')).toBeVisible();

@@ -68,6 +68,6 @@ test('at 1024 px, a timesheet with many kinds of hour shows them all without scr
   });
 
   await expect(button(page, 'Correct 07/12/2026')).toBeInViewport({ ratio: 1 });
-  await expect(rowOf(page, '12/12')).toContainText(/Overtime 100%\s*4:00/);
+  await expect(rowOf(page, '12/12')).toContainText(/Overtime 100%\s*04:00/);
   await expect(rowOf(page, 'Total')).toContainText(/Missing\s*24:00/);
 });

@@ -1,6 +1,8 @@
 import { canClockIn, isoDate, timelinePeriod, wallClock } from '@batente/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { Page } from '../../components/layouts/Page';
 import { FilterButton } from '../../components/lists/FilterButton';
 import { monthUpTo, PeriodFilter } from '../../components/lists/PeriodFilter';
 import { PersonPicker, TeamMemberPicker } from '../../components/modals/PersonPicker';
@@ -36,7 +38,7 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
   const to = isoDate.catch(today).parse(params?.to);
   const period = timelinePeriod.catch(monthUpTo(to)).parse({ from: params?.from, to });
   const listed = useDays(personId, period);
-  const days = personId ? listed.data?.filter(isWorthARow) : [];
+  const days = listed.data?.filter(isWorthARow);
   const name = chosen?.displayName ?? listed.data?.[0]?.personName ?? '…';
   const mendedDay = days?.find(({ date }) => date === mendedDate);
   const columns = useTimesheetColumns(
@@ -48,6 +50,30 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
   const pick = (): void => setPicking(true);
   const open = (day: TimelineDay): void =>
     navigation.navigate('Day', { personId: day.personId, date: day.date });
+  const picker = picking && (
+    <Picker
+      onClose={() => setPicking(false)}
+      onPick={({ id }) => {
+        setPicking(false);
+        navigation.setParams({ personId: id });
+      }}
+    />
+  );
+
+  if (!personId)
+    return (
+      <>
+        <Page>
+          <EmptyState
+            icon="account-search-outline"
+            title={t('nobody.title')}
+            text={t('nobody.text')}
+            action={{ label: t('nobody.action'), onPress: pick }}
+          />
+        </Page>
+        {picker}
+      </>
+    );
 
   return (
     <>
@@ -62,57 +88,38 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
         renderItem={(day) => <DayRow day={day} isToday={day.date === today} onPress={() => open(day)} />}
         countText={(count) => t('table.count', { count })}
         exportName={reach === 'self' || !listed.isWhole ? null : `${name} ${period.from} ${period.to}`}
-        empty={
-          personId
-            ? {
-                icon: 'calendar-blank-outline',
-                title: t('empty.title'),
-                text: t(chosen && !canClockIn(chosen) ? 'empty.noNumber' : 'empty.text'),
-              }
-            : {
-                icon: 'account-search-outline',
-                title: t('nobody.title'),
-                text: t('nobody.text'),
-                action: { label: t('nobody.action'), onPress: pick },
-              }
-        }
+        empty={{
+          icon: 'calendar-blank-outline',
+          title: t('empty.title'),
+          text: t(chosen && !canClockIn(chosen) ? 'empty.noNumber' : 'empty.text'),
+        }}
         actions={
-          personId && (isHr || personId === viewer.id) && days?.length ? (
+          (isHr || personId === viewer.id) && days?.length ? (
             <TimesheetPdfButton personId={personId} {...period} />
           ) : null
         }
         filters={
-          personId ? (
-            <>
-              {reach !== 'self' && (
-                <FilterButton
-                  icon="account-outline"
-                  name={t('common:roles.employee')}
-                  value={name}
-                  onPress={pick}
-                />
-              )}
-              <PeriodFilter
-                value={period}
-                schema={timelinePeriod}
-                onChange={(dates) => navigation.setParams(dates)}
+          <>
+            {reach !== 'self' && (
+              <FilterButton
+                icon="account-outline"
+                name={t('common:roles.employee')}
+                value={name}
+                onPress={pick}
               />
-            </>
-          ) : null
+            )}
+            <PeriodFilter
+              value={period}
+              schema={timelinePeriod}
+              onChange={(dates) => navigation.setParams(dates)}
+            />
+          </>
         }
       >
         {!showsTable && listed.isWhole && days && days.length > 0 && <PeriodTotals days={days} />}
       </TablePage>
       {mendedDay && <JustifyDialog day={mendedDay} onClose={() => setMendedDate(undefined)} />}
-      {picking && (
-        <Picker
-          onClose={() => setPicking(false)}
-          onPick={({ id }) => {
-            setPicking(false);
-            navigation.setParams({ personId: id });
-          }}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -17,10 +17,6 @@ const TONES: Partial<Record<PlainKind, Tone>> = {
   restShort: 'warning',
 };
 
-/** "8:05", as a timesheet writes a length of time. */
-export const hoursAndMinutes = (minutes: number): string =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-
 /** The kinds of hour that a day or a period has, in a timesheet's order. Each overtime rate is a kind of its own. */
 export function hourKindsIn(hours: DayHours, t: TFunction<'timeline'>): HourKind[] {
   const plain = (key: PlainKind): HourKind => ({

@@ -2,6 +2,7 @@ import {
   type DayMark,
   dayOfDate,
   formatDate,
+  formatHours,
   PUNCH_FLAGS,
   sumHours,
   wallClock,
@@ -21,7 +22,7 @@ import type { TimelineDay } from '../../hooks/days';
 import { useFormats } from '../../i18n/formats';
 import { JustificationChip, openRequestOf } from '../justifications/JustificationChip';
 import { DayChips, useDayChips } from './DayChips';
-import { hourKindsIn, hoursAndMinutes } from './hour-kinds';
+import { hourKindsIn } from './hour-kinds';
 
 const counts = ({ kind }: DayMark): boolean => kind === 'entry' || kind === 'exit';
 
@@ -111,7 +112,7 @@ export function useTimesheetColumns(
     },
     ...hourKindsIn(totals, t).map(({ key, title, tone, minutesOf }): Column<TimelineDay> => {
       const value = ({ hours }: TimelineDay): string | null =>
-        minutesOf(hours) ? hoursAndMinutes(minutesOf(hours)) : null;
+        minutesOf(hours) ? formatHours(minutesOf(hours)) : null;
       return {
         key,
         title,
@@ -121,7 +122,7 @@ export function useTimesheetColumns(
         foldsInto: key === 'normal' ? undefined : t('table.otherHours'),
         value,
         render: (day) => <CellText tone={tone}>{value(day)}</CellText>,
-        total: isWhole ? hoursAndMinutes(minutesOf(totals)) : undefined,
+        total: isWhole ? formatHours(minutesOf(totals)) : undefined,
       };
     }),
     {

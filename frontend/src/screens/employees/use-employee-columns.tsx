@@ -30,7 +30,7 @@ export function useEmployeeColumns(people: Person[], sortedBy: string, now: numb
     {
       key: 'jobTitle',
       title: t('list.jobTitle'),
-      width: 130,
+      width: 180,
       grow: 1,
       optional: true,
       value: (person) => person.jobTitle,
@@ -38,7 +38,7 @@ export function useEmployeeColumns(people: Person[], sortedBy: string, now: numb
     {
       key: 'team',
       title: t('list.team'),
-      width: 110,
+      width: 96,
       grow: 1,
       optional: true,
       value: (person) => nameIn(teams, person.teamId),
@@ -46,15 +46,15 @@ export function useEmployeeColumns(people: Person[], sortedBy: string, now: numb
     {
       key: 'schedule',
       title: t('schedule'),
-      width: 150,
+      width: 168,
       grow: 1,
       value: (person) => nameIn(schedules, person.scheduleId),
     },
-    { key: 'sites', title: t('list.site'), width: 120, grow: 1, optional: true, value: siteNames },
+    { key: 'sites', title: t('list.site'), width: 114, grow: 1, optional: true, value: siteNames },
     {
       key: 'hiredOn',
       title: t('hiredOn'),
-      width: 100,
+      width: 96,
       optional: true,
       value: ({ hiredOn }) => (hiredOn ? { date: hiredOn } : null),
     },
@@ -62,8 +62,8 @@ export function useEmployeeColumns(people: Person[], sortedBy: string, now: numb
     {
       key: 'standing',
       title: t('list.standing'),
-      width: 200,
-      grow: 2,
+      width: 160,
+      grow: 1,
       render: (person) => <EmployeeChips person={person} now={now} />,
     },
   ];
