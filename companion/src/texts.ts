@@ -27,7 +27,7 @@ const en = {
 const pt: typeof en = {
   locale: 'pt-BR',
   languageName: 'Português',
-  tagline: 'Este aparelho mostra o QR code que sua equipe lê para bater o ponto.',
+  tagline: 'Este aparelho mostra o QR code que os funcionários leem para bater o ponto.',
   pairTitle: 'Parear este aparelho',
   pairIntro: 'No Batente, o RH abre Locais, escolhe este local e toca em “Parear aparelho”.',
   code: 'Código de pareamento',
@@ -41,10 +41,10 @@ const pt: typeof en = {
   fetching: 'Buscando um novo código…',
   offlineTitle: 'Sem conexão',
   offline: 'O código volta sozinho assim que o servidor responder.',
-  meanwhile: 'Enquanto isso, bata o ponto com o rosto ou procure o RH.',
+  meanwhile: 'Enquanto isso, bata o ponto com a biometria facial ou procure o RH.',
   tapToStayAwake: 'Toque para manter a tela acesa',
   cannotStayAwake:
-    'Este navegador não consegue manter a tela acesa. Desative o bloqueio automático nos ajustes do aparelho.',
+    'Este navegador não consegue manter a tela acesa. Desative o bloqueio automático nas configurações do aparelho.',
   notKept: 'Este aparelho não conseguiu guardar o pareamento e vai precisar de outro se reiniciar.',
 };
 

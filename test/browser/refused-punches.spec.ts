@@ -22,7 +22,7 @@ for (const ending of ['HR ends the session', 'the person signed out first']) {
     await phone.reload();
     await expect(field(phone, 'E-mail')).toBeVisible();
     await expect(text(phone, /^failed$/)).toBeVisible();
-    await expect(text(phone, 'it will count if they accept it')).toBeVisible();
+    await expect(text(phone, 'will count if it is accepted')).toBeVisible();
 
     const [link] = (await server.takeMail(hr.email, /Rejected punches/)).text.match(/http\S+/);
     const desk = await open(hr, { path: link, viewport: DESKTOP });

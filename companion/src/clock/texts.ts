@@ -121,7 +121,7 @@ const pt: typeof en = {
   },
   noCamera: {
     title: 'A câmera não está disponível',
-    text: 'Permita a câmera para o Batente QR nas configurações do aparelho ou do navegador, e feche outros apps que a usam.',
+    text: 'Permita a câmera para o Batente QR nas configurações do aparelho ou do navegador, e feche outros aplicativos que a usam.',
   },
   offline: 'Sem conexão. As marcações ficam guardadas neste aparelho.',
   waiting: (count) => (count === 1 ? '1 marcação aguarda envio.' : `${count} marcações aguardam envio.`),

@@ -31,7 +31,7 @@ export function faceBlockLetter(
       action: { label: 'Review the block', url },
     },
     pt: {
-      subject: `Ponto por rosto bloqueado para ${person.displayName}`,
+      subject: `Biometria facial bloqueada para ${person.displayName}`,
       paragraphs: [
         'O rosto não conferiu três vezes seguidas. O bloqueio termina em 12 horas, ou você pode liberar agora. O ponto por QR code continua valendo.',
       ],

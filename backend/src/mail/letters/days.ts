@@ -67,7 +67,7 @@ const SUMMARY_LINES = [
   ['late', { en: 'Late', pt: 'Atrasos' }],
   ['absent', { en: 'Absent', pt: 'Faltas' }],
   ['incomplete', { en: 'Incomplete days', pt: 'Dias incompletos' }],
-  ['pending', { en: 'Justifications waiting', pt: 'Justificativas aguardando' }],
+  ['pending', { en: 'Justifications waiting', pt: 'Justificativas pendentes' }],
 ] as const;
 
 export function summaryLetter(

@@ -45,7 +45,7 @@ export const account = defineTexts(
       stay: 'Continuar como {{name}}',
     },
     setupTitle: 'Cadastro da empresa',
-    setupIntro: 'A razão social e o CNPJ aparecem em todos os comprovantes e arquivos legais.',
+    setupIntro: 'A razão social e o CNPJ aparecem em todos os comprovantes e arquivos fiscais.',
     founderName: 'Seu nome (opcional)',
     legalName: 'Razão social',
     createCompany: 'Criar empresa',

@@ -216,7 +216,7 @@ export const candidates = defineTexts(
         'Escolha primeiro, pois o formulário é preenchido de novo. As outras candidaturas se encerram com a contratação.',
       noPlaceLeft: 'Todas as posições de “{{title}}” já foram preenchidas. Você ainda pode contratar.',
       confirm: 'Confirmar contratação',
-      done: '{{name}} agora faz parte da equipe',
+      done: 'Contratação de {{name}} concluída',
     },
     notes: {
       title: 'Anotações do RH',
@@ -240,7 +240,7 @@ export const candidates = defineTexts(
         label: 'Arquivar',
         question:
           '{{name}} sai da lista e não consegue mais entrar. Nenhum e-mail é enviado, e você pode restaurar depois.',
-        done: 'Candidatura arquivada',
+        done: 'Cadastro arquivado',
       },
       revoke: {
         label: 'Revogar convite',

@@ -36,7 +36,7 @@ export const clock = defineTexts(
     nothingChanged: 'Nothing has changed yet.',
     faceReady: 'You can clock in by face now',
     refusal: {
-      hrDecides: 'The punch has reached HR, and it will count if they accept it.',
+      hrDecides: 'The punch is waiting for a review, and will count if it is accepted.',
       justify: 'It does not count. Clock in again, or add its time with a justification.',
     },
     left_one: 'A punch was left on this device',
@@ -101,7 +101,7 @@ export const clock = defineTexts(
     place: {
       locating: 'Procurando sua localização…',
       inside: 'Você está em {{site}}, a {{distance}} do centro.',
-      outside: 'Você está a {{distance}} de {{site}}. A marcação será sinalizada.',
+      outside: 'Você está a {{distance}} de {{site}}. A marcação receberá um alerta.',
       noSites: 'Sua localização é registrada em cada marcação.',
       none: 'Sua localização não está disponível. A marcação ficará como “sem localização”.',
       missing: 'Sua localização não está disponível.',
@@ -109,9 +109,9 @@ export const clock = defineTexts(
     needsLocation: {
       title: 'Ative a localização para bater ponto',
       phone:
-        'Sua empresa exige a localização em cada marcação. Ative a localização e permita o acesso do Batente nos ajustes.',
+        'Sua empresa exige a localização em cada marcação. Ative a localização e permita o acesso do Batente nas configurações do aparelho.',
       browser:
-        'Sua empresa exige a localização em cada marcação. Permita a Localização para o Batente nos ajustes do navegador ou do aparelho e tente de novo.',
+        'Sua empresa exige a localização em cada marcação. Permita a Localização para o Batente nas configurações do navegador ou do aparelho e tente de novo.',
     },
     noFix: {
       title: 'Sua localização não foi encontrada a tempo',
@@ -119,19 +119,19 @@ export const clock = defineTexts(
     },
     approximate: {
       title: 'Sua localização é aproximada',
-      text: 'O erro pode chegar a {{accuracy}}, então a marcação será sinalizada. Permita a localização precisa para o Batente ou aproxime-se de uma janela.',
+      text: 'O erro pode chegar a {{accuracy}}, então a marcação receberá um alerta. Permita a localização precisa para o Batente ou aproxime-se de uma janela.',
     },
     checkAgain: 'Verificar de novo',
     nothingChanged: 'Nada mudou por enquanto.',
     faceReady: 'Você já pode bater o ponto com a biometria facial',
     refusal: {
-      hrDecides: 'A marcação chegou ao RH e passa a valer se for aceita.',
+      hrDecides: 'A marcação aguarda análise e passa a valer se for aceita.',
       justify: 'Ela não vale. Bata o ponto de novo ou inclua o horário por uma justificativa.',
     },
     left_one: 'Uma marcação ficou neste aparelho',
     left_other: '{{count}} marcações ficaram neste aparelho',
     gotIt: 'Entendi',
-    openSettings: 'Abrir ajustes',
+    openSettings: 'Abrir configurações',
     wrongClock:
       'O relógio deste aparelho está errado em {{difference}}. Ative a hora automática, pois as marcações offline usam esse relógio.',
     notSaved: {

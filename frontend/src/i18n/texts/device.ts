@@ -93,7 +93,7 @@ export const device = defineTexts(
       cameraSlow:
         'Só {{fps}} quadros por segundo. Desligue a economia de bateria, procure mais luz e siga devagar as instruções da biometria.',
       cameraDenied:
-        'A câmera não está liberada. Permita o acesso do Batente nos ajustes do aparelho ou do navegador.',
+        'A câmera não está liberada. Permita o acesso do Batente nas configurações do aparelho ou do navegador.',
       cameraMissing: 'Nenhuma câmera foi encontrada. Bata o ponto em outro aparelho.',
       cameraFailed: 'A câmera não deu imagem. Feche outros aplicativos que a usam e verifique de novo.',
       faceEngineOk: 'Iniciou em {{seconds}} s e analisou uma imagem em {{ms}} ms.',
@@ -109,9 +109,9 @@ export const device = defineTexts(
       locationApproximate:
         'Precisão de apenas {{metres}} m. Permita a localização precisa para o Batente e tente perto de uma janela.',
       locationMocked:
-        'Outro aplicativo está simulando a posição, e as marcações ficam sinalizadas. Desative esse aplicativo.',
+        'Outro aplicativo está simulando a posição, e as marcações recebem um alerta. Desative esse aplicativo.',
       locationDenied:
-        'A localização está desligada ou não foi liberada. Ative-a e permita o acesso do Batente nos ajustes.',
+        'A localização está desligada ou não foi liberada. Ative-a e permita o acesso do Batente nas configurações do aparelho.',
       locationFailed:
         'Nenhuma posição chegou em 20 s. Ligue o Wi-Fi e tente ao ar livre ou perto de uma janela.',
       clockOk: '{{seconds}} s de diferença para o horário do servidor.',

@@ -103,7 +103,7 @@ export const face = defineTexts(
     },
     broken: {
       title: 'Não foi possível fazer a conferência',
-      text: 'Isso não conta como tentativa. Feche outros apps que usam a câmera e tente de novo.',
+      text: 'Isso não conta como tentativa. Feche outros aplicativos que usam a câmera e tente de novo.',
     },
     mismatch: {
       title: 'O rosto não confere',
@@ -119,14 +119,14 @@ export const face = defineTexts(
       outdatedTitle: 'Sua biometria facial precisa ser cadastrada de novo',
       askHr: 'Peça o cadastro ao RH. Até lá, bata ponto com o QR code.',
       allowed: 'O RH liberou o cadastro neste aparelho. Leva poucos segundos.',
-      enroll: 'Cadastrar meu rosto',
+      enroll: 'Cadastrar minha biometria',
     },
-    mayEnrollAgain: 'O RH liberou um novo cadastro do seu rosto.',
+    mayEnrollAgain: 'O RH liberou um novo cadastro da sua biometria facial.',
     noTemplate: 'Conecte-se à internet uma vez para que este aparelho reconheça você.',
     camera: {
       deniedTitle: 'O Batente precisa da câmera',
       why: 'A câmera confirma que é mesmo você e lê o QR code do local. Nenhuma foto é guardada.',
-      phoneSteps: 'Permita o acesso nos ajustes.',
+      phoneSteps: 'Permita o acesso nas configurações do aparelho.',
       browserSteps: 'Permita a câmera para este site nas configurações do navegador e tente de novo.',
       unavailableTitle: 'Nenhuma câmera encontrada',
       unavailable: 'Conecte uma câmera ou use um aparelho que tenha uma.',

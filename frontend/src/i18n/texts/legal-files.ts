@@ -123,8 +123,8 @@ export const legalFiles = defineTexts(
     showMore: 'Mostrar mais',
     notListed: 'E mais {{more, number}}.',
     kinds: {
-      afd: { name: 'AFD · marcações originais', text: 'As feitas neste app, sem tratamento.' },
-      afdt: { name: 'AFDT · entradas e saídas', text: 'Todas, com as correções aprovadas.' },
+      afd: { name: 'AFD · marcações originais', text: 'As feitas no Batente, sem tratamento.' },
+      afdt: { name: 'AFDT · entradas e saídas', text: 'Todas, com os ajustes aprovados.' },
       acjef: { name: 'ACJEF · horas por dia', text: 'Normais, noturnas, extras e faltas.' },
       aej: { name: 'AEJ · jornadas', text: 'Horários, entradas e saídas tratadas, faltas e banco de horas.' },
       inspection: {

@@ -194,7 +194,7 @@ export const profile = defineTexts(
       saving: 'Salvando…',
       onDevice: 'Salvo neste aparelho',
       incomplete: 'Salvo, exceto: {{fields}}',
-      unsaved: 'Não salvo: não feche o app',
+      unsaved: 'Não salvo: não feche a tela',
     },
     personal: {
       intro: 'Quem você é e como falar com você.',

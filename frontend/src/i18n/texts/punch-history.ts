@@ -144,7 +144,7 @@ export const punchHistory = defineTexts(
     },
   },
   {
-    title: 'Histórico de pontos',
+    title: 'Histórico de marcações',
     empty: 'Nenhuma marcação ainda',
     emptyText: 'Elas aparecem aqui conforme os funcionários batem o ponto.',
     noMatch: 'Nenhuma marcação com estes filtros',
@@ -177,7 +177,8 @@ export const punchHistory = defineTexts(
       mock_location: 'O aparelho informou que outro aplicativo estava simulando a localização.',
       clock_suspect:
         'O relógio do aparelho estava errado ou foi alterado. O servidor corrige o horário de uma marcação online, mas não o de uma offline.',
-      face_blocked: 'Foi feita por QR code enquanto o ponto por rosto estava bloqueado após três tentativas.',
+      face_blocked:
+        'Foi feita por QR code enquanto a biometria facial estava bloqueada após três tentativas.',
       face_misses:
         'Antes desta marcação, a prova de vida teve giro para o lado errado, foi interrompida ou abandonada pelo menos duas vezes. Com pessoas isso acontece de vez em quando; com uma gravação, na maioria das vezes.',
       face_abrupt:
@@ -186,7 +187,7 @@ export const punchHistory = defineTexts(
       site_not_allowed: 'O QR code era de um local que não está entre os permitidos para esta pessoa.',
       late_sync:
         'Chegou mais de 3 dias depois do horário marcado e pode alterar um dia que você já havia conferido.',
-      accepted_by_hr: 'O servidor a havia recusado, e o RH a aceitou. O registro de alterações mostra quem.',
+      accepted_by_hr: 'O servidor a havia recusado, e ela foi aceita depois. A Auditoria mostra por quem.',
     },
     place: {
       title: 'Local',
@@ -221,12 +222,12 @@ export const punchHistory = defineTexts(
     blocked: {
       title: 'Pessoas bloqueadas',
       intro:
-        'Se o rosto não confere três vezes seguidas, o ponto por rosto fica bloqueado por 12 horas. O QR code continua valendo.',
+        'Se o rosto não confere três vezes seguidas, a biometria facial fica bloqueada por 12 horas. O QR code continua valendo.',
       empty: 'Ninguém está bloqueado',
       until: 'Bloqueio até {{moment}}',
       unblock: 'Desbloquear',
       open: 'Detalhes',
-      lifted: '{{name}} já pode bater o ponto por rosto.',
+      lifted: '{{name}} já pode bater o ponto com a biometria facial.',
     },
     rejected: {
       title: 'Marcações recusadas',
@@ -234,7 +235,7 @@ export const punchHistory = defineTexts(
         'Elas não têm NSR e só valem se você as aceitar. Se a biometria facial ou o QR code falhou, o horário entra por uma justificativa.',
       empty: 'Nenhuma marcação recusada',
       person_inactive: 'A pessoa estava desativada.',
-      companion_revoked: 'O aparelho compartilhado estava revogado.',
+      companion_revoked: 'O relógio compartilhado estava revogado.',
       reason: 'Motivo',
       state: 'Situação',
       all: 'Todas',

@@ -51,7 +51,8 @@ export const qr = defineTexts(
         'Nenhuma marcação foi feita. Aponte para o código que o aparelho do seu local mostra agora.',
       tryAnother:
         'Nenhuma marcação foi feita. Leia o código de outro aparelho. Se não houver outro, informe o horário ao RH.',
-      tryAnotherOrFace: 'Nenhuma marcação foi feita. Use outro aparelho ou bata o ponto com o rosto.',
+      tryAnotherOrFace:
+        'Nenhuma marcação foi feita. Use outro aparelho ou bata o ponto com a biometria facial.',
       used: 'Aquela marcação continua valendo, e não foi feita outra. Para bater de novo, leia um novo código.',
       failedTitle: 'O leitor não abriu',
       failed: 'Feche outros aplicativos que usam a câmera, confira sua conexão e tente de novo.',
@@ -59,7 +60,7 @@ export const qr = defineTexts(
     },
     devices: {
       title: 'Aparelhos de QR code',
-      none: 'Um tablet ou celular na entrada pode mostrar um QR code que muda sempre, e a equipe o lê para bater o ponto. Ele também pode ser um relógio compartilhado, para quem não tem celular.',
+      none: 'Um tablet ou celular na entrada pode mostrar um QR code que muda sempre, e os funcionários o leem para bater o ponto. Ele também pode ser um relógio compartilhado, para quem não tem celular.',
       count_one: 'Um aparelho de QR code',
       count_other: '{{count}} aparelhos de QR code',
       offlineCount: '{{offline}} sem conexão',
@@ -69,7 +70,7 @@ export const qr = defineTexts(
     },
     pairing: {
       title: 'Parear aparelho',
-      open: '1. No aparelho compartilhado, abra o aplicativo Batente QR ou este endereço:',
+      open: '1. No aparelho que ficará no local, abra o aplicativo Batente QR ou este endereço:',
       type: '2. Digite nele este código:',
       validity_one: 'O código vale uma vez, por mais um minuto.',
       validity_other: 'O código vale uma vez, por mais {{count}} minutos.',

@@ -33,8 +33,8 @@ export const settings = defineTexts(
     company: 'Empresa',
     editCompany: 'Editar empresa',
     allowNoLocation: 'Permitir marcações sem localização',
-    allowNoLocationHint: 'Elas são salvas e sinalizadas. Desligado, ninguém bate ponto sem localização.',
-    face: 'Reconhecimento facial',
-    faceText: 'O modelo do seu rosto é guardado com seu consentimento, que você pode retirar quando quiser.',
+    allowNoLocationHint: 'Elas são salvas com um alerta. Sem esta opção, ninguém bate ponto sem localização.',
+    face: 'Biometria facial',
+    faceText: 'Sua biometria facial é guardada com seu consentimento, que você pode retirar quando quiser.',
   },
 );

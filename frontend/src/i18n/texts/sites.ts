@@ -46,7 +46,7 @@ export const sites = defineTexts(
     site: 'Local',
     add: 'Adicionar local',
     editTitle: 'Editar local',
-    intro: 'Onde a equipe bate o ponto. Uma marcação feita fora é salva e sinalizada.',
+    intro: 'Onde os funcionários batem o ponto. Uma marcação feita fora é salva com um alerta.',
     search: 'Buscar por nome',
     empty: {
       title: 'Adicione seu primeiro local',

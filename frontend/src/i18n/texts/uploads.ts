@@ -38,7 +38,7 @@ export const uploads = defineTexts(
     tooLarge: 'Este arquivo tem {{size}}, e o limite é {{limit}}. Envie um menor ou uma foto da página.',
     pickFailed: 'Não foi possível abrir. Tente de novo ou escolha outro arquivo.',
     cameraDenied:
-      'O Batente não tem permissão para usar a câmera. Permita nos ajustes ou escolha uma foto que você já tem.',
+      'O Batente não tem permissão para usar a câmera. Permita nas configurações do aparelho ou escolha uma foto que você já tem.',
     open: 'Abrir',
     openFile: 'Abrir {{name}}',
     enlarge: 'Ampliar {{name}}',

@@ -283,7 +283,7 @@ export const clockInErrors = defineErrors({
   },
   consent_required: {
     en: "Enrolling a face needs the person's consent.",
-    pt: 'O cadastro do rosto exige o consentimento da pessoa.',
+    pt: 'O cadastro da biometria facial exige o consentimento da pessoa.',
   },
   enrollment_not_allowed: {
     status: 403,

@@ -207,7 +207,7 @@ export const closingErrors = defineErrors({
   closing_has_open_items: {
     status: 409,
     en: 'The period has items that need attention. Deal with them, or confirm that it is to be closed as it is.',
-    pt: 'O período tem pendências. Resolva-as ou confirme o fechamento assim mesmo.',
+    pt: 'O período tem pendências. Resolva-as ou confirme o fechamento mesmo assim.',
   },
   reopening_needs_comment: { en: 'Say why the period is reopened.', pt: 'Informe o motivo da reabertura.' },
   closing_reopened: {

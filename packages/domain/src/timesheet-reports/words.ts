@@ -59,7 +59,7 @@ const pt: typeof en = {
     night: 'Noturnas, já reduzidas',
     missing: 'Faltas e atrasos',
     absences: 'Dias de falta',
-    lostRest: 'DSR perdidos',
+    lostRest: 'DSRs perdidos',
     excused: 'Abonadas',
     breakShort: 'Intrajornada suprimida',
     restShort: 'Interjornada suprimida',
