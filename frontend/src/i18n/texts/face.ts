@@ -63,7 +63,7 @@ export const face = defineTexts(
       title: 'Erase the face template?',
       confirm: 'Erase',
       done: 'Face template erased',
-      text: 'Only QR clock-in will be possible until the face is enrolled again. Past punches are kept.',
+      text: 'Only a QR code or a badge will work until the face is enrolled again. Past punches are kept.',
     },
     alerts: {
       title: 'Face alerts',
@@ -155,7 +155,7 @@ export const face = defineTexts(
       title: 'Apagar a biometria facial?',
       confirm: 'Apagar',
       done: 'Biometria facial apagada',
-      text: 'Só será possível bater ponto por QR code até um novo cadastro. As marcações anteriores ficam guardadas.',
+      text: 'Só será possível bater ponto por QR code ou crachá até um novo cadastro. As marcações anteriores ficam guardadas.',
     },
     alerts: {
       title: 'Alertas de biometria',

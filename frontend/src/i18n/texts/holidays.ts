@@ -4,7 +4,7 @@ export const holidays = defineTexts(
   {
     title: 'Holidays',
     intro:
-      'Nobody is late or absent on a holiday. Add your state’s and city’s, and Carnival or Corpus Christi if you close on them.',
+      'A holiday is a day off, except on schedules that work holidays. Add your state’s and city’s, and Carnival or Corpus Christi if you close on them.',
     previousYear: 'Previous year',
     nextYear: 'Next year',
     national: 'National holiday',
@@ -25,7 +25,7 @@ export const holidays = defineTexts(
   {
     title: 'Feriados',
     intro:
-      'Em feriado não há atraso nem falta. Inclua os do seu estado e da sua cidade, e o Carnaval ou Corpus Christi se a empresa fechar.',
+      'Feriado é dia de folga, exceto nas escalas com trabalho em feriados. Inclua os do seu estado e da sua cidade, e o Carnaval ou Corpus Christi se a empresa fechar.',
     previousYear: 'Ano anterior',
     nextYear: 'Próximo ano',
     national: 'Feriado nacional',

@@ -33,7 +33,7 @@ export const punchHistory = defineTexts(
       mock_location: 'The device reported that another app was simulating its location.',
       clock_suspect:
         'The device’s clock was wrong or had been changed. The server corrects the time of an online punch, but not of an offline one.',
-      face_blocked: 'It was made by QR code while face clock-in was blocked after three mismatches.',
+      face_blocked: 'It was made by QR code or badge while face clock-in was blocked after three mismatches.',
       face_misses:
         'Before this punch, the face check was answered to the wrong side, interrupted or left at least twice. People do that now and then; a recording does it most of the time.',
       face_abrupt: 'The head jumped between positions in the face check, as in a slide show.',
@@ -178,7 +178,7 @@ export const punchHistory = defineTexts(
       clock_suspect:
         'O relógio do aparelho estava errado ou foi alterado. O servidor corrige o horário de uma marcação online, mas não o de uma offline.',
       face_blocked:
-        'Foi feita por QR code enquanto a biometria facial estava bloqueada após três tentativas.',
+        'Foi feita por QR code ou crachá enquanto a biometria facial estava bloqueada após três tentativas.',
       face_misses:
         'Antes desta marcação, a prova de vida teve giro para o lado errado, foi interrompida ou abandonada pelo menos duas vezes. Com pessoas isso acontece de vez em quando; com uma gravação, na maioria das vezes.',
       face_abrupt:
