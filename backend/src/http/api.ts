@@ -3,7 +3,7 @@ import { ApiError, type Route, type RouteName, routes } from '@batente/domain';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { Context } from '../context.ts';
 import { controllers } from '../controllers/index.ts';
@@ -12,6 +12,7 @@ import { authorize } from './authorize.ts';
 import { fileReceiver, sendFile } from './files.ts';
 import { handleOnce } from './idempotency.ts';
 import { schemaOf, serveOpenApi } from './openapi.ts';
+import { serializerFor } from './serializers.ts';
 import { admit, discardUnreadBody, keepTurnDuring } from './transfers.ts';
 
 function serveRoute(http: FastifyInstance, context: Context, name: RouteName): void {
@@ -21,6 +22,7 @@ function serveRoute(http: FastifyInstance, context: Context, name: RouteName): v
     method: route.method,
     url: `/api${route.path}`,
     schema: schemaOf(name),
+    serializerCompiler: serializerFor(name),
     bodyLimit: route.maxBodyBytes,
     // Access comes first: a stranger's body is never read.
     async onRequest(request, reply) {
@@ -68,7 +70,6 @@ export async function serveApi(
   // A scope of its own keeps compression away from the web apps, whose files are compressed by the build.
   await http.register(async (api) => {
     api.setValidatorCompiler(validatorCompiler);
-    api.setSerializerCompiler(serializerCompiler);
     api.decorateRequest('actor', null);
     api.addHook('onError', async (request) => discardUnreadBody(request.raw));
     await api.register(multipart, { limits: { files: 1, fields: 10 } });

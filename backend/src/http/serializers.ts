@@ -1,0 +1,21 @@
+import type { RouteName } from '@batente/domain';
+import type { FastifySerializerCompiler } from 'fastify';
+import { ResponseSerializationError, serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+/** Long answers whose schemas have no codec, so that parsing one gives the same as encoding it. */
+const LONG_ANSWERS: RouteName[] = ['listDays'];
+
+/** Zod compiles a schema only for parsing, which is then several times faster than encoding. */
+const compiledSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema, method, url }) => {
+  const compiled = z.compile(schema);
+  return (answer) => {
+    const { data, error } = compiled.safeParse(answer);
+    if (error) throw new ResponseSerializationError(method, url, { cause: error });
+    return JSON.stringify(data);
+  };
+};
+
+/** Either one checks an answer and drops the fields that its schema does not name. */
+export const serializerFor = (name: RouteName): FastifySerializerCompiler<z.ZodType> =>
+  LONG_ANSWERS.includes(name) ? compiledSerializer : serializerCompiler;
