@@ -38,7 +38,8 @@ export async function establishmentScope(
     async *daysHere(items) {
       for await (const item of items) {
         const history = histories.get(item.person.id) ?? [];
-        yield { ...item, days: item.days.filter(({ date }) => isHere(termsOn(history, date))) };
+        if (history.every(isHere)) yield item;
+        else yield { ...item, days: item.days.filter(({ date }) => isHere(termsOn(history, date))) };
       }
     },
   };

@@ -27,7 +27,7 @@ function afterTimeOff({ timeOff }: AttendanceDay, moment: Instant): Instant {
 /** They are out, but have a break still to come back from. */
 function isOnBreak({ counted, timeOff, plan: { shift } }: AttendanceDay, now: Instant): boolean {
   const exit = counted.at(-1);
-  if (!shift || exit === undefined) return false;
+  if (!shift || exit === undefined || now >= shift.end) return false;
   const outSince = Math.max(exit, ...timeOff.flatMap(({ start, end }) => (start <= now ? end : [])));
   if (outSince >= shift.end - LAST_STRETCH_MIN) return false;
   return now < Math.min(shift.end, outSince + shift.breakMin + OVERSTAYED_BREAK_MIN);

@@ -150,13 +150,18 @@ export const zonedMinute = (zone: string, minute: Instant): ZonedMinute => ({
 });
 
 const isoDates = new Map<number, string>();
+const spelledOffsets = new Map<number, string>();
+
+const spellOffset = (offset: number): string =>
+  (offset < 0 ? '-' : '+') + timeOfMinutes(Math.abs(offset)).replace(':', '');
 
 /** `2027-01-04T08:25:00-0300` */
 export function spellMoment({ minute, offset }: ZonedMinute): string {
   const day = Math.floor((minute + offset) / DAY_MINUTES);
   let isoDate = isoDates.get(day);
   if (!isoDate) isoDates.set(day, (isoDate = dateOfDay(day)));
-  const zone = (offset < 0 ? '-' : '+') + timeOfMinutes(Math.abs(offset)).replace(':', '');
+  let zone = spelledOffsets.get(offset);
+  if (!zone) spelledOffsets.set(offset, (zone = spellOffset(offset)));
   return `${isoDate}T${timeOfMinutes(minute + offset - day * DAY_MINUTES)}:00${zone}`;
 }
 

@@ -106,7 +106,9 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
   };
   function add<Name extends RecordName>(name: Name, values: Values<Name>, target = sheet): void {
     const { type, fields } = AEJ[name];
-    target.addLine([type, ...fields.map((field) => values[field as keyof Values<Name>])].join('|'));
+    const columns: string[] = [type];
+    for (const field of fields) columns.push(`${values[field as keyof Values<Name>] ?? ''}`);
+    target.addColumns(columns, '|');
     counts[name]++;
   }
 
@@ -159,7 +161,7 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
         });
       }
       for (const absence of absencesOf(day, person))
-        add('absence', { ...absence, personKey, date: day.date }, absences);
+        add('absence', { personKey, date: day.date, ...absence }, absences);
     }
     if (sheet.isFull) yield sheet.take();
   }

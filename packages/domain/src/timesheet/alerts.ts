@@ -4,8 +4,12 @@ import type { TimesheetDay } from './day.ts';
 import { isRestDay, TOLERANCE_PER_PUNCH_MIN } from './differences.ts';
 import { spanOfTimeOff } from './leave.ts';
 import { isTrainee, MAX_OVERTIME_MIN, overtimeMinutes } from './overtime.ts';
+import type { Spans } from './spans.ts';
 
 export const MAX_DAYS_IN_A_ROW = 6;
+
+const isInside = (spans: Spans, minute: Instant): boolean =>
+  spans.some(({ start, end }) => start < minute && minute < end);
 
 /** `daysInARow` counts the dates worked without a gap, this one included. */
 export function alertsOf(
@@ -20,15 +24,13 @@ export function alertsOf(
     ({ start, end }) => end === plan.shift?.end && end - start > TOLERANCE_PER_PUNCH_MIN,
   );
   const leaveSpans = leave.map((period) => spanOfTimeOff(period, plan));
-  const isOnLeaveAt = (minute: Instant): boolean =>
-    leaveSpans.some(({ start, end }) => start < minute && minute < end);
 
   if (
     plan.shift &&
     missesTheEnd &&
     !incomplete &&
     plan.regime !== 'flexible' &&
-    !isOnLeaveAt(plan.shift.end - 1)
+    !isInside(leaveSpans, plan.shift.end - 1)
   )
     alerts.push('left_early');
   if (extraMin > MAX_OVERTIME_MIN && !isRestDay(plan)) alerts.push('long_overtime');
@@ -37,7 +39,7 @@ export function alertsOf(
   if (isRestDay(plan)) alerts.push('rest_day_work');
   if (daysInARow > MAX_DAYS_IN_A_ROW) alerts.push('seventh_day');
   if (extraMin > 0 && isTrainee(plan)) alerts.push('trainee_overtime');
-  if (counted.some(isOnLeaveAt)) alerts.push('punch_during_leave');
+  if (counted.some((minute) => isInside(leaveSpans, minute))) alerts.push('punch_during_leave');
   return alerts;
 }
 
