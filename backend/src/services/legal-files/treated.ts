@@ -9,7 +9,7 @@ import { companyScope } from '../../repositories/scope.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { readPayrollTotals } from '../closings/totals.ts';
 import { streamCalendars } from '../timesheet/calendars.ts';
-import { readTimesheet, type TimesheetScope } from '../timesheet/read.ts';
+import { readMarks, readTimesheet, type TimesheetScope } from '../timesheet/read.ts';
 import type { FileHeading, LegalFile } from './heading.ts';
 
 interface EstablishmentScope extends TimesheetScope<Employee> {
@@ -63,7 +63,7 @@ export function treatedFile(
     if (kind === 'acjef')
       return yield* writeAcjef(heading, calendars, scope.daysHere(readTimesheet(context, scope, heading)));
     if (kind === 'afdt')
-      return yield* writeAfdt(heading, scope.daysHere(readTimesheet(context, scope, heading, ['recorder'])));
+      return yield* writeAfdt(heading, scope.daysHere(readMarks(context, scope, heading, ['recorder'])));
     const workforce = scope.daysHere(readPayrollTotals(context, scope, heading, ['recorder']));
     const importedRecorders = await findImportedRecorders(context.db, personIds, heading);
     yield* writeAej(heading, { people: scope.people, importedRecorders, calendars, workforce });

@@ -2,6 +2,7 @@ import {
   type AttendanceDay,
   computeTimesheet,
   dayOfDate,
+  daysWithBreaks,
   daysWithStatuses,
   minuteOf,
   type TimesheetDay,
@@ -48,18 +49,21 @@ export async function wholeCompany({ db }: Reading, company: Employer): Promise<
   return { company, people: await findEmployees(db, companyScope(company.id)) };
 }
 
+const COMPUTATIONS = { hours: computeTimesheet, marks: daysWithBreaks, attendance: daysWithStatuses };
+
 async function* readDays<Person extends { id: string }, Field extends PunchField>(
   { db, clock }: Reading,
   { company, people }: TimesheetScope<Person>,
   period: Period,
   punchFields: readonly Field[],
-  withHours: boolean,
+  detail: keyof typeof COMPUTATIONS,
 ): AsyncGenerator<PersonDays<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
   const [firstDay, lastDay, now] = [dayOfDate(period.from), dayOfDate(period.to), minuteOf(clock.now())];
+  const readsStored = detail !== 'attendance';
   const loadFacts = factsLoader(
     db,
     company,
-    { firstDay: firstDay - (withHours ? WEEKLY_RULES_DAYS : 0), lastDay },
+    { firstDay: firstDay - (detail === 'hours' ? WEEKLY_RULES_DAYS : 0), lastDay },
     punchFields,
   );
   const closedWithin = (
@@ -72,7 +76,7 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
 
   const groups = loadInGroups(people, period, async (group) => {
     const factsById = await loadFacts(group.map(({ id }) => id));
-    const wanted = withHours
+    const wanted = readsStored
       ? [...factsById].flatMap(([id, facts]) => closedWithin(id, facts.closedPeriods))
       : [];
     return { group, factsById, storedOf: await loadStoredDays(db, wanted) };
@@ -86,7 +90,7 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
         (closed) => closed.firstDay <= firstDay && closed.lastDay >= lastDay,
       );
       if (
-        withHours &&
+        readsStored &&
         spanning?.firstDay === firstDay &&
         spanning.lastDay === lastDay &&
         isSettled(spanning, punches)
@@ -95,14 +99,9 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
         yield { person, calendar, days: withClosedDays(stored, punches, closedPeriods, stored) };
         continue;
       }
-      const computed = (withHours && !spanning ? computeTimesheet : daysWithStatuses)(
-        facts,
-        firstDay,
-        lastDay,
-        now,
-      );
+      const computed = (spanning ? daysWithStatuses : COMPUTATIONS[detail])(facts, firstDay, lastDay, now);
       // Only a late punch can make a closed day's attendance differ from what is computed now.
-      const differs = !withHours && hasLatePunches(computed, closedPeriods);
+      const differs = !readsStored && hasLatePunches(computed, closedPeriods);
       const stored = (differs ? await loadStoredDays(db, closedWithin(person.id, closedPeriods)) : storedOf)(
         person.id,
       );
@@ -122,7 +121,17 @@ export function readTimesheet<Person extends { id: string }, Field extends Punch
   period: Period,
   punchFields: readonly Field[] = [],
 ): AsyncGenerator<PersonDays<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
-  return readDays(context, scope, period, punchFields, true);
+  return readDays(context, scope, period, punchFields, 'hours');
+}
+
+/** The same days for a list of their times. Open days have their marks and pre-assigned break, but no hours. */
+export function readMarks<Person extends { id: string }, Field extends PunchField>(
+  context: Reading,
+  scope: TimesheetScope<Person>,
+  period: Period,
+  punchFields: readonly Field[],
+): AsyncGenerator<PersonDays<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
+  return readDays(context, scope, period, punchFields, 'marks');
 }
 
 /** The same days without their hours and alerts, for counting a whole company quickly. */
@@ -132,7 +141,7 @@ export function readAttendance<Person extends { id: string }, Field extends Punc
   period: Period,
   punchFields: readonly Field[] = [],
 ): AsyncGenerator<PersonDays<Person, AttendanceDay<PunchWith<Field>>>, undefined> {
-  return readDays(context, scope, period, punchFields, false);
+  return readDays(context, scope, period, punchFields, 'attendance');
 }
 
 export async function readOneTimesheet<Person extends { id: string }, Field extends PunchField = never>(

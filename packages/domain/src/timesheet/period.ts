@@ -1,8 +1,9 @@
 import { type Instant, weekdayOf } from '../time/calendar.ts';
 import { alertsOf } from './alerts.ts';
+import { preassignedBreak } from './breaks.ts';
 import type { DayHours } from './contract.ts';
 import type { ImportedTotals, TimesheetDay } from './day.ts';
-import { computeHours, type Cover, NO_HOURS } from './hours.ts';
+import { computeHours, type Cover, NO_BASIS, NO_HOURS } from './hours.ts';
 import type { DayPunch } from './marks.ts';
 import { coversOn, daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 import { isWholeAbsence } from './totals.ts';
@@ -54,4 +55,19 @@ export function computeTimesheet<P extends DayPunch>(
     }
   });
   return days.slice(WEEKLY_RULES_DAYS);
+}
+
+/** The marks and pre-assigned breaks that `computeTimesheet` gives. The hours stay zero. */
+export function daysWithBreaks<P extends DayPunch>(
+  facts: TimesheetFacts<P>,
+  firstDay: number,
+  lastDay: number,
+  now: Instant,
+): TimesheetDay<P>[] {
+  const days = daysWithStatuses(facts, firstDay, lastDay, now);
+  for (const day of days) {
+    const deducted = day.plan.kind === 'exempt' ? null : preassignedBreak(day.plan, day.counted);
+    if (deducted) day.basis = { ...NO_BASIS, preassignedBreak: deducted };
+  }
+  return days;
 }

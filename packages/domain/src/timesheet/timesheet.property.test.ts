@@ -9,7 +9,7 @@ import { isHistoryEnough } from './marks.ts';
 import { NIGHT_FACTOR } from './night.ts';
 import { overtimeMinutes } from './overtime.ts';
 import { NIGHT_EXTENSIONS, TOLERANCE_RULES } from './pay-rules.ts';
-import { computeTimesheet, WEEKLY_RULES_DAYS } from './period.ts';
+import { computeTimesheet, daysWithBreaks, WEEKLY_RULES_DAYS } from './period.ts';
 import { lengthOfSpans } from './spans.ts';
 
 // The clocks change in these weeks, in Brazil and in New York.
@@ -97,6 +97,16 @@ test('a punch has exactly one work date', () => {
     fc.property(facts, (given) => {
       const placed = compute(given).flatMap(({ marks }) => marks.flatMap(({ punch }) => punch?.minute ?? []));
       expect(inOrder(placed)).toEqual(inOrder(given.punches.map(({ minute }) => minute)));
+    }),
+  );
+});
+
+test('days without their hours have the same marks and pre-assigned breaks', () => {
+  const times = (days) => days.map(({ marks, basis }) => [marks, basis.preassignedBreak]);
+  fc.assert(
+    fc.property(facts, fc.constantFrom('regular', 'exempt'), (drawn, kind) => {
+      const given = { ...drawn, calendar: (day) => ({ ...drawn.calendar(day), kind }) };
+      expect(times(daysWithBreaks(given, FIRST, LAST, Infinity))).toEqual(times(compute(given)));
     }),
   );
 });
