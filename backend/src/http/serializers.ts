@@ -1,5 +1,5 @@
 import type { RouteName } from '@batente/domain';
-import type { FastifySerializerCompiler } from 'fastify';
+import type { FastifySchema, FastifySerializerCompiler } from 'fastify';
 import { ResponseSerializationError, serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -17,5 +17,8 @@ const compiledSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema, meth
 };
 
 /** Either one checks an answer and drops the fields that its schema does not name. */
-export const serializerFor = (name: RouteName): FastifySerializerCompiler<z.ZodType> =>
-  LONG_ANSWERS.includes(name) ? compiledSerializer : serializerCompiler;
+export function serializerFor(name: RouteName): FastifySerializerCompiler<FastifySchema> {
+  const compiler = LONG_ANSWERS.includes(name) ? compiledSerializer : serializerCompiler;
+  // A route's option is typed with its whole schema, though it is called with each answer's.
+  return compiler as FastifySerializerCompiler<unknown>;
+}
