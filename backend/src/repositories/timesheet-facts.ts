@@ -7,7 +7,7 @@ import {
   STAFF,
 } from '@batente/domain';
 import { and, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
-import type { Database } from '../db/connection.ts';
+import { type Database, onlyRow } from '../db/connection.ts';
 import { isAmong, minuteAt } from '../db/expressions.ts';
 import { askedDates, askedPeople, preparedOnce, rowsAsJson } from '../db/prepared.ts';
 import type { ClosedPunches } from '../db/schema/closings.ts';
@@ -26,6 +26,13 @@ const EMPLOYEE_ORDERS = {
   pis: sql`pis collate "C" nulls last, cpf collate "C"`,
 };
 
+const isEmployeeIn = (scope: Scope): SQL | undefined =>
+  and(
+    inScope(scope, people.companyId, people.id),
+    inArray(people.role, STAFF),
+    sql`coalesce(${people.pis}, ${people.cpf}) is not null`,
+  );
+
 /** Everyone in a scope who can have punches, whether they still work here or not. */
 export function findEmployees(
   db: Database,
@@ -37,15 +44,23 @@ export function findEmployees(
   return db
     .select({ id, name, displayName, pis, cpf })
     .from(people)
-    .where(
-      and(
-        inScope(scope, people.companyId, id),
-        inArray(people.role, STAFF),
-        sql`coalesce(${pis}, ${cpf}) is not null`,
-        condition,
-      ),
-    )
+    .where(and(isEmployeeIn(scope), condition))
     .orderBy(EMPLOYEE_ORDERS[order]);
+}
+
+/** `findEmployees` for a count, which needs no names. Neighbouring ids share the pages of each index. */
+export async function findEmployeeIds(
+  db: Database,
+  scope: Scope,
+  condition?: SQL,
+): Promise<{ id: string }[]> {
+  const { ids } = onlyRow(
+    await db
+      .select({ ids: sql<string[] | null>`json_agg(${people.id} order by ${people.id})` })
+      .from(people)
+      .where(and(isEmployeeIn(scope), condition)),
+  );
+  return (ids ?? []).map((id) => ({ id }));
 }
 
 interface PunchDetails extends MarkedPunch {

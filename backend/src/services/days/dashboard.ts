@@ -17,7 +17,7 @@ import { countFlaggedPunches } from '../../repositories/dashboard.ts';
 import { inGroupOn } from '../../repositories/employment.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
-import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
+import { type Employee, findEmployeeIds, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import type { Period } from '../timesheet/groups.ts';
 import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
@@ -43,7 +43,7 @@ export function findGroup(
 /** The figures of each date of a period. Empty while nobody can clock in. */
 export async function countAttendance(
   context: Context,
-  scope: TimesheetScope<Employee>,
+  scope: TimesheetScope<{ id: string }>,
   period: Period,
 ): Promise<AttendanceCounts[]> {
   const now = minuteOf(context.clock.now());
@@ -79,7 +79,7 @@ export async function readTodaysAttendance(
   const [sites, schedules, people] = await Promise.all([
     findSites(context.db, company.id),
     findSchedules(context.db, company.id),
-    findGroup(context, actor, group),
+    findEmployeeIds(context.db, actor.scope, inGroupOn(period.to, group)),
   ]);
   const counts = {
     atWork: 0,
@@ -113,7 +113,7 @@ export async function readRecentAttendance(
   const { company } = actor;
   const { from, to } = lastDays(context, company, RECENT_DAYS);
   const startOf = (date: string): Date => startOfDate(company.timezone, date);
-  const people = await findGroup(context, actor, group);
+  const people = await findEmployeeIds(context.db, actor.scope, inGroupOn(to, group));
   const scope =
     (group.teamId ?? group.siteId) ? { ...actor.scope, personIds: people.map(({ id }) => id) } : actor.scope;
   const [days, flaggedPunches] = await Promise.all([
