@@ -117,7 +117,8 @@ test(`the fixtures of ${version} are recorded`, async () => {
   };
 
   const folder = projectPath('test/fixtures', version);
-  mkdirSync(folder, { recursive: true });
+  // It fails if the folder exists, so a released fixture is never overwritten.
+  mkdirSync(folder);
   writeFileSync(`${folder}/database.sql.gz`, gzipSync(dumpDatabase()));
   writeFileSync(`${folder}/answers.json.gz`, gzipSync(JSON.stringify(answers)));
   writeFileSync(`${folder}/device.json`, `${JSON.stringify(device, null, 2)}\n`);
