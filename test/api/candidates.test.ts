@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { expect, test } from 'vitest';
 import which from 'which';
 import { apiAt } from '../support/client.ts';
@@ -117,7 +118,7 @@ const hasPgDump = Boolean(which.sync('pg_dump', { nothrow: true }));
 test.skipIf(!hasPgDump)('erasing a candidate leaves nothing of them in a dump', async () => {
   const { hr } = await createCompany(server);
   const { person: caio, params } = await invite(server, hr, 'Baker', uniqueEmail(), 'Caio Xavantino');
-  const [firstEmail, email, cpf] = [caio.email, uniqueEmail(), '11144477735'];
+  const [firstEmail, email, cpf] = [caio.email, uniqueEmail(), generateCpf()];
   await apiAt(server.url).requestCode({ body: { email: firstEmail } });
   const code = (await server.takeMail(firstEmail, /^\d{6} /)).subject.slice(0, 6);
   await apiAt(server.url).verifyCode({ body: { email: firstEmail, code } });

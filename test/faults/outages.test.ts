@@ -52,8 +52,13 @@ const waitForLockIn = (statement: string) =>
 /** The queue's worst moment, which is too short to hit by chance. */
 const cutWhileJobsAreTickedOff = () =>
   inClientTransaction(pool, async (client) => {
-    const running =
-      'select from graphile_worker._private_jobs where attempts > 100 and locked_by is not null for update skip locked';
+    // On a slow machine every job may have failed already, and be waiting for its next try.
+    await pool.query(
+      `update graphile_worker._private_jobs set run_at = now() where id in (
+         select id from graphile_worker._private_jobs where locked_at is null limit 50 for update skip locked)`,
+    );
+    const running = `select from graphile_worker._private_jobs
+      where locked_at > now() and id in (select id from ${MAIL}) for update skip locked`;
     await eventually(async () => (await client.query(running)).rowCount, 'a running job');
     await waitForLockIn('last_error');
     await cutConnections();

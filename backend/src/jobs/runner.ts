@@ -61,7 +61,11 @@ async function workQueue(context: Context, stopped: Promise<unknown>): Promise<v
       },
     },
   });
-  await Promise.race([runner.promise, stopped.then(() => runner.stop())]);
+  // When a batch fails and later ones succeed, the queue stops its workers but never settles its promise.
+  const workersStopped = ['complete', 'error'].map((end) =>
+    once(runner.events, `pool:gracefulShutdown:${end}`),
+  );
+  await Promise.race([runner.promise, Promise.race([stopped, ...workersStopped]).then(() => runner.stop())]);
 }
 
 export function startJobs(requestContext: Context): { stop(): Promise<void> } {
