@@ -61,7 +61,7 @@ test('HR opens an hour bank, and the employee reads what expires when', async ({
   });
 
   const page = await open(hr);
-  await openFromDrawer(page, 'Hour bank');
+  await openFromDrawer(page, 'Hour Bank');
   await text(page, 'Ana Souza').click();
   await button(page, 'Add an entry').click();
   await page.getByRole('radio', { name: 'Opening balance' }).click();
@@ -75,7 +75,7 @@ test('HR opens an hour bank, and the employee reads what expires when', async ({
   await expect(text(page, 'Balance +03:30')).toBeVisible();
 
   const phone = await open(ana);
-  await openFromDrawer(phone, 'My hour bank');
+  await openFromDrawer(phone, 'My Hour Bank');
   await expect(phone.getByRole('main').last()).toContainText(
     /\+03:30.*Expires 01\/06\/2027\s*02:30.*Expires 14\/06\/2027\s*01:00/,
   );

@@ -25,7 +25,7 @@ test('people with no schedule are pointed out, and get one as a selection', asyn
   await inDialog(page, /^(Save|Apply)$/).click();
   await expect(text(page, 'Nothing matches')).toBeVisible();
 
-  await openFromDrawer(page, 'Audit log');
+  await openFromDrawer(page, 'Audit Log');
   await expect(rowOf(page, 'Changed an employee')).toHaveCount(2);
   await button(page, 'Export').click();
   const download = page.waitForEvent('download');

@@ -30,8 +30,7 @@ export function DrawerContent({
   const insets = useSafeAreaInsets();
   const signOut = useSignOut();
   const screens = useOpenScreens();
-  // A supervisor has too few items to fold.
-  const folds = useAccount().person.role === 'hr';
+  const isHr = useAccount().person.role === 'hr';
   const container = use(NavigationContainerRefContext);
   const isDesktop = useIsDesktop();
   const isShown = useDrawerStatus() === 'open' || isDesktop;
@@ -47,6 +46,7 @@ export function DrawerContent({
 
   const items = screens
     .flatMap(({ drawer, ...screen }) => (drawer ? [{ ...screen, ...drawer }] : []))
+    .map((item) => ({ ...item, group: (isHr && item.groupForHr) || item.group }))
     .sort((a, b) => a.order - b.order);
   const activeGroup = items.find(({ name }) => name === activeName)?.group;
   const itemsOf = (group: string): typeof items => items.filter((item) => item.group === group);
@@ -66,7 +66,8 @@ export function DrawerContent({
     ));
 
   const management = FOLDING_GROUPS.map(([group, icon]) => {
-    if (!folds) return linksOf(group);
+    // A supervisor has too few items to fold.
+    if (!isHr) return linksOf(group);
     const active = group === activeGroup;
     const badges = itemsOf(group).map(
       ({ name, useCount }) => useCount && <CountBadge key={name} useCount={useCount} />,

@@ -13,6 +13,8 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 type Namespace = keyof typeof namespaces;
 type TextKey = { [N in Namespace]: `${N}:${ParseKeys<N>}` }[Namespace];
 
+type DrawerGroup = 'personal' | 'overview' | 'attendance' | 'payroll' | 'people' | 'hiring' | 'company' | 'footer';
+
 export interface Screen<Name extends ScreenName = ScreenName> {
   /** Its web address, such as `employees/:id`. */
   path: string;
@@ -22,7 +24,9 @@ export interface Screen<Name extends ScreenName = ScreenName> {
   /** Where Back leads when the screen was opened by its address. A screen has either this or a drawer item. */
   parent?: ScreenName;
   drawer?: {
-    group: 'personal' | 'overview' | 'attendance' | 'payroll' | 'people' | 'hiring' | 'company' | 'footer';
+    group: DrawerGroup;
+    /** For a personal screen that shows HR other people. */
+    groupForHr?: DrawerGroup;
     /** Lower comes first. */
     order: number;
     icon: IconName;

@@ -1,4 +1,4 @@
-import { Icon, type IconName, layout, useTheme } from '@batente/ui';
+import { Icon, type IconName, layout, useIsDesktop, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
@@ -19,16 +19,17 @@ export function FilterButton({
   onPress(): void;
 }): ReactNode {
   const { ink, fill } = useTheme().tones[unset ? 'neutral' : 'info'];
+  const hasRoomForIcon = useIsDesktop();
   return (
     <TouchableRipple
       role="button"
       aria-label={`${name}: ${value}`}
       borderless
       onPress={onPress}
-      style={[styles.button, { backgroundColor: fill }]}
+      style={[styles.button, { backgroundColor: fill, gap: hasRoomForIcon ? 6 : 0 }]}
     >
       <>
-        <Icon name={icon} size={18} color={ink} />
+        {hasRoomForIcon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="labelLarge" style={{ color: ink, flexShrink: 1 }}>
           {unset ? name : value}
         </Text>
@@ -42,7 +43,6 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
     maxWidth: '100%',
     minHeight: layout.target,
     paddingVertical: 4,

@@ -1,46 +1,46 @@
-import { Icon, type IconName, layout, useTheme } from '@batente/ui';
+import { layout, useIsDesktop } from '@batente/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { List } from '../../hooks/api';
 import { EmptyState, type EmptyStateProps } from '../layouts/EmptyState';
 import { column, type OpeningProps, PageOpening } from '../layouts/Page';
 import { Loading, QueryView } from '../layouts/QueryView';
+import { type AddAction, AddButton, FloatingAddButton } from './AddButton';
 
 export interface ListPageProps<Item> extends OpeningProps {
   list: Omit<List<Item>, 'readAll'>;
   keyOf(item: Item): string;
   renderItem(item: Item, previous: Item | undefined): ReactNode;
   empty: EmptyStateProps;
-  /** The floating button. */
-  add?: { label: string; icon?: IconName; onPress(): void };
+  add?: AddAction;
   /** Search, filters and whatever else stands above the items. */
   children?: ReactNode;
 }
 
+/** The list's main button, unless the empty state is showing the same one. */
+export function shownAddAction<Item>({ list, empty, add }: ListPageProps<Item>): AddAction | undefined {
+  return list.data?.length === 0 && empty.action === add ? undefined : add;
+}
+
 /** A screen that is one long list, with its loading, failed and empty states. */
-export function ListPage<Item>({
-  list,
-  keyOf,
-  renderItem,
-  empty,
-  add,
-  children,
-  ...opening
-}: ListPageProps<Item>): ReactNode {
-  const { colors } = useTheme();
+export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
+  const { list, keyOf, renderItem, empty, heading, intro, children } = props;
+  const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
   const view = useRef<FlashListRef<Item>>(null);
   const firstVisible = useRef(0);
   const items = list.data ?? [];
+  const add = shownAddAction(props);
+  const floatingAdd = !isDesktop && add;
+  const opening = <PageOpening heading={heading} intro={intro} />;
 
   // On the web a hidden FlashList measures its rows as empty and draws every one of them.
   if (!useIsFocused()) return null;
   return (
-    <View role="main" style={styles.page}>
+    <View role="main" style={styles.fill}>
       <FlashList
         ref={view}
         data={items}
@@ -50,7 +50,14 @@ export function ListPage<Item>({
         )}
         ListHeaderComponent={
           <View style={[column, styles.header]}>
-            <PageOpening {...opening} />
+            {isDesktop && add ? (
+              <View style={styles.opening}>
+                <View style={styles.fill}>{opening}</View>
+                <AddButton {...add} />
+              </View>
+            ) : (
+              opening
+            )}
             {children}
           </View>
         }
@@ -60,7 +67,7 @@ export function ListPage<Item>({
           </View>
         }
         ListFooterComponent={
-          <View style={{ minHeight: bottom + (add ? 88 : layout.gap) }}>
+          <View style={{ minHeight: bottom + (floatingAdd ? 88 : layout.gap) }}>
             {list.loadMore && list.isFetching && <Loading />}
           </View>
         }
@@ -73,32 +80,14 @@ export function ListPage<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
-      {add && (
-        <View style={[column, styles.addArea, { bottom: bottom + layout.gap }]}>
-          <TouchableRipple
-            role="button"
-            aria-label={add.label}
-            borderless
-            onPress={() => add.onPress()}
-            style={[styles.add, { backgroundColor: colors.primary }]}
-          >
-            <Icon name={add.icon ?? 'plus'} size={26} color={colors.onPrimary} />
-          </TouchableRipple>
-        </View>
-      )}
+      {floatingAdd && <FloatingAddButton {...floatingAdd} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
+  fill: { flex: 1 },
   header: { gap: 12, paddingTop: layout.gap, paddingBottom: 10 },
   item: { paddingVertical: 5 },
-  addArea: {
-    position: 'absolute',
-    alignItems: 'flex-end',
-    maxWidth: layout.columnWidth + 160,
-    pointerEvents: 'box-none',
-  },
-  add: { padding: 15, borderRadius: 16, boxShadow: '0 3px 8px rgba(8, 40, 64, 0.35)' },
+  opening: { flexDirection: 'row', alignItems: 'center', gap: layout.gap },
 });

@@ -79,6 +79,7 @@ export function PeriodFilter({ value, onChange, onClear, schema }: Props): React
         icon="calendar-range"
         name={t('period.title')}
         value={dates}
+        unset={!value}
         onPress={() => setOpen(true)}
       />
       {open && (

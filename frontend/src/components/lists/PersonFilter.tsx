@@ -37,6 +37,7 @@ export function PersonFilter({
         icon={icon}
         name={name ?? t('personPicker.person')}
         value={personId ? (chosen?.displayName ?? '…') : (allLabel ?? t('personPicker.everyone'))}
+        unset={!personId}
         onPress={() => setOpen(true)}
       />
       {open && (

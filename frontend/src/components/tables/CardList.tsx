@@ -1,4 +1,4 @@
-import { Button, layout, useTheme } from '@batente/ui';
+import { layout, useIsDesktop, useTheme } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { ListPage } from '../lists/ListPage';
 import { SearchBar } from '../lists/SearchBar';
 import { Quiet } from '../Quiet';
 import { CheckIcon, textOfCell } from './cells';
+import { RowCount } from './RowCount';
 import { SelectionBar } from './SelectionBar';
 import type { TablePageProps } from './table-page-props';
 import { useSelectAll } from './use-selection';
@@ -43,6 +44,22 @@ function CheckCard({
   );
 }
 
+/** On a phone the filters scroll sideways, so that they take one line however many they are. */
+function FilterRow({ children }: { children: ReactNode }): ReactNode {
+  if (useIsDesktop()) return <Row>{children}</Row>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.filters}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** A `TablePage` where there is no room for a table. */
 export function CardList<Item>(props: TablePageProps<Item>): ReactNode {
   const { t } = useTranslation('table');
@@ -70,18 +87,23 @@ export function CardList<Item>(props: TablePageProps<Item>): ReactNode {
       <ListPage {...props} {...(selecting && { renderItem: renderCheckCard, add: undefined })}>
         {props.header}
         {search && <SearchBar {...search} />}
-        {filters || actions || offersSelecting ? (
+        {filters ? <FilterRow>{filters}</FilterRow> : null}
+        {props.children}
+        {!selecting && (actions || offersSelecting) ? (
           <Row>
-            {filters}
-            {!selecting && actions}
-            {offersSelecting && (
-              <Button kind="text" icon="checkbox-multiple-marked-outline" onPress={() => setStarted(true)}>
-                {t('startSelecting')}
-              </Button>
-            )}
+            <RowCount {...props} />
+            <Row style={styles.listActions}>
+              {actions}
+              {offersSelecting && (
+                <IconButton
+                  icon="checkbox-multiple-marked-outline"
+                  label={t('startSelecting')}
+                  onPress={() => setStarted(true)}
+                />
+              )}
+            </Row>
           </Row>
         ) : null}
-        {props.children}
       </ListPage>
       {selecting && (
         <ScrollView style={styles.bar} keyboardShouldPersistTaps="handled">
@@ -105,6 +127,9 @@ export function CardList<Item>(props: TablePageProps<Item>): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, borderRadius: layout.radius },
   words: { flex: 1 },
+  edgeToEdge: { marginHorizontal: -layout.gap },
+  filters: { gap: 8, paddingHorizontal: layout.gap },
+  listActions: { marginLeft: 'auto', maxWidth: '100%', gap: 4 },
   bar: { flexGrow: 0, maxHeight: '40%' },
   trailing: { marginLeft: 'auto', marginRight: 4 },
   actions: { width: '100%', gap: 0, marginLeft: -12, paddingBottom: 4 },

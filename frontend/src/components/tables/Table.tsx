@@ -26,8 +26,6 @@ interface Props<Item> extends TableProps<Item> {
   /** Of the whole list, if it is known. */
   total: number | undefined;
   sorting: Sorting;
-  /** Shown in place of the rows while there are none. */
-  placeholder: ReactElement;
   footer: ReactElement | null;
   onEndReached: (() => void) | undefined;
   onSelectAll(): void;
@@ -49,7 +47,7 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
   const isSelected = (item: Item): boolean | undefined => selection?.keys.has(keyOf(item));
   const toggle = (item: Item): void => selection?.toggle(keyOf(item));
   const allSelected =
-    (selection?.keys.size ?? 0) >= (total || 1) && items.length > 0 && items.every(isSelected);
+    (selection?.keys.size ?? 0) >= (total || 1) && items.every(isSelected);
 
   return (
     <ScrollView
@@ -64,7 +62,7 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
           role="table"
           aria-label={table.label}
           aria-rowcount={total === undefined ? -1 : total + 1}
-          style={items.length > 0 && styles.fill}
+          style={styles.fill}
           {...arrowKeyProps}
         >
           {/* FlashList reuses rows out of order, which Tab and screen readers would follow. */}
@@ -100,7 +98,7 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
               />
             )}
             ListFooterComponent={
-              items.length > 0 && columns.some((column) => column.total) ? (
+              columns.some((column) => column.total) ? (
                 <TotalsRow {...rowLayout} selectable={Boolean(selection)} />
               ) : null
             }
@@ -114,7 +112,7 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
             onEndReached={isFocused ? table.onEndReached : undefined}
           />
         </View>
-        {items.length === 0 ? table.placeholder : table.footer}
+        {table.footer}
       </View>
     </ScrollView>
   );

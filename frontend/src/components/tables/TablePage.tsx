@@ -2,18 +2,20 @@ import type { DownloadedFile, SpreadsheetFormat } from '@batente/domain';
 import { Button, layout } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePersonRuntime } from '../../runtime/contexts';
 import { EmptyState } from '../layouts/EmptyState';
 import { QueryView } from '../layouts/QueryView';
 import { Row } from '../layouts/Row';
+import { AddButton } from '../lists/AddButton';
+import { shownAddAction } from '../lists/ListPage';
 import { SearchBar } from '../lists/SearchBar';
-import { Quiet } from '../Quiet';
 import { CardList } from './CardList';
 import { sortItems, type SortOrder } from './columns';
 import { ExportButton } from './ExportButton';
+import { RowCount, totalOf } from './RowCount';
 import { SelectionBar } from './SelectionBar';
 import { Table } from './Table';
 import type { TablePageProps } from './table-page-props';
@@ -30,14 +32,14 @@ function WideList<Item>(props: TablePageProps<Item>): ReactNode {
   const { api } = usePersonRuntime();
   const selectAll = useSelectAll(props);
   const [ownOrder, setOwnOrder] = useState<SortOrder>();
-  const { list, columns, selection, search, add, exportName = props.label } = props;
+  const { list, columns, selection, search, exportName = props.label } = props;
+  const add = shownAddAction(props);
 
   const valued = columns.filter((column) => column.value);
   const sortsHere = !props.sorting && !list.loadMore;
   const order = sortsHere ? ownOrder : undefined;
   const ownSorting = { keys: sortsHere ? valued.map(({ key }) => key) : [], order, onChange: setOwnOrder };
   const items = sortItems(list.data ?? [], columns, order);
-  const total = list.total ?? (list.loadMore ? undefined : list.data?.length);
   const readAll = async (): Promise<Item[]> => (list.loadMore && list.readAll ? list.readAll() : items);
   async function exportRows(name: string, format: SpreadsheetFormat): Promise<DownloadedFile> {
     const rows = (await readAll()).map((item) => valued.map((column) => column.value?.(item) ?? null));
@@ -57,24 +59,19 @@ function WideList<Item>(props: TablePageProps<Item>): ReactNode {
         )}
         {props.filters}
         <Row style={styles.trailing}>
-          {total ? <Quiet>{props.countText?.(total) ?? t('count', { count: total })}</Quiet> : null}
+          <RowCount {...props} />
           {exportName !== null && items.length > 0 && (
             <ExportButton fetchFile={(format) => exportRows(exportName, format)} />
           )}
           {props.actions}
-          {add && (
-            <Button icon={add.icon ?? 'plus'} onPress={add.onPress}>
-              {add.label}
-            </Button>
-          )}
+          {add && <AddButton {...add} />}
         </Row>
       </Row>
-      <Table
+      {items.length === 0 ? (<ScrollView contentContainerStyle={styles.placeholder}><QueryView query={list}>{() => <EmptyState {...props.empty} />}</QueryView></ScrollView>) : (<Table
         {...props}
         items={items}
-        total={total}
+        total={totalOf(list)}
         sorting={props.sorting ?? ownSorting}
-        placeholder={<QueryView query={list}>{() => <EmptyState {...props.empty} />}</QueryView>}
         footer={
           list.loadMore && list.isFetching ? (
             <ActivityIndicator aria-hidden size={20} style={styles.loadingMore} />
@@ -82,7 +79,7 @@ function WideList<Item>(props: TablePageProps<Item>): ReactNode {
         }
         onEndReached={list.loadMore}
         onSelectAll={selectAll}
-      />
+      />)}
       {selection && selectedCount > 0 && (
         <SelectionBar count={selectedCount} style={styles.selectionBar}>
           <Row style={styles.stretch}>{props.selectionActions}</Row>
@@ -103,6 +100,7 @@ export function TablePage<Item>(props: TablePageProps<Item>): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1, gap: 10, paddingTop: 10, paddingHorizontal: layout.gap },
   toolbar: { minHeight: 48 },
+  placeholder: { paddingTop: 40 },
   selectionBar: { borderRadius: layout.radius },
   search: { flexGrow: 1, flexBasis: 200, maxWidth: 360 },
   stretch: { flex: 1, gap: 0 },

@@ -2,7 +2,7 @@ import { defineTexts } from '../define-texts';
 
 export const audit = defineTexts(
   {
-    title: 'Audit log',
+    title: 'Audit Log',
     when: 'When',
     author: 'Author',
     action: 'Action',

@@ -2,8 +2,8 @@ import { defineTexts } from '../define-texts';
 
 export const bank = defineTexts(
   {
-    title: 'Hour bank',
-    mine: 'My hour bank',
+    title: 'Hour Bank',
+    mine: 'My Hour Bank',
     balance: 'Balance',
     balanceOn: 'Balance on {{date}}',
     balanceAfter: 'Balance {{hours}}',

@@ -45,7 +45,7 @@ export const organization = defineTexts(
       headHint: "This name and CNPJ are also the company's.",
     },
     payRules: {
-      title: 'Pay rules',
+      title: 'Pay Rules',
       add: 'Add pay rules',
       intro:
         "How hours become overtime, night hours and bank. They start as the law's; add a set for each collective agreement.",

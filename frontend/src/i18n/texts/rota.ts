@@ -44,7 +44,7 @@ export const rota = defineTexts(
       unavailable: 'Someone is on leave or has no contract on one of those dates.',
     },
     mine: {
-      title: 'My shifts',
+      title: 'My Shifts',
       intro: 'Your coming weeks. They are kept on this device for when you have no signal.',
       week: 'Week of {{date}}',
       flexible: '{{time}}, flexible hours',

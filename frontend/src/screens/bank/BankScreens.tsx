@@ -1,4 +1,4 @@
-import { type BankStatement, type BankStatementEntry, formatDate, timeOfMinutes } from '@batente/domain';
+import { type BankStatement, type BankStatementEntry, formatDate, formatHours } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ function BalanceCard({ bank: { balanceMin, bankMonths, expiring, on } }: { bank:
         <DetailRow
           key={date}
           label={t('expiry', { date: formatDate(date) })}
-          value={timeOfMinutes(minutes)}
+          value={formatHours(minutes)}
         />
       ))}
       {!showsAll && expiring.length > FIRST_EXPIRIES && (

@@ -1,4 +1,4 @@
-import { type BankSummary, formatDate, timeOfMinutes } from '@batente/domain';
+import { type BankSummary, formatDate, formatHours } from '@batente/domain';
 import { Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ export function BanksScreen({ navigation }: ScreenProps<'Banks'>): ReactNode {
       title: t('expiringHours'),
       width: 160,
       alignRight: true,
-      value: ({ expiring: [next] }) => (next ? timeOfMinutes(next.minutes) : null),
+      value: ({ expiring: [next] }) => (next ? formatHours(next.minutes) : null),
     },
   ];
 
@@ -64,7 +64,7 @@ export function BanksScreen({ navigation }: ScreenProps<'Banks'>): ReactNode {
             <ItemHeading
               title={bank.personName}
               subtitle={
-                next && t('expiresOn', { hours: timeOfMinutes(next.minutes), date: formatDate(next.date) })
+                next && t('expiresOn', { hours: formatHours(next.minutes), date: formatDate(next.date) })
               }
             >
               <SignedHours minutes={bank.balanceMin} variant="titleMedium" />

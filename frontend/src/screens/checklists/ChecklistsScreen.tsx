@@ -28,7 +28,7 @@ export function ChecklistsScreen({ navigation }: ScreenProps<'Checklists'>): Rea
         </Card>
       )}
       empty={{ icon: 'format-list-checks', title: t('empty.title'), text: t('empty.text'), action: add }}
-      add={checklists.data?.length ? add : undefined}
+      add={add}
     />
   );
 }

@@ -47,6 +47,7 @@ function UndoDialog({ batch, onClose }: { batch: CorrectionBatch; onClose(): voi
 export function CorrectionsScreen({ navigation }: ScreenProps<'Corrections'>): ReactNode {
   const { t } = useTranslation('justifications', { keyPrefix: 'batch' });
   const [undoing, setUndoing] = useState<CorrectionBatch>();
+  const add = { label: t('add'), onPress: () => navigation.navigate('NewCorrection') };
   const undone = (
     <StatusChip tone="neutral" icon="cancel">
       {t('undo.chip')}
@@ -100,8 +101,8 @@ export function CorrectionsScreen({ navigation }: ScreenProps<'Corrections'>): R
           </Card>
         )}
         countText={(count) => t('count', { count })}
-        empty={{ icon: 'account-multiple-check-outline', title: t('empty'), text: t('intro') }}
-        add={{ label: t('add'), onPress: () => navigation.navigate('NewCorrection') }}
+        empty={{ icon: 'account-multiple-check-outline', title: t('empty'), text: t('intro'), action: add }}
+        add={add}
       />
       {undoing && <UndoDialog batch={undoing} onClose={() => setUndoing(undefined)} />}
     </>

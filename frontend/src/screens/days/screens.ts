@@ -29,7 +29,7 @@ export const dayScreens: Screens<DayParams> = {
     title: 'timeline:title',
     component: TimelineScreen,
     access: STAFF,
-    drawer: { group: 'personal', order: 20, icon: 'calendar-month-outline' },
+    drawer: { group: 'personal', groupForHr: 'overview', order: 20, icon: 'calendar-month-outline' },
   },
   Day: {
     path: 'timeline/:personId/:date',

@@ -55,8 +55,7 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
         />
       )}
       empty={emptyState()}
-    >
-      <StatusCounts counts={counts} value={shown} onChange={setChosen} />
-    </TablePage>
+      header={<StatusCounts counts={counts} value={shown} onChange={setChosen} />}
+    />
   );
 }

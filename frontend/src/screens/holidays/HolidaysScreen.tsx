@@ -43,6 +43,7 @@ export function HolidaysScreen({ navigation, route }: ScreenProps<'Holidays'>): 
 
   return (
     <ListPage
+      intro={t('intro')}
       list={useHolidays(year)}
       keyOf={({ id, date, name }) => id ?? date + name}
       renderItem={(holiday) => (
@@ -72,7 +73,6 @@ export function HolidaysScreen({ navigation, route }: ScreenProps<'Holidays'>): 
         <PageOpening heading={String(year)} />
         <IconButton icon="chevron-right" label={t('nextYear')} onPress={() => turnTo(year + 1)} />
       </Row>
-      <Quiet>{t('intro')}</Quiet>
     </ListPage>
   );
 }

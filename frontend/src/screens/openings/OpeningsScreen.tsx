@@ -84,7 +84,7 @@ export function OpeningsScreen({ navigation }: ScreenProps<'Openings'>): ReactNo
       countText={(count) => t('count', { count })}
       renderItem={(opening) => <OpeningCard opening={opening} onPress={() => open(opening)} />}
       empty={{ icon: 'briefcase-outline', title: t('empty.title'), text: t('empty.text'), action: add }}
-      add={openings.data?.length ? add : undefined}
+      add={add}
     />
   );
 }

@@ -23,6 +23,7 @@ import { TeamMembersCard } from './TeamMembersCard';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
   const { t } = useTranslation('organization', { keyPrefix: 'teams' });
+  const add = { label: t('add'), onPress: () => navigation.navigate('NewTeam') };
   return (
     <ListPage
       intro={t('intro')}
@@ -42,8 +43,8 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
           </Fact>
         </Card>
       )}
-      empty={{ icon: 'account-supervisor-outline', title: t('empty.title'), text: t('empty.text') }}
-      add={{ label: t('add'), onPress: () => navigation.navigate('NewTeam') }}
+      empty={{ icon: 'account-supervisor-outline', title: t('empty.title'), text: t('empty.text'), action: add }}
+      add={add}
     />
   );
 }

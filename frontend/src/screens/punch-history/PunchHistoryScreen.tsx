@@ -81,8 +81,7 @@ export function PunchHistoryScreen({
           <FlagFilter flag={flag} onChange={(flag) => navigation.setParams({ flag })} />
         </>
       }
-    >
-      <ReviewShortcuts />
-    </TablePage>
+      header={<ReviewShortcuts />}
+    />
   );
 }

@@ -48,14 +48,15 @@ function ScheduleCard({ schedule }: { schedule: Schedule }): ReactNode {
 
 export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>): ReactNode {
   const { t } = useTranslation('schedules');
+  const add = { label: t('add'), onPress: () => navigation.navigate('NewSchedule') };
   return (
     <ListPage
       intro={t('intro')}
       list={useSchedules()}
       keyOf={(schedule) => schedule.id}
       renderItem={(schedule) => <ScheduleCard schedule={schedule} />}
-      empty={{ icon: 'calendar-clock-outline', title: t('empty.title'), text: t('empty.text') }}
-      add={{ label: t('add'), onPress: () => navigation.navigate('NewSchedule') }}
+      empty={{ icon: 'calendar-clock-outline', title: t('empty.title'), text: t('empty.text'), action: add }}
+      add={add}
     />
   );
 }

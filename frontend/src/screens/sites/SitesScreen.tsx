@@ -37,6 +37,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactNode {
   const count = sites.data?.length ?? 0;
   const wanted = foldForSearch(search.trim());
   const companions = useCompanions().data ?? [];
+  const add = { label: t('add'), onPress: () => navigation.navigate('NewSite') };
   return (
     <ListPage
       intro={t('intro')}
@@ -54,9 +55,9 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactNode {
       empty={
         count > 0
           ? { icon: 'map-search-outline', title: t('common:noResults') }
-          : { icon: 'map-marker-radius-outline', title: t('empty.title'), text: t('empty.text') }
+          : { icon: 'map-marker-radius-outline', title: t('empty.title'), text: t('empty.text'), action: add }
       }
-      add={{ label: t('add'), onPress: () => navigation.navigate('NewSite') }}
+      add={add}
     >
       {(count >= SEARCH_FROM || search !== '') && (
         <SearchBar label={t('search')} value={search} onChange={setSearch} />
