@@ -1,8 +1,9 @@
 import { Icon, type IconName, type Tone, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+/** Its words are drawn with a capital, since many are written to stand inside a sentence too. */
 export function StatusChip({
   tone,
   icon,
@@ -13,11 +14,13 @@ export function StatusChip({
   children: string;
 }): ReactNode {
   const { ink, fill } = useTheme().tones[tone];
+  const [initial = ''] = children;
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
       <Icon name={icon} size={15} color={ink} />
       <Text variant="labelMedium" style={{ color: ink, flexShrink: 1 }}>
-        {children}
+        <NativeText style={styles.capital}>{initial}</NativeText>
+        {children.slice(initial.length)}
       </Text>
     </View>
   );
@@ -33,4 +36,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: 8,
   },
+  capital: { textTransform: 'uppercase' },
 });

@@ -16,3 +16,14 @@ export function useBackToList(list: ListName): (message?: string) => void {
     navigation.dispatch(StackActions.popTo(list));
   };
 }
+
+/** Leaves a form that several screens open for the one that did, or for its list if it was opened by its address. */
+export function useBackToOpener(list: ListName): () => void {
+  const { t } = useTranslation();
+  const navigation = useScreenNavigation();
+  const { showToast } = useMessages();
+  return () => {
+    showToast(t('saved'));
+    navigation.dispatch(navigation.getState().index > 0 ? StackActions.pop() : StackActions.replace(list));
+  };
+}

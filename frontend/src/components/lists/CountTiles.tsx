@@ -12,7 +12,7 @@ interface Props<Choice> {
   onChange(choice: Choice): void;
 }
 
-/** Each count is also the filter that shows what it counts. */
+/** Each count is also the filter that shows what it counts. The label comes first, so it needs no singular. */
 export function CountTiles<Choice extends string>({
   label,
   tiles,
@@ -40,13 +40,13 @@ export function CountTiles<Choice extends string>({
             onPress={() => onChange(tile.value)}
             style={[styles.tile, look, { flexBasis }]}
           >
+            <Text variant="labelMedium">{tile.label}</Text>
             <View style={styles.figure}>
               <Text variant="titleMedium" style={{ color: ink, fontSize: 18 }}>
                 {count}
               </Text>
               <Icon name={tile.icon} size={18} color={ink} />
             </View>
-            <Text variant="labelMedium">{tile.label}</Text>
           </Checkable>
         );
       })}
@@ -56,6 +56,6 @@ export function CountTiles<Choice extends string>({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, padding: 10, borderWidth: 1, borderRadius: layout.radius },
+  tile: { flexGrow: 1, justifyContent: 'space-between', padding: 10, borderWidth: 1, borderRadius: layout.radius },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -5,6 +5,7 @@ export const dashboard = defineTexts(
     title: 'Dashboard',
     attendance: 'Attendance',
     recent: 'Last 14 days',
+    periodToClose: 'The last period is still open',
     todaysPunches: 'Today’s punches',
     noPunches: 'Nobody has clocked in today',
     figures: {
@@ -76,6 +77,7 @@ export const dashboard = defineTexts(
     title: 'Painel',
     attendance: 'Frequência',
     recent: 'Últimos 14 dias',
+    periodToClose: 'Fechamento pendente',
     todaysPunches: 'Marcações de hoje',
     noPunches: 'Ninguém bateu ponto hoje',
     figures: {

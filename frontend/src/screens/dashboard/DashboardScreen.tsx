@@ -4,26 +4,24 @@ import {
   type RecentAttendance,
   type TodaysAttendance,
 } from '@batente/domain';
-import { Icon } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { GroupFilter } from '../../components/lists/GroupFilter';
-import { ItemHeading } from '../../components/lists/ItemHeading';
 import { ListPage } from '../../components/lists/ListPage';
 import { PunchCard } from '../../components/punches/PunchCard';
 import { useReach } from '../../hooks/account';
+import type { Loadable } from '../../hooks/api';
 import { useRecentAttendance, useTodaysAttendance, useTodaysPunches } from '../../hooks/attendance';
-import { usePendingJustificationCount } from '../../hooks/justifications';
 import { useToday } from '../../hooks/time';
 import { useFormats } from '../../i18n/formats';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { AttendanceChart } from './AttendanceChart';
 import { Figure, Figures } from './Figure';
 import { SetUpSteps } from './SetUpSteps';
+import { ClosingShortcut, JustificationsShortcut, RotaShortcut } from './Shortcuts';
 
 const TODAY_ORDER = [
   'atWork',
@@ -43,36 +41,6 @@ interface GroupProps {
 /** Punches and the steps of setting up are shown only to HR, and not for one team or site. */
 function useIsWholeCompany({ teamId, siteId }: DashboardGroup): boolean {
   return useReach('dashboard.read') === 'company' && !teamId && !siteId;
-}
-
-function WaitingJustifications(): ReactNode {
-  const { t } = useTranslation('justifications');
-  const navigation = useScreenNavigation();
-  const count = usePendingJustificationCount();
-  if (count === undefined) return null;
-  return (
-    <Card onPress={() => navigation.navigate('Justifications')} style={{ paddingVertical: 10 }}>
-      <ItemHeading
-        icon="text-box-check-outline"
-        tone={count > 0 ? 'warning' : 'success'}
-        title={count > 0 ? t('waiting', { count }) : t('empty.pending')}
-      >
-        <Icon name="chevron-right" />
-      </ItemHeading>
-    </Card>
-  );
-}
-
-function RotaShortcut({ group }: GroupProps): ReactNode {
-  const { t } = useTranslation('rota');
-  const navigation = useScreenNavigation();
-  return (
-    <Card onPress={() => navigation.navigate('Rota', group)} style={{ paddingVertical: 10 }}>
-      <ItemHeading icon="calendar-account-outline" title={t('title')}>
-        <Icon name="chevron-right" />
-      </ItemHeading>
-    </Card>
-  );
 }
 
 function TodayFigures({ today, group }: GroupProps & { today: TodaysAttendance }): ReactNode {
@@ -120,17 +88,21 @@ function RecentFigures({ recent, group }: GroupProps & { recent: RecentAttendanc
   );
 }
 
-function Overview({ group, onGroup }: GroupProps & { onGroup(group: DashboardGroup): void }): ReactNode {
+interface OverviewProps extends GroupProps {
+  today: Loadable<TodaysAttendance>;
+  recent: Loadable<RecentAttendance>;
+  onGroup(group: DashboardGroup): void;
+}
+
+function Overview({ today, recent, group, onGroup }: OverviewProps): ReactNode {
   const { t } = useTranslation('dashboard');
-  const today = useTodaysAttendance(group);
-  const recent = useRecentAttendance(group);
   const isWholeCompany = useIsWholeCompany(group);
   return (
     <>
       <GroupFilter value={group} onChange={onGroup} />
       <QueryView query={today}>{(data) => <TodayFigures today={data} group={group} />}</QueryView>
-      <WaitingJustifications />
-      {!isWholeCompany && <RotaShortcut group={group} />}
+      <JustificationsShortcut />
+      {isWholeCompany ? <ClosingShortcut recentDays={recent.data?.days ?? []} /> : <RotaShortcut group={group} />}
       <SectionHeading>{t('recent')}</SectionHeading>
       <QueryView query={recent}>{(data) => <RecentFigures recent={data} group={group} />}</QueryView>
     </>
@@ -159,8 +131,9 @@ function WithTodaysPunches({ date, children }: { date: string; children: ReactNo
 export function DashboardScreen({ navigation, route: { params } }: ScreenProps<'Dashboard'>): ReactNode {
   const group = { teamId: params?.teamId, siteId: params?.siteId };
   const today = useTodaysAttendance(group);
+  const recent = useRecentAttendance(group);
   const heading = useFormats().longDate(useToday());
-  const overview = <Overview group={group} onGroup={navigation.setParams} />;
+  const overview = <Overview today={today} recent={recent} group={group} onGroup={navigation.setParams} />;
 
   if (!useIsWholeCompany(group)) return <Page heading={heading}>{overview}</Page>;
   if (!today.data?.setUp.employees)

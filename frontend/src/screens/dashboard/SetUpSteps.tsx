@@ -8,21 +8,23 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { useScreenNavigation } from '../../navigation/screen';
 
 const STEPS = [
-  { step: 'sites', screen: 'Sites', icon: 'map-marker-outline' },
-  { step: 'schedules', screen: 'Schedules', icon: 'calendar-clock-outline' },
-  { step: 'employees', screen: 'Employees', icon: 'account-group-outline' },
+  { step: 'sites', form: 'NewSite', list: 'Sites', icon: 'map-marker-outline' },
+  { step: 'schedules', form: 'NewSchedule', list: 'Schedules', icon: 'calendar-clock-outline' },
+  // An empty list of employees offers both the form and the spreadsheet.
+  { step: 'employees', form: 'Employees', list: 'Employees', icon: 'account-group-outline' },
 ] as const;
 
-export function SetUpSteps({ done }: { done: TodaysAttendance['setUp'] }): ReactNode {
+/** Shows the steps that `done` names. */
+export function SetUpSteps({ done }: { done: Partial<TodaysAttendance['setUp']> }): ReactNode {
   const { t } = useTranslation('dashboard');
   const navigation = useScreenNavigation();
   return (
     <Card title={t('setUp.title')}>
-      {STEPS.map(({ step, screen, icon }) => (
+      {STEPS.filter(({ step }) => step in done).map(({ step, form, list, icon }) => (
         <TouchableRipple
           key={step}
           role="button"
-          onPress={() => navigation.navigate(screen)}
+          onPress={() => navigation.navigate(done[step] ? list : form)}
           style={{ paddingVertical: 4 }}
         >
           <ItemHeading

@@ -9,15 +9,15 @@ import { itemOf, useFreshOnOpening } from '../../hooks/api';
 import { useConfirmImpact } from '../../hooks/impact';
 import { useCreateSchedule, useDeleteSchedule, useSchedules, useUpdateSchedule } from '../../hooks/schedules';
 import type { ScreenProps } from '../../navigation/screen';
-import { useBackToList } from '../../navigation/use-back-to-list';
+import { useBackToList, useBackToOpener } from '../../navigation/use-back-to-list';
 import { ScheduleForm } from './ScheduleForm';
 
 export function NewScheduleScreen(): ReactNode {
   const createSchedule = useCreateSchedule();
-  const backToList = useBackToList('Schedules');
+  const leave = useBackToOpener('Schedules');
   return (
     <Page>
-      <ScheduleForm save={(body) => createSchedule.mutateAsync({ body }).then(() => backToList())} />
+      <ScheduleForm save={(body) => createSchedule.mutateAsync({ body }).then(leave)} />
     </Page>
   );
 }

@@ -20,10 +20,10 @@ import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { SiteMap } from '../../components/maps/SiteMap';
 import { itemOf, useFreshOnOpening } from '../../hooks/api';
-import { useMessages } from '../../hooks/messages';
 import { useCreateSite, useSites, useUpdateSite } from '../../hooks/sites';
 import { useSettled } from '../../hooks/time';
-import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
+import { useBackToOpener } from '../../navigation/use-back-to-list';
 import { LocateButton } from './LocateButton';
 
 const USUAL_RADIUS_M = 100;
@@ -31,19 +31,13 @@ const USUAL_RADIUS_M = 100;
 const TYPING_PAUSE_MS = 1000;
 
 function SiteForm({ site, save }: { site?: Site; save(body: SiteFields): Promise<unknown> }): ReactNode {
-  const { t } = useTranslation(['sites', 'common']);
-  const navigation = useScreenNavigation();
-  const { showToast } = useMessages();
+  const { t } = useTranslation('sites');
+  const leave = useBackToOpener('Sites');
   const { name = '', radiusM = USUAL_RADIUS_M, revision } = site ?? {};
   const form = useForm(
     siteForm,
     { revision, name, radiusM, centre: site ? formatCoordinates(site) : '' },
-    async (body) => {
-      await save(body);
-      showToast(t('common:saved'));
-      if (site) navigation.popTo('Site', { id: site.id });
-      else navigation.popTo('Sites');
-    },
+    (body) => save(body).then(leave),
   );
   const { control } = form;
 
