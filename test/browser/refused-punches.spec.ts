@@ -45,7 +45,7 @@ test('a device that missed a withdrawal of consent is refused, erases its templa
   await button(page, 'Clock').click();
   await expect(text(page, 'Saved on this device')).toBeVisible();
   await page.unrouteAll();
-  await expect(text(page, 'The server refused this punch')).toBeVisible();
+  await expect(text(page, 'The server rejected this punch')).toBeVisible();
   await expect(button(page, 'Scan QR')).toBeVisible();
   const storedOnDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await expect.poll(storedOnDevice).not.toContain('face-template');

@@ -41,7 +41,7 @@ const en = {
 
 const pt: typeof en = {
   title: en.title,
-  draft: 'RASCUNHO · período não fechado',
+  draft: 'PRÉVIA · período não fechado',
   period: (from, to) => `${from} a ${to}`,
   issuedOn: 'Emitido em',
   nobody: 'Não há dias de trabalho nem marcações neste período.',

@@ -13,7 +13,8 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screen
 type Namespace = keyof typeof namespaces;
 type TextKey = { [N in Namespace]: `${N}:${ParseKeys<N>}` }[Namespace];
 
-type DrawerGroup = 'personal' | 'overview' | 'attendance' | 'payroll' | 'people' | 'hiring' | 'company' | 'footer';
+type DrawerGroup =
+  'personal' | 'overview' | 'attendance' | 'payroll' | 'people' | 'hiring' | 'company' | 'footer';
 
 export interface Screen<Name extends ScreenName = ScreenName> {
   /** Its web address, such as `employees/:id`. */

@@ -55,7 +55,7 @@ export function rejectedPunchesLetter(
     en: {
       subject: `Rejected punches from ${names.length === 1 ? names[0] : `${names.length} people`}`,
       paragraphs: [
-        'These people’s punches were refused when they arrived, and count only if you accept them:',
+        'These people’s punches were rejected when they arrived, and count only if you accept them:',
         list,
       ],
       action: { label: 'Review the punches', url },

@@ -56,6 +56,12 @@ export function CountTiles<Choice extends string>({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, justifyContent: 'space-between', padding: 10, borderWidth: 1, borderRadius: layout.radius },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    padding: 10,
+    borderWidth: 1,
+    borderRadius: layout.radius,
+  },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -46,8 +46,7 @@ export function Table<Item>({ items, total, selection, keyOf, onOpen, ...table }
   const rowLayout = { columns, firstColumnStyle: sideways.firstColumn };
   const isSelected = (item: Item): boolean | undefined => selection?.keys.has(keyOf(item));
   const toggle = (item: Item): void => selection?.toggle(keyOf(item));
-  const allSelected =
-    (selection?.keys.size ?? 0) >= (total || 1) && items.every(isSelected);
+  const allSelected = (selection?.keys.size ?? 0) >= (total || 1) && items.every(isSelected);
 
   return (
     <ScrollView

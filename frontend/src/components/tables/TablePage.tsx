@@ -67,19 +67,25 @@ function WideList<Item>(props: TablePageProps<Item>): ReactNode {
           {add && <AddButton {...add} />}
         </Row>
       </Row>
-      {items.length === 0 ? (<ScrollView contentContainerStyle={styles.placeholder}><QueryView query={list}>{() => <EmptyState {...props.empty} />}</QueryView></ScrollView>) : (<Table
-        {...props}
-        items={items}
-        total={totalOf(list)}
-        sorting={props.sorting ?? ownSorting}
-        footer={
-          list.loadMore && list.isFetching ? (
-            <ActivityIndicator aria-hidden size={20} style={styles.loadingMore} />
-          ) : null
-        }
-        onEndReached={list.loadMore}
-        onSelectAll={selectAll}
-      />)}
+      {items.length === 0 ? (
+        <ScrollView contentContainerStyle={styles.placeholder}>
+          <QueryView query={list}>{() => <EmptyState {...props.empty} />}</QueryView>
+        </ScrollView>
+      ) : (
+        <Table
+          {...props}
+          items={items}
+          total={totalOf(list)}
+          sorting={props.sorting ?? ownSorting}
+          footer={
+            list.loadMore && list.isFetching ? (
+              <ActivityIndicator aria-hidden size={20} style={styles.loadingMore} />
+            ) : null
+          }
+          onEndReached={list.loadMore}
+          onSelectAll={selectAll}
+        />
+      )}
       {selection && selectedCount > 0 && (
         <SelectionBar count={selectedCount} style={styles.selectionBar}>
           <Row style={styles.stretch}>{props.selectionActions}</Row>

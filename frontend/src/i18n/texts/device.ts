@@ -79,7 +79,7 @@ export const device = defineTexts(
     verdicts: { ok: 'Funciona', warning: 'Atenção', failed: 'Falhou' },
     checks: {
       camera: 'Câmera',
-      faceEngine: 'Biometria facial',
+      faceEngine: 'Conferência facial',
       ocrEngine: 'Leitura de documentos',
       location: 'Localização',
       clock: 'Data e hora',

@@ -95,7 +95,7 @@ export const face = defineTexts(
   },
   {
     checkTitle: 'Conferência facial',
-    enrollmentTitle: 'Cadastro da biometria facial',
+    enrollmentTitle: 'Cadastro de biometria',
     cannotTurn: 'Não consegue virar a cabeça? Use o QR code',
     unfinished: {
       title: 'A conferência não foi concluída',

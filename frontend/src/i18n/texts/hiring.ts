@@ -138,7 +138,7 @@ export const hiring = defineTexts(
     filled_one: '{{hired}} de 1 posição preenchida',
     filled_other: '{{hired}} de {{count, number}} posições preenchidas',
     openedOn: 'Aberta em',
-    deleteText: 'Não dá para desfazer.',
+    deleteText: 'Não é possível desfazer.',
     stage: 'Etapa',
     allStages: 'Todas as etapas',
     stages: {

@@ -12,7 +12,7 @@ export const organization = defineTexts(
       title: 'Teams',
       add: 'Add team',
       one: 'Team',
-      intro: "A team's supervisors see its days, decide its justifications and edit its rota.",
+      intro: 'A team’s supervisors see its days, decide its justifications and edit its rota.',
       empty: {
         title: 'No teams yet',
         text: 'Add one when a shop or a shift has its own supervisor. A small company needs none.',
@@ -42,13 +42,13 @@ export const organization = defineTexts(
       legalName: 'Legal name',
       address: 'Address',
       noAddress: 'No address yet',
-      headHint: "This name and CNPJ are also the company's.",
+      headHint: 'This name and CNPJ are also the company’s.',
     },
     payRules: {
       title: 'Pay Rules',
       add: 'Add pay rules',
       intro:
-        "How hours become overtime, night hours and bank. They start as the law's; add a set for each collective agreement.",
+        'How hours become overtime, night hours and bank. They start as the law’s; add a set for each collective agreement.',
       isDefault: 'Default for everyone',
       overtime: 'Overtime',
       overtimePercent: 'On a working day (%)',
@@ -67,7 +67,7 @@ export const organization = defineTexts(
       minBreakMin: 'Minimum break (minutes)',
       minBreakHint: 'In a day of over 6 hours. An agreement may lower it to 30.',
       tolerance: 'Tolerance',
-      tolerances: { per_punch: '5 minutes a punch, 10 a day', net: "10 minutes on the day's balance" },
+      tolerances: { per_punch: '5 minutes a punch, 10 a day', net: '10 minutes on the day’s balance' },
       bank: 'Hour bank',
       hasBank: 'Use an hour bank',
       hasBankHint: 'Overtime is credited and missing time debited, instead of going to payroll.',
@@ -114,7 +114,7 @@ export const organization = defineTexts(
         'As mudanças valem a partir de hoje. Para mover várias pessoas, selecione-as em Funcionários.',
       addMember: 'Incluir na equipe',
       addSupervisor: 'Adicionar supervisor',
-      remove: 'Retirar {{name}}',
+      remove: 'Remover {{name}}',
       showMore: 'Mostrar mais',
       deleteQuestion: 'Os integrantes ficam sem equipe a partir de hoje, e os supervisores deixam de vê-los.',
       deleted: 'Equipe excluída',
@@ -157,7 +157,8 @@ export const organization = defineTexts(
       tolerances: { per_punch: '5 min por marcação, 10 no dia', net: '10 min no saldo do dia' },
       bank: 'Banco de horas',
       hasBank: 'Usar banco de horas',
-      hasBankHint: 'Horas extras viram crédito e horas faltantes viram débito, em vez de irem para a folha.',
+      hasBankHint:
+        'Horas extras viram crédito e horas não trabalhadas viram débito, em vez de irem para a folha.',
       bankMonths: 'Meses para compensar um crédito',
       bankMonthsHint: 'Até 6 por acordo individual escrito, e 12 por acordo coletivo.',
       facts: {

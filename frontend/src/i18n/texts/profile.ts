@@ -281,7 +281,7 @@ export const profile = defineTexts(
       erase: 'Apagar meus dados',
       eraseTitle: 'Apagar seus dados?',
       eraseQuestion:
-        'Seu perfil, suas respostas e seus documentos na empresa {{company}} serão apagados, o que encerra sua candidatura. Não dá para desfazer.',
+        'Seu perfil, suas respostas e seus documentos na empresa {{company}} serão apagados, o que encerra sua candidatura. Não é possível desfazer.',
       eraseConfirm: 'Apagar',
       erased: 'Seus dados foram apagados',
     },

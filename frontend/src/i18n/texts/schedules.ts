@@ -134,8 +134,8 @@ export const schedules = defineTexts(
       title: 'Fora dos limites legais',
       stillSaves: 'Ainda assim, é possível salvar.',
       week_too_long: 'A semana de {{date}} tem {{planned}} de trabalho. O limite nessa data é de {{limit}}.',
-      too_few_rest_days_one: 'A semana de {{date}} não tem dia de repouso.',
-      too_few_rest_days_other: 'A semana de {{date}} tem menos que os {{count}} dias de repouso devidos.',
+      too_few_rest_days_one: 'A semana de {{date}} não tem dia de folga.',
+      too_few_rest_days_other: 'A semana de {{date}} tem menos que os {{count}} dias de folga devidos.',
       day_too_long: 'O dia {{date}} tem {{planned}} de trabalho. O limite é de {{limit}}.',
       day_needs_agreement:
         'O dia {{date}} tem {{planned}} de trabalho. Jornada acima de {{limit}} exige acordo.',

@@ -50,7 +50,7 @@ export const timesheets = defineTexts(
       answeredOn: 'Date',
       comment: 'Comment',
       mailedOn: 'Last e-mail',
-      noMail: 'Gets no e-mail',
+      noMail: 'Gets no e-mails',
     },
     remind: {
       some: 'Remind',
@@ -133,7 +133,7 @@ export const timesheets = defineTexts(
       answeredOn: 'Data',
       comment: 'Comentário',
       mailedOn: 'Último e-mail',
-      noMail: 'Não recebe e-mail',
+      noMail: 'Não recebe e-mails',
     },
     remind: {
       some: 'Lembrar',
@@ -158,7 +158,7 @@ export const timesheets = defineTexts(
     },
     leaving: {
       title: 'Arquivo de desligamento',
-      text: 'Um ZIP com todos os espelhos de ponto, as marcações e os documentos desta pessoa. Um mês ainda não fechado sai como rascunho.',
+      text: 'Um ZIP com todos os espelhos de ponto, as marcações e os documentos desta pessoa. Um mês ainda não fechado sai como prévia.',
       action: 'Baixar o ZIP',
     },
   },

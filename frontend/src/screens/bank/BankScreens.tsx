@@ -37,11 +37,7 @@ function BalanceCard({ bank: { balanceMin, bankMonths, expiring, on } }: { bank:
             : t('term', { count: bankMonths })}
       </Quiet>
       {expiring.slice(0, showsAll ? undefined : FIRST_EXPIRIES).map(({ date, minutes }) => (
-        <DetailRow
-          key={date}
-          label={t('expiry', { date: formatDate(date) })}
-          value={formatHours(minutes)}
-        />
+        <DetailRow key={date} label={t('expiry', { date: formatDate(date) })} value={formatHours(minutes)} />
       ))}
       {!showsAll && expiring.length > FIRST_EXPIRIES && (
         <Button kind="text" onPress={() => setShowsAll(true)}>

@@ -102,7 +102,11 @@ function Overview({ today, recent, group, onGroup }: OverviewProps): ReactNode {
       <GroupFilter value={group} onChange={onGroup} />
       <QueryView query={today}>{(data) => <TodayFigures today={data} group={group} />}</QueryView>
       <JustificationsShortcut />
-      {isWholeCompany ? <ClosingShortcut recentDays={recent.data?.days ?? []} /> : <RotaShortcut group={group} />}
+      {isWholeCompany ? (
+        <ClosingShortcut recentDays={recent.data?.days ?? []} />
+      ) : (
+        <RotaShortcut group={group} />
+      )}
       <SectionHeading>{t('recent')}</SectionHeading>
       <QueryView query={recent}>{(data) => <RecentFigures recent={data} group={group} />}</QueryView>
     </>

@@ -1,4 +1,10 @@
-import { addDays, type AttendanceCounts, type DashboardGroup, formatDateRange, payrollPeriodOf } from '@batente/domain';
+import {
+  addDays,
+  type AttendanceCounts,
+  type DashboardGroup,
+  formatDateRange,
+  payrollPeriodOf,
+} from '@batente/domain';
 import { Icon } from '@batente/ui';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +16,10 @@ import { useToday } from '../../hooks/time';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 
-function Shortcut({ onPress, ...heading }: ComponentProps<typeof ItemHeading> & { onPress(): void }): ReactNode {
+function Shortcut({
+  onPress,
+  ...heading
+}: ComponentProps<typeof ItemHeading> & { onPress(): void }): ReactNode {
   return (
     <Card onPress={onPress} style={{ paddingVertical: 10 }}>
       <ItemHeading {...heading}>
@@ -38,7 +47,13 @@ export function JustificationsShortcut(): ReactNode {
 export function RotaShortcut({ group }: { group: DashboardGroup }): ReactNode {
   const { t } = useTranslation('rota');
   const navigation = useScreenNavigation();
-  return <Shortcut icon="calendar-account-outline" title={t('title')} onPress={() => navigation.navigate('Rota', group)} />;
+  return (
+    <Shortcut
+      icon="calendar-account-outline"
+      title={t('title')}
+      onPress={() => navigation.navigate('Rota', group)}
+    />
+  );
 }
 
 /** Shown while the period that ended last is open, and someone worked in it on one of the recent days. */

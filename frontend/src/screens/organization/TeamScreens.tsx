@@ -43,7 +43,12 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
           </Fact>
         </Card>
       )}
-      empty={{ icon: 'account-supervisor-outline', title: t('empty.title'), text: t('empty.text'), action: add }}
+      empty={{
+        icon: 'account-supervisor-outline',
+        title: t('empty.title'),
+        text: t('empty.text'),
+        action: add,
+      }}
       add={add}
     />
   );
