@@ -7,7 +7,7 @@ import { IconButton } from '../IconButton';
 import { Card } from '../layouts/Card';
 import { HistoryEntry } from './HistoryEntry';
 
-interface Props<Version> {
+export interface VersionsCardProps<Version> {
   record: { id: string; versions: Version[] };
   removeRoute: 'deleteScheduleVersion' | 'deletePayRulesVersion';
   onCorrect(effectiveOn: string): void;
@@ -20,7 +20,7 @@ export function VersionsCard<Version extends { effectiveOn: string }>({
   removeRoute,
   onCorrect,
   renderFacts,
-}: Props<Version>): ReactNode {
+}: VersionsCardProps<Version>): ReactNode {
   const { t } = useTranslation('dated');
   const today = useToday();
   const undo = useUndoChange(removeRoute);

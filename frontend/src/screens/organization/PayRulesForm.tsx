@@ -13,16 +13,12 @@ import type { ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useMoveToDate } from '../../components/dated/version-form';
-import { VersionDateInput } from '../../components/dated/VersionDateInput';
-import { VersionsCard } from '../../components/dated/VersionsCard';
-import { NumberField, SelectField, TextField, useField } from '../../components/forms/fields';
-import { FormBody } from '../../components/forms/FormBody';
+import { useVersionedForm } from '../../components/dated/use-versioned-form';
+import { VersionedFormBody } from '../../components/dated/VersionedFormBody';
+import { NumberField, SelectField, useField } from '../../components/forms/fields';
 import { NumberInput } from '../../components/forms/NumberInput';
 import { Toggle } from '../../components/forms/Toggle';
-import { useForm } from '../../components/forms/use-form';
 import { Fieldset } from '../../components/layouts/Fieldset';
-import { useToday } from '../../hooks/time';
 import { useLanguage } from '../../i18n/formats';
 import { PayRulesFacts } from './PayRulesFacts';
 
@@ -92,27 +88,17 @@ interface Props {
 
 export function PayRulesForm({ rules, save, onCorrectVersion }: Props): ReactNode {
   const { t } = useTranslation('organization');
-  const today = useToday();
 
   function valuesOn(date: string): PayRules {
     if (!rules) return LEGAL_PAY_RULES;
     const { effectiveOn: _from, changed: _changed, ...figures } = versionOn(rules.versions, date);
     return figures;
   }
-  const form = useForm(
-    payRulesFields,
-    { ...valuesOn(today), name: rules?.name ?? '', effectiveOn: today, revision: rules?.revision },
-    save,
-  );
+  const form = useVersionedForm(payRulesFields, { record: rules, valuesOn, save });
   const { control } = form;
-  const moveToDate = useMoveToDate(form, valuesOn);
-  const effectiveOn = useField({ control, name: 'effectiveOn' }, '');
 
   return (
-    <>
-      <FormBody form={form}>
-        <TextField control={control} name="name" label={t('name')} />
-        {rules && <VersionDateInput {...effectiveOn} onChange={moveToDate} />}
+    <VersionedFormBody form={form} record={rules} nameLabel={t('name')} removeRoute="deletePayRulesVersion" renderFacts={(version) => <PayRulesFacts rules={version} />} onCorrectVersion={onCorrectVersion}>
         <Fieldset legend={t('payRules.overtime')}>
           <NumberField control={control} name="overtimePercent" label={t('payRules.overtimePercent')} />
           <NumberField control={control} name="restDayPercent" label={t('payRules.restDayPercent')} />
@@ -144,18 +130,6 @@ export function PayRulesForm({ rules, save, onCorrectVersion }: Props): ReactNod
         <Fieldset legend={t('payRules.bank')}>
           <BankFields control={control} />
         </Fieldset>
-      </FormBody>
-      {rules && (
-        <VersionsCard
-          record={rules}
-          removeRoute="deletePayRulesVersion"
-          renderFacts={(version) => <PayRulesFacts rules={version} />}
-          onCorrect={(date) => {
-            moveToDate(date);
-            onCorrectVersion?.();
-          }}
-        />
-      )}
-    </>
+    </VersionedFormBody>
   );
 }

@@ -9,12 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMoveToDate } from '../../components/dated/version-form';
-import { VersionDateInput } from '../../components/dated/VersionDateInput';
-import { VersionsCard } from '../../components/dated/VersionsCard';
-import { NumberField, SelectField, TextField, ToggleField, useField } from '../../components/forms/fields';
-import { FormBody } from '../../components/forms/FormBody';
-import { useForm } from '../../components/forms/use-form';
+import { useVersionedForm } from '../../components/dated/use-versioned-form';
+import { VersionedFormBody } from '../../components/dated/VersionedFormBody';
+import { NumberField, SelectField, ToggleField, useField } from '../../components/forms/fields';
 import { useZoneOptions } from '../../components/forms/zone-options';
 import { Fieldset } from '../../components/layouts/Fieldset';
 import { useToday } from '../../hooks/time';
@@ -48,14 +45,8 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
     const { effectiveOn: _from, timezone, ...version } = versionOn(schedule.versions, date);
     return { ...version, timezone: timezone ?? '' };
   }
-  const form = useForm(
-    scheduleFields,
-    { ...valuesOn(today), name: schedule?.name ?? '', effectiveOn: today, revision: schedule?.revision },
-    save,
-  );
+  const form = useVersionedForm(scheduleFields, { record: schedule, valuesOn, together: Object.keys(PRESETS.weekly), save });
   const { control } = form;
-  const moveToDate = useMoveToDate(form, valuesOn, Object.keys(PRESETS.weekly));
-  const effectiveOn = useField({ control, name: 'effectiveOn' }, '');
   const regime = useField({ control, name: 'regime' }, 'fixed' as ScheduleHours['regime']);
   const days = useField({ control, name: 'days' }, [] as ScheduleHours['days']);
   const cycle = useField({ control, name: 'cycle' }, null as ScheduleHours['cycle']);
@@ -79,10 +70,7 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
   const valid = scheduleFields.safeParse({ ...typed, name: '-', effectiveOn: null }).data;
 
   return (
-    <>
-      <FormBody form={form}>
-        <TextField control={control} name="name" label={t('name')} />
-        {schedule && <VersionDateInput {...effectiveOn} onChange={moveToDate} />}
+    <VersionedFormBody form={form} record={schedule} nameLabel={t('name')} removeRoute="deleteScheduleVersion" renderFacts={(version) => <ScheduleFacts version={version} />} onCorrectVersion={onCorrectVersion}>
         <Fieldset legend={t('hours')}>
           <HoursInput
             value={hours}
@@ -123,21 +111,9 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
         {valid && (
           <SchedulePreview
             schedule={toScheduleCycle(valid)}
-            from={isoDate.safeParse(effectiveOn.value).data ?? today}
+            from={isoDate.safeParse(typed.effectiveOn).data ?? today}
           />
         )}
-      </FormBody>
-      {schedule && (
-        <VersionsCard
-          record={schedule}
-          removeRoute="deleteScheduleVersion"
-          renderFacts={(version) => <ScheduleFacts version={version} />}
-          onCorrect={(date) => {
-            moveToDate(date);
-            onCorrectVersion?.();
-          }}
-        />
-      )}
-    </>
+    </VersionedFormBody>
   );
 }

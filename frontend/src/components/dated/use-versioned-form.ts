@@ -1,18 +1,33 @@
 import { versionDate } from '@batente/domain';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { FieldValues, Path, PathValue } from 'react-hook-form';
-import type { Form } from '../forms/use-form';
+import type { DefaultValues, FieldValues, Path, PathValue } from 'react-hook-form';
+import type { z } from 'zod';
+import { useToday } from '../../hooks/time';
+import { type Form, useForm } from '../forms/use-form';
 
-/**
- * Moves the form of a versioned record to another date. The fields that were not edited then show what holds on that
- * date, so that saving changes only what was edited. Fields in `together` count as edited if one of them is.
- */
-export function useMoveToDate<Input extends FieldValues, Output>(
-  form: Form<Input, Output>,
-  valuesOn: (date: string) => NoInfer<Partial<Input>>,
-  together: string[] = [],
-): (date: string) => void {
+export type VersionedForm<Input extends FieldValues, Output> = Form<Input, Output> & {
+  /** The fields that were not edited then show what holds on that date, so that saving changes only what was edited. */
+  moveToDate(date: string): void;
+};
+
+interface Options<Input, Output> {
+  /** Undefined for a new one. */
+  record: { name: string; revision?: string } | undefined;
+  valuesOn(date: string): Partial<Input>;
+  /** Fields that all count as edited if one of them is. */
+  together?: string[];
+  save(values: Output): unknown;
+}
+
+/** The form of a record that has dated versions, such as a schedule. It opens on today's. */
+export function useVersionedForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  { record, valuesOn, together = [], save }: NoInfer<Options<Input, Output>>,
+): VersionedForm<Input, Output> {
+  const today = useToday();
+  const stored: FieldValues = { ...valuesOn(today), name: record?.name ?? '', effectiveOn: today, revision: record?.revision };
+  const form = useForm(schema, stored as DefaultValues<Input>, save);
   const dateField = 'effectiveOn' as Path<Input>;
   const shown = useRef(valuesOn(form.stored.effectiveOn));
   const edited = useRef(new Set<string>());
@@ -37,7 +52,7 @@ export function useMoveToDate<Input extends FieldValues, Output>(
   });
   useEffect(() => followRecord(), [form.stored.revision]);
 
-  return (date) => {
+  function moveToDate(date: string): void {
     set(dateField, date);
     if (!versionDate.safeParse(date).success) return;
     form.clearErrors(dateField);
@@ -45,5 +60,6 @@ export function useMoveToDate<Input extends FieldValues, Output>(
     shown.current = valuesOn(date);
     for (const [name, value] of Object.entries(shown.current))
       if (!edited.current.has(name)) set(name, value);
-  };
+  }
+  return { ...form, moveToDate };
 }
