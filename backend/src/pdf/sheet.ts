@@ -23,8 +23,16 @@ export const INKS = {
   warning: '#7A4F00',
 };
 
+/** A4, in points. */
+export const PAGE_WIDTH = 595.28;
 export const MARGIN = 48;
-export const COLUMN_WIDTH = 595.28 - 2 * MARGIN;
+export const COLUMN_WIDTH = PAGE_WIDTH - 2 * MARGIN;
+
+interface TextStyle {
+  font: string;
+  size: number;
+  ink: string;
+}
 
 const STYLES = {
   title: { font: FONTS.bold, size: 22, ink: INKS.primary },
@@ -49,10 +57,11 @@ export function openSheet(title: string, lang: string): Sheet {
   });
 }
 
-export function styled(sheet: Sheet, style: Style): Sheet {
-  const { font, size, ink } = STYLES[style];
+export function setTextStyle(sheet: Sheet, { font, size, ink }: TextStyle): Sheet {
   return sheet.font(font).fontSize(size).fillColor(ink);
 }
+
+export const styled = (sheet: Sheet, style: Style): Sheet => setTextStyle(sheet, STYLES[style]);
 
 /** A paragraph across the column, if there is any text. */
 export function write(sheet: Sheet, style: Style, text: string | null | undefined): void {

@@ -1,7 +1,7 @@
-import { FONTS, INKS, printable, type Sheet } from './sheet.ts';
+import { FONTS, INKS, PAGE_WIDTH, printable, setTextStyle, type Sheet } from './sheet.ts';
 
 export const LEFT = 32;
-export const WIDTH = 595.28 - 2 * LEFT;
+export const WIDTH = PAGE_WIDTH - 2 * LEFT;
 export const LINE = 10;
 
 const STYLES = {
@@ -36,10 +36,10 @@ export interface Pen {
 }
 
 export function createPen(sheet: Sheet): Pen {
-  const withFont = (style: Style): Sheet => sheet.font(STYLES[style].font).fontSize(STYLES[style].size);
-  const widthOf: Pen['widthOf'] = (style, text) => withFont(style).widthOfString(text);
+  // Measuring sets no colour, which would be written to the file.
+  const widthOf: Pen['widthOf'] = (style, text) => sheet.font(STYLES[style].font, STYLES[style].size).widthOfString(text);
   const put: Pen['put'] = (style, text, x, y) => {
-    if (text) withFont(style).fillColor(STYLES[style].ink).text(text, x, y, { lineBreak: false });
+    if (text) setTextStyle(sheet, STYLES[style]).text(text, x, y, { lineBreak: false });
   };
   return {
     sheet,
@@ -47,8 +47,7 @@ export function createPen(sheet: Sheet): Pen {
     put,
     putRight: (style, text, right, y) => text && put(style, text, right - widthOf(style, text), y),
     putWrapped: (style, text, x, y, width) =>
-      withFont(style)
-        .fillColor(STYLES[style].ink)
+      setTextStyle(sheet, STYLES[style])
         .text(printable(text), x, y, { width, ...UNCACHED }).y - y,
     fill: (ink, x, y, width, height) => void sheet.rect(x, y, width, height).fill(ink),
   };

@@ -1,5 +1,5 @@
 import { type ProfileWords, TRAIT_CHART, TRAITS, type Traits, traitShape } from '@batente/domain';
-import { COLUMN_WIDTH, FONTS, INKS, MARGIN, type Sheet, styled } from './sheet.ts';
+import { COLUMN_WIDTH, FONTS, INKS, MARGIN, setTextStyle, type Sheet, styled } from './sheet.ts';
 
 const SCALE = 0.72;
 export const CHART_HEIGHT = TRAIT_CHART.height * SCALE;
@@ -17,9 +17,9 @@ function drawAxes(sheet: Sheet, traits: Traits, words: ProfileWords): void {
   const centre = (text: string, x: number, y: number): Sheet =>
     sheet.text(text, x - sheet.widthOfString(text) / 2, y, { lineBreak: false, baseline: 'alphabetic' });
   for (const { trait, x, y } of labels) {
-    sheet.font(FONTS.regular).fontSize(nameSize).fillColor(INKS.quiet);
+    setTextStyle(sheet, { font: FONTS.regular, size: nameSize, ink: INKS.quiet });
     centre(words.traits[trait], x, y);
-    sheet.font(FONTS.bold).fontSize(scoreSize).fillColor(INKS.primary);
+    setTextStyle(sheet, { font: FONTS.bold, size: scoreSize, ink: INKS.primary });
     centre(traits[trait].toFixed(), x, y + scoreDrop);
   }
 }

@@ -1,26 +1,11 @@
 import { layout } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { type DayCellProps, PLAN_HEIGHT, PLAN_STYLE, TIGHT_STYLE } from './day-cell-props';
+import { type DayCellProps, planStyleOf } from './day-cell-props';
 import { grid } from './grid-layout';
 
-export function DayCell({
-  label,
-  lines,
-  tight,
-  ink,
-  fill,
-  outline,
-  ground,
-  onPress,
-  children,
-}: DayCellProps): ReactNode {
-  const look = {
-    color: ink,
-    backgroundColor: fill,
-    borderColor: outline,
-    lineHeight: PLAN_HEIGHT / lines.length,
-  };
+export function DayCell(props: DayCellProps): ReactNode {
+  const { label, lines, ground, onPress, children } = props;
   return (
     <Pressable
       role="button"
@@ -32,7 +17,7 @@ export function DayCell({
         { backgroundColor: ground, opacity: pressed ? 0.5 : 1 },
       ]}
     >
-      <Text numberOfLines={2} maxFontSizeMultiplier={1.3} style={[PLAN_STYLE, tight && TIGHT_STYLE, look]}>
+      <Text numberOfLines={2} maxFontSizeMultiplier={1.3} style={planStyleOf(props)}>
         {lines.join('\n')}
       </Text>
       {children}

@@ -1,27 +1,12 @@
 import { layout } from '@batente/ui';
 import type { ReactNode } from 'react';
-import { type DayCellProps, PLAN_HEIGHT, PLAN_STYLE, TIGHT_STYLE } from './day-cell-props';
+import { type DayCellProps, planStyleOf } from './day-cell-props';
 import './DayCell.css';
 
 /** The browser's own button, since a row of 31 Pressables takes longer to draw than scrolling allows. */
-export function DayCell({
-  label,
-  lines,
-  tight,
-  ink,
-  fill,
-  outline,
-  ground,
-  isTabStop,
-  onPress,
-  children,
-}: DayCellProps): ReactNode {
-  const look = {
-    color: ink,
-    backgroundColor: fill,
-    borderColor: outline,
-    lineHeight: `${PLAN_HEIGHT / lines.length}px`,
-  };
+export function DayCell(props: DayCellProps): ReactNode {
+  const { label, lines, ground, isTabStop, onPress, children } = props;
+  const style = planStyleOf(props);
   return (
     <button
       type="button"
@@ -31,7 +16,7 @@ export function DayCell({
       onClick={onPress}
       style={{ minHeight: layout.target, backgroundColor: ground }}
     >
-      <span style={{ ...PLAN_STYLE, ...(tight && TIGHT_STYLE), ...look }}>{lines.join('\n')}</span>
+      <span style={{ ...style, lineHeight: `${style.lineHeight}px` }}>{lines.join('\n')}</span>
       {children}
     </button>
   );

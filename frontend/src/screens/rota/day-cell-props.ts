@@ -1,5 +1,6 @@
 import { fonts } from '@batente/ui';
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
 export interface DayCellProps {
   label: string;
@@ -18,8 +19,8 @@ export interface DayCellProps {
   children: ReactNode;
 }
 
-export const PLAN_HEIGHT = 30;
-export const PLAN_STYLE = {
+const PLAN_HEIGHT = 30;
+const PLAN_STYLE = {
   fontFamily: fonts.semibold,
   fontSize: 11,
   textAlign: 'center',
@@ -29,4 +30,16 @@ export const PLAN_STYLE = {
   borderWidth: 1,
   borderStyle: 'dashed',
 } as const;
-export const TIGHT_STYLE = { fontSize: 9, letterSpacing: -0.4 };
+const TIGHT_STYLE = { fontSize: 9, letterSpacing: -0.4 };
+
+/** The style of a cell's text, in properties that a phone and a browser share. */
+export function planStyleOf({ lines, tight, ink, fill, outline }: DayCellProps): TextStyle & CSSProperties {
+  return {
+    ...PLAN_STYLE,
+    ...(tight && TIGHT_STYLE),
+    color: ink,
+    backgroundColor: fill,
+    borderColor: outline,
+    lineHeight: PLAN_HEIGHT / lines.length,
+  };
+}
