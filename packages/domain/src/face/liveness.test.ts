@@ -1,58 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { after, AHEAD, between, CLOSED, film, LEFT, LONGER_PROMPT, PAUSE, PROMPT, rates, RIGHT, type Scene, scenesOf, statesOver, turning } from '../../../../test/support/liveness-scenes.ts';
 import { AT_REST } from '../../../../test/support/simulated-prompt.ts';
-import type { Challenge } from './challenge.ts';
-import {
-  advanceLiveness,
-  faceCheckOf,
-  LIVENESS_TIME_LIMIT_MS,
-  livenessSteps,
-  missesIfLeft,
-  startLiveness,
-} from './liveness.ts';
-import type { FaceMeasures, LivenessFrame } from './measures.ts';
-
-type Pose = Partial<FaceMeasures & Omit<LivenessFrame, 'face'>> & { gone?: boolean };
-type Scene = [milliseconds: number, pose: Pose];
-
-const AHEAD: Scene = [1200, {}];
-const LEFT: Scene = [700, { yaw: 0.33 }];
-const RIGHT: Scene = [700, { yaw: -0.33 }];
-const CLOSED: Scene = [1000, { openness: 0.1 }];
-const PAUSE: Scene = [2000, {}];
-const turning = (...turns: Scene[]) => [AHEAD, ...turns.flatMap((turn) => [turn, AHEAD]), CLOSED, AHEAD];
-/** In these tests every arrow points left. */
-const PROMPT = turning(LEFT, LEFT);
-const LONGER_PROMPT = turning(LEFT, LEFT, LEFT);
-
-function film(scenes: Scene[], { rate = 15, person = {} as Pose } = {}) {
-  const frames: LivenessFrame[] = [];
-  let [at, sceneEnd] = [0, 0];
-  for (const [milliseconds, pose] of scenes) {
-    const { gone, rival = 0, light = 0.8, phoneMoved = false, ...face } = { ...AT_REST, ...person, ...pose };
-    for (sceneEnd += milliseconds; at < sceneEnd; at += 1000 / rate)
-      frames.push({ at, face: gone ? null : face, rival, light, phoneMoved });
-  }
-  return frames;
-}
-
-function statesOver(frames: LivenessFrame[], challenge: Partial<Challenge> = {}) {
-  let state = startLiveness(0, { misses: 0, mirrored: false, drawSide: () => 'left', ...challenge });
-  return [state, ...frames.map((frame) => (state = advanceLiveness(state, frame)))];
-}
-
-const after = (scenes: Scene[], options?: Parameters<typeof film>[1] & Partial<Challenge>) =>
-  statesOver(film(scenes, options), options).at(-1)!;
-
-const between = (min: number, max: number) =>
-  fc.integer({ min: 0, max: 1000 }).map((share) => min + ((max - min) * share) / 1000);
-const rates = between(2, 30);
-const scenesOf = (pose: Record<string, fc.Arbitrary<unknown>>) =>
-  fc.array(fc.tuple(between(30, 1500), fc.record(pose, { requiredKeys: [] })), {
-    minLength: 5,
-    maxLength: 35,
-    size: 'max',
-  });
+import { faceCheckOf, LIVENESS_TIME_LIMIT_MS, livenessSteps, missesIfLeft } from './liveness.ts';
 
 describe('the prompt', () => {
   test.each([
@@ -245,60 +195,3 @@ describe('what never passes', () => {
   });
 });
 
-describe('interruptions', () => {
-  const interruptions: [string, Pose, string][] = [
-    ['the face is lost', { gone: true }, 'noFace'],
-    ['the light goes out', { gone: true, light: 0.05 }, 'moreLight'],
-    ['a second face comes as close', { rival: 0.9 }, 'onePerson'],
-    ['the phone is swung', { phoneMoved: true }, 'holdStill'],
-    ['a face elsewhere takes over', { x: 0.95 }, 'holdStill'],
-    ['a much nearer face takes over', { size: 0.8 }, 'holdStill'],
-  ];
-
-  test.each(interruptions)('when %s at any step, it must be done again', (_name, pose, hint) => {
-    fc.assert(
-      fc.property(fc.integer({ min: 1, max: 6 }), rates, (cut, rate) => {
-        const interrupted: Scene[] = [...PROMPT.slice(0, cut), [2000, pose]];
-        const states = statesOver(film([...interrupted, ...PROMPT.slice(cut)], { rate }));
-        expect(states.at(-1)!.outcome).toBeNull();
-        expect(states.find((state) => state.hint)).toMatchObject({ step: 'lookAhead', hint });
-        expect(after([...interrupted, PAUSE, ...LONGER_PROMPT], { rate })).toMatchObject({
-          outcome: 'passed',
-          misses: 1,
-        });
-      }),
-      { numRuns: 30 },
-    );
-  });
-
-  test('a pause in the frames restarts it, since anyone may have stepped in', () => {
-    const frames = film(PROMPT).map((frame) => ({ ...frame, at: frame.at + (frame.at > 2500 ? 4000 : 0) }));
-    expect(statesOver(frames).at(-1)!.outcome).toBeNull();
-  });
-
-  test.each([1, 2, 3, 30])('one blurred frame anywhere is none, at %i frames a second', (rate) => {
-    const frames = film(
-      PROMPT.map(([, pose]) => [3000, pose]),
-      { rate },
-    );
-    for (let blurred = 1; blurred < frames.length; blurred += Math.ceil(rate / 3)) {
-      const states = statesOver(frames.with(blurred, { ...frames[blurred], face: null }));
-      expect(states.at(-1)).toMatchObject({ outcome: 'passed', misses: 0 });
-    }
-  });
-
-  test.each<[string, Scene[]]>([
-    ['a turn so wide that the face is gone', PROMPT.toSpliced(2, 0, [1000, { gone: true }])],
-    [
-      'a colleague further back',
-      PROMPT.map(([milliseconds, pose]) => [milliseconds, { ...pose, rival: 0.5 }]),
-    ],
-  ])('%s is none', (_name, scenes) => expect(after(scenes).outcome).toBe('passed'));
-
-  test.each([
-    [{ light: 0.1 }, 'moreLight'],
-    [{ size: 0.12 }, 'comeCloser'],
-  ])('with %o it waits and says %s', (person, hint) => {
-    expect(after(PROMPT, { person })).toMatchObject({ step: 'lookAhead', hint, outcome: null, misses: 0 });
-  });
-});
