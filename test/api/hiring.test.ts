@@ -1,4 +1,4 @@
-import { admissionGaps, isPermission, reachOf, type Route, routes } from '@batente/domain';
+import { admissionGaps, hiringRefusal, isPermission, reachOf, type Route, routes } from '@batente/domain';
 import { expect, test } from 'vitest';
 import { apiAt } from '../support/client.ts';
 import { actingAs, createCompany, facePunch, sync, weekdays } from '../support/company.ts';
@@ -276,4 +276,21 @@ test('a former supervisor has no team or bank as a candidate, and does not get t
   const hired = await actingAs(server, former.id);
   expect(await hired.api.getAccount({})).toMatchObject({ supervises: false, hasBank: true });
   expect((await hr.api.listTeams({})).items).toMatchObject([{ supervisorIds: [colleague.id] }]);
+});
+
+test('an ex-employee who fills in their profile and is not selected is neither hired nor can be', async () => {
+  const world = await setUp();
+  const { hr, move, names } = world;
+  const { former } = await addFormerEmployee(server, world);
+  const refusal = async () => hiringRefusal(await hr.api.getProfile({ params: { personId: former.id } }));
+  const { person, params } = await invite(server, hr, 'Baker', former.email);
+  await person.api.saveMyProfile({ body: { city: 'Santos' } });
+  expect(await refusal()).toBeNull();
+
+  await move(params, 'not_selected');
+  expect([await names({ state: 'hired' }), await refusal()]).toEqual([[], 'application_ended']);
+
+  await move(params, 'offer');
+  await hr.api.hireApplicant({ params, body: { hiredOn: '2027-02-01' } });
+  expect([await names({ state: 'hired' }), await refusal()]).toEqual([['Ana Souza'], 'already_employed']);
 });

@@ -277,4 +277,3 @@ test('a file of many pieces is counted whole, and its errors are listed up to a 
     { line: 1500, code: 'bad_length' },
   ]);
 });
-

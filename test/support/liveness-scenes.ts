@@ -1,4 +1,10 @@
-import { advanceLiveness, type Challenge, type FaceMeasures, type LivenessFrame, startLiveness } from '@batente/domain';
+import {
+  advanceLiveness,
+  type Challenge,
+  type FaceMeasures,
+  type LivenessFrame,
+  startLiveness,
+} from '@batente/domain';
 import fc from 'fast-check';
 import { AT_REST } from './simulated-prompt.ts';
 
@@ -10,7 +16,12 @@ export const LEFT: Scene = [700, { yaw: 0.33 }];
 export const RIGHT: Scene = [700, { yaw: -0.33 }];
 export const CLOSED: Scene = [1000, { openness: 0.1 }];
 export const PAUSE: Scene = [2000, {}];
-export const turning = (...turns: Scene[]) => [AHEAD, ...turns.flatMap((turn) => [turn, AHEAD]), CLOSED, AHEAD];
+export const turning = (...turns: Scene[]) => [
+  AHEAD,
+  ...turns.flatMap((turn) => [turn, AHEAD]),
+  CLOSED,
+  AHEAD,
+];
 /** In these tests every arrow points left. */
 export const PROMPT = turning(LEFT, LEFT);
 export const LONGER_PROMPT = turning(LEFT, LEFT, LEFT);
@@ -43,4 +54,3 @@ export const scenesOf = (pose: Record<string, fc.Arbitrary<unknown>>) =>
     maxLength: 35,
     size: 'max',
   });
-

@@ -37,7 +37,8 @@ export interface Pen {
 
 export function createPen(sheet: Sheet): Pen {
   // Measuring sets no colour, which would be written to the file.
-  const widthOf: Pen['widthOf'] = (style, text) => sheet.font(STYLES[style].font, STYLES[style].size).widthOfString(text);
+  const widthOf: Pen['widthOf'] = (style, text) =>
+    sheet.font(STYLES[style].font, STYLES[style].size).widthOfString(text);
   const put: Pen['put'] = (style, text, x, y) => {
     if (text) setTextStyle(sheet, STYLES[style]).text(text, x, y, { lineBreak: false });
   };
@@ -47,8 +48,7 @@ export function createPen(sheet: Sheet): Pen {
     put,
     putRight: (style, text, right, y) => text && put(style, text, right - widthOf(style, text), y),
     putWrapped: (style, text, x, y, width) =>
-      setTextStyle(sheet, STYLES[style])
-        .text(printable(text), x, y, { width, ...UNCACHED }).y - y,
+      setTextStyle(sheet, STYLES[style]).text(printable(text), x, y, { width, ...UNCACHED }).y - y,
     fill: (ink, x, y, width, height) => void sheet.rect(x, y, width, height).fill(ink),
   };
 }

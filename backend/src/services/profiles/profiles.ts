@@ -101,10 +101,11 @@ export function changingProfile<T>(
 
 function store(
   context: Context,
-  { person, state }: StoredProfile,
+  { person, saved }: StoredProfile,
   values: Partial<ProfileValues>,
 ): Promise<void> {
-  return putProfile(context.db, { ...values, personId: person.id, applied: state !== null });
+  const applied = saved?.applied ?? person.role === 'candidate';
+  return putProfile(context.db, { ...values, personId: person.id, applied });
 }
 
 /** Jobs are told apart by their ids, so one whose id is missing or taken gets another. */

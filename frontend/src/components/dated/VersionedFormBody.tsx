@@ -37,7 +37,10 @@ function VersionDateInput({
   );
 }
 
-interface Props<Input extends FieldValues, Output, Version> extends Pick<VersionsCardProps<Version>, 'removeRoute' | 'renderFacts'> {
+interface Props<Input extends FieldValues, Output, Version> extends Pick<
+  VersionsCardProps<Version>,
+  'removeRoute' | 'renderFacts'
+> {
   form: VersionedForm<Input, Output>;
   /** Undefined for a new one. */
   record: VersionsCardProps<Version>['record'] | undefined;
@@ -48,7 +51,11 @@ interface Props<Input extends FieldValues, Output, Version> extends Pick<Version
 }
 
 /** The record's name and the date of the change above its own fields, and its versions below them. */
-export function VersionedFormBody<Input extends FieldValues, Output, Version extends { effectiveOn: string }>({
+export function VersionedFormBody<
+  Input extends FieldValues,
+  Output,
+  Version extends { effectiveOn: string },
+>({
   form,
   record,
   nameLabel,

@@ -26,7 +26,12 @@ export function useVersionedForm<Input extends FieldValues, Output>(
   { record, valuesOn, together = [], save }: NoInfer<Options<Input, Output>>,
 ): VersionedForm<Input, Output> {
   const today = useToday();
-  const stored: FieldValues = { ...valuesOn(today), name: record?.name ?? '', effectiveOn: today, revision: record?.revision };
+  const stored: FieldValues = {
+    ...valuesOn(today),
+    name: record?.name ?? '',
+    effectiveOn: today,
+    revision: record?.revision,
+  };
   const form = useForm(schema, stored as DefaultValues<Input>, save);
   const dateField = 'effectiveOn' as Path<Input>;
   const shown = useRef(valuesOn(form.stored.effectiveOn));

@@ -85,6 +85,7 @@ export const candidates = defineTexts(
       intro: 'Check the details and the terms. The person keeps their sign-in, profile and documents.',
       introAgain: 'This starts a new contract. The days of the earlier one stay as they are.',
       forWhich: 'For which opening?',
+      openProfile: 'Open the profile',
       othersEnd:
         'Choose first, since it fills in the form afresh. The other applications end with the hiring.',
       noPlaceLeft: 'Every place of “{{title}}” is already filled. You can still hire.',
@@ -212,6 +213,7 @@ export const candidates = defineTexts(
       intro: 'Confira os dados e as condições. A pessoa mantém o acesso, o perfil e os documentos.',
       introAgain: 'Começa um novo contrato. Os dias do contrato anterior ficam como estão.',
       forWhich: 'Para qual vaga?',
+      openProfile: 'Abrir o perfil',
       othersEnd:
         'Escolha primeiro, pois o formulário é preenchido de novo. As outras candidaturas se encerram com a contratação.',
       noPlaceLeft: 'Todas as posições de “{{title}}” já foram preenchidas. Você ainda pode contratar.',

@@ -28,12 +28,14 @@ const STATE_LOOKS: Record<CandidateState, { icon: IconName; tone: Tone }> = {
   archived: { icon: 'archive-outline', tone: 'neutral' },
 };
 
-export function ProfileStatus({
-  candidate: { state, completion, formerEmployee },
-}: {
-  candidate: CandidateSummary;
-}): ReactNode {
+/** Someone who was hired and has since left is not shown as hired. */
+export const shownState = ({ state, formerEmployee }: CandidateSummary): CandidateState | null =>
+  formerEmployee && state === 'hired' ? null : state;
+
+export function ProfileStatus({ candidate }: { candidate: CandidateSummary }): ReactNode {
   const { t } = useTranslation('candidates');
+  const { completion, formerEmployee } = candidate;
+  const state = shownState(candidate);
   return (
     <Row>
       {formerEmployee && (
@@ -41,9 +43,7 @@ export function ProfileStatus({
           {t('formerEmployee')}
         </StatusChip>
       )}
-      {state && !(formerEmployee && state === 'hired') && (
-        <StatusChip {...STATE_LOOKS[state]}>{t(`states.${state}`)}</StatusChip>
-      )}
+      {state && <StatusChip {...STATE_LOOKS[state]}>{t(`states.${state}`)}</StatusChip>}
       <Quiet>{t('filledIn', { completion })}</Quiet>
     </Row>
   );

@@ -1,5 +1,6 @@
 import {
   errorText,
+  hiringRefusal,
   isOpenStage,
   type NewPerson,
   type Opening,
@@ -70,6 +71,7 @@ function HireForm({
       .filter(({ stage }) => isOpenStage(stage))
       .sort((a, b) => STAGES.indexOf(b.stage) - STAGES.indexOf(a.stage)),
   );
+  const [refusal] = useState(hiringRefusal(profile));
   const [applicationId, setApplicationId] = useState(open[0]?.id ?? '');
   const openingId = open.find(({ id }) => id === applicationId)?.openingId;
   const opening = openings.find(({ id }) => id === openingId);
@@ -82,15 +84,24 @@ function HireForm({
     navigation.replace('Employee', { id });
   }
 
+  // Saving the form for someone whom a colleague has just hired would rewrite their contract.
+  if (refusal) {
+    const openProfile = (): void => navigation.popTo('PersonProfile', { personId: person.id });
+    return (
+      <>
+        <PageOpening heading={person.displayName} />
+        <Notice tone="warning" action={{ label: t('hire.openProfile'), onPress: openProfile }}>
+          {errorText(refusal, language)}
+        </Notice>
+      </>
+    );
+  }
   return (
     <>
       <PageOpening
         heading={person.displayName}
         intro={t(profile.formerEmployee ? 'hire.introAgain' : 'hire.intro')}
       />
-      {profile.state === 'archived' && (
-        <Notice tone="error">{errorText('candidate_archived', language)}</Notice>
-      )}
       {open.length > 1 && (
         <ChoiceChips
           label={t('hire.forWhich')}

@@ -1,4 +1,11 @@
-import { formatDate, formatPhone, isOpenStage, type Profile, profileName, wallClock } from '@batente/domain';
+import {
+  formatDate,
+  formatPhone,
+  hiringRefusal,
+  type Profile,
+  profileName,
+  wallClock,
+} from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +25,9 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const navigation = useScreenNavigation();
   const { company } = useAccount();
   const pdf = useDownload('getProfilePdf');
-  const { personId, role, state, position, email, phone, appliedAt, completedAt, applications } = profile;
+  const { personId, role, state, position, email, phone, appliedAt, completedAt } = profile;
   const name = profileName(profile);
   const date = formatDate(wallClock(company.timezone, completedAt ?? appliedAt).date);
-  const mayBeHired =
-    role === 'candidate' ? state !== 'archived' : applications.some(({ stage }) => isOpenStage(stage));
 
   return (
     <Card>
@@ -34,7 +39,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         <Fact icon="calendar-outline">{t(completedAt ? 'submittedOn' : 'invitedOn', { date })}</Fact>
       )}
       <Row style={{ marginTop: 4 }}>
-        {mayBeHired && (
+        {!hiringRefusal(profile) && (
           <Button
             icon="briefcase-check-outline"
             style={{ flexGrow: 1, minWidth: 220 }}

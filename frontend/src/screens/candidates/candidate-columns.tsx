@@ -6,6 +6,7 @@ import { StageChip } from '../../components/profiles/StageChip';
 import { CellText } from '../../components/tables/cells';
 import type { Column } from '../../components/tables/columns';
 import { useAccount } from '../../runtime/contexts';
+import { shownState } from './CandidateCard';
 
 /** One line for each application, level with the same application's line in the next column. */
 function Lines({
@@ -76,8 +77,12 @@ export function useCandidateColumns(openingId: string | undefined): Column<Candi
       key: 'completion',
       title: t('profile'),
       width: 140,
-      value: ({ state, completion }) =>
-        [state && t(`states.${state}`), state !== 'invited' && `${completion}%`].filter(Boolean).join(' · '),
+      value(candidate) {
+        const state = shownState(candidate);
+        return [state && t(`states.${state}`), state !== 'invited' && `${candidate.completion}%`]
+          .filter(Boolean)
+          .join(' · ');
+      },
     },
     // They have no `value`, so nobody can be sorted by a score, here or in an exported file.
     ...TRAITS.map((trait): Column<CandidateSummary> => ({

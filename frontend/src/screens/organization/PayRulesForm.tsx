@@ -98,38 +98,45 @@ export function PayRulesForm({ rules, save, onCorrectVersion }: Props): ReactNod
   const { control } = form;
 
   return (
-    <VersionedFormBody form={form} record={rules} nameLabel={t('name')} removeRoute="deletePayRulesVersion" renderFacts={(version) => <PayRulesFacts rules={version} />} onCorrectVersion={onCorrectVersion}>
-        <Fieldset legend={t('payRules.overtime')}>
-          <NumberField control={control} name="overtimePercent" label={t('payRules.overtimePercent')} />
-          <NumberField control={control} name="restDayPercent" label={t('payRules.restDayPercent')} />
-          <TierFields control={control} />
-        </Fieldset>
-        <Fieldset legend={t('payRules.day')}>
-          <SelectField
-            control={control}
-            name="nightExtension"
-            label={t('payRules.nightExtension')}
-            options={NIGHT_EXTENSIONS.map((value) => ({
-              value,
-              label: t(`payRules.nightExtensions.${value}`),
-            }))}
-          />
-          <NumberField
-            control={control}
-            name="minBreakMin"
-            label={t('payRules.minBreakMin')}
-            hint={t('payRules.minBreakHint')}
-          />
-          <SelectField
-            control={control}
-            name="tolerance"
-            label={t('payRules.tolerance')}
-            options={TOLERANCE_RULES.map((value) => ({ value, label: t(`payRules.tolerances.${value}`) }))}
-          />
-        </Fieldset>
-        <Fieldset legend={t('payRules.bank')}>
-          <BankFields control={control} />
-        </Fieldset>
+    <VersionedFormBody
+      form={form}
+      record={rules}
+      nameLabel={t('name')}
+      removeRoute="deletePayRulesVersion"
+      renderFacts={(version) => <PayRulesFacts rules={version} />}
+      onCorrectVersion={onCorrectVersion}
+    >
+      <Fieldset legend={t('payRules.overtime')}>
+        <NumberField control={control} name="overtimePercent" label={t('payRules.overtimePercent')} />
+        <NumberField control={control} name="restDayPercent" label={t('payRules.restDayPercent')} />
+        <TierFields control={control} />
+      </Fieldset>
+      <Fieldset legend={t('payRules.day')}>
+        <SelectField
+          control={control}
+          name="nightExtension"
+          label={t('payRules.nightExtension')}
+          options={NIGHT_EXTENSIONS.map((value) => ({
+            value,
+            label: t(`payRules.nightExtensions.${value}`),
+          }))}
+        />
+        <NumberField
+          control={control}
+          name="minBreakMin"
+          label={t('payRules.minBreakMin')}
+          hint={t('payRules.minBreakHint')}
+        />
+        <SelectField
+          control={control}
+          name="tolerance"
+          label={t('payRules.tolerance')}
+          options={TOLERANCE_RULES.map((value) => ({ value, label: t(`payRules.tolerances.${value}`) }))}
+        />
+      </Fieldset>
+      <Fieldset legend={t('payRules.bank')}>
+        <BankFields control={control} />
+      </Fieldset>
     </VersionedFormBody>
   );
 }

@@ -45,7 +45,12 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
     const { effectiveOn: _from, timezone, ...version } = versionOn(schedule.versions, date);
     return { ...version, timezone: timezone ?? '' };
   }
-  const form = useVersionedForm(scheduleFields, { record: schedule, valuesOn, together: Object.keys(PRESETS.weekly), save });
+  const form = useVersionedForm(scheduleFields, {
+    record: schedule,
+    valuesOn,
+    together: Object.keys(PRESETS.weekly),
+    save,
+  });
   const { control } = form;
   const regime = useField({ control, name: 'regime' }, 'fixed' as ScheduleHours['regime']);
   const days = useField({ control, name: 'days' }, [] as ScheduleHours['days']);
@@ -70,50 +75,57 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
   const valid = scheduleFields.safeParse({ ...typed, name: '-', effectiveOn: null }).data;
 
   return (
-    <VersionedFormBody form={form} record={schedule} nameLabel={t('name')} removeRoute="deleteScheduleVersion" renderFacts={(version) => <ScheduleFacts version={version} />} onCorrectVersion={onCorrectVersion}>
-        <Fieldset legend={t('hours')}>
-          <HoursInput
-            value={hours}
-            onChange={changeHours}
-            breakMin={typed.breakMin ?? 0}
-            error={days.error ?? cycle.error}
-          />
-        </Fieldset>
-        <Fieldset legend={t('rules')}>
-          <NumberField control={control} name="breakMin" label={t('breakMin')} hint={t('breakHint')} />
-          {hours.regime !== 'flexible' && (
-            <NumberField
-              control={control}
-              name="toleranceMin"
-              label={t('toleranceMin')}
-              hint={t('toleranceHint')}
-            />
-          )}
-          <ToggleField
+    <VersionedFormBody
+      form={form}
+      record={schedule}
+      nameLabel={t('name')}
+      removeRoute="deleteScheduleVersion"
+      renderFacts={(version) => <ScheduleFacts version={version} />}
+      onCorrectVersion={onCorrectVersion}
+    >
+      <Fieldset legend={t('hours')}>
+        <HoursInput
+          value={hours}
+          onChange={changeHours}
+          breakMin={typed.breakMin ?? 0}
+          error={days.error ?? cycle.error}
+        />
+      </Fieldset>
+      <Fieldset legend={t('rules')}>
+        <NumberField control={control} name="breakMin" label={t('breakMin')} hint={t('breakHint')} />
+        {hours.regime !== 'flexible' && (
+          <NumberField
             control={control}
-            name="breakPreassigned"
-            label={t('preassigned')}
-            hint={t('preassignedHint')}
-          />
-          <ToggleField
-            control={control}
-            name="worksHolidays"
-            label={t('worksHolidays')}
-            hint={t('worksHolidaysHint')}
-          />
-          <SelectField
-            control={control}
-            name="timezone"
-            label={t('common:timezone')}
-            options={[{ value: '', label: t('companyZone') }, ...zones]}
-          />
-        </Fieldset>
-        {valid && (
-          <SchedulePreview
-            schedule={toScheduleCycle(valid)}
-            from={isoDate.safeParse(typed.effectiveOn).data ?? today}
+            name="toleranceMin"
+            label={t('toleranceMin')}
+            hint={t('toleranceHint')}
           />
         )}
+        <ToggleField
+          control={control}
+          name="breakPreassigned"
+          label={t('preassigned')}
+          hint={t('preassignedHint')}
+        />
+        <ToggleField
+          control={control}
+          name="worksHolidays"
+          label={t('worksHolidays')}
+          hint={t('worksHolidaysHint')}
+        />
+        <SelectField
+          control={control}
+          name="timezone"
+          label={t('common:timezone')}
+          options={[{ value: '', label: t('companyZone') }, ...zones]}
+        />
+      </Fieldset>
+      {valid && (
+        <SchedulePreview
+          schedule={toScheduleCycle(valid)}
+          from={isoDate.safeParse(typed.effectiveOn).data ?? today}
+        />
+      )}
     </VersionedFormBody>
   );
 }

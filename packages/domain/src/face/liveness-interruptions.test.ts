@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { after, film, LONGER_PROMPT, PAUSE, type Pose, PROMPT, rates, type Scene, statesOver } from '../../../../test/support/liveness-scenes.ts';
+import {
+  after,
+  film,
+  LONGER_PROMPT,
+  PAUSE,
+  type Pose,
+  PROMPT,
+  rates,
+  type Scene,
+  statesOver,
+} from '../../../../test/support/liveness-scenes.ts';
 
 describe('interruptions', () => {
   const interruptions: [string, Pose, string][] = [

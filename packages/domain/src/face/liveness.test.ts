@@ -1,6 +1,22 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { after, AHEAD, between, CLOSED, film, LEFT, LONGER_PROMPT, PAUSE, PROMPT, rates, RIGHT, type Scene, scenesOf, statesOver, turning } from '../../../../test/support/liveness-scenes.ts';
+import {
+  after,
+  AHEAD,
+  between,
+  CLOSED,
+  film,
+  LEFT,
+  LONGER_PROMPT,
+  PAUSE,
+  PROMPT,
+  rates,
+  RIGHT,
+  type Scene,
+  scenesOf,
+  statesOver,
+  turning,
+} from '../../../../test/support/liveness-scenes.ts';
 import { AT_REST } from '../../../../test/support/simulated-prompt.ts';
 import { faceCheckOf, LIVENESS_TIME_LIMIT_MS, livenessSteps, missesIfLeft } from './liveness.ts';
 
@@ -194,4 +210,3 @@ describe('what never passes', () => {
     );
   });
 });
-
