@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import {
   addDays,
@@ -11,6 +10,7 @@ import {
   type WorkCalendar,
 } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
+import { mapYielding } from '../../event-loop.ts';
 import {
   type DateRange,
   findLockedDates,
@@ -22,9 +22,14 @@ import { findEmploymentHistories } from '../../repositories/employment.ts';
 import { findPersonIds } from '../../repositories/people-bulk.ts';
 import { type CalendarOf, loadCalendars } from '../timesheet/calendars.ts';
 
-const PEOPLE_PER_TURN = 200;
+/** A change that is refused is mostly refused for the first people, so the others need not be compared. */
+const PEOPLE_PER_CHECK = 200;
 /** How far before a closed period the days that its banks took in are watched: the longest term of a bank. */
 const BANK_DAYS = 366;
+
+async function requireUnlocked(db: Database, companyId: string, ranges: DateRange[]): Promise<void> {
+  if (ranges.length > 0 && (await hasLockedDate(db, companyId, ranges))) throw new ApiError('period_closed');
+}
 
 /**
  * Refuses a write to any closed date. Call it in the write's own transaction: a closing that begins later then waits
@@ -32,7 +37,7 @@ const BANK_DAYS = 366;
  */
 export async function requireOpenDays(db: Database, companyId: string, ranges: DateRange[]): Promise<void> {
   await shareDaysLock(db, companyId);
-  if (ranges.length > 0 && (await hasLockedDate(db, companyId, ranges))) throw new ApiError('period_closed');
+  await requireUnlocked(db, companyId, ranges);
 }
 
 /** Many people share each plan, so each pair of plans is compared once. */
@@ -100,14 +105,12 @@ export async function keepingClosedPlans<T>(
     return ranges;
   }
 
-  for (let start = 0; start < ids.length; start += PEOPLE_PER_TURN) {
-    const altered = ids
-      .slice(start, start + PEOPLE_PER_TURN)
-      .flatMap((id) => [
-        ...alteredPlans(id, calendarBefore(id), calendarAfter(id)),
-        ...establishmentMoves(id, historiesBefore?.get(id), historiesAfter?.get(id)),
-      ]);
-    await (altered.length > 0 ? requireOpenDays(db, companyId, altered) : setImmediate());
+  for (let start = 0; start < ids.length; start += PEOPLE_PER_CHECK) {
+    const altered = await mapYielding(ids.slice(start, start + PEOPLE_PER_CHECK), (id) => [
+      ...alteredPlans(id, calendarBefore(id), calendarAfter(id)),
+      ...establishmentMoves(id, historiesBefore?.get(id), historiesAfter?.get(id)),
+    ]);
+    await requireUnlocked(db, companyId, altered.flat());
   }
   return result;
 }
