@@ -59,6 +59,9 @@ describe('a closed period', async () => {
   });
   await changeJose({ payRulesId: company.id, effectiveOn: december(16) });
   await api.terminatePerson({ params: leaver, body: { lastDay: december(4) } });
+  const previewAfd = () =>
+    api.previewImport({ body: clockFile([afd.punch(1, '09 08:00'), afd.punch(2, '22 08:00')]) });
+  const earlierPreview = await previewAfd();
   const closing = await closePeriod(hr);
 
   const figures = async () => ({
@@ -119,7 +122,7 @@ describe('a closed period', async () => {
       'a last day': () => api.terminatePerson({ params: jose, body: { lastDay: closedDate } }),
       'taking one back': () => api.cancelTermination({ params: leaver }),
       rehiring: () => api.rehirePerson({ params: leaver, body: { hiredOn: closedDate } }),
-      'an AFD': () => importFile(hr, clockFile([afd.punch(1, '09 08:00'), afd.punch(2, '22 08:00')])),
+      'an AFD that was previewed before the closing': () => api.commitImport({ params: earlierPreview }),
       'an AFDT': () => importFile(hr, clockFile(treated(mark('09 08:00', 'E01I', 'Esqueceu')))),
       'an ACJEF': async () =>
         importFile(hr, fileOf('acjef.txt', (await api.exportAcjef({ query: PERIOD })).bytes)),
@@ -131,6 +134,11 @@ describe('a closed period', async () => {
     }),
   )('refuses %s', async (_name, write) => {
     await expect(write()).rejects.toMatchObject({ status: 409, code: 'period_closed' });
+  });
+
+  test('refuses a clock file as early as its preview', async () => {
+    expect(earlierPreview).toMatchObject({ state: 'preview', rows: 2 });
+    expect(await previewAfd()).toMatchObject({ state: 'failed', failure: 'period_closed' });
   });
 
   test('lets later days change, and its figures are still those that reopening computes', async () => {

@@ -41,12 +41,12 @@ async function previewOrCommit(context: Context, client: pg.PoolClient, job: Imp
     orNotFound(sender.company),
     job,
   );
-  if (job.state === 'reading')
-    return moveImport(db, job.id, ['reading'], { state: 'preview', totals, lists });
-
   // The lock comes first, so that no closing can begin between finding the closings and checking against them.
   await shareDaysLock(db, job.companyId);
   await requireOpenDays(db, job.companyId, await findStagedWithinClosings(client, job.companyId));
+  if (job.state === 'reading')
+    return moveImport(db, job.id, ['reading'], { state: 'preview', totals, lists });
+
   await insertNewcomers(
     db,
     { companyId: job.companyId, language: sender.language, createdAt: now },

@@ -22,6 +22,7 @@ function Outcome({ job }: { job: ImportJob }): ReactNode {
 
   if (state === 'reading' || state === 'committing')
     return <Progress>{t(`import.working.${state}`)}</Progress>;
+  if (job.failure === 'period_closed') return <Notice tone="error">{t('import.periodClosed')}</Notice>;
   if (state === 'failed')
     return <Notice tone="error">{errorText(job.failure ?? 'import_failed', language)}</Notice>;
   if (state === 'committed') {
