@@ -58,7 +58,7 @@ export const dayExplanation = z.object({
   nightExcessMin: z.number(),
   breakDueMin: z.number(),
   longestPauseMin: z.number(),
-  /** Since the last exit of the day before; null if that day was not worked. */
+  /** Since the last exit; null if neither of the two days before was worked. */
   restMin: z.number().nullable(),
 });
 export type DayExplanation = z.output<typeof dayExplanation>;

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { at, dayOn, daysOf, excuse, leave, punchesOn, week } from '../../../../test/support/computed-days.ts';
+import { at, date, dayOn, daysOf, excuse, leave, punchesOn, week } from '../../../../test/support/computed-days.ts';
 import { isOnTime } from './alerts.ts';
 
 /** The figures that are not zero. Overtime is "50%" by day and "50%n" by night. */
@@ -75,6 +75,11 @@ describe('breaks', () => {
 describe('other terms', () => {
   const flexible = { schedule: week(undefined, { regime: 'flexible' }) };
   const tier = { overtimeTier: { afterMin: 120, percent: 75 } };
+  const AFTER_24_HOURS = [
+    { date: date(7), shift: { start: '21:00', end: '21:00' } },
+    { date: date(8), shift: null },
+    { date: date(9), shift: { start: '06:00', end: '10:00' } },
+  ];
   const lateNight = (nightExtension: string) => ({
     schedule: strict('23:00–06:00/0'),
     rules: { nightExtension, minBreakMin: 0 },
@@ -93,6 +98,7 @@ describe('other terms', () => {
     ['unless all of it is asked for', '23:00 30:00', { normal: 471, ...night(360, 411) }, lateNight('whole')],
     ['a break of 2 hours does not end the extension', '22:00 28:00 30:05 32:00', { normal: 480, '50%n': 63, ...night(475, 543) }, { schedule: strict('22:00–08:00/125') }],
     ['a call-out at night does not make the office day night work', '00:30 04:30 08:00 12:00 13:00 17:00', { normal: 480, '50%n': 274, ...night(240, 274) }],
+    ['the rest after a shift of 24 hours spans the date between', '', { normal: 240, restShort: 120 }, { day: 9, overrides: AFTER_24_HOURS, punches: punchesOn(7, '21:00 45:00 54:00 58:00') }],
     ['an absence is not taken from the bank', '', { missing: 480 }, BANK],
     ['unless it is granted', '', { bankDebit: 480 }, { ...BANK, leaves: [leave('bank_day_off', 8)] }],
     ['an apprentice has no bank', '08:00 12:00 13:00 18:00', { normal: 480, '50%': 60 }, { ...BANK, kind: 'apprentice' }],

@@ -42,7 +42,9 @@ export function computeTimesheet<P extends DayPunch>(
       // Work after the last day is paid, and nothing more is expected.
       const covers: Cover[] =
         !day.employed && plan.shift ? [{ ...plan.shift, effect: 'suspended' }] : coversOn(facts, plan);
-      const { hours, basis } = computeHours(day, covers, days[index - 1]?.counted.at(-1), now);
+      // Monday's shift of 24 hours can end on Tuesday evening, and so shorten the rest before Wednesday's.
+      const lastMarkBefore = days[index - 1]?.counted.at(-1) ?? days[index - 2]?.counted.at(-1);
+      const { hours, basis } = computeHours(day, covers, lastMarkBefore, now);
       day.hours = hours;
       day.basis = basis;
       day.alerts = alertsOf(day, daysInARow);
