@@ -127,6 +127,15 @@ describe('totals', () => {
       expect(timesheetTotals(daysOf({ ...given, corrections: [excuse(7, 7, hours)] })).lateMin).toBe(lateMin);
   });
 
+  test.each(['medical_visit', 'unpaid', 'bank_day_off'])(
+    'have of some hours of %s only those that were to be worked',
+    (kind) => {
+      const leaves = [leave(kind, 7, 7, '07:00–09:00'), leave(kind, 7, 7, '11:00–14:00')];
+      const days = daysOf({ punches: punchesOn(7, '09:00 11:00 14:00 17:00'), leaves });
+      expect(timesheetTotals(days).leave).toEqual([{ kind, dates: [], minutes: 180 }]);
+    },
+  );
+
   test("lose one weekly rest for a week's whole absences, on its Sunday", () => {
     const punches = [9, 10, 11, 14, 15, 16, 17].flatMap((day) => punchesOn(day, '09:00 17:00'));
     const given = { punches, leaves: [leave('sick', 18, 20), leave('medical_visit', 9, 9, '08:00–09:00')] };

@@ -1,10 +1,11 @@
 import type { Minutes } from '../time/calendar.ts';
+import { plannedMinutes } from './breaks.ts';
 import type { DayHours } from './contract.ts';
-import { minutesBetween } from './cycle.ts';
 import type { TimesheetDay } from './day.ts';
 import { NO_HOURS } from './hours.ts';
-import type { LeaveKind } from './leave.ts';
+import { LEAVE_EFFECTS, type LeaveKind, type LeavePeriod, spanOfTimeOff } from './leave.ts';
 import { addOvertime } from './overtime.ts';
+import { intersectSpans, lengthOfSpans } from './spans.ts';
 
 /** The sums of one person's days. */
 export interface TimesheetTotals {
@@ -17,7 +18,7 @@ export interface TimesheetTotals {
   absentMin: Minutes;
   incompleteDates: string[];
   lostRestDates: string[];
-  /** `dates` are whole calendar days, and `minutes` the length of the leave that took only some hours. */
+  /** `dates` are whole calendar days, and `minutes` the planned time that leave of some hours took. */
   leave: { kind: LeaveKind; dates: string[]; minutes: Minutes }[];
 }
 
@@ -53,14 +54,23 @@ export function sumHours(all: readonly DayHours[]): DayHours {
   return sum;
 }
 
+/** A note for 09:00–14:00 takes 4 hours of an office day, since the break was not to be worked. */
+function minutesTaken({ plan, hours, basis }: TimesheetDay, kind: LeaveKind, leave: LeavePeriod[]): Minutes {
+  if (!plan.shift) return 0;
+  if (LEAVE_EFFECTS[kind] === 'suspended') return plannedMinutes(plan.shift) - hours.expected;
+  const covered = leave.map((period) => spanOfTimeOff(period, plan));
+  return lengthOfSpans(intersectSpans([...basis.excused, ...basis.missing], covered));
+}
+
 function sumLeave(days: readonly TimesheetDay[]): TimesheetTotals['leave'] {
   const byKind = new Map<LeaveKind, TimesheetTotals['leave'][number]>();
-  for (const { date, leave } of days) {
-    for (const { kind, fromTime, toTime } of leave) {
+  for (const day of days.filter(({ leave }) => leave.length > 0)) {
+    for (const kind of new Set(day.leave.map((period) => period.kind))) {
       const total = byKind.get(kind) ?? { kind, dates: [], minutes: 0 };
       byKind.set(kind, total);
-      if (fromTime !== null && toTime !== null) total.minutes += minutesBetween(fromTime, toTime);
-      else if (total.dates.at(-1) !== date) total.dates.push(date);
+      const ofKind = day.leave.filter((period) => period.kind === kind);
+      if (ofKind.some(({ fromTime }) => fromTime === null)) total.dates.push(day.date);
+      else total.minutes += minutesTaken(day, kind, ofKind);
     }
   }
   return [...byKind.values()];
