@@ -159,6 +159,24 @@ test('the earlier days that gave a closed bank its balance are locked with it', 
   expect(await hr.api.getBank({ params: { personId: ana.id }, query: {} })).toMatchObject({ balanceMin: 0 });
 });
 
+test('a late punch on one of those days is listed as a difference, and reopening takes it in', async () => {
+  const { hr, addEmployee, withBank, close, reopen } = await bakery();
+  const [ana, zeca] = [await addEmployee(), await addEmployee({ ...withBank, name: 'Zeca' })];
+  for (const member of [ana, zeca]) await punchDates(server, member, { '2027-07-15': '08:00' });
+  const august = await close(AUGUST);
+  expect(await hr.api.countOpenItems({ query: AUGUST })).toMatchObject({ late_punch: 0 });
+  const rows = async () => (await hr.api.listClosingRows({ query: AUGUST })).items;
+
+  for (const member of [ana, zeca]) await punchDates(server, member, { '2027-07-15': '12:00 13:00 18:00' });
+  expect(await rows()).toMatchObject([
+    { openItems: [{ kind: 'late_punch', date: '2027-07-15' }], totals: { bank: { openingMin: 0 } } },
+    { personId: ana.id, openItems: [] },
+  ]);
+  await reopen(august);
+  await close(AUGUST);
+  expect((await rows())[1]).toMatchObject({ openItems: [], totals: { bank: { openingMin: 60 } } });
+});
+
 test('a month that was closed after the next one keeps its bank when that one is reopened', async () => {
   const { hr, addEmployee, withBank, close, reopen, payrollOf } = await bakery();
   const ana = await addEmployee(withBank);

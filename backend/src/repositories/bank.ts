@@ -1,7 +1,7 @@
-import type { BankQuery, Page } from '@batente/domain';
+import type { BankQuery, ClosingPeriod, Page } from '@batente/domain';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { idArray, isAmong } from '../db/expressions.ts';
+import { idArray, isAmong, minuteAt } from '../db/expressions.ts';
 import { keyset, matchesSearch } from '../db/paging.ts';
 import { bankEntries, closedTimesheets, closings, type SettledBank } from '../db/schema/closings.ts';
 import { justifications } from '../db/schema/days.ts';
@@ -71,6 +71,30 @@ export async function findFirstActivity(
       (select min(from_date) from ${leaves} where person_id = person.id and kind = 'bank_day_off')
     )::text as date from unnest(${idArray(personIds)}) as person (id)`);
   return new Map(rows.map(({ id, date }) => [id, date]));
+}
+
+type LateBankPunch = { personId: string; minute: number; since: string; before: string };
+
+/**
+ * A closed bank has also taken in the days from `since` to `before` its period. This gives the punches, of those days
+ * and the ones beside them, that arrived after the closing of a period that begins between two dates.
+ */
+export async function findLateBankPunches(
+  db: Database,
+  companyId: string,
+  { from, to }: ClosingPeriod,
+): Promise<LateBankPunch[]> {
+  // A punch that comes a whole period late has one of these flags, and each flag has an index.
+  const { rows } = await db.execute<LateBankPunch>(sql`
+    select punch.person_id as "personId", ${minuteAt(sql`at`)} as minute, bank ->> 'since' as since, from_date::text as before
+    from ${closings}
+      join ${punches} as punch on punch.company_id = ${companyId} and at < from_date + 2 and synced_at > created_at
+        and (flags @> '{late_sync}' or flags @> '{accepted_by_hr}')
+      join ${closedTimesheets} as sheet on closing_id = ${closings.id} and sheet.person_id = punch.person_id
+    where ${closings.companyId} = ${companyId} and state = 'closed' and from_date between ${from} and ${to}
+      and at >= (bank ->> 'since')::date - 1
+    order by at`);
+  return rows;
 }
 
 const holdsBank = sql`exists (

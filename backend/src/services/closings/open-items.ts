@@ -1,4 +1,5 @@
 import {
+  addDays,
   type AttendanceDay,
   type ClosingPeriod,
   dateOfDay,
@@ -6,8 +7,10 @@ import {
   endedIncomplete,
   type OpenItem,
   type OpenItemCounts,
+  SINCE_ALWAYS,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { findLateBankPunches } from '../../repositories/bank.ts';
 import {
   belongsInClosing,
   findPendingDates,
@@ -15,8 +18,9 @@ import {
   findWaitingMinutes,
 } from '../../repositories/open-items.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
+import { type Employer, loadCalendars } from '../timesheet/calendars.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
-import { type PersonDays, readAttendance, type TimesheetScope } from '../timesheet/read.ts';
+import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
 
 /** Everyone whom a closing of the period would have, by name. */
 export function findPeopleOfPeriod(
@@ -27,31 +31,48 @@ export function findPeopleOfPeriod(
   return findEmployees(db, scope, 'name', belongsInClosing(period, company.timezone));
 }
 
-export type OpenItemsOf = (read: PersonDays<{ id: string }, AttendanceDay>) => OpenItem[];
+export type OpenItemsOf = (personId: string, days: AttendanceDay[]) => OpenItem[];
 
-/** Gives, in date order, what needs attention in a person's days of the period. */
+/**
+ * Gives, in date order, what needs attention in a person's days of the period, and in the earlier ones that gave their
+ * closed bank its balance.
+ */
 export async function loadOpenItems(
   { db }: Context,
-  companyId: string,
+  company: Employer,
   period: Period,
 ): Promise<OpenItemsOf> {
-  const [pendingOf, rejectedOf] = await Promise.all([
-    findPendingDates(db, companyId, period).then(byPerson),
-    findWaitingMinutes(db, companyId, period).then(byPerson),
+  const [pending, rejected, lateForBank] = await Promise.all([
+    findPendingDates(db, company.id, period),
+    findWaitingMinutes(db, company.id, period),
+    findLateBankPunches(db, company.id, period),
   ]);
-  return ({ person, calendar, days }) => {
+  const [pendingOf, rejectedOf, lateForBankOf] = [
+    byPerson(pending),
+    byPerson(rejected),
+    byPerson(lateForBank),
+  ];
+  const personIds = new Set([...rejected, ...lateForBank].map(({ personId }) => personId));
+  const calendarOf = await loadCalendars(db, company, [...personIds], {
+    from: SINCE_ALWAYS,
+    to: addDays(period.to, 1),
+  });
+
+  return (personId, days) => {
+    const dateOf = ({ minute }: { minute: number }): string =>
+      dateOfDay(dayByPlan(calendarOf(personId), minute));
     const undecided = [
-      ...pendingOf(person.id).map(({ date }): OpenItem => ({ kind: 'pending_justification', date })),
-      ...rejectedOf(person.id).map(({ minute }): OpenItem => ({
-        kind: 'rejected_punch',
-        date: dateOfDay(dayByPlan(calendar, minute)),
-      })),
+      ...pendingOf(personId).map(({ date }): OpenItem => ({ kind: 'pending_justification', date })),
+      ...rejectedOf(personId).map((punch): OpenItem => ({ kind: 'rejected_punch', date: dateOf(punch) })),
     ];
+    const earlierDates = lateForBankOf(personId)
+      .filter((punch) => punch.since <= dateOf(punch) && dateOf(punch) < punch.before)
+      .map(dateOf);
     const unscheduled = days.find(
       ({ closed, employed, plan }) => !closed && employed && plan.regime === null && plan.kind !== 'exempt',
     );
 
-    const items: OpenItem[] = [];
+    const items = [...new Set(earlierDates)].map((date): OpenItem => ({ kind: 'late_punch', date }));
     for (const day of days) {
       const { date } = day;
       if (day.latePunches.length > 0) items.push({ kind: 'late_punch', date });
@@ -64,7 +85,7 @@ export async function loadOpenItems(
   };
 }
 
-/** Each person's open items, in the order of `people`. The days of those who can have none are not read. */
+/** Each person's open items, in the order of `people`. Closed days that no punch has joined are not read. */
 export async function* readOpenItems(
   context: Context,
   { company, people }: TimesheetScope<Employee>,
@@ -84,7 +105,7 @@ export async function* readOpenItems(
   );
   for (const person of people) {
     const read = settled.has(person.id) ? undefined : (await others.next()).value;
-    yield { person, items: read ? openItemsOf(read) : [] };
+    yield { person, items: openItemsOf(person.id, read?.days ?? []) };
   }
 }
 
@@ -95,7 +116,7 @@ export async function countOpenItems(
 ): Promise<OpenItemCounts> {
   const [people, openItemsOf] = await Promise.all([
     findPeopleOfPeriod(context, actor, period),
-    loadOpenItems(context, actor.companyId, period),
+    loadOpenItems(context, actor.company, period),
   ]);
   const counts = {
     incomplete: 0,

@@ -48,7 +48,7 @@ export async function listClosingRows(
   const scope = await narrowScope(context, actor, query.personId);
   const [everyone, openItemsOf] = await Promise.all([
     findPeopleOfPeriod(context, { company, scope }, query),
-    loadOpenItems(context, company.id, query),
+    loadOpenItems(context, company, query),
   ]);
 
   const people: Employee[] = [];
@@ -68,15 +68,14 @@ export async function listClosingRows(
   }
 
   const items: ClosingRow[] = [];
-  for await (const read of readPayrollTotals(context, { company, people }, query)) {
-    const { person, totals, days } = read;
+  for await (const { person, totals, days } of readPayrollTotals(context, { company, people }, query)) {
     items.push({
       personId: person.id,
       personName: person.displayName,
       from: query.from,
       to: query.to,
       totals,
-      openItems: openItemsOf(read),
+      openItems: openItemsOf(person.id, days),
       closed: days.some((day) => day.closed),
     });
   }

@@ -93,7 +93,8 @@ export const legalFiles = defineTexts(
       peopleHint: 'They can sign in once you give them an e-mail or an activation code in Employees.',
       line: 'Line {{line}}',
       nothingNew: 'This file has nothing new to import.',
-      periodClosed: 'This file has new records on days of a closed period, so it cannot be imported. Export it again from the first open day, or reopen the period.',
+      periodClosed:
+        'This file has new records on days of a closed period, so it cannot be imported. Export it again from the first open day, or reopen the period.',
       permanent: 'What you import cannot be deleted afterwards.',
       commit: 'Confirm import',
       done: 'Import finished',
@@ -209,7 +210,8 @@ export const legalFiles = defineTexts(
         'Elas poderão entrar quando você informar o e-mail ou gerar um código de ativação em Funcionários.',
       line: 'Linha {{line}}',
       nothingNew: 'Este arquivo não tem nada de novo para importar.',
-      periodClosed: 'Este arquivo tem registros novos em dias de um período fechado e não pode ser importado. Exporte-o de novo a partir do primeiro dia aberto ou reabra o período.',
+      periodClosed:
+        'Este arquivo tem registros novos em dias de um período fechado e não pode ser importado. Exporte-o de novo a partir do primeiro dia aberto ou reabra o período.',
       permanent: 'O que for importado não poderá ser excluído depois.',
       commit: 'Confirmar importação',
       done: 'Importação concluída',

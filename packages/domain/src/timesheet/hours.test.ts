@@ -1,5 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { at, date, dayOn, daysOf, excuse, leave, punchesOn, week } from '../../../../test/support/computed-days.ts';
+import {
+  at,
+  date,
+  dayOn,
+  daysOf,
+  excuse,
+  leave,
+  punchesOn,
+  week,
+} from '../../../../test/support/computed-days.ts';
 import { isOnTime } from './alerts.ts';
 
 /** The figures that are not zero. Overtime is "50%" by day and "50%n" by night. */
