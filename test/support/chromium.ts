@@ -5,6 +5,28 @@ import type { Scene } from '../../dev/app/src/scene.ts';
 export const PHONE = { width: 360, height: 740 };
 export const DESKTOP = { width: 1440, height: 900 };
 
+const DISABLED_FEATURES = [
+  // For each new device, Chromium would load its address bar's pop-ups and start a process that no page uses.
+  // That costs as much as opening the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last --disable-features, so these repeat what Playwright's own list turns off.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 function chromiumPath() {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const path =
@@ -21,6 +43,7 @@ export function launchOptions({ cameraClip, args = [] }: { cameraClip?: string; 
     env: { ...process.env, LANGUAGE: 'en_GB' },
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      `--disable-features=${DISABLED_FEATURES}`,
       '--use-fake-device-for-media-stream',
       ...(cameraClip ? [`--use-file-for-fake-video-capture=${cameraClip}`] : []),
       ...args,
