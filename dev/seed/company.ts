@@ -74,7 +74,7 @@ export async function seedCompany(context: Context): Promise<Demo> {
     name,
     email: emailOf(name),
   });
-  const contract = firstPeriod(company.id, { hiredOn: addDays(today, -900) });
+  const contract = firstPeriod(company.id, { hiredOn: addDays(today, -2900) });
   await replaceEmploymentHistories(context.db, company.id, new Map([[manager.id, [contract]]]));
   const hr = await actorOf(context, manager.id);
 
@@ -134,8 +134,8 @@ export async function seedCompany(context: Context): Promise<Demo> {
       ...postings[post],
       scheduleId: schedule.id,
       cycleStartsOn: schedule.cycle && CYCLE_STARTS[index % 2],
-      // A working day before the first punches would count as an absence.
-      hiredOn: addDays(today, -HISTORY_DAYS),
+      hiredOn: addDays(today, -120 - ((index * 397 + 1500) % 2600)),
+      timekeepingStartsOn: addDays(today, -HISTORY_DAYS),
     });
     if (employeeName === SUPERVISOR)
       await changeTeam(context, hr, shopTeam.id, { name: shopTeam.name, supervisorIds: [id] });

@@ -14,8 +14,8 @@ import type { TestServer } from '../support/server.ts';
 async function closeAgain(hr: Member, employee: Member) {
   const [{ id, from, to }] = (await hr.api.listClosings({})).items;
   await hr.api.reopenClosing({ params: { id }, body: { comment: 'Faltou um atestado' } });
-  // The demo's punches begin later, so an earlier hiring gives the period absences to correct.
-  await hr.api.updatePerson({ params: employee, body: { hiredOn: from } });
+  // The demo's punches begin later, so an earlier start gives the period absences to correct.
+  await hr.api.updatePerson({ params: employee, body: { timekeepingStartsOn: from } });
   const sunday = addDays(from, 7 - weekdayOf(dayOfDate(from)));
   const [monday, tuesday] = [addDays(sunday, 1), addDays(sunday, 2)];
   const personIds = [employee.id];

@@ -17,6 +17,6 @@ export const employmentController: Controller<typeof employmentRoutes> = {
   terminatePerson: ({ context, actor, params, body }) =>
     terminatePerson(context, actor, params.id, body.lastDay),
   cancelTermination: ({ context, actor, params }) => cancelTermination(context, actor, params.id),
-  rehirePerson: ({ context, actor, params, body }) => rehirePerson(context, actor, params.id, body.hiredOn),
+  rehirePerson: ({ context, actor, params, body }) => rehirePerson(context, actor, params.id, body),
   measureImpact: ({ context, actor, body }) => measureImpact(context, actor, body),
 };

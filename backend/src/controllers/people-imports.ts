@@ -9,6 +9,6 @@ export const peopleImportController: Controller<typeof peopleImportRoutes> = {
   mapPeopleImport: ({ context, actor, params, body }) =>
     imports.mapPeopleImport(context, actor, params.id, body.fields),
   commitPeopleImport: ({ context, actor, params, query }) =>
-    imports.commitPeopleImport(context, actor, params.id, query.invite === 'true'),
+    imports.commitPeopleImport(context, actor, params.id, query),
   exportPeople: ({ context, actor, query }) => exportPeople(context, actor, query),
 };

@@ -101,6 +101,10 @@ function drawSignatures(pen: Pen, { answer }: PrintedTimesheet, language: Langua
 function drawTimesheet(pen: Pen, report: PrintedTimesheet, printing: Printing): void {
   const { language } = printing;
   let y = startPage(pen, report, printing);
+  if (report.timekeepingStartsOn) {
+    pen.put('cell', REPORT_WORDS[language].start(report.timekeepingStartsOn), LEFT, y);
+    y += LINE + 4;
+  }
   /** Whether a page had to be turned. */
   function makeRoom(height: number): boolean {
     if (y + height <= BOTTOM) return false;

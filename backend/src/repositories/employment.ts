@@ -119,11 +119,12 @@ export async function replaceEmploymentHistories(
   await db.delete(employmentTerms).where(isAmong(employmentTerms.personId, [...histories.keys()]));
   await db.execute(sql`
     insert into ${employmentTerms} (company_id, person_id, effective_on, until, changed, hired_on, last_day,
-      deactivated, kind, establishment_id, team_id, site_ids, schedule_id, cycle_starts_on, pay_rules_id)
+      deactivated, kind, establishment_id, team_id, site_ids, schedule_id, cycle_starts_on, pay_rules_id,
+      timekeeping_starts_on)
     select ${companyId}, * from json_to_recordset(${JSON.stringify(rows)}) as period ("personId" uuid,
       "effectiveOn" date, until date, changed text[], "hiredOn" date, "lastDay" date, deactivated bool, kind text,
       "establishmentId" uuid, "teamId" uuid, "siteIds" uuid[], "scheduleId" uuid, "cycleStartsOn" date,
-      "payRulesId" uuid)`);
+      "payRulesId" uuid, "timekeepingStartsOn" date)`);
 }
 
 /** Who, in any company, is still active although their last day was over at that moment. */

@@ -16,7 +16,7 @@ export function belongsInClosing(
   zone: string,
 ): SQL | undefined {
   const wasEmployed = sql`select from ${employmentTerms} where person_id = ${people.id} and not deactivated and hired_on is not null
-    and greatest(effective_on, hired_on, ${from}::date) < least(until, last_day + 1, ${to}::date + 1)`;
+    and greatest(effective_on, hired_on, timekeeping_starts_on, ${from}::date) < least(until, last_day + 1, ${to}::date + 1)`;
   // `offset 0` makes PostgreSQL run these for each of the few who were not employed, instead of scanning the tables.
   const punched = sql`select from ${punches} where person_id = ${people.id}
     and at >= ${startOfDate(zone, from)} and at < ${startOfDate(zone, addDays(to, 1))} offset 0`;

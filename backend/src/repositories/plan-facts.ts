@@ -46,7 +46,8 @@ export interface PersonPlanFacts {
 export const personPlanColumns = {
   history: rowsAsJson<PlannedPeriod>(sql`
     select effective_on as "effectiveOn", hired_on as "hiredOn", last_day as "lastDay", deactivated, kind,
-      site_ids as "siteIds", schedule_id as "scheduleId", cycle_starts_on as "cycleStartsOn", pay_rules_id as "payRulesId"
+      site_ids as "siteIds", schedule_id as "scheduleId", cycle_starts_on as "cycleStartsOn", pay_rules_id as "payRulesId",
+      timekeeping_starts_on as "timekeepingStartsOn"
     from employment_terms where person_id = person.id order by effective_on`),
   overrides: rowsAsJson<ShiftOverride>(sql`
     select date, shift from shift_overrides where person_id = person.id and date between asked.first and asked.last`),

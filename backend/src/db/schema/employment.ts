@@ -24,6 +24,7 @@ export const employmentTerms = pgTable(
     changed: text().array().$type<TermName[]>().notNull().default([]),
     hiredOn: date(),
     lastDay: date(),
+    timekeepingStartsOn: date(),
     deactivated: boolean().notNull().default(false),
     kind: text({ enum: EMPLOYEE_KINDS }).notNull().default('regular'),
     establishmentId: uuid()

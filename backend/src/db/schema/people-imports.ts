@@ -4,7 +4,7 @@ import { companies } from './companies.ts';
 
 type Outcome = Pick<
   PeopleImport,
-  'added' | 'updated' | 'unchanged' | 'invitable' | 'errors' | 'idsWithoutEmail'
+  'added' | 'updated' | 'unchanged' | 'invitable' | 'timekeepingStartsOn' | 'errors' | 'idsWithoutEmail'
 >;
 
 /** A spreadsheet of employees. The commit replaces its cells with its outcome. */

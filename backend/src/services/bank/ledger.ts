@@ -5,10 +5,11 @@ import {
   type BankEntry,
   type BankTotals,
   EMPTY_BANK,
+  holdsBank,
+  isEmployedOrStarting,
   type PlanTerms,
   settleBank,
   type TimesheetDay,
-  usesBank,
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
 import type { SettledBank } from '../../db/schema/closings.ts';
@@ -54,10 +55,10 @@ function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
 }
 
 /** The first day of each contract, or after a deactivation. */
-const returnDaysIn = (terms: PlanTerms[]): string[] =>
-  terms
-    .filter(({ employed }, index) => employed && !terms[index - 1]?.employed)
-    .map(({ effectiveOn }) => effectiveOn);
+function returnDaysIn(terms: PlanTerms[]): string[] {
+  const isIn = terms.map(isEmployedOrStarting);
+  return terms.filter((_, index) => isIn[index] && !isIn[index - 1]).map(({ effectiveOn }) => effectiveOn);
+}
 
 /** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */
 export async function loadBankLedgers(
@@ -71,7 +72,7 @@ export async function loadBankLedgers(
   const termsOf = await loadPlanTerms(db, company, personIds);
   const firstDates = new Map(
     personIds.flatMap((id) => {
-      const date = termsOf(id).find(usesBank)?.effectiveOn;
+      const date = termsOf(id).find(holdsBank)?.effectiveOn;
       return date !== undefined && date <= to ? [[id, date] as const] : [];
     }),
   );

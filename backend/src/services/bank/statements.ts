@@ -7,10 +7,10 @@ import {
   bankBalance,
   dayOfDate,
   EMPTY_BANK,
+  holdsBank,
   type Page,
   settleBank,
   SINCE_ALWAYS,
-  usesBank,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { pageOfBankHolders } from '../../repositories/bank.ts';
@@ -35,7 +35,7 @@ async function bankMonthsOn(
   date: string,
 ): Promise<number | null> {
   const plan = (await loadCalendars(context.db, company, [personId]))(personId)(dayOfDate(date));
-  return usesBank(plan) ? plan.payRules.bankMonths : null;
+  return holdsBank(plan) ? plan.payRules.bankMonths : null;
 }
 
 export async function readBank(

@@ -28,7 +28,7 @@ export function outlineOf(
 ): Omit<AttendanceEntry, 'times'> {
   const { date, status, lateMin, workedMin, incomplete, ended, employed, alerts, closed } = day;
   const { hours, excused, leave } = figuresFor(viewer, person, day);
-  const { zone, shift, regime } = day.plan;
+  const { zone, shift, regime, timekeepingStartsOn } = day.plan;
   const { preassignedBreak } = day.basis;
   return {
     date,
@@ -38,6 +38,7 @@ export function outlineOf(
     incomplete,
     ended,
     employed,
+    timekeepingStartsOn,
     excused,
     hours,
     alerts,

@@ -1,4 +1,4 @@
-import { addDays, formatDate, isEmployedOn, type PeopleRowError, termsOn } from '@batente/domain';
+import { addDays, formatDate, isEmployedOn, type PeopleRowError, termsOn, timekeepingStartAfter } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import { type DateRange, hasLockedDate } from '../../repositories/closings.ts';
 import type { PeopleRules } from '../people/edit.ts';
@@ -9,17 +9,17 @@ interface PastChange {
   ranges: DateRange[];
 }
 
-/** The dates up to `until` that a row adds to someone's employment or takes from it. */
+/** The dates up to `until` that a row adds to those on which someone keeps time, or takes from them. */
 function changedEmployment({ before, after }: RowEdit, until: string): DateRange[] {
   // Someone new is simply not in the periods that closed without them.
   if (!before?.history.length) return [];
   const histories = [before.history, after.history];
   const edges = histories
     .flat()
-    .flatMap(({ effectiveOn, hiredOn, lastDay }) => [effectiveOn, hiredOn, lastDay && addDays(lastDay, 1)]);
+    .flatMap(({ effectiveOn, hiredOn, timekeepingStartsOn, lastDay }) => [effectiveOn, hiredOn, timekeepingStartsOn, lastDay && addDays(lastDay, 1)]);
   const starts = [...new Set(edges)].flatMap((date) => (date && date <= until ? date : [])).sort();
   return starts.flatMap((from, index) => {
-    const [was, is] = histories.map((history) => isEmployedOn(termsOn(history, from), from));
+    const [was, is] = histories.map((history) => termsOn(history, from)).map((terms) => isEmployedOn(terms, from) && !timekeepingStartAfter(terms, from));
     const next = starts[index + 1];
     return was === is ? [] : { personId: after.id, from, to: next ? addDays(next, -1) : until };
   });

@@ -1,10 +1,10 @@
-import { ApiError, DAY_MS, MAX_PEOPLE_FILE_BYTES, type PeopleImport } from '@batente/domain';
+import { addDays, ApiError, DAY_MS, MAX_PEOPLE_FILE_BYTES, type PeopleImport, type PeopleImportChoices } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { type ReceiveFile, wholeFile } from '../../files.ts';
 import * as imports from '../../repositories/people-imports.ts';
 import { readSpreadsheet } from '../../spreadsheets/read.ts';
 import { createWorkLimit } from '../../work-limit.ts';
-import { orNotFound } from '../access.ts';
+import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import type { PersonRecord } from '../people/edit.ts';
 import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from '../people/save.ts';
@@ -25,11 +25,14 @@ async function loadPlan(
   actor: Actor,
   table: PeopleTable,
   mapping: Mapping,
+  chosenStart?: string | null,
 ): Promise<{ company: CompanyPeople; plan: ImportPlan }> {
   const company = {
     people: await lockPersonRecords(context, actor.companyId),
     rules: await loadPeopleRules(context, actor),
     directory: await loadDirectory(context.db, actor.companyId),
+    // Nobody could clock in for the part of today that has passed.
+    timekeepingStartsOn: chosenStart ?? addDays(todayAt(context, actor.company), 1),
   };
   const plan = await planImport(company, table, mapping);
   return { company, plan: await withoutClosedRows(context.db, company.rules, plan) };
@@ -41,14 +44,18 @@ function withNewEmail({ edits }: ImportPlan): PersonRecord[] {
   );
 }
 
-function outcomeOf(plan: ImportPlan): imports.ImportOutcome {
+function outcomeOf({ timekeepingStartsOn }: CompanyPeople, plan: ImportPlan): imports.ImportOutcome {
   const { edits, errors, unchanged } = plan;
   const added = edits.filter(({ before }) => !before).length;
+  const startsThen = (person: PersonRecord | null): boolean =>
+    person?.history.at(-1)?.timekeepingStartsOn === timekeepingStartsOn;
+  const startsAnyone = edits.some(({ before, after }) => startsThen(after) && !startsThen(before));
   return {
     added,
     updated: edits.length - added,
     unchanged,
     invitable: withNewEmail(plan).length,
+    timekeepingStartsOn: startsAnyone ? timekeepingStartsOn : undefined,
     errors,
     idsWithoutEmail: [],
   };
@@ -89,7 +96,7 @@ async function describeImport(
       id,
       fileName,
       state: 'preview',
-      ...outcomeOf(plan),
+      ...outcomeOf(company, plan),
       columns: columnsOf(table, stored),
       otherSheets: table.otherSheets,
       additions: list(plan.edits.filter(({ before }) => !before)),
@@ -141,18 +148,19 @@ export function commitPeopleImport(
   context: Context,
   actor: Actor,
   id: string,
-  invite: boolean,
+  { invite, timekeepingStartsOn }: PeopleImportChoices,
 ): Promise<PeopleImport> {
   return audited(context, actor, async (context, record) => {
     const stored = orNotFound(await imports.lockPeopleImport(context.db, actor.companyId, id));
     if (stored.outcome) return describeImport(context, actor, stored);
 
-    const { plan } = await loadPlan(context, actor, tableOf(context, stored), stored.mapping);
+    const table = tableOf(context, stored);
+    const { company, plan } = await loadPlan(context, actor, table, stored.mapping, timekeepingStartsOn);
     await savePeople(context, actor.companyId, record, plan.edits);
-    if (invite) await invitePeople(context, actor, withNewEmail(plan));
+    if (invite === 'true') await invitePeople(context, actor, withNewEmail(plan));
 
     const outcome = {
-      ...outcomeOf(plan),
+      ...outcomeOf(company, plan),
       errors: plan.errors.map(({ row, code, field }) => ({ row, code, field })),
       idsWithoutEmail: plan.edits.flatMap(({ before, after }) =>
         !before && after.active && !after.email ? after.id : [],

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  defaultTimekeepingStart,
   foldForSearch,
   type PeopleRowChanges,
   type PeopleRowError,
@@ -25,6 +26,8 @@ export interface CompanyPeople {
   rules: PeopleRules;
   directory: Directory;
   people: PersonRecord[];
+  /** For those whom the file adds, rehires or gives a first schedule. */
+  timekeepingStartsOn: string;
 }
 
 export interface RowEdit extends PersonEdit {
@@ -67,7 +70,7 @@ function newValues(values: RowValues, stored: StoredValues): RowValues {
 }
 
 function personAfter(
-  { rules, directory }: CompanyPeople,
+  { rules, directory, timekeepingStartsOn }: CompanyPeople,
   before: PersonRecord | null,
   values: RowValues,
 ): PersonRecord {
@@ -82,6 +85,7 @@ function personAfter(
     establishmentId: idOf('establishment'),
     siteIds: values.sites ? siteIdsIn(directory, values.sites) : undefined,
   };
+  changes.timekeepingStartsOn = defaultTimekeepingStart(before?.history.at(-1), changes, timekeepingStartsOn);
 
   let person: PersonRecord;
   if (before) person = editPerson(rules, before, changes);

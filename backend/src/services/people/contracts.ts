@@ -4,10 +4,12 @@ import {
   type EmploymentTerms,
   MINUTE_MS,
   type Person,
+  type Rehiring,
   withLastDay,
   withoutTermsChange,
   withRehiring,
   withTermsFrom,
+  withTimekeepingStart,
 } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../../context.ts';
 import { findActivePastLastDay } from '../../repositories/employment.ts';
@@ -52,9 +54,9 @@ export async function rehirePerson(
   context: Context,
   actor: Actor,
   id: string,
-  hiredOn: string,
+  { hiredOn, timekeepingStartsOn = null }: Rehiring,
 ): Promise<Person> {
-  await changeHistory(context, actor, id, (history) => withRehiring(history, hiredOn));
+  await changeHistory(context, actor, id, (history) => withTimekeepingStart(withRehiring(history, hiredOn), timekeepingStartsOn));
   return readPerson(context, actor, id);
 }
 

@@ -15,6 +15,7 @@ import {
   termsOn,
   withHiringDate,
   withTerms,
+  withTimekeepingStart,
 } from '@batente/domain';
 import type { PersonDetails } from '../../repositories/people-bulk.ts';
 import type { ScheduleHistory } from '../../repositories/schedules.ts';
@@ -112,6 +113,8 @@ function editHistory(
   requireKnownIds(rules, history, changes);
 
   if (changes.hiredOn) history = withHiringDate(history, changes.hiredOn);
+  if (changes.timekeepingStartsOn !== undefined)
+    history = withTimekeepingStart(history, changes.timekeepingStartsOn);
   history = withTerms(history, changes.effectiveOn ?? today, {
     kind: changes.kind,
     teamId: changes.teamId,

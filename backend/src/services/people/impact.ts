@@ -33,7 +33,7 @@ function make(context: Context, actor: Actor, call: DatedCall): Promise<unknown>
     case 'cancelTermination':
       return cancelTermination(context, actor, call.params.id);
     case 'rehirePerson':
-      return rehirePerson(context, actor, call.params.id, call.body.hiredOn);
+      return rehirePerson(context, actor, call.params.id, call.body);
     case 'updateSchedule':
       return changeSchedule(context, actor, call.params.id, call.body);
     case 'deleteScheduleVersion':

@@ -23,11 +23,13 @@ function currentTerms(history: EmploymentPeriod[], today: string): Terms {
     payRulesId: terms?.payRulesId ?? null,
     hiredOn: history.at(-1)?.hiredOn ?? null,
     lastDay: history.at(-1)?.lastDay ?? null,
+    timekeepingStartsOn: history.at(-1)?.timekeepingStartsOn ?? null,
   };
 }
 
 export function personRevision(person: PersonRecord, today: string): string {
   const { role, name, email, pis, cpf, employeeNumber, jobTitle, phone, history } = person;
+  const terms = currentTerms(history, today);
   return revisionOf([
     role,
     name,
@@ -37,7 +39,7 @@ export function personRevision(person: PersonRecord, today: string): string {
     employeeNumber,
     jobTitle,
     phone,
-    currentTerms(history, today),
+    { ...terms, timekeepingStartsOn: terms.timekeepingStartsOn ?? undefined },
   ]);
 }
 

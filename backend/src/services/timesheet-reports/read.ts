@@ -49,6 +49,7 @@ export async function* readReports(
       draft: days.some((day) => !day.closed),
       employer,
       employee,
+      timekeepingStartsOn: days.find(({ plan }) => plan.timekeepingStartsOn)?.plan.timekeepingStartsOn,
       days: reportDays(days, totals),
       totals,
     };

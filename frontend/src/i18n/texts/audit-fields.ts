@@ -89,6 +89,7 @@ export const auditFields: Record<string, Translated> = {
   state: { en: 'State', pt: 'Situação' },
   supervisorIds: { en: 'Supervisors', pt: 'Supervisores' },
   teamId: { en: 'Team', pt: 'Equipe' },
+  timekeepingStartsOn: { en: 'Time-keeping starts on', pt: 'Início do controle de ponto' },
   timezone: { en: 'Time zone', pt: 'Fuso horário' },
   title: { en: 'Title', pt: 'Título' },
   timezoneEffectiveOn: { en: 'From', pt: 'A partir de' },

@@ -24,7 +24,6 @@ export const employees = defineTexts(
       allTeams: 'All teams',
       allSchedules: 'All schedules',
       allEstablishments: 'All establishments',
-      change: { schedule: 'Change schedule', team: 'Change team', sites: 'Change sites' },
       unscheduled_one: '1 person has no schedule, so their lateness and absences are not counted.',
       unscheduled_other:
         '{{count, number}} people have no schedule, so their lateness and absences are not counted.',
@@ -41,7 +40,6 @@ export const employees = defineTexts(
     schedule: 'Schedule',
     noSchedule: 'No schedule',
     archivedSchedule: 'A deleted schedule',
-    scheduleFrom: 'New schedule starts on',
     sites: 'Allowed sites',
     allSites: 'All sites',
     sitesHint: 'With none chosen, every site is allowed.',
@@ -96,7 +94,6 @@ export const employees = defineTexts(
       allTeams: 'Todas as equipes',
       allSchedules: 'Todas as escalas',
       allEstablishments: 'Todos os estabelecimentos',
-      change: { schedule: 'Alterar escala', team: 'Alterar equipe', sites: 'Alterar locais' },
       unscheduled_one: '1 pessoa está sem escala, por isso seus atrasos e faltas não são apurados.',
       unscheduled_other:
         '{{count, number}} pessoas estão sem escala, por isso seus atrasos e faltas não são apurados.',
@@ -118,7 +115,6 @@ export const employees = defineTexts(
     schedule: 'Escala',
     noSchedule: 'Sem escala',
     archivedSchedule: 'Uma escala excluída',
-    scheduleFrom: 'A nova escala começa em',
     sites: 'Locais permitidos',
     allSites: 'Todos os locais',
     sitesHint: 'Sem nenhum marcado, todos os locais valem.',

@@ -2,7 +2,15 @@ import { defineTexts } from '../define-texts';
 
 export const employment = defineTexts(
   {
-    job: 'Their job',
+    more: 'More details',
+    showMore: 'More details, such as job title and number',
+    timekeeping: {
+      startsOn: 'Time-keeping starts on',
+      hint: 'The first day on which clocking in is expected. Earlier days count no absence or lateness.',
+      pastHint: 'Since this date, each working day with no punches is an absence.',
+      countsFrom: 'Lateness and absences count from {{date}}. That date is under More details.',
+      before: 'before time-keeping',
+    },
     employeeNumber: 'Employee number',
     employeeNumberHint: 'The one that payroll knows them by.',
     jobTitle: 'Job title',
@@ -24,13 +32,14 @@ export const employment = defineTexts(
     payRules: 'Pay rules',
     archivedPayRules: 'Deleted pay rules',
     firstScheduleHint:
-      'Left empty, changes start today, and a first schedule also covers every day since hiring.',
+      'Left empty, changes start today, and a first schedule also covers every day since time-keeping started.',
     cycleStartsOn: 'First day of the cycle',
     cycleStartsOnHint: 'Any date on which they are on day 1. Alternating crews start on different dates.',
     history: {
       title: 'Contract and changes',
       hired: 'Hired on {{date}}',
       rehired: 'Rehired on {{date}}',
+      timekeeping: 'Time-keeping from {{date}}',
       lastDay: 'Last day on {{date}}',
       deactivated: 'Deactivated',
       reactivated: 'Reactivated',
@@ -60,6 +69,7 @@ export const employment = defineTexts(
       schedule: 'Change schedule',
       team: 'Change team',
       sites: 'Change sites',
+      timekeeping: 'Start of time-keeping',
       people_one: 'For 1 person.',
       people_other: 'For {{count}} people.',
       changed_zero: 'Nothing needed changing',
@@ -68,7 +78,15 @@ export const employment = defineTexts(
     },
   },
   {
-    job: 'Vínculo',
+    more: 'Mais dados',
+    showMore: 'Mais dados, como cargo e matrícula',
+    timekeeping: {
+      startsOn: 'Início do controle de ponto',
+      hint: 'O primeiro dia em que é preciso bater ponto. Antes disso não se apuram faltas nem atrasos.',
+      pastHint: 'Desde esta data, cada dia de trabalho sem marcações é uma falta.',
+      countsFrom: 'Atrasos e faltas são apurados a partir de {{date}}. Essa data fica em Mais dados.',
+      before: 'antes do controle de ponto',
+    },
     employeeNumber: 'Matrícula',
     employeeNumberHint: 'A mesma usada na folha de pagamento.',
     jobTitle: 'Cargo',
@@ -85,7 +103,7 @@ export const employment = defineTexts(
     payRules: 'Regras de cálculo',
     archivedPayRules: 'Regras excluídas',
     firstScheduleHint:
-      'Em branco, as mudanças começam hoje, e a primeira escala vale também desde a admissão.',
+      'Em branco, as mudanças começam hoje, e a primeira escala vale desde o início do controle de ponto.',
     cycleStartsOn: 'Primeiro dia do ciclo',
     cycleStartsOnHint:
       'Qualquer data em que a pessoa está no dia 1. Turmas alternadas começam em datas diferentes.',
@@ -93,6 +111,7 @@ export const employment = defineTexts(
       title: 'Contrato e alterações',
       hired: 'Admissão em {{date}}',
       rehired: 'Readmissão em {{date}}',
+      timekeeping: 'Controle de ponto a partir de {{date}}',
       lastDay: 'Último dia em {{date}}',
       deactivated: 'Cadastro desativado',
       reactivated: 'Cadastro reativado',
@@ -122,6 +141,7 @@ export const employment = defineTexts(
       schedule: 'Alterar escala',
       team: 'Alterar equipe',
       sites: 'Alterar locais',
+      timekeeping: 'Início do ponto',
       people_one: 'Para 1 pessoa.',
       people_other: 'Para {{count}} pessoas.',
       changed_zero: 'Nada precisou ser alterado',

@@ -52,7 +52,7 @@ export const peopleImport = defineTexts(
     commit_other: 'Import {{count, number}} people',
     nothingToSave: 'There is nothing to add or change.',
     another: 'Choose another file',
-    done: { title: 'Imported', text: 'The people are in the list of employees.', open: 'See employees' },
+    done: { title: 'Imported', text: 'The people are in the list of employees.', startText: 'Lateness and absences count from {{date}}. To change that date, select the people in Employees.', open: 'See employees' },
     withoutEmail_one: '{{count}} person has no e-mail',
     withoutEmail_other: '{{count, number}} people have no e-mail',
     withoutEmailText:
@@ -117,6 +117,7 @@ export const peopleImport = defineTexts(
     done: {
       title: 'Importação concluída',
       text: 'As pessoas já estão na lista de funcionários.',
+      startText: 'Atrasos e faltas são apurados a partir de {{date}}. Para alterar essa data, selecione as pessoas em Funcionários.',
       open: 'Ver funcionários',
     },
     withoutEmail_one: '{{count}} pessoa não tem e-mail',

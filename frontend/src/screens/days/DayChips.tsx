@@ -36,7 +36,7 @@ interface Props {
 
 /** Says how a day stands, in a few short phrases. */
 export function useDayChips(): (props: Props) => Chip[] {
-  const { t } = useTranslation('timeline');
+  const { t } = useTranslation(['timeline', 'employment']);
   const { duration } = useFormats();
   const { kindName } = useLeaveWords();
 
@@ -55,12 +55,13 @@ export function useDayChips(): (props: Props) => Chip[] {
 
     const isAway = leave.some(({ fromTime }) => fromTime === null);
     const goesWithoutSaying = {
-      ok: !isOnTime(day) || endedIncomplete(day),
+      ok: !isOnTime(day) || endedIncomplete(day) || Boolean(day.timekeepingStartsOn),
       late: true,
       absent: false,
       justified: leave.length > 0,
-      off: isAway || Boolean(holiday) || day.alerts.includes('rest_day_work'),
+      off: isAway || Boolean(holiday ?? day.timekeepingStartsOn) || day.alerts.includes('rest_day_work'),
     };
+    if (day.timekeepingStartsOn) add('neutral', 'calendar-start', t('employment:timekeeping.before'));
     if (holiday) add('neutral', 'calendar-star', t('holiday', { name: holiday }));
     for (const { kind, fromTime, toTime } of leave)
       add(

@@ -1,4 +1,5 @@
-import { canClockIn, isoDate, timelinePeriod, wallClock } from '@batente/domain';
+import { canClockIn, isoDate, REPORT_WORDS, timelinePeriod, wallClock } from '@batente/domain';
+import { Notice } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/layouts/EmptyState';
@@ -12,6 +13,7 @@ import { type TimelineDay, useDays } from '../../hooks/days';
 import { usePerson } from '../../hooks/people';
 import { useOwnZone } from '../../hooks/punches';
 import { useServerNow } from '../../hooks/time';
+import { useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { JustifyDialog } from '../justifications/JustifyDialog';
@@ -28,6 +30,7 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
   const { person: viewer } = useAccount();
   const [picking, setPicking] = useState(false);
   const [mendedDate, setMendedDate] = useState<string>();
+  const language = useLanguage();
   const showsTable = useShowsTables();
   const reach = useReach('days.read');
   const today = wallClock(useOwnZone(), useServerNow()).date;
@@ -39,6 +42,8 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
   const period = timelinePeriod.catch(monthUpTo(to)).parse({ from: params?.from, to });
   const listed = useDays(personId, period);
   const days = listed.data?.filter(isWorthARow);
+  const startsOn = listed.data?.find((day) => day.timekeepingStartsOn)?.timekeepingStartsOn;
+  const startText = startsOn && REPORT_WORDS[language].start(startsOn);
   const name = chosen?.displayName ?? listed.data?.[0]?.personName ?? '…';
   const mendedDay = days?.find(({ date }) => date === mendedDate);
   const columns = useTimesheetColumns(
@@ -91,7 +96,7 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
         empty={{
           icon: 'calendar-blank-outline',
           title: t('empty.title'),
-          text: t(chosen && !canClockIn(chosen) ? 'empty.noNumber' : 'empty.text'),
+          text: chosen && !canClockIn(chosen) ? t('empty.noNumber') : (startText ?? t('empty.text')),
         }}
         actions={
           (isHr || personId === viewer.id) && days?.length ? (
@@ -116,6 +121,7 @@ export function TimelineScreen({ navigation, route: { params } }: ScreenProps<'T
           </>
         }
       >
+        {startText && days?.length ? <Notice tone="neutral">{startText}</Notice> : null}
         {!showsTable && listed.isWhole && days && days.length > 0 && <PeriodTotals days={days} />}
       </TablePage>
       {mendedDay && <JustifyDialog day={mendedDay} onClose={() => setMendedDate(undefined)} />}

@@ -1,4 +1,4 @@
-import { termChanges } from '@batente/domain';
+import { addDays, isoDate, termChanges } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DatedChangeDialog } from '../../components/dated/DatedChangeDialog';
@@ -9,7 +9,7 @@ import { useChangeTerms } from '../../hooks/employment';
 import { useImpactWarning } from '../../hooks/impact';
 import { useMessages } from '../../hooks/messages';
 import { useToday } from '../../hooks/time';
-import { ScheduleFields, SitesField, TermField } from './TermFields';
+import { ScheduleFields, SitesField, TermField, TimekeepingStartField } from './TermFields';
 
 const BLANK = {
   schedule: { scheduleId: '', cycleStartsOn: '' },
@@ -17,9 +17,12 @@ const BLANK = {
   sites: { siteIds: [] },
 };
 
+// A start that is left empty would count every day since each person's hiring.
+const selectionFields = termChanges.extend({ timekeepingStartsOn: isoDate.optional() });
+
 interface Props {
   personIds: string[];
-  term: keyof typeof BLANK;
+  term: keyof typeof BLANK | 'timekeeping';
   onClose(): void;
   onDone(): void;
 }
@@ -30,7 +33,10 @@ export function ChangeTermsDialog({ personIds, term, onClose, onDone }: Props): 
   const { showToast } = useMessages();
   const changeTerms = useChangeTerms();
   const { warning, maySave } = useImpactWarning();
-  const form = useForm(termChanges, { ...BLANK[term], effectiveOn: useToday() }, async (changes) => {
+  const today = useToday();
+  const opened =
+    term === 'timekeeping' ? { timekeepingStartsOn: addDays(today, 1) } : { ...BLANK[term], effectiveOn: today };
+  const form = useForm(selectionFields, opened, async (changes) => {
     const body = { ...changes, personIds };
     if (!(await maySave({ route: 'changeTerms', body }))) return;
     const { changed } = await changeTerms.mutateAsync({ body });
@@ -51,12 +57,12 @@ export function ChangeTermsDialog({ personIds, term, onClose, onDone }: Props): 
       {term === 'schedule' && <ScheduleFields control={control} />}
       {term === 'team' && <TermField control={control} term="teamId" />}
       {term === 'sites' && <SitesField control={control} />}
-      <DateField
+      {term === 'timekeeping' ? <TimekeepingStartField control={control} /> : <DateField
         control={control}
         name="effectiveOn"
         label={t('dated:effectiveOn')}
         hint={t('dated:effectiveOnHint')}
-      />
+      />}
     </DatedChangeDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { contractsOf, type EmploymentPeriod, formatDate, type Person } from '@batente/domain';
+import { contractsOf, type EmploymentPeriod, formatDate, type Person, timekeepingStartAfter } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { TermRows } from './TermRows';
 
 interface HistoryEvent {
   date: string;
-  title: 'history.hired' | 'history.rehired' | 'history.lastDay' | 'dated:from';
+  title: 'history.hired' | 'history.rehired' | 'history.timekeeping' | 'history.lastDay' | 'dated:from';
   change?: EmploymentPeriod;
 }
 
@@ -28,8 +28,11 @@ function eventsOf(history: EmploymentPeriod[]): HistoryEvent[] {
     const title = change.changed.includes('hiredOn') ? 'history.rehired' : 'dated:from';
     events.push({ date: change.effectiveOn, title, change });
   }
-  for (const { lastDay } of contractsOf(history))
-    if (lastDay) events.push({ date: lastDay, title: 'history.lastDay' });
+  for (const contract of contractsOf(history)) {
+    const startsOn = contract.hiredOn && timekeepingStartAfter(contract, contract.hiredOn);
+    if (startsOn) events.push({ date: startsOn, title: 'history.timekeeping' });
+    if (contract.lastDay) events.push({ date: contract.lastDay, title: 'history.lastDay' });
+  }
   return events.sort((a, b) => a.date.localeCompare(b.date)).reverse();
 }
 

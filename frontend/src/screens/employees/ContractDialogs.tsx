@@ -8,6 +8,7 @@ import { Quiet } from '../../components/Quiet';
 import { useRehirePerson, useTerminatePerson } from '../../hooks/employment';
 import { useImpactWarning } from '../../hooks/impact';
 import { useToday } from '../../hooks/time';
+import { TimekeepingStartField } from './TermFields';
 
 interface Props {
   person: Person;
@@ -45,7 +46,7 @@ export function RehireDialog({ person: { id, displayName: name, lastDay }, onClo
   const rehire = useRehirePerson();
   const { warning, maySave } = useImpactWarning();
   const hiredOn = lastDay && lastDay >= today ? addDays(lastDay, 1) : today;
-  const form = useForm(rehiring, { hiredOn }, async (body) => {
+  const form = useForm(rehiring, { hiredOn, timekeepingStartsOn: addDays(today, 1) }, async (body) => {
     const input = { params: { id }, body };
     if (!(await maySave({ route: 'rehirePerson', ...input }))) return;
     await rehire.mutateAsync(input);
@@ -61,6 +62,7 @@ export function RehireDialog({ person: { id, displayName: name, lastDay }, onClo
     >
       <Quiet>{t('rehire.text')}</Quiet>
       <DateField control={form.control} name="hiredOn" label={t('rehire.hiredOn')} />
+      <TimekeepingStartField control={form.control} />
     </DatedChangeDialog>
   );
 }

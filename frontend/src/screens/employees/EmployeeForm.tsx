@@ -1,5 +1,8 @@
 import {
+  addDays,
+  defaultTimekeepingStart,
   EMPLOYEE_KINDS,
+  formatDate,
   formatPhone,
   type NewPerson,
   newPerson,
@@ -8,8 +11,9 @@ import {
   revision,
   STAFF,
 } from '@batente/domain';
+import { Button } from '@batente/ui';
 import { hashKey } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, SelectField, TextField, ToggleField } from '../../components/forms/fields';
@@ -17,12 +21,14 @@ import { FormBody } from '../../components/forms/FormBody';
 import { masks } from '../../components/forms/masks';
 import { useForm } from '../../components/forms/use-form';
 import { Fieldset } from '../../components/layouts/Fieldset';
+import { Row } from '../../components/layouts/Row';
 import { useConfirmImpact } from '../../hooks/impact';
+import { usePeople } from '../../hooks/people';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
 import { OwnEmailCode } from './OwnEmailCode';
 import { TakenBy } from './TakenBy';
-import { ScheduleFields, SitesField, TermField } from './TermFields';
+import { ScheduleFields, SitesField, TermField, TimekeepingStartField } from './TermFields';
 
 const employeeFields = newPerson.safeExtend({ revision, emailCode: personChanges.shape.emailCode });
 
@@ -40,6 +46,9 @@ type Terms = Partial<Record<(typeof TERMS)[number], unknown>>;
 const uneditedTerms = (typed: Terms, opened: Terms = {}): (keyof Terms)[] =>
   TERMS.filter((name) => hashKey([typed[name]]) === hashKey([opened[name]]));
 
+const hasMoreDetails = (person: Person | undefined): boolean =>
+  Boolean(person && (person.jobTitle ?? person.employeeNumber ?? person.phone ?? person.kind !== 'regular'));
+
 interface Props {
   /** Absent when adding. A candidate's details open as those of a new employee. */
   person?: Person;
@@ -53,8 +62,15 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
   const { company } = useAccount();
   const confirmImpact = useConfirmImpact();
   const employee = person?.role === 'candidate' ? undefined : person;
+  const [askedForMore, setAskedForMore] = useState(false);
+  // One employee stands for the company: where they have a job title or a number, the others do too.
+  const colleague = usePeople({ role: 'employee', limit: 1 }).data?.[0];
+  const showsMore = askedForMore || [person, colleague].some(hasMoreDetails);
+  const timekeepingStartOf = (fields: Pick<NewPerson, 'hiredOn' | 'scheduleId' | 'timekeepingStartsOn'>): string | null =>
+    fields.timekeepingStartsOn || defaultTimekeepingStart(employee, fields, addDays(today, 1));
 
-  async function save(fields: NewPerson): Promise<unknown> {
+  async function save(checked: NewPerson): Promise<unknown> {
+    const fields = { ...checked, timekeepingStartsOn: timekeepingStartOf(checked) };
     if (!employee) return onSave(fields);
     // A term that was left alone must not be set again from the date of the others.
     const body = { ...fields };
@@ -78,6 +94,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
       employeeNumber: person?.employeeNumber ?? '',
       jobTitle: person?.jobTitle ?? '',
       hiredOn: person?.hiredOn ?? today,
+      timekeepingStartsOn: '',
       kind: person?.kind ?? 'regular',
       establishmentId: person?.establishmentId ?? company.id,
       teamId: person?.teamId ?? '',
@@ -95,6 +112,8 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
   const { defaultValues: opened, errors } = useFormState({ control });
   const typed = useWatch({ control });
   const changesTerms = employee && uneditedTerms(typed, opened).length < TERMS.length;
+  const startsOn = timekeepingStartOf(typed);
+  const startHint = !showsMore && startsOn && startsOn > (typed.hiredOn ?? '') ? t('employment:timekeeping.countsFrom', { date: formatDate(startsOn) }) : undefined;
 
   return (
     <FormBody
@@ -124,13 +143,6 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
         {!person && <TakenBy typed={typed} errors={errors} onLeave={form.reset} />}
         <TextField
           control={control}
-          name="phone"
-          label={t('employment:phone')}
-          inputMode="tel"
-          autoComplete="off"
-        />
-        <TextField
-          control={control}
           name="pis"
           label="PIS"
           mask={masks.pis}
@@ -145,26 +157,9 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
           options={STAFF.map((value) => ({ value, label: t(`common:roles.${value}`) }))}
         />
       </Fieldset>
-      <Fieldset legend={t('employment:job')}>
-        <TextField control={control} name="jobTitle" label={t('employment:jobTitle')} />
-        <TextField
-          control={control}
-          name="employeeNumber"
-          label={t('employment:employeeNumber')}
-          hint={t('employment:employeeNumberHint')}
-          autoCapitalize="characters"
-        />
-        <DateField control={control} name="hiredOn" label={t('hiredOn')} />
-      </Fieldset>
       <Fieldset legend={t('work')}>
         <ScheduleFields control={control} current={person} />
-        <SelectField
-          control={control}
-          name="kind"
-          label={t('employment:kind')}
-          hint={typed.kind === 'exempt' ? t('employment:exemptHint') : undefined}
-          options={EMPLOYEE_KINDS.map((value) => ({ value, label: t(`employment:kinds.${value}`) }))}
-        />
+        <DateField control={control} name="hiredOn" label={t('hiredOn')} hint={startHint} />
         <TermField control={control} current={person} term="establishmentId" />
         <TermField control={control} current={person} term="teamId" />
         <TermField control={control} current={person} term="payRulesId" />
@@ -178,6 +173,39 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
           />
         )}
       </Fieldset>
+      {showsMore ? (
+        <Fieldset legend={t('employment:more')}>
+          <TextField control={control} name="jobTitle" label={t('employment:jobTitle')} />
+          <TextField
+            control={control}
+            name="employeeNumber"
+            label={t('employment:employeeNumber')}
+            hint={t('employment:employeeNumberHint')}
+            autoCapitalize="characters"
+          />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('employment:phone')}
+          inputMode="tel"
+          autoComplete="off"
+        />
+        <SelectField
+          control={control}
+          name="kind"
+          label={t('employment:kind')}
+          hint={typed.kind === 'exempt' ? t('employment:exemptHint') : undefined}
+          options={EMPLOYEE_KINDS.map((value) => ({ value, label: t(`employment:kinds.${value}`) }))}
+        />
+          <TimekeepingStartField control={control} proposed={startsOn ?? typed.hiredOn} />
+        </Fieldset>
+      ) : (
+        <Row>
+          <Button kind="text" icon="chevron-down" onPress={() => setAskedForMore(true)}>
+            {t('employment:showMore')}
+          </Button>
+        </Row>
+      )}
       <Fieldset legend={t('face.title')}>
         <ToggleField
           control={control}

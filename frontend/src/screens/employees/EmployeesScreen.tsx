@@ -23,10 +23,10 @@ import { UnscheduledNotice } from './UnscheduledNotice';
 import { useEmployeeColumns } from './use-employee-columns';
 
 const STATES = ['active', 'inactive'] as const;
-const TERMS = ['schedule', 'team', 'sites'] as const;
+const TERMS = ['schedule', 'team', 'sites', 'timekeeping'] as const;
 
 export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenProps<'Employees'>): ReactNode {
-  const { t } = useTranslation(['employees', 'common', 'peopleImport']);
+  const { t } = useTranslation(['employees', 'employment', 'common', 'peopleImport']);
   const { api } = usePersonRuntime();
   const now = useServerNow();
   const hasTeams = Boolean(useTeams().data?.length);
@@ -107,7 +107,7 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
           <>
             {TERMS.filter((term) => term !== 'team' || hasTeams).map((term) => (
               <Button key={term} kind="text" onPress={() => setChanging(term)}>
-                {t(`list.change.${term}`)}
+                {t(`employment:selection.${term}`)}
               </Button>
             ))}
             <PrintActivationCodesButton kind="text" personIds={[...selection.keys]} />

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { type Control, type Path, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { ChecksField, DateField, SelectField } from '../../components/forms/fields';
+import { DateTimeInput } from '../../components/forms/DateTimeInput';
+import { ChecksField, DateField, SelectField, useField } from '../../components/forms/fields';
 import { useSchedules } from '../../hooks/schedules';
+import { useToday } from '../../hooks/time';
 import { useTermChoices } from './use-term-choices';
 
 type Terms = z.input<typeof termChanges>;
@@ -50,6 +52,27 @@ export function ScheduleFields<Values extends Terms, Output>(props: Props<Values
         />
       )}
     </>
+  );
+}
+
+/** Shows `proposed` until a date is typed. */
+export function TimekeepingStartField<Values extends Terms, Output>({
+  control,
+  proposed,
+}: Props<Values, Output> & { proposed?: string | null }): ReactNode {
+  const { t } = useTranslation('employment');
+  const today = useToday();
+  const { value, onChange, error } = useField({ control, name: 'timekeepingStartsOn' as Path<Values> }, '');
+  const date = value || proposed || '';
+  return (
+    <DateTimeInput
+      mode="date"
+      label={t('timekeeping.startsOn')}
+      hint={t(date && date <= today ? 'timekeeping.pastHint' : 'timekeeping.hint')}
+      value={date}
+      onChange={onChange}
+      error={error}
+    />
   );
 }
 

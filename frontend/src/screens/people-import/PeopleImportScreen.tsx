@@ -1,28 +1,26 @@
-import type { PeopleImport } from '@batente/domain';
+import { formatDate, type PeopleImport } from '@batente/domain';
 import { Button, Notice } from '@batente/ui';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toggle } from '../../components/forms/Toggle';
 import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
-import { useCommitPeopleImport, useMapColumns, usePeopleImport } from '../../hooks/people-import';
+import { useMapColumns, usePeopleImport } from '../../hooks/people-import';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { PrintActivationCodesButton } from '../employees/ActivationCode';
 import { UnscheduledNotice } from '../employees/UnscheduledNotice';
 import { ColumnsCard } from './ColumnsCard';
+import { CommitForm } from './CommitForm';
 import { ImportChanges, ImportCounts, ImportErrors } from './ImportReport';
 import { SpreadsheetPicker } from './SpreadsheetPicker';
 
 function Preview({ report }: { report: PeopleImport }): ReactNode {
   const { t } = useTranslation('peopleImport');
   const { describe } = useMessages();
-  const [invite, setInvite] = useState(false);
   const mapping = useMapColumns(report.id);
-  const commit = useCommitPeopleImport();
 
   const columns = report.columns.map((column, index) =>
     mapping.isPending ? { ...column, field: mapping.variables[index] ?? null } : column,
@@ -31,8 +29,6 @@ function Preview({ report }: { report: PeopleImport }): ReactNode {
     ({ field }) => field === 'cpf' || field === 'pis' || field === 'employeeNumber',
   );
   const count = report.added + report.updated;
-  const save = (): void =>
-    commit.mutate({ params: { id: report.id }, query: { invite: invite ? 'true' : 'false' } });
 
   return (
     <>
@@ -49,20 +45,8 @@ function Preview({ report }: { report: PeopleImport }): ReactNode {
       {mapping.error && <Notice tone="error">{describe(mapping.error)}</Notice>}
       {identifiesPeople && <ImportErrors errors={report.errors} />}
       <ImportChanges report={report} />
-      {report.invitable > 0 && (
-        <Card>
-          <Toggle
-            label={t('invite', { count: report.invitable })}
-            hint={t('inviteHint')}
-            value={invite}
-            onChange={setInvite}
-          />
-        </Card>
-      )}
       {count > 0 ? (
-        <Button icon="check" busy={commit.isPending || mapping.isPending} onPress={save}>
-          {t('commit', { count })}
-        </Button>
+        <CommitForm report={report} busy={mapping.isPending} />
       ) : (
         report.unchanged > 0 && <Notice>{t('nothingToSave')}</Notice>
       )}
@@ -78,7 +62,7 @@ function Outcome({ report }: { report: PeopleImport }): ReactNode {
     <>
       <PageOpening heading={report.fileName} />
       <Notice tone="success" title={t('done.title')}>
-        {t('done.text')}
+        {report.timekeepingStartsOn ? t('done.startText', { date: formatDate(report.timekeepingStartsOn) }) : t('done.text')}
       </Notice>
       <ImportCounts report={report} />
       {report.idsWithoutEmail.length > 0 && (

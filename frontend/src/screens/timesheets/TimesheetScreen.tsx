@@ -1,4 +1,4 @@
-import { ApiError, type ClosedTimesheet, formatDateRange, totalLines } from '@batente/domain';
+import { ApiError, type ClosedTimesheet, formatDateRange, REPORT_WORDS, totalLines } from '@batente/domain';
 import { Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,6 +52,9 @@ function Timesheet({ timesheet }: { timesheet: ClosedTimesheet }): ReactNode {
           </View>
         ))}
       </Card>
+      {report.timekeepingStartsOn && (
+        <Notice tone="neutral">{REPORT_WORDS[language].start(report.timekeepingStartsOn)}</Notice>
+      )}
       <ReportDays days={report.days} />
       {isOwn && <AnswerCard {...timesheet} />}
     </>

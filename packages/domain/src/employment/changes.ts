@@ -3,7 +3,7 @@ import { addDays } from '../time/calendar.ts';
 import { SINCE_ALWAYS, withChange, withoutChange } from '../time/dated.ts';
 import { type EmploymentPeriod, type EmploymentTerms, latestTerms, type TermName } from './terms.ts';
 
-const CONTRACT: TermName[] = ['hiredOn', 'lastDay'];
+const CONTRACT: TermName[] = ['hiredOn', 'lastDay', 'timekeepingStartsOn'];
 const SCHEDULE: TermName[] = ['scheduleId', 'cycleStartsOn'];
 
 /** Each term holds from the date until its own next change. */
@@ -28,6 +28,14 @@ export function withLastDay(history: EmploymentPeriod[], lastDay: string | null)
   const { hiredOn } = latestTerms(history);
   if (lastDay && hiredOn && lastDay < hiredOn) throw new ApiError('last_day_before_hiring');
   return withTerms(history, latestContractDate(history), { lastDay });
+}
+
+/** For the latest contract. Null counts every day since its first. */
+export function withTimekeepingStart(
+  history: EmploymentPeriod[],
+  timekeepingStartsOn: string | null,
+): EmploymentPeriod[] {
+  return withTerms(history, latestContractDate(history), { timekeepingStartsOn });
 }
 
 /** When the latest contract ended. For someone who was only deactivated by `date`, it is the day before that. */
@@ -58,7 +66,7 @@ function withNextContract(history: EmploymentPeriod[], hiredOn: string): Employm
   const lastDay = contractEndBefore(history, hiredOn);
   if (!lastDay) throw new ApiError('contracts_overlap');
   const ended = withoutDeactivations(withLastDay(history, lastDay), lastDay, hiredOn);
-  return withTerms(ended, hiredOn, { hiredOn, lastDay: null, deactivated: false });
+  return withTerms(ended, hiredOn, { hiredOn, lastDay: null, timekeepingStartsOn: null, deactivated: false });
 }
 
 /** Begins another contract, with the terms that the last one ended on, and lets the person back in. */
@@ -71,14 +79,14 @@ export function withRehiring(history: EmploymentPeriod[], hiredOn: string): Empl
  * deactivation still holds.
  */
 export function withHiringDate(history: EmploymentPeriod[], hiredOn: string): EmploymentPeriod[] {
-  const { hiredOn: current, lastDay } = latestTerms(history);
+  const { hiredOn: current, lastDay, timekeepingStartsOn } = latestTerms(history);
   if (hiredOn === current) return history;
   if (contractEndBefore(history, hiredOn)) return withNextContract(history, hiredOn);
   const beganOn = latestContractDate(history);
   if (beganOn === SINCE_ALWAYS) return withTerms(history, SINCE_ALWAYS, { hiredOn });
   const beforeRehiring = withoutChange<EmploymentTerms>(history, beganOn, CONTRACT);
   if (!contractEndBefore(beforeRehiring, hiredOn)) throw new ApiError('contracts_overlap');
-  return withTerms(beforeRehiring, hiredOn, { hiredOn, lastDay, deactivated: false });
+  return withTerms(beforeRehiring, hiredOn, { hiredOn, lastDay, timekeepingStartsOn, deactivated: false });
 }
 
 /** Lets someone back in from today. If their contract has ended, that is a new one. */

@@ -13,6 +13,7 @@ const terms = person
   .pick({
     hiredOn: true,
     lastDay: true,
+    timekeepingStartsOn: true,
     kind: true,
     teamId: true,
     siteIds: true,
@@ -26,7 +27,8 @@ const selectionChanges = termChanges.extend({ personIds: z.array(id).min(1).max(
 export type SelectionChanges = z.output<typeof selectionChanges>;
 
 export const termination = z.object({ lastDay: isoDate });
-export const rehiring = z.object({ hiredOn: isoDate });
+export const rehiring = termChanges.pick({ timekeepingStartsOn: true }).extend({ hiredOn: isoDate });
+export type Rehiring = z.output<typeof rehiring>;
 const idAndDate = z.object({ id, date: isoDate });
 
 /** A call that can reach into the past, with the input that it would be sent. */

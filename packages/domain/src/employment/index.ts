@@ -4,3 +4,4 @@ export * from './contract.ts';
 export * from './impact.ts';
 export * from './plan-terms.ts';
 export * from './terms.ts';
+export * from './timekeeping.ts';

@@ -6,6 +6,7 @@ import { LEGAL_PAY_RULES, type PayRules } from '../timesheet/pay-rules.ts';
 import type { PlanTerms } from '../timesheet/plan.ts';
 import { type CompanyZones, workZoneOn } from './company-zone.ts';
 import { type EmploymentPeriod, isEmployedOn } from './terms.ts';
+import { timekeepingStartAfter } from './timekeeping.ts';
 
 /** All that is dated in a company. Versions are in date order, under the id of their schedule or pay rules. */
 export interface CompanyHistory extends CompanyZones {
@@ -28,6 +29,7 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
       period.cycleStartsOn ?? (firstCycle ? defaultCycleStart(firstCycle, firstCycle.effectiveOn) : null);
     const laterDates = [
       period.hiredOn,
+      period.timekeepingStartsOn,
       period.lastDay && addDays(period.lastDay, 1),
       ...[...(schedules ?? []), ...(payRules ?? [])].map(({ effectiveOn }) => effectiveOn),
       ...company.formerZones.map((zone) => zone.until),
@@ -35,9 +37,11 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
 
     return [period.effectiveOn, ...new Set(laterDates.sort())].map((effectiveOn) => {
       const schedule = schedules ? versionOn(schedules, effectiveOn) : null;
+      const timekeepingStartsOn = timekeepingStartAfter(period, effectiveOn);
       return {
         effectiveOn,
-        employed: isEmployedOn(period, effectiveOn),
+        employed: !timekeepingStartsOn && isEmployedOn(period, effectiveOn),
+        timekeepingStartsOn,
         kind: period.kind,
         zone: workZoneOn(company, schedule, effectiveOn),
         siteIds: period.siteIds,

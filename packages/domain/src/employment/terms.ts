@@ -6,6 +6,8 @@ export interface EmploymentTerms {
   /** The contract of the date. Before the first contract it is the first, and between two it is the earlier. */
   hiredOn: string | null;
   lastDay: string | null;
+  /** No absence, lateness or missing time counts before it. Null is the day of hiring. */
+  timekeepingStartsOn: string | null;
   deactivated: boolean;
   kind: EmployeeKind;
   establishmentId: string;
@@ -25,6 +27,7 @@ export function firstPeriod(companyId: string, terms: Partial<EmploymentTerms> =
   return firstVersion({
     hiredOn: terms.hiredOn ?? null,
     lastDay: terms.lastDay ?? null,
+    timekeepingStartsOn: terms.timekeepingStartsOn ?? null,
     deactivated: terms.deactivated ?? false,
     kind: terms.kind ?? 'regular',
     establishmentId: terms.establishmentId ?? companyId,

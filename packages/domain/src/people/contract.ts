@@ -35,6 +35,7 @@ export const person = z.object({
   payRulesId: id.nullable(),
   hiredOn: z.string().nullable(),
   lastDay: z.string().nullable(),
+  timekeepingStartsOn: z.string().nullable(),
   active: z.boolean(),
   notifyEmail: z.boolean(),
   language: z.enum(LANGUAGES),
@@ -68,6 +69,8 @@ export const termChanges = z.object({
   cycleStartsOn: clearable(isoDate),
   /** Null is the company's default. */
   payRulesId: clearable(id),
+  /** Of the latest contract, whatever `effectiveOn` says. Nothing is missed before it. Null is the day of hiring. */
+  timekeepingStartsOn: clearable(isoDate),
   /** When the change starts. Without it that is today, but a first schedule or site also covers all earlier days. */
   effectiveOn: clearable(isoDate),
 });

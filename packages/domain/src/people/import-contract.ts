@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineErrors } from '../api/errors.ts';
-import { id, idParams, spreadsheetFormat } from '../api/fields.ts';
+import { clearable, id, idParams, isoDate, spreadsheetFormat } from '../api/fields.ts';
 import { defineRoutes } from '../api/route.ts';
 import type { Translated } from '../language.ts';
 import { peopleRoutes } from './contract.ts';
@@ -60,6 +60,8 @@ const peopleImport = z.object({
   unchanged: z.number(),
   /** How many get an invitation if the commit asks for them: those whose e-mail is new. */
   invitable: z.number(),
+  /** Of those whom the file adds, rehires or gives a first schedule, if there are any. A preview has the default. */
+  timekeepingStartsOn: z.string().optional(),
   errors: z.array(rowError),
   /** After the commit, the new people who need an activation code. */
   idsWithoutEmail: z.array(id),
@@ -73,6 +75,13 @@ const peopleImport = z.object({
   updates: z.array(rowChanges),
 });
 export type PeopleImport = z.output<typeof peopleImport>;
+
+export const peopleImportChoices = z.object({
+  invite: z.enum(['true', 'false']).default('false'),
+  /** Tomorrow by default. */
+  timekeepingStartsOn: clearable(isoDate),
+});
+export type PeopleImportChoices = z.output<typeof peopleImportChoices>;
 
 const peopleExportQuery = peopleRoutes.listPeople.query
   .omit({ cursor: true, limit: true })
@@ -117,7 +126,7 @@ export const peopleImportRoutes = defineRoutes({
     access: 'people.manage',
     summary: 'Save every row that has no error, all or none. Repeating it changes nothing',
     params: idParams,
-    query: z.object({ invite: z.enum(['true', 'false']).default('false') }),
+    query: peopleImportChoices,
     response: peopleImport,
   },
   exportPeople: {

@@ -25,7 +25,7 @@ const reportDay = z.object({
   leave: z.array(
     z.object({ kind: z.enum(LEAVE_KINDS), fromTime: z.string().nullable(), toTime: z.string().nullable() }),
   ),
-  remarks: z.array(z.enum(['rest', 'absent', 'incomplete', 'excused', 'imported', 'lostRest'])),
+  remarks: z.array(z.enum(['rest', 'absent', 'incomplete', 'excused', 'imported', 'lostRest', 'beforeStart'])),
   workedMin: z.number(),
   hours: dayHours,
 });
@@ -62,6 +62,8 @@ export const timesheetReport = z.object({
     hiredOn: z.string().nullable(),
     lastDay: z.string().nullable(),
   }),
+  /** Only if the period has days before it. */
+  timekeepingStartsOn: z.string().optional(),
   days: z.array(reportDay),
   totals: reportTotals,
 });
@@ -88,6 +90,7 @@ function toReportDay(day: TimesheetDay, { lostRestDates }: ReportTotals): Report
     excused: hours.excused > 0 && leave.length === 0,
     imported: day.importedTotals !== null,
     lostRest: lostRestDates.includes(date),
+    beforeStart: plan.timekeepingStartsOn !== undefined,
   };
   return {
     date,

@@ -1,6 +1,6 @@
 import type { Language, Translated } from '../language.ts';
 import { LEAVE_NAMES } from '../leaves/names.ts';
-import { timeOfMinutes } from '../time/calendar.ts';
+import { formatDate, timeOfMinutes } from '../time/calendar.ts';
 import { reducedDuration, type ReportDay, type ReportMark, type ReportTotals } from './report.ts';
 
 const en = {
@@ -12,7 +12,9 @@ const en = {
     excused: 'Excused',
     imported: 'Imported totals',
     lostRest: 'Weekly rest lost',
+    beforeStart: 'Before the start',
   },
+  start: (date: string) => `Start of time-keeping: ${formatDate(date)}. Earlier days count no absence or lateness.`,
   marksKey: 'i added · d disregarded · p pre-assigned break · + next day · − day before',
   totals: {
     expected: 'Expected',
@@ -47,7 +49,9 @@ const pt: typeof en = {
     excused: 'Abono',
     imported: 'Totais importados',
     lostRest: 'DSR perdido',
+    beforeStart: 'Antes do início',
   },
+  start: (date) => `Início do controle de ponto: ${formatDate(date)}. Antes disso não se apuram faltas nem atrasos.`,
   marksKey: 'i incluída · d desconsiderada · p intervalo pré-assinalado · + dia seguinte · − dia anterior',
   totals: {
     expected: 'Previstas',

@@ -1,5 +1,7 @@
 import { addMonths, type Minutes } from '../time/calendar.ts';
 import type { TimesheetDay } from './day.ts';
+import { usesBank } from './overtime.ts';
+import type { DatePlan } from './plan.ts';
 
 /** What HR enters. A `payment` of credit and a `deduction` of debt go to payroll. */
 export const MANUAL_BANK_KINDS = ['opening', 'adjustment', 'payment', 'deduction'] as const;
@@ -41,6 +43,15 @@ export interface BankState {
 }
 
 export const EMPTY_BANK: BankState = { credits: [], debtMin: 0 };
+
+type BankTerms = Pick<DatePlan, 'employed' | 'timekeepingStartsOn' | 'kind' | 'payRules'>;
+
+export const isEmployedOrStarting = ({ employed, timekeepingStartsOn }: BankTerms): boolean =>
+  employed || timekeepingStartsOn !== undefined;
+
+/** A balance can be brought in before time-keeping starts, although no day moves it until then. */
+export const holdsBank = (terms: BankTerms): boolean =>
+  usesBank({ ...terms, employed: isEmployedOrStarting(terms) });
 
 const sumOf = (credits: BankCredit[]): Minutes => credits.reduce((sum, { minutes }) => sum + minutes, 0);
 

@@ -43,6 +43,7 @@ export function sharedCalendars(
       kind,
       employed,
       beforeHiring,
+      terms.timekeepingStartsOn,
       sites,
     ].join();
     if (remembered > MAX_REMEMBERED_PLANS) {
@@ -60,7 +61,7 @@ export function sharedCalendars(
     const stages = history.map((terms, index) => ({
       terms,
       firstDay: dayOfDate(terms.effectiveOn),
-      beforeHiring: firstContract === -1 || index < firstContract,
+      beforeHiring: !terms.timekeepingStartsOn && (firstContract === -1 || index < firstContract),
       plans: undefined as Map<number, DatePlan> | undefined,
     }));
 

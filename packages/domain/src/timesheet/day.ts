@@ -49,7 +49,7 @@ export interface TimesheetDay<P extends DayPunch = DayPunch> {
   incomplete: boolean;
   /** The date and its shift are both over, so an entry with no exit is no longer work in progress. */
   ended: boolean;
-  /** False between contracts, and before hiring unless the day was worked. */
+  /** False between contracts and before time-keeping starts, and before hiring unless the day was worked. */
   employed: boolean;
   /** An excuse or leave forgives the day's lateness. */
   excused: boolean;

@@ -18,8 +18,10 @@ export type EmployeeKind = (typeof EMPLOYEE_KINDS)[number];
 /** All that planning needs of a person's employment. It holds until the next one; the first also covers earlier dates. */
 export interface PlanTerms {
   effectiveOn: string;
-  /** False before hiring and between contracts. */
+  /** False before hiring, before time-keeping starts and between contracts. */
   employed: boolean;
+  /** Only on the dates before it. */
+  timekeepingStartsOn?: string;
   kind: EmployeeKind;
   zone: string;
   /** They decide which local holidays are the person's. */
@@ -53,8 +55,10 @@ export interface DatePlan {
   holiday: string | null;
   overridden: boolean;
   employed: boolean;
-  /** No contract has begun yet. */
+  /** No contract has begun yet, and no start of time-keeping is awaited. */
   beforeHiring: boolean;
+  /** Only on the dates before it. Work on them is paid, but none is expected. */
+  timekeepingStartsOn?: string;
   kind: EmployeeKind;
   /** What is deducted when no break is punched, on a rest day too. */
   preassignedBreakMin: Minutes;
@@ -105,6 +109,7 @@ export function planDate(
     overridden,
     employed,
     beforeHiring,
+    timekeepingStartsOn: terms.timekeepingStartsOn,
     kind,
     preassignedBreakMin: schedule?.breakPreassigned === false ? 0 : (shift?.breakMin ?? scheduleBreakMin),
     toleranceMin: schedule?.toleranceMin ?? 0,

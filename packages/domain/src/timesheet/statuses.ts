@@ -98,9 +98,10 @@ export function daysWithStatuses<P extends DayPunch>(
       importedTotals?.firstEntry && importedTotals.workedMin > 0
         ? momentOnWorkDate(calendar, { day: number, counted }, importedTotals.firstEntry)
         : (counted[0] ?? null);
-    const canBeLate = shift !== null && arrival !== null && plan.regime !== 'flexible';
+    const canBeLate = shift !== null && arrival !== null && plan.regime !== 'flexible' && !plan.timekeepingStartsOn;
     const deducted = preassignedBreak(plan, counted);
     const openEntry = counted.length % 2 === 1 ? counted[counted.length - 1] : undefined;
+    const ended = now >= plan.endsAt && (openEntry === undefined || now >= exitAwaitedUntil(plan, openEntry));
     // Imported history is often older than the day on which its people were added.
     const employed = plan.employed || (plan.beforeHiring && counted.length > 0);
 
@@ -115,8 +116,9 @@ export function daysWithStatuses<P extends DayPunch>(
       workedMin:
         importedTotals?.workedMin ??
         lengthOfSpans(spansBetween(counted, 0)) - (deducted ? deducted.end - deducted.start : 0),
-      incomplete: openEntry !== undefined,
-      ended: now >= plan.endsAt && (openEntry === undefined || now >= exitAwaitedUntil(plan, openEntry)),
+      // Before time-keeping starts, a lone punch is someone trying the clock.
+      incomplete: openEntry !== undefined && !(ended && plan.timekeepingStartsOn),
+      ended,
       employed,
       excused: false,
       leave: facts.leaves.filter((leave) => employed && includesDate(leave, date)),

@@ -53,6 +53,8 @@ export const dayRecord = dayFigures.extend({
   incomplete: z.boolean(),
   ended: z.boolean(),
   employed: z.boolean(),
+  /** Only on the days before it. */
+  timekeepingStartsOn: z.string().optional(),
   excused: z.boolean(),
   /** The minutes are an imported ACJEF's totals. */
   imported: z.boolean(),

@@ -1,0 +1,1 @@
+ALTER TABLE "employment_terms" ADD COLUMN "timekeeping_starts_on" date;
