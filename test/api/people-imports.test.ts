@@ -183,6 +183,29 @@ test('a manager with no CPF yet is matched by e-mail, and a spreadsheet cannot c
   ]);
 });
 
+test('a row that dismisses the last HR manager is a bad row, and the others are saved', async () => {
+  const { hr, addPerson } = await createEmptyCompany(server);
+  const colleague = await addPerson({ role: 'hr' });
+  const lines = ['email;demissão', `${colleague.email};31/12/2099`, `${hr.email};31/12/2099`];
+  const outcome = { updated: 1, errors: [{ row: 3, code: 'last_hr', field: 'lastDay' }] };
+  expect(await previewLines(hr, ...lines)).toMatchObject(outcome);
+  expect(await importLines(hr, ...lines)).toMatchObject(outcome);
+});
+
+test("a rotating schedule needs each person's place in its cycle", async () => {
+  const { hr } = await createEmptyCompany(server);
+  const cycle = [{ start: '07:00', end: '19:00' }, null];
+  await hr.api.createSchedule({ body: { name: '12x36', cycle, breakMin: 60, toleranceMin: 10 } });
+  expect(
+    await previewLines(
+      hr,
+      'nome;cpf;admissão;escala;início do ciclo',
+      `Ana;${CPF_A};04/03/2019;12x36;`,
+      `Bia;${CPF_B};04/03/2019;12x36;02/01/2027`,
+    ),
+  ).toMatchObject({ added: 1, errors: [{ row: 2, code: 'cycle_start_required', field: 'cycleStartsOn' }] });
+});
+
 test('a row that would change a closed day is a bad row, and the others are saved', async () => {
   server.clock.set(AFTER_PERIOD);
   const { hr, addEmployee } = await createCompany(server);

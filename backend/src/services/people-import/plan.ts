@@ -10,7 +10,7 @@ import {
 } from '@batente/domain';
 import { yieldToRequests } from '../../event-loop.ts';
 import { draftPerson, editPerson, type PeopleRules, type PersonRecord, withHistory } from '../people/edit.ts';
-import type { PersonEdit } from '../people/save.ts';
+import { type PersonEdit, staysInHr } from '../people/save.ts';
 import { createRowReader, RowProblem, type RowValues } from './cells.ts';
 import {
   type Directory,
@@ -131,6 +131,7 @@ export async function planImport(
   const readRow = createRowReader(table, mapping, today);
   const matcher = createMatcher(company.people);
   const plan: ImportPlan = { edits: [], errors: [], unchanged: 0 };
+  let managersLeft = company.people.filter(staysInHr).length;
 
   function planRow(row: number, values: RowValues): void {
     const before = matcher.find(values);
@@ -138,6 +139,10 @@ export async function planImport(
     const after = personAfter(company, before, changed);
     if (HAS_LEFT.test(foldForSearch(values.status ?? '')) && after.active && !after.history.at(-1)?.lastDay)
       throw new RowProblem('row_needs_last_day', 'status');
+    if (staysInHr(before) && !staysInHr(after)) {
+      if (managersLeft === 1) throw new RowProblem('last_hr', 'lastDay');
+      managersLeft--;
+    }
     matcher.claim(after);
     if (before && changesOf(company, { row, before, after }).changes.length === 0) plan.unchanged++;
     else plan.edits.push({ row, before, after });

@@ -13,6 +13,7 @@ import {
   type PersonChanges,
   SINCE_ALWAYS,
   termsOn,
+  timekeepingStartAfter,
   withHiringDate,
   withTerms,
   withTimekeepingStart,
@@ -82,6 +83,9 @@ function withSchedule(
 
   const startsOn = date === SINCE_ALWAYS ? (inForce.hiredOn ?? rules.today) : date;
   const cycle = scheduleId && rules.schedules.get(scheduleId)?.versions.findLast(({ weekly }) => !weekly);
+  // Someone who worked here before time-keeping started may be on any day of the cycle.
+  if (cycle && !changes.cycleStartsOn && timekeepingStartAfter(inForce, startsOn))
+    throw new ApiError('cycle_start_required');
   return withTerms(history, date, {
     scheduleId,
     cycleStartsOn: cycle ? (changes.cycleStartsOn ?? defaultCycleStart(cycle, startsOn)) : null,

@@ -71,7 +71,7 @@ export async function lockPersonRecords(
   return rows.map((row) => ({ ...row, history: histories.get(row.id) ?? [] }));
 }
 
-const staysInHr = (person: Pick<PersonRecord, 'role' | 'active' | 'history'> | null): boolean =>
+export const staysInHr = (person: Pick<PersonRecord, 'role' | 'active' | 'history'> | null): boolean =>
   person?.role === 'hr' && person.active && !person.history.at(-1)?.lastDay;
 
 async function requireLastingHr({ db }: Context, companyId: string): Promise<void> {

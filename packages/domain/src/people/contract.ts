@@ -250,6 +250,11 @@ export const peopleErrors = defineErrors({
     en: 'This schedule does not exist.',
     pt: 'Esta escala não existe.',
   },
+  cycle_start_required: {
+    field: 'cycleStartsOn',
+    en: 'This schedule rotates. Give the cycle’s start: any date on which the person is on its day 1.',
+    pt: 'Esta escala é de revezamento. Informe o início do ciclo: qualquer data em que a pessoa está no dia 1.',
+  },
   unknown_site: {
     field: 'siteIds',
     en: 'One of these sites does not exist.',
