@@ -3,7 +3,7 @@ import { layout, Notice } from '@batente/ui';
 import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { ClockScreen } from './clock/ClockScreen';
-import { pendingCount, type SharedClock, startSharedClock } from './clock/shared-clock';
+import { pendingCount, type SharedClock, startSharedClock, strandedCount } from './clock/shared-clock';
 import { useClockTexts } from './clock/texts';
 import { CodeScreen } from './CodeScreen';
 import { Frame } from './Frame';
@@ -18,11 +18,12 @@ interface Props {
   children: ReactNode;
 }
 
-function ScreenOfMode({ clock, onRevoked, ...screen }: Props & { clock: SharedClock }): ReactNode {
+function ScreenOfMode({ clock, onRevoked, children, ...screen }: Props & { clock: SharedClock }): ReactNode {
   const words = useClockTexts();
   const language = use(LanguageContext);
   const { site, revokedFor, released } = useStore(clock.store);
   const waitingPunches = useStore(clock.queue.store, pendingCount);
+  const strandedPunches = useStore(clock.queue.store, strandedCount);
   const reason = revokedFor === 'signed_out' ? 'companion_revoked' : revokedFor;
 
   const leave = useEffectEvent(onRevoked);
@@ -39,10 +40,25 @@ function ScreenOfMode({ clock, onRevoked, ...screen }: Props & { clock: SharedCl
       </Frame>
     );
   }
+  const stranded = strandedPunches > 0 && (
+    <Notice tone="warning" title={words.stranded(strandedPunches)}>
+      {words.strandedAdvice}
+    </Notice>
+  );
   return site ? (
-    <ClockScreen clock={clock} site={site} {...screen} />
+    <ClockScreen clock={clock} site={site} notice={stranded} {...screen}>
+      {children}
+    </ClockScreen>
   ) : (
-    <CodeScreen onOutdated={clock.refresh} {...screen} />
+    <CodeScreen onOutdated={clock.refresh} {...screen}>
+      {stranded}
+      {waitingPunches > 0 && (
+        <Notice tone="warning" title={words.waiting(waitingPunches)}>
+          {words.needsClockMode}
+        </Notice>
+      )}
+      {children}
+    </CodeScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { MAX_PUNCHES_PER_DAY, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
 import { expect, onTestFinished, test } from 'vitest';
-import { pendingCount, startSharedClock } from '../../companion/src/clock/shared-clock.ts';
+import { pendingCount, startSharedClock, strandedCount } from '../../companion/src/clock/shared-clock.ts';
 import { createVisitSteps } from '../../companion/src/clock/visit.ts';
 import { EMPLOYEE_FACE, STRANGER_FACE } from '../../dev/standins/world.ts';
 import { useServer } from '../api/use-server.ts';
@@ -153,7 +153,7 @@ test.each(['companion_revoked', 'shared_clock_off'])(
   },
 );
 
-test('a punch outlasts a pairing with another company, and reaches its own', async () => {
+test('a punch outlasts a pairing with another company, is pointed out there, and reaches its own', async () => {
   const { bruno, brunos, line, disk, punchesOnDisk, start, stored } = await createTablet();
   const tablet = await start();
   line.state = 'down';
@@ -162,6 +162,7 @@ test('a punch outlasts a pairing with another company, and reaches its own', asy
 
   const other = await createTablet(disk);
   const lent = await other.start();
+  expect(strandedCount(lent.queue.store.getState())).toBe(1);
   await other.device.revoke();
   await lent.reconnect(() => lent.store.getState().released);
   lent.stop();

@@ -28,11 +28,12 @@ interface Props {
   token: string;
   clock: SharedClock;
   site: ClockSite;
-  /** Stands at the foot while the clock waits for someone. */
+  /** These two stand at the foot while the clock waits for someone. */
+  notice: ReactNode;
   children: ReactNode;
 }
 
-export function ClockScreen({ services, token, clock, site, children }: Props): ReactNode {
+export function ClockScreen({ services, token, clock, site, notice, children }: Props): ReactNode {
   const words = useClockTexts();
   const language = use(LanguageContext);
   const { colors } = useTheme();
@@ -104,6 +105,7 @@ export function ClockScreen({ services, token, clock, site, children }: Props): 
                 {waitingPunches > 0 ? `${words.offline} ${words.waiting(waitingPunches)}` : words.offline}
               </Notice>
             )}
+            {isWaiting && notice}
             <StayAwake />
             {isWaiting && (
               <View style={styles.foot}>

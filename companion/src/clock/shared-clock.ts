@@ -48,9 +48,15 @@ export interface SharedClock {
   stop(): void;
 }
 
-/** Punches from an earlier pairing with another company stay on the device, but this pairing does not wait for them. */
-export const pendingCount = ({ entries }: ReturnType<PunchQueue['store']['getState']>): number =>
-  entries.filter(({ state, error }) => state === 'pending' && error !== 'person_not_in_company').length;
+type QueueState = ReturnType<PunchQueue['store']['getState']>;
+
+/** Punches from an earlier pairing with another company, which stay until the device is paired with it again. */
+export const strandedCount = ({ entries }: QueueState): number =>
+  entries.filter(({ error }) => error === 'person_not_in_company').length;
+
+/** The punches that this pairing has still to hand in. */
+export const pendingCount = (queue: QueueState): number =>
+  queue.entries.filter(({ state }) => state === 'pending').length - strandedCount(queue);
 
 /** What a paired device keeps and sends as a shared clock. It stays silent on one that only shows codes. */
 export async function startSharedClock(

@@ -60,6 +60,10 @@ const en = {
   waiting: (count: number): string =>
     count === 1 ? '1 punch waits to be sent.' : `${count} punches wait to be sent.`,
   handingIn: 'Keep this device on and connected until it has sent them to HR.',
+  needsClockMode: 'Do not erase this device’s data. If this notice stays, ask HR to turn on its shared clock.',
+  stranded: (count: number): string =>
+    `This device still holds ${count === 1 ? 'a punch' : `${count} punches`} of another company`,
+  strandedAdvice: 'Do not erase its data. Ask HR to pair it with that company again, as a shared clock.',
 };
 
 const pt: typeof en = {
@@ -126,6 +130,12 @@ const pt: typeof en = {
   offline: 'Sem conexão. As marcações ficam guardadas neste aparelho.',
   waiting: (count) => (count === 1 ? '1 marcação aguarda envio.' : `${count} marcações aguardam envio.`),
   handingIn: 'Mantenha este aparelho ligado e conectado até que ele as envie ao RH.',
+  needsClockMode:
+    'Não apague os dados deste aparelho. Se este aviso continuar, peça ao RH para ativar o relógio compartilhado.',
+  stranded: (count) =>
+    `Este aparelho ainda guarda ${count === 1 ? 'uma marcação' : `${count} marcações`} de outra empresa`,
+  strandedAdvice:
+    'Não apague os dados dele. Peça ao RH para pareá-lo de novo com aquela empresa, como relógio compartilhado.',
 };
 
 export const useClockTexts = (): typeof en => ({ en, pt })[use(LanguageContext)];
