@@ -1,4 +1,4 @@
-import type { NewJustification } from '@batente/domain';
+import type { LeaveKind, NewJustification } from '@batente/domain';
 
 /** Something out of the ordinary on some of an employee's shifts. */
 export interface Story {
@@ -6,9 +6,11 @@ export interface Story {
   employee: number;
   /** 1 is their last shift that has ended. */
   shiftsAgo: number[];
-  what: 'absent' | 'late' | 'forgotExit' | 'strayPunch' | 'away';
+  what: 'absent' | 'late' | 'forgotExit' | 'strayPunch' | 'away' | 'powerCut';
   justification?: Pick<NewJustification, 'reason' | 'text'> & { certificate?: boolean };
   decision?: { state: 'approved' | 'rejected'; comment: string };
+  /** It ends with the last of the shifts, or that many days from today. */
+  leave?: { kind: LeaveKind; daysLeft?: number };
 }
 
 const approved = (comment = ''): Story['decision'] => ({ state: 'approved', comment });
@@ -95,4 +97,8 @@ export const STORIES: Story[] = [
     justification: { reason: 'personal', text: 'Licença de casamento.' },
     decision: approved('Parabéns!'),
   },
+  { employee: 10, shiftsAgo: [27, 26, 25, 24, 23, 22, 21, 20, 19, 18, 17], what: 'absent', leave: { kind: 'vacation' } },
+  { employee: 12, shiftsAgo: [2, 1, 0], what: 'absent', leave: { kind: 'vacation', daysLeft: 15 } },
+  { employee: 18, shiftsAgo: [4, 3], what: 'absent', leave: { kind: 'sick' } },
+  ...[3, 5, 6, 9].map((employee): Story => ({ employee, shiftsAgo: [11], what: 'powerCut' })),
 ];

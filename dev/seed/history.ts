@@ -17,8 +17,10 @@ import { describePerson } from '../../backend/src/services/people/read.ts';
 import { readTimesheet, wholeCompany } from '../../backend/src/services/timesheet/read.ts';
 import { timeAt } from '../../backend/src/services/days/time-at.ts';
 import { addHoliday } from '../../backend/src/services/holidays.ts';
+import { applyBatch } from '../../backend/src/services/justifications/batches.ts';
 import { decideJustification } from '../../backend/src/services/justifications/decide.ts';
 import { submitJustification } from '../../backend/src/services/justifications/submit.ts';
+import { addLeaves } from '../../backend/src/services/leaves/write.ts';
 import { commitBatch } from '../../backend/src/services/ledger/batch.ts';
 import type { Submission } from '../../backend/src/services/ledger/validate-batch.ts';
 import { storeUpload } from '../../backend/src/services/uploads.ts';
@@ -47,7 +49,8 @@ function punchMinutes({ employee, day, shift: { start, end }, story }: WorkedShi
   const breakStart = start + 235 + upTo(12, 'break');
   const minutes = [start + delay - 9 + upTo(14, 'entry'), breakStart, breakStart + 58 + upTo(7, 'return')];
   if (story?.what === 'strayPunch') minutes.splice(1, 0, start + 97);
-  return story?.what === 'forgotExit' ? minutes : [...minutes, end - 2 + upTo(12, 'exit')];
+  const hasNoExit = story?.what === 'forgotExit' || story?.what === 'powerCut';
+  return hasNoExit ? minutes : [...minutes, end - 2 + upTo(12, 'exit')];
 }
 
 function punchesOf(worked: WorkedShift, site: Site): DevicePunch[] {
@@ -141,6 +144,30 @@ async function justify(
   if (decision) await decideJustification(hoursLater(20), hr, id, decision);
 }
 
+async function recordLeave(context: Context, hr: Actor, shifts: WorkedShift[]): Promise<void> {
+  const [first, last] = [shifts[0], shifts.at(-1)];
+  if (!first?.story?.leave || !last) return;
+  const { kind, daysLeft } = first.story.leave;
+  await addLeaves(context, hr, {
+    personIds: [first.employee.id],
+    kind,
+    from: first.day.date,
+    to: daysLeft ? addDays(todayAt(context, hr.company), daysLeft) : last.day.date,
+    note: '',
+    attachments: [],
+  });
+}
+
+async function correctPowerCut(context: Context, hr: Actor, shifts: WorkedShift[]): Promise<void> {
+  const cutShort = shifts.filter(({ story }) => story?.what === 'powerCut');
+  await applyBatch(context, hr, {
+    personIds: cutShort.map(({ employee }) => employee.id),
+    date: orNotFound(cutShort[0]).day.date,
+    action: 'fill',
+    text: 'Queda de energia na fábrica',
+  });
+}
+
 export async function seedHistory(context: Context, { hr, employees, sites }: Demo): Promise<void> {
   const today = todayAt(context, hr.company);
   await addHoliday(context, hr, {
@@ -179,11 +206,11 @@ export async function seedHistory(context: Context, { hr, employees, sites }: De
     Promise.all(employees.map(({ id }) => updatePerson(context.db, id, { notifyEmail })));
   await setNotifications(false);
   await syncAll(context, hr.companyId, shifts);
-  for (const story of STORIES)
-    await justify(
-      context,
-      hr,
-      shifts.filter((shift) => shift.story === story),
-    );
+  for (const story of STORIES) {
+    const ofStory = shifts.filter((shift) => shift.story === story);
+    await justify(context, hr, ofStory);
+    await recordLeave(context, hr, ofStory);
+  }
+  await correctPowerCut(context, hr, shifts);
   await setNotifications(true);
 }
