@@ -97,7 +97,12 @@ export const STORIES: Story[] = [
     justification: { reason: 'personal', text: 'Licença de casamento.' },
     decision: approved('Parabéns!'),
   },
-  { employee: 10, shiftsAgo: [27, 26, 25, 24, 23, 22, 21, 20, 19, 18, 17], what: 'absent', leave: { kind: 'vacation' } },
+  {
+    employee: 10,
+    shiftsAgo: [27, 26, 25, 24, 23, 22, 21, 20, 19, 18, 17],
+    what: 'absent',
+    leave: { kind: 'vacation' },
+  },
   { employee: 12, shiftsAgo: [2, 1, 0], what: 'absent', leave: { kind: 'vacation', daysLeft: 15 } },
   { employee: 18, shiftsAgo: [4, 3], what: 'absent', leave: { kind: 'sick' } },
   ...[3, 5, 6, 9].map((employee): Story => ({ employee, shiftsAgo: [11], what: 'powerCut' })),

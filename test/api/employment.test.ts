@@ -152,6 +152,13 @@ test('a change for a selection is all or nothing, and lists follow it on its dat
   expect(await names({ scheduleId: 'none' })).toEqual(['Bia']);
 });
 
+test('HR lets many people enrol their own face at once', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const { id } = await addEmployee({ enrolled: false });
+  await hr.api.changeTerms({ body: { personIds: [id], selfEnrollmentAllowed: true } });
+  expect(await hr.api.getPerson({ params: { id } })).toMatchObject({ selfEnrollmentAllowed: true });
+});
+
 test('an employee needs no e-mail, and their number is theirs alone', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee({ email: undefined, employeeNumber: ' 0042 ', phone: '+55 (11) 98765-4321' });

@@ -14,7 +14,11 @@ async function movingIn() {
   const company = await createCompany(server);
   const { hr, schedule } = company;
   async function importAna(query = {}) {
-    const preview = await previewLines(hr, 'nome;cpf;admissão;escala', `Ana Souza;${CPF};04/03/2019;${schedule.name}`);
+    const preview = await previewLines(
+      hr,
+      'nome;cpf;admissão;escala',
+      `Ana Souza;${CPF};04/03/2019;${schedule.name}`,
+    );
     await hr.api.commitPeopleImport({ params: preview, query });
     const [{ id }] = (await hr.api.listPeople({ query: { search: CPF } })).items;
     return actingAs(server, id);
@@ -51,7 +55,9 @@ test('HR names a later start, and afterwards an earlier one', async () => {
   expect(await absencesOf(ana)).toEqual([]);
 
   const body = { personIds: [ana.id], timekeepingStartsOn: december(16) };
-  expect(await hr.api.measureImpact({ body: { route: 'changeTerms', body } })).toMatchObject({ endedDays: 3 });
+  expect(await hr.api.measureImpact({ body: { route: 'changeTerms', body } })).toMatchObject({
+    endedDays: 3,
+  });
   await hr.api.changeTerms({ body });
   expect(await absencesOf(ana)).toEqual([16, 17, 18].map(december));
 });
@@ -74,7 +80,11 @@ test('work before the start is paid, and a trial punch is neither late nor an op
 test.each([
   ['a real hiring date', {}, [15, 16, 17, 18]],
   ['a first schedule', { scheduleId: null }, [17, 18]],
-  ['nothing that moves the start that HR chose', { scheduleId: null, timekeepingStartsOn: december(18) }, [18]],
+  [
+    'nothing that moves the start that HR chose',
+    { scheduleId: null, timekeepingStartsOn: december(18) },
+    [18],
+  ],
 ])('a spreadsheet adds no absences when it gives someone %s', async (_what, fields, absentDays) => {
   const { addEmployee, importAna, absencesOf } = await movingIn();
   await addEmployee({ cpf: CPF, hiredOn: december(15), ...fields });
@@ -85,7 +95,10 @@ test('each contract has its own start', async () => {
   const { hr, addEmployee, absencesOf } = await movingIn();
   const ana = await addEmployee({ timekeepingStartsOn: december(3) });
   await hr.api.terminatePerson({ params: ana, body: { lastDay: december(4) } });
-  await hr.api.rehirePerson({ params: ana, body: { hiredOn: december(14), timekeepingStartsOn: december(18) } });
+  await hr.api.rehirePerson({
+    params: ana,
+    body: { hiredOn: december(14), timekeepingStartsOn: december(18) },
+  });
   await hr.api.updatePerson({ params: ana, body: { hiredOn: december(10) } });
   expect(await absencesOf(ana)).toEqual([3, 4, 18].map(december));
 });
@@ -95,7 +108,10 @@ test("a bank's opening balance is entered before the start, and only later days 
   const { id: payRulesId } = await hr.api.createPayRules({ body: { name: 'Banco', bankMonths: 6 } });
   const ana = await addEmployee({ payRulesId, timekeepingStartsOn: december(18) });
   const params = { personId: ana.id };
-  await hr.api.addBankEntry({ params, body: { kind: 'opening', date: december(16), minutes: -90, reason: 'Saldo' } });
+  await hr.api.addBankEntry({
+    params,
+    body: { kind: 'opening', date: december(16), minutes: -90, reason: 'Saldo' },
+  });
   expect(await hr.api.getBank({ params, query: {} })).toMatchObject({ balanceMin: -90 });
 
   server.clock.set(AFTER_PERIOD);

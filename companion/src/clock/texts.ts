@@ -60,7 +60,8 @@ const en = {
   waiting: (count: number): string =>
     count === 1 ? '1 punch waits to be sent.' : `${count} punches wait to be sent.`,
   handingIn: 'Keep this device on and connected until it has sent them to HR.',
-  needsClockMode: 'Do not erase this device’s data. If this notice stays, ask HR to turn on its shared clock.',
+  needsClockMode:
+    'Do not erase this device’s data. If this notice stays, ask HR to turn on its shared clock.',
   stranded: (count: number): string =>
     `This device still holds ${count === 1 ? 'a punch' : `${count} punches`} of another company`,
   strandedAdvice: 'Do not erase its data. Ask HR to pair it with that company again, as a shared clock.',

@@ -1,4 +1,11 @@
-import { addDays, formatDate, isEmployedOn, type PeopleRowError, termsOn, timekeepingStartAfter } from '@batente/domain';
+import {
+  addDays,
+  formatDate,
+  isEmployedOn,
+  type PeopleRowError,
+  termsOn,
+  timekeepingStartAfter,
+} from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
 import { type DateRange, hasLockedDate } from '../../repositories/closings.ts';
 import type { PeopleRules } from '../people/edit.ts';
@@ -16,10 +23,17 @@ function changedEmployment({ before, after }: RowEdit, until: string): DateRange
   const histories = [before.history, after.history];
   const edges = histories
     .flat()
-    .flatMap(({ effectiveOn, hiredOn, timekeepingStartsOn, lastDay }) => [effectiveOn, hiredOn, timekeepingStartsOn, lastDay && addDays(lastDay, 1)]);
+    .flatMap(({ effectiveOn, hiredOn, timekeepingStartsOn, lastDay }) => [
+      effectiveOn,
+      hiredOn,
+      timekeepingStartsOn,
+      lastDay && addDays(lastDay, 1),
+    ]);
   const starts = [...new Set(edges)].flatMap((date) => (date && date <= until ? date : [])).sort();
   return starts.flatMap((from, index) => {
-    const [was, is] = histories.map((history) => termsOn(history, from)).map((terms) => isEmployedOn(terms, from) && !timekeepingStartAfter(terms, from));
+    const [was, is] = histories
+      .map((history) => termsOn(history, from))
+      .map((terms) => isEmployedOn(terms, from) && !timekeepingStartAfter(terms, from));
     const next = starts[index + 1];
     return was === is ? [] : { personId: after.id, from, to: next ? addDays(next, -1) : until };
   });

@@ -1,4 +1,11 @@
-import { addDays, ApiError, DAY_MS, MAX_PEOPLE_FILE_BYTES, type PeopleImport, type PeopleImportChoices } from '@batente/domain';
+import {
+  addDays,
+  ApiError,
+  DAY_MS,
+  MAX_PEOPLE_FILE_BYTES,
+  type PeopleImport,
+  type PeopleImportChoices,
+} from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { type ReceiveFile, wholeFile } from '../../files.ts';
 import * as imports from '../../repositories/people-imports.ts';

@@ -56,7 +56,9 @@ export async function rehirePerson(
   id: string,
   { hiredOn, timekeepingStartsOn = null }: Rehiring,
 ): Promise<Person> {
-  await changeHistory(context, actor, id, (history) => withTimekeepingStart(withRehiring(history, hiredOn), timekeepingStartsOn));
+  await changeHistory(context, actor, id, (history) =>
+    withTimekeepingStart(withRehiring(history, hiredOn), timekeepingStartsOn),
+  );
   return readPerson(context, actor, id);
 }
 

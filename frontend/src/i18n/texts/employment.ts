@@ -67,8 +67,8 @@ export const employment = defineTexts(
     },
     selection: {
       schedule: 'Change schedule',
-      team: 'Change team',
-      sites: 'Change sites',
+      other: 'Other changes',
+      what: 'What to change',
       timekeeping: 'Start of time-keeping',
       people_one: 'For 1 person.',
       people_other: 'For {{count}} people.',
@@ -139,9 +139,9 @@ export const employment = defineTexts(
     },
     selection: {
       schedule: 'Alterar escala',
-      team: 'Alterar equipe',
-      sites: 'Alterar locais',
-      timekeeping: 'Início do ponto',
+      other: 'Outras alterações',
+      what: 'O que alterar',
+      timekeeping: 'Início do controle de ponto',
       people_one: 'Para 1 pessoa.',
       people_other: 'Para {{count}} pessoas.',
       changed_zero: 'Nada precisou ser alterado',

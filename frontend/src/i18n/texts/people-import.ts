@@ -23,7 +23,13 @@ export const peopleImport = defineTexts(
       download: 'Download the template',
     },
     nothingSaved: 'Nothing is saved until you confirm.',
-    counts: { added: 'New', updated: 'Changed', unchanged: 'Unchanged', errors: 'With errors' },
+    counts: {
+      added_one: 'New',
+      added_other: 'New',
+      updated: 'Changed',
+      unchanged: 'Unchanged',
+      errors: 'With errors',
+    },
     number: '{{value, number}}',
     otherSheets: 'Only one sheet was read. Save these as files of their own to import them too: {{names}}.',
     noIdentifier:
@@ -52,7 +58,13 @@ export const peopleImport = defineTexts(
     commit_other: 'Import {{count, number}} people',
     nothingToSave: 'There is nothing to add or change.',
     another: 'Choose another file',
-    done: { title: 'Imported', text: 'The people are in the list of employees.', startText: 'Lateness and absences count from {{date}}. To change that date, select the people in Employees.', open: 'See employees' },
+    done: {
+      title: 'Imported',
+      text: 'The people are in the list of employees.',
+      startText:
+        'Lateness and absences count from {{date}}. To change that date, select the people in Employees.',
+      open: 'See employees',
+    },
     withoutEmail_one: '{{count}} person has no e-mail',
     withoutEmail_other: '{{count, number}} people have no e-mail',
     withoutEmailText:
@@ -82,7 +94,8 @@ export const peopleImport = defineTexts(
     },
     nothingSaved: 'Nada é salvo até você confirmar.',
     counts: {
-      added: 'Novo cadastro',
+      added_one: 'Novo cadastro',
+      added_other: 'Novos cadastros',
       updated: 'Com alteração',
       unchanged: 'Sem alteração',
       errors: 'Com erro',
@@ -117,7 +130,8 @@ export const peopleImport = defineTexts(
     done: {
       title: 'Importação concluída',
       text: 'As pessoas já estão na lista de funcionários.',
-      startText: 'Atrasos e faltas são apurados a partir de {{date}}. Para alterar essa data, selecione as pessoas em Funcionários.',
+      startText:
+        'Atrasos e faltas são apurados a partir de {{date}}. Para alterar essa data, selecione as pessoas em Funcionários.',
       open: 'Ver funcionários',
     },
     withoutEmail_one: '{{count}} pessoa não tem e-mail',

@@ -1,4 +1,10 @@
-import { contractsOf, type EmploymentPeriod, formatDate, type Person, timekeepingStartAfter } from '@batente/domain';
+import {
+  contractsOf,
+  type EmploymentPeriod,
+  formatDate,
+  type Person,
+  timekeepingStartAfter,
+} from '@batente/domain';
 import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

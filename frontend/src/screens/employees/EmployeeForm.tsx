@@ -1,7 +1,6 @@
 import {
   addDays,
   defaultTimekeepingStart,
-  EMPLOYEE_KINDS,
   formatDate,
   formatPhone,
   type NewPerson,
@@ -16,7 +15,7 @@ import { hashKey } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, DateField, SelectField, TextField, ToggleField } from '../../components/forms/fields';
+import { ChoiceField, DateField, TextField } from '../../components/forms/fields';
 import { FormBody } from '../../components/forms/FormBody';
 import { masks } from '../../components/forms/masks';
 import { useForm } from '../../components/forms/use-form';
@@ -28,7 +27,14 @@ import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
 import { OwnEmailCode } from './OwnEmailCode';
 import { TakenBy } from './TakenBy';
-import { ScheduleFields, SitesField, TermField, TimekeepingStartField } from './TermFields';
+import {
+  KindField,
+  ScheduleFields,
+  SelfEnrollmentField,
+  SitesField,
+  TermField,
+  TimekeepingStartField,
+} from './TermFields';
 
 const employeeFields = newPerson.safeExtend({ revision, emailCode: personChanges.shape.emailCode });
 
@@ -52,11 +58,13 @@ const hasMoreDetails = (person: Person | undefined): boolean =>
 interface Props {
   /** Absent when adding. A candidate's details open as those of a new employee. */
   person?: Person;
+  /** For someone who is being added. */
+  proposedScheduleId?: string;
   submitLabel?: string;
   onSave(fields: NewPerson): Promise<void>;
 }
 
-export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode {
+export function EmployeeForm({ person, proposedScheduleId, submitLabel, onSave }: Props): ReactNode {
   const { t } = useTranslation(['employees', 'employment', 'dated', 'identity', 'common']);
   const today = useToday();
   const { company } = useAccount();
@@ -66,7 +74,9 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
   // One employee stands for the company: where they have a job title or a number, the others do too.
   const colleague = usePeople({ role: 'employee', limit: 1 }).data?.[0];
   const showsMore = askedForMore || [person, colleague].some(hasMoreDetails);
-  const timekeepingStartOf = (fields: Pick<NewPerson, 'hiredOn' | 'scheduleId' | 'timekeepingStartsOn'>): string | null =>
+  const timekeepingStartOf = (
+    fields: Pick<NewPerson, 'hiredOn' | 'scheduleId' | 'timekeepingStartsOn'>,
+  ): string | null =>
     fields.timekeepingStartsOn || defaultTimekeepingStart(employee, fields, addDays(today, 1));
 
   async function save(checked: NewPerson): Promise<unknown> {
@@ -99,7 +109,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
       establishmentId: person?.establishmentId ?? company.id,
       teamId: person?.teamId ?? '',
       payRulesId: person?.payRulesId ?? company.id,
-      scheduleId: person?.scheduleId ?? '',
+      scheduleId: person?.scheduleId ?? proposedScheduleId ?? '',
       cycleStartsOn: person?.cycleStartsOn ?? '',
       siteIds: person?.siteIds ?? [],
       effectiveOn: person?.scheduleId ? today : '',
@@ -113,7 +123,10 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
   const typed = useWatch({ control });
   const changesTerms = employee && uneditedTerms(typed, opened).length < TERMS.length;
   const startsOn = timekeepingStartOf(typed);
-  const startHint = !showsMore && startsOn && startsOn > (typed.hiredOn ?? '') ? t('employment:timekeeping.countsFrom', { date: formatDate(startsOn) }) : undefined;
+  const startHint =
+    !showsMore && startsOn && startsOn > (typed.hiredOn ?? '')
+      ? t('employment:timekeeping.countsFrom', { date: formatDate(startsOn) })
+      : undefined;
 
   return (
     <FormBody
@@ -183,20 +196,14 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
             hint={t('employment:employeeNumberHint')}
             autoCapitalize="characters"
           />
-        <TextField
-          control={control}
-          name="phone"
-          label={t('employment:phone')}
-          inputMode="tel"
-          autoComplete="off"
-        />
-        <SelectField
-          control={control}
-          name="kind"
-          label={t('employment:kind')}
-          hint={typed.kind === 'exempt' ? t('employment:exemptHint') : undefined}
-          options={EMPLOYEE_KINDS.map((value) => ({ value, label: t(`employment:kinds.${value}`) }))}
-        />
+          <TextField
+            control={control}
+            name="phone"
+            label={t('employment:phone')}
+            inputMode="tel"
+            autoComplete="off"
+          />
+          <KindField control={control} />
           <TimekeepingStartField control={control} proposed={startsOn ?? typed.hiredOn} />
         </Fieldset>
       ) : (
@@ -207,12 +214,7 @@ export function EmployeeForm({ person, submitLabel, onSave }: Props): ReactNode 
         </Row>
       )}
       <Fieldset legend={t('face.title')}>
-        <ToggleField
-          control={control}
-          name="selfEnrollmentAllowed"
-          label={t('face.allowSelf')}
-          hint={t('face.allowSelfHint')}
-        />
+        <SelfEnrollmentField control={control} />
       </Fieldset>
     </FormBody>
   );

@@ -6,6 +6,7 @@ import { QueryView } from '../../components/layouts/QueryView';
 import { useFreshOnOpening } from '../../hooks/api';
 import { useMessages } from '../../hooks/messages';
 import { useCreatePerson, usePerson, useUpdatePerson } from '../../hooks/people';
+import { useSchedules } from '../../hooks/schedules';
 import type { ScreenProps } from '../../navigation/screen';
 import { EmployeeForm } from './EmployeeForm';
 
@@ -21,7 +22,11 @@ export function NewEmployeeScreen({ navigation }: ScreenProps<'NewEmployee'>): R
   }
   return (
     <Page>
-      <EmployeeForm onSave={save} />
+      <QueryView query={useSchedules()}>
+        {([first, another]) => (
+          <EmployeeForm proposedScheduleId={another ? undefined : first?.id} onSave={save} />
+        )}
+      </QueryView>
     </Page>
   );
 }

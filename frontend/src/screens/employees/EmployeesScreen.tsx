@@ -10,7 +10,6 @@ import type { SortOrder } from '../../components/tables/columns';
 import { ExportButton } from '../../components/tables/ExportButton';
 import { TablePage } from '../../components/tables/TablePage';
 import { useSelection } from '../../components/tables/use-selection';
-import { useTeams } from '../../hooks/organization';
 import { usePeople } from '../../hooks/people';
 import { useServerNow, useSettled } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
@@ -23,17 +22,16 @@ import { UnscheduledNotice } from './UnscheduledNotice';
 import { useEmployeeColumns } from './use-employee-columns';
 
 const STATES = ['active', 'inactive'] as const;
-const TERMS = ['schedule', 'team', 'sites', 'timekeeping'] as const;
+const CHANGES = ['schedule', 'other'] as const;
 
 export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenProps<'Employees'>): ReactNode {
   const { t } = useTranslation(['employees', 'employment', 'common', 'peopleImport']);
   const { api } = usePersonRuntime();
   const now = useServerNow();
-  const hasTeams = Boolean(useTeams().data?.length);
   const [search, setSearch] = useState('');
   const [state = 'active', setState] = useState<(typeof STATES)[number]>();
   const [order, setOrder] = useState<SortOrder>({ key: 'name', descending: false });
-  const [changing, setChanging] = useState<(typeof TERMS)[number]>();
+  const [changing, setChanging] = useState<(typeof CHANGES)[number]>();
 
   const filters = { ...params, state, search: useSettled(search) };
   const query = {
@@ -105,9 +103,9 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
         selection={selection}
         selectionActions={
           <>
-            {TERMS.filter((term) => term !== 'team' || hasTeams).map((term) => (
-              <Button key={term} kind="text" onPress={() => setChanging(term)}>
-                {t(`employment:selection.${term}`)}
+            {CHANGES.map((change) => (
+              <Button key={change} kind="text" onPress={() => setChanging(change)}>
+                {t(`employment:selection.${change}`)}
               </Button>
             ))}
             <PrintActivationCodesButton kind="text" personIds={[...selection.keys]} />
@@ -131,7 +129,7 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
       {changing && (
         <ChangeTermsDialog
           personIds={[...selection.keys]}
-          term={changing}
+          change={changing}
           onClose={() => setChanging(undefined)}
           onDone={() => {
             setChanging(undefined);

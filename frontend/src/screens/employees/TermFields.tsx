@@ -1,10 +1,10 @@
-import type { termChanges } from '@batente/domain';
+import { EMPLOYEE_KINDS, type termChanges } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { type Control, type Path, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { DateTimeInput } from '../../components/forms/DateTimeInput';
-import { ChecksField, DateField, SelectField, useField } from '../../components/forms/fields';
+import { ChecksField, DateField, SelectField, ToggleField, useField } from '../../components/forms/fields';
 import { useSchedules } from '../../hooks/schedules';
 import { useToday } from '../../hooks/time';
 import { useTermChoices } from './use-term-choices';
@@ -52,6 +52,34 @@ export function ScheduleFields<Values extends Terms, Output>(props: Props<Values
         />
       )}
     </>
+  );
+}
+
+export function KindField<Values extends Terms, Output>({ control }: Props<Values, Output>): ReactNode {
+  const { t } = useTranslation('employment');
+  const name = 'kind' as Path<Values>;
+  return (
+    <SelectField
+      control={control}
+      name={name}
+      label={t('kind')}
+      hint={useWatch({ control, name }) === 'exempt' ? t('exemptHint') : undefined}
+      options={EMPLOYEE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+    />
+  );
+}
+
+export function SelfEnrollmentField<Values extends Terms, Output>({
+  control,
+}: Props<Values, Output>): ReactNode {
+  const { t } = useTranslation('employees');
+  return (
+    <ToggleField
+      control={control}
+      name={'selfEnrollmentAllowed' as Path<Values>}
+      label={t('face.allowSelf')}
+      hint={t('face.allowSelfHint')}
+    />
   );
 }
 

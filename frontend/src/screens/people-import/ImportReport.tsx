@@ -38,7 +38,7 @@ export function ImportCounts({ report }: { report: PeopleImport }): ReactNode {
               {t('number', { value })}
             </Text>
             <Text variant="labelLarge" style={{ color: ink }}>
-              {t(`counts.${name}`)}
+              {t(`counts.${name}`, { count: value })}
             </Text>
           </View>
         );

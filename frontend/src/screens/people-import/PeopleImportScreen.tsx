@@ -62,7 +62,9 @@ function Outcome({ report }: { report: PeopleImport }): ReactNode {
     <>
       <PageOpening heading={report.fileName} />
       <Notice tone="success" title={t('done.title')}>
-        {report.timekeepingStartsOn ? t('done.startText', { date: formatDate(report.timekeepingStartsOn) }) : t('done.text')}
+        {report.timekeepingStartsOn
+          ? t('done.startText', { date: formatDate(report.timekeepingStartsOn) })
+          : t('done.text')}
       </Notice>
       <ImportCounts report={report} />
       {report.idsWithoutEmail.length > 0 && (

@@ -23,7 +23,10 @@ const terms = person
   .extend({ deactivated: z.boolean(), establishmentId: id, payRulesId: id });
 const period = terms.extend({ effectiveOn: z.string(), changed: z.array(terms.keyof()) });
 
-const selectionChanges = termChanges.extend({ personIds: z.array(id).min(1).max(MAX_PEOPLE_CHANGED) });
+export const selectionChanges = termChanges.extend({
+  personIds: z.array(id).min(1).max(MAX_PEOPLE_CHANGED),
+  selfEnrollmentAllowed: personChanges.shape.selfEnrollmentAllowed,
+});
 export type SelectionChanges = z.output<typeof selectionChanges>;
 
 export const termination = z.object({ lastDay: isoDate });

@@ -25,7 +25,9 @@ const reportDay = z.object({
   leave: z.array(
     z.object({ kind: z.enum(LEAVE_KINDS), fromTime: z.string().nullable(), toTime: z.string().nullable() }),
   ),
-  remarks: z.array(z.enum(['rest', 'absent', 'incomplete', 'excused', 'imported', 'lostRest', 'beforeStart'])),
+  remarks: z.array(
+    z.enum(['rest', 'absent', 'incomplete', 'excused', 'imported', 'lostRest', 'beforeStart']),
+  ),
   workedMin: z.number(),
   hours: dayHours,
 });

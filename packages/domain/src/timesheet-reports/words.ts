@@ -14,7 +14,8 @@ const en = {
     lostRest: 'Weekly rest lost',
     beforeStart: 'Before the start',
   },
-  start: (date: string) => `Start of time-keeping: ${formatDate(date)}. Earlier days count no absence or lateness.`,
+  start: (date: string): string =>
+    `Start of time-keeping: ${formatDate(date)}. Earlier days count no absence or lateness.`,
   marksKey: 'i added · d disregarded · p pre-assigned break · + next day · − day before',
   totals: {
     expected: 'Expected',
@@ -51,7 +52,8 @@ const pt: typeof en = {
     lostRest: 'DSR perdido',
     beforeStart: 'Antes do início',
   },
-  start: (date) => `Início do controle de ponto: ${formatDate(date)}. Antes disso não se apuram faltas nem atrasos.`,
+  start: (date) =>
+    `Início do controle de ponto: ${formatDate(date)}. Antes disso não se apuram faltas nem atrasos.`,
   marksKey: 'i incluída · d desconsiderada · p intervalo pré-assinalado · + dia seguinte · − dia anterior',
   totals: {
     expected: 'Previstas',

@@ -98,7 +98,8 @@ export function daysWithStatuses<P extends DayPunch>(
       importedTotals?.firstEntry && importedTotals.workedMin > 0
         ? momentOnWorkDate(calendar, { day: number, counted }, importedTotals.firstEntry)
         : (counted[0] ?? null);
-    const canBeLate = shift !== null && arrival !== null && plan.regime !== 'flexible' && !plan.timekeepingStartsOn;
+    const canBeLate =
+      shift !== null && arrival !== null && plan.regime !== 'flexible' && !plan.timekeepingStartsOn;
     const deducted = preassignedBreak(plan, counted);
     const openEntry = counted.length % 2 === 1 ? counted[counted.length - 1] : undefined;
     const ended = now >= plan.endsAt && (openEntry === undefined || now >= exitAwaitedUntil(plan, openEntry));
