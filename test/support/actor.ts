@@ -1,4 +1,4 @@
-import type { LivenessProgress } from '@batente/domain';
+import { isLastLookBack, type LivenessProgress } from '../../packages/domain/src/face/liveness.ts';
 
 /** What the prompt asks for. Left and right are the person's own. */
 export type Cue = 'rest' | 'left' | 'right' | 'closed';
@@ -15,8 +15,10 @@ export interface Manner {
 
 const BRISK: Manner = { reactionMs: () => 400, closedMs: () => 700 };
 
-export const cueOf = ({ step, side }: LivenessProgress): Cue =>
-  step === 'turnHead' ? side! : step === 'closeEyes' ? 'closed' : 'rest';
+export function cueOf(progress: LivenessProgress): Cue {
+  if (progress.step === 'turnHead') return progress.side!;
+  return progress.step === 'closeEyes' || isLastLookBack(progress) ? 'closed' : 'rest';
+}
 
 /**
  * A simulated person who obeys the prompt. Call it with the time and the cue on the screen, and it answers

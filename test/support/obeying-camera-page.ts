@@ -8,7 +8,7 @@ function cueOnScreen(): Cue {
     document.querySelector('[data-testid=turn-arrow]'),
   ];
   if (!video || !arrow)
-    return /Close your eyes|Feche os olhos/.test(document.body.textContent) ? 'closed' : 'rest';
+    return /close your eyes|feche os olhos/i.test(document.body.textContent) ? 'closed' : 'rest';
   const centreOf = (element: Element) => {
     const { left, right } = element.getBoundingClientRect();
     return (left + right) / 2;

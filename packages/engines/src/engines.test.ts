@@ -60,6 +60,14 @@ test('the frontal photos are already embedded when the prompt passes', async () 
   expect(analyser.embed).not.toHaveBeenCalled();
 });
 
+test('the eyes may close straight after the last turn, and that frame is compared but not matched', async () => {
+  const { play } = createFramePlayer(hostOf(scriptedAnalyser()).host);
+  const brisk = PROMPT.toSpliced(4, 1);
+  expect((await play(seconds(...brisk), RATE)).photos).toEqual(Array(3).fill({ uri: 'ana' }));
+  expect(await play(seconds(...brisk.with(4, 'bruno closed')), RATE)).toMatchObject({ passed: false });
+  expect(await play(seconds(...brisk.toSpliced(2, 2)), RATE)).toMatchObject({ passed: false });
+});
+
 test('the face is searched for once, and followed from then on', async () => {
   const analyser = scriptedAnalyser();
   await createFramePlayer(hostOf(analyser).host).play(anasPrompt(), RATE);

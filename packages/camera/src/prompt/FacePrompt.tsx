@@ -1,4 +1,4 @@
-import { type Language, type LivenessProgress, livenessSteps } from '@batente/domain';
+import { isLastLookBack, type Language, type LivenessProgress, livenessSteps } from '@batente/domain';
 import { Icon, type IconName, layout, useTheme } from '@batente/ui';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
@@ -15,6 +15,7 @@ const ICONS: Record<Message, IconName> = {
   left: 'arrow-left-bold',
   right: 'arrow-right-bold',
   lookBack: 'face-recognition',
+  lookBackAndClose: 'eye-closed',
   closeEyes: 'eye-closed',
   openEyes: 'eye-outline',
   checking: 'timer-sand',
@@ -32,6 +33,7 @@ const liveOf = (progress: PromptProgress): LivenessProgress | null =>
 
 function instructionOf(progress: PromptProgress): Message {
   if (typeof progress === 'string') return progress;
+  if (isLastLookBack(progress)) return 'lookBackAndClose';
   return progress.step === 'turnHead' ? (progress.side ?? 'lookAhead') : progress.step;
 }
 

@@ -39,7 +39,7 @@ test.each([2, 3, 10, 30])('someone unhurried is unflagged 98% of the time at %i 
   expect(share).toBeGreaterThanOrEqual(0.98);
 });
 
-test.each([3, 10, 30])('someone brisk is done in under 6 s at %i frames a second', (rate) => {
+test.each([2, 3, 10, 30])('someone brisk is done in under 6 s at %i frames a second', (rate) => {
   const { unflagged, ms } = runPrompt(obeying(footage), rate);
   expect(unflagged).toBe(true);
   expect(ms).toBeLessThan(6000);

@@ -99,6 +99,10 @@ export const livenessSteps = (misses: number): LivenessStep[] => [
   'openEyes',
 ];
 
+/** The last turn is made, and the eyes may close as soon as the head is back. That spares one wait for an instruction. */
+export const isLastLookBack = ({ step, turnsDone, misses }: LivenessProgress): boolean =>
+  step === 'lookBack' && turnsDone + 1 === turnsAfter(misses);
+
 /** A round that is left after its first arrow is a miss. Were it free, a recording could wait for the arrows that suit it. */
 export const missesIfLeft = ({ misses, side }: LivenessProgress): number =>
   Math.min(misses + (side ? 1 : 0), MAX_MISSES);
@@ -206,13 +210,12 @@ function followTurn(state: Liveness, at: number, yaw: number): Liveness {
 /** The steps that are made facing the camera. */
 function followEyes(state: Liveness, at: number, opennessShare: number): Liveness {
   const open = opennessShare >= OPEN_SHARE;
-  if (state.step === 'lookBack' && open) {
-    const back = { ...state, turnsDone: state.turnsDone + 1 };
-    return back.turnsDone < turnsAfter(state.misses)
-      ? askForTurn(back)
-      : { ...back, step: 'closeEyes', turnsEndedAt: at };
-  }
-  if (state.step === 'closeEyes' && opennessShare <= CLOSED_SHARE) return { ...state, step: 'openEyes' };
+  const closed = opennessShare <= CLOSED_SHARE;
+  const turnsDone = state.turnsDone + 1;
+  if (isLastLookBack(state) && (open || closed))
+    return { ...state, turnsDone, step: closed ? 'openEyes' : 'closeEyes', turnsEndedAt: at };
+  if (state.step === 'lookBack' && open) return askForTurn({ ...state, turnsDone });
+  if (state.step === 'closeEyes' && closed) return { ...state, step: 'openEyes' };
   if (state.step === 'closeEyes' && at - state.turnsEndedAt > UNSEEN_BLINK_MS)
     return { ...state, hint: 'closeLonger' };
   if (state.step === 'openEyes' && open) return { ...state, outcome: 'passed' };

@@ -10,7 +10,7 @@ const SAME_PERSON_COSINE = 0.92;
 
 export type FaceVector = number[];
 
-/** The frontal faces of one prompt: before the turns, after them, and after the blink. */
+/** The frontal faces of one prompt: before the turns, after the first, and after the blink. */
 export type FrontalFaces = [FaceVector, FaceVector, FaceVector];
 
 /** NaN if either vector is broken, which then fails every comparison. */

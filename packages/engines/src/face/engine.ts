@@ -31,7 +31,7 @@ interface Frame {
 interface Evidence {
   /** In the order that they were taken. */
   all: Photo[];
-  /** The frame that ended each frontal step. */
+  /** The frame that first ended each frontal step. The last look back may have closed eyes. */
   ofStep: Partial<Record<LivenessStep, Photo>>;
   /** The turns that have given a frame, by their place in the round. */
   turns: Set<number>;
@@ -96,7 +96,7 @@ export function createFaceEngine(link: Link<FaceAnalyser>, now: () => number): F
       const isTurn = isRecognisableTurn(state, seen.face) && !evidence.turns.has(state.turnsDone);
       if (state.step === 'lookAhead') evidence = noEvidence();
       else if (isFrontal || isTurn) {
-        if (isFrontal) evidence.ofStep[before.step] = photo;
+        if (isFrontal) evidence.ofStep[before.step] ??= photo;
         else evidence.turns.add(state.turnsDone);
         evidence.all.push(photo);
         embedAhead(photo, seen.region);
