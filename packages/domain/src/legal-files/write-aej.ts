@@ -148,11 +148,8 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
         add('mark', {
           personKey,
           at: spellMoment(zonedMinute(day.plan.zone, minute)),
-          recorderKey: punch
-            ? punch.recorder === null
-              ? OWN_RECORDER_KEY
-              : recorderKeys.get(punch.recorder)
-            : '',
+          // The layout lets an added or preset time name no recorder, but some readers refuse an empty key.
+          recorderKey: punch?.recorder ? recorderKeys.get(punch.recorder) : OWN_RECORDER_KEY,
           direction,
           pair,
           origin,
