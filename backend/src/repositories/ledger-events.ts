@@ -46,6 +46,11 @@ export function findRecordedEmployers(db: Database, companyId?: string): Promise
     .orderBy(establishmentId, desc(events.nsr));
 }
 
+/** Until the transaction ends nobody else records the company's changes, so none is recorded twice. Punches go on. */
+export async function lockRecordedChanges(db: Database, companyId: string): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('recorded changes'), hashtext(${companyId}))`);
+}
+
 /** The latest record 5 of each person in each establishment. */
 export function findRecordedEmployees(
   db: Database,

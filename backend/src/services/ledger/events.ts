@@ -11,6 +11,7 @@ import {
   findRecordedEmployees,
   findRecordedEmployers,
   insertEvents,
+  lockRecordedChanges,
   type StaffMember,
   type Recorded,
   takeNsrs,
@@ -67,8 +68,6 @@ async function findUnrecordedChanges(
 ): Promise<Map<string, AuthoredChange[]>> {
   const unrecorded = new Map<string, AuthoredChange[]>();
   const employers = await findRecordedEmployers(db, companyId);
-  if (employers.length === 0 && !startingId) return unrecorded;
-
   const today = wallClock((await findCompany(db, companyId)).timezone, clock.now()).date;
   const employees = await findRecordedEmployees(db, companyId, personIds);
   const posted = await findStaffWithEstablishments(db, companyId, today, personIds);
@@ -103,13 +102,15 @@ export async function recordChanges(
   touched: Touched = {},
 ): Promise<void> {
   const { db } = context;
-  // Most writes change nothing that is recorded, and those must not hold up punches.
-  if ((await findUnrecordedChanges(context, companyId, touched)).size === 0) return;
-  await lockLedgerIn(db, companyId);
+  if (!touched.startingId && (await findRecordedEmployers(db, companyId)).length === 0) return;
+  await lockRecordedChanges(db, companyId);
+  const unrecorded = await findUnrecordedChanges(context, companyId, touched);
+  if (unrecorded.size === 0) return;
 
   const author = authorId ? await findPerson(db, companyId, authorId) : null;
+  await lockLedgerIn(db, companyId);
   const at = context.clock.now();
-  for (const [establishmentId, changes] of await findUnrecordedChanges(context, companyId, touched)) {
+  for (const [establishmentId, changes] of unrecorded) {
     const authored = author
       ? changes.map((change) => ({ ...change, authorCpf: author.cpf }))
       : await withLastAuthors(db, changes);

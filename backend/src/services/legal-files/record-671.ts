@@ -52,16 +52,16 @@ export async function readRecord671(context: Context, actor: Actor, id: string):
   };
 }
 
-export function startRecord671(
+export async function startRecord671(
   context: Context,
   actor: Actor,
   id: string,
   { address }: Record671Start,
 ): Promise<Record671> {
-  return audited(context, actor, async (context, record) => {
+  await audited(context, actor, async (context, record) => {
     await lockCompany(context.db, actor.companyId);
     const before = await readRecord671(context, actor, id);
-    if (before.started) return before;
+    if (before.started) return;
     const missing = before.missing.filter((requirement) => requirement !== 'address' || !address);
     if (missing.length > 0)
       throw new ApiError(
@@ -71,16 +71,11 @@ export function startRecord671(
 
     if (address) await updateEstablishment(context.db, id, { address });
     await recordChanges(context, actor.companyId, actor.id, { startingId: id });
-    const after = await readRecord671(context, actor, id);
-    const { establishment } = after;
-    record({
-      action: 'record_671.started',
-      subject: establishment.legalName,
-      before: before.establishment,
-      after: establishment,
-    });
-    return after;
+    const after = await ownEstablishment(context, actor, id);
+    record({ action: 'record_671.started', subject: after.legalName, before: before.establishment, after });
   });
+  // Read after the commit, since punches wait until then.
+  return readRecord671(context, actor, id);
 }
 
 /** Records what changed with no request behind it, such as a transfer whose date has come. */
