@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@batente/domain';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { answerOnce, purgeIdempotentWrites } from '../../backend/src/services/idempotency.ts';
 import { SITE_CENTRE } from '../../dev/standins/world.ts';
 import { apiAt } from '../support/client.ts';
-import { createCompany, createEmptyCompany } from '../support/company.ts';
+import { COMPANY, createCompany, createEmptyCompany } from '../support/company.ts';
+import { BRANCH } from '../support/ledger.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
@@ -75,6 +76,24 @@ test('pairing again gives the device its token, after a refusal too, and the dat
   const { rows } = await server.context.pool.query('select * from idempotent_writes');
   expect(JSON.stringify(rows)).not.toContain(key.idempotencyKey);
   for (const row of rows) expect(() => server.context.vault.decrypt(row.encrypted_answer)).toThrow();
+});
+
+test('a write that failed after its commit is not run again, and its sender is told to check', async () => {
+  const write = { key: randomUUID(), scope: 'test', input: null };
+  const handle = vi.fn(() => Promise.reject(new Error('The connection broke.')));
+  await expect(answerOnce(server.context, write, handle)).rejects.toThrow('The connection broke.');
+  await expect(answerOnce(server.context, write, handle)).rejects.toMatchObject({
+    code: 'earlier_send_unconfirmed',
+  });
+  expect(handle).toHaveBeenCalledOnce();
+});
+
+test('a form that the database refused is saved with the same key once it is corrected', async () => {
+  const { hr } = await createEmptyCompany(server);
+  const key = newKey();
+  const addBranch = (cnpj: string) => hr.api.createEstablishment({ body: { ...BRANCH, cnpj } }, key);
+  await expect(addBranch(COMPANY.cnpj)).rejects.toMatchObject({ status: 409 });
+  expect(await addBranch(BRANCH.cnpj)).toMatchObject({ id: expect.any(String) });
 });
 
 test('a write whose process ended is not run again, and its sender is told to check', async () => {

@@ -7,7 +7,8 @@ import { routeOf } from './request-log.ts';
 
 const DATA_EXCEPTION_CLASS = '22';
 
-function refusalFor(error: FastifyError): ApiError | null {
+/** Null for an error that nobody foresaw. */
+export function refusalFor(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return new ApiError('too_large');
   if (hasZodFastifySchemaValidationErrors(error as unknown)) {

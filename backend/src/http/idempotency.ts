@@ -1,8 +1,9 @@
 import { ApiError, type Route } from '@batente/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { answerOnce } from '../services/idempotency.ts';
 import { callerIdOf } from './authorize.ts';
+import { refusalFor } from './errors.ts';
 
 /** Long enough not to be guessed, since on a public route the key is all that tells senders apart. */
 const KEY = /^[\w-]{16,128}$/;
@@ -21,5 +22,12 @@ export async function handleOnce(
 
   const scope = [method, path, callerIdOf(request)].join(' ');
   const input = [request.params, request.query, request.body];
-  return answerOnce(context, { key, scope, input }, async () => handle());
+  return answerOnce(context, { key, scope, input }, async () => {
+    try {
+      return await handle();
+    } catch (error) {
+      // A broken constraint, such as an e-mail that is taken, is a refusal like any other.
+      throw refusalFor(error as FastifyError) ?? error;
+    }
+  });
 }

@@ -14,6 +14,9 @@ const KEPT_MS = 7 * DAY_MS;
 /** A write with no answer after this long was cut off, and may or may not have been committed. */
 const MAX_HANDLING_MS = 2 * MINUTE_MS;
 
+/** The answer, or null after a failure. */
+type Outcome = [answer: unknown] | null;
+
 interface KeyedWrite {
   key: string;
   /** The route and the caller, so that two callers' keys cannot collide. */
@@ -23,7 +26,8 @@ interface KeyedWrite {
 
 /**
  * Runs `handle` for the first request with a key, and gives its answer to each repeat.
- * A refusal is not kept, so the corrected form may come with the same key.
+ * A refusal is not kept, so the corrected form may come with the same key. Any other failure may have come after the
+ * commit, so its repeat is not run, and is told that the outcome is unknown.
  */
 export async function answerOnce(
   { db, vault, clock, settings, log }: Context,
@@ -41,19 +45,21 @@ export async function answerOnce(
       const wasCutOff = first && clock.now().getTime() - first.startedAt.getTime() > MAX_HANDLING_MS;
       throw new ApiError(wasCutOff ? 'earlier_send_unconfirmed' : 'earlier_send_running');
     }
+    const outcome = sendersVault.decrypt(first.encryptedAnswer) as Outcome;
+    if (!outcome) throw new ApiError('earlier_send_unconfirmed');
     if (first.inputDigest !== inputDigest) throw new ApiError('earlier_send_saved');
-    const [answer] = sendersVault.decrypt(first.encryptedAnswer) as [unknown];
-    return answer;
+    return outcome[0];
   }
 
-  // If either write below fails the claim stays, and a repeat is told that the outcome is unknown.
+  // If a write below fails the claim stays, and a repeat is told that the outcome is unknown.
   const logLostOutcome = (error: unknown): void => logFailure(log, "Noting a write's outcome failed", error);
+  const keep = (outcome: Outcome): Promise<void> => storeAnswer(db, id, sendersVault.encrypt(outcome));
   try {
     const answer = await handle();
-    await storeAnswer(db, id, sendersVault.encrypt([answer])).catch(logLostOutcome);
+    await keep([answer]).catch(logLostOutcome);
     return answer;
   } catch (error) {
-    await deleteWrite(db, id).catch(logLostOutcome);
+    await (error instanceof ApiError ? deleteWrite(db, id) : keep(null)).catch(logLostOutcome);
     throw error;
   }
 }
