@@ -8,8 +8,13 @@ interface Limits {
   maxWaitMs: number;
 }
 
+export interface Turn {
+  /** Whether every place is taken and other work has asked for one. */
+  isWanted(): boolean;
+}
+
 /** Runs work when its turn comes, or throws `server_busy` without having started it. */
-export type WorkLimit = <T>(callerId: string, work: () => PromiseLike<T>) => Promise<T>;
+export type WorkLimit = <T>(callerId: string, work: (turn: Turn) => PromiseLike<T>) => Promise<T>;
 
 const MAX_WAITING_PER_CALLER = 30;
 
@@ -38,7 +43,7 @@ export function createWorkLimit({ total, perCaller, maxWaitMs }: Limits): WorkLi
       }, maxWaitMs);
       async function start(): Promise<void> {
         clearTimeout(deadline);
-        if (!refused) resolve(await work());
+        if (!refused) resolve(await work({ isWanted: () => sharedQueue.size > 0 }));
       }
       ownQueue.add(() => sharedQueue.add(start)).catch(reject);
     });

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { describeUploads } from '../../backend/src/services/uploads.ts';
 import { retryWhileBusy } from '../../packages/client/src/retry.ts';
 import { fileOf } from '../support/client.ts';
@@ -34,6 +34,19 @@ test.each(['uploads', 'downloads'])(
     await retryWhileBusy(() => sendAndFetch(caio));
   },
 );
+
+test('people who trickle uploads into every place give way to a colleague', async () => {
+  const senders = await Promise.all(Array.from({ length: 6 }, () => company.addCandidate()));
+  const sockets = [...senders, ...senders].map((caio) => stallUpload(server.url, caio.token(), pdfBytes()));
+  const trickle = setInterval(() => sockets.forEach((socket) => socket.write(' ')), 200);
+  onTestFinished(() => {
+    clearInterval(trickle);
+    for (const socket of sockets) socket.destroy();
+  });
+  // Whatever comes after this answer is behind all twelve.
+  await expect(ana.api.getUpload({ params: ana })).rejects.toMatchObject({ status: 404 });
+  await sendAndFetch(ana);
+});
 
 test.each([
   ['a stranger', '/auth/code', ''],

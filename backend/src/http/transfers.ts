@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { ApiError, type Route } from '@batente/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { createWorkLimit, type WorkLimit } from '../work-limit.ts';
+import { createWorkLimit, type Turn, type WorkLimit } from '../work-limit.ts';
 import { callerIdOf } from './authorize.ts';
 import { waitForBurstToEnd } from './bursts.ts';
 
@@ -14,6 +14,8 @@ const largeBodies = createWorkLimit({ total: 100, perCaller: 4, maxWaitMs: 8000 
 const MAX_SMALL_BODY_BYTES = 64 * 1024;
 // A transfer that stalls is cut, which frees its slot for the next one.
 export const MAX_SILENCE_MS = 60_000;
+/** 4 kB a second, at which a photo would take minutes. */
+const MIN_PACE = { bytes: 12_000, inMs: 3000 };
 
 const runningHandlers = new WeakMap<FastifyRequest, Promise<unknown>>();
 
@@ -34,6 +36,16 @@ function sentOrCut({ raw, request: { socket } }: FastifyReply): Promise<void> {
   });
 }
 
+/** A body that trickles is never silent, so it could keep its turn for ever. It is cut once others want the turn. */
+function watchPace({ raw: body, socket }: FastifyRequest, turn: Turn): NodeJS.Timeout {
+  let bytesBefore = socket.bytesRead;
+  return setInterval(() => {
+    const waitsForSender = !body.complete && body.readableLength === 0;
+    if (waitsForSender && socket.bytesRead - bytesBefore < MIN_PACE.bytes && turn.isWanted()) socket.destroy();
+    bytesBefore = socket.bytesRead;
+  }, MIN_PACE.inMs);
+}
+
 /**
  * Authorises a request. One with a file or a large body then waits for a turn, before its body is read. The turn lasts
  * until the reply has gone.
@@ -49,11 +61,13 @@ export async function admit(
   await waitForBurstToEnd();
   await authorize();
   return new Promise((start, refuse) => {
-    limit(callerIdOf(request), async () => {
+    limit(callerIdOf(request), async (turn) => {
       if (request.socket.destroyed) throw new ApiError('server_busy');
       if (limit !== downloads) request.socket.setTimeout(MAX_SILENCE_MS);
+      const paceWatch = watchPace(request, turn);
       start();
       await sentOrCut(reply);
+      clearInterval(paceWatch);
       await runningHandlers.get(request);
     }).catch(refuse);
   });
