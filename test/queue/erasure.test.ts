@@ -20,3 +20,19 @@ test('a draft outlives an expired sign-in, but not the loss of the HR role', asy
   queries.setQueryData(['getAccount'], { person: { role: 'employee' } });
   await expect.poll(() => readDraft(storage, 'day')).toBeNull();
 });
+
+test('a supervisor’s saved reads outlive a new member, but not the loss of one', () => {
+  const queries = new QueryClient();
+  const supervise = (...supervisedIds: string[]) =>
+    queries.setQueryData(['getAccount'], { person: { role: 'employee' }, supervisedIds });
+  const saved = () => ['listDays', 'getClockSetup'].filter((name) => queries.getQueryData([name]));
+  supervise('ana');
+  for (const name of ['listDays', 'getClockSetup']) queries.setQueryData([name], {});
+  const connection = createStore(() => ({ online: true, sessionExpired: false }));
+  eraseOnLostRights({ storage: createFakeStorage(), files: { eraseCopies() {} } }, queries, connection);
+
+  supervise('ana', 'bruno');
+  expect(saved()).toEqual(['listDays', 'getClockSetup']);
+  supervise('bruno');
+  expect(saved()).toEqual(['getClockSetup']);
+});
