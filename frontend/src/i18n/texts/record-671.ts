@@ -26,11 +26,11 @@ export const record671 = defineTexts(
     },
     address: {
       title: 'Establishment’s address',
-      who: 'HR gives it here when starting, or in Establishments.',
+      who: 'Enter it here when starting, or in Establishments.',
     },
     cpfs: {
       title: 'CPFs',
-      who: 'HR gives one for each employee and each HR manager.',
+      who: 'Enter one for each employee and each HR manager, in Employees.',
       without_zero: 'Everyone has a CPF.',
       without_one: '1 person has no CPF.',
       without_other: '{{count, number}} people have no CPF.',
@@ -82,11 +82,11 @@ export const record671 = defineTexts(
     },
     address: {
       title: 'Endereço do estabelecimento',
-      who: 'O RH informa aqui, ao iniciar, ou em Estabelecimentos.',
+      who: 'Informe aqui, ao iniciar, ou em Estabelecimentos.',
     },
     cpfs: {
       title: 'CPFs',
-      who: 'O RH cadastra o de cada funcionário e o de cada pessoa do RH.',
+      who: 'Cadastre em Funcionários o CPF de cada pessoa, inclusive o seu.',
       without_zero: 'Todos têm CPF.',
       without_one: '1 pessoa está sem CPF.',
       without_other: '{{count, number}} pessoas estão sem CPF.',
