@@ -3,7 +3,7 @@ import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { expect, test } from 'vitest';
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
 import { apiAt, send } from '../support/client.ts';
-import { actingAs, createCompany, facePunch, sync } from '../support/company.ts';
+import { actingAs, createCompany, facePunch, sync, weekdays } from '../support/company.ts';
 import { blockFace, verifyWholeLedger } from '../support/ledger.ts';
 import { pairCompanion, qrPunch } from '../support/qr.ts';
 import { useServer } from './use-server.ts';
@@ -58,6 +58,19 @@ test('HR is told of punches that sync after a deactivation, and accepting them m
   const days = await hr.api.listDays({ query: { personId: ana.id, from: '2026-12-07', to: '2026-12-07' } });
   expect(days.items).toMatchObject([{ status: 'ok', workedMin: 480 }]);
   expect(await verifyWholeLedger(hr)).toMatchObject({ soundUpTo: 2, fault: null });
+});
+
+test('a refused punch is listed in its person’s zone, as its receipt will be', async () => {
+  const { hr, addEmployee, rejected, accept } = await companyWithAna();
+  const timezone = 'America/Manaus';
+  const manaus = await hr.api.createSchedule({ body: { ...weekdays(), timezone } });
+  const iara = await addEmployee({ scheduleId: manaus.id });
+  const punch = punchNow();
+  await hr.api.deactivatePerson({ params: iara });
+  await sync(server, iara, [punch]);
+  expect(await rejected()).toMatchObject([{ timezone }]);
+  await accept([punch], iara);
+  expect(await hr.api.getReceipt({ params: punch })).toMatchObject({ timezone });
 });
 
 test('an ended session hands in its queue, even with a token that has since expired', async () => {

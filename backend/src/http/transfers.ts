@@ -41,7 +41,8 @@ function watchPace({ raw: body, socket }: FastifyRequest, turn: Turn): NodeJS.Ti
   let bytesBefore = socket.bytesRead;
   return setInterval(() => {
     const waitsForSender = !body.complete && body.readableLength === 0;
-    if (waitsForSender && socket.bytesRead - bytesBefore < MIN_PACE.bytes && turn.isWanted()) socket.destroy();
+    if (waitsForSender && socket.bytesRead - bytesBefore < MIN_PACE.bytes && turn.isWanted())
+      socket.destroy();
     bytesBefore = socket.bytesRead;
   }, MIN_PACE.inMs);
 }

@@ -7,6 +7,7 @@ import { rejectedPunches as rejected } from '../db/schema/punches.ts';
 
 export type Rejection = typeof rejected.$inferInsert;
 type RejectionRow = typeof rejected.$inferSelect;
+type ListedRejection = Omit<RejectedPunch, 'timezone'>;
 
 const hasNoNsr = sql`not exists (
   select from punches where punches.person_id = rejected_punches.person_id and punches.id =
@@ -88,7 +89,7 @@ export async function pageOfRejectedPunches(
   db: Database,
   companyId: string,
   query: RejectedPunchQuery,
-): Promise<Page<RejectedPunch>> {
+): Promise<Page<ListedRejection>> {
   // One queue arrives at one moment, and is then listed by the time of each punch.
   const madeAt = sql`coalesce(${rejected.at}, ${rejected.receivedAt})`;
   const paging = keyset([rejected.receivedAt, rejected.personId, madeAt, rejected.id], 'desc', query);
@@ -107,7 +108,7 @@ export async function pageOfRejectedPunches(
     .orderBy(...paging.order)
     .limit(paging.limit);
   return paging.toPage(
-    rows.map(({ punch: { judged, dismissedAt, ...punch }, personName }): RejectedPunch => ({
+    rows.map(({ punch: { judged, dismissedAt, ...punch }, personName }): ListedRejection => ({
       ...punch,
       personName,
       at: punch.at?.toISOString() ?? null,

@@ -16,7 +16,6 @@ import { TablePage } from '../../components/tables/TablePage';
 import { useSelection } from '../../components/tables/use-selection';
 import { useRejectedPunches } from '../../hooks/punch-history';
 import { useLanguage } from '../../i18n/formats';
-import { useAccount } from '../../runtime/contexts';
 import { momentText } from './moment-text';
 import { usePunchColumns } from './punch-columns';
 import { type Decidable, RejectionButtons } from './RejectionButtons';
@@ -47,8 +46,7 @@ function StateChip({ state }: Pick<RejectedPunch, 'state'>): ReactNode {
 function RejectionDetails({ punch }: { punch: RejectedPunch }): ReactNode {
   const { t } = useTranslation('punchHistory');
   const reasonOf = useReason();
-  const { timezone } = useAccount().company;
-  const { method, at, siteName, flags, state } = punch;
+  const { method, at, timezone, siteName, flags, state } = punch;
   return (
     <>
       <ItemHeading
@@ -75,7 +73,6 @@ const keyOf = ({ personId, id, state }: RejectedPunch): string => JSON.stringify
 export function RejectedPunchesScreen(): ReactNode {
   const { t } = useTranslation('punchHistory');
   const reasonOf = useReason();
-  const { timezone } = useAccount().company;
   const [state, setState] = useState<'waiting'>();
   const [personId, setPersonId] = useState<string>();
   const [openKey, setOpenKey] = useState<string>();
@@ -83,7 +80,7 @@ export function RejectedPunchesScreen(): ReactNode {
   const selection = useSelection({ personId, state });
   const opened = list.data?.find((punch) => keyOf(punch) === openKey);
   const shared = usePunchColumns<RejectedPunch>(
-    () => timezone,
+    (punch) => punch.timezone,
     (punch) => punch.siteName,
   );
 
@@ -109,7 +106,7 @@ export function RejectedPunchesScreen(): ReactNode {
           title: t('record.receivedAt'),
           width: 144,
           optional: true,
-          value: (punch) => ({ date: wallClock(timezone, punch.receivedAt).date }),
+          value: (punch) => ({ date: wallClock(punch.timezone, punch.receivedAt).date }),
         },
         shared.site,
         shared.method,

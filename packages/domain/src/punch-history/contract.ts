@@ -17,6 +17,8 @@ const rejectedPunch = z.object({
   /** Null, like the method, for a punch that could not be read. */
   at: z.string().nullable(),
   method: z.enum(PUNCH_METHODS).nullable(),
+  /** The person's zone when the punch was made. */
+  timezone: z.string(),
   receivedAt: z.string(),
   /** HR can accept one that is waiting or was dismissed, but not one whose face check or QR code failed. */
   state: z.enum(['waiting', 'dismissed', 'unacceptable']),
