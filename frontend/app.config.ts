@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const BLUE = '#0077B6';
 const art = (name: string): string => `../packages/ui/assets/${name}.png`;
@@ -68,4 +69,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications always asks for Apple's push service, but reminders are scheduled on the phone.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});

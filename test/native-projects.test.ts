@@ -14,7 +14,7 @@ async function manifestsOf(project: string) {
   const removed = android.manifest.manifest['uses-permission'].flatMap(({ $ }) =>
     $['tools:node'] === 'remove' ? $['android:name'].split('.').at(-1) : [],
   );
-  return { infoPlist: ios.infoPlist, removed };
+  return { infoPlist: ios.infoPlist, entitlements: ios.entitlements, removed };
 }
 
 test.concurrent.each([
@@ -23,8 +23,9 @@ test.concurrent.each([
 ])(
   '%s has the scene manifest that iOS 27 needs, and drops the permissions it does not use',
   async (project, unused) => {
-    const { infoPlist, removed } = await manifestsOf(project);
+    const { infoPlist, entitlements, removed } = await manifestsOf(project);
     expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+    expect(entitlements).not.toHaveProperty('aps-environment');
     expect(removed).toEqual(expect.arrayContaining(unused));
   },
 );
