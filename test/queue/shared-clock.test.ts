@@ -162,7 +162,7 @@ test('a punch outlasts a pairing with another company, is pointed out there, and
 
   const other = await createTablet(disk);
   const lent = await other.start();
-  expect(strandedCount(lent.queue.store.getState())).toBe(1);
+  await lent.reconnect(() => strandedCount(lent.queue.store.getState()) === 1);
   await other.device.revoke();
   await lent.reconnect(() => lent.store.getState().released);
   lent.stop();
