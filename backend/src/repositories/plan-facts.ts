@@ -19,7 +19,8 @@ const companyFacts = preparedOnce((db) =>
         select id, array(
           select hours || jsonb_build_object('effectiveOn', effective_on) from schedule_versions
           where schedule_id = schedules.id order by effective_on
-        ) as versions from schedules where company_id = company.id`),
+        ) as versions from schedules where company_id = company.id
+          and (only_person is null or id in (select schedule_id from employment_terms where person_id = only_person))`),
       payRules: rowsAsJson<Versions<PayRules>>(sql`
         select id, array(
           select rules || jsonb_build_object('effectiveOn', effective_on) from pay_rule_versions
@@ -29,12 +30,13 @@ const companyFacts = preparedOnce((db) =>
         select date, name, site_ids as "siteIds", every_site as "everySite" from holidays
         where company_id = company.id order by date, name`),
     })
-    .from(sql`(select ${sql.placeholder('companyId')}::uuid as id offset 0) as company`)
+    .from(sql`(select ${sql.placeholder('companyId')}::uuid as id, ${sql.placeholder('personId')}::uuid as only_person offset 0) as company`)
     .prepare('company-plan-facts'),
 );
 
-export async function findCompanyPlanFacts(db: Database, companyId: string): Promise<CompanyPlanFacts> {
-  return onlyRow(await companyFacts(db).execute({ companyId }));
+/** With `personId`, it leaves out the schedules that this person never had, of which a chain has hundreds. */
+export async function findCompanyPlanFacts(db: Database, companyId: string, personId: string | null = null): Promise<CompanyPlanFacts> {
+  return onlyRow(await companyFacts(db).execute({ companyId, personId }));
 }
 
 export interface PersonPlanFacts {

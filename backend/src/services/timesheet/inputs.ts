@@ -24,10 +24,11 @@ type Facts<Field extends PunchField> = TimesheetFacts<PunchWith<Field>> & { clos
 /** Loads, for one group of people after another, all that their days from `firstDay` to `lastDay` depend on. */
 export function factsLoader<Field extends PunchField>(
   db: Database,
-  company: Employer,
+  { company, people }: { company: Employer; people: { id: string }[] },
   { firstDay, lastDay }: { firstDay: number; lastDay: number },
   punchFields: readonly Field[],
 ): (personIds: string[]) => Promise<Map<string, Facts<Field>>> {
+  const onlyPersonId = people.length === 1 ? people[0]?.id : undefined;
   let maker: Promise<CalendarMaker> | undefined;
 
   async function load(personIds: string[], daysBefore: number): Promise<Map<string, Facts<Field>>> {
@@ -39,7 +40,7 @@ export function factsLoader<Field extends PunchField>(
     const dates = { from: dateOfDay(sinceDay - NEARBY_DAYS), to: dateOfDay(lastDay + NEARBY_DAYS) };
     const [rows, makeCalendar] = await Promise.all([
       findDayFacts(db, { companyId: company.id, personIds, ...dates, ...moments }, punchFields),
-      (maker ??= loadCalendarMaker(db, company)),
+      (maker ??= loadCalendarMaker(db, company, onlyPersonId)),
     ]);
 
     const factsById = new Map<string, Facts<Field>>();

@@ -62,7 +62,7 @@ async function* readDays<Person extends { id: string }, Field extends PunchField
   const readsStored = detail !== 'attendance';
   const loadFacts = factsLoader(
     db,
-    company,
+    { company, people },
     { firstDay: firstDay - (detail === 'hours' ? WEEKLY_RULES_DAYS : 0), lastDay },
     punchFields,
   );
