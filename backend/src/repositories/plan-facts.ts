@@ -30,12 +30,18 @@ const companyFacts = preparedOnce((db) =>
         select date, name, site_ids as "siteIds", every_site as "everySite" from holidays
         where company_id = company.id order by date, name`),
     })
-    .from(sql`(select ${sql.placeholder('companyId')}::uuid as id, ${sql.placeholder('personId')}::uuid as only_person offset 0) as company`)
+    .from(
+      sql`(select ${sql.placeholder('companyId')}::uuid as id, ${sql.placeholder('personId')}::uuid as only_person offset 0) as company`,
+    )
     .prepare('company-plan-facts'),
 );
 
 /** With `personId`, it leaves out the schedules that this person never had, of which a chain has hundreds. */
-export async function findCompanyPlanFacts(db: Database, companyId: string, personId: string | null = null): Promise<CompanyPlanFacts> {
+export async function findCompanyPlanFacts(
+  db: Database,
+  companyId: string,
+  personId: string | null = null,
+): Promise<CompanyPlanFacts> {
   return onlyRow(await companyFacts(db).execute({ companyId, personId }));
 }
 

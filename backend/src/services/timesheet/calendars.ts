@@ -16,7 +16,11 @@ export type CalendarOf = (personId: string) => WorkCalendar;
 export type CalendarMaker = (facts?: PersonPlanFacts) => WorkCalendar;
 
 /** For any of the company's people, or for one alone. The calendars that one maker makes share their plans. */
-export async function loadCalendarMaker(db: Database, company: Employer, personId?: string): Promise<CalendarMaker> {
+export async function loadCalendarMaker(
+  db: Database,
+  company: Employer,
+  personId?: string,
+): Promise<CalendarMaker> {
   const companyFacts = await findCompanyPlanFacts(db, company.id, personId);
   const termsOf = termsResolver(company, companyFacts);
   const calendarFor = sharedCalendars(companyFacts.holidays);
