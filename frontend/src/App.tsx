@@ -36,6 +36,10 @@ function StartedApp({ runtime, children }: { runtime: AppRuntime; children: Reac
 
 export function App({ services, children }: Props): ReactNode {
   const [runtime, setRuntime] = useState<AppRuntime>();
-  useEffect(() => void startApp(services).then(setRuntime), [services]);
+  useEffect(() => {
+    const started = startApp(services);
+    void started.then(setRuntime);
+    return () => void started.then(({ stop }) => stop());
+  }, [services]);
   return runtime && <StartedApp runtime={runtime}>{children}</StartedApp>;
 }

@@ -24,6 +24,7 @@ export interface AppRuntime {
   interruptedPick: InterruptedPick;
   deviceId: string;
   i18n: I18n;
+  stop(): void;
 }
 
 export function describeError(error: unknown, language: Language): string {
@@ -74,5 +75,6 @@ export async function startApp(services: Services): Promise<AppRuntime> {
     interruptedPick,
     deviceId,
     i18n,
+    stop: handIn.stop,
   };
 }

@@ -4,7 +4,7 @@ import { createHandIn, type HandIn } from '../stores/hand-in';
 import type { SessionStore } from '../stores/session';
 
 /** Runs the hand-in at the start and whenever a session ends, each time until nothing is left to send. */
-export function startHandIn(services: Services, session: SessionStore): HandIn {
+export function startHandIn(services: Services, session: SessionStore): HandIn & { stop(): void } {
   const handIn = createHandIn({ ...services, signedInId: () => session.getState().claims?.sub });
 
   function run(): () => void {
@@ -20,10 +20,16 @@ export function startHandIn(services: Services, session: SessionStore): HandIn {
   }
 
   let stopRun = run();
-  session.subscribe((now, before) => {
+  const unsubscribe = session.subscribe((now, before) => {
     if (now.claims?.sub === before.claims?.sub) return;
     stopRun();
     stopRun = run();
   });
-  return handIn;
+  return {
+    ...handIn,
+    stop() {
+      unsubscribe();
+      stopRun();
+    },
+  };
 }
