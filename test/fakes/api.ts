@@ -61,6 +61,7 @@ function personWith(fields: Partial<Person>): Person {
     cycleStartsOn: null,
     payRulesId: company.id,
     hiredOn: '2026-11-02',
+    timekeepingStartsOn: null,
     lastDay: null,
     active: true,
     notifyEmail: true,
