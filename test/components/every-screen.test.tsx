@@ -4,16 +4,19 @@ import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { ApiError, type Call, createApi, routeUrl } from '@batente/domain';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { App as Companion } from '../../companion/src/App';
 import { namespaces } from '../../frontend/src/i18n/namespaces';
 import { screens } from '../../frontend/src/navigation/screens';
-import { createFakeSecrets } from '../fakes/storage.ts';
+import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
 import { fakeFiles, installedStorage, startPhone } from './phone';
 
 const { crashed, loadFailed, loading, offline } = namespaces.common.en;
 
+const failuresShown = () => [crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length);
+
 let serverProcess: ChildProcess;
-let tour: { url: string; visits: { path: string; token: string }[] };
+let tour: { url: string; visits: { role: string; path: string; token: string }[]; devices: Record<string, string> };
 
 beforeAll(async () => {
   serverProcess = fork('test/support/serve-tour.ts', { execArgv: ['--import', 'tsx'] });
@@ -84,9 +87,34 @@ test.each(Object.entries(screens))('%s draws the demo company', async (_name, { 
   const [namespace, key] = title.split(':');
   const words = key.split('.').reduce((texts, part) => texts[part], namespaces[namespace].en);
   expect(screen.queryAllByRole('heading', { name: words })).not.toHaveLength(0);
-  expect([crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length)).toEqual(
-    [],
-  );
+  expect(failuresShown()).toEqual([]);
+});
+
+test("a supervisor's screens draw their team", async () => {
+  const stops = tour.visits.filter(({ role }) => role === 'supervisor');
+  expect(stops).not.toHaveLength(0);
+  for (const stop of stops) {
+    expect([stop.path, ...(await visit(stop)), ...failuresShown()]).toEqual([stop.path]);
+    await screen.unmountAsync();
+  }
+});
+
+test.each([
+  ['companion', /^New code in/],
+  ['sharedClock', 'Show your badge to the camera'],
+])('a paired %s draws its site', async (device, words) => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  const services = {
+    createApi: (token: string) => createApi((call) => callServer(token, call)),
+    secrets: createFakeSecrets({ 'companion-language': 'en', 'companion-token': tour.devices[device] }),
+    encryptedStorage: createFakeStorage(),
+    watchNetwork: () => () => undefined,
+    camera: { requestAccess: async () => 'granted', FacePreview: () => null },
+    faceEngine: { warmUp: async () => undefined },
+  };
+  await renderAsync(<Companion services={services} />);
+  await screen.findByText(words);
+  await screen.findByRole('heading', { name: 'Matriz Paulista' });
 });
 
 test('the menu opens another screen', async () => {

@@ -8,7 +8,9 @@ import { afd, clockFile, INES } from './clock-files.ts';
 import { closePeriod } from './closings.ts';
 import { actingAs } from './company.ts';
 import { previewLines } from './people-files.ts';
+import { pairCompanion } from './qr.ts';
 import type { TestServer } from './server.ts';
+import { pairSharedClock } from './shared-clock.ts';
 
 /** The address patterns of all screens. They are read as text, since importing a screen needs React Native. */
 export function screenPatterns() {
@@ -22,8 +24,8 @@ export function screenPatterns() {
 
 /** For each test login of the demo company, the addresses that together show every screen. */
 export async function screenTour(server: TestServer) {
-  const [employee, hr, candidate] = await Promise.all(
-    TEST_LOGINS.slice(0, 3).map(async ({ email }) =>
+  const [employee, hr, candidate, supervisor] = await Promise.all(
+    TEST_LOGINS.slice(0, 4).map(async ({ email }) =>
       actingAs(server, (await findActiveAccountHolders(server.context.db, email))[0].id),
     ),
   );
@@ -32,6 +34,8 @@ export async function screenTour(server: TestServer) {
   const flagged = await first(hr.api.listPunches({ query: { flag: 'outside_site' } }));
   const site = await first(hr.api.listSites({}));
   const team = await first(hr.api.listTeams({}));
+  const teamMember = (await supervisor.api.listTeamMembers({})).items.find(
+ ({ id }) => id !== supervisor.id)!;
   const schedule = await first(hr.api.listSchedules({}));
   const checklist = await first(hr.api.listChecklists({}));
   const opening = await first(hr.api.listOpenings({}));
@@ -172,5 +176,27 @@ export async function screenTour(server: TestServer) {
         'settings/company',
       ],
     },
+    supervisor: {
+      who: supervisor,
+      paths: [
+        'dashboard',
+        'dashboard/present',
+        'timeline',
+        `timeline/${teamMember.id}/${justification.date}`,
+        'justifications',
+        'leave',
+        'rota',
+      ],
+    },
+  };
+}
+
+/** The tokens of a companion and of a shared clock at the site of the tour's employee. */
+export async function pairTourDevices(server: TestServer, tour: Awaited<ReturnType<typeof screenTour>>) {
+  const hr = tour.hr.who;
+  const [id] = (await hr.api.getPerson({ params: tour.employee.who })).siteIds;
+  return {
+    companion: (await pairCompanion(server, { hr, site: { id } })).token,
+    sharedClock: (await pairSharedClock(server, { hr, site: { id } })).token,
   };
 }

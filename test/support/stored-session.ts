@@ -10,11 +10,11 @@ const [secureStoreScript] = buildSync({
 }).outputFiles;
 
 /** Leaves a device as if its person had signed in earlier, which is quicker than the sign-in screen. */
-export async function storeSession(page: Page, token: string) {
+export async function storeSession(page: Page, token: string, key = 'token') {
   await page.goto('/manifest.json');
   await page.evaluate(
     `${secureStoreScript.text}
     localStorage.setItem('device-id', 'browser-' + crypto.randomUUID().slice(0, 13));
-    client.secureStore.write('token', ${JSON.stringify(token)});`,
+    client.secureStore.write('${key}', ${JSON.stringify(token)});`,
   );
 }
