@@ -17,6 +17,8 @@ const ENGINES: [name: string, files: EngineFiles][] = [
 /** Browsers run a script or WebAssembly only under its own type. */
 const MEDIA_TYPES: Record<string, string> = { '.js': 'text/javascript', '.wasm': 'application/wasm' };
 
+const enginesNamed = (only?: string): typeof ENGINES => ENGINES.filter(([name]) => name === (only ?? name));
+
 async function scriptOf(engine: string): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [`@batente/engines/entries/${engine}`],
@@ -31,7 +33,7 @@ async function scriptOf(engine: string): Promise<string> {
 
 /** For browsers: a folder for each engine, or for `only` one, with its worker's script beside its files. */
 export async function vendorEngines(folder: string, only?: string): Promise<void> {
-  for (const [engine, files] of ENGINES.filter(([name]) => name === (only ?? name))) {
+  for (const [engine, files] of enginesNamed(only)) {
     for (const [name, source] of Object.entries(files))
       await cp(projectPath('node_modules', source), join(folder, engine, name));
     await writeFile(join(folder, engine, 'engine.js'), await scriptOf(engine));
@@ -66,12 +68,12 @@ async function inlined([name, source]: [string, string]): Promise<string> {
 }
 
 /**
- * For phones: one page for each engine with everything inside it, since WebViews differ on whether a
- * local page may read other files. Its content policy shuts it off from the network.
+ * For phones: one page for each engine, or for `only` one, with everything inside it, since WebViews differ on
+ * whether a local page may read other files. Its content policy shuts it off from the network.
  */
-export async function packEnginePages(folder = projectPath('packages/engines/dist')): Promise<void> {
+export async function packEnginePages(folder = projectPath('packages/engines/dist'), only?: string): Promise<void> {
   await mkdir(folder, { recursive: true });
-  for (const [engine, files] of ENGINES) {
+  for (const [engine, files] of enginesNamed(only)) {
     const script = await scriptOf(engine);
     const digest = createHash('sha256').update(script).digest('base64');
     const policy = `default-src data: blob:; script-src 'sha256-${digest}' 'wasm-unsafe-eval' data:`;

@@ -1,7 +1,7 @@
-import { expect, test } from '@playwright/test';
 import { seedCompany } from '../../dev/seed/company.ts';
 import { button, openDevice, text } from '../support/chromium.ts';
 import { startTestServer } from '../support/server.ts';
+import { expect, test } from './fixtures.ts';
 
 test('the dev panel drives the shared clock with no camera', async ({ browser }) => {
   const server = await startTestServer({ webApp: 'dev/app', devPanel: true });

@@ -1,10 +1,10 @@
 import { MATCH_THRESHOLD, matchScore } from '@batente/domain';
-import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { projectPath } from '../../scripts/expo.ts';
 import { openPhoneEngines, openWebEngines } from '../support/engines.ts';
 import { photoOf } from '../support/faces.ts';
 import { createFramePlayer } from '../support/frame-player.ts';
+import { expect, test } from './fixtures.ts';
 
 // Four people side by side. The portraits are cut out of it.
 const group = () => sharp(projectPath('node_modules/@vladmandic/face-api/demo/sample6.jpg'));
@@ -18,7 +18,7 @@ const wall = (background: string) =>
   asPhoto(sharp({ create: { width: 480, height: 640, channels: 3, background } }));
 
 test('the phone’s engine page tells faces apart from file://, with no network', async ({ browser }) => {
-  const engines = await openPhoneEngines(browser);
+  const engines = await openPhoneEngines(browser, 'face');
   const { faceEngine, context } = engines;
   const template = (await faceEngine.embed(await portrait(FIRST)))!;
   expect(template).toHaveLength(128);
@@ -44,7 +44,7 @@ test('the phone’s engine page tells faces apart from file://, with no network'
 test('the browser’s engine gives the hint that fits, and a still photo gets no further than the turn', async ({
   browser,
 }) => {
-  const engines = await openWebEngines(browser);
+  const engines = await openWebEngines(browser, 'face');
   const { faceEngine, play } = createFramePlayer(engines.host);
 
   await test.step('it recovers from a download that failed', async () => {

@@ -14,6 +14,7 @@ interface Fixtures {
   ): Promise<Page>;
 }
 
+// Specs that need neither fixture use it too, because Playwright starts new workers for each other `test`.
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, provide) => {

@@ -1,10 +1,10 @@
 import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { expect, test } from '@playwright/test';
 import { projectPath } from '../../scripts/expo.ts';
 import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany, facePunch } from '../support/company.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
+import { expect, test } from './fixtures.ts';
 
 // A copy of the production build, which a test may replace with a newer version.
 let project: string;

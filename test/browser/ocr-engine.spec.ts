@@ -1,8 +1,8 @@
 import { suggestFields, suggestFromPages } from '@batente/domain';
-import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { openPhoneEngines, openWebEngines } from '../support/engines.ts';
 import { plainPhoto } from '../support/uploads.ts';
+import { expect, test } from './fixtures.ts';
 
 const TODAY = '2027-01-07';
 
@@ -27,7 +27,7 @@ test('the phone’s page reads a tilted, shadowed and turned document with no ne
     .rotate(270)
     .jpeg({ quality: 70 })
     .toBuffer();
-  const engines = await openPhoneEngines(browser);
+  const engines = await openPhoneEngines(browser, 'ocr');
   try {
     const text = await engines.ocrEngine.read(photoOf(sideways));
     expect(suggestFields(text, TODAY)).toEqual({
@@ -56,7 +56,7 @@ test('both sides of an identity card are read together, in either order', async 
      <tr>${cell('Local / Place of Issue', 'SÃO PAULO')}${cell('Data de Emissão / Issue Date', '09/05/2025')}
      <tr><td colspan="2">VÁLIDA EM TODO O TERRITÓRIO NACIONAL - LEI Nº 7.116, DE 29 DE AGOSTO DE 1983`,
   ];
-  const engines = await openWebEngines(browser);
+  const engines = await openWebEngines(browser, 'ocr');
   try {
     const texts: string[] = [];
     for (const rows of sides) {
@@ -77,7 +77,7 @@ test('both sides of an identity card are read together, in either order', async 
 test('the web worker reads nothing in an empty or broken image, and fails when a file does not load', async ({
   browser,
 }) => {
-  const engines = await openWebEngines(browser);
+  const engines = await openWebEngines(browser, 'ocr');
   try {
     const empty = photoOf(await plainPhoto().jpeg().toBuffer());
     expect(await engines.ocrEngine.read(empty)).toBe('');
@@ -96,7 +96,7 @@ for (const [host, openEngines] of Object.entries({ phone: openPhoneEngines, web:
       await page.setContent(html);
       return { uri: `data:application/pdf;base64,${(await page.pdf()).toString('base64')}` };
     }
-    const engines = await openEngines(browser);
+    const engines = await openEngines(browser, 'pdf');
     try {
       const text = await engines.ocrEngine.readPdf(await pdfOf(LICENCE.replace('rotate: 6deg', '')));
       expect(suggestFields(text, TODAY)).toEqual({

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
 import { todayAt } from '../../backend/src/services/access.ts';
@@ -9,6 +9,7 @@ import { button, DESKTOP, field, openDevice, openFromDrawer, signIn, text } from
 import { actingAs } from '../support/company.ts';
 import { startTestServer } from '../support/server.ts';
 import { pagesOf, rowsOf } from '../support/timesheets.ts';
+import { expect, test } from './fixtures.ts';
 
 async function download(page: Page, name: string) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);

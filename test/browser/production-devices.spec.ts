@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '@playwright/test';
 import { ON_SITE } from '../../dev/standins/world.ts';
 import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
+import { expect, test } from './fixtures.ts';
 
 let server: TestServer;
 test.beforeAll(async () => void (server = await startTestServer({ webApp: 'frontend' })));

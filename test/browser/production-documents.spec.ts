@@ -1,10 +1,10 @@
-import { expect, test } from '@playwright/test';
 import { drawDocument } from '../../dev/seed/draw-document.ts';
 import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { askFor, documentsOf } from '../support/documents.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { chooseFile, plainPhoto } from '../support/uploads.ts';
+import { expect, test } from './fixtures.ts';
 
 const READING = { timeout: 60_000 };
 

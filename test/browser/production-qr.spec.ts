@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { ON_SITE } from '../../dev/standins/world.ts';
 import { button, field, launchChromium, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { startTestServer } from '../support/server.ts';
+import { expect, test } from './fixtures.ts';
 
 const FRAME = { width: 640, height: 480, background: '#777' };
 

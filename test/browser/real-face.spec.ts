@@ -39,7 +39,7 @@ const test = base.extend<
     async ({ browser }, provide) => {
       const [anasClip, strangersClip] = await sampleClips('turn-close');
       const [ana, stranger] = await Promise.all([slidesOf(anasClip), slidesOf(strangersClip)]);
-      const engines = await openPhoneEngines(browser);
+      const engines = await openPhoneEngines(browser, 'face');
       const template = await templateOf(ana, engines.host);
       await engines.close();
       await provide({ anasClip, ana, stranger, template });
@@ -152,7 +152,7 @@ test('the engine reports slides at 10 frames a second, and refuses a stranger’
   browser,
   faces,
 }) => {
-  const engines = await openWebEngines(browser);
+  const engines = await openWebEngines(browser, 'face');
   const { play } = createFramePlayer(engines.host);
   expect(await play(createActor(faces.ana), 10)).toMatchObject({
     passed: true,

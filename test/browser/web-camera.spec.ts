@@ -1,7 +1,7 @@
-import { expect, test } from '@playwright/test';
 import { ON_SITE } from '../../dev/standins/world.ts';
 import { button, openDevice, signIn, text } from '../support/chromium.ts';
 import { startProduction } from '../support/production.ts';
+import { expect, test } from './fixtures.ts';
 
 /** Runs in the page. A preview's camera opens only at `openCamera()`, and every track and constraint is noted. */
 function watchCamera() {

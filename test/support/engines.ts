@@ -65,9 +65,9 @@ async function enginesInTabs(
 }
 
 /** The pages that phones get, opened from `file://` with no network. Photos are `data:` addresses. */
-export async function openPhoneEngines(browser: Browser) {
+export async function openPhoneEngines(browser: Browser, only?: EngineName) {
   const folder = await mkdtemp(join(tmpdir(), 'batente-engines-'));
-  await packEnginePages(folder);
+  await packEnginePages(folder, only);
   return enginesInTabs(browser, {
     offline: true,
     load: (page, name) => page.goto(pathToFileURL(join(folder, `${name}.html`)).href),
@@ -76,9 +76,9 @@ export async function openPhoneEngines(browser: Browser) {
 }
 
 /** The workers that browsers get, served under the production content policy. Photos are `data:` addresses. */
-export async function openWebEngines(browser: Browser) {
+export async function openWebEngines(browser: Browser, only?: EngineName) {
   const folder = await mkdtemp(join(tmpdir(), 'batente-engines-'));
-  await vendorEngines(folder);
+  await vendorEngines(folder, only);
   const http = fastify();
   await addSecurityHeaders(http, devSettings({ DATABASE_URL: 'postgres://unused' }));
   await http.register(staticFiles, { root: folder, prefix: '/vendor' });
