@@ -11,4 +11,9 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/components/setup.ts'],
 });
 
-export default { projects: ['android', 'ios'].map(projectFor), maxWorkers: WORKERS, testTimeout: 180_000 };
+export default {
+  projects: ['android', 'ios'].map(projectFor),
+  // A second worker for a platform would compile the same files at the same time as the first.
+  maxWorkers: Math.min(WORKERS, 2),
+  testTimeout: 180_000,
+};

@@ -1,11 +1,14 @@
 import { defineConfig } from 'vitest/config';
+import { SlowFilesFirst } from './test/support/slow-files-first.ts';
 import { WORKERS } from './test/support/workers.js';
 
 export default defineConfig({
   test: {
     include: ['{backend,frontend,packages,test}/**/*.test.ts'],
+    globalSetup: 'test/support/template-database.ts',
     setupFiles: ['test/support/seed-properties.ts'],
     maxWorkers: WORKERS,
+    sequence: { sequencer: SlowFilesFirst },
     // Importing the server again for each file would take a third of the run.
     isolate: false,
     testTimeout: 60_000,

@@ -17,10 +17,10 @@ async function runOnce(url: string, statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function createDatabase(name: string): Promise<void> {
+export async function createDatabase(name: string, template = 'template0'): Promise<void> {
   await runOnce(
     urlOfDatabase('postgres'),
-    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
   );
 }
 

@@ -8,14 +8,13 @@ const NEEDS_BABEL = /@flow|codegenNative|jest\.mock\(/;
 function createTransformer({ platform }) {
   const babel = babelJest.createTransformer({
     presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   });
   return {
     process(source, path, options) {
-      const loader = /\.(tsx?)$/.exec(path)?.[1] ?? (source.includes('@noflow') && 'jsx');
-      if (!loader || NEEDS_BABEL.test(source)) return babel.process(source, path, options);
+      if (NEEDS_BABEL.test(source)) return babel.process(source, path, options);
       return transformSync(source, {
-        loader,
+        loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
         format: 'cjs',
         jsx: 'automatic',
         supported: { 'dynamic-import': false },

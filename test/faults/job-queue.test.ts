@@ -4,7 +4,7 @@ import { createCompany } from '../support/company.ts';
 import { eventually, startTestServer } from '../support/server.ts';
 
 test('the queue starts again after it once failed to mark a job as done', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer({ variables: { SMTP_CONNECTIONS: '10' } });
   onTestFinished(server.stop);
   const { pool } = server.context;
   const { addEmployee } = await createCompany(server);

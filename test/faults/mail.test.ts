@@ -7,7 +7,7 @@ import { eventually, startTestServer, takeMailFrom } from '../support/server.ts'
 import { startSmtpServer } from '../support/smtp.ts';
 
 const smtp = await startSmtpServer();
-const server = await startTestServer({ variables: { LOG_LEVEL: 'silent' } });
+const server = await startTestServer({ variables: { LOG_LEVEL: 'silent', SMTP_CONNECTIONS: '10' } });
 const settings = { ...server.context.settings, SMTP_URL: smtp.url, PUBLIC_URL: 'https://ponto.batente.test' };
 server.mailbox.send = createSmtpMailer(settings).send;
 afterAll(async () => {

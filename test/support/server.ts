@@ -36,14 +36,20 @@ export function takeMailFrom(sent: Mail[], to: string, subject: RegExp) {
   }, `a mail to ${to} about ${subject}`);
 }
 
+interface ServerOptions {
+  /** The project whose web export is served. */
+  webApp?: string;
+  devPanel?: boolean;
+  variables?: Record<string, string>;
+  /** The name of a database to start from. */
+  template?: string;
+}
+
 /** The real server in this process, on a throwaway database, with a mailbox and a clock that the test controls. */
-export async function startTestServer({
-  webApp,
-  devPanel,
-  variables,
-}: { webApp?: string; devPanel?: boolean; variables?: Record<string, string> } = {}) {
-  const database = await createThrowawayDatabase();
-  const settings = devSettings({ DATABASE_URL: database.url, ...variables });
+export async function startTestServer({ webApp, devPanel, variables, template }: ServerOptions = {}) {
+  const database = await createThrowawayDatabase(template);
+  // Each sender of mail keeps a connection to PostgreSQL busy.
+  const settings = devSettings({ DATABASE_URL: database.url, SMTP_CONNECTIONS: '1', ...variables });
   const mailbox = createMailbox();
   const clock = createTestClock();
   const { http, context } = await buildServer({ settings, mailer: mailbox, clock });
