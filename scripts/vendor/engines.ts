@@ -71,7 +71,10 @@ async function inlined([name, source]: [string, string]): Promise<string> {
  * For phones: one page for each engine, or for `only` one, with everything inside it, since WebViews differ on
  * whether a local page may read other files. Its content policy shuts it off from the network.
  */
-export async function packEnginePages(folder = projectPath('packages/engines/dist'), only?: string): Promise<void> {
+export async function packEnginePages(
+  folder = projectPath('packages/engines/dist'),
+  only?: string,
+): Promise<void> {
   await mkdir(folder, { recursive: true });
   for (const [engine, files] of enginesNamed(only)) {
     const script = await scriptOf(engine);

@@ -42,7 +42,10 @@ for (const [device, options] of Object.entries(DEVICES)) {
 
     test.beforeEach(async ({ browser }) => {
       ({ page, faults } = await openDevice(browser, server.url, {
- ...options, serviceWorkers: 'block', scene: { stepMs: 600_000 } }));
+        ...options,
+        serviceWorkers: 'block',
+        scene: { stepMs: 600_000 },
+      }));
     });
     test.afterEach(async () => {
       await page.context().close();

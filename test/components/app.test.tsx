@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { FAKE_CODE } from '../fakes/api.ts';
+import { createFakeServer, FAKE_CODE } from '../fakes/api.ts';
+import { createFakeSecrets } from '../fakes/storage.ts';
 import { startPhone } from './phone';
 
 const press = async (name: string) =>
@@ -40,7 +41,10 @@ test('a denied camera explains itself and leads to the settings', async () => {
 });
 
 test("HR adds an employee with the phone's own dropdown", async () => {
-  const server = await startPhone('hr', { path: 'employees/new' });
+  const server = createFakeServer();
+  server.schedules.push({ ...server.schedules[0], id: crypto.randomUUID(), name: 'Noturno' });
+  const secrets = createFakeSecrets({ token: server.tokenOf(server.hr) });
+  await startPhone(null, { path: 'employees/new', secrets, createApi: server.connect });
   await type('Full name', 'José da Conceição');
   await type('E-mail', 'jose@batente.test');
   await type('CPF', '111.444.777-35');

@@ -13,10 +13,15 @@ import { fakeFiles, installedStorage, startPhone } from './phone';
 
 const { crashed, loadFailed, loading, offline } = namespaces.common.en;
 
-const failuresShown = () => [crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length);
+const failuresShown = () =>
+  [crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length);
 
 let serverProcess: ChildProcess;
-let tour: { url: string; visits: { role: string; path: string; token: string }[]; devices: Record<string, string> };
+let tour: {
+  url: string;
+  visits: { role: string; path: string; token: string }[];
+  devices: Record<string, string>;
+};
 
 beforeAll(async () => {
   serverProcess = fork('test/support/serve-tour.ts', { execArgv: ['--import', 'tsx'] });

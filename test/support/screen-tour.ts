@@ -34,8 +34,7 @@ export async function screenTour(server: TestServer) {
   const flagged = await first(hr.api.listPunches({ query: { flag: 'outside_site' } }));
   const site = await first(hr.api.listSites({}));
   const team = await first(hr.api.listTeams({}));
-  const teamMember = (await supervisor.api.listTeamMembers({})).items.find(
- ({ id }) => id !== supervisor.id)!;
+  const teamMember = (await supervisor.api.listTeamMembers({})).items.find(({ id }) => id !== supervisor.id)!;
   const schedule = await first(hr.api.listSchedules({}));
   const checklist = await first(hr.api.listChecklists({}));
   const opening = await first(hr.api.listOpenings({}));

@@ -15,7 +15,9 @@ const SLOW_FILES = [
 /** On a first run Vitest takes the longest file for the slowest, and would end with one core at work. */
 export class SlowFilesFirst extends BaseSequencer {
   override async sort(files: TestSpecification[]) {
-    const slow = SLOW_FILES.flatMap((name) => files.filter(({ moduleId }) => moduleId.endsWith(`/${name}.test.ts`)));
+    const slow = SLOW_FILES.flatMap((name) =>
+      files.filter(({ moduleId }) => moduleId.endsWith(`/${name}.test.ts`)),
+    );
     return [...new Set([...slow, ...(await super.sort(files))])];
   }
 }
