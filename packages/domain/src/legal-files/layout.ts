@@ -79,17 +79,6 @@ export class Sheet {
     writeLatin1(this.bytes, at, line.length, line);
   }
 
-  /** `addLine(columns.join(separator))`, without building the string. */
-  addColumns(columns: string[], separator: string): void {
-    const width = separator.length;
-    let at = this.addBlankLine(columns.reduce((length, column) => length + width + column.length, -width));
-    columns.forEach((column, index) => {
-      if (index > 0) writeLatin1(this.bytes, at - width, width, separator);
-      writeLatin1(this.bytes, at, column.length, column);
-      at += column.length + width;
-    });
-  }
-
   /** Returns where it starts. */
   private addBlankLine(length: number): number {
     const [start, end] = [this.size, this.size + length];

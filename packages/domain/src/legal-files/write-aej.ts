@@ -106,9 +106,9 @@ export async function* writeAej(heading: Heading671, contents: AejContents): Asy
   };
   function add<Name extends RecordName>(name: Name, values: Values<Name>, target = sheet): void {
     const { type, fields } = AEJ[name];
-    const columns: string[] = [type];
-    for (const field of fields) columns.push(`${values[field as keyof Values<Name>] ?? ''}`);
-    target.addColumns(columns, '|');
+    let line: string = type;
+    for (const field of fields) line += `|${values[field as keyof Values<Name>] ?? ''}`;
+    target.addLine(line);
     counts[name]++;
   }
 
