@@ -103,6 +103,6 @@ export function DeviceCheckScreen(): ReactNode {
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
   check: { gap: 4 },
-  heading: { justifyContent: 'space-between', minHeight: 26 },
+  heading: { justifyContent: 'space-between', alignContent: 'center', minHeight: 26 },
   camera: { width: 150, height: 200, alignSelf: 'center', borderRadius: layout.radius, overflow: 'hidden' },
 });

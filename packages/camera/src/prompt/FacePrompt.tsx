@@ -15,8 +15,8 @@ const ICONS: Record<Message, IconName> = {
   left: 'arrow-left-bold',
   right: 'arrow-right-bold',
   lookBack: 'face-recognition',
-  lookBackAndClose: 'eye-closed',
-  closeEyes: 'eye-closed',
+  lookBackAndClose: 'eye-off-outline',
+  closeEyes: 'eye-off-outline',
   openEyes: 'eye-outline',
   checking: 'timer-sand',
   noFace: 'face-recognition',
@@ -25,7 +25,7 @@ const ICONS: Record<Message, IconName> = {
   onePerson: 'account-outline',
   holdStill: 'cellphone',
   wrongSide: 'swap-horizontal',
-  closeLonger: 'eye-closed',
+  closeLonger: 'eye-off-outline',
 };
 
 const liveOf = (progress: PromptProgress): LivenessProgress | null =>
