@@ -95,6 +95,19 @@ test('changes to the employer and employees take NSRs between the punches, in bo
   expect(await verifyWholeLedger(hr, 6)).toMatchObject({ soundUpTo: 12, fault: null });
 });
 
+test('HR is told of the periods whose punches were sealed before their person had a CPF', async () => {
+  const { hr, jose, addEmployee } = await bakery();
+  const ana = await addEmployee();
+  await punchAt(server, jose, 7, '08:00');
+  await punchAt(server, ana, 8, '08:00');
+  await hr.api.updatePerson({ params: ana, body: { cpf: generateCpf() } });
+  await punchAt(server, ana, 9, '08:00');
+  await sync(server, ana, [facePunch(moment(7, '17:00'))]);
+  const lacksCpfs = async (day) =>
+    (await hr.api.summarizeExport({ query: { kind: 'afd', ...days(day) } })).items[0].lacksCpfs;
+  expect(await Promise.all([7, 8, 9].map(lacksCpfs))).toEqual([false, true, false]);
+});
+
 test('a planned transfer is recorded in both establishments on its date, and splits the AEJ', async () => {
   const { company, hr, jose, afd671, kinds, aej } = await bakery();
   const branch = await addBranch(hr);

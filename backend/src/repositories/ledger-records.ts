@@ -44,6 +44,25 @@ export async function summarizeRecords(
   return onlyRow(rows);
 }
 
+/** Whether any punch of a period, whose NSRs start at `firstNsr`, was sealed under a PIS for want of a CPF. */
+export async function hasPunchesWithoutCpf(
+  db: Database,
+  chain: Chain,
+  period: ExportPeriod,
+  firstNsr: number,
+): Promise<boolean> {
+  const { rows } = await db.execute(sql`
+    select from (
+      select person_id as id, cpf, from_nsr, lead(from_nsr) over (partition by person_id order by from_nsr) as next_nsr
+      from sealed_identities where establishment_id = ${chain.establishmentId}
+    ) as sealed, lateral (
+      select from ${punchesOf(chain)} and person_id = sealed.id and ${madeIn(period)}
+        and int4range(from_nsr, next_nsr) @> nsr limit 1
+    ) as punch
+    where cpf is null and (next_nsr is null or next_nsr > ${firstNsr}) limit 1`);
+  return rows.length > 0;
+}
+
 /** The period, widened to the dates of every record in a range. */
 export async function widenToRange(
   db: Database,

@@ -47,6 +47,7 @@ export function useExportSummary(kind: ExportKind, query: ExportQuery): Loadable
         );
         for (const month of page.items) {
           total.punches += month.punches;
+          total.lacksCpfs ||= month.lacksCpfs;
           total.incompleteCount += month.incompleteCount;
           total.incompleteDays.push(...month.incompleteDays);
         }

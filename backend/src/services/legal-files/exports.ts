@@ -11,7 +11,7 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { OutgoingFile } from '../../files.ts';
-import { summarizeRecords } from '../../repositories/ledger-records.ts';
+import { hasPunchesWithoutCpf, summarizeRecords } from '../../repositories/ledger-records.ts';
 import { zipFile } from '../../zip.ts';
 import { readAttendance } from '../timesheet/read.ts';
 import { afd1510, afd671 } from './afd.ts';
@@ -67,6 +67,7 @@ export async function summarizeExport(
     to: nextCursor ? addDays(nextCursor, -1) : last,
   });
   if (kind !== 'afd') return { items: [await summarizeDays(context, heading)], nextCursor };
-  const { punches } = await summarizeRecords(context.db, heading, heading);
-  return { items: [{ punches, incompleteCount: 0, incompleteDays: [] }], nextCursor };
+  const { punches, firstNsr } = await summarizeRecords(context.db, heading, heading);
+  const lacksCpfs = await hasPunchesWithoutCpf(context.db, heading, heading, firstNsr);
+  return { items: [{ punches, lacksCpfs, incompleteCount: 0, incompleteDays: [] }], nextCursor };
 }

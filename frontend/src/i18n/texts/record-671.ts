@@ -31,6 +31,8 @@ export const record671 = defineTexts(
     cpfs: {
       title: 'CPFs',
       who: 'Enter one for each employee and each HR manager, in Employees.',
+      sealedWithout:
+        'Some punches of this period were made with no CPF on record, and the AFD has the PIS in its place. Hand over the ordinance 1510 AFD too.',
       without_zero: 'Everyone has a CPF.',
       without_one: '1 person has no CPF.',
       without_other: '{{count, number}} people have no CPF.',
@@ -87,6 +89,8 @@ export const record671 = defineTexts(
     cpfs: {
       title: 'CPFs',
       who: 'Cadastre em Funcionários o CPF de cada pessoa, inclusive o seu.',
+      sealedWithout:
+        'Há marcações deste período feitas sem CPF cadastrado, e o AFD traz o PIS no lugar dele. Entregue também o AFD da Portaria 1510.',
       without_zero: 'Todos têm CPF.',
       without_one: '1 pessoa está sem CPF.',
       without_other: '{{count, number}} pessoas estão sem CPF.',

@@ -11,6 +11,7 @@ import { Quiet } from '../../components/Quiet';
 import { type ExportChoice, useExportFile, useRecord671 } from '../../hooks/legal-files';
 import { useToday } from '../../hooks/time';
 import { useLanguage } from '../../i18n/formats';
+import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { ExportContents } from './ExportContents';
 import { KindCards } from './KindCards';
@@ -27,6 +28,7 @@ const KINDS: Record<Layout, ExportChoice[]> = {
 export function ExportForm(): ReactNode {
   const { t } = useTranslation('legalFiles');
   const language = useLanguage();
+  const navigation = useScreenNavigation();
   const { company } = useAccount();
   const [period, setPeriod] = useState(monthUpTo(useToday()));
   const [establishmentId, setEstablishmentId] = useState(company.id);
@@ -59,7 +61,17 @@ export function ExportForm(): ReactNode {
           onChange={setLayout}
         />
         {layout === '1510' && <Quiet>{t('export.replaced')}</Quiet>}
-        {record && <Record671Notice record={record} isChosen={layout === '671'} />}
+        {record && layout === '671' && !periodFault && <Record671Notice record={record} period={period} />}
+        {record && (
+          <Button
+            kind="text"
+            icon="clipboard-check-outline"
+            onPress={() => navigation.navigate('Record671', { establishmentId })}
+            style={{ alignSelf: 'flex-start' }}
+          >
+            {t(record.started ? 'export.requirements' : 'export.setUp')}
+          </Button>
+        )}
       </Fieldset>
       <Fieldset legend={t('export.kind')}>
         <KindCards label={t('export.kind')} kinds={KINDS[layout]} value={kind} onChange={setKind} />

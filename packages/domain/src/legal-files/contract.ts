@@ -39,6 +39,8 @@ export type ExportSummaryQuery = z.output<typeof exportSummaryQuery>;
 
 const exportSummary = z.object({
   punches: z.number(),
+  /** For the AFD: some punches were sealed under a PIS, which ordinance 671's layout then has in the CPF's place. */
+  lacksCpfs: z.boolean().optional(),
   incompleteCount: z.number(),
   /** The first of the days with an entry and no exit. The AFD pairs nothing, so it has none. */
   incompleteDays: z.array(z.object({ personId: id, name: z.string(), date: z.string() })),
