@@ -54,9 +54,10 @@ async function computeTimesheets(
     closing,
   )) {
     const row = { closingId: closing.id, personId: person.id, totals, bank: ledger?.unsettled ?? null };
-    rows.push({ ...row, ...packDays(days, calendar) });
+    // Other threads compress these days while the next person's are computed.
+    rows.push(packDays(days, calendar).then((packed) => ({ ...row, ...packed })));
   }
-  return rows;
+  return Promise.all(rows);
 }
 
 /** Takes a closing one step on, in one transaction, and says whether it needs another. */

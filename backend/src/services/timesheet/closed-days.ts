@@ -1,4 +1,5 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
 import {
   type ClosedSpan,
   dayOfNextPunch,
@@ -41,15 +42,15 @@ function reachOf(days: TimesheetDay[], calendar: WorkCalendar): Pick<ClosedPunch
   return { since: Math.min(firstMinuteOf(calendar, firstDay), ...minutes), until };
 }
 
-export function packDays(
+export async function packDays(
   days: TimesheetDay[],
   calendar: WorkCalendar,
-): { days: Buffer; punches: ClosedPunches } {
+): Promise<{ days: Buffer; punches: ClosedPunches }> {
   const minutes = punchesOf(...days)
     .map(({ minute }) => minute)
     .sort((a, b) => a - b);
   return {
-    days: gzipSync(JSON.stringify(days), { level: 1 }),
+    days: await promisify(gzip)(JSON.stringify(days), { level: 1 }),
     punches: {
       counts: days.map((day) => punchesOf(day).length),
       first: minutes[0] ?? null,
