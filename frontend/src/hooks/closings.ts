@@ -23,8 +23,8 @@ export function useClosingRows(query: RouteInput<'listClosingRows'>['query']): L
   return isOfOtherDates ? { ...list, data: undefined, total: undefined } : list;
 }
 
-export const useOpenItemCounts = (query: ClosingPeriod): Query<'countOpenItems'> =>
-  useApiQuery('countOpenItems', { query });
+export const useOpenItemCounts = (query: ClosingPeriod, enabled = true): Query<'countOpenItems'> =>
+  useApiQuery('countOpenItems', { query }, { enabled });
 
 /** Follows a closing that is under way, and refreshes everything when it ends. */
 export function useClosingProgress(closing: Closing): Closing {

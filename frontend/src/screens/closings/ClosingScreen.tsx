@@ -23,7 +23,7 @@ import { useSettled, useToday } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { CutOffButton } from './CutOffButton';
-import { countsOf, OPEN_ITEM_ICONS, OpenItemChips, useOpenItem } from './open-items';
+import { countsOf, OPEN_ITEM_ICONS, OpenItemChips, useCountsOfPeriod, useOpenItem } from './open-items';
 import { PeriodCard } from './PeriodCard';
 import { TotalRows } from './TotalRows';
 import { percentsIn, useFigures } from './use-figures';
@@ -86,7 +86,9 @@ export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): Re
   const period = closingPeriod.catch(lastEnded).parse(asked);
   const { from, to } = period;
   const [search, setSearch] = useState('');
-  const rows = useClosingRows({ ...period, search: useSettled(search) });
+  const settledSearch = useSettled(search);
+  const rows = useClosingRows({ ...period, search: settledSearch });
+  const counts = useCountsOfPeriod(period, rows, settledSearch !== '');
   const establishments = useEstablishments().data ?? [];
   const open = ({ personId }: ClosingRow): void =>
     navigation.navigate('ClosingPerson', { personId, from, to });
@@ -136,6 +138,7 @@ export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): Re
       header={
         <PeriodCard
           period={period}
+          counts={counts}
           onChange={(chosen) =>
             navigation.setParams({
               from: chosen.from,

@@ -7,6 +7,7 @@ import {
   formatDate,
   formatDateRange,
   gapBefore,
+  type OpenItemCounts,
   periodAround,
   wallClock,
 } from '@batente/domain';
@@ -20,7 +21,7 @@ import { Row } from '../../components/layouts/Row';
 import { PeriodFilter } from '../../components/lists/PeriodFilter';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
-import { useClosingProgress, useOpenItemCounts, useStandingClosings } from '../../hooks/closings';
+import { useClosingProgress, useStandingClosings } from '../../hooks/closings';
 import { useEstablishments } from '../../hooks/organization';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
@@ -32,6 +33,7 @@ import { OpenItemChips } from './open-items';
 
 interface Props {
   period: ClosingPeriod;
+  counts: Partial<OpenItemCounts> | undefined;
   onChange(period: ClosingPeriod): void;
 }
 
@@ -66,14 +68,13 @@ function PartlyClosed({ closings, onChange }: { closings: Closing[] } & Pick<Pro
 }
 
 /** Which period is shown, how it stands, and the button that closes or reopens it. */
-export function PeriodCard({ period, onChange }: Props): ReactNode {
+export function PeriodCard({ period, counts, onChange }: Props): ReactNode {
   const { t } = useTranslation(['closings', 'timesheets']);
   const buttonStyle = useButtonStyle();
   const { cutOffDay = null, timezone } = useAccount().company;
   const { from, to, establishmentId = null } = period;
   const ended = to < useToday();
   const [dialog, setDialog] = useState<'close' | 'reopen'>();
-  const counts = useOpenItemCounts(period).data;
   const standing = useStandingClosings(establishmentId);
   const overlapping = standing?.filter((other) => other.from <= to && other.to >= from);
   const closing = overlapping?.find(
@@ -129,7 +130,7 @@ export function PeriodCard({ period, onChange }: Props): ReactNode {
       </Row>
       {closing?.state === 'closing' && <ClosingProgress closing={closing} />}
       {overlapping && !closing && !isOpen && <PartlyClosed closings={overlapping} onChange={onChange} />}
-      {counts && counts.late_punch > 0 && <Quiet>{t('latePunchesHint')}</Quiet>}
+      {Boolean(counts?.late_punch) && <Quiet>{t('latePunchesHint')}</Quiet>}
       {gap && (
         <Notice tone="warning" action={{ label: t('gap.action'), onPress: () => turnTo(gap.from) }}>
           {t('gap.text', { dates: formatDateRange(gap.from, gap.to) })}
