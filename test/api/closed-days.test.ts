@@ -131,6 +131,8 @@ describe('a closed period', async () => {
       'deleting an entry': () => api.deleteBankEntry({ params: { personId, id: entry.id } }),
       'a waiver': () =>
         api.waiveLostRest({ params: { id: personId, date: december(13) }, body: { waived: true } }),
+      'one of holiday pay': () =>
+        api.waiveHolidayPay({ params: { id: personId, date: holiday.date }, body: { waived: true } }),
     }),
   )('refuses %s', async (_name, write) => {
     await expect(write()).rejects.toMatchObject({ status: 409, code: 'period_closed' });

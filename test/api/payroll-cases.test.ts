@@ -188,6 +188,43 @@ test('a month that was closed after the next one keeps its bank when that one is
   expect(await payrollOf(await close(AUGUST))).toEqual(['Bank hours to pay 01:00']);
 });
 
+test('a holiday that is worked as planned is paid double, unless another day off is given or it is 12x36', async () => {
+  server.clock.set('2027-11-25T12:00-03:00');
+  const { hr, addEmployee, withBank, close, rowsIn } = await bakery();
+  // The Monday and the Saturday are national holidays.
+  const [monday, friday, saturday] = ['2027-11-15', '2027-11-19', '2027-11-20'];
+  const week = { from: monday, to: '2027-11-21' };
+  const shift = { start: '08:00', end: '17:00' };
+  async function worker(name, { rota = {}, punches = {}, schedule, ...fields }) {
+    const own = schedule && (await hr.api.createSchedule({ body: { ...weekdays(), name, ...schedule } }));
+    const member = await addEmployee({ name, hiredOn: monday, ...fields, ...(own && { scheduleId: own.id }) });
+    const changes = Object.entries(rota).map(([date, shift]) => ({ personId: member.id, date, shift }));
+    if (changes.length > 0) await hr.api.changeShifts({ body: { changes } });
+    await work(member, week, punches);
+    return member;
+  }
+  const ana = await worker('Ana', { ...withBank, rota: { [monday]: shift }, punches: { [monday]: '08:00 18:00' } });
+  await worker('Bia', { rota: { [monday]: shift, [friday]: null }, punches: { [friday]: '' } });
+  await worker('Caio', {
+    rota: { [saturday]: shift, [friday]: null },
+    punches: { [monday]: '', [friday]: '', [saturday]: '08:00 17:00' },
+  });
+  await worker('Davi', { schedule: { worksHolidays: true } });
+  const eva = await worker('Eva', { schedule: { worksHolidays: true } });
+  await hr.api.waiveHolidayPay({ params: { id: eva.id, date: monday }, body: { waived: true } });
+  await worker('Gil', { schedule: { regime: '12x36' } });
+
+  const rows = (await rowsIn(await close(week))).filter(({ Event }) => Event !== 'Normal hours');
+  expect(rows.map(({ Name, Event, Quantity }) => `${Name}: ${Event} ${Quantity}`)).toEqual([
+    'Ana: Overtime 100% 01:00',
+    'Ana: Holiday worked, to pay double 08:00',
+    'Caio: Holiday worked, to pay double 08:00',
+    'Davi: Holiday worked, to pay double 08:00',
+  ]);
+  const [page] = pagesOf(await hr.api.printTimesheet({ params: { personId: ana.id }, query: week }));
+  expect(page).toContain('Holiday worked, paid double 08:00');
+});
+
 test('someone exempt from time-keeping is not asked about a blank timesheet', async () => {
   const { hr, addEmployee, close } = await bakery();
   await Promise.all([addEmployee(), addEmployee({ name: 'Gil Gerente', kind: 'exempt' })]);

@@ -20,6 +20,7 @@ async function closeAgain(hr: Member, employee: Member) {
   const [monday, tuesday] = [addDays(sunday, 1), addDays(sunday, 2)];
   const personIds = [employee.id];
   await hr.api.waiveLostRest({ params: { id: employee.id, date: sunday }, body: { waived: true } });
+  await hr.api.waiveHolidayPay({ params: { id: employee.id, date: sunday }, body: { waived: true } });
   await hr.api.createLeaves({ body: { personIds, kind: 'sick', from: monday, to: monday } });
   await hr.api.createCorrection({
     body: { personIds, date: tuesday, action: 'excuse', text: 'Falta de luz' },

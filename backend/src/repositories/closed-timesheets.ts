@@ -1,7 +1,7 @@
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { idArray } from '../db/expressions.ts';
-import { closedTimesheets, restWaivers } from '../db/schema/closings.ts';
+import { closedTimesheets } from '../db/schema/closings.ts';
 
 export async function insertEmptyTimesheets(
   db: Database,
@@ -58,31 +58,6 @@ export function findStoredDays(
     .where(
       sql`(${closingId}, ${personId}) in (select * from unnest(${idArray(closingIds)}, ${idArray(personIds)}))`,
     );
-}
-
-export function findRestWaivers(
-  db: Database,
-  personIds: string[],
-  from: string,
-  to: string,
-): Promise<{ personId: string; date: string }[]> {
-  return db
-    .select()
-    .from(restWaivers)
-    .where(
-      and(sql`${restWaivers.personId} = any(${idArray(personIds)})`, between(restWaivers.date, from, to)),
-    );
-}
-
-export async function setRestWaiver(
-  db: Database,
-  personId: string,
-  date: string,
-  waived: boolean,
-): Promise<void> {
-  if (waived) await db.insert(restWaivers).values({ personId, date }).onConflictDoNothing();
-  else
-    await db.delete(restWaivers).where(and(eq(restWaivers.personId, personId), eq(restWaivers.date, date)));
 }
 
 /** Those who have no punch before a moment, and no imported day before its date. */

@@ -42,3 +42,4 @@ export function useClosingProgress(closing: Closing): Closing {
 export const useClosePeriod = (): Mutation<'closePeriod'> => useApiMutation('closePeriod');
 export const useReopenClosing = (): Mutation<'reopenClosing'> => useApiMutation('reopenClosing');
 export const useWaiveLostRest = (): Mutation<'waiveLostRest'> => useApiMutation('waiveLostRest');
+export const useWaiveHolidayPay = (): Mutation<'waiveHolidayPay'> => useApiMutation('waiveHolidayPay');

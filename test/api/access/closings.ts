@@ -36,6 +36,10 @@ export const rows: AccessRows = {
     statuses: ITS_HR,
     input: ({ owner }) => ({ params: { id: owner.id, date: '2026-11-08' }, body: { waived: true } }),
   },
+  waiveHolidayPay: {
+    statuses: ITS_HR,
+    input: ({ owner }) => ({ params: { id: owner.id, date: '2026-11-20' }, body: { waived: true } }),
+  },
 
   listBanks: { statuses: ANY_HR },
   getBank: { statuses: ITS_HR, input: ({ owner }) => ({ params: { personId: owner.id } }) },

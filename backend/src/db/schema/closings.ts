@@ -77,17 +77,23 @@ export const closedTimesheets = pgTable(
   ],
 );
 
+const waiverTable = (name: string) =>
+  pgTable(
+    name,
+    {
+      personId: uuid()
+        .notNull()
+        .references(() => people.id),
+      date: date().notNull(),
+    },
+    (table) => [primaryKey({ columns: [table.personId, table.date] })],
+  );
+
 /** The Sundays whose rest pay HR keeps in spite of an absence. */
-export const restWaivers = pgTable(
-  'rest_waivers',
-  {
-    personId: uuid()
-      .notNull()
-      .references(() => people.id),
-    date: date().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.personId, table.date] })],
-);
+export const restWaivers = waiverTable('rest_waivers');
+
+/** The holidays whose work is made up for with another day off, and so is not paid double. */
+export const holidayWaivers = waiverTable('holiday_waivers');
 
 /** What HR enters in an hour bank. The other entries are computed from the days. */
 export const bankEntries = pgTable(

@@ -1,12 +1,9 @@
 import { ApiError, type ClosingRow, type ClosingRowQuery, type Page } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { setRestWaiver } from '../../repositories/closed-timesheets.ts';
 import type { Employee } from '../../repositories/timesheet-facts.ts';
-import { narrowScope, visiblePerson } from '../access.ts';
-import { audited } from '../audit.ts';
+import { narrowScope } from '../access.ts';
 import type { Period } from '../timesheet/groups.ts';
 import type { TimesheetScope } from '../timesheet/read.ts';
-import { requireOpenDays } from './guard.ts';
 import { findPeopleOfPeriod, loadOpenItems, type OpenItemsOf, readOpenItems } from './open-items.ts';
 import { readPayrollTotals } from './totals.ts';
 
@@ -80,19 +77,4 @@ export async function listClosingRows(
     });
   }
   return { items, nextCursor, total: everyone.length };
-}
-
-export async function waiveLostRest(
-  context: Context,
-  actor: Actor,
-  personId: string,
-  date: string,
-  waived: boolean,
-): Promise<void> {
-  await visiblePerson(context, actor, personId);
-  await audited(context, actor, async ({ db }, record) => {
-    await requireOpenDays(db, actor.companyId, [{ personId, from: date, to: date }]);
-    await setRestWaiver(db, personId, date, waived);
-    record({ action: waived ? 'rest_waiver.created' : 'rest_waiver.deleted', personId, subject: date });
-  });
 }

@@ -3,11 +3,13 @@ import {
   type PayrollTotals,
   startOfDate,
   type TimesheetDay,
+  type TimesheetTotals,
   timesheetTotals,
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
-import { findRestWaivers, findUnrecordedBefore } from '../../repositories/closed-timesheets.ts';
+import { findUnrecordedBefore } from '../../repositories/closed-timesheets.ts';
 import type { PunchField, PunchWith } from '../../repositories/timesheet-facts.ts';
+import { findWaivers, type Waiver } from '../../repositories/waivers.ts';
 import { type BankLedger, bankTotalsOf, loadBankLedgers } from '../bank/ledger.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
 import { type PersonDays, readTimesheet, type TimesheetScope } from '../timesheet/read.ts';
@@ -30,6 +32,23 @@ function forgiveEarlierAbsences(days: TimesheetDay[]): void {
   }
 }
 
+function afterWaivers(
+  { lostRestDates, workedHolidays, ...sums }: TimesheetTotals,
+  restWaivers: Waiver[],
+  holidayWaivers: Waiver[],
+): Omit<PayrollTotals, 'bank'> {
+  const isWaived = (waivers: Waiver[], date: string): boolean => waivers.some((each) => each.date === date);
+  const paidHolidays = workedHolidays.filter(({ date }) => !isWaived(holidayWaivers, date));
+  return {
+    ...sums,
+    lostRestDates: lostRestDates.filter((date) => !isWaived(restWaivers, date)),
+    waivedRestDates: lostRestDates.filter((date) => isWaived(restWaivers, date)),
+    paidHolidayDates: paidHolidays.map(({ date }) => date),
+    waivedHolidayDates: workedHolidays.map(({ date }) => date).filter((date) => isWaived(holidayWaivers, date)),
+    holidayMin: paidHolidays.reduce((sum, { minutes }) => sum + minutes, 0) || undefined,
+  };
+}
+
 /** `readTimesheet`, with each person's totals for payroll. The table, the PDF and a closing all read this. */
 export async function* readPayrollTotals<Person extends { id: string }, Field extends PunchField = never>(
   context: Pick<Context, 'db' | 'clock'>,
@@ -40,21 +59,18 @@ export async function* readPayrollTotals<Person extends { id: string }, Field ex
   for (let start = 0; start < everyone.length; start += PEOPLE_AT_ONCE) {
     const people = everyone.slice(start, start + PEOPLE_AT_ONCE);
     const ids = people.map(({ id }) => id);
-    const [ledgerOf, waiversOf, newcomers] = await Promise.all([
+    const [ledgerOf, restWaiversOf, holidayWaiversOf, newcomers] = await Promise.all([
       loadBankLedgers(context, company, ids, period),
-      findRestWaivers(context.db, ids, period.from, period.to).then(byPerson),
+      findWaivers(context.db, 'rest_waiver', ids, period).then(byPerson),
+      findWaivers(context.db, 'holiday_waiver', ids, period).then(byPerson),
       findUnrecordedBefore(context.db, ids, period.from, startOfDate(company.timezone, period.from)),
     ]);
     for await (const read of readTimesheet(context, { company, people }, period, punchFields)) {
       if (newcomers.has(read.person.id)) forgiveEarlierAbsences(read.days);
-      const { lostRestDates, ...sums } = timesheetTotals(read.days);
-      const isWaived = (date: string): boolean =>
-        waiversOf(read.person.id).some((waiver) => waiver.date === date);
-      const ledger = ledgerOf(read.person.id, read.days);
+      const { id } = read.person;
+      const ledger = ledgerOf(id, read.days);
       const totals = {
-        ...sums,
-        lostRestDates: lostRestDates.filter((date) => !isWaived(date)),
-        waivedRestDates: lostRestDates.filter(isWaived),
+        ...afterWaivers(timesheetTotals(read.days), restWaiversOf(id), holidayWaiversOf(id)),
         bank: ledger && bankTotalsOf(ledger),
       };
       yield { ...read, totals, ledger };

@@ -46,7 +46,7 @@ export const schedules = defineTexts(
     preassignedHint: 'It is deducted even when it is not punched.',
     worksHolidays: 'Works on holidays',
     worksHolidaysHint:
-      'A holiday is then an ordinary day, with no overtime. Outside 12x36, the law asks for another day off in its place.',
+      'A holiday then keeps its shift. Outside 12x36, Closing pays it double unless another day off was given.',
     preview: {
       title: 'The coming weeks',
       weekly: '{{hours}} a week, from {{date}}. Holidays are not shown.',
@@ -124,7 +124,7 @@ export const schedules = defineTexts(
     preassignedHint: 'É descontado mesmo sem marcação.',
     worksHolidays: 'Trabalha em feriados',
     worksHolidaysHint:
-      'O feriado passa a ser um dia comum, sem hora extra. Fora da 12x36, a lei exige uma folga compensatória.',
+      'O feriado mantém a jornada. Fora da 12x36, o fechamento o paga em dobro, salvo folga compensatória.',
     preview: {
       title: 'Próximas semanas',
       weekly: '{{hours}} por semana, a partir de {{date}}. Os feriados não aparecem.',

@@ -1,8 +1,7 @@
-import { type ClosingRow, formatDateRange, LEAVE_NAMES, timeOfMinutes } from '@batente/domain';
+import { type ClosingRow, formatDateRange, formatHours, LEAVE_NAMES } from '@batente/domain';
 import { Button, Icon, type IconName, type Tone } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toggle } from '../../components/forms/Toggle';
 import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { Page } from '../../components/layouts/Page';
@@ -11,13 +10,13 @@ import { Row } from '../../components/layouts/Row';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ItemHeading } from '../../components/lists/ItemHeading';
-import { Quiet } from '../../components/Quiet';
-import { useClosingRows, useWaiveLostRest } from '../../hooks/closings';
+import { useClosingRows } from '../../hooks/closings';
 import { useFormats, useLanguage } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/screen';
 import { TimesheetPdfButton } from '../timesheets/TimesheetPdfButton';
 import { OPEN_ITEM_ICONS, useOpenItem } from './open-items';
 import { TotalRows } from './TotalRows';
+import { WaiverCards } from './WaiverCards';
 
 interface DateCardProps {
   title: string;
@@ -33,34 +32,6 @@ function DateCard({ date, onPress, ...heading }: DateCardProps): ReactNode {
       <ItemHeading {...heading} subtitle={useFormats().longDate(date)}>
         <Icon name="chevron-right" />
       </ItemHeading>
-    </Card>
-  );
-}
-
-function LostRest({ row: { personId, totals, closed } }: { row: ClosingRow }): ReactNode {
-  const { t } = useTranslation('closings');
-  const { longDate } = useFormats();
-  const waive = useWaiveLostRest();
-  const dates = [...totals.lostRestDates, ...totals.waivedRestDates].sort();
-  if (dates.length === 0) return null;
-  return (
-    <Card title={t('person.rest')}>
-      <Quiet>{t(closed ? 'person.restClosed' : 'person.restHint')}</Quiet>
-      {dates.map((date) => {
-        const deducted = totals.lostRestDates.includes(date);
-        const standing = t(deducted ? 'person.deducted' : 'person.waived');
-        return closed ? (
-          <DetailRow key={date} label={longDate(date)} value={standing} />
-        ) : (
-          <Toggle
-            key={date}
-            label={longDate(date)}
-            hint={standing}
-            value={deducted}
-            onChange={(deduct) => waive.mutate({ params: { id: personId, date }, body: { waived: !deduct } })}
-          />
-        );
-      })}
     </Card>
   );
 }
@@ -97,7 +68,7 @@ export function ClosingPersonScreen({ navigation, route }: ScreenProps<'ClosingP
                     label={LEAVE_NAMES[kind][language]}
                     value={[
                       dates.length > 0 && t('person.days', { count: dates.length }),
-                      minutes > 0 && timeOfMinutes(minutes),
+                      minutes > 0 && formatHours(minutes),
                     ]
                       .filter(Boolean)
                       .join(' + ')}
@@ -123,7 +94,7 @@ export function ClosingPersonScreen({ navigation, route }: ScreenProps<'ClosingP
                   </Button>
                 )}
               </Row>
-              <LostRest row={row} />
+              <WaiverCards row={row} />
               {row.totals.absentDates.length > 0 && <SectionHeading>{t('figures.absences')}</SectionHeading>}
               {row.totals.absentDates.map((date) => (
                 <DateCard

@@ -1,4 +1,4 @@
-import { type PayrollTotals, timeOfMinutes } from '@batente/domain';
+import { formatHours, type PayrollTotals } from '@batente/domain';
 import type { Tone } from '@batente/ui';
 import { useTranslation } from 'react-i18next';
 import { signedHours } from '../bank/hours-text';
@@ -13,7 +13,7 @@ interface Figure {
   rare?: boolean;
 }
 
-const hoursOrNull = (minutes = 0): string | null => (minutes === 0 ? null : timeOfMinutes(minutes));
+const hoursOrNull = (minutes = 0): string | null => (minutes === 0 ? null : formatHours(minutes));
 
 /** The figures of a person's period, with one for each of the overtime rates. */
 export function useFigures(percents: number[]): Figure[] {
@@ -29,8 +29,8 @@ export function useFigures(percents: number[]): Figure[] {
       },
     }));
   return [
-    { key: 'expected', title: t('figures.expected'), value: ({ hours }) => timeOfMinutes(hours.expected) },
-    { key: 'worked', title: t('figures.worked'), value: ({ workedMin }) => timeOfMinutes(workedMin) },
+    { key: 'expected', title: t('figures.expected'), value: ({ hours }) => formatHours(hours.expected) },
+    { key: 'worked', title: t('figures.worked'), value: ({ workedMin }) => formatHours(workedMin) },
     {
       key: 'excused',
       title: t('figures.excused'),
@@ -42,6 +42,12 @@ export function useFigures(percents: number[]): Figure[] {
       key: 'night',
       title: t('figures.night'),
       value: ({ hours }) => hoursOrNull(hours.nightReduced),
+      rare: true,
+    },
+    {
+      key: 'holiday',
+      title: t('figures.holiday'),
+      value: ({ holidayMin }) => hoursOrNull(holidayMin),
       rare: true,
     },
     {

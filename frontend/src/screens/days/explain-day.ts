@@ -52,6 +52,7 @@ export function explainDay(
     hours.normal,
     t(day.hasSchedule ? 'why.normal' : 'why.noSchedule'),
     hours.normal > hours.expected && hours.nightClock > 0 && t('why.reducedHour'),
+    Boolean(basis.holidayMin) && t('why.holiday'),
     basis.toleratedShortMin > 0 && t('why.toleratedShort', time(basis.toleratedShortMin)),
     basis.toleratedExtraMin > 0 && t('why.toleratedExtra', time(basis.toleratedExtraMin)),
   );
@@ -59,7 +60,7 @@ export function explainDay(
   const outsidePlan = basis.overtime.length > 0 && t('why.overtime', { times: listed(basis.overtime) });
   const causes = [
     outsidePlan,
-    day.alerts.includes('rest_day_work') && t('why.restDay'),
+    (day.alerts.includes('rest_day_work') || basis.holidayMin !== undefined) && t('why.restDay'),
     basis.nightExcessMin > 0 && t('why.nightExcess', time(basis.nightExcessMin)),
   ];
   const paid = hours.overtime

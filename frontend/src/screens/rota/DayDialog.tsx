@@ -85,7 +85,9 @@ export function DayDialog({ rota, person, date, onSwap, onClose }: Props): React
         onChange={setChoice}
       />
       {choice === 'other' && <ShiftInput value={typed} onChange={setTyped} withBreak />}
-      {shift && !own && !day.changed && <Fact icon="information-outline">{t('edit.notOvertime')}</Fact>}
+      {shift && !own && !day.changed && (
+        <Fact icon="information-outline">{t(day.holiday ? 'edit.holidayPay' : 'edit.notOvertime')}</Fact>
+      )}
       <Row>
         {!isAway(day) && (
           <Button kind="text" icon="swap-horizontal" onPress={onSwap}>

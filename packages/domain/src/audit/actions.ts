@@ -48,6 +48,7 @@ export const AUDIT_RECORDS = {
   establishment: { en: 'an establishment', pt: 'estabelecimento' },
   face: { en: 'a face template', pt: 'biometria facial' },
   holiday: { en: 'a holiday', pt: 'feriado' },
+  holiday_waiver: { en: 'a day off in place of holiday pay', pt: 'compensação de feriado' },
   invitation: { en: 'an invitation', pt: 'convite' },
   justification: { en: 'a justification', pt: 'justificativa' },
   leave: { en: 'leave', pt: 'afastamento' },

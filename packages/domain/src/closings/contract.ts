@@ -59,6 +59,11 @@ const payrollTotals = z.object({
   /** The Sundays whose rest pay is deducted, and those for which HR waived that. */
   lostRestDates: z.array(z.string()),
   waivedRestDates: z.array(z.string()),
+  /** The holidays that were worked as planned and are paid double, and those for which another day off was given. */
+  paidHolidayDates: z.array(z.string()),
+  waivedHolidayDates: z.array(z.string()),
+  /** The normal hours of the first kind, if there are any. */
+  holidayMin: z.number().optional(),
   leave: z.array(z.object({ kind: z.enum(LEAVE_KINDS), dates: z.array(z.string()), minutes: z.number() })),
   /** Null for someone who never had a bank. */
   bank: bankTotals.nullable(),
@@ -122,6 +127,8 @@ export const reopeningFields = z.object({ comment: paragraph(1000).min(1, 'reope
 
 const sunday = isoDate.refine((date) => weekdayOf(dayOfDate(date)) === 0, 'invalid_date');
 
+const waiver = z.object({ waived: z.boolean() });
+
 export const closingRoutes = defineRoutes({
   listClosings: {
     method: 'GET',
@@ -179,7 +186,15 @@ export const closingRoutes = defineRoutes({
     access: 'closings.manage',
     summary: "Keep a Sunday's rest pay although its week had an absence, or take that back",
     params: idParams.extend({ date: sunday }),
-    body: z.object({ waived: z.boolean() }),
+    body: waiver,
+  },
+  waiveHolidayPay: {
+    method: 'PUT',
+    path: '/people/:id/holiday-pay/:date',
+    access: 'closings.manage',
+    summary: 'Leave out the double pay of a holiday for which another day off is given, or take that back',
+    params: idParams.extend({ date: isoDate }),
+    body: waiver,
   },
 });
 

@@ -38,6 +38,7 @@ const reportTotals = z.object({
   hours: dayHours,
   absentDates: z.array(z.string()),
   lostRestDates: z.array(z.string()),
+  holidayMin: z.number().optional(),
   bank: z
     .object({ openingMin: z.number(), paidMin: z.number(), deductedMin: z.number(), balanceMin: z.number() })
     .nullable(),

@@ -60,6 +60,8 @@ export const dayExplanation = z.object({
   longestPauseMin: z.number(),
   /** Since the last exit; null if neither of the two days before was worked. */
   restMin: z.number().nullable(),
+  /** Only on a holiday outside 12x36: normal hours that are paid double unless another day off is given. */
+  holidayMin: z.number().optional(),
 });
 export type DayExplanation = z.output<typeof dayExplanation>;
 

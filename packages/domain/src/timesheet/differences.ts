@@ -91,6 +91,10 @@ function againstShift(plan: DatePlan, shift: PlannedShift, attendance: Attendanc
 export const isRestDay = ({ shift, regime, holiday }: DatePlan): boolean =>
   !shift && (regime !== null || holiday !== null);
 
+/** A shift that is planned on a holiday. Only in 12x36 does the salary cover that (article 59-A). */
+export const isHolidayShift = ({ shift, regime, holiday }: DatePlan): boolean =>
+  shift !== null && holiday !== null && regime !== '12x36';
+
 export function differencesFromPlan(plan: DatePlan, attendance: Attendance): Differences {
   if (plan.shift) return againstShift(plan, plan.shift, attendance);
   const normal = firstMinutesOf(attendance.worked, isRestDay(plan) ? 0 : NORMAL_DAY_MIN);

@@ -3,7 +3,7 @@ import { plannedMinutes, preassignedBreak, spansBetween } from './breaks.ts';
 import type { DayExplanation, DayHours } from './contract.ts';
 import { MAX_WORK_WITHOUT_BREAK_MIN } from './cycle.ts';
 import type { AttendanceDay, HoursBasis } from './day.ts';
-import { differencesFromPlan, netsTheDay, NORMAL_DAY_MIN } from './differences.ts';
+import { differencesFromPlan, isHolidayShift, netsTheDay, NORMAL_DAY_MIN } from './differences.ts';
 import type { LeaveEffect } from './leave.ts';
 import { nightWork, reduceNight } from './night.ts';
 import { priceOvertime, usesBank } from './overtime.ts';
@@ -184,6 +184,7 @@ export function computeHours(
       breakDueMin,
       longestPauseMin,
       restMin,
+      holidayMin: isHolidayShift(plan) ? normal : undefined,
     },
   };
 }

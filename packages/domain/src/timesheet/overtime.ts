@@ -1,6 +1,6 @@
 import type { Minutes } from '../time/calendar.ts';
 import type { OvertimeAtRate } from './contract.ts';
-import { isRestDay } from './differences.ts';
+import { isHolidayShift, isRestDay } from './differences.ts';
 import type { DatePlan } from './plan.ts';
 
 // Article 59 of the labour code.
@@ -55,7 +55,7 @@ export function priceOvertime(
 ): { overtime: OvertimeAtRate[]; bankCredit: Minutes } {
   const { overtimePercent, restDayPercent, overtimeTier } = plan.payRules;
   if (day + night === 0) return { overtime: [], bankCredit: 0 };
-  if (isRestDay(plan)) return { overtime: [{ percent: restDayPercent, day, night }], bankCredit: 0 };
+  if (isRestDay(plan) || isHolidayShift(plan)) return { overtime: [{ percent: restDayPercent, day, night }], bankCredit: 0 };
 
   const pastTier = { day, night };
   const firstTier = takeFrom(pastTier, overtimeTier?.afterMin ?? day + night, begins);

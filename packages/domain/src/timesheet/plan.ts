@@ -53,6 +53,8 @@ export interface DatePlan {
   regime: Regime | null;
   /** The holiday's name. */
   holiday: string | null;
+  /** The schedule has a shift on this date, before any holiday or change to the rota. */
+  scheduled: boolean;
   overridden: boolean;
   employed: boolean;
   /** No contract has begun yet, and no start of time-keeping is awaited. */
@@ -92,10 +94,8 @@ export function planDate(
   const { zone, employed, kind, payRules } = terms;
   const schedule = kind === 'exempt' ? null : terms.schedule;
   const overridden = override !== undefined && kind !== 'exempt';
-  const usual =
-    schedule && (holiday === null || schedule.worksHolidays)
-      ? shiftInCycle(schedule, terms.cycleStartsOn, day)
-      : null;
+  const inCycle = schedule && shiftInCycle(schedule, terms.cycleStartsOn, day);
+  const usual = holiday === null || schedule?.worksHolidays ? inCycle : null;
   const hours = overridden ? override.shift : usual;
   const scheduleBreakMin = schedule?.breakMin ?? 0;
   const shift = hours && placeShift(hours, scheduleBreakMin, zone, day);
@@ -106,6 +106,7 @@ export function planDate(
     shift,
     regime: schedule?.regime ?? (overridden ? 'fixed' : null),
     holiday,
+    scheduled: inCycle !== null,
     overridden,
     employed,
     beforeHiring,

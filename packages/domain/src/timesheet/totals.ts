@@ -18,6 +18,7 @@ export interface TimesheetTotals {
   absentMin: Minutes;
   incompleteDates: string[];
   lostRestDates: string[];
+  workedHolidays: { date: string; minutes: Minutes }[];
   /** `dates` are whole calendar days, and `minutes` the planned time that leave of some hours took. */
   leave: { kind: LeaveKind; dates: string[]; minutes: Minutes }[];
 }
@@ -87,6 +88,7 @@ export function timesheetTotals(days: readonly TimesheetDay[]): TimesheetTotals 
     absentMin: absences.reduce((sum, day) => sum + day.hours.missing, 0),
     incompleteDates: datesOf(days.filter(endedIncomplete)),
     lostRestDates: datesOf(days.filter((day) => day.losesWeeklyRest)),
+    workedHolidays: days.flatMap(({ date, basis: { holidayMin } }) => (holidayMin ? { date, minutes: holidayMin } : [])),
     leave: sumLeave(days),
   };
 }
