@@ -126,11 +126,12 @@ test('the night that begins on the cut-off day is paid whole in its period, even
 
 test('the days before the first month cost no weekly rest, and an absence at a month’s end costs one in the next', async () => {
   const { addEmployee, close, payrollOf } = await bakery();
-  const ana = await addEmployee({ hiredOn: '2020-01-06' });
+  const ana = await addEmployee({ hiredOn: '2020-01-06', timekeepingStartsOn: JULY.from });
   await work(ana, { from: JULY.from, to: AUGUST.to }, { '2027-07-30': '' });
   expect(await payrollOf(await close(JULY))).toEqual(['Normal hours 168:00', 'Absence 1']);
 
-  await work(await addEmployee({ name: 'Bia, added later', hiredOn: '2020-01-06' }), AUGUST);
+  const bia = await addEmployee({ name: 'Bia, added later', hiredOn: '2020-01-06', timekeepingStartsOn: AUGUST.from });
+  await work(bia, AUGUST);
   expect(await payrollOf(await close(AUGUST))).toEqual([
     'Normal hours 176:00',
     'Weekly rest lost 1',

@@ -60,20 +60,6 @@ export function findStoredDays(
     );
 }
 
-/** Those who have no punch before a moment, and no imported day before its date. */
-export async function findUnrecordedBefore(
-  db: Database,
-  personIds: string[],
-  date: string,
-  moment: Date,
-): Promise<Set<string>> {
-  const { rows } = await db.execute<{ id: string }>(sql`
-    select id from unnest(${idArray(personIds)}) as person (id)
-    where not exists (select from punches where person_id = person.id and at < ${moment} offset 0)
-      and not exists (select from imported_day_totals where person_id = person.id and date < ${date} offset 0)`);
-  return new Set(rows.map(({ id }) => id));
-}
-
 /** The closings that are now the latest of some people with a bank, and left that bank for a later one to settle. */
 export async function findUnsettledBanks(
   db: Database,

@@ -1,13 +1,10 @@
 import {
-  isWholeAbsence,
   type PayrollTotals,
-  startOfDate,
   type TimesheetDay,
   type TimesheetTotals,
   timesheetTotals,
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
-import { findUnrecordedBefore } from '../../repositories/closed-timesheets.ts';
 import type { PunchField, PunchWith } from '../../repositories/timesheet-facts.ts';
 import { findWaivers, type Waiver } from '../../repositories/waivers.ts';
 import { type BankLedger, bankTotalsOf, loadBankLedgers } from '../bank/ledger.ts';
@@ -19,17 +16,6 @@ const PEOPLE_AT_ONCE = 500;
 export interface PersonTotals<Person, Day = TimesheetDay> extends PersonDays<Person, Day> {
   totals: PayrollTotals;
   ledger: BankLedger | null;
-}
-
-/**
- * Whoever starts clocking in on a Wednesday, years after being hired, seems to have missed that Monday and Tuesday.
- * In their first period, only its own absences cost a weekly rest.
- */
-function forgiveEarlierAbsences(days: TimesheetDay[]): void {
-  for (const day of days) {
-    if (day.closed || isWholeAbsence(day)) return;
-    day.losesWeeklyRest = false;
-  }
 }
 
 function afterWaivers(
@@ -59,14 +45,12 @@ export async function* readPayrollTotals<Person extends { id: string }, Field ex
   for (let start = 0; start < everyone.length; start += PEOPLE_AT_ONCE) {
     const people = everyone.slice(start, start + PEOPLE_AT_ONCE);
     const ids = people.map(({ id }) => id);
-    const [ledgerOf, restWaiversOf, holidayWaiversOf, newcomers] = await Promise.all([
+    const [ledgerOf, restWaiversOf, holidayWaiversOf] = await Promise.all([
       loadBankLedgers(context, company, ids, period),
       findWaivers(context.db, 'rest_waiver', ids, period).then(byPerson),
       findWaivers(context.db, 'holiday_waiver', ids, period).then(byPerson),
-      findUnrecordedBefore(context.db, ids, period.from, startOfDate(company.timezone, period.from)),
     ]);
     for await (const read of readTimesheet(context, { company, people }, period, punchFields)) {
-      if (newcomers.has(read.person.id)) forgiveEarlierAbsences(read.days);
       const { id } = read.person;
       const ledger = ledgerOf(id, read.days);
       const totals = {
