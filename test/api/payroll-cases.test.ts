@@ -130,7 +130,11 @@ test('the days before the first month cost no weekly rest, and an absence at a m
   await work(ana, { from: JULY.from, to: AUGUST.to }, { '2027-07-30': '' });
   expect(await payrollOf(await close(JULY))).toEqual(['Normal hours 168:00', 'Absence 1']);
 
-  const bia = await addEmployee({ name: 'Bia, added later', hiredOn: '2020-01-06', timekeepingStartsOn: AUGUST.from });
+  const bia = await addEmployee({
+    name: 'Bia, added later',
+    hiredOn: '2020-01-06',
+    timekeepingStartsOn: AUGUST.from,
+  });
   await work(bia, AUGUST);
   expect(await payrollOf(await close(AUGUST))).toEqual([
     'Normal hours 176:00',
@@ -198,13 +202,22 @@ test('a holiday that is worked as planned is paid double, unless another day off
   const shift = { start: '08:00', end: '17:00' };
   async function worker(name, { rota = {}, punches = {}, schedule, ...fields }) {
     const own = schedule && (await hr.api.createSchedule({ body: { ...weekdays(), name, ...schedule } }));
-    const member = await addEmployee({ name, hiredOn: monday, ...fields, ...(own && { scheduleId: own.id }) });
+    const member = await addEmployee({
+      name,
+      hiredOn: monday,
+      ...fields,
+      ...(own && { scheduleId: own.id }),
+    });
     const changes = Object.entries(rota).map(([date, shift]) => ({ personId: member.id, date, shift }));
     if (changes.length > 0) await hr.api.changeShifts({ body: { changes } });
     await work(member, week, punches);
     return member;
   }
-  const ana = await worker('Ana', { ...withBank, rota: { [monday]: shift }, punches: { [monday]: '08:00 18:00' } });
+  const ana = await worker('Ana', {
+    ...withBank,
+    rota: { [monday]: shift },
+    punches: { [monday]: '08:00 18:00' },
+  });
   await worker('Bia', { rota: { [monday]: shift, [friday]: null }, punches: { [friday]: '' } });
   await worker('Caio', {
     rota: { [saturday]: shift, [friday]: null },

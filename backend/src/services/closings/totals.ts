@@ -30,7 +30,9 @@ function afterWaivers(
     lostRestDates: lostRestDates.filter((date) => !isWaived(restWaivers, date)),
     waivedRestDates: lostRestDates.filter((date) => isWaived(restWaivers, date)),
     paidHolidayDates: paidHolidays.map(({ date }) => date),
-    waivedHolidayDates: workedHolidays.map(({ date }) => date).filter((date) => isWaived(holidayWaivers, date)),
+    waivedHolidayDates: workedHolidays
+      .map(({ date }) => date)
+      .filter((date) => isWaived(holidayWaivers, date)),
     holidayMin: paidHolidays.reduce((sum, { minutes }) => sum + minutes, 0) || undefined,
   };
 }

@@ -84,7 +84,11 @@ const addedShifts = (days: ChangedDay[]): number =>
  * Work on a holiday is paid double unless another day off is given, which a swap does. If the holiday falls on a rest
  * day, though, the other day only stands for the rest.
  */
-async function waiveSwappedHolidays({ db }: Context, days: ChangedDay[], calendarOf: CalendarOf): Promise<void> {
+async function waiveSwappedHolidays(
+  { db }: Context,
+  days: ChangedDay[],
+  calendarOf: CalendarOf,
+): Promise<void> {
   const daysOf = byPerson(days);
   for (const day of days) {
     const { holiday, scheduled, shift } = calendarOf(day.personId)(dayOfDate(day.date));

@@ -32,7 +32,8 @@ export const rota = defineTexts(
       swap: 'Swap with another day',
       notOvertime:
         'Planned hours count as normal hours, so give another day off. To pay them as overtime, leave this a day off.',
-      holidayPay: 'Outside 12x36, these hours are paid double. To give another day off instead, swap the two days.',
+      holidayPay:
+        'Outside 12x36, these hours are paid double. To give another day off instead, swap the two days.',
       reset: 'Back to the schedule',
       endedDays_one: 'This changes a day that has ended. Its hours are worked out again.',
       endedDays_other: 'This changes {{count}} days that have ended. Their hours are worked out again.',
@@ -83,7 +84,8 @@ export const rota = defineTexts(
       swap: 'Trocar com outro dia',
       notOvertime:
         'Horas previstas contam como normais, então dê outra folga. Para pagá-las como extras, mantenha a folga.',
-      holidayPay: 'Fora da 12x36, estas horas são pagas em dobro. Para dar folga compensatória, troque os dois dias.',
+      holidayPay:
+        'Fora da 12x36, estas horas são pagas em dobro. Para dar folga compensatória, troque os dois dias.',
       reset: 'Voltar à escala normal',
       endedDays_one: 'Isto altera um dia já encerrado. As horas serão recalculadas.',
       endedDays_other: 'Isto altera {{count}} dias já encerrados. As horas serão recalculadas.',

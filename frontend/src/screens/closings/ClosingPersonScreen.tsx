@@ -1,4 +1,4 @@
-import { type ClosingRow, formatDateRange, formatHours, LEAVE_NAMES } from '@batente/domain';
+import { formatDateRange, formatHours, LEAVE_NAMES } from '@batente/domain';
 import { Button, Icon, type IconName, type Tone } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

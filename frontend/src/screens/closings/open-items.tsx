@@ -1,4 +1,11 @@
-import { type ClosingPeriod, type ClosingRow, OPEN_ITEM_KINDS, type OpenItem, type OpenItemCounts, type OpenItemKind } from '@batente/domain';
+import {
+  type ClosingPeriod,
+  type ClosingRow,
+  OPEN_ITEM_KINDS,
+  type OpenItem,
+  type OpenItemCounts,
+  type OpenItemKind,
+} from '@batente/domain';
 import type { IconName } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -58,7 +58,7 @@ export const dayExplanation = z.object({
   nightExcessMin: z.number(),
   breakDueMin: z.number(),
   longestPauseMin: z.number(),
-  /** Since the last exit; null if neither of the two days before was worked. */
+  /** Since the last exit; null when a day with no work gave rest enough. */
   restMin: z.number().nullable(),
   /** Only on a holiday outside 12x36: normal hours that are paid double unless another day off is given. */
   holidayMin: z.number().optional(),

@@ -19,7 +19,7 @@ import {
 
 const NORMAL_12X36_DAY_MIN = 720;
 // Articles 66 and 71 of the labour code.
-const REST_BETWEEN_SHIFTS_MIN = 660;
+export const REST_BETWEEN_SHIFTS_MIN = 660;
 const MAX_WORK_WITHOUT_PAUSE_MIN = 240;
 const SHORT_BREAK_MIN = 15;
 /** The labour court lets this much be cut from the long break. */

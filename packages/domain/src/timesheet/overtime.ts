@@ -55,7 +55,8 @@ export function priceOvertime(
 ): { overtime: OvertimeAtRate[]; bankCredit: Minutes } {
   const { overtimePercent, restDayPercent, overtimeTier } = plan.payRules;
   if (day + night === 0) return { overtime: [], bankCredit: 0 };
-  if (isRestDay(plan) || isHolidayShift(plan)) return { overtime: [{ percent: restDayPercent, day, night }], bankCredit: 0 };
+  if (isRestDay(plan) || isHolidayShift(plan))
+    return { overtime: [{ percent: restDayPercent, day, night }], bankCredit: 0 };
 
   const pastTier = { day, night };
   const firstTier = takeFrom(pastTier, overtimeTier?.afterMin ?? day + night, begins);

@@ -3,7 +3,7 @@ import { alertsOf } from './alerts.ts';
 import { preassignedBreak } from './breaks.ts';
 import type { DayHours } from './contract.ts';
 import type { ImportedTotals, TimesheetDay } from './day.ts';
-import { computeHours, type Cover, NO_BASIS, NO_HOURS } from './hours.ts';
+import { computeHours, type Cover, NO_BASIS, NO_HOURS, REST_BETWEEN_SHIFTS_MIN } from './hours.ts';
 import type { DayPunch } from './marks.ts';
 import { coversOn, daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 import { isWholeAbsence } from './totals.ts';
@@ -14,6 +14,12 @@ export const WEEKLY_RULES_DAYS = 6;
 function hoursOfImported({ hours, missingMin }: ImportedTotals, excused: boolean): DayHours {
   const expected = hours.normal + missingMin;
   return { ...NO_HOURS, ...hours, expected, [excused ? 'excused' : 'missing']: missingMin };
+}
+
+/** That of the day before. Monday's matters to Wednesday only if its shift of 24 hours ended on Tuesday evening. */
+function lastMarkBefore(days: TimesheetDay[], index: number): Instant | undefined {
+  const restFrom = (days[index]?.counted[0] ?? Infinity) - REST_BETWEEN_SHIFTS_MIN;
+  return days[index - 1]?.counted.at(-1) ?? days[index - 2]?.counted.findLast((minute) => minute > restFrom);
 }
 
 /**
@@ -42,9 +48,7 @@ export function computeTimesheet<P extends DayPunch>(
       // Work after the last day is paid, and nothing more is expected.
       const covers: Cover[] =
         !day.employed && plan.shift ? [{ ...plan.shift, effect: 'suspended' }] : coversOn(facts, plan);
-      // Monday's shift of 24 hours can end on Tuesday evening, and so shorten the rest before Wednesday's.
-      const lastMarkBefore = days[index - 1]?.counted.at(-1) ?? days[index - 2]?.counted.at(-1);
-      const { hours, basis } = computeHours(day, covers, lastMarkBefore, now);
+      const { hours, basis } = computeHours(day, covers, lastMarkBefore(days, index), now);
       day.hours = hours;
       day.basis = basis;
       day.alerts = alertsOf(day, daysInARow);

@@ -88,7 +88,9 @@ export function timesheetTotals(days: readonly TimesheetDay[]): TimesheetTotals 
     absentMin: absences.reduce((sum, day) => sum + day.hours.missing, 0),
     incompleteDates: datesOf(days.filter(endedIncomplete)),
     lostRestDates: datesOf(days.filter((day) => day.losesWeeklyRest)),
-    workedHolidays: days.flatMap(({ date, basis: { holidayMin } }) => (holidayMin ? { date, minutes: holidayMin } : [])),
+    workedHolidays: days.flatMap(({ date, basis: { holidayMin } }) =>
+      holidayMin ? { date, minutes: holidayMin } : [],
+    ),
     leave: sumLeave(days),
   };
 }
