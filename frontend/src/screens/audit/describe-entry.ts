@@ -3,10 +3,10 @@ import {
   AUDIT_VERBS,
   type AuditEntry,
   formatDate,
+  formatMoment,
   id,
   type Language,
   type Translated,
-  wallClock,
 } from '@batente/domain';
 import { audit } from '../../i18n/texts/audit';
 import { auditFields, auditValues } from '../../i18n/texts/audit-fields';
@@ -31,11 +31,6 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
   const wordFor = (words: Record<string, Translated>, name: string): string =>
     words[name]?.[language] ?? spelledOut(name);
 
-  function momentText(moment: string): string {
-    const { date, time } = wallClock(zone, moment);
-    return `${formatDate(date)} ${time}`;
-  }
-
   function objectText(fields: Record<string, unknown>): string {
     const { start, end, id: _id, ...others } = fields;
     const details = Object.entries(others)
@@ -53,7 +48,7 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
     if (Array.isArray(value)) return value.map((each) => valueText(field, each)).join(', ') || texts.nothing;
     if (typeof value === 'object') return objectText({ ...value });
     const text = String(value);
-    if (MOMENT.test(text) && Date.parse(text)) return momentText(text);
+    if (MOMENT.test(text) && Date.parse(text)) return formatMoment(zone, text);
     return auditValues(language)[field]?.[text] ?? text.replace(DATES, formatDate);
   }
 
@@ -70,7 +65,7 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
 
   const [record = '', verb = ''] = entry.action.split('.');
   return {
-    when: momentText(entry.at),
+    when: formatMoment(zone, entry.at),
     author: entry.authorName ?? (entry.authorId ? texts.erasedAuthor : texts.automatic),
     action: `${wordFor(AUDIT_VERBS, verb)} ${wordFor(AUDIT_RECORDS, record)}`,
     about: [entry.personName, entry.subject?.replace(DATES, formatDate)].filter(Boolean).join(' · '),

@@ -1,4 +1,4 @@
-import { formatDate, newProfileNote, type ProfileNote, wallClock } from '@batente/domain';
+import { formatMoment, newProfileNote, type ProfileNote } from '@batente/domain';
 import { useTheme } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ function Note({ personId, note }: { personId: string; note: ProfileNote }): Reac
   const { person, company } = useAccount();
   const { confirm } = useMessages();
   const remove = useDeleteProfileNote();
-  const { date, time } = wallClock(company.timezone, note.createdAt);
+  const writtenAt = formatMoment(company.timezone, note.createdAt);
 
   async function askToDelete(): Promise<void> {
     const question = { title: t('notes.deleteTitle'), text: note.text, confirmLabel: t('common:delete') };
@@ -44,7 +44,7 @@ function Note({ personId, note }: { personId: string; note: ProfileNote }): Reac
   return (
     <View style={[styles.note, { backgroundColor: colors.background }]}>
       <View style={{ flex: 1 }}>
-        <EntryText subtitle={`${note.authorName} · ${formatDate(date)} ${time}`} text={note.text} />
+        <EntryText subtitle={`${note.authorName} · ${writtenAt}`} text={note.text} />
       </View>
       {note.authorId === person.id && (
         <IconButton icon="delete-outline" label={t('notes.delete')} onPress={askToDelete} />

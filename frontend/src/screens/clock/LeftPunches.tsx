@@ -1,3 +1,4 @@
+import { formatMoment } from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Row } from '../../components/layouts/Row';
 import { SyncChip } from '../../components/punches/SyncChip';
 import { Quiet } from '../../components/Quiet';
 import { useAppRuntime } from '../../runtime/contexts';
-import { momentText } from '../punch-history/moment-text';
 import { useRefusalText } from './punch-problems';
 
 const MAX_LISTED = 6;
@@ -31,7 +31,7 @@ export function LeftPunches(): ReactNode {
       <Text variant="titleSmall">{t('left', { count: entries.length })}</Text>
       {entries.slice(-MAX_LISTED).map(({ punch, state }) => (
         <Row key={punch.id} style={{ justifyContent: 'space-between' }}>
-          <Text variant="bodyLarge">{momentText(timeZone, punch.at)}</Text>
+          <Text variant="bodyLarge">{formatMoment(timeZone, punch.at)}</Text>
           <SyncChip punch={{ ...punch, state, nsr: null }} />
         </Row>
       ))}

@@ -1,4 +1,4 @@
-import { type DocumentDetail, type DocumentFile, formatDate, wallClock } from '@batente/domain';
+import { type DocumentDetail, type DocumentFile, formatDate, formatMoment } from '@batente/domain';
 import { layout, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +17,6 @@ function FileFields({ file }: { file: DocumentFile }): ReactNode {
   const { t } = useTranslation('documents');
   const { timezone } = useAccount().company;
   const { ocrFields, expiresOn, submittedAt, comment, events } = file;
-
-  function momentOf(instant: string): string {
-    const { date, time } = wallClock(timezone, instant);
-    return `${formatDate(date)} ${time}`;
-  }
   return (
     <>
       <DetailRow label={t('fields.number')} value={ocrFields.number ?? t('notGiven')} />
@@ -31,11 +26,11 @@ function FileFields({ file }: { file: DocumentFile }): ReactNode {
       />
       <DetailRow label={t('fields.expiresOn')} value={expiresOn ? formatDate(expiresOn) : t('noExpiry')} />
       {expiresOn !== ocrFields.expiresOn && <Quiet>{t('countedExpiry')}</Quiet>}
-      <DetailRow label={t('sentOn')} value={momentOf(submittedAt)} />
+      <DetailRow label={t('sentOn')} value={formatMoment(timezone, submittedAt)} />
       {comment && <DetailRow label={t('reason')} value={comment} />}
       {events.map(({ action, authorName, at }, index) => (
         <Fact key={index} icon="history">
-          {t(`events.${action}`, { name: authorName, moment: momentOf(at) })}
+          {t(`events.${action}`, { name: authorName, moment: formatMoment(timezone, at) })}
         </Fact>
       ))}
     </>

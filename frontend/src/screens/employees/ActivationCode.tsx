@@ -1,4 +1,4 @@
-import { formatDate, type IssuedActivationCode, type Person, wallClock } from '@batente/domain';
+import { formatMoment, type IssuedActivationCode, type Person } from '@batente/domain';
 import { Button, layout } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ function ActivationCodeDialog({
   const { showToast } = useMessages();
   const card = useDownload('printActivationCodes', 'open');
   const revocation = useApiMutation('revokeActivationCode');
-  const { date, time } = wallClock(useAccount().company.timezone, issued.expiresAt);
+  const until = formatMoment(useAccount().company.timezone, issued.expiresAt);
 
   function onRevoked(): void {
     onClose();
@@ -61,9 +61,7 @@ function ActivationCodeDialog({
         onPress: () => card.mutate({ body: { personIds: [id] } }),
       }}
     >
-      <Quiet>
-        {t('explanation', { name, host: issued.url.split('/')[2], until: `${formatDate(date)} ${time}` })}
-      </Quiet>
+      <Quiet>{t('explanation', { name, host: issued.url.split('/')[2], until })}</Quiet>
       <View role="img" aria-label={t('qr')} style={styles.qr}>
         <QRCode value={issued.url} size={200} quietZone={20} />
       </View>

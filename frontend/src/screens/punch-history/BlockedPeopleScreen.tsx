@@ -1,4 +1,4 @@
-import type { BlockedPerson } from '@batente/domain';
+import { type BlockedPerson, formatMoment } from '@batente/domain';
 import { Button } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { useMessages } from '../../hooks/messages';
 import { useBlockedPeople } from '../../hooks/punch-history';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
-import { momentText } from './moment-text';
 
 function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPerson }): ReactNode {
   const { t } = useTranslation('punchHistory');
@@ -25,7 +24,7 @@ function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPe
       <ItemHeading
         tone="error"
         title={name}
-        subtitle={t('blocked.until', { moment: momentText(timezone, blockedUntil) })}
+        subtitle={t('blocked.until', { moment: formatMoment(timezone, blockedUntil) })}
       />
       <Row>
         <Button

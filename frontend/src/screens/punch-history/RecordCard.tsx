@@ -1,10 +1,9 @@
-import { MATCH_THRESHOLD, METHOD_NAMES, minuteOf, type Punch } from '@batente/domain';
+import { formatMoment, MATCH_THRESHOLD, METHOD_NAMES, minuteOf, type Punch } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { useFormats, useLanguage } from '../../i18n/formats';
-import { momentText } from './moment-text';
 
 const percent = (score: number): string => `${Math.round(score * 100)}%`;
 
@@ -34,18 +33,18 @@ export function RecordCard({ punch }: { punch: Punch }): ReactNode {
       {method === 'face' && punch.livenessPassed && (
         <DetailRow label={t('record.liveness')} value={t('record.passed')} />
       )}
-      <DetailRow label={t('record.madeAt')} value={momentText(timezone, at, 'timeWithSeconds')} />
+      <DetailRow label={t('record.madeAt')} value={formatMoment(timezone, at, 'timeWithSeconds')} />
       {punch.deviceAt && (
         <DetailRow
           label={t('record.deviceAt')}
-          value={momentText(timezone, punch.deviceAt, 'timeWithSeconds')}
+          value={formatMoment(timezone, punch.deviceAt, 'timeWithSeconds')}
         />
       )}
       {method !== 'import' && syncedAt && (
         <>
           <DetailRow
             label={t('record.receivedAt')}
-            value={momentText(timezone, syncedAt, 'timeWithSeconds')}
+            value={formatMoment(timezone, syncedAt, 'timeWithSeconds')}
           />
           <DetailRow label={t('record.delay')} value={delayUntil(syncedAt)} />
         </>

@@ -1,4 +1,4 @@
-import { errorText, type RejectedPunch, wallClock } from '@batente/domain';
+import { errorText, formatMoment, type RejectedPunch, wallClock } from '@batente/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
@@ -16,7 +16,6 @@ import { TablePage } from '../../components/tables/TablePage';
 import { useSelection } from '../../components/tables/use-selection';
 import { useRejectedPunches } from '../../hooks/punch-history';
 import { useLanguage } from '../../i18n/formats';
-import { momentText } from './moment-text';
 import { usePunchColumns } from './punch-columns';
 import { type Decidable, RejectionButtons } from './RejectionButtons';
 
@@ -55,8 +54,8 @@ function RejectionDetails({ punch }: { punch: RejectedPunch }): ReactNode {
         title={punch.personName}
         subtitle={reasonOf(punch)}
       />
-      {at && <Fact icon="clock-outline">{`${t('record.madeAt')} ${momentText(timezone, at)}`}</Fact>}
-      <Fact icon="cloud-upload-outline">{`${t('record.receivedAt')} ${momentText(timezone, punch.receivedAt)}`}</Fact>
+      {at && <Fact icon="clock-outline">{`${t('record.madeAt')} ${formatMoment(timezone, at)}`}</Fact>}
+      <Fact icon="cloud-upload-outline">{`${t('record.receivedAt')} ${formatMoment(timezone, punch.receivedAt)}`}</Fact>
       {siteName && <Fact icon="map-marker-outline">{siteName}</Fact>}
       <Row>
         <StateChip state={state} />

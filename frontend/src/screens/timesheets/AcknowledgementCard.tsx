@@ -1,4 +1,4 @@
-import { type Acknowledgement, type AcknowledgementState, formatDate, wallClock } from '@batente/domain';
+import { type Acknowledgement, type AcknowledgementState, formatMoment } from '@batente/domain';
 import type { IconName, Tone } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,12 +25,11 @@ export function AcknowledgementChip({ state }: { state: AcknowledgementState }):
 /** What was answered and when. */
 export function AnswerSummary({ state, answeredAt, comment }: Acknowledgement): ReactNode {
   const { timezone } = useAccount().company;
-  const moment = answeredAt && wallClock(timezone, answeredAt);
   return (
     <>
       <Row>
         <AcknowledgementChip state={state} />
-        {moment ? <Quiet>{`${formatDate(moment.date)} ${moment.time}`}</Quiet> : null}
+        {answeredAt ? <Quiet>{formatMoment(timezone, answeredAt)}</Quiet> : null}
       </Row>
       {comment ? <Text variant="bodyMedium">{comment}</Text> : null}
     </>

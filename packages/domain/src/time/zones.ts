@@ -1,5 +1,13 @@
 import { boundedText } from '../api/fields.ts';
-import { DAY_MINUTES, dayOfDate, type Instant, MINUTE_MS, minuteOf, type WallMinute } from './calendar.ts';
+import {
+  DAY_MINUTES,
+  dayOfDate,
+  formatDate,
+  type Instant,
+  MINUTE_MS,
+  minuteOf,
+  type WallMinute,
+} from './calendar.ts';
 
 function canonicalZone(name: string): string | null {
   try {
@@ -81,4 +89,14 @@ export function wallClock(zone: string, moment: Date | string | number): WallClo
 
 export function startOfDate(zone: string, isoDate: string): Date {
   return new Date(fromWallMinute(zone, dayOfDate(isoDate) * DAY_MINUTES) * MINUTE_MS);
+}
+
+/** "07/12/2026 08:25" */
+export function formatMoment(
+  zone: string,
+  moment: string,
+  precision: 'time' | 'timeWithSeconds' = 'time',
+): string {
+  const clock = wallClock(zone, moment);
+  return `${formatDate(clock.date)} ${clock[precision]}`;
 }
