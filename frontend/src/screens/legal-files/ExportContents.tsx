@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Fact } from '../../components/lists/Fact';
+import { ShortList } from '../../components/lists/ShortList';
 import { useExportSummary } from '../../hooks/legal-files';
 import { useMessages } from '../../hooks/messages';
 import { useScreenNavigation } from '../../navigation/screen';
-import { ShortList } from './ShortList';
 
 /** How many punches a file would hold, and the days to mend before it is handed over. */
 export function ExportContents({ kind, query }: { kind: ExportKind; query: ExportQuery }): ReactNode {

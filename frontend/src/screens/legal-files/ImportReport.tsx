@@ -5,15 +5,10 @@ import {
   type LineError,
   type LineWarning,
 } from '@batente/domain';
-import type { Tone } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Card } from '../../components/layouts/Card';
 import { DetailRow } from '../../components/lists/DetailRow';
-import { Quiet } from '../../components/Quiet';
-import { ShortList } from './ShortList';
+import { type Finding, FindingsCard } from '../../components/lists/FindingsCard';
 
 export function ImportFigures({ job }: { job: ImportJob }): ReactNode {
   const { t } = useTranslation(['legalFiles', 'common']);
@@ -37,63 +32,35 @@ export function ImportFigures({ job }: { job: ImportJob }): ReactNode {
   );
 }
 
-interface FindingsProps {
-  title: string;
-  hint?: string;
-  stripe?: Tone;
-  total: number;
-  items: { title: string; text: string }[];
-}
-
-function Findings({ title, hint, stripe, total, items }: FindingsProps): ReactNode {
-  if (total === 0) return null;
-  return (
-    <Card title={title} stripe={stripe}>
-      {hint ? <Quiet>{hint}</Quiet> : null}
-      <ShortList items={items} total={total}>
-        {(item) => (
-          <View>
-            <Text variant="labelLarge">{item.title}</Text>
-            {item.text !== item.title && <Quiet>{item.text}</Quiet>}
-          </View>
-        )}
-      </ShortList>
-    </Card>
-  );
-}
-
 export function ImportFindings({ job }: { job: ImportJob }): ReactNode {
   const { t } = useTranslation('legalFiles');
-  const describe = ({
-    line,
-    code,
-  }: {
-    line: number;
-    code: LineError | LineWarning;
-  }): FindingsProps['items'][0] => ({
+  const describe = ({ line, code }: { line: number; code: LineError | LineWarning }): Finding => ({
     title: t('import.line', { line }),
     text: t(`causes.${code}`),
   });
   return (
     <>
-      <Findings
+      <FindingsCard
         title={t('import.errors')}
         hint={t('import.errorsHint')}
         stripe="error"
         total={job.errorCount}
-        items={job.errors.map(describe)}
+        items={job.errors}
+        describe={describe}
       />
-      <Findings
+      <FindingsCard
         title={t('import.warnings')}
         stripe="warning"
         total={job.warningCount}
-        items={job.warnings.map(describe)}
+        items={job.warnings}
+        describe={describe}
       />
-      <Findings
+      <FindingsCard
         title={t(job.state === 'committed' ? 'import.added.people' : 'import.toAdd.people')}
         hint={t('import.peopleHint')}
         total={job.peopleCount}
-        items={job.people.map((person) => ({ title: person.name, text: describeWorkerNumber(person) }))}
+        items={job.people}
+        describe={(person) => ({ title: person.name, text: describeWorkerNumber(person) })}
       />
     </>
   );

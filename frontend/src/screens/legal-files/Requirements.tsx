@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
+import { ShortList } from '../../components/lists/ShortList';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
 import { useServerNow } from '../../hooks/time';
 import { useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
-import { ShortList } from './ShortList';
 
 const EXPIRY_WARNING_MS = 30 * DAY_MS;
 

@@ -13,11 +13,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
-import { Quiet } from '../../components/Quiet';
+import { type Finding, FindingsCard } from '../../components/lists/FindingsCard';
 import { useLanguage } from '../../i18n/formats';
-import { ShortList } from '../legal-files/ShortList';
 
 export function ImportCounts({ report }: { report: PeopleImport }): ReactNode {
   const { t } = useTranslation('peopleImport');
@@ -56,31 +54,16 @@ interface RowsProps<Item> {
   linesOf(item: Item): string[];
 }
 
-function RowsCard<Item extends { row: number; name?: string }>({
-  title,
-  hint,
-  stripe,
-  total,
-  items,
+function RowsCard<Item extends PeopleRowError | PeopleRowChanges>({
   linesOf,
+  ...card
 }: RowsProps<Item>): ReactNode {
   const { t } = useTranslation('peopleImport');
-  if (total === 0) return null;
-  return (
-    <Card title={title} stripe={stripe}>
-      {hint ? <Quiet>{hint}</Quiet> : null}
-      <ShortList items={items} total={total} gap={12}>
-        {(item) => (
-          <View>
-            <Text variant="labelLarge">
-              {[t('row', { row: item.row }), item.name].filter(Boolean).join(' · ')}
-            </Text>
-            <Quiet>{linesOf(item).join('\n')}</Quiet>
-          </View>
-        )}
-      </ShortList>
-    </Card>
-  );
+  const describe = (item: Item): Finding => ({
+    title: [t('row', { row: item.row }), item.name].filter(Boolean).join(' · '),
+    text: linesOf(item).join('\n'),
+  });
+  return <FindingsCard {...card} describe={describe} />;
 }
 
 export function ImportErrors({ errors }: { errors: PeopleRowError[] }): ReactNode {

@@ -2,7 +2,7 @@ import { Button } from '@batente/ui';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Quiet } from '../../components/Quiet';
+import { Quiet } from '../Quiet';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_PRESS = 100;
