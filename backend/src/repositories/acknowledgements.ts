@@ -13,7 +13,7 @@ import { keyset, matchesSearch } from '../db/paging.ts';
 import { issuedTimesheets, timesheetAnswers } from '../db/schema/acknowledgements.ts';
 import { closedTimesheets, closings } from '../db/schema/closings.ts';
 import { people } from '../db/schema/people.ts';
-import { acceptsMail, type PersonRow } from './people.ts';
+import { getsMail, type PersonRow } from './people.ts';
 import { inScope, type Scope } from './scope.ts';
 
 const subquery = new QueryBuilder({ casing: 'snake_case' });
@@ -61,8 +61,6 @@ const sheets = subquery
   .leftJoinLateral(latestAnswer, sql`true`)
   .where(and(eq(closings.state, 'closed'), hasContent))
   .as('sheets');
-
-const getsMail = sql<boolean>`${people.active} and ${acceptsMail}`;
 
 interface Filter {
   closingId?: string;
@@ -130,7 +128,7 @@ export function countByState(
     .groupBy(sheets.state);
 }
 
-export interface Standing extends Pick<PersonRow, 'email' | 'language'> {
+export interface TimesheetStatus extends Pick<PersonRow, 'email' | 'language'> {
   personId: string;
   hash: string | null;
   state: AcknowledgementState;
@@ -139,7 +137,11 @@ export interface Standing extends Pick<PersonRow, 'email' | 'language'> {
   getsMail: boolean;
 }
 
-export function findStandings(db: Database, scope: Scope, filter: Filter): Promise<Standing[]> {
+export function findTimesheetStatuses(
+  db: Database,
+  scope: Scope,
+  filter: Filter,
+): Promise<TimesheetStatus[]> {
   const { personId, hash, state, answeredAt, mailedAt } = sheets;
   return db
     .select({

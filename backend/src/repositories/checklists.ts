@@ -7,7 +7,7 @@ import {
 } from '@batente/domain';
 import { and, count, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { idArray } from '../db/expressions.ts';
+import { idArray, isAmong } from '../db/expressions.ts';
 import { companies } from '../db/schema/companies.ts';
 import { checklistAssignments, checklistItems, checklists } from '../db/schema/documents.ts';
 import { people } from '../db/schema/people.ts';
@@ -122,7 +122,7 @@ export async function findAssignable(
 }
 
 const ofPeople = (checklistId: string, personIds: string[]): SQL | undefined =>
-  and(eq(checklistAssignments.checklistId, checklistId), sql`person_id = any(${idArray(personIds)})`);
+  and(eq(checklistAssignments.checklistId, checklistId), isAmong(checklistAssignments.personId, personIds));
 
 export function findAssignments(
   db: Database,

@@ -6,7 +6,7 @@ import { companies } from '../db/schema/companies.ts';
 import { dayNotices } from '../db/schema/days.ts';
 import { people } from '../db/schema/people.ts';
 import type { CompanyRow } from './companies.ts';
-import { acceptsMail } from './people.ts';
+import { getsMail } from './people.ts';
 
 type Notice = typeof dayNotices.$inferSelect;
 
@@ -37,8 +37,6 @@ export async function claimNotices<N extends Notice>(db: Database, notices: N[])
 export async function deleteNoticesBefore(db: Database, date: string): Promise<void> {
   await db.delete(dayNotices).where(lt(dayNotices.date, date));
 }
-
-const getsMail = sql`${people.active} and ${acceptsMail}`;
 
 /** Those of the people who are active, have an address and have notifications on, by id. */
 export async function findRecipients(db: Database, personIds: string[]): Promise<Map<string, Recipient>> {

@@ -47,7 +47,7 @@ export function inGroupOn(
 }
 
 /** Who is employed on a schedule on a date. */
-export async function findFollowerIds(
+export async function findIdsOnSchedule(
   db: Database,
   companyId: string,
   scheduleId: string,

@@ -13,8 +13,9 @@ type PersonValues = typeof people.$inferInsert;
 /** Whether a person may sign in, and so can be asked for something. */
 export const hasAccess = sql<boolean>`(${people.active} or ${people.reapplying})`;
 
-/** Whether notices can be mailed to a person. Callers add whether they must be active. */
+/** Whether a person has an address and wants notices at it, active or not. */
 export const acceptsMail = sql<boolean>`(${people.notifyEmail} and ${people.email} is not null)`;
+export const getsMail = sql<boolean>`(${people.active} and ${acceptsMail})`;
 
 /** An ex-employee who applies again is a candidate to the API, whatever they were before. */
 const AS_CANDIDATE = { role: 'candidate', active: true, supervises: false } as const;

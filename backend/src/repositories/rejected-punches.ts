@@ -18,7 +18,7 @@ export const isWaiting = sql`judged is not null and dismissed_at is null and ${h
 
 const textOf = ({ personId, id }: RejectedPunchKey): string => personId + id;
 
-function isAmong(companyId: string, keys: RejectedPunchKey[]): SQL {
+function hasKeyIn(companyId: string, keys: RejectedPunchKey[]): SQL {
   return sql`${rejected.companyId} = ${companyId} and (${rejected.personId}, ${rejected.id}) in (
     select * from json_to_recordset(${JSON.stringify(keys)}) as key ("personId" uuid, id text))`;
 }
@@ -64,7 +64,7 @@ export async function findRejections(
   companyId: string,
   keys: RejectedPunchKey[],
 ): Promise<RejectionRow[] | undefined> {
-  const rows = await db.select().from(rejected).where(isAmong(companyId, keys)).orderBy(rejected.at);
+  const rows = await db.select().from(rejected).where(hasKeyIn(companyId, keys)).orderBy(rejected.at);
   return rows.length === new Set(keys.map(textOf)).size ? rows : undefined;
 }
 
@@ -77,7 +77,7 @@ export function dismissRejections(
   return db
     .update(rejected)
     .set({ dismissedAt })
-    .where(and(isAmong(companyId, keys), isWaiting))
+    .where(and(hasKeyIn(companyId, keys), isWaiting))
     .returning();
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@batente/domain';
 import { and, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
-import { isAmong, minuteAt } from '../db/expressions.ts';
+import { isAmong, isoInstant, minuteAt } from '../db/expressions.ts';
 import { askedDates, askedPeople, preparedOnce, rowsAsJson } from '../db/prepared.ts';
 import type { ClosedPunches } from '../db/schema/closings.ts';
 import { leaves } from '../db/schema/leaves.ts';
@@ -70,14 +70,11 @@ interface PunchDetails extends MarkedPunch {
 export type PunchField = keyof PunchDetails;
 export type PunchWith<Field extends PunchField> = DayPunch & Pick<PunchDetails, Field>;
 
-const inUtc = (column: string): string =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
 const PUNCH_FIELDS: Record<PunchField, string> = {
   id: 'id',
   nsr: 'nsr',
-  at: inUtc('at'),
-  syncedAt: inUtc('synced_at'),
+  at: isoInstant('at'),
+  syncedAt: isoInstant('synced_at'),
   method: 'method',
   siteId: "site -> 'id'",
   flags: 'to_json(flags)',

@@ -10,7 +10,7 @@ export interface ImportedPerson extends WorkerNumbers {
   id: string;
   calendar: WorkCalendar;
   /** `unknown` until the file declares them. A candidate's number cannot be given to an employee. */
-  standing: 'staff' | 'candidate' | 'newcomer' | 'unknown';
+  status: 'staff' | 'candidate' | 'newcomer' | 'unknown';
   name: string;
   firstDay: number;
 }
@@ -45,18 +45,18 @@ export class ImportPeople {
 
   declare(column: string, name: string): void {
     const worker = this.find(column);
-    if (worker?.standing === 'unknown') worker.standing = 'newcomer';
+    if (worker?.status === 'unknown') worker.status = 'newcomer';
     // The name is copied, because V8 keeps the whole piece of the file in memory for as long as a substring of
     // it lives.
     if (worker && name) worker.name = structuredClone(name.replace(/ +/g, ' '));
   }
 
   strangerIds(): string[] {
-    return this.withStanding('unknown', 'candidate').map((worker) => worker.id);
+    return this.withStatus('unknown', 'candidate').map((worker) => worker.id);
   }
 
   newcomers(): Newcomer[] {
-    return this.withStanding('newcomer').map(({ id, name, pis, cpf, firstDay }) => ({
+    return this.withStatus('newcomer').map(({ id, name, pis, cpf, firstDay }) => ({
       id,
       name: name || describeWorkerNumber({ pis, cpf }),
       pis,
@@ -65,8 +65,8 @@ export class ImportPeople {
     }));
   }
 
-  private withStanding(...standings: ImportedPerson['standing'][]): ImportedPerson[] {
-    return [...new Set(this.workers.values())].filter((worker) => standings.includes(worker.standing));
+  private withStatus(...statuses: ImportedPerson['status'][]): ImportedPerson[] {
+    return [...new Set(this.workers.values())].filter((worker) => statuses.includes(worker.status));
   }
 
   private meet(numbers: WorkerNumbers): ImportedPerson {
@@ -78,6 +78,6 @@ export class ImportPeople {
     const ifKnown = person?.role === 'candidate' ? 'candidate' : 'staff';
     const ifNew = this.movingIn ? 'newcomer' : 'unknown';
     const { pis, cpf } = numbers;
-    return { pis, cpf, id, calendar, standing: person ? ifKnown : ifNew, name: '', firstDay: Infinity };
+    return { pis, cpf, id, calendar, status: person ? ifKnown : ifNew, name: '', firstDay: Infinity };
   }
 }

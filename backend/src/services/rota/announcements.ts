@@ -4,7 +4,7 @@ import type { Actor, Context } from '../../context.ts';
 import { newHoursLetter } from '../../mail/letters/rota.ts';
 import { queueLetters } from '../../mail/outbox.ts';
 import { findRecipients } from '../../repositories/day-notices.ts';
-import { findFollowerIds } from '../../repositories/employment.ts';
+import { findIdsOnSchedule } from '../../repositories/employment.ts';
 import { todayAt } from '../access.ts';
 import type { PersonEdit } from '../people/save.ts';
 
@@ -56,5 +56,5 @@ export async function announceNewShifts(
 ): Promise<void> {
   const date = firstComingDate(context, actor, effectiveOn);
   if (isDeepStrictEqual(versionOn(before, date).cycle, versionOn(after, date).cycle)) return;
-  await announce(context, actor, await findFollowerIds(context.db, actor.companyId, id, date), date);
+  await announce(context, actor, await findIdsOnSchedule(context.db, actor.companyId, id, date), date);
 }

@@ -16,11 +16,11 @@ import { queueLetters } from '../../mail/outbox.ts';
 import {
   countByState,
   findDisputes,
-  findStandings,
+  findTimesheetStatuses,
   hasAnsweredOther,
   insertAnswers,
   pageOfAcknowledgements,
-  type Standing,
+  type TimesheetStatus,
 } from '../../repositories/acknowledgements.ts';
 import type { ClosingRecord } from '../../repositories/closings.ts';
 import { findActiveHr } from '../../repositories/people.ts';
@@ -61,13 +61,13 @@ export async function readClosedTimesheet(
 ): Promise<ClosedTimesheet> {
   const scope = await narrowScope(context, actor, personId);
   const { from, to } = await requireClosed(context, actor.companyId, closingId);
-  const standing = orNotFound(
+  const status = orNotFound(
     (await pageOfAcknowledgements(context.db, scope, { closingId, limit: 1 })).items[0],
   );
   const report = orNotFound((await readReports(context, { ...actor, scope }, { from, to }).next()).value);
-  const hash = standing.hash ?? hashOf(report);
+  const hash = status.hash ?? hashOf(report);
   return {
-    ...standing,
+    ...status,
     report,
     hash,
     changed: await hasAnsweredOther(context.db, { personId, hash, from, to }),
@@ -80,14 +80,14 @@ async function loadIssued(
   actor: Actor,
   closingId: string,
   personIds: string[] | null,
-): Promise<{ closing: ClosingRecord; standings: Standing[] }> {
+): Promise<{ closing: ClosingRecord; statuses: TimesheetStatus[] }> {
   const closing = await requireClosed(context, actor.companyId, closingId);
   const scope = { ...actor.scope, personIds };
   await issueTimesheets(context, { ...actor, scope }, closing);
-  return { closing, standings: await findStandings(context.db, scope, { closingId }) };
+  return { closing, statuses: await findTimesheetStatuses(context.db, scope, { closingId }) };
 }
 
-const isPending = ({ state }: Standing): boolean => state === 'pending';
+const isPending = ({ state }: TimesheetStatus): boolean => state === 'pending';
 
 export async function answerTimesheet(
   context: Context,
@@ -95,14 +95,14 @@ export async function answerTimesheet(
   closingId: string,
   { hash, answer, comment }: TimesheetAnswer,
 ): Promise<void> {
-  const { closing, standings } = await loadIssued(context, actor, closingId, [actor.id]);
-  const standing = orNotFound(standings[0]);
-  if (standing.hash !== hash) throw new ApiError('timesheet_changed');
+  const { closing, statuses } = await loadIssued(context, actor, closingId, [actor.id]);
+  const status = orNotFound(statuses[0]);
+  if (status.hash !== hash) throw new ApiError('timesheet_changed');
 
   await inTransaction(context, async (context) => {
     const { db, clock, settings } = context;
     await insertAnswers(db, closingId, [actor.id], { answer, comment, authorId: actor.id, at: clock.now() });
-    if (answer !== 'disputed' || standing.state === 'disputed') return;
+    if (answer !== 'disputed' || status.state === 'disputed') return;
     const letters = (await findActiveHr(db, actor.companyId)).flatMap(
       ({ id, email, language, notifyEmail }) =>
         email && notifyEmail && id !== actor.id
@@ -119,8 +119,8 @@ export async function remindOfTimesheets(
   closingId: string,
   personIds: string[] | null,
 ): Promise<{ mailed: number; withoutMail: number }> {
-  const { closing, standings } = await loadIssued(context, actor, closingId, personIds);
-  const pending = standings.filter(isPending);
+  const { closing, statuses } = await loadIssued(context, actor, closingId, personIds);
+  const pending = statuses.filter(isPending);
   return audited(context, actor, async (context, record) => {
     const mailed = await mailTimesheets(context, closing, pending);
     if (mailed > 0) record({ action: 'reminder.sent', subject: formatDateRange(closing.from, closing.to) });
@@ -134,9 +134,9 @@ export async function recordPaperSignatures(
   closingId: string,
   personIds: string[],
 ): Promise<{ recorded: number }> {
-  const { closing, standings } = await loadIssued(context, actor, closingId, personIds);
+  const { closing, statuses } = await loadIssued(context, actor, closingId, personIds);
   // HR's word does not replace the person's own, least of all a dispute.
-  const signers = standings.filter(isPending).map(({ personId }) => personId);
+  const signers = statuses.filter(isPending).map(({ personId }) => personId);
   return audited(context, actor, async ({ db, clock }, record) => {
     await insertAnswers(db, closingId, signers, {
       answer: 'paper',

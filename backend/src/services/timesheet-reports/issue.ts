@@ -2,16 +2,16 @@ import { type Context, inTransaction } from '../../context.ts';
 import { timesheetLetter } from '../../mail/letters/timesheets.ts';
 import { queueLetters } from '../../mail/outbox.ts';
 import {
-  findStandings,
+  findTimesheetStatuses,
   insertIssued,
   markMailed,
-  type Standing,
+  type TimesheetStatus,
 } from '../../repositories/acknowledgements.ts';
 import { type ClosingRecord, findClosings } from '../../repositories/closings.ts';
 import { findCompany } from '../../repositories/companies.ts';
 import { insertJobs } from '../../repositories/jobs.ts';
 import { companyScope } from '../../repositories/scope.ts';
-import { hashOf, type Readership, readReports } from './read.ts';
+import { hashOf, type ReportScope, readReports } from './read.ts';
 
 export interface Announcement {
   companyId: string;
@@ -21,11 +21,11 @@ export interface Announcement {
 /** Stores the hash of each of a closing's timesheets in the scope that has none yet. */
 export async function issueTimesheets(
   context: Context,
-  { company, scope }: Readership,
+  { company, scope }: ReportScope,
   { id, from, to }: ClosingRecord,
 ): Promise<void> {
-  const standings = await findStandings(context.db, scope, { closingId: id });
-  const personIds = standings.filter(({ hash }) => !hash).map(({ personId }) => personId);
+  const statuses = await findTimesheetStatuses(context.db, scope, { closingId: id });
+  const personIds = statuses.filter(({ hash }) => !hash).map(({ personId }) => personId);
   if (personIds.length === 0) return;
   const issued = [];
   for await (const report of readReports(context, { company, scope: { ...scope, personIds } }, { from, to }))
@@ -37,9 +37,9 @@ export async function issueTimesheets(
 export async function mailTimesheets(
   context: Context,
   closing: ClosingRecord,
-  standings: Standing[],
+  statuses: TimesheetStatus[],
 ): Promise<number> {
-  const readers = standings.flatMap(({ email, ...reader }) =>
+  const readers = statuses.flatMap(({ email, ...reader }) =>
     email && reader.getsMail ? { email, ...reader } : [],
   );
   await queueLetters(
@@ -70,7 +70,7 @@ export async function announceTimesheets(
   const scope = companyScope(companyId);
   await issueTimesheets(context, { company: await findCompany(context.db, companyId), scope }, closing);
   await inTransaction(context, async (context) => {
-    const pending = await findStandings(context.db, scope, { closingId, state: 'pending' });
+    const pending = await findTimesheetStatuses(context.db, scope, { closingId, state: 'pending' });
     await mailTimesheets(
       context,
       closing,

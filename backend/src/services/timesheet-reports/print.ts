@@ -10,12 +10,12 @@ import {
 import type { Actor, Context } from '../../context.ts';
 import { fileNameOf, type OutgoingFile } from '../../files.ts';
 import { type PrintedTimesheet, printTimesheets } from '../../pdf/timesheet.ts';
-import { findStandings } from '../../repositories/acknowledgements.ts';
+import { findTimesheetStatuses } from '../../repositories/acknowledgements.ts';
 import { findClosedPeriods } from '../../repositories/closings.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { todayAt, visiblePerson } from '../access.ts';
 import type { Period } from '../timesheet/groups.ts';
-import { hashOf, type Readership, readReports } from './read.ts';
+import { hashOf, type ReportScope, readReports } from './read.ts';
 
 const MAX_PAGE_DAYS = 31;
 
@@ -37,17 +37,20 @@ const isBlank = ({ days }: TimesheetReport): boolean =>
 
 async function* readPrinted(
   context: Context,
-  readership: Readership,
+  reportScope: ReportScope,
   period: PrintedPeriod,
 ): AsyncIterable<PrintedTimesheet> {
-  const { company, scope } = readership;
+  const { company, scope } = reportScope;
   for (const month of await monthsOf(context, company, period)) {
-    const standings = new Map(
-      (await findStandings(context.db, scope, { period: month })).map((each) => [each.personId, each]),
+    const statuses = new Map(
+      (await findTimesheetStatuses(context.db, scope, { period: month })).map((each) => [
+        each.personId,
+        each,
+      ]),
     );
-    for await (const report of readReports(context, readership, { ...period, ...month })) {
+    for await (const report of readReports(context, reportScope, { ...period, ...month })) {
       if (isBlank(report)) continue;
-      const { hash, state, answeredAt } = standings.get(report.personId) ?? {};
+      const { hash, state, answeredAt } = statuses.get(report.personId) ?? {};
       const answer =
         answeredAt && state && state !== 'pending'
           ? { state, date: wallClock(company.timezone, answeredAt).date }

@@ -15,7 +15,7 @@ import { orNotFound } from '../access.ts';
 import { readPayrollTotals } from '../closings/totals.ts';
 
 /** Whose timesheets are read. An `Actor` can be passed as one. */
-export interface Readership {
+export interface ReportScope {
   company: CompanyRow;
   scope: Scope;
 }
@@ -32,7 +32,7 @@ export async function requireClosed(
 
 export async function* readReports(
   context: Context,
-  { company, scope }: Readership,
+  { company, scope }: ReportScope,
   { from, to, establishmentId }: PrintedPeriod,
 ): AsyncGenerator<TimesheetReport, undefined> {
   const people = await findReportHeadings(context.db, scope, to, establishmentId);

@@ -39,8 +39,8 @@ function TimeClock({ setup }: { setup: ClockSetup }): ReactNode {
   const correctionMs = useIsOnline() ? clockError : 0;
 
   const punches = useOwnPunches(setup.recentPunches);
-  const lastStanding = punches.find((punch) => punch.state !== 'failed');
-  const otherUnsent = punches.filter((punch) => punch.state !== 'synced' && punch !== lastStanding);
+  const lastNotFailed = punches.find((punch) => punch.state !== 'failed');
+  const otherUnsent = punches.filter((punch) => punch.state !== 'synced' && punch !== lastNotFailed);
   const locationDenied = !company.allowNoLocation && deviceLocation?.status === 'denied';
   const onlyByQr = status !== 'ready' && status !== 'loading';
 

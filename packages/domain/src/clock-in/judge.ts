@@ -9,7 +9,7 @@ import { type Delivery, timeOfPunch, type TimeSpan, wasMadeDuring } from './punc
 
 const IMPRECISE_ACCURACY_M = 100;
 
-/** The punch's proof was good, and only the standing of its owner or device was not. */
+/** The punch's proof was good, but its owner or device had lost the right to send it. */
 const ACCEPTABLE_REFUSALS: string[] = [
   'person_inactive',
   'session_ended',

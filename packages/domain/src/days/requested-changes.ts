@@ -21,12 +21,12 @@ export function requestedChanges(
 ): DayChange[] {
   const { date, disregardedPunchId, movedPunchId, fromTime = null, toTime = null } = request;
   const changes: DayChange[] = [];
-  let standing = day.marks.filter(({ kind }) => kind !== 'disregarded');
+  let remaining = day.marks.filter(({ kind }) => kind !== 'disregarded');
 
   function takeOut(punchId: string, field: string): { punchId: string; minute: Instant } {
-    const mark = standing.find(({ punch }) => punch?.id === punchId);
+    const mark = remaining.find(({ punch }) => punch?.id === punchId);
     if (!mark) throw refusal('punch_outside_day', field);
-    standing = standing.filter((other) => other !== mark);
+    remaining = remaining.filter((other) => other !== mark);
     return { punchId, minute: mark.minute };
   }
 
@@ -34,19 +34,19 @@ export function requestedChanges(
     changes.push({ type: 'disregard', ...takeOut(disregardedPunchId, 'disregardedPunchId') });
   if (movedPunchId) {
     // Moves that built on each other could take a punch any distance from its time.
-    if (standing.some(({ punch, moved }) => moved && punch?.id === movedPunchId))
+    if (remaining.some(({ punch, moved }) => moved && punch?.id === movedPunchId))
       throw refusal('punch_already_moved', 'movedPunchId');
     const target = addDays(date, request.moveTo === 'next' ? 1 : -1);
     changes.push({ type: 'move', ...takeOut(movedPunchId, 'movedPunchId'), date: target });
   }
 
-  const counted = standing.filter(({ kind }) => kind !== 'repeat').map(({ minute }) => minute);
+  const counted = remaining.filter(({ kind }) => kind !== 'repeat').map(({ minute }) => minute);
   const added: Instant[] = [];
   function add(time: string, field: string): void {
     const minute = momentOnWorkDate(calendar, { day: day.day, counted }, time);
     if (minute === null) throw refusal('time_outside_day', field);
     if (minute > now) throw refusal('time_in_future', field);
-    const taken = [...counted, ...standing.map((mark) => mark.minute)];
+    const taken = [...counted, ...remaining.map((mark) => mark.minute)];
     if (taken.some((other) => Math.abs(other - minute) <= REPEAT_WINDOW_MIN))
       throw refusal('time_already_marked', field);
     counted.push(minute);
