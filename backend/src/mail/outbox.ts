@@ -1,12 +1,11 @@
 import type { Context } from '../context.ts';
+import { mapYielding } from '../event-loop.ts';
 import { insertJobs } from '../repositories/jobs.ts';
 import type { Letter } from './letter.ts';
 
 // A lower priority runs first. A person's first receipts of a day have 0.
 const URGENT_PRIORITY = -1;
 const LETTERS_PER_PRIORITY = 10;
-/** Encrypting a whole company's letters in one go would keep punches waiting. */
-const LETTERS_AT_ONCE = 500;
 
 /**
  * Queues mail in the caller's transaction. It is stored encrypted, since it may hold a sign-in code.
@@ -17,11 +16,9 @@ export async function queueLetters(
   letters: Letter[],
   { urgent = false } = {},
 ): Promise<void> {
-  for (let start = 0; start < letters.length; start += LETTERS_AT_ONCE) {
-    const jobs = letters.slice(start, start + LETTERS_AT_ONCE).map((letter, index) => ({
-      payload: { letter: context.vault.encrypt(letter) },
-      priority: urgent ? URGENT_PRIORITY : 1 + Math.floor((start + index) / LETTERS_PER_PRIORITY),
-    }));
-    await insertJobs(context.db, 'sendLetter', jobs);
-  }
+  const jobs = await mapYielding(letters, (letter, index) => ({
+    payload: { letter: context.vault.encrypt(letter) },
+    priority: urgent ? URGENT_PRIORITY : 1 + Math.floor(index / LETTERS_PER_PRIORITY),
+  }));
+  await insertJobs(context.db, 'sendLetter', jobs);
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   type AcknowledgementState,
   formatCnpj,
@@ -10,6 +9,7 @@ import {
   type TimesheetReport,
   totalLines,
 } from '@batente/domain';
+import { yieldToRequests } from '../event-loop.ts';
 import { INKS, openSheet } from './sheet.ts';
 import { createPen, LEFT, LINE, type Pen, WIDTH } from './timesheet-pen.ts';
 import { BAND_HEIGHT, drawTableHead, drawTableTotal, linesOfDay } from './timesheet-table.ts';
@@ -157,8 +157,7 @@ export async function* printTimesheets(
       sheet.flushPages();
       sheet.addPage();
       yield sheet.read() as Buffer;
-      // Lets punches be answered in between.
-      await setImmediate();
+      await yieldToRequests();
     }
     drawTimesheet(pen, report, printing);
   }

@@ -6,18 +6,22 @@ export const MAIL_ATTEMPTS = 3000;
 
 /** Added to a job's priority when it has failed, which puts it behind all that has not been tried yet. */
 const RETRY_PRIORITY = 10_000;
+/** A whole company's letters would make a parameter of many megabytes. */
+const JOBS_PER_STATEMENT = 500;
 
 export async function insertJobs(
   db: Database,
   task: string,
   jobs: { payload: object; priority: number }[],
 ): Promise<void> {
-  if (jobs.length === 0) return;
-  await db.execute(sql`
-    select from graphile_worker.add_jobs(array(
-      select (${task}, payload, null, null, ${MAIL_ATTEMPTS}, null, priority, null)::graphile_worker.job_spec
-      from json_to_recordset(${JSON.stringify(jobs)}) as job (payload json, priority int)
-    ))`);
+  for (let start = 0; start < jobs.length; start += JOBS_PER_STATEMENT) {
+    const batch = JSON.stringify(jobs.slice(start, start + JOBS_PER_STATEMENT));
+    await db.execute(sql`
+      select from graphile_worker.add_jobs(array(
+        select (${task}, payload, null, null, ${MAIL_ATTEMPTS}, null, priority, null)::graphile_worker.job_spec
+        from json_to_recordset(${batch}) as job (payload json, priority int)
+      ))`);
+  }
 }
 
 export async function moveRetriesBehindFreshJobs(db: Database, tasks: string[]): Promise<void> {
