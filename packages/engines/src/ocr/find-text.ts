@@ -6,6 +6,8 @@ const DEGREE = Math.PI / 180;
 const SAMPLED_POINTS = 8000;
 const BAND_HEIGHT = 3;
 const [MIN_LETTERS, FEW_LETTERS] = [6, 60];
+// Words that stand close together are found as one.
+const MAX_WORD_LETTERS = 12;
 const [DARK_INK, PALE_INK] = [185, 215];
 
 // Tesseract reads best at the usual height. Tall letters must stay small enough not to be erased as rules.
@@ -90,21 +92,25 @@ function standsOnPaper(run: Box[], { width, shades }: Picture, angle: number): b
   return Math.min(above, below) < within / 4;
 }
 
-function lettersIn(flat: Picture, inkBelow: number): { angle: number; letters: Box[] } {
+function wordsIn(flat: Picture, inkBelow: number): { angle: number; words: Box[][] } {
   const marks = findMarks(flat, inkBelow);
   const angle = angleOfLines(darkestOf(marks.flat(), flat), Math.hypot(flat.width, flat.height));
   const runs = runsOf(marks.map((mark) => boxAround(mark, angle)).filter((box) => heightOf(box) >= 5));
-  return { angle, letters: runs.filter((run) => standsOnPaper(run, flat, angle)).flat() };
+  return { angle, words: runs.filter((run) => standsOnPaper(run, flat, angle)) };
 }
 
-/**
- * The view of a photo that shows only its text, level and at the size that reads best, though perhaps
- * upside down. `flat` is the whole photo, drawn at `scale`. Null if nothing on it looks like text.
- */
-export function findText(flat: Picture, scale: number): View | null {
-  const dark = lettersIn(flat, DARK_INK);
+/** Views of a photo that are level and at the size that reads best, though perhaps upside down. */
+interface FoundText {
+  allText: View;
+  longestWord: View;
+}
+
+/** `flat` is the whole photo, drawn at `scale`. Null if nothing on it looks like text. */
+export function findText(flat: Picture, scale: number): FoundText | null {
+  const dark = wordsIn(flat, DARK_INK);
   // Counting pale ink finds blurred small print, but also the pattern of the paper and of the table.
-  const { angle, letters } = dark.letters.length >= FEW_LETTERS ? dark : lettersIn(flat, PALE_INK);
+  const { angle, words } = dark.words.flat().length >= FEW_LETTERS ? dark : wordsIn(flat, PALE_INK);
+  const letters = words.flat();
   if (letters.length < MIN_LETTERS) return null;
 
   const heights = letters.map((letter) => heightOf(letter) / scale);
@@ -114,12 +120,16 @@ export function findText(flat: Picture, scale: number): View | null {
     Math.min(LETTER_HEIGHT.usual / usual, LETTER_HEIGHT.tallest / tall),
   );
 
-  const margin = 6 * usual;
-  const corners = letters.flatMap(({ left, top, right, bottom }) => [
-    { x: left / scale - margin, y: top / scale - margin },
-    { x: right / scale + margin, y: bottom / scale + margin },
-  ]);
-  const box = boxAround(corners, 0);
+  function boxOf(some: Box[], margin: number): Box {
+    const corners = some.flatMap(({ left, top, right, bottom }) => [
+      { x: left / scale - margin, y: top / scale - margin },
+      { x: right / scale + margin, y: bottom / scale + margin },
+    ]);
+    return boxAround(corners, 0);
+  }
+  const box = boxOf(letters, 6 * usual);
   const longSide = Math.max(box.right - box.left, heightOf(box));
-  return { ...box, angle, scale: Math.min(zoom, MAX_SIDE / longSide) };
+  const allText = { ...box, angle, scale: Math.min(zoom, MAX_SIDE / longSide) };
+  const longest = words.reduce((best, word) => (word.length > best.length ? word : best));
+  return { allText, longestWord: { ...allText, ...boxOf(longest.slice(0, MAX_WORD_LETTERS), usual / 2) } };
 }

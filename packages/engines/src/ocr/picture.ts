@@ -30,6 +30,10 @@ export function quarterTurned({ angle, left, top, right, bottom, scale }: View):
   return { angle: angle + Math.PI / 2, left: top, top: -right, right: bottom, bottom: -left, scale };
 }
 
+export function upsideDown(picture: Picture): Picture {
+  return { ...picture, shades: picture.shades.slice().reverse() };
+}
+
 export function draw(photo: ImageBitmap, { angle, left, top, right, bottom, scale }: View): Picture {
   const [width, height] = [Math.ceil((right - left) * scale), Math.ceil((bottom - top) * scale)];
   const pen = new OffscreenCanvas(width, height).getContext('2d', {

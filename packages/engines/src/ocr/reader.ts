@@ -1,11 +1,11 @@
-import { createWorker, OEM, PSM, type Word, type Worker } from 'tesseract.js';
-import type { LocateFile } from '../host/engine-files.ts';
+import type { Word } from 'tesseract.js';
 import { eraseRules } from './erase-rules.ts';
-import type { OCR_FILES } from './files.ts';
 import { findText } from './find-text.ts';
 import { flatten } from './flatten.ts';
+import { halvesOf } from './halves.ts';
 import { layOut } from './lay-out.ts';
-import { asPgm, draw, type Picture, quarterTurned, type View, wholeOf } from './picture.ts';
+import { draw, type Picture, quarterTurned, upsideDown, type View, wholeOf } from './picture.ts';
+import { type Locate, startTesseractPair, type TesseractPair } from './tesseract.ts';
 
 const SURVEY_SIDE = 1600;
 
@@ -15,45 +15,6 @@ const SURE_DIGIT = 90;
 
 /** Text that is the wrong way up has far fewer letters in sure words than either of these. */
 const UPRIGHT = { letters: 80, share: 0.35 };
-
-type Locate = LocateFile<typeof OCR_FILES>;
-
-async function startTesseract(locate: Locate): Promise<Worker> {
-  // A language file that fails to load is reported only to `errorHandler`.
-  const tesseract = await new Promise<Worker>((resolve, reject) => {
-    createWorker('por', OEM.LSTM_ONLY, {
-      workerPath: locate('tesseract-worker.js'),
-      workerBlobURL: false,
-      // Tesseract.js expects a name ending in "js" and a folder. After a "#", neither changes the address.
-      corePath: `${locate('tesseract-core.js')}#.js`,
-      langPath: `${locate('por.traineddata.gz')}#`,
-      cacheMethod: 'none',
-      errorHandler: (cause) => reject(new Error(cause)),
-    }).then(resolve, reject);
-  });
-  await tesseract.setParameters({
-    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
-    tessedit_do_invert: '0',
-    user_defined_dpi: '300',
-  });
-  return tesseract;
-}
-
-/** The four quarter turns, likeliest first. Only reading it tells a text's top from its foot. */
-function* eachWayUp(photo: ImageBitmap, view: View): Generator<Picture> {
-  for (const side of [view, quarterTurned(view)]) {
-    const picture = eraseRules(flatten(draw(photo, side)));
-    yield picture;
-    yield { ...picture, shades: picture.shades.slice().reverse() };
-  }
-}
-
-async function linesIn(tesseract: Worker, picture: Picture): Promise<Word[][]> {
-  const { data } = await tesseract.recognize(asPgm(picture), {}, { text: false, blocks: true });
-  return (data.blocks ?? []).flatMap((block) =>
-    block.paragraphs.flatMap(({ lines }) => lines.map(({ words }) => words)),
-  );
-}
 
 function isUpright(words: Word[]): boolean {
   const lettersIn = (some: Word[]): number => some.reduce((sum, { text }) => sum + text.length, 0);
@@ -73,25 +34,69 @@ function withoutDoubtfulDigits(word: Word): Word {
   return { ...word, text: signs.join('') };
 }
 
-async function readPhoto(photo: ImageBitmap, starting: Promise<Worker>): Promise<string> {
-  const whole = wholeOf(photo, SURVEY_SIDE);
-  const level = findText(flatten(draw(photo, whole)), whole.scale);
-  for (const picture of level ? eachWayUp(photo, level) : []) {
-    const lines = await linesIn(await starting, picture);
-    if (isUpright(lines.flat())) return layOut(lines.map((line) => line.map(withoutDoubtfulDigits)));
+/**
+ * Tesseract.js sends its worker each step of starting up from this thread, so long work here must pause for it.
+ * A message does that, since a WebView may delay the timers of a page that is not seen.
+ */
+function yieldToTesseract(): Promise<unknown> {
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  return new Promise((resolve) => (port1.onmessage = resolve));
+}
+
+async function drawFlat(photo: ImageBitmap, view: View): Promise<Picture> {
+  await yieldToTesseract();
+  const picture = draw(photo, view);
+  await yieldToTesseract();
+  const flat = flatten(picture);
+  await yieldToTesseract();
+  return flat;
+}
+
+/** Only reading it tells a text's top from its foot, and one word is much quicker to read than the page. */
+async function seemsUpsideDown(tesseract: TesseractPair, word: Picture): Promise<boolean> {
+  const confidenceIn = (lines: Word[][]): number =>
+    lines.flat().reduce((sum, { text, confidence }) => sum + text.length * confidence, 0);
+  const [asItIs, turned] = await tesseract.read(word, upsideDown(word));
+  return confidenceIn(turned) > confidenceIn(asItIs);
+}
+
+async function readInHalves(tesseract: TesseractPair, picture: Picture): Promise<Word[][]> {
+  const [upper, lower] = halvesOf(picture);
+  const [upperLines, lowerLines] = await tesseract.read(upper, lower);
+  for (const { bbox } of lowerLines.flat()) {
+    bbox.y0 += upper.height;
+    bbox.y1 += upper.height;
   }
-  await starting;
+  return [...upperLines, ...lowerLines];
+}
+
+async function readPhoto(uri: string, tesseract: TesseractPair): Promise<string> {
+  const file = await (await fetch(uri)).blob();
+  const photo = await createImageBitmap(file).catch(() => null);
+  if (!photo) return '';
+  const whole = wholeOf(photo, SURVEY_SIDE);
+  const found = findText(await drawFlat(photo, whole), whole.scale);
+  if (!found) return '';
+
+  // Each of the four ways up is tried, the likeliest first.
+  const turnFirst = seemsUpsideDown(tesseract, await drawFlat(photo, found.longestWord));
+  for (const view of [found.allText, quarterTurned(found.allText)]) {
+    const picture = eraseRules(await drawFlat(photo, view));
+    for (const turn of (await turnFirst) ? [true, false] : [false, true]) {
+      const lines = await readInHalves(tesseract, turn ? upsideDown(picture) : picture);
+      if (isUpright(lines.flat())) return layOut(lines.map((line) => line.map(withoutDoubtfulDigits)));
+    }
+  }
   return '';
 }
 
 export function createOcrReader(locate: Locate): { read(uri: string): Promise<string> } {
   return {
     async read(uri) {
-      const file = await (await fetch(uri)).blob();
-      const photo = await createImageBitmap(file).catch(() => null);
-      if (!photo) return '';
-      // Tesseract loads on a thread of its own while the photo is surveyed.
-      return readPhoto(photo, startTesseract(locate));
+      const tesseract = startTesseractPair(locate);
+      const [text] = await Promise.all([readPhoto(uri, tesseract), tesseract.ready]);
+      return text;
     },
   };
 }
