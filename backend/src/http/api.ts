@@ -76,6 +76,8 @@ export async function serveApi(
     await api.register(compress, {
       encodings: ['gzip'],
       zlibOptions: { level: zlib.Z_BEST_SPEED },
+      // A page of a list takes less time to compress at once than to hand to another thread.
+      syncThreshold: 64 * 1024,
       globalDecompression: false,
     });
     await serveOpenApi(api);
