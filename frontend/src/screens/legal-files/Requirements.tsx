@@ -42,7 +42,7 @@ function Requirement({ name, state, detail, children }: ItemProps): ReactNode {
         <StatusChip {...LOOKS[state]}>{t(`states.${state}`)}</StatusChip>
       </Row>
       {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
-      <Quiet>{t(`${name}.who`)}</Quiet>
+      {state !== 'inPlace' && <Quiet>{t(`${name}.who`)}</Quiet>}
       {children}
     </View>
   );

@@ -100,6 +100,7 @@ export function RejectedPunchesScreen(): ReactNode {
           value: (punch) => t(`rejected.states.${punch.state}`),
           render: (punch) => <StateChip state={punch.state} />,
         },
+        { ...shared.flags, optional: true },
         {
           key: 'receivedAt',
           title: t('record.receivedAt'),
@@ -109,7 +110,6 @@ export function RejectedPunchesScreen(): ReactNode {
         },
         shared.site,
         shared.method,
-        { ...shared.flags, optional: true },
       ]}
       countText={(count) => t('count', { count })}
       onOpen={(punch) => setOpenKey(keyOf(punch))}
