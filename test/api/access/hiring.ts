@@ -4,7 +4,7 @@ import { invite } from '../../support/hiring.ts';
 import { type AccessRows, ANY_HR, ANY_MEMBER, ITS_HR, type World } from './rows.ts';
 
 async function opening({ hr }: World) {
-  const { id } = await hr.api.createOpening({ body: { title: 'Baker' } });
+  const { id } = await hr.api.createOpening({ body: { title: randomUUID() } });
   return { params: { id } };
 }
 
