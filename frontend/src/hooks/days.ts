@@ -12,7 +12,7 @@ import { useMemo } from 'react';
 import { useAccount, usePersonRuntime } from '../runtime/contexts';
 import { useIsOnline } from './account';
 import { type Loadable, useApiQuery } from './api';
-import { type OwnPunch, useClockSetup, useOwnPunches, useOwnZone } from './punches';
+import { type OwnPunch, useKnownClockSetup, useOwnPunches, useOwnZone } from './punches';
 
 export interface TimelineDay extends DayRecord {
   /** One's own punches that the record lacks: still queued, or made since it was saved on this device. */
@@ -57,7 +57,7 @@ function savedDays(queries: QueryClient, personId: string | undefined): DayRecor
 /** The signed-in person's queued and latest punches, oldest first, each with its work date. */
 function useLatestPunches(): (OwnPunch & { date: string })[] {
   const zone = useOwnZone();
-  const { days, recentPunches } = useClockSetup().data ?? {};
+  const { days, recentPunches } = useKnownClockSetup() ?? {};
   const punches = useOwnPunches(recentPunches);
   return useMemo(() => {
     const newPunches = punches.map((punch) => ({ ...punch, minute: minuteOf(punch.at) }));

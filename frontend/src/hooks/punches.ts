@@ -13,7 +13,7 @@ export const usePunches = (query: RouteInput<'listPunches'>['query']): List<Punc
 export const useReceipt = (id: string, enabled = true): Query<'getReceipt'> =>
   useApiQuery('getReceipt', { params: { id } }, { enabled });
 
-export function useClockSetup(): UseQueryResult<ClockSetup> {
+export function useClockSetup(options?: { refetchOnMount: boolean }): UseQueryResult<ClockSetup> {
   const { api, faceGate } = usePersonRuntime();
   return useQuery({
     queryKey: ['getClockSetup'],
@@ -26,14 +26,18 @@ export function useClockSetup(): UseQueryResult<ClockSetup> {
     },
     meta: { keepOffline: true },
     refetchInterval: 60_000,
+    ...options,
   });
 }
+
+/** The app's root keeps it fresh. Asking again on each screen would multiply the morning rush's reads. */
+export const useKnownClockSetup = (): ClockSetup | undefined => useClockSetup({ refetchOnMount: false }).data;
 
 /** The signed-in person's zone today. */
 export function useOwnZone(): string {
   const { company } = useAccount();
   const today = useToday();
-  return useClockSetup().data?.days.findLast(({ date }) => date <= today)?.zone ?? company.timezone;
+  return useKnownClockSetup()?.days.findLast(({ date }) => date <= today)?.zone ?? company.timezone;
 }
 
 /** One of the person's own punches, whether the server has it or only this device. */
@@ -58,7 +62,7 @@ export function useOwnPunches(listed?: Punch[]): OwnPunch[] {
 
 /** The server's days of the signed-in person, with the punches that only this device has. */
 export function useOwnClock(): OwnClock<OwnPunch & { minute: number }> {
-  const { days, recentPunches } = useClockSetup().data ?? {};
+  const { days, recentPunches } = useKnownClockSetup() ?? {};
   const punches = useOwnPunches(recentPunches);
   const zone = useOwnZone();
   return useMemo(() => {
