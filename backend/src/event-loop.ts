@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 /** A punch takes several turns of the event loop, and at each it waits for whatever else is running. */
 const MAX_TURN_MS = 4;
+const BATCH_SIZE = 500;
 
 let turnBegan = 0;
 
@@ -23,4 +24,11 @@ export async function mapYielding<Item, Result>(
     results.push(convert(item, results.length));
   }
   return results;
+}
+
+/** Cuts a long list up for queries: a statement's parameters and rows are converted in one go, while punches wait. */
+export function batchesOf<Item>(items: Item[], size = BATCH_SIZE): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
 }

@@ -12,7 +12,6 @@ type AuditRow = typeof auditEntries.$inferSelect;
 type Authorship = Pick<AuditRow, 'companyId' | 'authorId' | 'at'>;
 export type AuditDetails = Omit<AuditRow, 'id' | keyof Authorship>;
 
-/** The entries travel as one parameter, so a change to thousands of people is still one statement. */
 export async function insertAuditEntries(
   db: Database,
   { companyId, authorId, at }: Authorship,

@@ -28,12 +28,12 @@ export async function findPersonIds(db: Database, companyId: string): Promise<st
   return rows.map(({ id }) => id);
 }
 
-/** Reads some of a company's people, or all, and keeps others from changing them until the transaction ends. */
-export function lockPeople(db: Database, companyId: string, ids?: string[]): Promise<PersonDetails[]> {
+/** Reads some of a company's people, and keeps others from changing them until the transaction ends. */
+export function lockPeople(db: Database, companyId: string, ids: string[]): Promise<PersonDetails[]> {
   return db
     .select(DETAILS)
     .from(people)
-    .where(and(eq(people.companyId, companyId), ids && isAmong(people.id, ids)))
+    .where(and(eq(people.companyId, companyId), isAmong(people.id, ids)))
     .orderBy(people.id)
     .for('no key update');
 }

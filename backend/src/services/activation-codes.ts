@@ -13,7 +13,7 @@ import {
   wallClock,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import { mapYielding } from '../event-loop.ts';
+import { batchesOf, mapYielding } from '../event-loop.ts';
 import type { OutgoingFile } from '../files.ts';
 import { cardsPdf } from '../pdf/cards.ts';
 import * as codes from '../repositories/activation-codes.ts';
@@ -25,7 +25,6 @@ import { sessionFor } from './sign-in.ts';
 const LIFETIME_MS = 7 * DAY_MS;
 /** Showing a code does not cancel the card that was printed yesterday, unless that is about to expire. */
 const MIN_TIME_LEFT_MS = DAY_MS;
-const PEOPLE_PER_QUERY = 500;
 
 const CARD_WORDS = {
   en: {
@@ -91,8 +90,7 @@ function issueCodes(context: Context, actor: Actor, personIds: string[]): Promis
     if (people.length === 0) throw new ApiError('activation_not_needed');
 
     const issued: PersonCode[] = [];
-    for (let start = 0; start < people.length; start += PEOPLE_PER_QUERY)
-      issued.push(...(await codesOf(context, people.slice(start, start + PEOPLE_PER_QUERY))));
+    for (const batch of batchesOf(people)) issued.push(...(await codesOf(context, batch)));
     for (const { id } of people) record({ action: 'activation_code.issued', personId: id });
     return issued;
   });

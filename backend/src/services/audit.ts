@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AuditAction } from '@batente/domain';
 import { type Context, inTransaction } from '../context.ts';
+import { batchesOf } from '../event-loop.ts';
 import { type AuditDetails, insertAuditEntries } from '../repositories/audit.ts';
 import { recordChanges } from './ledger/events.ts';
 
@@ -60,9 +61,8 @@ export function audited<T>(
   return inTransaction(context, async (context) => {
     const entries: AuditDetails[] = [];
     const result = await work(context, (change) => entries.push(toDetails(change)));
-    if (entries.length > 0) {
-      await insertAuditEntries(context.db, { companyId, authorId, at: context.clock.now() }, entries);
-    }
+    const authorship = { companyId, authorId, at: context.clock.now() };
+    for (const batch of batchesOf(entries)) await insertAuditEntries(context.db, authorship, batch);
     const forLedger = entries.filter(({ action }) => RECORDED_UNDER_671.test(action));
     // A preview would hold the ledger's lock, and so the company's punches, for as long as it reads.
     if (forLedger.length > 0 && !context.willRollBack) {

@@ -10,7 +10,7 @@ import {
   type WorkCalendar,
 } from '@batente/domain';
 import type { Database } from '../../db/connection.ts';
-import { mapYielding } from '../../event-loop.ts';
+import { batchesOf, mapYielding } from '../../event-loop.ts';
 import {
   type DateRange,
   findLockedDates,
@@ -105,8 +105,8 @@ export async function keepingClosedPlans<T>(
     return ranges;
   }
 
-  for (let start = 0; start < ids.length; start += PEOPLE_PER_CHECK) {
-    const altered = await mapYielding(ids.slice(start, start + PEOPLE_PER_CHECK), (id) => [
+  for (const batch of batchesOf(ids, PEOPLE_PER_CHECK)) {
+    const altered = await mapYielding(batch, (id) => [
       ...alteredPlans(id, calendarBefore(id), calendarAfter(id)),
       ...establishmentMoves(id, historiesBefore?.get(id), historiesAfter?.get(id)),
     ]);

@@ -12,6 +12,7 @@ import {
   withTimekeepingStart,
 } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../../context.ts';
+import { mapYielding } from '../../event-loop.ts';
 import { findActivePastLastDay } from '../../repositories/employment.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited, type RecordChange } from '../audit.ts';
@@ -79,7 +80,7 @@ export async function changeEveryonesTerms(
   change: (terms: EmploymentTerms) => Partial<EmploymentTerms>,
 ): Promise<void> {
   const today = todayAt(context, actor.company);
-  const edits = (await lockPersonRecords(context, actor.companyId)).map((before) => ({
+  const edits = await mapYielding(await lockPersonRecords(context, actor.companyId), (before) => ({
     before,
     after: { ...before, history: withTermsFrom(before.history, today, change) },
   }));

@@ -8,6 +8,7 @@ import {
   withReactivation,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { mapYielding } from '../../event-loop.ts';
 import { lockCompany } from '../../repositories/companies.ts';
 import { updatePerson } from '../../repositories/people.ts';
 import { orNotFound, todayAt, visiblePerson } from '../access.ts';
@@ -88,7 +89,7 @@ export function changeTerms(
     if (people.length < new Set(personIds).size) throw new ApiError('not_found');
     if (people.some(({ role }) => role === 'candidate')) throw new ApiError('not_hired');
     const rules = await loadPeopleRules(context, actor);
-    const edits = people.map((before) => ({ before, after: editPerson(rules, before, changes) }));
+    const edits = await mapYielding(people, (before) => ({ before, after: editPerson(rules, before, changes) }));
     const saved = await savePeople(context, actor.companyId, record, edits);
     await announceNewSchedules(context, actor, saved, changes.effectiveOn);
     return { changed: saved.length };

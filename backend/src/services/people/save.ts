@@ -3,12 +3,13 @@ import {
   ApiError,
   contractsOf,
   type EmploymentPeriod,
+  firstDifference,
   latestTerms,
   SINCE_ALWAYS,
   termsOn,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { mapYielding } from '../../event-loop.ts';
+import { batchesOf, mapYielding } from '../../event-loop.ts';
 import { invitationLetter } from '../../mail/letters/accounts.ts';
 import { queueLetters } from '../../mail/outbox.ts';
 import { findLockedDates } from '../../repositories/closings.ts';
@@ -18,7 +19,7 @@ import { findEstablishments } from '../../repositories/establishments.ts';
 import { revokeBadges } from '../../repositories/badges.ts';
 import { deleteTemplate } from '../../repositories/faces.ts';
 import { findPayRules } from '../../repositories/pay-rules.ts';
-import { lockPeople, type PersonDetails, upsertPeople } from '../../repositories/people-bulk.ts';
+import { findPersonIds, lockPeople, type PersonDetails, upsertPeople } from '../../repositories/people-bulk.ts';
 import { findActiveHr } from '../../repositories/people.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
@@ -66,9 +67,15 @@ export async function lockPersonRecords(
   personIds?: string[],
 ): Promise<PersonRecord[]> {
   await lockCompany(db, companyId);
-  const rows = await lockPeople(db, companyId, personIds);
-  const histories = await findEmploymentHistories(db, companyId, { personIds });
-  return rows.map((row) => ({ ...row, history: histories.get(row.id) ?? [] }));
+  // Every transaction locks people in the order of their ids, so that none deadlocks.
+  const ids = [...new Set(personIds ?? (await findPersonIds(db, companyId)))].sort();
+  const records: PersonRecord[] = [];
+  for (const batch of batchesOf(ids)) {
+    const rows = await lockPeople(db, companyId, batch);
+    const histories = await findEmploymentHistories(db, companyId, { personIds: batch });
+    records.push(...rows.map((row) => ({ ...row, history: histories.get(row.id) ?? [] })));
+  }
+  return records;
 }
 
 export const staysInHr = (person: Pick<PersonRecord, 'role' | 'active' | 'history'> | null): boolean =>
@@ -141,9 +148,36 @@ const startsContract = ({ before, after }: PersonEdit): boolean =>
 
 const detailsOf = ({ history: _history, ...details }: PersonRecord): PersonDetails => details;
 
+/** Returns the edits that changed something. */
+async function storeEdits({ db, clock }: Context, companyId: string, edits: PersonEdit[]): Promise<PersonEdit[]> {
+  const newDetails = edits.filter(
+    ({ before, after }) => !before || !isDeepStrictEqual(detailsOf(before), detailsOf(after)),
+  );
+  await upsertPeople(
+    db,
+    companyId,
+    newDetails.map(({ after }) => detailsOf(after)),
+    clock.now(),
+  );
+
+  const newHistories = edits.filter(({ before, after }) => before?.history !== after.history);
+  // Someone new may have been hired long ago. They are simply not in the periods that closed without them.
+  const rewritten = newHistories.flatMap(({ before, after }) => (before?.history.length ? { before, after } : []));
+  const personIds = rewritten.map(({ before }) => before.id);
+  const [since] = rewritten.flatMap(({ before, after }) => firstDifference(before.history, after.history) ?? []).sort();
+  await keepingClosedPlans(db, companyId, { personIds, since }, () =>
+    replaceEmploymentHistories(
+      db,
+      companyId,
+      new Map(newHistories.map(({ after }) => [after.id, after.history])),
+    ),
+  );
+  return [...new Set([...newDetails, ...newHistories])];
+}
+
 /**
- * Stores what `draftPerson` and `editPerson` gave, in a few statements however many people there are. Call it inside
- * `audited`, with people read by `lockPersonRecords`. Returns the edits that changed something.
+ * Stores what `draftPerson` and `editPerson` gave. Call it inside `audited`, with people read by
+ * `lockPersonRecords`. Returns the edits that changed something.
  */
 export async function savePeople(
   context: Context,
@@ -152,27 +186,9 @@ export async function savePeople(
   allEdits: PersonEdit[],
 ): Promise<PersonEdit[]> {
   const { db, clock } = context;
-  const newDetails = allEdits.filter(
-    ({ before, after }) => !before || !isDeepStrictEqual(detailsOf(before), detailsOf(after)),
-  );
-  const newHistories = allEdits.filter(({ before, after }) => before?.history !== after.history);
-  const edits = [...new Set([...newDetails, ...newHistories])];
+  const edits: PersonEdit[] = [];
+  for (const batch of batchesOf(allEdits)) edits.push(...(await storeEdits(context, companyId, batch)));
 
-  await upsertPeople(
-    db,
-    companyId,
-    newDetails.map(({ after }) => detailsOf(after)),
-    clock.now(),
-  );
-  // Someone new may have been hired long ago. They are simply not in the periods that closed without them.
-  const personIds = newHistories.flatMap(({ before }) => (before?.history.length ? before.id : []));
-  await keepingClosedPlans(db, companyId, { personIds }, () =>
-    replaceEmploymentHistories(
-      db,
-      companyId,
-      new Map(newHistories.map(({ after }) => [after.id, after.history])),
-    ),
-  );
   if (edits.some(({ before, after }) => staysInHr(before) && !staysInHr(after)))
     await requireLastingHr(context, companyId);
   const leaverIds = edits.flatMap(({ before, after }) => (before?.active && !after.active ? after.id : []));

@@ -7,6 +7,7 @@ import {
   type RotaShift,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { mapYielding } from '../../event-loop.ts';
 import { findRotaPeople } from '../../repositories/rota.ts';
 import { actorWith, todayAt } from '../access.ts';
 import { loadPlans, shiftOfPlan } from './plans.ts';
@@ -42,7 +43,7 @@ export async function readRota(context: Context, actor: Actor, query: RotaQuery)
   const { shifts, positionOf } = shiftList();
   const firstDay = dayOfDate(from);
   const length = dayOfDate(to) - firstDay + 1;
-  const people = rows.map((person) => {
+  const people = await mapYielding(rows, (person) => {
     const { calendar, leaveOn, warnings } = plansOf(person.id);
     const days = Array.from({ length }, (_, index): RotaDay | null => {
       const plan = calendar(firstDay + index);

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { firstVersion, SINCE_ALWAYS, versionOn, withChange, withoutChange } from './dated.ts';
+import { firstDifference, firstVersion, SINCE_ALWAYS, versionOn, withChange, withoutChange } from './dated.ts';
 
 const dateOf = (day: number) => `2026-12-${String(day).padStart(2, '0')}`;
 const DAYS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -51,4 +52,15 @@ test('values of a group are set together', () => {
   const groups = [['a', 'b']];
   const history = withChange(withChange(first, dateOf(9), { a: 1 }, groups), dateOf(2), { b: 2 }, groups);
   expect(versionOn(history, dateOf(9))).toMatchObject({ a: 1, b: 0 });
+});
+
+test('two histories first differ on the first date whose versions differ', () => {
+  fc.assert(
+    fc.property(fc.array(change), fc.array(change), (earlier, later) => {
+      const before = earlier.reduce(apply, first);
+      const after = later.reduce(apply, before);
+      const differs = (date: string) => !isDeepStrictEqual(versionOn(before, date), versionOn(after, date));
+      expect(firstDifference(before, after)).toBe(DAYS.map(dateOf).find(differs));
+    }),
+  );
 });

@@ -23,6 +23,14 @@ export function versionOn<Version extends { effectiveOn: string }>(
   return version;
 }
 
+/** Two histories are the same before this date. Undefined if they are the same throughout. */
+export function firstDifference(a: { effectiveOn: string }[], b: { effectiveOn: string }[]): string | undefined {
+  return [...a, ...b]
+    .map(({ effectiveOn }) => effectiveOn)
+    .sort()
+    .find((date) => !dequal(versionOn(a, date), versionOn(b, date)));
+}
+
 function pick<Values>(values: Partial<Values>, names: (keyof Values)[]): Partial<Values> {
   return Object.fromEntries(names.map((name) => [name, values[name]])) as Partial<Values>;
 }
