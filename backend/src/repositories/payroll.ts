@@ -1,6 +1,7 @@
 import type { PayrollSettings, PayrollTotals } from '@batente/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
 import { closedTimesheets } from '../db/schema/closings.ts';
 import { establishments } from '../db/schema/companies.ts';
 import { employmentTerms } from '../db/schema/employment.ts';
@@ -34,8 +35,23 @@ export interface PayrollRow extends Pick<PersonRow, 'name' | 'cpf' | 'employeeNu
   totals: PayrollTotals | null;
 }
 
-/** A closing's stored totals, by name, each with its person's establishment on the last date. */
-export function findPayrollRows(db: Database, closing: { id: string; to: string }): Promise<PayrollRow[]> {
+/** By name. */
+export async function findPayrollPersonIds(db: Database, closingId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: people.id })
+    .from(closedTimesheets)
+    .innerJoin(people, eq(people.id, closedTimesheets.personId))
+    .where(eq(closedTimesheets.closingId, closingId))
+    .orderBy(people.sortName, people.id);
+  return rows.map(({ id }) => id);
+}
+
+/** Some people's totals in a closing, by name, each with their establishment on its last date. */
+export function findPayrollRows(
+  db: Database,
+  closing: { id: string; to: string },
+  personIds: string[],
+): Promise<PayrollRow[]> {
   const { name, cpf, employeeNumber } = people;
   const { id, legalName, cnpj } = establishments;
   return db
@@ -50,6 +66,6 @@ export function findPayrollRows(db: Database, closing: { id: string; to: string 
     .innerJoin(people, eq(people.id, closedTimesheets.personId))
     .innerJoin(employmentTerms, and(eq(employmentTerms.personId, people.id), termsInForceOn(closing.to)))
     .innerJoin(establishments, eq(id, employmentTerms.establishmentId))
-    .where(eq(closedTimesheets.closingId, closing.id))
+    .where(and(eq(closedTimesheets.closingId, closing.id), isAmong(people.id, personIds)))
     .orderBy(people.sortName, people.id);
 }

@@ -14,9 +14,11 @@ import {
   writeDominio,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
+import { batchesOf, mapYielding } from '../event-loop.ts';
 import { fileNameOf, type OutgoingFile } from '../files.ts';
 import { lockCompany } from '../repositories/companies.ts';
 import {
+  findPayrollPersonIds,
   findPayrollRows,
   findPayrollSettings,
   type PayrollRow,
@@ -33,7 +35,7 @@ const MAX_NAMED = 5;
 const numberOrder = new Intl.Collator('en', { numeric: true });
 
 interface Payroll extends Period {
-  people: (PayrollPerson & PayrollRow)[];
+  people: (PayrollPerson & Omit<PayrollRow, 'totals'>)[];
 }
 
 export async function readPayrollSettings({ db }: Context, actor: Actor): Promise<PayrollSettings> {
@@ -80,12 +82,16 @@ export function savePayrollSettings(
 /** Those who have anything for payroll, by employee number, and last by name those who have none. */
 async function readPayroll(context: Context, actor: Actor, closingId: string): Promise<Payroll> {
   const { id, from, to } = await requireClosed(context, actor.companyId, closingId);
-  const people = (await findPayrollRows(context.db, { id, to }))
-    .map((row) => ({ ...row, entries: payrollEntries(orNotFound(row.totals)) }))
-    .filter(({ entries }) => entries.length > 0)
-    .sort(({ employeeNumber: a }, { employeeNumber: b }) =>
-      a && b ? numberOrder.compare(a, b) : Number(!a) - Number(!b),
-    );
+  const people: Payroll['people'] = [];
+  for (const personIds of batchesOf(await findPayrollPersonIds(context.db, id))) {
+    for (const { totals, ...person } of await findPayrollRows(context.db, { id, to }, personIds)) {
+      const entries = payrollEntries(orNotFound(totals));
+      if (entries.length > 0) people.push({ entries, ...person });
+    }
+  }
+  people.sort(({ employeeNumber: a }, { employeeNumber: b }) =>
+    a && b ? numberOrder.compare(a, b) : Number(!a) - Number(!b),
+  );
   return { from, to, people };
 }
 
@@ -134,13 +140,11 @@ export async function exportPayroll(
   const payroll = await readPayroll(context, actor, closingId);
   const settings = await readPayrollSettings(context, actor);
   const name = fileNameOf({ en: 'payroll', pt: 'folha' }[language], payroll.from, payroll.to);
-  if (format !== 'dominio')
-    return spreadsheetFile({
-      name,
-      format,
-      language,
-      ...payrollTable(payroll.people, payroll, settings, language),
-    });
+  if (format !== 'dominio') {
+    const { headers, rowsOf } = payrollTable(payroll, settings, language);
+    const rows = (await mapYielding(payroll.people, rowsOf)).flat();
+    return spreadsheetFile({ name, format, language, headers, rows });
+  }
 
   const { events, establishments, unnumbered } = summaryOf(payroll);
   if (unnumbered.count > 0) throw new ApiError('dominio_needs_numbers');

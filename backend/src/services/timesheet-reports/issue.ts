@@ -1,4 +1,5 @@
 import { type Context, inTransaction } from '../../context.ts';
+import { mapYielding } from '../../event-loop.ts';
 import { timesheetLetter } from '../../mail/letters/timesheets.ts';
 import { queueLetters } from '../../mail/outbox.ts';
 import {
@@ -39,12 +40,12 @@ export async function mailTimesheets(
   closing: ClosingRecord,
   statuses: TimesheetStatus[],
 ): Promise<number> {
-  const readers = statuses.flatMap(({ email, ...reader }) =>
-    email && reader.getsMail ? { email, ...reader } : [],
+  const readers = statuses.flatMap(({ personId, email, language, mailedAt, getsMail }) =>
+    email && getsMail ? { personId, email, language, mailedAt } : [],
   );
   await queueLetters(
     context,
-    readers.map((reader) => timesheetLetter(reader, closing, context.settings.PUBLIC_URL)),
+    await mapYielding(readers, (reader) => timesheetLetter(reader, closing, context.settings.PUBLIC_URL)),
   );
   await markMailed(
     context.db,

@@ -64,7 +64,7 @@ test('Domínio gets each absence by its date, and minutes are added before they 
 });
 
 test('a whole absence is deducted as a day and not again as hours', () => {
-  const { rows } = payrollTable([absentee], period, settingsWith({ missing: 'A1' }), 'en');
+  const rows = payrollTable(period, settingsWith({ missing: 'A1' }), 'en').rowsOf(absentee);
   expect(rows.map((row) => row.slice(4).map((cell) => cell?.date ?? cell))).toEqual([
     ['A1', 'Lateness and hours missed', 0.33, 'decimal hours', period.from, period.to],
     [null, 'Absence', 2, 'days', '2027-01-04', '2027-01-05'],

@@ -28,11 +28,10 @@ function runsOf(dates: string[]): { from: string; to: string; days: number }[] {
 
 /** The CSV's and the XLSX's content: a row for each person and event, and for each run of days. */
 export function payrollTable(
-  people: PayrollPerson[],
   period: { from: string; to: string },
   { hourFormat, eventCodes }: PayrollSettings,
   language: Language,
-): { headers: string[]; rows: CellValue[][] } {
+): { headers: string[]; rowsOf: (person: PayrollPerson) => CellValue[][] } {
   const { headers, units } = WORDS[language];
   const codes = new Map(eventCodes.map(({ event, code }) => [event, code]));
 
@@ -43,7 +42,7 @@ export function payrollTable(
     return [[hours, units[hourFormat], { date: period.from }, { date: period.to }]];
   }
 
-  const rows = people.flatMap(({ employeeNumber, name, cpf, establishment, entries }) =>
+  const rowsOf = ({ employeeNumber, name, cpf, establishment, entries }: PayrollPerson): CellValue[][] =>
     entries.flatMap((entry) => {
       const start = [
         employeeNumber,
@@ -54,7 +53,6 @@ export function payrollTable(
         payrollEventName(entry.event, language),
       ];
       return quantitiesOf(entry).map((quantity) => [...start, ...quantity]);
-    }),
-  );
-  return { headers, rows };
+    });
+  return { headers, rowsOf };
 }
