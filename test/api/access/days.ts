@@ -69,7 +69,10 @@ export const rows: AccessRows = {
   },
 
   listHolidays: { statuses: ANY_HR },
-  createHoliday: { statuses: ANY_HR, input: () => ({ body: { date: '2027-05-27', name: 'Corpus Christi' } }) },
+  createHoliday: {
+    statuses: ANY_HR,
+    input: () => ({ body: { date: '2027-05-27', name: 'Corpus Christi' } }),
+  },
   deleteHoliday: {
     statuses: ITS_HR,
     input: async ({ hr }) => ({ params: { id: (await hr.api.createHoliday({ body: carnival })).id } }),

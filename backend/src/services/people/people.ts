@@ -89,7 +89,10 @@ export function changeTerms(
     if (people.length < new Set(personIds).size) throw new ApiError('not_found');
     if (people.some(({ role }) => role === 'candidate')) throw new ApiError('not_hired');
     const rules = await loadPeopleRules(context, actor);
-    const edits = await mapYielding(people, (before) => ({ before, after: editPerson(rules, before, changes) }));
+    const edits = await mapYielding(people, (before) => ({
+      before,
+      after: editPerson(rules, before, changes),
+    }));
     const saved = await savePeople(context, actor.companyId, record, edits);
     await announceNewSchedules(context, actor, saved, changes.effectiveOn);
     return { changed: saved.length };

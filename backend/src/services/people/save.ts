@@ -19,7 +19,12 @@ import { findEstablishments } from '../../repositories/establishments.ts';
 import { revokeBadges } from '../../repositories/badges.ts';
 import { deleteTemplate } from '../../repositories/faces.ts';
 import { findPayRules } from '../../repositories/pay-rules.ts';
-import { findPersonIds, lockPeople, type PersonDetails, upsertPeople } from '../../repositories/people-bulk.ts';
+import {
+  findPersonIds,
+  lockPeople,
+  type PersonDetails,
+  upsertPeople,
+} from '../../repositories/people-bulk.ts';
 import { findActiveHr } from '../../repositories/people.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
@@ -149,7 +154,11 @@ const startsContract = ({ before, after }: PersonEdit): boolean =>
 const detailsOf = ({ history: _history, ...details }: PersonRecord): PersonDetails => details;
 
 /** Returns the edits that changed something. */
-async function storeEdits({ db, clock }: Context, companyId: string, edits: PersonEdit[]): Promise<PersonEdit[]> {
+async function storeEdits(
+  { db, clock }: Context,
+  companyId: string,
+  edits: PersonEdit[],
+): Promise<PersonEdit[]> {
   const newDetails = edits.filter(
     ({ before, after }) => !before || !isDeepStrictEqual(detailsOf(before), detailsOf(after)),
   );
@@ -162,9 +171,13 @@ async function storeEdits({ db, clock }: Context, companyId: string, edits: Pers
 
   const newHistories = edits.filter(({ before, after }) => before?.history !== after.history);
   // Someone new may have been hired long ago. They are simply not in the periods that closed without them.
-  const rewritten = newHistories.flatMap(({ before, after }) => (before?.history.length ? { before, after } : []));
+  const rewritten = newHistories.flatMap(({ before, after }) =>
+    before?.history.length ? { before, after } : [],
+  );
   const personIds = rewritten.map(({ before }) => before.id);
-  const [since] = rewritten.flatMap(({ before, after }) => firstDifference(before.history, after.history) ?? []).sort();
+  const [since] = rewritten
+    .flatMap(({ before, after }) => firstDifference(before.history, after.history) ?? [])
+    .sort();
   await keepingClosedPlans(db, companyId, { personIds, since }, () =>
     replaceEmploymentHistories(
       db,

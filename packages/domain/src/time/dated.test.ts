@@ -1,7 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { firstDifference, firstVersion, SINCE_ALWAYS, versionOn, withChange, withoutChange } from './dated.ts';
+import {
+  firstDifference,
+  firstVersion,
+  SINCE_ALWAYS,
+  versionOn,
+  withChange,
+  withoutChange,
+} from './dated.ts';
 
 const dateOf = (day: number) => `2026-12-${String(day).padStart(2, '0')}`;
 const DAYS = Array.from({ length: 12 }, (_, index) => index + 1);

@@ -24,7 +24,10 @@ export function versionOn<Version extends { effectiveOn: string }>(
 }
 
 /** Two histories are the same before this date. Undefined if they are the same throughout. */
-export function firstDifference(a: { effectiveOn: string }[], b: { effectiveOn: string }[]): string | undefined {
+export function firstDifference(
+  a: { effectiveOn: string }[],
+  b: { effectiveOn: string }[],
+): string | undefined {
   return [...a, ...b]
     .map(({ effectiveOn }) => effectiveOn)
     .sort()
