@@ -113,6 +113,8 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>): React
         {(profile) => {
           const [name] = (profile.socialName ?? profile.name)?.split(' ') ?? [];
           const { applications, position, completedAt, noticeAccepted } = profile;
+          // An offer, and the documents that it asks for, matter more than a profile that is still a draft.
+          const applicationsFirst = Boolean(completedAt) || applications.some(({ stage }) => stage === 'offer');
           const Stage = completedAt ? Submitted : noticeAccepted ? UnderWay : Welcome;
           return (
             <>
@@ -123,9 +125,9 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>): React
                   company: company.legalName,
                 })}
               />
-              {isApplicant && completedAt && <MyApplicationsCard profile={profile} />}
+              {isApplicant && applicationsFirst && <MyApplicationsCard profile={profile} />}
               <Stage profile={profile} onOpen={(step) => navigation.navigate('ProfileStep', { step })} />
-              {isApplicant && !completedAt && <MyApplicationsCard profile={profile} />}
+              {isApplicant && !applicationsFirst && <MyApplicationsCard profile={profile} />}
               <MyDataCard />
             </>
           );
