@@ -57,6 +57,11 @@ test('one person has one profile and an application for each opening, each with 
     ['Bia Reis'],
     ['Bia Reis'],
   ]);
+
+  await bia.api.createApplication({ body: { personId: bia.id, openingId: second.openingId } });
+  expect(await names({}), 'after applying again').toEqual(['Bia Reis']);
+  await hr.api.deleteApplication(second);
+  expect(await hr.api.listCandidates({ query: {} })).toMatchObject({ total: 0, items: [] });
 });
 
 test('a candidate applies by themselves only for a listed opening, and cannot undo a refusal', async () => {

@@ -4,7 +4,7 @@ import { ResponseSerializationError, serializerCompiler } from 'fastify-type-pro
 import { z } from 'zod';
 
 /** Long answers whose schemas have no codec, so that parsing one gives the same as encoding it. */
-const LONG_ANSWERS: RouteName[] = ['listDays'];
+const LONG_ANSWERS: RouteName[] = ['listDays', 'listCandidates'];
 
 /** Zod compiles a schema only for parsing, which is then several times faster than encoding. */
 const compiledSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema, method, url }) => {

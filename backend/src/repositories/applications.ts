@@ -1,5 +1,5 @@
 import { OPEN_STAGES, type Stage } from '@batente/domain';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { idArray, isAmong } from '../db/expressions.ts';
 import { applications, openings } from '../db/schema/hiring.ts';
@@ -16,7 +16,10 @@ export interface ApplicationFilter {
   stage?: Stage;
 }
 
-/** Those still open come first, and then the newest. */
+/** Those still open come first, then those that ended in a hiring, and within each the newest. */
+export const APPLICATION_ORDER =
+  "stage = 'not_selected', stage = 'hired', applications.created_at desc, title";
+
 export function findApplications(
   db: Database,
   companyId: string,
@@ -35,12 +38,7 @@ export function findApplications(
         stage && eq(applications.stage, stage),
       ),
     )
-    .orderBy(
-      desc(isOpen),
-      eq(applications.stage, 'not_selected'),
-      desc(applications.createdAt),
-      openings.title,
-    );
+    .orderBy(sql.raw(APPLICATION_ORDER));
 }
 
 /** One that ended without a hiring starts over. Returns the people who were not already applying for the opening. */
@@ -110,4 +108,13 @@ export async function updateReapplying(db: Database, personIds: string[]): Promi
     .where(and(isAmong(people.id, personIds), sql`reapplying <> ${isReapplying}`))
     .returning({ id: people.id, reapplying: people.reapplying });
   return changed.filter((person) => person.reapplying).map(({ id }) => id);
+}
+
+/** Brings `people.turnedDown` in line with these people's applications. */
+export async function updateTurnedDown(db: Database, personIds: string[]): Promise<void> {
+  const isTurnedDown = sql`((select every(stage = 'not_selected') from applications where person_id = people.id) is true)`;
+  await db
+    .update(people)
+    .set({ turnedDown: sql`not turned_down` })
+    .where(and(isAmong(people.id, personIds), sql`turned_down <> ${isTurnedDown}`));
 }

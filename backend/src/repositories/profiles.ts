@@ -1,11 +1,10 @@
-import { type CandidatesQuery, type CandidateState, type Page, STAFF } from '@batente/domain';
-import { and, count, eq, exists, inArray, isNotNull, isNull, not, or, type SQL, sql } from 'drizzle-orm';
-import { type Database, onlyRow } from '../db/connection.ts';
-import { idArray } from '../db/expressions.ts';
-import { keyset, matchesSearch } from '../db/paging.ts';
-import { applications, openings } from '../db/schema/hiring.ts';
+import type { CandidateState, ProfileContent } from '@batente/domain';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { idArray, isoInstant } from '../db/expressions.ts';
 import { people } from '../db/schema/people.ts';
 import { profiles } from '../db/schema/profiles.ts';
+import { APPLICATION_ORDER } from './applications.ts';
 import type { PersonRow } from './people.ts';
 
 export type ProfileValues = typeof profiles.$inferInsert;
@@ -16,37 +15,67 @@ export interface StoredProfile {
   state: CandidateState | null;
 }
 
-const isCandidate = eq(people.role, 'candidate');
-const isArchived = sql`(${isCandidate} and not ${people.active})`;
-const inProcess = or(and(isCandidate, eq(people.active, true)), eq(people.reapplying, true));
+export const IN_PROCESS = "(role = 'candidate' and active or reapplying)";
 
-const IN_STATE: Record<CandidateState, SQL | undefined> = {
-  invited: and(inProcess, isNull(profiles.startedAt)),
-  started: and(inProcess, isNotNull(profiles.startedAt), isNull(profiles.completedAt)),
-  complete: and(inProcess, isNotNull(profiles.completedAt)),
-  hired: and(inArray(people.role, STAFF), eq(profiles.applied, true), not(people.reapplying)),
-  archived: isArchived,
+/** For a query on `people` and their `profiles`. */
+export const IN_STATE: Record<CandidateState, string> = {
+  invited: `${IN_PROCESS} and started_at is null`,
+  started: `${IN_PROCESS} and started_at is not null and completed_at is null`,
+  complete: `${IN_PROCESS} and completed_at is not null`,
+  hired: "role <> 'candidate' and applied and not reapplying",
+  archived: "role = 'candidate' and not active",
 };
 
-const stateCases = Object.entries(IN_STATE).map(
-  ([state, condition]) => sql`when ${condition} then ${state} `,
-);
+const stateCases = Object.entries(IN_STATE).map(([state, condition]) => `when ${condition} then '${state}'`);
+const STATE = `case ${stateCases.join(' ')} end`;
+
+export type ProfileRow = Omit<ProfileContent, 'position'> & { sortName: string };
+
+/**
+ * Selects `ProfileRow`s. It is plain SQL, since building and mapping this many columns takes longer than a page's query.
+ * Someone invited by their address alone goes by it until they give a name.
+ */
+export const selectProfileRows = sql.raw(`
+  select id as "personId", role, email, nullif(name, email) as name, social_name as "socialName",
+    sort_name as "sortName", ${STATE} as state, role <> 'candidate' and not active as "formerEmployee",
+    case when role = 'candidate' then coalesce(profiles.cpf, people.cpf) else people.cpf end as cpf,
+    ${isoInstant('created_at')} as "createdAt",
+    ${isoInstant('coalesce(last_applied_at, created_at)')} as "appliedAt",
+    ${isoInstant('completed_at')} as "completedAt",
+    notice_accepted_at is not null as "noticeAccepted", profiles.phone, city, state_code as "stateCode",
+    education_level as "educationLevel", education, first_job is true as "firstJob",
+    coalesce(experience, '[]') as experience, coalesce(skills, '[]') as skills,
+    coalesce(languages, '[]') as languages, coalesce(answers, '[]') as answers,
+    traits, questionnaire_version as "questionnaireVersion",
+    to_json(array(
+      select json_build_object('id', applications.id, 'openingId', opening_id, 'title', title, 'stage', stage,
+        'withdrawn', withdrawn, 'stageChangedAt', ${isoInstant('stage_changed_at')})
+      from applications join openings on openings.id = opening_id
+      where person_id = people.id order by ${APPLICATION_ORDER}
+    )) as applications
+  from people left join profiles on person_id = id`);
+
+export async function findProfileRow(
+  db: Database,
+  companyId: string,
+  personId: string,
+): Promise<ProfileRow | undefined> {
+  const { rows } = await db.execute<ProfileRow>(
+    sql`${selectProfileRows} where company_id = ${companyId} and id = ${personId}`,
+  );
+  return rows[0];
+}
 
 const personColumns = {
   id: people.id,
   role: people.role,
   name: people.name,
-  socialName: people.socialName,
   displayName: people.displayName,
-  sortName: people.sortName,
   email: people.email,
-  cpf: people.cpf,
   active: people.active,
   language: people.language,
   notifyEmail: people.notifyEmail,
-  createdAt: people.createdAt,
   reapplying: people.reapplying,
-  lastAppliedAt: people.lastAppliedAt,
 };
 
 function selectProfiles(db: Database, companyId: string, ...conditions: (SQL | undefined)[]) {
@@ -54,7 +83,7 @@ function selectProfiles(db: Database, companyId: string, ...conditions: (SQL | u
     .select({
       person: personColumns,
       saved: profiles,
-      state: sql<CandidateState | null>`case ${sql.join(stateCases)} end`,
+      state: sql<CandidateState | null>`${sql.raw(STATE)}`,
     })
     .from(people)
     .leftJoin(profiles, eq(profiles.personId, people.id))
@@ -89,71 +118,6 @@ export async function markApplied(db: Database, personIds: string[]): Promise<vo
     on conflict (person_id) do update set applied = true`);
 }
 
-const notTurnedDown = sql`not exists (
-  select from applications as ended where ended.person_id = people.id and ended.stage = 'not_selected'
-    and not exists (select from applications where person_id = ended.person_id and stage <> 'not_selected'))`;
-
-/** With no state, the list is of those in process. One of an opening or a stage also has those whose process ended. */
-function inState({ state, openingId, stage, search }: CandidatesQuery): SQL | undefined {
-  if (state) return IN_STATE[state];
-  if (openingId ?? stage) return not(isArchived);
-  return search ? inProcess : and(inProcess, notTurnedDown);
-}
-
-function matching(db: Database, query: CandidatesQuery): SQL | undefined {
-  const { openingId, position, stage, search = '' } = query;
-  const application = and(
-    openingId ? eq(openings.id, openingId) : undefined,
-    position ? eq(openings.title, position) : undefined,
-    stage && eq(applications.stage, stage),
-  );
-  const suchApplications = db
-    .select({ id: applications.id })
-    .from(applications)
-    .innerJoin(openings, eq(openings.id, applications.openingId))
-    .where(and(eq(applications.personId, people.id), application));
-  return and(
-    inState(query),
-    application && exists(suchApplications),
-    ...search
-      .split(/\s+/)
-      .map((word) => or(matchesSearch(people.searchText, word), matchesSearch(profiles.searchText, word))),
-  );
-}
-
-export async function pageOfCandidates(
-  db: Database,
-  companyId: string,
-  query: CandidatesQuery,
-): Promise<Page<StoredProfile>> {
-  const byName = query.sort === 'name';
-  const paging = keyset(
-    [byName ? people.sortName : sql`coalesce(${people.lastAppliedAt}, ${people.createdAt})`, people.id],
-    query.direction ?? (byName ? 'asc' : 'desc'),
-    query,
-  );
-  const rows = await selectProfiles(db, companyId, matching(db, query), paging.after)
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.toPage(rows, ({ person }) => [
-    byName ? person.sortName : (person.lastAppliedAt ?? person.createdAt),
-    person.id,
-  ]);
-}
-
-export async function countCandidates(
-  db: Database,
-  companyId: string,
-  query: CandidatesQuery,
-): Promise<number> {
-  const rows = await db
-    .select({ total: count() })
-    .from(people)
-    .leftJoin(profiles, eq(profiles.personId, people.id))
-    .where(and(eq(people.companyId, companyId), matching(db, query)));
-  return onlyRow(rows).total;
-}
-
 /** Leaves out addresses that the company already has. */
 export async function insertCandidates(
   db: Database,
@@ -174,5 +138,5 @@ export function findProfiles(
 
 /** Every table that can hold something of a candidate's cascades on this. */
 export async function deleteCandidate(db: Database, personId: string): Promise<void> {
-  await db.delete(people).where(and(eq(people.id, personId), isCandidate));
+  await db.delete(people).where(and(eq(people.id, personId), eq(people.role, 'candidate')));
 }

@@ -151,7 +151,8 @@ export async function loadProfileDraft({
     const body = bodyOf(changes);
     try {
       await adopt(await api.saveMyProfile({ body }));
-      if (body.name) void queries.invalidateQueries({ queryKey: ['getAccount'] });
+      if (body.name || body.socialName !== undefined)
+        void queries.invalidateQueries({ queryKey: ['getAccount'] });
     } catch (error) {
       if (!isFinal(error)) throw error;
       // One refused change must not take the others with it.

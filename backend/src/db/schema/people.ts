@@ -31,6 +31,8 @@ export const people = pgTable(
     active: boolean().notNull().default(true),
     /** An ex-employee with an open application, who signs in with a candidate's rights. */
     reapplying: boolean().notNull().default(false),
+    /** All their applications ended without a hiring. It is stored so that one index counts the candidates. */
+    turnedDown: boolean().notNull().default(false),
     lastAppliedAt: timestamp({ withTimezone: true, precision: 3 }),
     notifyEmail: boolean().notNull().default(true),
     language: text({ enum: LANGUAGES }).notNull().default('pt'),
@@ -48,6 +50,8 @@ export const people = pgTable(
       .generatedAlwaysAs(
         sql`${folded("name || coalesce(' ' || social_name, '')")} || ' ' || coalesce(email, '') || ' ' || coalesce(pis, '') || ' ' || coalesce(cpf, '') || ' ' || lower(coalesce(employee_number, ''))`,
       ),
+    /** What a search of candidates also finds. It is here and not in their profile, so that a search needs no join. */
+    profileSearchText: text().notNull().default(''),
   },
   // A unique index that is named after an error code is answered with that error. These are partial so that
   // PostgreSQL does not count their columns as keys: a punch would have to wait for any edit that sets a key.
@@ -71,5 +75,8 @@ export const people = pgTable(
       sql`coalesce(last_applied_at, created_at)`,
       table.id,
     ),
+    index('candidates_in_process')
+      .on(table.companyId)
+      .where(sql`(role = 'candidate' and active or reapplying) and not turned_down`),
   ],
 );

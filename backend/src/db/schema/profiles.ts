@@ -29,8 +29,6 @@ export const profiles = pgTable('profiles', {
   traits: jsonb().$type<Traits>(),
   questionnaireVersion: integer(),
   completedAt: timestamp({ withTimezone: true }),
-  /** What a search finds besides the person's own `searchText`, folded in the same way. */
-  searchText: text().notNull().default(''),
 });
 
 export const profileNotes = pgTable(

@@ -5,6 +5,7 @@ import {
   findApplications,
   updateReapplying,
   updateStages,
+  updateTurnedDown,
 } from '../../repositories/applications.ts';
 import { findAssignments, lockChecklists } from '../../repositories/checklists.ts';
 import { findOpenings } from '../../repositories/openings.ts';
@@ -41,6 +42,7 @@ export async function applyStageEffects(
 ): Promise<void> {
   if (personIds.length === 0) return;
   const { db } = context;
+  await updateTurnedDown(db, personIds);
   const returning = new Set(await updateReapplying(db, personIds));
   const offers = await findApplications(db, companyId, { personIds, stage: 'offer' });
   const offeredWith = await peopleByChecklist(context, companyId, offers);

@@ -66,7 +66,10 @@ export function addApplication(
     requireInScope(actor, personId);
     requireApplicant(stored.person);
     const opening = await findOpening(context, actor, openingId);
-    if (personId === actor.id) return apply(context, actor, opening);
+    if (personId === actor.id) {
+      await apply(context, actor, opening);
+      return applyStageEffects(context, actor.companyId, [personId]);
+    }
     if (opening.closed) throw new ApiError('opening_closed');
 
     const started = await startApplications(db, openingId, [personId], 'invited', clock.now());

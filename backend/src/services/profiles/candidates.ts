@@ -6,15 +6,10 @@ import {
   type Page,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
-import { findApplications } from '../../repositories/applications.ts';
+import { countCandidates, pageOfCandidates } from '../../repositories/candidate-list.ts';
 import { lockChecklists } from '../../repositories/checklists.ts';
 import { lockCompany } from '../../repositories/companies.ts';
-import {
-  countCandidates,
-  deleteCandidate,
-  pageOfCandidates,
-  type StoredProfile,
-} from '../../repositories/profiles.ts';
+import { deleteCandidate, type StoredProfile } from '../../repositories/profiles.ts';
 import { forgetUnusedAddress } from '../../repositories/sign-in-codes.ts';
 import { audited } from '../audit.ts';
 import { lockVisibleProfile, toProfile } from './profiles.ts';
@@ -28,16 +23,7 @@ export async function listCandidates(
     pageOfCandidates(db, companyId, query),
     query.cursor ? undefined : countCandidates(db, companyId, query),
   ]);
-  const applications = await findApplications(db, companyId, {
-    personIds: page.items.map(({ person }) => person.id),
-  });
-  const items = page.items.map((stored) =>
-    toProfile(
-      stored,
-      applications.filter(({ personId }) => personId === stored.person.id),
-    ),
-  );
-  return { ...page, items, total };
+  return { ...page, items: page.items.map(toProfile), total };
 }
 
 /** Locks the company and its checklists, so that no change to either is under way when the person is deleted. */

@@ -9,22 +9,18 @@ import {
   PROFILE_LIST_LIMITS,
   type ProfileChanges,
   profileCompletion,
-  type ProfileContent,
   QUESTIONNAIRE_VERSION,
   scoreTraits,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { reopenedLetter } from '../../mail/letters/profiles.ts';
 import { queueLetters } from '../../mail/outbox.ts';
-import {
-  type ApplicationRow,
-  findApplications,
-  moveInvitedToReview,
-} from '../../repositories/applications.ts';
+import { moveInvitedToReview } from '../../repositories/applications.ts';
 import { updatePerson } from '../../repositories/people.ts';
 import {
-  findProfile,
+  findProfileRow,
   lockProfile,
+  type ProfileRow,
   type ProfileValues,
   putProfile,
   type StoredProfile,
@@ -32,51 +28,15 @@ import {
 import { orNotFound, requireInScope } from '../access.ts';
 import { audited, type RecordChange } from '../audit.ts';
 
-export function toProfile({ person, saved, state }: StoredProfile, applications: ApplicationRow[]): Profile {
-  const content: ProfileContent = {
-    state,
-    personId: person.id,
-    role: person.role,
-    email: person.email,
-    // Someone invited by their address alone goes by it until they give a name.
-    name: person.name === person.email ? null : person.name,
-    cpf: person.role === 'candidate' ? (saved?.cpf ?? person.cpf) : person.cpf,
-    formerEmployee: person.role !== 'candidate' && !person.active,
-    applications: applications.map((each) => ({
-      ...each,
-      stageChangedAt: each.stageChangedAt.toISOString(),
-    })),
-    position: applications[0]?.title ?? null,
-    appliedAt: (person.lastAppliedAt ?? person.createdAt).toISOString(),
-    socialName: person.socialName,
-    phone: saved?.phone ?? null,
-    city: saved?.city ?? null,
-    stateCode: saved?.stateCode ?? null,
-    educationLevel: saved?.educationLevel ?? null,
-    education: saved?.education ?? null,
-    firstJob: saved?.firstJob ?? false,
-    experience: saved?.experience ?? [],
-    skills: saved?.skills ?? [],
-    languages: saved?.languages ?? [],
-    answers: saved?.answers ?? [],
-    traits: saved?.traits ?? null,
-    questionnaireVersion: saved?.questionnaireVersion ?? null,
-    noticeAccepted: Boolean(saved?.noticeAcceptedAt),
-    createdAt: person.createdAt.toISOString(),
-    completedAt: saved?.completedAt?.toISOString() ?? null,
-  };
+export function toProfile(row: ProfileRow): Profile {
+  const content = Object.assign(row, { position: row.applications[0]?.title ?? null });
   return Object.assign(content, profileCompletion(content));
 }
 
-function visible(actor: Actor, stored: StoredProfile | undefined): StoredProfile {
-  const profile = orNotFound(stored);
-  requireInScope(actor, profile.person.id);
-  return profile;
-}
-
 export async function readProfile(context: Context, actor: Actor, personId: string): Promise<Profile> {
-  const stored = visible(actor, await findProfile(context.db, actor.companyId, personId));
-  return toProfile(stored, await findApplications(context.db, actor.companyId, { personIds: [personId] }));
+  const row = orNotFound(await findProfileRow(context.db, actor.companyId, personId));
+  requireInScope(actor, row.personId);
+  return toProfile(row);
 }
 
 export async function lockVisibleProfile(
@@ -84,7 +44,9 @@ export async function lockVisibleProfile(
   actor: Actor,
   personId: string,
 ): Promise<StoredProfile> {
-  return visible(actor, await lockProfile(context.db, actor.companyId, personId));
+  const stored = orNotFound(await lockProfile(context.db, actor.companyId, personId));
+  requireInScope(actor, stored.person.id);
+  return stored;
 }
 
 /** Changes to one person take turns, so that two devices, a hiring and an erasure each see the one before. */
@@ -134,14 +96,14 @@ function listsAfter(
 export function saveProfile(context: Context, actor: Actor, changes: ProfileChanges): Promise<Profile> {
   return changingProfile(context, actor, actor.id, async (context, stored) => {
     const { name, socialName, noticeAccepted, edits, ...fields } = changes;
-    const before = toProfile(stored, []);
+    const before = await readProfile(context, actor, actor.id);
     const lists = listsAfter(before, changes);
     const { cpf, city } = { ...before, ...fields };
 
     const renamed = name != null && name !== stored.person.name;
     if (before.role !== 'candidate' && (renamed || cpf !== before.cpf)) throw new ApiError('identity_fixed');
-    if (renamed || socialName !== undefined)
-      await updatePerson(context.db, actor.id, { name: name ?? undefined, socialName });
+    const profileSearchText = foldForSearch([cpf, city, ...lists.skills].join(' '));
+    await updatePerson(context.db, actor.id, { name: name ?? undefined, socialName, profileSearchText });
 
     const now = context.clock.now();
     await store(context, stored, {
@@ -149,7 +111,6 @@ export function saveProfile(context: Context, actor: Actor, changes: ProfileChan
       ...lists,
       startedAt: stored.saved?.startedAt ?? now,
       noticeAcceptedAt: stored.saved?.noticeAcceptedAt ?? (noticeAccepted ? now : null),
-      searchText: foldForSearch([cpf, city, ...lists.skills].join(' ')),
     });
     return readProfile(context, actor, actor.id);
   });
