@@ -3,7 +3,6 @@ import { Button, Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { EmptyState } from '../../components/layouts/EmptyState';
 import { ChoiceFilter } from '../../components/lists/ChoiceFilter';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import type { SortOrder } from '../../components/tables/columns';
@@ -18,6 +17,7 @@ import { PrintActivationCodesButton } from './ActivationCode';
 import { ChangeTermsDialog } from './ChangeTermsDialog';
 import { EmployeeChips } from './EmployeeChips';
 import { EmployeeFilters } from './EmployeeFilters';
+import { FirstEmployee } from './FirstEmployee';
 import { UnscheduledNotice } from './UnscheduledNotice';
 import { useEmployeeColumns } from './use-employee-columns';
 
@@ -71,6 +71,7 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
           title: t('common:noResults'),
           text: t('common:noResultsHint'),
         }}
+        header={hasNoEmployees && <FirstEmployee add={add} onImport={openImport} />}
         add={hasNoEmployees ? undefined : add}
         search={
           hasNoEmployees
@@ -112,18 +113,6 @@ export function EmployeesScreen({ navigation, route: { params = {} } }: ScreenPr
           </>
         }
       >
-        {hasNoEmployees && (
-          <EmptyState
-            icon="account-plus-outline"
-            title={t('empty.title')}
-            text={t('empty.text')}
-            action={add}
-          >
-            <Button kind="outlined" icon="tray-arrow-up" onPress={openImport}>
-              {t('peopleImport:open')}
-            </Button>
-          </EmptyState>
-        )}
         {params.scheduleId !== 'missing' && <UnscheduledNotice />}
       </TablePage>
       {changing && (

@@ -148,10 +148,12 @@ interface Props {
   onChange(changes: Partial<ScheduleHours>): void;
   /** The schedule's own, which a day's break starts from. */
   breakMin: number;
+  /** Offers the other kinds of schedule, and a break for each day. */
+  showsMore: boolean;
   error?: string;
 }
 
-export function HoursInput({ value: hours, onChange, breakMin, error }: Props): ReactNode {
+export function HoursInput({ value: hours, onChange, breakMin, showsMore, error }: Props): ReactNode {
   const { t } = useTranslation('schedules');
   const { days, cycle } = hours;
   const preset = presetOf(hours);
@@ -176,13 +178,12 @@ export function HoursInput({ value: hours, onChange, breakMin, error }: Props): 
 
   return (
     <>
-      <ChoiceChips
+{showsMore && <ChoiceChips
         label={t('preset')}
         hint={t(`presetHints.${preset}`)}
         options={(Object.keys(PRESETS) as Preset[]).map((value) => ({ value, label: t(`presets.${value}`) }))}
         value={preset}
-        onChange={choosePreset}
-      />
+        onChange={choosePreset} />}
       {cycle ? (
         <CycleInput
           value={cycle}
@@ -194,7 +195,7 @@ export function HoursInput({ value: hours, onChange, breakMin, error }: Props): 
         <WeekInput value={days} onChange={(changed) => onChange({ days: changed })} withBreak={withBreak} />
       )}
       <FieldNote error={error} />
-      <Toggle label={t('ownBreaks')} hint={t('ownBreaksHint')} value={withBreak} onChange={setOwnBreaks} />
+      {showsMore && <Toggle label={t('ownBreaks')} hint={t('ownBreaksHint')} value={withBreak} onChange={setOwnBreaks} />}
     </>
   );
 }

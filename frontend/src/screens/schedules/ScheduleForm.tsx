@@ -6,7 +6,8 @@ import {
   toScheduleCycle,
   versionOn,
 } from '@batente/domain';
-import type { ReactNode } from 'react';
+import { Button } from '@batente/ui';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useVersionedForm } from '../../components/dated/use-versioned-form';
@@ -14,9 +15,10 @@ import { VersionedFormBody } from '../../components/dated/VersionedFormBody';
 import { NumberField, SelectField, ToggleField, useField } from '../../components/forms/fields';
 import { useZoneOptions } from '../../components/forms/zone-options';
 import { Fieldset } from '../../components/layouts/Fieldset';
+import { useSchedules } from '../../hooks/schedules';
 import { useToday } from '../../hooks/time';
 import { HoursInput } from './HoursInput';
-import { PRESETS, type ScheduleHours } from './presets';
+import { isPlainWeek, PRESETS, type ScheduleHours } from './presets';
 import { ScheduleFacts } from './ScheduleFacts';
 import { SchedulePreview } from './SchedulePreview';
 
@@ -39,6 +41,9 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
   const { t } = useTranslation(['schedules', 'common']);
   const today = useToday();
   const zones = useZoneOptions(schedule?.timezone);
+  const [askedForMore, setAskedForMore] = useState(false);
+  const versionsInUse = useSchedules().data?.flatMap(({ versions }) => versions) ?? [];
+  const showsMore = askedForMore || !versionsInUse.every(isPlainWeek);
 
   function valuesOn(date: string): Omit<ScheduleFields, 'name'> {
     if (!schedule) return NEW_SCHEDULE;
@@ -84,7 +89,9 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
       onCorrectVersion={onCorrectVersion}
     >
       <Fieldset legend={t('hours')}>
-        <HoursInput
+        {!showsMore && (<Button kind="text" icon="chevron-down" onPress={() => setAskedForMore(true)} style={{ alignSelf: 'flex-start', marginLeft: -12 }}>{t('common:moreOptions')}</Button>)}
+<HoursInput
+showsMore={showsMore}
           value={hours}
           onChange={changeHours}
           breakMin={typed.breakMin ?? 0}
@@ -101,7 +108,7 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
             hint={t('toleranceHint')}
           />
         )}
-        <ToggleField
+        {showsMore && (<><ToggleField
           control={control}
           name="breakPreassigned"
           label={t('preassigned')}
@@ -118,10 +125,11 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
           name="timezone"
           label={t('common:timezone')}
           options={[{ value: '', label: t('companyZone') }, ...zones]}
-        />
+        /></>)}
       </Fieldset>
       {valid && (
         <SchedulePreview
+withCalendar={showsMore}
           schedule={toScheduleCycle(valid)}
           from={isoDate.safeParse(typed.effectiveOn).data ?? today}
         />

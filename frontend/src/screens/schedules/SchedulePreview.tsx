@@ -17,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fieldset } from '../../components/layouts/Fieldset';
+import { Fact } from '../../components/lists/Fact';
 import { Quiet } from '../../components/Quiet';
 import { useWarningText } from '../../components/shifts/use-warning-text';
 import { useFormats } from '../../i18n/formats';
@@ -53,15 +54,10 @@ function PreviewDay({ schedule, from, day }: Props & { day: number }): ReactNode
   );
 }
 
-/** The coming weeks of a schedule, and where it breaks the legal limits. */
-export function SchedulePreview({ schedule, from }: Props): ReactNode {
+function Calendar({ schedule, from }: Props): ReactNode {
   const { t } = useTranslation('schedules');
   const formats = useFormats();
-  const describe = useWarningText();
-  const firstDay = dayOfDate(from);
-  const monday = mondayOf(firstDay);
-  const warnings = scheduleWarnings(schedule, firstDay);
-  const breaches = warnings.filter((warning) => !isAdvice(warning));
+  const monday = mondayOf(dayOfDate(from));
   const hours = formats.duration(weeklyWorkMin(schedule));
 
   return (
@@ -84,13 +80,28 @@ export function SchedulePreview({ schedule, from }: Props): ReactNode {
           </View>
         ))}
       </ScrollView>
+    </Fieldset>
+  );
+}
+
+/** A schedule's hours a week or its coming weeks, and where it breaks the legal limits. */
+export function SchedulePreview({ schedule, from, withCalendar }: Props & { withCalendar: boolean }): ReactNode {
+  const { t } = useTranslation('schedules');
+  const { duration } = useFormats();
+  const describe = useWarningText();
+  const warnings = scheduleWarnings(schedule, dayOfDate(from));
+  const breaches = warnings.filter((warning) => !isAdvice(warning));
+
+  return (
+    <>
+      {withCalendar ? <Calendar schedule={schedule} from={from} /> : <Fact icon="calendar-sync-outline">{t('perWeek', { hours: duration(weeklyWorkMin(schedule)) })}</Fact>}
       {breaches.length > 0 && (
         <Notice tone="warning" title={t('warnings.title')}>
           {[...breaches.map(describe), t('warnings.stillSaves')].join('\n')}
         </Notice>
       )}
       {warnings.some(isAdvice) && <Notice>{warnings.filter(isAdvice).map(describe).join('\n')}</Notice>}
-    </Fieldset>
+    </>
   );
 }
 

@@ -28,3 +28,10 @@ export function presetOf({ regime, cycle }: ScheduleHours): Preset {
   if (regime !== 'fixed') return regime;
   return cycle ? 'rotating' : 'weekly';
 }
+
+/** Fixed weekly hours with every other choice at its default, which is all that the short form asks about. */
+export function isPlainWeek(version: ScheduleVersion): boolean {
+  const { days, breakPreassigned, worksHolidays, timezone } = version;
+  const hasOwnBreaks = days.some(({ breakMin }) => breakMin != null);
+  return presetOf(version) === 'weekly' && breakPreassigned && !hasOwnBreaks && !worksHolidays && !timezone;
+}
