@@ -20,7 +20,7 @@ test('a power cut at a site is mended in eight actions and undone as one', async
   const afdBefore = await afd();
   const page = await open(hr, { viewport: DESKTOP });
 
-  await openFromDrawer(page, 'Bulk corrections');
+  await openFromDrawer(page, 'Bulk Corrections');
   await button(page, 'Correct many people').click();
   await field(page, 'Who').selectOption('Site: Matriz');
   await field(page, 'Day').fill(december(7));

@@ -85,7 +85,7 @@ test('on phones, a supervisor reminds someone overdue and changes their day, whi
   await company.addEmployee({ name: 'Bruno Lima' });
 
   const page = await open(supervisor, { path: '/dashboard' });
-  await button(page, /^1\s*Overdue$/).click();
+  await button(page, /^1\s*Not in yet$/).click();
   await expect(button(page, '(11) 98765-4321')).toBeVisible();
   await button(page, 'Remind: Ana Souza').click();
   await expect(text(page, 'Reminded')).toBeVisible();

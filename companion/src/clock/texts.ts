@@ -16,7 +16,7 @@ const en = {
   hello: (name: string): string => `Hello, ${name}!`,
   recorded: 'Punch recorded',
   pending: 'pending sync',
-  refused: 'The punch was refused',
+  refused: 'The punch was rejected',
   tellHr: 'Tell HR, who can see it.',
   recordAnother: 'Record another punch',
   repeat: { title: 'You have just clocked in', text: 'That punch stands, and no second one was made.' },
@@ -69,7 +69,7 @@ const en = {
 
 const pt: typeof en = {
   showBadge: 'Mostre seu crachá para a câmera',
-  orType: 'Sem crachá? Digite seu número.',
+  orType: 'Sem crachá? Digite sua matrícula.',
   number: 'Matrícula ou CPF',
   numberMissing: 'Digite sua matrícula ou seu CPF.',
   next: 'Continuar',
@@ -102,7 +102,7 @@ const pt: typeof en = {
   },
   unknownBadge: {
     title: 'Este crachá não vale aqui',
-    text: 'Nenhuma marcação foi feita. Ele foi revogado ou é de outro local. Digite seu número ou procure o RH.',
+    text: 'Nenhuma marcação foi feita. Ele foi revogado ou é de outro local. Digite sua matrícula ou procure o RH.',
   },
   unknownNumber: {
     title: 'Ninguém deste local tem esse número',

@@ -253,7 +253,7 @@ export const candidates = defineTexts(
       erase: {
         label: 'Apagar dados',
         question:
-          'Tudo sobre {{name}} será apagado: perfil, respostas, documentos e anotações. Não dá para desfazer.',
+          'Tudo sobre {{name}} será apagado: perfil, respostas, documentos e anotações. Não é possível desfazer.',
         done: 'Dados apagados',
       },
     },

@@ -2,7 +2,7 @@ import { defineTexts } from '../define-texts';
 
 export const corrections = defineTexts(
   {
-    title: 'Bulk corrections',
+    title: 'Bulk Corrections',
     add: 'Correct many people',
     intro:
       'For a power cut, a strike or a broken clock. Only those who need it are corrected, and no punch is made or changed.',

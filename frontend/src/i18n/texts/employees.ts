@@ -31,7 +31,7 @@ export const employees = defineTexts(
     },
     states: { active: 'Active', inactive: 'Deactivated' },
     deactivated: 'Deactivated',
-    identity: 'Personal details',
+    identity: 'Personal data',
     work: 'Where and when they work',
     name: 'Full name',
     email: 'E-mail',

@@ -161,7 +161,7 @@ export const justifications = defineTexts(
     addedTime_other: 'Horários a incluir',
     movedPunch: 'Marcação de outro dia',
     excuse: 'Abono',
-    allHours: 'todas as horas não trabalhadas',
+    allHours: 'tudo o que faltou',
     disregardedPunch: 'Marcação a desconsiderar',
     sentOn: 'Enviada em',
     sentBy: 'Enviada por',

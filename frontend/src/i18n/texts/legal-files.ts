@@ -98,7 +98,7 @@ export const legalFiles = defineTexts(
       permanent: 'What you import cannot be deleted afterwards.',
       commit: 'Confirm import',
       done: 'Import finished',
-      doneHint: 'Its days are now in the Timeline.',
+      doneHint: 'Its days are now in the Timeline. Absences and lateness count from each person’s start of time-keeping, which you can move back in Employees.',
       doneWithPeople: 'Its days are now in the Timeline. Complete the new people in Employees.',
     },
     causes: {
@@ -141,7 +141,7 @@ export const legalFiles = defineTexts(
       period: '1. Período',
       layout: '2. Leiaute',
       replaced:
-        'A Portaria 671 substituiu a 1510 e é a que a fiscalização pede. Alguns programas de folha ainda leem estes arquivos.',
+        'A Portaria 671 substituiu a 1510 e é a que a fiscalização pede. Alguns sistemas de folha ainda leem estes arquivos.',
       notStarted:
         'O registro da 671 não foi iniciado, então o AFD sai sem os registros do empregador e dos funcionários.',
       unsigned: 'O servidor não tem certificado válido, então os arquivos saem sem assinatura.',
@@ -161,7 +161,7 @@ export const legalFiles = defineTexts(
       incomplete_one: '1 dia incompleto',
       incomplete_other: '{{count, number}} dias incompletos',
       incompleteHint: 'Uma entrada sem saída não conta horas. Abra o dia e justifique antes de exportar.',
-      lettersInCnpj: 'Seu CNPJ tem letras, e programas de folha mais antigos podem recusá-lo.',
+      lettersInCnpj: 'Seu CNPJ tem letras, e sistemas de folha mais antigos podem recusá-lo.',
     },
     import: {
       title: 'Importação',
@@ -215,7 +215,7 @@ export const legalFiles = defineTexts(
       permanent: 'O que for importado não poderá ser excluído depois.',
       commit: 'Confirmar importação',
       done: 'Importação concluída',
-      doneHint: 'Os dias já estão na Linha do tempo.',
+      doneHint: 'Os dias já estão na Linha do tempo. Faltas e atrasos são apurados a partir do início do controle de ponto de cada pessoa, que você pode antecipar em Funcionários.',
       doneWithPeople:
         'Os dias já estão na Linha do tempo. Complete o cadastro das novas pessoas em Funcionários.',
     },

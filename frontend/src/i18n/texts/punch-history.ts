@@ -75,7 +75,7 @@ export const punchHistory = defineTexts(
     },
     blocked: {
       title: 'Blocked people',
-      intro: 'Three face mismatches in a row block face clock-in for 12 hours. QR codes still work.',
+      intro: 'Three face mismatches in a row block face clock-in for 12 hours. QR codes and badges still work.',
       empty: 'Nobody is blocked',
       until: 'Blocked until {{moment}}',
       unblock: 'Unblock',
@@ -222,7 +222,7 @@ export const punchHistory = defineTexts(
     blocked: {
       title: 'Biometrias bloqueadas',
       intro:
-        'Se o rosto não confere três vezes seguidas, a biometria facial fica bloqueada por 12 horas. O QR code continua valendo.',
+        'Se o rosto não confere três vezes seguidas, a biometria facial fica bloqueada por 12 horas. O QR code e o crachá continuam valendo.',
       empty: 'Nenhuma biometria bloqueada',
       until: 'Bloqueio até {{moment}}',
       unblock: 'Desbloquear',

@@ -8,7 +8,7 @@ import type { Punch, Receipt } from './contract.ts';
 export const RECEIPT_TITLE = 'Comprovante de Registro de Ponto do Trabalhador';
 
 export const METHOD_NAMES: Record<Punch['method'], Translated> = {
-  face: { en: 'Face recognition', pt: 'Facial' },
+  face: { en: 'Face recognition', pt: 'Biometria facial' },
   qr: { en: 'QR code', pt: 'QR code' },
   badge: { en: 'Badge', pt: 'Crachá' },
   import: { en: 'Imported file', pt: 'Arquivo importado' },
