@@ -136,11 +136,11 @@ test('HR starts from the hiring checklist, assigns it and edits it', async ({ se
   await field(page, 'Document type').last().fill('CNH');
   await field(page, 'Validity in days').last().fill('1.825');
   await button(page, 'Save').click();
-  await expect(text(page, 'valid for 1,825 days')).toBeVisible();
+  await expect(button(page, 'Assign people')).toBeVisible();
   expect(await documentsOf(caio)).toMatchObject([
     { id: first.id, docType: 'RG' },
     ...others,
-    { docType: 'CNH' },
+    { docType: 'CNH', validityDays: 1825 },
   ]);
 
   await button(page, 'Remove Ana Souza').click();

@@ -79,7 +79,7 @@ test('Files names what is wrong with a file, and the days to justify before an e
   await page.getByRole('radio', { name: /^AFDT/ }).click();
   await expect(text(page, '1 incomplete day')).toBeVisible();
   await button(page, `07/12/2026 · ${JOSE.name}`).click();
-  await expect(text(page, 'Monday, 7 December 2026')).toBeVisible();
+  await expect(text(page, 'Monday, 07/12/2026')).toBeVisible();
 });
 
 test('Files follows an import that outlasts its request', async ({ server, open }) => {

@@ -21,7 +21,11 @@ export function InstallHint(): ReactNode {
     <Notice
       icon="cellphone-arrow-down"
       title={t('install.title')}
-      action={{ label: t('install.dismiss'), onPress: () => preferences.setState({ installHintSeen: true }) }}
+      action={{
+        kind: 'outlined',
+        label: t('install.dismiss'),
+        onPress: () => preferences.setState({ installHintSeen: true }),
+      }}
     >
       {t('findings.storageMayBeCleared')}
     </Notice>

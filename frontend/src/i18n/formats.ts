@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 interface Formats {
   /** "Monday, 7 December 2026" */
   longDate(date: string): string;
+  /** "Monday, 07/12/2026", which fits a phone's heading on one line. */
+  dayHeading(date: string): string;
   /** Any date-fns pattern, in the app's language. */
   date(date: string, pattern: string): string;
   /** 0 is Sunday. */
@@ -26,6 +28,7 @@ function createFormats(locale: typeof ptBR): Formats {
   return {
     date,
     longDate: (isoDate) => capitalized(date(isoDate, 'PPPP')),
+    dayHeading: (isoDate) => capitalized(date(isoDate, 'EEEE, dd/MM/yyyy')),
     weekday(weekday, width) {
       const name = capitalized(locale.localize.day(weekday as 0, { width: 'wide' }));
       return width === 'long' ? name : name.slice(0, 3);

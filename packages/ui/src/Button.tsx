@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
-import { layout, useTheme } from './theme';
+import { layout, useIsDesktop, useTheme } from './theme';
 
 interface Props {
   children: string;
@@ -19,6 +19,17 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const FillsLine = createContext(false);
+
+/** A card's buttons. On a phone they fill each line that they wrap onto, so that no ragged stack is left. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FillsLine value={!useIsDesktop()}>
+      <View style={styles.row}>{children}</View>
+    </FillsLine>
+  );
+}
+
 /** Unlike Paper's own button, its words wrap, which long Portuguese labels and large text need. */
 export function Button({
   children,
@@ -33,6 +44,7 @@ export function Button({
   style,
 }: Props): ReactNode {
   const { colors, tones } = useTheme();
+  const fillsLine = use(FillsLine);
   const accent = disabled ? colors.surfaceDisabled : tone ? tones[tone].ink : colors.primary;
   const ink = disabled ? colors.onSurfaceDisabled : kind === 'filled' ? colors.onPrimary : accent;
   return (
@@ -47,10 +59,18 @@ export function Button({
         styles.button,
         kind === 'filled' && { backgroundColor: accent },
         kind === 'outlined' && { borderColor: accent, borderWidth: 1 },
+        fillsLine && styles.filling,
         style,
       ]}
     >
-      <View style={[styles.content, kind === 'text' && styles.compact, large && styles.large]}>
+      <View
+        style={[
+          styles.content,
+          kind === 'text' && styles.compact,
+          kind === 'outlined' && styles.underOutline,
+          large && styles.large,
+        ]}
+      >
         {busy ? (
           <ActivityIndicator aria-hidden size={18} color={ink} />
         ) : (
@@ -65,6 +85,8 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  filling: { flexGrow: 1 },
   button: { borderRadius: layout.radius, justifyContent: 'center', maxWidth: '100%' },
   content: {
     minHeight: 48,
@@ -76,6 +98,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   compact: { minHeight: layout.target, paddingHorizontal: 12 },
+  underOutline: { marginVertical: -1 },
   large: { minHeight: 60 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -18,7 +18,7 @@ interface Props {
   icon?: IconName;
   title?: string;
   children: string;
-  action?: { label: string; onPress(): void; busy?: boolean };
+  action?: { label: string; onPress(): void; busy?: boolean; kind?: 'outlined' };
 }
 
 /** A tinted message that stays on the page. */
@@ -37,7 +37,7 @@ export function Notice({ tone = 'info', icon = ICONS[tone], title, children, act
           {children}
         </Text>
         {action && (
-          <Button busy={action.busy} onPress={action.onPress} style={styles.action}>
+          <Button kind={action.kind} busy={action.busy} onPress={action.onPress} style={styles.action}>
             {action.label}
           </Button>
         )}

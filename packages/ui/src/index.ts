@@ -1,4 +1,4 @@
-export { Button } from './Button';
+export { Button, ButtonRow } from './Button';
 export { FieldNote } from './FieldNote';
 export { Icon, type IconName } from './Icon';
 export { Logo } from './Logo';

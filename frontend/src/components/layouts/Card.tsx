@@ -15,14 +15,10 @@ interface Props {
 
 export function Card({ title, stripe, onPress, style, children }: Props): ReactNode {
   const { colors, tones } = useTheme();
-  const look = [
-    styles.card,
-    { backgroundColor: colors.surface },
-    stripe && { borderLeftWidth: 4, borderLeftColor: tones[stripe].ink },
-    style,
-  ];
+  const look = [styles.card, { backgroundColor: colors.surface }, stripe && styles.clipped, style];
   const content = (
     <>
+      {stripe && <View style={[styles.stripe, { backgroundColor: tones[stripe].ink }]} />}
       {title ? (
         <Text
           role={onPress ? undefined : 'heading'}
@@ -50,4 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: layout.radius,
     boxShadow: '0 1px 3px rgba(8, 40, 64, 0.16)',
   },
+  clipped: { overflow: 'hidden' },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
 });

@@ -1,5 +1,5 @@
 import { ignoreError } from '@batente/client/offline';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownload } from '../../hooks/download';
@@ -7,7 +7,6 @@ import { useMessages } from '../../hooks/messages';
 import { useEraseCandidate, useMyProfile, useProfileDraft } from '../../hooks/profiles';
 import { useAccount, useAppRuntime } from '../../runtime/contexts';
 import { Card } from '../layouts/Card';
-import { Row } from '../layouts/Row';
 import { Quiet } from '../Quiet';
 
 export function MyDataCard(): ReactNode {
@@ -39,7 +38,7 @@ export function MyDataCard(): ReactNode {
   return (
     <Card title={t('data.title')}>
       <Quiet>{t(isCandidate ? 'data.candidate' : 'data.staff')}</Quiet>
-      <Row>
+      <ButtonRow>
         <Button
           kind="outlined"
           icon="download-outline"
@@ -59,7 +58,7 @@ export function MyDataCard(): ReactNode {
             {t('data.erase')}
           </Button>
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

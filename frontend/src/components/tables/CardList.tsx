@@ -44,9 +44,9 @@ function CheckCard({
   );
 }
 
-/** On a phone the filters scroll sideways, so that they take one line however many they are. */
-function FilterRow({ children }: { children: ReactNode }): ReactNode {
-  if (useIsDesktop()) return <Row>{children}</Row>;
+/** Where a phone's search already takes a line, the filters scroll sideways so that they take only one more. */
+function FilterRow({ belowSearch, children }: { belowSearch: boolean; children: ReactNode }): ReactNode {
+  if (useIsDesktop() || !belowSearch) return <Row>{children}</Row>;
   return (
     <ScrollView
       horizontal
@@ -87,7 +87,7 @@ export function CardList<Item>(props: TablePageProps<Item>): ReactNode {
       <ListPage {...props} {...(selecting && { renderItem: renderCheckCard, add: undefined })}>
         {props.header}
         {search && <SearchBar {...search} />}
-        {filters ? <FilterRow>{filters}</FilterRow> : null}
+        {filters ? <FilterRow belowSearch={Boolean(search)}>{filters}</FilterRow> : null}
         {props.children}
         {!selecting && (actions || offersSelecting) ? (
           <Row>

@@ -98,7 +98,8 @@ export const legalFiles = defineTexts(
       permanent: 'What you import cannot be deleted afterwards.',
       commit: 'Confirm import',
       done: 'Import finished',
-      doneHint: 'Its days are now in the Timeline. Absences and lateness count from each person’s start of time-keeping, which you can move back in Employees.',
+      doneHint:
+        'Its days are now in the Timeline. Absences and lateness count from each person’s start of time-keeping, which you can move back in Employees.',
       doneWithPeople: 'Its days are now in the Timeline. Complete the new people in Employees.',
     },
     causes: {
@@ -215,7 +216,8 @@ export const legalFiles = defineTexts(
       permanent: 'O que for importado não poderá ser excluído depois.',
       commit: 'Confirmar importação',
       done: 'Importação concluída',
-      doneHint: 'Os dias já estão na Linha do tempo. Faltas e atrasos são apurados a partir do início do controle de ponto de cada pessoa, que você pode antecipar em Funcionários.',
+      doneHint:
+        'Os dias já estão na Linha do tempo. Faltas e atrasos são apurados a partir do início do controle de ponto de cada pessoa, que você pode antecipar em Funcionários.',
       doneWithPeople:
         'Os dias já estão na Linha do tempo. Complete o cadastro das novas pessoas em Funcionários.',
     },

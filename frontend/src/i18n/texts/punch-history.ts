@@ -75,7 +75,8 @@ export const punchHistory = defineTexts(
     },
     blocked: {
       title: 'Blocked people',
-      intro: 'Three face mismatches in a row block face clock-in for 12 hours. QR codes and badges still work.',
+      intro:
+        'Three face mismatches in a row block face clock-in for 12 hours. QR codes and badges still work.',
       empty: 'Nobody is blocked',
       until: 'Blocked until {{moment}}',
       unblock: 'Unblock',

@@ -1,12 +1,11 @@
 import { type BankStatement, type BankStatementEntry, formatDate, formatHours } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ListPage } from '../../components/lists/ListPage';
@@ -130,12 +129,8 @@ function Statement({ personId, managed }: { personId: string; managed: boolean }
     >
       {bank && <BalanceCard bank={bank} />}
       {bank && managed && (
-        <Row>
-          <Button
-            icon="plus"
-            onPress={() => navigation.navigate('NewBankEntry', { personId })}
-            style={styles.action}
-          >
+        <ButtonRow>
+          <Button icon="plus" onPress={() => navigation.navigate('NewBankEntry', { personId })}>
             {t('add')}
           </Button>
           {bank.bankMonths !== null && (
@@ -143,12 +138,11 @@ function Statement({ personId, managed }: { personId: string; managed: boolean }
               kind="outlined"
               icon="beach"
               onPress={() => navigation.navigate('NewLeave', { personId, kind: 'bank_day_off' })}
-              style={styles.action}
             >
               {t('grantDayOff')}
             </Button>
           )}
-        </Row>
+        </ButtonRow>
       )}
       {bank && bank.entries.length > 0 && <SectionHeading>{t('statement')}</SectionHeading>}
     </ListPage>
@@ -167,5 +161,4 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 10 },
   words: { flex: 1, minWidth: 120 },
   figures: { alignItems: 'flex-end', marginLeft: 'auto' },
-  action: { flexGrow: 1 },
 });

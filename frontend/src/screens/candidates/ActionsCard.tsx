@@ -1,10 +1,9 @@
 import { ignoreError } from '@batente/client/offline';
 import { type Profile, profileName } from '@batente/domain';
-import { Button, type IconName } from '@batente/ui';
+import { Button, ButtonRow, type IconName } from '@batente/ui';
 import { type ReactNode, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { useMessages } from '../../hooks/messages';
 import { useDeactivatePerson, useReactivatePerson } from '../../hooks/people';
 import {
@@ -112,11 +111,11 @@ export function ActionsCard({ profile }: { profile: Profile }): ReactNode {
   if (offered.length === 0) return null;
   return (
     <Card title={t('actions.title')}>
-      <Row>
+      <ButtonRow>
         {offered.map((action) => (
           <ActionButton key={action.name} action={action} personName={profileName(profile)} />
         ))}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

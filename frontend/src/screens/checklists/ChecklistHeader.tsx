@@ -3,11 +3,9 @@ import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/layouts/Card';
 import { PageOpening } from '../../components/layouts/Page';
 import { Row } from '../../components/layouts/Row';
 import { PersonPicker } from '../../components/modals/PersonPicker';
-import { Quiet } from '../../components/Quiet';
 import { useAssignChecklist } from '../../hooks/checklists';
 import { useMessages } from '../../hooks/messages';
 import { useScreenNavigation } from '../../navigation/screen';
@@ -31,14 +29,13 @@ function AssignButtons({ id, name }: Checklist): ReactNode {
     <>
       <Button
         kind="outlined"
-        icon="account-group-outline"
         busy={assignChecklist.isPending && assignChecklist.variables.body.allEmployees}
         onPress={askToAssignAll}
         style={styles.button}
       >
         {t('all.button')}
       </Button>
-      <Button icon="account-plus-outline" onPress={() => setPicking(true)} style={styles.button}>
+      <Button onPress={() => setPicking(true)} style={styles.button}>
         {t('assign')}
       </Button>
       {picking && (
@@ -61,37 +58,32 @@ export function ChecklistHeader({ checklist }: { checklist: Checklist }): ReactN
   const { t } = useTranslation(['checklists', 'common']);
   const navigation = useScreenNavigation();
   const { id, name, items, peopleCount, forNewHires } = checklist;
-  const facts = [t('peopleCount', { count: peopleCount }), forNewHires && t('forNewHires.label')];
+  const facts = [
+    t('itemCount', { count: items.length }),
+    t('peopleCount', { count: peopleCount }),
+    forNewHires && t('forNewHires.label'),
+  ];
   return (
-    <Card>
-      <Row>
-        <View style={styles.opening}>
+    <Row>
+      <View style={styles.opening}>
+        <View style={styles.words}>
           <PageOpening heading={name} intro={facts.filter(Boolean).join(' · ')} />
         </View>
         <Button
-          kind="outlined"
+          kind="text"
           icon="pencil-outline"
           onPress={() => navigation.navigate('EditChecklist', { id })}
-          style={styles.button}
         >
           {t('common:edit')}
         </Button>
-        <AssignButtons {...checklist} />
-      </Row>
-      <Quiet>
-        {items
-          .map(({ docType, required, validityDays }) =>
-            [docType, !required && t('optional'), validityDays && t('validFor', { count: validityDays })]
-              .filter(Boolean)
-              .join(', '),
-          )
-          .join(' · ')}
-      </Quiet>
-    </Card>
+      </View>
+      <AssignButtons {...checklist} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  opening: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
+  opening: { flexGrow: 100, flexShrink: 1, flexBasis: 280, flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
   button: { flexGrow: 1 },
 });

@@ -118,7 +118,7 @@ function WithTodaysPunches({ date, children }: { date: string; children: ReactNo
   const navigation = useScreenNavigation();
   return (
     <ListPage
-      heading={useFormats().longDate(date)}
+      heading={useFormats().dayHeading(date)}
       list={useTodaysPunches(date)}
       keyOf={(punch) => punch.id}
       renderItem={(punch) => (
@@ -136,7 +136,7 @@ export function DashboardScreen({ navigation, route: { params } }: ScreenProps<'
   const group = { teamId: params?.teamId, siteId: params?.siteId };
   const today = useTodaysAttendance(group);
   const recent = useRecentAttendance(group);
-  const heading = useFormats().longDate(useToday());
+  const heading = useFormats().dayHeading(useToday());
   const overview = <Overview today={today} recent={recent} group={group} onGroup={navigation.setParams} />;
 
   if (!useIsWholeCompany(group)) return <Page heading={heading}>{overview}</Page>;

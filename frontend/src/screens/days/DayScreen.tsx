@@ -60,7 +60,7 @@ function DayDetail({ day }: { day: TimelineDay }): ReactNode {
   const mayJustify = (isOwn || corrects) && !day.closed;
   return (
     <>
-      <PageOpening heading={useFormats().longDate(date)} intro={day.personName} />
+      <PageOpening heading={useFormats().dayHeading(date)} intro={day.personName} />
       <Row>
         <DayChips day={day} holiday={day.holiday} />
       </Row>

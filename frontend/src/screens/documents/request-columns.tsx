@@ -15,11 +15,11 @@ export function useRequestColumns(): Column<DocumentRequest>[] {
       grow: 2,
       value: (row) => row.personName,
     },
-    { key: 'docType', title: t('one'), width: 200, grow: 2, value: (row) => row.docType },
+    { key: 'docType', title: t('one'), width: 250, grow: 2, value: (row) => row.docType },
     {
       key: 'state',
       title: t('status'),
-      width: 230,
+      width: 210,
       value: (row) => t(`statuses.${row.state}`),
       render: (row) => <RequestChips request={row} />,
     },

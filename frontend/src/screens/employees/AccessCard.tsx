@@ -1,9 +1,8 @@
 import { needsActivationCode, type Person } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { useMessages } from '../../hooks/messages';
 import {
   useDeactivatePerson,
@@ -44,7 +43,7 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
 
   return (
     <Card title={t('access.title')}>
-      <Row>
+      <ButtonRow>
         {active && email && (
           <Button
             kind="outlined"
@@ -80,7 +79,7 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
             {t('access.reactivate')}
           </Button>
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -5,14 +5,13 @@ import {
   type Person,
   timekeepingStartAfter,
 } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryEntry } from '../../components/dated/HistoryEntry';
 import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layouts/Card';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useTerms } from '../../hooks/employment';
 import { useUndoChange } from '../../hooks/impact';
@@ -97,7 +96,7 @@ export function ContractCard({ person }: { person: Person }): ReactNode {
         }
       </QueryView>
       {person.lastDay ? (
-        <Row>
+        <ButtonRow>
           <Button icon="account-reactivate-outline" onPress={() => setDialog('rehire')}>
             {t('rehire.action')}
           </Button>
@@ -111,9 +110,9 @@ export function ContractCard({ person }: { person: Person }): ReactNode {
           >
             {t('dismiss.cancel')}
           </Button>
-        </Row>
+        </ButtonRow>
       ) : (
-        <Row>
+        <ButtonRow>
           <Button
             kind="outlined"
             tone="error"
@@ -122,7 +121,7 @@ export function ContractCard({ person }: { person: Person }): ReactNode {
           >
             {t('dismiss.action')}
           </Button>
-        </Row>
+        </ButtonRow>
       )}
       {dialog === 'dismiss' && <DismissDialog person={person} onClose={close} />}
       {dialog === 'rehire' && <RehireDialog person={person} onClose={close} />}

@@ -1,11 +1,10 @@
 import { canClockIn, formatCpf, formatPhone, formatPis, type Person } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { usePerson } from '../../hooks/people';
 import { useServerNow } from '../../hooks/time';
@@ -35,7 +34,7 @@ function DetailsCard({ person }: { person: Person }): ReactNode {
       {person.pis && <DetailRow label="PIS" value={formatPis(person.pis)} />}
       {person.cpf && <DetailRow label="CPF" value={formatCpf(person.cpf)} />}
       <TermRows terms={person} />
-      <Row>
+      <ButtonRow>
         <Button
           kind="outlined"
           icon="pencil-outline"
@@ -43,7 +42,7 @@ function DetailsCard({ person }: { person: Person }): ReactNode {
         >
           {t('common:edit')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import { formatDate, isBlocked, type Person, wallClock } from '@batente/domain';
-import { Button, Notice } from '@batente/ui';
+import { Button, ButtonRow, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toggle } from '../../components/forms/Toggle';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useUnblockFace } from '../../hooks/faces';
 import { useMessages } from '../../hooks/messages';
@@ -50,7 +49,7 @@ export function FaceCard({ person, now }: { person: Person; now: number }): Reac
         value={person.selfEnrollmentAllowed}
         onChange={(selfEnrollmentAllowed) => updatePerson.mutate({ params, body: { selfEnrollmentAllowed } })}
       />
-      <Row>
+      <ButtonRow>
         <Button
           kind={faceEnrolledAt ? 'outlined' : 'filled'}
           icon="face-recognition"
@@ -59,7 +58,7 @@ export function FaceCard({ person, now }: { person: Person; now: number }): Reac
           {t(faceEnrolledAt ? 'face.enrollAgain' : 'face.enroll')}
         </Button>
         {faceEnrolledAt && <EraseFaceButton personId={person.id} />}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

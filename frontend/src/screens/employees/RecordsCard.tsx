@@ -39,7 +39,7 @@ export function RecordsCard({ person }: { person: Person }): ReactNode {
               kind="outlined"
               icon={icon}
               onPress={() => navigation.push(screen, { personId: person.id })}
-              style={{ flexGrow: 1, flexBasis: 200 }}
+              style={{ flexGrow: 1, flexBasis: 240 }}
             >
               {t(title)}
             </Button>

@@ -1,5 +1,5 @@
 import { FACE_ALERT_DAYS, type FaceAlerts, formatDate, MAX_FACE_ALERTS, wallClock } from '@batente/domain';
-import { Button, Icon } from '@batente/ui';
+import { Button, ButtonRow, Icon } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { Quiet } from '../../components/Quiet';
@@ -32,7 +31,7 @@ function LookalikeCard({
         title={person.name}
         subtitle={t('alerts.lookalikes.item', { date, score: Math.round(score * 100), name: colleague.name })}
       />
-      <Row>
+      <ButtonRow>
         <Button
           icon="face-recognition"
           label={`${t('alerts.enrollAgain')}: ${person.name}`}
@@ -48,7 +47,7 @@ function LookalikeCard({
         >
           {t('alerts.dismiss')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

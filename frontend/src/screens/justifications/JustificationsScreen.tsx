@@ -10,7 +10,7 @@ import { CellButton, CellText } from '../../components/tables/cells';
 import type { Column } from '../../components/tables/columns';
 import { TablePage } from '../../components/tables/TablePage';
 import { useReach } from '../../hooks/account';
-import { type Decision, useJustifications, usePendingJustificationCount } from '../../hooks/justifications';
+import { type Decision, useJustifications } from '../../hooks/justifications';
 import type { ScreenProps } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
 import { DecisionDialog } from './DecisionDialog';
@@ -106,7 +106,6 @@ function useColumns(isQueue: boolean, onDecide: (deciding: Deciding) => void): C
 export function JustificationsScreen({ navigation }: ScreenProps<'Justifications'>): ReactNode {
   const { t } = useTranslation(['justifications', 'common']);
   const corrects = useReach('days.correct') !== undefined;
-  const waiting = usePendingJustificationCount();
   const [state = 'pending', setState] = useState<Justification['state']>();
   const [personId, setPersonId] = useState<string>();
   const [period, setPeriod] = useState<Period>();
@@ -117,7 +116,6 @@ export function JustificationsScreen({ navigation }: ScreenProps<'Justifications
     <>
       <TablePage
         label={t('title')}
-        intro={waiting ? t('waiting', { count: waiting }) : undefined}
         list={useJustifications({ state, personId, ...period, limit: 100 })}
         keyOf={({ id }) => id}
         columns={useColumns(state === 'pending', setDeciding)}

@@ -58,7 +58,7 @@ export function OpeningScreen({ route: { params } }: ScreenProps<'Opening'>): Re
                 tiles={STAGES.map((value) => ({
                   ...STAGE_LOOKS[value],
                   value,
-                  label: t(opening.counts[value] === 1 ? `stages.${value}` : `stageGroups.${value}`),
+                  label: t(`stageGroups.${value}`),
                   count: opening.counts[value],
                 }))}
                 value={stage}

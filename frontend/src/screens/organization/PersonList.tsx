@@ -1,9 +1,8 @@
 import type { Person } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { PersonPicker } from '../../components/modals/PersonPicker';
 
@@ -26,11 +25,11 @@ export function PersonList({ people, addLabel, busy, onAdd, onRemove }: Props): 
   }
   return (
     <>
-      <Row>
+      <ButtonRow>
         <Button kind="outlined" icon="account-plus-outline" busy={busy} onPress={() => setPicking(true)}>
           {addLabel}
         </Button>
-      </Row>
+      </ButtonRow>
       {people.map(({ id, name, jobTitle }) => (
         <ItemHeading key={id} title={name} subtitle={jobTitle}>
           <IconButton icon="close" label={t('teams.remove', { name })} onPress={() => onRemove(id)} />

@@ -1,9 +1,8 @@
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
-import { Row } from '../../components/layouts/Row';
 import { Fact } from '../../components/lists/Fact';
 import { Quiet } from '../../components/Quiet';
 import { useDownload } from '../../hooks/download';
@@ -25,7 +24,7 @@ export function ImportPeopleScreen(): ReactNode {
       </Card>
       <Card title={t('template.title')}>
         <Quiet>{t('template.text')}</Quiet>
-        <Row>
+        <ButtonRow>
           <Button
             kind="outlined"
             icon="tray-arrow-down"
@@ -34,7 +33,7 @@ export function ImportPeopleScreen(): ReactNode {
           >
             {t('template.download')}
           </Button>
-        </Row>
+        </ButtonRow>
       </Card>
     </Page>
   );

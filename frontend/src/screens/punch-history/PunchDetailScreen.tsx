@@ -1,5 +1,5 @@
 import { type Punch, wallClock } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { PunchFlags } from '../../components/punches/PunchFlags';
 import { Quiet } from '../../components/Quiet';
@@ -27,22 +26,14 @@ function SummaryCard({ punch }: { punch: Punch }): ReactNode {
       <ItemHeading title={punch.personName} subtitle={longDate(date)}>
         <Text variant="headlineSmall">{time}</Text>
       </ItemHeading>
-      <Row>
-        <Button
-          icon="receipt-text-outline"
-          onPress={() => navigation.navigate('Receipt', { id: punch.id })}
-          style={{ flexGrow: 1 }}
-        >
+      <ButtonRow>
+        <Button icon="receipt-text-outline" onPress={() => navigation.navigate('Receipt', { id: punch.id })}>
           {t('receipt.title')}
         </Button>
-        <Button
-          kind="outlined"
-          onPress={() => navigation.navigate('Employee', { id: punch.personId })}
-          style={{ flexGrow: 1 }}
-        >
+        <Button kind="outlined" onPress={() => navigation.navigate('Employee', { id: punch.personId })}>
           {t('common:roles.employee')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

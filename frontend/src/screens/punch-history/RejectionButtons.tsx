@@ -1,9 +1,8 @@
 import { ignoreError } from '@batente/client/offline';
 import { MAX_PUNCHES_PER_SYNC, type RejectedPunch } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layouts/Row';
 import { useMessages } from '../../hooks/messages';
 import { useAcceptRejectedPunches, useDismissRejectedPunches } from '../../hooks/punch-history';
 
@@ -48,7 +47,7 @@ export function RejectionButtons({ punches, onDone }: Props): ReactNode {
 
   if (acceptable.length === 0) return null;
   return (
-    <Row>
+    <ButtonRow>
       <Button icon="check" busy={acceptance.isPending} onPress={() => accept().catch(ignoreError)}>
         {t('rejected.accept')}
       </Button>
@@ -57,6 +56,6 @@ export function RejectionButtons({ punches, onDone }: Props): ReactNode {
           {t('rejected.dismiss')}
         </Button>
       )}
-    </Row>
+    </ButtonRow>
   );
 }

@@ -21,7 +21,7 @@ export function ChangedShiftsNotice(): ReactNode {
     <Notice
       icon="calendar-edit"
       title={t('mine.changedTitle')}
-      action={{ label: t('mine.open'), onPress: () => navigation.navigate('MyShifts') }}
+      action={{ kind: 'outlined', label: t('mine.open'), onPress: () => navigation.navigate('MyShifts') }}
     >
       {changed.map((day) => `${formats.date(day.date, 'dd/MM, EEEE')}: ${planText(day)}`).join('\n')}
     </Notice>

@@ -178,12 +178,18 @@ export function HoursInput({ value: hours, onChange, breakMin, showsMore, error 
 
   return (
     <>
-{showsMore && <ChoiceChips
-        label={t('preset')}
-        hint={t(`presetHints.${preset}`)}
-        options={(Object.keys(PRESETS) as Preset[]).map((value) => ({ value, label: t(`presets.${value}`) }))}
-        value={preset}
-        onChange={choosePreset} />}
+      {showsMore && (
+        <ChoiceChips
+          label={t('preset')}
+          hint={t(`presetHints.${preset}`)}
+          options={(Object.keys(PRESETS) as Preset[]).map((value) => ({
+            value,
+            label: t(`presets.${value}`),
+          }))}
+          value={preset}
+          onChange={choosePreset}
+        />
+      )}
       {cycle ? (
         <CycleInput
           value={cycle}
@@ -195,7 +201,9 @@ export function HoursInput({ value: hours, onChange, breakMin, showsMore, error 
         <WeekInput value={days} onChange={(changed) => onChange({ days: changed })} withBreak={withBreak} />
       )}
       <FieldNote error={error} />
-      {showsMore && <Toggle label={t('ownBreaks')} hint={t('ownBreaksHint')} value={withBreak} onChange={setOwnBreaks} />}
+      {showsMore && (
+        <Toggle label={t('ownBreaks')} hint={t('ownBreaksHint')} value={withBreak} onChange={setOwnBreaks} />
+      )}
     </>
   );
 }

@@ -89,9 +89,18 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
       onCorrectVersion={onCorrectVersion}
     >
       <Fieldset legend={t('hours')}>
-        {!showsMore && (<Button kind="text" icon="chevron-down" onPress={() => setAskedForMore(true)} style={{ alignSelf: 'flex-start', marginLeft: -12 }}>{t('common:moreOptions')}</Button>)}
-<HoursInput
-showsMore={showsMore}
+        {!showsMore && (
+          <Button
+            kind="text"
+            icon="chevron-down"
+            onPress={() => setAskedForMore(true)}
+            style={{ alignSelf: 'flex-start', marginLeft: -12 }}
+          >
+            {t('common:moreOptions')}
+          </Button>
+        )}
+        <HoursInput
+          showsMore={showsMore}
           value={hours}
           onChange={changeHours}
           breakMin={typed.breakMin ?? 0}
@@ -108,28 +117,32 @@ showsMore={showsMore}
             hint={t('toleranceHint')}
           />
         )}
-        {showsMore && (<><ToggleField
-          control={control}
-          name="breakPreassigned"
-          label={t('preassigned')}
-          hint={t('preassignedHint')}
-        />
-        <ToggleField
-          control={control}
-          name="worksHolidays"
-          label={t('worksHolidays')}
-          hint={t('worksHolidaysHint')}
-        />
-        <SelectField
-          control={control}
-          name="timezone"
-          label={t('common:timezone')}
-          options={[{ value: '', label: t('companyZone') }, ...zones]}
-        /></>)}
+        {showsMore && (
+          <>
+            <ToggleField
+              control={control}
+              name="breakPreassigned"
+              label={t('preassigned')}
+              hint={t('preassignedHint')}
+            />
+            <ToggleField
+              control={control}
+              name="worksHolidays"
+              label={t('worksHolidays')}
+              hint={t('worksHolidaysHint')}
+            />
+            <SelectField
+              control={control}
+              name="timezone"
+              label={t('common:timezone')}
+              options={[{ value: '', label: t('companyZone') }, ...zones]}
+            />
+          </>
+        )}
       </Fieldset>
       {valid && (
         <SchedulePreview
-withCalendar={showsMore}
+          withCalendar={showsMore}
           schedule={toScheduleCycle(valid)}
           from={isoDate.safeParse(typed.effectiveOn).data ?? today}
         />

@@ -85,7 +85,11 @@ function Calendar({ schedule, from }: Props): ReactNode {
 }
 
 /** A schedule's hours a week or its coming weeks, and where it breaks the legal limits. */
-export function SchedulePreview({ schedule, from, withCalendar }: Props & { withCalendar: boolean }): ReactNode {
+export function SchedulePreview({
+  schedule,
+  from,
+  withCalendar,
+}: Props & { withCalendar: boolean }): ReactNode {
   const { t } = useTranslation('schedules');
   const { duration } = useFormats();
   const describe = useWarningText();
@@ -94,7 +98,11 @@ export function SchedulePreview({ schedule, from, withCalendar }: Props & { with
 
   return (
     <>
-      {withCalendar ? <Calendar schedule={schedule} from={from} /> : <Fact icon="calendar-sync-outline">{t('perWeek', { hours: duration(weeklyWorkMin(schedule)) })}</Fact>}
+      {withCalendar ? (
+        <Calendar schedule={schedule} from={from} />
+      ) : (
+        <Fact icon="calendar-sync-outline">{t('perWeek', { hours: duration(weeklyWorkMin(schedule)) })}</Fact>
+      )}
       {breaches.length > 0 && (
         <Notice tone="warning" title={t('warnings.title')}>
           {[...breaches.map(describe), t('warnings.stillSaves')].join('\n')}

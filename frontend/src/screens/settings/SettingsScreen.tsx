@@ -1,5 +1,5 @@
 import { formatCnpj, type Language } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -7,7 +7,6 @@ import { ChoiceChips } from '../../components/forms/Chips';
 import { Toggle } from '../../components/forms/Toggle';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
-import { Row } from '../../components/layouts/Row';
 import { MyDataCard } from '../../components/profiles/MyDataCard';
 import { Quiet } from '../../components/Quiet';
 import { useSignOut, useUpdateCompany, useUpdatePreferences } from '../../hooks/account';
@@ -47,11 +46,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             value={company.allowNoLocation}
             onChange={(allowNoLocation) => updateCompany.mutate({ body: { allowNoLocation } })}
           />
-          <Row>
+          <ButtonRow>
             <Button kind="outlined" icon="pencil-outline" onPress={() => navigation.navigate('Company')}>
               {t('editCompany')}
             </Button>
-          </Row>
+          </ButtonRow>
         </Card>
       )}
       <Card title={t('device')}>
@@ -71,19 +70,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           onChange={(choice) => preferences.setState({ appearance: choice })}
           options={APPEARANCES.map((value) => ({ value, label: t(value) }))}
         />
-        <Row>
+        <ButtonRow>
           <Button kind="outlined" icon="cellphone-check" onPress={() => navigation.navigate('DeviceCheck')}>
             {t('device:title')}
           </Button>
-        </Row>
+        </ButtonRow>
       </Card>
       {person.faceEnrolledAt && (
         <Card title={t('face')}>
           <Quiet>{t('faceText')}</Quiet>
           <ConsentNotice />
-          <Row>
+          <ButtonRow>
             <EraseFaceButton personId={person.id} />
-          </Row>
+          </ButtonRow>
         </Card>
       )}
       <MyDataCard />

@@ -1,9 +1,8 @@
 import { formatDate, wallClock } from '@batente/domain';
-import { Button, Notice } from '@batente/ui';
+import { Button, ButtonRow, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
 import { usePrintBadges, useRevokeBadge, useSharedClockStatus } from '../../hooks/shared-clock';
@@ -38,7 +37,7 @@ export function BadgeCard({ personId }: { personId: string }): ReactNode {
           : t('badge.none')}
       </Quiet>
       {needsConsent && <Notice>{t('badge.needsConsent')}</Notice>}
-      <Row>
+      <ButtonRow>
         <Button
           kind={badgeIssuedAt ? 'outlined' : 'filled'}
           icon="printer-outline"
@@ -54,7 +53,7 @@ export function BadgeCard({ personId }: { personId: string }): ReactNode {
             {t('badge.revoke')}
           </Button>
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

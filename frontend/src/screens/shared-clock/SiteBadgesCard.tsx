@@ -1,8 +1,7 @@
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { usePrintBadges } from '../../hooks/shared-clock';
 import { useCompanions } from '../../hooks/sites';
@@ -15,7 +14,7 @@ export function SiteBadgesCard({ siteId }: { siteId: string }): ReactNode {
   return (
     <Card title={t('badges.title')}>
       <Quiet>{t('badges.text')}</Quiet>
-      <Row>
+      <ButtonRow>
         <Button
           icon="printer-outline"
           busy={printAll.isPending}
@@ -30,7 +29,7 @@ export function SiteBadgesCard({ siteId }: { siteId: string }): ReactNode {
         >
           {t('badges.printMissing')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

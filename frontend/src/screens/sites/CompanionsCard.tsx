@@ -1,5 +1,5 @@
 import { type Companion, formatDate, wallClock } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
@@ -114,11 +114,11 @@ export function CompanionsCard({ siteId }: { siteId: string }): ReactNode {
           )
         }
       </QueryView>
-      <Row>
+      <ButtonRow>
         <Button icon="qrcode-plus" busy={isPending} onPress={askForCode}>
           {t('pairing.title')}
         </Button>
-      </Row>
+      </ButtonRow>
       {offer && <PairingDialog offer={offer} onRenew={askForCode} onClose={reset} />}
     </Card>
   );

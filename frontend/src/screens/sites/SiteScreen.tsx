@@ -1,11 +1,10 @@
 import { formatCoordinates, type Site } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { SitePlan } from '../../components/maps/SitePlan';
 import { itemOf } from '../../hooks/api';
@@ -42,7 +41,7 @@ function PlaceCard({ site }: { site: Site }): ReactNode {
       <SitePlan site={site} fix={null} style={{ height: 180 }} />
       <DetailRow label={t('centre')} value={formatCoordinates(site)} />
       <DetailRow label={t('radius')} value={`${site.radiusM} m`} />
-      <Row>
+      <ButtonRow>
         <Button kind="outlined" icon="pencil-outline" onPress={() => navigation.navigate('EditSite', params)}>
           {t('common:edit')}
         </Button>
@@ -55,7 +54,7 @@ function PlaceCard({ site }: { site: Site }): ReactNode {
         >
           {t('common:delete')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -64,7 +64,7 @@ function useColumns(): Column<Acknowledgement>[] {
 }
 
 export function AcknowledgementsScreen({ navigation, route }: ScreenProps<'Acknowledgements'>): ReactNode {
-  const { t } = useTranslation(['timesheets', 'common']);
+  const { t } = useTranslation(['timesheets', 'closings', 'common']);
   const { closingId } = route.params;
   const [state, setState] = useState<AcknowledgementState>();
   const [search, setSearch] = useState('');
@@ -85,6 +85,7 @@ export function AcknowledgementsScreen({ navigation, route }: ScreenProps<'Ackno
       keyOf={({ personId }) => personId}
       renderItem={(item) => <AcknowledgementCard title={item.personName} item={item} />}
       onOpen={({ personId }) => navigation.navigate('Timesheet', { closingId, personId })}
+      countText={(count) => t('closings:people', { count })}
       search={{ label: t('acknowledgements.search'), value: search, onChange: setSearch }}
       filters={
         <ChoiceFilter

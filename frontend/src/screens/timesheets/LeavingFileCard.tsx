@@ -1,9 +1,8 @@
 import type { Person } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useDownload } from '../../hooks/download';
 import { useToday } from '../../hooks/time';
@@ -16,7 +15,7 @@ export function LeavingFileCard({ person: { id, active, lastDay } }: { person: P
   return (
     <Card title={t('leaving.title')}>
       <Quiet>{t('leaving.text')}</Quiet>
-      <Row>
+      <ButtonRow>
         <Button
           kind="outlined"
           icon="folder-zip-outline"
@@ -25,7 +24,7 @@ export function LeavingFileCard({ person: { id, active, lastDay } }: { person: P
         >
           {t('leaving.action')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

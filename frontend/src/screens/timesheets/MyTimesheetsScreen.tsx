@@ -1,7 +1,7 @@
 import { formatDateRange, payrollPeriodOf } from '@batente/domain';
+import { ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layouts/Row';
 import { ListPage } from '../../components/lists/ListPage';
 import { useToday } from '../../hooks/time';
 import { useAcknowledgements } from '../../hooks/timesheets';
@@ -26,13 +26,13 @@ export function MyTimesheetsScreen({ navigation }: ScreenProps<'MyTimesheets'>):
         action: { label: t('mine.openTimeline'), onPress: () => navigation.navigate('Timeline') },
       }}
     >
-      <Row>
+      <ButtonRow>
         <TimesheetPdfButton
           personId={person.id}
           {...payrollPeriodOf(useToday(), company.cutOffDay ?? null)}
           label={t('mine.draft')}
         />
-      </Row>
+      </ButtonRow>
     </ListPage>
   );
 }

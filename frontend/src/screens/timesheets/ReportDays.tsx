@@ -10,7 +10,7 @@ import {
   shiftText,
   weekdayOf,
 } from '@batente/domain';
-import { useTheme } from '@batente/ui';
+import { useIsDesktop, useTheme } from '@batente/ui';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +23,7 @@ import { useFormats, useLanguage } from '../../i18n/formats';
 function DayLines({ day }: { day: ReportDay }): ReactNode {
   const language = useLanguage();
   const { tones } = useTheme();
+  const isDesktop = useIsDesktop();
   const { weekday } = useFormats();
   const words = REPORT_WORDS[language].totals;
   const { date, marks, hours, workedMin } = day;
@@ -40,9 +41,12 @@ function DayLines({ day }: { day: ReportDay }): ReactNode {
   ).filter(([, minutes]) => minutes > 0);
 
   return (
-    <View accessible style={styles.day}>
-      <Row style={[styles.words, styles.heading]}>
-        <Text variant="titleSmall">{`${weekday(weekdayOf(dayOfDate(date)), 'short')} ${formatDate(date).slice(0, 5)}`}</Text>
+    <View accessible style={isDesktop ? styles.line : styles.lines}>
+      <Row style={[styles.words, isDesktop ? styles.firstColumns : styles.heading]}>
+        <Text
+          variant="titleSmall"
+          style={styles.date}
+        >{`${weekday(weekdayOf(dayOfDate(date)), 'short')} ${formatDate(date).slice(0, 5)}`}</Text>
         <Quiet>{day.shift ? shiftText(day, language) : notes}</Quiet>
       </Row>
       {marks.length > 0 && (
@@ -55,7 +59,7 @@ function DayLines({ day }: { day: ReportDay }): ReactNode {
         </Row>
       )}
       {day.shift && notes ? <Text variant="bodyLarge">{notes}</Text> : null}
-      <Row style={styles.words}>
+      <Row style={[styles.words, isDesktop && styles.figures]}>
         {figures.map(([label, minutes, tone]) => (
           <Text
             key={label}
@@ -73,7 +77,7 @@ export function ReportDays({ days }: { days: ReportDay[] }): ReactNode {
   const language = useLanguage();
   const needsKey = days.some(({ marks }) => marks.some((mark) => markText(mark) !== mark.time));
   return (
-    <Card title={t('days')}>
+    <Card title={t('days')} style={useIsDesktop() && styles.dense}>
       {needsKey && <Quiet>{REPORT_WORDS[language].marksKey}</Quiet>}
       {days.map((day) => (
         <Fragment key={day.date}>
@@ -86,8 +90,13 @@ export function ReportDays({ days }: { days: ReportDay[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  day: { gap: 2 },
+  lines: { gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+  firstColumns: { minWidth: 236 },
+  date: { minWidth: 76 },
+  figures: { marginLeft: 'auto' },
   heading: { justifyContent: 'space-between' },
-  words: { columnGap: 14, rowGap: 0 },
+  words: { maxWidth: '100%', columnGap: 14, rowGap: 0 },
+  dense: { gap: 4 },
   disregarded: { textDecorationLine: 'line-through' },
 });

@@ -18,6 +18,7 @@ export function TimesheetNotice(): ReactNode {
     <Notice
       icon="file-sign"
       action={{
+        kind: 'outlined',
         label: t('notice.action'),
         onPress: () => navigation.navigate('Timesheet', { closingId, personId }),
       }}

@@ -1,5 +1,5 @@
 import { ApiError, type ClosedTimesheet, formatDateRange, REPORT_WORDS, totalLines } from '@batente/domain';
-import { Notice } from '@batente/ui';
+import { ButtonRow, Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,6 @@ import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { Quiet } from '../../components/Quiet';
 import { useClosedTimesheet } from '../../hooks/timesheets';
 import { useLanguage } from '../../i18n/formats';
@@ -33,11 +32,11 @@ function Timesheet({ timesheet }: { timesheet: ClosedTimesheet }): ReactNode {
         <PageOpening heading={personName} intro={formatDateRange(from, to)} />
         <AnswerSummary {...timesheet} />
         {isOwn && state === 'pending' && <Quiet>{t('answer.below')}</Quiet>}
-        <Row>
+        <ButtonRow>
           <TimesheetPdfButton personId={personId} from={from} to={to} />
           {followsUp && getsMail && <RemindButton closingId={closingId} personIds={[personId]} />}
           {followsUp && <PaperSignatureButton closingId={closingId} personIds={[personId]} />}
-        </Row>
+        </ButtonRow>
       </Card>
       {changed && state === 'pending' && <Notice tone="warning">{t('changed')}</Notice>}
       <Card title={t('totals')}>
