@@ -46,6 +46,19 @@ test('nobody is overdue on leave, on a day off or on flexible hours', async () =
   expect(await statesAt(hr, '14:00')).toEqual(['notYetIn', 'notYetDue', 'onLeave']);
 });
 
+test('someone who has left still counts on the recent days that they were employed or punched', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const [dismissed, deactivated, longGone] = [await addEmployee(), await addEmployee(), await addEmployee()];
+  await punchAt(server, longGone, 7, '08:00', '17:00');
+  server.clock.set(moment(8, '06:00'));
+  await hr.api.terminatePerson({ params: dismissed, body: { lastDay: december(7) } });
+  await hr.api.deactivatePerson({ params: deactivated });
+  await hr.api.terminatePerson({ params: longGone, body: { lastDay: '2026-11-10' } });
+
+  const { days } = await hr.api.getRecentAttendance({ query: {} });
+  expect(days.find(({ date }) => date === december(7))).toMatchObject({ present: 1, absent: 2 });
+});
+
 test('a supervisor sees the phone of their own overdue people, and reminds each of them once', async () => {
   const company = await createCompany(server);
   const { hr, site, addEmployee } = company;

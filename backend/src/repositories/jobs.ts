@@ -1,25 +1,23 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { batchesOf } from '../event-loop.ts';
 
 /** About two days of trying once a minute. */
 export const MAIL_ATTEMPTS = 3000;
 
 /** Added to a job's priority when it has failed, which puts it behind all that has not been tried yet. */
 const RETRY_PRIORITY = 10_000;
-/** A whole company's letters would make a parameter of many megabytes. */
-const JOBS_PER_STATEMENT = 500;
 
 export async function insertJobs(
   db: Database,
   task: string,
   jobs: { payload: object; priority: number }[],
 ): Promise<void> {
-  for (let start = 0; start < jobs.length; start += JOBS_PER_STATEMENT) {
-    const batch = JSON.stringify(jobs.slice(start, start + JOBS_PER_STATEMENT));
+  for (const batch of batchesOf(jobs)) {
     await db.execute(sql`
       select from graphile_worker.add_jobs(array(
         select (${task}, payload, null, null, ${MAIL_ATTEMPTS}, null, priority, null)::graphile_worker.job_spec
-        from json_to_recordset(${batch}) as job (payload json, priority int)
+        from json_to_recordset(${JSON.stringify(batch)}) as job (payload json, priority int)
       ))`);
   }
 }

@@ -10,13 +10,14 @@ import {
   TODAY_FIGURES,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
+import { inGroupDuring } from '../../repositories/dashboard.ts';
 import { findContacts } from '../../repositories/day-notices.ts';
 import { covers } from '../../repositories/scope.ts';
-import type { Employee } from '../../repositories/timesheet-facts.ts';
+import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { orNotFound } from '../access.ts';
 import { pageOfComputedList } from '../timesheet/computed-lists.ts';
 import { readAttendance, readTimesheet } from '../timesheet/read.ts';
-import { CURRENT_DAYS, findGroup, lastDays, RECENT_DAYS } from './dashboard.ts';
+import { CURRENT_DAYS, lastDays, RECENT_DAYS } from './dashboard.ts';
 import { outlineOf } from './describe.ts';
 import { timeAt } from './time-at.ts';
 
@@ -34,8 +35,13 @@ export async function findListedDays(
   const { company } = actor;
   const now = minuteOf(context.clock.now());
   const isOfToday = TODAY_FIGURES.some((each) => each === figure);
-  const people = await findGroup(context, actor, group);
   const period = lastDays(context, company, isOfToday ? CURRENT_DAYS : RECENT_DAYS);
+  const people = await findEmployees(
+    context.db,
+    actor.scope,
+    'name',
+    inGroupDuring(period, company.timezone, group),
+  );
   const listed = [];
   for await (const { person, days } of readAttendance(context, { company, people }, period)) {
     for (const day of isOfToday ? [orNotFound(currentDay(days, now))] : days)

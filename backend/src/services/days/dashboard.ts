@@ -13,11 +13,10 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
-import { countFlaggedPunches } from '../../repositories/dashboard.ts';
-import { inGroupOn } from '../../repositories/employment.ts';
+import { countFlaggedPunches, inGroupDuring } from '../../repositories/dashboard.ts';
 import { findSchedules } from '../../repositories/schedules.ts';
 import { findSites } from '../../repositories/sites.ts';
-import { type Employee, findEmployeeIds, findEmployees } from '../../repositories/timesheet-facts.ts';
+import { findEmployeeIds } from '../../repositories/timesheet-facts.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import type { Period } from '../timesheet/groups.ts';
 import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
@@ -29,15 +28,6 @@ export const CURRENT_DAYS = 2;
 export function lastDays(context: Context, company: CompanyRow, count: number): Period {
   const today = todayAt(context, company);
   return { from: addDays(today, 1 - count), to: today };
-}
-
-/** The people of a team or site, or all, whom the caller may see. */
-export function findGroup(
-  context: Context,
-  { company, scope }: Actor,
-  group: DashboardGroup,
-): Promise<Employee[]> {
-  return findEmployees(context.db, scope, 'name', inGroupOn(todayAt(context, company), group));
 }
 
 /** The figures of each date of a period. Empty while nobody can clock in. */
@@ -79,7 +69,7 @@ export async function readTodaysAttendance(
   const [sites, schedules, people] = await Promise.all([
     findSites(context.db, company.id),
     findSchedules(context.db, company.id),
-    findEmployeeIds(context.db, actor.scope, inGroupOn(period.to, group)),
+    findEmployeeIds(context.db, actor.scope, inGroupDuring(period, company.timezone, group)),
   ]);
   const counts = {
     atWork: 0,
@@ -113,7 +103,11 @@ export async function readRecentAttendance(
   const { company } = actor;
   const { from, to } = lastDays(context, company, RECENT_DAYS);
   const startOf = (date: string): Date => startOfDate(company.timezone, date);
-  const people = await findEmployeeIds(context.db, actor.scope, inGroupOn(to, group));
+  const people = await findEmployeeIds(
+    context.db,
+    actor.scope,
+    inGroupDuring({ from, to }, company.timezone, group),
+  );
   const scope =
     (group.teamId ?? group.siteId) ? { ...actor.scope, personIds: people.map(({ id }) => id) } : actor.scope;
   const [days, flaggedPunches] = await Promise.all([
