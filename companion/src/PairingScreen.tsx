@@ -1,9 +1,11 @@
 import { createResender } from '@batente/client';
 import { ApiError, type ErrorCode, errorText, pairingRequest } from '@batente/domain';
 import { Button, Notice, TextInput, type TextInputProps, WelcomeLayout } from '@batente/ui';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, use, useState } from 'react';
 import { Text } from 'react-native-paper';
+import { countUnsentPunches } from './clock/shared-clock';
+import { useClockTexts } from './clock/texts';
 import type { Services } from './services';
 import { LanguageContext, useTexts } from './texts';
 import { useNewVersion } from './use-new-version';
@@ -19,7 +21,12 @@ interface Props {
 export function PairingScreen({ services, revokedFor, onPaired, children }: Props): ReactNode {
   const language = use(LanguageContext);
   const words = useTexts();
+  const { waiting } = useClockTexts();
   useNewVersion(services, true);
+  const { data: unsentPunches = 0 } = useQuery({
+    queryKey: ['unsentPunches'],
+    queryFn: () => countUnsentPunches(services.encryptedStorage),
+  });
   const [typed, setTyped] = useState({});
   const values = { code: '', name: words.suggestedName, ...typed };
 
@@ -56,6 +63,11 @@ export function PairingScreen({ services, revokedFor, onPaired, children }: Prop
   return (
     <WelcomeLayout tagline={words.tagline} icon="qrcode" title={words.pairTitle}>
       {revokedFor && <Notice tone="warning">{errorText(revokedFor, language)}</Notice>}
+      {unsentPunches > 0 && (
+        <Notice tone="warning" title={waiting(unsentPunches)}>
+          {words.pairToSend}
+        </Notice>
+      )}
       <Text variant="bodyMedium" style={{ textAlign: 'center' }}>
         {words.pairIntro}
       </Text>

@@ -4,9 +4,10 @@ import { createContext, use } from 'react';
 const en = {
   locale: 'en-GB',
   languageName: 'English',
-  tagline: 'This device shows the QR code that your team scans to clock in.',
+  tagline: 'Your team clocks in at this device: with its QR code, or on it as a shared clock.',
   pairTitle: 'Pair this device',
   pairIntro: 'In Batente, HR opens Sites, chooses this site and taps “Pair a device”.',
+  pairToSend: 'Pair this device with the same site as before, and have HR turn on its shared clock.',
   code: 'Pairing code',
   name: 'Name of this device',
   nameHint: 'HR sees it in the site’s list of devices.',
@@ -27,9 +28,10 @@ const en = {
 const pt: typeof en = {
   locale: 'pt-BR',
   languageName: 'Português',
-  tagline: 'Este aparelho mostra o QR code que os funcionários leem para bater o ponto.',
+  tagline: 'A equipe bate o ponto neste aparelho: lendo o QR code, ou nele mesmo, como relógio compartilhado.',
   pairTitle: 'Parear este aparelho',
   pairIntro: 'No Batente, o RH abre Locais, escolhe este local e toca em “Parear aparelho”.',
+  pairToSend: 'Pareie este aparelho com o mesmo local de antes e peça ao RH para ativar o relógio compartilhado.',
   code: 'Código de pareamento',
   name: 'Nome deste aparelho',
   nameHint: 'O RH vê este nome na lista de aparelhos do local.',

@@ -17,6 +17,7 @@ import type { Services } from '../services';
 import { createFaceGates, type FaceGates } from './face-gates';
 
 const SITE_KEY = 'site';
+const QUEUE_OWNER = 'shared';
 
 /** Stored on devices, so every later version of the companion must still read it. */
 const storedSite = z.object({ format: z.literal(1), siteName: z.string(), timezone: z.string(), roster });
@@ -58,6 +59,12 @@ export const strandedCount = ({ entries }: QueueState): number =>
 export const pendingCount = (queue: QueueState): number =>
   queue.entries.filter(({ state }) => state === 'pending').length - strandedCount(queue);
 
+/** For a device that is not paired, and so has no queue running. */
+export async function countUnsentPunches(storage: Services['encryptedStorage']): Promise<number> {
+  const entries = await createPunchStorage(storage, QUEUE_OWNER).readAll();
+  return entries.filter(({ state }) => state === 'pending').length;
+}
+
 /** What a paired device keeps and sends as a shared clock. It stays silent on one that only shows codes. */
 export async function startSharedClock(
   services: Pick<Services, 'createApi' | 'encryptedStorage' | 'newId' | 'watchNetwork'>,
@@ -75,7 +82,7 @@ export async function startSharedClock(
   }));
   const gates = createFaceGates(storage, api, time);
   const queue = createPunchQueue({
-    storage: createPunchStorage(storage, 'shared'),
+    storage: createPunchStorage(storage, QUEUE_OWNER),
     api: { syncPunches: ({ body }) => api.syncSharedClock({ body: body as SharedClockSync }) },
     onReadyToSend: () => loop.runNow(),
   });
