@@ -65,6 +65,11 @@ export const peopleImport = defineTexts(
         'Lateness and absences count from {{date}}. To change that date, select the people in Employees.',
       open: 'See employees',
     },
+    next: {
+      title: 'Next, give them a way to clock in',
+      sharedClock: 'At the entrance: in Sites, pair a tablet as a shared clock and print the badges.',
+      ownPhone: 'On their own phones: select them in Employees, and allow face enrollment under Other changes.',
+    },
     withoutEmail_one: '{{count}} person has no e-mail',
     withoutEmail_other: '{{count, number}} people have no e-mail',
     withoutEmailText:
@@ -133,6 +138,11 @@ export const peopleImport = defineTexts(
       startText:
         'Atrasos e faltas são apurados a partir de {{date}}. Para alterar essa data, selecione as pessoas em Funcionários.',
       open: 'Ver funcionários',
+    },
+    next: {
+      title: 'Agora, defina como vão bater ponto',
+      sharedClock: 'Na entrada: em Locais, pareie um tablet como relógio compartilhado e imprima os crachás.',
+      ownPhone: 'No próprio celular: selecione as pessoas em Funcionários e, em Outras alterações, permita o cadastro da biometria facial.',
     },
     withoutEmail_one: '{{count}} pessoa não tem e-mail',
     withoutEmail_other: '{{count, number}} pessoas não têm e-mail',

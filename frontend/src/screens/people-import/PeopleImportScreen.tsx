@@ -6,6 +6,7 @@ import { Card } from '../../components/layouts/Card';
 import { Page, PageOpening } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
+import { Fact } from '../../components/lists/Fact';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
 import { useMapColumns, usePeopleImport } from '../../hooks/people-import';
@@ -67,6 +68,12 @@ function Outcome({ report }: { report: PeopleImport }): ReactNode {
           : t('done.text')}
       </Notice>
       <ImportCounts report={report} />
+      {report.added > 0 && (
+        <Card title={t('next.title')}>
+          <Fact icon="tablet">{t('next.sharedClock')}</Fact>
+          <Fact icon="cellphone">{t('next.ownPhone')}</Fact>
+        </Card>
+      )}
       {report.idsWithoutEmail.length > 0 && (
         <Card title={t('withoutEmail', { count: report.idsWithoutEmail.length })}>
           <Quiet>{t('withoutEmailText')}</Quiet>
