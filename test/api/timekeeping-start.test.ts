@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { AFTER_PERIOD, closePeriod, PERIOD, punchDates } from '../support/closings.ts';
 import { actingAs, createCompany } from '../support/company.ts';
 import { dayOf, december, moment } from '../support/days.ts';
-import { previewLines } from '../support/people-files.ts';
+import { importLines, previewLines } from '../support/people-files.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
@@ -52,6 +52,7 @@ test('imported people are expected from the next day, and the first closing char
 test('HR names a later start, and afterwards an earlier one', async () => {
   const { hr, importAna, absencesOf } = await movingIn();
   const ana = await importAna({ timekeepingStartsOn: december(21) });
+  expect((await ana.api.getClockSetup({})).days[0].date).toBe(december(21));
   expect(await absencesOf(ana)).toEqual([]);
 
   const body = { personIds: [ana.id], timekeepingStartsOn: december(16) };
@@ -89,6 +90,23 @@ test.each([
   const { addEmployee, importAna, absencesOf } = await movingIn();
   await addEmployee({ cpf: CPF, hiredOn: december(15), ...fields });
   expect(await absencesOf(await importAna())).toEqual(absentDays.map(december));
+});
+
+test('a manager who gets a CPF and a schedule after a closing is expected only from the next day', async () => {
+  const { hr, schedule } = await movingIn();
+  server.clock.set(AFTER_PERIOD);
+  await closePeriod(hr);
+  expect(await importLines(hr, 'email;cpf;escala', `${hr.email};${CPF};${schedule.name}`)).toMatchObject({ updated: 1 });
+  server.clock.set(moment(26, '12:00'));
+  expect([await dayOf(hr, 23), await dayOf(hr, 24)]).toMatchObject([{ status: 'off' }, { status: 'absent' }]);
+});
+
+test('a first schedule for someone with closed days starts after them', async () => {
+  const { hr, addEmployee, importAna } = await movingIn();
+  await addEmployee({ cpf: CPF, scheduleId: null });
+  server.clock.set(AFTER_PERIOD);
+  await closePeriod(hr);
+  expect(await dayOf(await importAna(), 21)).toMatchObject({ employed: true, shift: { start: '08:00' } });
 });
 
 test('each contract has its own start', async () => {

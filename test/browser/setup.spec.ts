@@ -22,7 +22,7 @@ test('HR adds a schedule and an employee and enrols their face, and the employee
   await field(page, 'Full name').fill('José da Conceição');
   await field(page, 'E-mail').fill(hr.email);
   await field(page, 'PIS').fill('120.34567.89-0');
-  await field(page, 'Schedule').selectOption({ label: 'Night' });
+  await field(page, 'Hired on').fill('2019-03-04');
   await button(page, 'Save and send invitation').click();
   await expect(text(page, 'This PIS is not valid')).toBeVisible();
   await field(page, 'PIS').fill('12034567899');
@@ -35,6 +35,8 @@ test('HR adds a schedule and an employee and enrols their face, and the employee
   await button(page, 'Enroll face on this device').click();
   await button(page, 'I agree, start').click();
   await expect(button(page, 'Enroll again on this device')).toBeVisible();
+  const { items: daysSoFar } = await hr.api.listDays({ query: {} });
+  expect(daysSoFar[0]).toMatchObject({ hasSchedule: true, employed: false, status: 'off' });
 
   const [link] = (await server.takeMail(email, /invited you/)).text.match(/http\S+/);
   await expect(field(await open(null, { path: link }), 'E-mail')).toHaveValue(email);

@@ -1,5 +1,6 @@
 import {
   addDays,
+  canClockIn,
   formatDate,
   isEmployedOn,
   type PeopleRowError,
@@ -18,8 +19,8 @@ interface PastChange {
 
 /** The dates up to `until` that a row adds to those on which someone keeps time, or takes from them. */
 function changedEmployment({ before, after }: RowEdit, until: string): DateRange[] {
-  // Someone new is simply not in the periods that closed without them.
-  if (!before?.history.length) return [];
+  // Someone new, or who had no PIS or CPF, is not in the periods that closed without them.
+  if (!before || !canClockIn(before)) return [];
   const histories = [before.history, after.history];
   const edges = histories
     .flat()

@@ -85,7 +85,9 @@ function personAfter(
     establishmentId: idOf('establishment'),
     siteIds: values.sites ? siteIdsIn(directory, values.sites) : undefined,
   };
-  changes.timekeepingStartsOn = defaultTimekeepingStart(before?.history.at(-1), changes, timekeepingStartsOn);
+  const contract = before?.history.at(-1);
+  changes.timekeepingStartsOn = defaultTimekeepingStart(before && contract ? { ...before, ...contract } : undefined, changes, {
+ firstDate: timekeepingStartsOn, closedThrough: rules.closedThrough });
 
   let person: PersonRecord;
   if (before) person = editPerson(rules, before, changes);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
+  canClockIn,
   contractsOf,
   type EmploymentPeriod,
   firstDifference,
@@ -170,9 +171,9 @@ async function storeEdits(
   );
 
   const newHistories = edits.filter(({ before, after }) => before?.history !== after.history);
-  // Someone new may have been hired long ago. They are simply not in the periods that closed without them.
+  // Someone new, or who had no PIS or CPF, is not in the periods that closed without them.
   const rewritten = newHistories.flatMap(({ before, after }) =>
-    before?.history.length ? { before, after } : [],
+    before && canClockIn(before) ? { before, after } : [],
   );
   const personIds = rewritten.map(({ before }) => before.id);
   const [since] = rewritten

@@ -17,7 +17,9 @@ export async function readClockDays(
   const today = todayAt(context, company);
   const period = { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
   const { value } = await readAttendance(context, { company, people: [person] }, period).next();
-  return (value?.days ?? []).map(
+  // A day before time-keeping starts would read as a day off.
+  const days = value?.days.filter(({ plan, counted }) => !plan.timekeepingStartsOn || counted.length > 0);
+  return (days ?? []).map(
     ({ plan: { date, zone, startsAt, shift, regime, overridden, holiday }, employed, leave, counted }) => ({
       date,
       zone,

@@ -1,6 +1,4 @@
 import {
-  addDays,
-  defaultTimekeepingStart,
   formatDate,
   formatPhone,
   type NewPerson,
@@ -35,6 +33,7 @@ import {
   TermField,
   TimekeepingStartField,
 } from './TermFields';
+import { useTimekeepingStart } from './use-timekeeping-start';
 
 const employeeFields = newPerson.safeExtend({ revision, emailCode: personChanges.shape.emailCode });
 
@@ -74,10 +73,7 @@ export function EmployeeForm({ person, proposedScheduleId, submitLabel, onSave }
   // One employee stands for the company: where they have a job title or a number, the others do too.
   const colleague = usePeople({ role: 'employee', limit: 1 }).data?.[0];
   const showsMore = askedForMore || [person, colleague].some(hasMoreDetails);
-  const timekeepingStartOf = (
-    fields: Pick<NewPerson, 'hiredOn' | 'scheduleId' | 'timekeepingStartsOn'>,
-  ): string | null =>
-    fields.timekeepingStartsOn || defaultTimekeepingStart(employee, fields, addDays(today, 1));
+  const timekeepingStartOf = useTimekeepingStart(employee);
 
   async function save(checked: NewPerson): Promise<unknown> {
     const fields = { ...checked, timekeepingStartsOn: timekeepingStartOf(checked) };

@@ -1,6 +1,7 @@
+import type { Person } from '../people/contract.ts';
 import type { EmploymentTerms } from './terms.ts';
 
-type StartTerms = Pick<EmploymentTerms, 'hiredOn' | 'lastDay' | 'timekeepingStartsOn' | 'scheduleId'>;
+export type StartFacts = Pick<Person, 'hiredOn' | 'lastDay' | 'timekeepingStartsOn' | 'scheduleId' | 'pis' | 'cpf'>;
 
 /** When time-keeping starts, if that is after the date. */
 export function timekeepingStartAfter(
@@ -12,15 +13,18 @@ export function timekeepingStartAfter(
 
 /**
  * The start that keeps a change from making absences of days on which the person could not clock in. It is `firstDate`
- * for a new contract or a first schedule. A hiring date that moves back leaves the start where it was.
+ * for a new contract, a first PIS or CPF, or a first schedule. A hiring date that moves back leaves the start where it was.
  */
 export function defaultTimekeepingStart(
-  before: StartTerms | undefined,
-  { hiredOn, scheduleId }: Partial<StartTerms>,
-  firstDate: string,
+  before: StartFacts | undefined,
+  { hiredOn, scheduleId, pis, cpf }: Partial<StartFacts>,
+  { firstDate, closedThrough }: { firstDate: string; closedThrough: string | null },
 ): string | null {
   if (!before?.hiredOn || (hiredOn && before.lastDay && hiredOn > before.lastDay)) return firstDate;
+  if ((pis || cpf) && !before.pis && !before.cpf) return firstDate;
   if (before.timekeepingStartsOn) return before.timekeepingStartsOn;
-  if (scheduleId && !before.scheduleId) return firstDate;
+  // Someone who is in a closed period already keeps time.
+  const hasClosedDays = closedThrough !== null && before.hiredOn <= closedThrough;
+  if (scheduleId && !before.scheduleId && !hasClosedDays) return firstDate;
   return hiredOn && hiredOn < before.hiredOn ? before.hiredOn : null;
 }
