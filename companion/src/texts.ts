@@ -28,10 +28,12 @@ const en = {
 const pt: typeof en = {
   locale: 'pt-BR',
   languageName: 'Português',
-  tagline: 'A equipe bate o ponto neste aparelho: lendo o QR code, ou nele mesmo, como relógio compartilhado.',
+  tagline:
+    'A equipe bate o ponto neste aparelho: lendo o QR code, ou nele mesmo, como relógio compartilhado.',
   pairTitle: 'Parear este aparelho',
   pairIntro: 'No Batente, o RH abre Locais, escolhe este local e toca em “Parear aparelho”.',
-  pairToSend: 'Pareie este aparelho com o mesmo local de antes e peça ao RH para ativar o relógio compartilhado.',
+  pairToSend:
+    'Pareie este aparelho com o mesmo local de antes e peça ao RH para ativar o relógio compartilhado.',
   code: 'Código de pareamento',
   name: 'Nome deste aparelho',
   nameHint: 'O RH vê este nome na lista de aparelhos do local.',

@@ -64,19 +64,21 @@ test('HR gets no code for someone who has an e-mail', async () => {
 });
 
 test.skipIf(!which.sync('pdftotext', { nothrow: true }))(
-  'the cards of a selection sign in those who need one',
+  'the cards of a selection come site by site, and sign in those who need one',
   async () => {
-    const [zeca, bia, withEmail] = await Promise.all([
+    const branch = await hr.api.createSite({ body: { name: 'Filial', lat: -23, lng: -46, radiusM: 100 } });
+    const [abel, zeca, bia, withEmail] = await Promise.all([
+      addEmployee({ name: 'Abel Lima', email: null, siteIds: [branch.id] }),
       addEmployee({ name: 'Zeca Brandão', email: null }),
       addEmployee({ name: 'Bia Nóbrega', email: null }),
       addEmployee(),
     ]);
     const { bytes } = await hr.api.printActivationCodes({
-      body: { personIds: [zeca.id, bia.id, withEmail.id] },
+      body: { personIds: [abel.id, zeca.id, bia.id, withEmail.id] },
     });
     const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes }).toString();
-    expect(text).toMatch(/Bia Nóbrega.*Zeca Brandão/s);
+    expect(text).toMatch(/Bia Nóbrega.*Zeca Brandão.*Filial · .*Abel Lima/s);
     const sessions = await Promise.all(text.match(/\w{4}-\w{4}-\w{4}/g).map(activate));
-    expect(sessions.map(({ person }) => person.id)).toEqual([bia.id, zeca.id]);
+    expect(sessions.map(({ person }) => person.id)).toEqual([bia.id, zeca.id, abel.id]);
   },
 );

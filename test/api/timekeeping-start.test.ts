@@ -96,7 +96,9 @@ test('a manager who gets a CPF and a schedule after a closing is expected only f
   const { hr, schedule } = await movingIn();
   server.clock.set(AFTER_PERIOD);
   await closePeriod(hr);
-  expect(await importLines(hr, 'email;cpf;escala', `${hr.email};${CPF};${schedule.name}`)).toMatchObject({ updated: 1 });
+  expect(await importLines(hr, 'email;cpf;escala', `${hr.email};${CPF};${schedule.name}`)).toMatchObject({
+    updated: 1,
+  });
   server.clock.set(moment(26, '12:00'));
   expect([await dayOf(hr, 23), await dayOf(hr, 24)]).toMatchObject([{ status: 'off' }, { status: 'absent' }]);
 });

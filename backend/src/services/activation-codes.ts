@@ -1,21 +1,16 @@
 import { randomInt } from 'node:crypto';
-import { Readable } from 'node:stream';
 import {
   type ActivationRequest,
   activationUrl,
   ApiError,
   DAY_MS,
-  formatDate,
   type IssuedActivationCode,
   needsActivationCode,
   newActivationCode,
   type Session,
-  wallClock,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
-import { batchesOf, mapYielding } from '../event-loop.ts';
-import type { OutgoingFile } from '../files.ts';
-import { cardsPdf } from '../pdf/cards.ts';
+import { batchesOf } from '../event-loop.ts';
 import * as codes from '../repositories/activation-codes.ts';
 import { findAccountHolder, updatePerson } from '../repositories/people.ts';
 import { orNotFound, visiblePerson } from './access.ts';
@@ -25,21 +20,6 @@ import { sessionFor } from './sign-in.ts';
 const LIFETIME_MS = 7 * DAY_MS;
 /** Showing a code does not cancel the card that was printed yesterday, unless that is about to expire. */
 const MIN_TIME_LEFT_MS = DAY_MS;
-
-const CARD_WORDS = {
-  en: {
-    title: 'Activation codes',
-    file: 'activation-codes',
-    use: 'Scan it, or type the code at',
-    until: 'Use once, by',
-  },
-  pt: {
-    title: 'Códigos de ativação',
-    file: 'codigos-de-ativacao',
-    use: 'Leia o QR ou digite o código em',
-    until: 'Uso único, até',
-  },
-};
 
 type PersonCode = IssuedActivationCode & { person: codes.CodeHolder };
 
@@ -82,7 +62,7 @@ async function codesOf(context: Context, people: codes.CodeHolder[]): Promise<Pe
 }
 
 /** Each showing is logged, since whoever sees a code can sign in with it. */
-function issueCodes(context: Context, actor: Actor, personIds: string[]): Promise<PersonCode[]> {
+export function issueCodes(context: Context, actor: Actor, personIds: string[]): Promise<PersonCode[]> {
   return audited(context, actor, async (context, record) => {
     const named = await codes.lockCodeHolders(context.db, actor.companyId, personIds);
     if (named.length < new Set(personIds).size) throw new ApiError('not_found');
@@ -102,36 +82,6 @@ export async function issueActivationCode(
   personId: string,
 ): Promise<IssuedActivationCode> {
   return orNotFound((await issueCodes(context, actor, [personId]))[0]);
-}
-
-export async function printActivationCodes(
-  context: Context,
-  actor: Actor,
-  personIds: string[],
-): Promise<OutgoingFile> {
-  const { company, language } = actor;
-  const words = CARD_WORDS[language];
-  const { host } = new URL(context.settings.PUBLIC_URL);
-  const { compare } = new Intl.Collator(language);
-  const issued = await issueCodes(context, actor, personIds);
-  issued.sort((a, b) => compare(a.person.displayName, b.person.displayName));
-  const cards = await mapYielding(issued, ({ person, code, url, expiresAt }) => {
-    const { displayName: name, employeeNumber } = person;
-    const { date, time } = wallClock(company.timezone, new Date(expiresAt));
-    return {
-      employer: company.legalName,
-      // Namesakes must not be handed each other's card.
-      name: employeeNumber ? `${employeeNumber} · ${name}` : name,
-      details: [`${words.until} ${formatDate(date).slice(0, 5)}, ${time}`, words.use, host],
-      qr: url,
-      code,
-    };
-  });
-  return {
-    name: `${words.file}.pdf`,
-    contentType: 'application/pdf',
-    content: Readable.from(cardsPdf(words.title, language, cards), { objectMode: false }),
-  };
 }
 
 export function revokeActivationCode(context: Context, actor: Actor, personId: string): Promise<void> {

@@ -86,8 +86,14 @@ function personAfter(
     siteIds: values.sites ? siteIdsIn(directory, values.sites) : undefined,
   };
   const contract = before?.history.at(-1);
-  changes.timekeepingStartsOn = defaultTimekeepingStart(before && contract ? { ...before, ...contract } : undefined, changes, {
- firstDate: timekeepingStartsOn, closedThrough: rules.closedThrough });
+  changes.timekeepingStartsOn = defaultTimekeepingStart(
+    before && contract ? { ...before, ...contract } : undefined,
+    changes,
+    {
+      firstDate: timekeepingStartsOn,
+      closedThrough: rules.closedThrough,
+    },
+  );
 
   let person: PersonRecord;
   if (before) person = editPerson(rules, before, changes);

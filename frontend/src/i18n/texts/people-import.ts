@@ -68,7 +68,8 @@ export const peopleImport = defineTexts(
     next: {
       title: 'Next, give them a way to clock in',
       sharedClock: 'At the entrance: in Sites, pair a tablet as a shared clock and print the badges.',
-      ownPhone: 'On their own phones: select them in Employees, and allow face enrollment under Other changes.',
+      ownPhone:
+        'On their own phones: select them in Employees, and allow face enrollment under Other changes.',
     },
     withoutEmail_one: '{{count}} person has no e-mail',
     withoutEmail_other: '{{count, number}} people have no e-mail',
@@ -142,7 +143,8 @@ export const peopleImport = defineTexts(
     next: {
       title: 'Agora, defina como vão bater ponto',
       sharedClock: 'Na entrada: em Locais, pareie um tablet como relógio compartilhado e imprima os crachás.',
-      ownPhone: 'No próprio celular: selecione as pessoas em Funcionários e, em Outras alterações, permita o cadastro da biometria facial.',
+      ownPhone:
+        'No próprio celular: selecione as pessoas em Funcionários e, em Outras alterações, permita o cadastro da biometria facial.',
     },
     withoutEmail_one: '{{count}} pessoa não tem e-mail',
     withoutEmail_other: '{{count, number}} pessoas não têm e-mail',

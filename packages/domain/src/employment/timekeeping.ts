@@ -1,7 +1,10 @@
 import type { Person } from '../people/contract.ts';
 import type { EmploymentTerms } from './terms.ts';
 
-export type StartFacts = Pick<Person, 'hiredOn' | 'lastDay' | 'timekeepingStartsOn' | 'scheduleId' | 'pis' | 'cpf'>;
+export type StartFacts = Pick<
+  Person,
+  'hiredOn' | 'lastDay' | 'timekeepingStartsOn' | 'scheduleId' | 'pis' | 'cpf'
+>;
 
 /** When time-keeping starts, if that is after the date. */
 export function timekeepingStartAfter(
