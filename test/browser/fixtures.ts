@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { wallClock } from '@batente/domain';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { type DeviceOptions, openDevice, signIn } from '../support/chromium.ts';
+import { COMPANY } from '../support/company.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { storeSession } from '../support/stored-session.ts';
 
@@ -14,6 +17,12 @@ interface Fixtures {
   ): Promise<Page>;
 }
 
+/** A punch that is made just before midnight would soon be missing from today's lists. */
+async function letMidnightPass() {
+  const dateIn = (ms: number) => wallClock(COMPANY.timezone, Date.now() + ms).date;
+  while (dateIn(0) !== dateIn(30_000)) await sleep(1000);
+}
+
 // Specs that need neither fixture use it too, because Playwright starts new workers for each other `test`.
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
@@ -26,6 +35,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   ],
 
   async open({ browser, server }, provide) {
+    await letMidnightPass();
     const devices: { context: BrowserContext; faults: string[] }[] = [];
     await provide(async (who, { path = '/', deviceTime, ...options } = {}) => {
       const { page, faults } = await openDevice(browser, server.url, options);

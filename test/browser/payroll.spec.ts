@@ -24,7 +24,10 @@ test('HR takes the demo company from an open period to a payroll file, and an em
   const { page: phone, faults: phoneFaults } = await openDevice(browser, server.url);
   const [employee, hr] = TEST_LOGINS;
   try {
+    // Early on a 21st the night shift is still at work, and the period cannot be closed.
+    server.clock.set('2027-01-07T12:00-03:00');
     await seedDemoCompany(server.context);
+    for (const page of [desk, phone]) await page.clock.install({ time: server.clock.now() });
     await desk.goto('/');
     await signIn(desk, server, hr.email);
     await openFromDrawer(desk, 'Closing');
