@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -6,6 +6,11 @@ import { createI18n } from '../../frontend/src/i18n';
 import { createFakeServer } from '../fakes/api.ts';
 import { createFakeSecrets, createFakeStorage } from '../fakes/storage.ts';
 import { ENGLISH, fakeFiles, startPhone } from './phone';
+
+// The app's time limit on such a call would outlive the test, so the call fails once the test is over.
+const unanswered: ((error: Error) => void)[] = [];
+const noAnswer = () => new Promise<never>((_resolve, reject) => unanswered.push(reject));
+afterEach(() => unanswered.splice(0).forEach((reject) => reject(new Error('The test is over.'))));
 
 function keychainOfEarlierInstall() {
   const server = createFakeServer();
@@ -42,7 +47,7 @@ test('copies of files are erased at the start and at sign-out', async () => {
 });
 
 test("a punch uses Clock's position while the next one is slow", async () => {
-  const locate = jest.fn(() => new Promise<never>(() => undefined));
+  const locate = jest.fn(noAnswer);
   locate.mockResolvedValueOnce({
     status: 'found',
     fix: { lat: -23.5617, lng: -46.6556, accuracyM: 9 },
@@ -56,7 +61,7 @@ test("a punch uses Clock's position while the next one is slow", async () => {
 });
 
 test('the device check names a camera that gives no frame, and goes on to the end', async () => {
-  const takePhoto = jest.fn(() => new Promise<never>(() => undefined));
+  const takePhoto = jest.fn(noAnswer);
   function FacePreview({ ref }) {
     useImperativeHandle(ref, () => ({ takePhoto }));
     return null;
