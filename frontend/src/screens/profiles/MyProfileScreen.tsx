@@ -114,7 +114,8 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>): React
           const [name] = (profile.socialName ?? profile.name)?.split(' ') ?? [];
           const { applications, position, completedAt, noticeAccepted } = profile;
           // An offer, and the documents that it asks for, matter more than a profile that is still a draft.
-          const applicationsFirst = Boolean(completedAt) || applications.some(({ stage }) => stage === 'offer');
+          const applicationsFirst =
+            Boolean(completedAt) || applications.some(({ stage }) => stage === 'offer');
           const Stage = completedAt ? Submitted : noticeAccepted ? UnderWay : Welcome;
           return (
             <>
