@@ -3,30 +3,13 @@ import { expect, test } from 'vitest';
 import { apiAt } from '../support/client.ts';
 import { actingAs, createCompany, facePunch, sync, weekdays } from '../support/company.ts';
 import { askFor, documentsOf, sendDocument } from '../support/documents.ts';
-import { addFormerEmployee, applicationsOf, invite } from '../support/hiring.ts';
+import { addFormerEmployee, applicationsOf, createHiringCompany, invite } from '../support/hiring.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
 const CPF = '52998224725';
 
-async function setUp() {
-  const company = await createCompany(server);
-  const { hr, site, schedule } = company;
-  const items = [{ docType: 'RG' }, { docType: 'ASO' }, { docType: 'CNH', required: false }];
-  const checklist = await hr.api.createChecklist({ body: { name: 'Admissão', items } });
-  const opening = await hr.api.createOpening({
-    body: { title: 'Baker', siteId: site.id, scheduleId: schedule.id, checklistId: checklist.id },
-  });
-  return {
-    ...company,
-    checklist,
-    opening,
-    move: ({ id }, stage, notify?) => hr.api.changeStage({ body: { ids: [id], stage, notify } }),
-    stagesOf: async (person) =>
-      Object.fromEntries((await applicationsOf(hr, person)).map(({ title, stage }) => [title, stage])),
-    names: async (query) => (await hr.api.listCandidates({ query })).items.map(({ name }) => name),
-  };
-}
+const setUp = () => createHiringCompany(server);
 
 const askedOf = async (person) =>
   (await documentsOf(person)).filter(({ archived }) => !archived).map(({ docType }) => docType);

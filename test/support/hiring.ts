@@ -1,4 +1,4 @@
-import { actingAs, type Member, type TestCompany, uniqueEmail } from './company.ts';
+import { actingAs, createCompany, type Member, type TestCompany, uniqueEmail } from './company.ts';
 import { december, moment, punchAt } from './days.ts';
 import type { TestServer } from './server.ts';
 
@@ -30,4 +30,24 @@ export async function addFormerEmployee(server: TestServer, { hr, addEmployee }:
   const firstContractDays = async () =>
     (await hr.api.listDays({ query: { personId: former.id, from: december(1), to: december(13) } })).items;
   return { former, firstContractDays };
+}
+
+/** A company with the opening "Baker", which has a site, a schedule and a checklist. */
+export async function createHiringCompany(server: TestServer) {
+  const company = await createCompany(server);
+  const { hr, site, schedule } = company;
+  const items = [{ docType: 'RG' }, { docType: 'ASO' }, { docType: 'CNH', required: false }];
+  const checklist = await hr.api.createChecklist({ body: { name: 'Admissão', items } });
+  const opening = await hr.api.createOpening({
+    body: { title: 'Baker', siteId: site.id, scheduleId: schedule.id, checklistId: checklist.id },
+  });
+  return {
+    ...company,
+    checklist,
+    opening,
+    move: ({ id }, stage, notify?) => hr.api.changeStage({ body: { ids: [id], stage, notify } }),
+    stagesOf: async (person) =>
+      Object.fromEntries((await applicationsOf(hr, person)).map(({ title, stage }) => [title, stage])),
+    names: async (query) => (await hr.api.listCandidates({ query })).items.map(({ name }) => name),
+  };
 }
