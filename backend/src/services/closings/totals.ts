@@ -5,6 +5,7 @@ import {
   timesheetTotals,
 } from '@batente/domain';
 import type { Context } from '../../context.ts';
+import { batchesOf } from '../../event-loop.ts';
 import type { PunchField, PunchWith } from '../../repositories/timesheet-facts.ts';
 import { findWaivers, type Waiver } from '../../repositories/waivers.ts';
 import { type BankLedger, bankTotalsOf, loadBankLedgers } from '../bank/ledger.ts';
@@ -44,8 +45,7 @@ export async function* readPayrollTotals<Person extends { id: string }, Field ex
   period: Period,
   punchFields: readonly Field[] = [],
 ): AsyncGenerator<PersonTotals<Person, TimesheetDay<PunchWith<Field>>>, undefined> {
-  for (let start = 0; start < everyone.length; start += PEOPLE_AT_ONCE) {
-    const people = everyone.slice(start, start + PEOPLE_AT_ONCE);
+  for (const people of batchesOf(everyone, PEOPLE_AT_ONCE)) {
     const ids = people.map(({ id }) => id);
     const [ledgerOf, restWaiversOf, holidayWaiversOf] = await Promise.all([
       loadBankLedgers(context, company, ids, period),
