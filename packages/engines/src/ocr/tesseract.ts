@@ -37,13 +37,13 @@ async function linesIn(tesseract: Promise<Worker>, picture: Picture): Promise<Wo
 export interface TesseractPair {
   ready: Promise<unknown>;
   /** The lines of words in two pictures, which are read at the same time. */
-  read(first: Picture, second: Picture): Promise<[Word[][], Word[][]]>;
+  read(first: Picture, second?: Picture): Promise<[Word[][], Word[][]]>;
 }
 
 export function startTesseractPair(locate: Locate): TesseractPair {
   const [one, other] = [startTesseract(locate), startTesseract(locate)];
   return {
     ready: Promise.all([one, other]),
-    read: (first, second) => Promise.all([linesIn(one, first), linesIn(other, second)]),
+    read: (first, second) => Promise.all([linesIn(one, first), second ? linesIn(other, second) : []]),
   };
 }
