@@ -57,6 +57,11 @@ export default defineConfig(
     'Services call repositories, never the reverse.',
   ),
   {
+    files: ['**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: tests,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'off',
