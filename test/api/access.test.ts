@@ -32,16 +32,26 @@ function mustBeAudited({ method, access }: Route, input: object | undefined, own
   );
 }
 
-/** A company with one of each caller, and a function that makes the row's call as one of them. */
-async function prepare(route: Route, row: AccessRow) {
+/** A company with one of each caller. */
+async function createCallers() {
   const company = await createCompany(server);
-  const { hr } = company;
   const [own, other] = await Promise.all([addTeam(company), addTeam(company, 'Entregas')]);
   const [owner, employee, candidate] = await Promise.all([
     company.addEmployee({ teamId: own.team.id }),
     company.addEmployee(),
     company.addCandidate(),
   ]);
+  return { company, own, other, owner, employee, candidate };
+}
+
+/** Reads that have nothing to prepare change nothing, so they share one company. */
+const readers = await createCallers();
+
+/** The callers, and a function that makes the row's call as one of them. */
+async function prepare(route: Route, row: AccessRow) {
+  const { company, own, other, owner, employee, candidate } =
+    route.method === 'GET' && !row.input ? readers : await createCallers();
+  const { hr } = company;
   const input = await row.input?.({ ...company, ...own, server, owner });
 
   async function statusFor(caller: Member | null) {

@@ -4,8 +4,9 @@ import { OPERATOR_SETTINGS } from '../../dev/server/settings.ts';
 import { linesOf } from '../support/clock-files.ts';
 import { start671, verifyWholeLedger } from '../support/ledger.ts';
 import { createInstallation } from '../support/production.ts';
+import { ONE_MAIL_SENDER } from '../support/server.ts';
 
-const installation = await createInstallation(OPERATOR_SETTINGS);
+const installation = await createInstallation({ ...OPERATOR_SETTINGS, ...ONE_MAIL_SENDER });
 afterAll(() => installation.stop());
 
 async function start(changes = {}) {

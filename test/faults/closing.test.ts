@@ -3,10 +3,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../dev/server/ports.ts';
 import { apiAt } from '../support/client.ts';
 import { createInstallation } from '../support/production.ts';
-import { eventually } from '../support/server.ts';
+import { eventually, ONE_MAIL_SENDER } from '../support/server.ts';
 
 test('a closing whose process is killed in the middle of a step is finished by another', async () => {
-  const installation = await createInstallation();
+  const installation = await createInstallation(ONE_MAIL_SENDER);
   onTestFinished(installation.stop);
   const { pool } = installation;
   const [first, second] = [installation.spawn(), installation.spawn({ PORT: String(await freePort()) })];

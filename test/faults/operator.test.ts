@@ -17,11 +17,11 @@ import { createThrowawayDatabase } from '../support/database.ts';
 import { verifyWholeLedger } from '../support/ledger.ts';
 import { createInstallation } from '../support/production.ts';
 import { facePunch } from '../support/punches.ts';
-import { eventually } from '../support/server.ts';
+import { eventually, ONE_MAIL_SENDER } from '../support/server.ts';
 
 vi.setConfig({ testTimeout: 150_000, hookTimeout: 150_000 });
 
-const installation = await createInstallation({ LOG_LEVEL: 'debug' });
+const installation = await createInstallation({ ...ONE_MAIL_SENDER, LOG_LEVEL: 'debug' });
 afterAll(() => installation.stop());
 const { pool, smtp, settings } = installation;
 const first = installation.spawn();

@@ -9,6 +9,9 @@ import { projectPath } from '../../scripts/expo.ts';
 import { apiAt } from './client.ts';
 import { createThrowawayDatabase } from './database.ts';
 
+/** Each sender takes a connection, and all the servers of a run share PostgreSQL's 100. */
+export const ONE_MAIL_SENDER = { SMTP_CONNECTIONS: '1' };
+
 /** A clock that keeps running from wherever it is set. */
 function createTestClock() {
   let offsetMs = 0;
@@ -48,8 +51,7 @@ interface ServerOptions {
 /** The real server in this process, on a throwaway database, with a mailbox and a clock that the test controls. */
 export async function startTestServer({ webApp, devPanel, variables, template }: ServerOptions = {}) {
   const database = await createThrowawayDatabase(template);
-  // Each sender of mail keeps a connection to PostgreSQL busy.
-  const settings = devSettings({ DATABASE_URL: database.url, SMTP_CONNECTIONS: '1', ...variables });
+  const settings = devSettings({ DATABASE_URL: database.url, ...ONE_MAIL_SENDER, ...variables });
   const mailbox = createMailbox();
   const clock = createTestClock();
   const { http, context } = await buildServer({ settings, mailer: mailbox, clock });
