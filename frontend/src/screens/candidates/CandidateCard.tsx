@@ -28,9 +28,13 @@ const STATE_LOOKS: Record<CandidateState, { icon: IconName; tone: Tone }> = {
   archived: { icon: 'archive-outline', tone: 'neutral' },
 };
 
-/** Someone who was hired and has since left is not shown as hired. */
-export const shownState = ({ state, formerEmployee }: CandidateSummary): CandidateState | null =>
-  formerEmployee && state === 'hired' ? null : state;
+/** "Hired" is left out where an application already says it, and for someone who has since left. */
+export const shownState = ({
+  state,
+  formerEmployee,
+  applications,
+}: CandidateSummary): CandidateState | null =>
+  state === 'hired' && (formerEmployee || applications.length > 0) ? null : state;
 
 export function ProfileStatus({ candidate }: { candidate: CandidateSummary }): ReactNode {
   const { t } = useTranslation('candidates');
