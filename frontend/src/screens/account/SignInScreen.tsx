@@ -107,6 +107,7 @@ export function SignInScreen({ link }: { link: SignInLink }): ReactNode {
   return (
     <WelcomeLayout tagline={t('tagline')} icon={STEP_ICONS[step]} title={t('signIn')}>
       <DeactivationNotice />
+      <LeftPunches />
       {step === 'email' && (
         <>
           <EmailStep email={email} onSent={onSent} />
@@ -119,7 +120,6 @@ export function SignInScreen({ link }: { link: SignInLink }): ReactNode {
       {step === 'activation' && (
         <ActivationStep code={link.activation ?? ''} onUseEmail={() => setStep('email')} />
       )}
-      <LeftPunches />
     </WelcomeLayout>
   );
 }

@@ -27,7 +27,6 @@ export function LeftPunches(): ReactNode {
   );
   return (
     <View role="status" style={{ gap: 8 }}>
-      <Divider />
       <Text variant="titleSmall">{t('left', { count: entries.length })}</Text>
       {entries.slice(-MAX_LISTED).map(({ punch, state }) => (
         <Row key={punch.id} style={{ justifyContent: 'space-between' }}>
@@ -43,6 +42,7 @@ export function LeftPunches(): ReactNode {
           {t('gotIt')}
         </Button>
       )}
+      <Divider />
     </View>
   );
 }
