@@ -92,7 +92,7 @@ export function RejectedPunchesScreen(): ReactNode {
         shared.date,
         shared.time,
         shared.person,
-        { key: 'reason', title: t('rejected.reason'), width: 200, grow: 6, value: reasonOf },
+        { key: 'reason', title: t('rejected.reason'), width: 260, grow: 6, value: reasonOf },
         {
           key: 'state',
           title: t('rejected.state'),
