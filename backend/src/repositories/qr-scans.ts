@@ -1,5 +1,5 @@
 import type { QrClaims } from '@batente/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { spentQrCodes } from '../db/schema/qr.ts';
 
@@ -21,14 +21,13 @@ export async function markSpent(db: Database, uses: (Use & { punchId: string })[
   if (uses.length === 0) return new Set();
   const keyOf = (use: Use): string => `${use.personId} ${use.companionId} ${use.expiresAt}`;
   const firstOfEach = new Map(uses.toReversed().map((use) => [keyOf(use), use]));
-  const firstUses = await db
-    .insert(spentQrCodes)
-    .values([...firstOfEach.values()].map((use) => ({ ...use, expiresAt: new Date(use.expiresAt) })))
-    // An update that changes nothing, so that an earlier use is returned too.
-    .onConflictDoUpdate({
-      target: [spentQrCodes.expiresAt, spentQrCodes.companionId, spentQrCodes.personId],
-      set: { punchId: spentQrCodes.punchId },
-    })
-    .returning({ punchId: spentQrCodes.punchId });
-  return new Set(firstUses.map(({ punchId }) => punchId));
+  // The update changes nothing, but makes the statement return an earlier use too.
+  const { rows } = await db.execute<{ punchId: string }>(sql`
+    insert into ${spentQrCodes} (expires_at, companion_id, person_id, punch_id)
+    select timestamptz 'epoch' + "expiresAt" * interval '1 millisecond', "companionId", "personId", "punchId"
+    from json_to_recordset(${JSON.stringify([...firstOfEach.values()])})
+      as used ("expiresAt" int8, "companionId" uuid, "personId" uuid, "punchId" uuid)
+    on conflict (expires_at, companion_id, person_id) do update set punch_id = ${spentQrCodes.punchId}
+    returning punch_id as "punchId"`);
+  return new Set(rows.map(({ punchId }) => punchId));
 }
