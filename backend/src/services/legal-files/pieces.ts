@@ -7,7 +7,6 @@ import type { Database } from '../../db/connection.ts';
 import type { ReceiveFile } from '../../files.ts';
 import { deletePieces, type ImportRow, insertPiece, readPiece } from '../../repositories/imports.ts';
 
-/** Small enough to be read between two punches without either of them noticing. */
 const PIECE_BYTES = 256 * 1024;
 
 const deflate = promisify(deflateRaw);

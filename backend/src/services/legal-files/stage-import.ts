@@ -2,6 +2,7 @@ import { dateOfDay, type ImportLists, type ImportTotals, MAX_IMPORT_LIST } from 
 import { LegalFileReader } from '@batente/domain/legal-files';
 import type pg from 'pg';
 import { databaseOn } from '../../db/connection.ts';
+import { mapYielding } from '../../event-loop.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { findEstablishments } from '../../repositories/establishments.ts';
 import { removeDuplicates, removeRecordsOf } from '../../repositories/import-removals.ts';
@@ -22,6 +23,9 @@ interface StagedImport {
   personIds: string[];
   cnpjs: string[];
 }
+
+/** Reading a whole piece in one go would keep punches waiting. */
+const SHORT_STRETCHES = /.{1,16000}/gs;
 
 const sumOf = (counted: { count: number }[]): number => counted.reduce((sum, { count }) => sum + count, 0);
 const dateOrNull = (day: number): string | null => (Number.isFinite(day) ? dateOfDay(day) : null);
@@ -50,7 +54,8 @@ export async function stageImport(
 
   await createStaging(client);
   for (let position = 0; position < job.pieceCount; position++) {
-    reader.push(await textOfPiece(db, job.id, position));
+    const text = await textOfPiece(db, job.id, position);
+    await mapYielding(text.match(SHORT_STRETCHES) ?? [], (stretch) => reader.push(stretch));
     if (position === job.pieceCount - 1) reader.end();
     await stage(client, collector.takeRecords());
   }
