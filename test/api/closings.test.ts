@@ -52,6 +52,7 @@ test("a row has a person's hours, absences and lost rest, which HR can waive unt
     waivedRestDates: [december(6)],
     bank: null,
   });
+  expect(await hr.api.countOpenItems({ query: PERIOD })).toMatchObject({ absences: 2 });
   const days = await ana.api.listDays({ query: PERIOD });
   expect(await closePeriod(hr, { acceptOpenItems: false })).toMatchObject({ peopleCount: 1, storedCount: 1 });
   expect(await rowsOf(hr)).toEqual([{ ...open, closed: true }]);
@@ -90,7 +91,7 @@ test('what needs attention comes first, on every page, and is closed over only a
   expect(await rowsOf(hr, { search: 'fabio' })).toHaveLength(1);
   expect(await refusal(hr.api.closePeriod({ body: PERIOD }))).toBe('409 closing_has_open_items');
   expect(await closePeriod(hr)).toMatchObject({ openItemCount: 4, peopleCount: 6 });
-  expect(Object.values(await hr.api.countOpenItems({ query: PERIOD }))).toEqual([0, 0, 0, 0, 0]);
+  expect(Object.values(await hr.api.countOpenItems({ query: PERIOD }))).toEqual(Array(6).fill(0));
 });
 
 test("a period is refused until its last night's shift ends, and where it overlaps a closed one", async () => {

@@ -99,9 +99,8 @@ export async function closePeriod(
   if (to >= todayAt(context, actor.company)) throw new ApiError('period_not_ended');
   await requireFreePeriod(context.db, companyId, period);
   await requireClosablePeople(context, actor, period);
-  const openItemCount = Object.values(await countOpenItems(context, actor, period)).reduce(
-    (sum, count) => sum + count,
-  );
+  const { absences, ...openItems } = await countOpenItems(context, actor, period);
+  const openItemCount = Object.values(openItems).reduce((sum, count) => sum + count);
   if (openItemCount > 0 && !acceptOpenItems) throw new ApiError('closing_has_open_items');
 
   const { id } = await audited(context, actor, async ({ db, clock }, record) => {

@@ -91,7 +91,7 @@ export async function* readOpenItems(
   { company, people }: TimesheetScope<Employee>,
   period: Period,
   openItemsOf: OpenItemsOf,
-): AsyncGenerator<{ person: Employee; items: OpenItem[] }> {
+): AsyncGenerator<{ person: Employee; items: OpenItem[]; days: AttendanceDay[] }> {
   const settled = await findSettledPeople(
     context.db,
     company.id,
@@ -105,7 +105,8 @@ export async function* readOpenItems(
   );
   for (const person of people) {
     const read = settled.has(person.id) ? undefined : (await others.next()).value;
-    yield { person, items: openItemsOf(person.id, read?.days ?? []) };
+    const days = read?.days ?? [];
+    yield { person, items: openItemsOf(person.id, days), days };
   }
 }
 
@@ -124,13 +125,12 @@ export async function countOpenItems(
     rejected_punch: 0,
     no_schedule: 0,
     late_punch: 0,
+    absences: 0,
   };
-  for await (const { items } of readOpenItems(
-    context,
-    { company: actor.company, people },
-    period,
-    openItemsOf,
-  ))
+  const scope = { company: actor.company, people };
+  for await (const { items, days } of readOpenItems(context, scope, period, openItemsOf)) {
     for (const { kind } of items) counts[kind]++;
+    counts.absences += days.filter(({ status, closed }) => status === 'absent' && !closed).length;
+  }
   return counts;
 }

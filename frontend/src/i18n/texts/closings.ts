@@ -74,6 +74,8 @@ export const closings = defineTexts(
       title: 'Close {{dates}}?',
       action: 'Close period',
       anyway: 'Close anyway',
+      absences_one: '1 absence has no justification, and will be deducted.',
+      absences_other: '{{count, number}} absences have no justification, and will be deducted.',
       effect:
         'Its days and totals are stored for payroll, and each person is asked to check their timesheet. Nothing changes them until the period is reopened.',
       openItems: 'These are still open, and will be counted as they stand:',
@@ -186,6 +188,8 @@ export const closings = defineTexts(
       title: 'Fechar {{dates}}?',
       action: 'Fechar período',
       anyway: 'Fechar mesmo assim',
+      absences_one: '1 falta está sem justificativa e será descontada.',
+      absences_other: '{{count, number}} faltas estão sem justificativa e serão descontadas.',
       effect:
         'Os dias e totais ficam guardados para a folha, e cada pessoa é avisada para conferir o espelho. Nada os altera até que o período seja reaberto.',
       openItems: 'Estas pendências serão apuradas como estão:',

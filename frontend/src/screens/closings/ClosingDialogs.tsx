@@ -1,4 +1,5 @@
-import { type Closing, type ClosingPeriod, formatDateRange, reopeningFields } from '@batente/domain';
+import { type Closing, type ClosingPeriod, formatDateRange, OPEN_ITEM_KINDS, reopeningFields } from '@batente/domain';
+import { Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
@@ -16,7 +17,7 @@ export function CloseDialog({ period, onClose }: { period: ClosingPeriod; onClos
   const { t } = useTranslation('closings');
   const closePeriod = useClosePeriod();
   const counts = useOpenItemCounts(period);
-  const acceptOpenItems = Object.values(counts.data ?? {}).some(Boolean);
+  const acceptOpenItems = OPEN_ITEM_KINDS.some((kind) => counts.data?.[kind]);
 
   return (
     <Dialog
@@ -30,16 +31,19 @@ export function CloseDialog({ period, onClose }: { period: ClosingPeriod; onClos
     >
       <Quiet>{t('close.effect')}</Quiet>
       <QueryView query={counts}>
-        {(found) =>
-          acceptOpenItems && (
-            <>
-              <Text variant="bodyLarge">{t('close.openItems')}</Text>
-              <Row>
-                <OpenItemChips counts={found} />
-              </Row>
-            </>
-          )
-        }
+        {(found) => (
+          <>
+            {found.absences > 0 && <Notice tone="warning">{t('close.absences', { count: found.absences })}</Notice>}
+            {acceptOpenItems && (
+              <>
+                <Text variant="bodyLarge">{t('close.openItems')}</Text>
+                <Row>
+                  <OpenItemChips counts={found} />
+                </Row>
+              </>
+            )}
+          </>
+        )}
       </QueryView>
     </Dialog>
   );

@@ -83,7 +83,8 @@ export type OpenItemKind = (typeof OPEN_ITEM_KINDS)[number];
 const openItem = z.object({ kind: z.enum(OPEN_ITEM_KINDS), date: z.string() });
 export type OpenItem = z.output<typeof openItem>;
 
-const openItemCounts = z.record(z.enum(OPEN_ITEM_KINDS), z.number());
+/** `absences` are the unjustified ones on open days. They need no confirmation. */
+const openItemCounts = z.record(z.enum([...OPEN_ITEM_KINDS, 'absences']), z.number());
 export type OpenItemCounts = z.output<typeof openItemCounts>;
 
 const closingRow = z.object({
@@ -150,7 +151,7 @@ export const closingRoutes = defineRoutes({
     method: 'GET',
     path: '/closings/open-items',
     access: 'closings.manage',
-    summary: 'How many things of each kind need attention in a period',
+    summary: 'How many things of each kind need attention in a period, and how many absences it has',
     query: closingPeriod,
     response: openItemCounts,
   },
