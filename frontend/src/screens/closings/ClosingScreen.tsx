@@ -46,7 +46,7 @@ function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
     {
       key: 'openItems',
       title: t('attention'),
-      width: 132,
+      width: 120,
       optional: rows.every(({ openItems }) => openItems.length === 0),
       value: ({ openItems }) => openItems.length || null,
       render({ personId, personName, openItems: [first, ...others] }) {
@@ -68,9 +68,10 @@ function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
     ...figures.map(({ key, title, value, tone, rare }): Column<ClosingRow> => ({
       key,
       title,
-      width: key === 'worked' ? 96 : 76,
+      width: key === 'worked' ? 92 : 72,
       alignRight: true,
-      optional: rare && !rows.some(({ totals }) => value(totals) !== null),
+      // Excused hours change nobody's pay, so they go next after the empty columns.
+      optional: key === 'excused' || (rare && !rows.some(({ totals }) => value(totals) !== null)),
       value: ({ totals }) => value(totals),
       render: ({ totals }) => <CellText tone={tone}>{value(totals)}</CellText>,
     })),

@@ -27,6 +27,7 @@ export function useFigures(percents: number[]): Figure[] {
         const rate = hours.overtime.find((each) => each.percent === percent);
         return hoursOrNull(rate && rate.day + rate.night);
       },
+      rare: true,
     }));
   return [
     { key: 'expected', title: t('figures.expected'), value: ({ hours }) => formatHours(hours.expected) },
