@@ -32,6 +32,7 @@ const PADDING = 2;
 const FIGURE_WIDTH = 31;
 const WORD_GAP = 2;
 const MARK_SLOT = 31;
+const MAX_LINES_KEPT_TOGETHER = 30;
 const X = { date: LEFT + 3, shift: LEFT + 48, marks: LEFT + 127 };
 const MARKS_WIDTH = LEFT + WIDTH - FIGURE_NAMES.length * FIGURE_WIDTH - X.marks;
 const TINTS = { band: '#E3EEF6', dayOff: '#F5F8FA' };
@@ -77,31 +78,37 @@ interface Piece {
 function linesOfMarks(pen: Pen, day: ReportDay, language: Language): Piece[][] {
   const lines: Piece[][] = [[]];
   let x = 0;
+  function makeRoom(width: number): void {
+    if (x === 0 || x + width <= MARKS_WIDTH) return;
+    lines.push([]);
+    x = 0;
+  }
   function place(style: Style, text: string, slot = 0): void {
     const width = pen.widthOf(style, text);
-    if (x > 0 && x + width > MARKS_WIDTH) {
-      lines.push([]);
-      x = 0;
-    }
+    makeRoom(width);
     lines.at(-1)?.push({ style, text, x });
     x += Math.max(slot, width + WORD_GAP);
   }
   for (const mark of day.marks) place(mark.kind === 'punched' ? 'strong' : 'cell', markText(mark), MARK_SLOT);
-  for (const word of printable(dayNotes(day, language).join(', ')).match(/\S{1,30}/g) ?? [])
-    place('quiet', word);
+  const notes = printable(dayNotes(day, language).join(', '));
+  if (notes) makeRoom(pen.widthOf('quiet', notes));
+  for (const word of notes.match(/\S{1,30}/g) ?? []) place('quiet', word);
   return lines;
 }
 
-/** One line of the table. A day with many punches takes several, which may run on to the next page. */
+/** Lines of the table that stay on one page. */
 export interface TableLine {
   height: number;
   draw(top: number): void;
 }
 
+/** A day is kept together, unless it has so many punches that it might not fit on any page. */
 export function linesOfDay(pen: Pen, day: ReportDay, language: Language): TableLine[] {
-  return linesOfMarks(pen, day, language).map((pieces, index, { length }) => {
+  const all = linesOfMarks(pen, day, language);
+  const groups = all.length > MAX_LINES_KEPT_TOGETHER ? all.map((line) => [line]) : [all];
+  return groups.map((lines, index, { length }) => {
     const above = index === 0 ? PADDING : 0;
-    const height = above + LINE + (index === length - 1 ? PADDING : 0);
+    const height = above + lines.length * LINE + (index === length - 1 ? PADDING : 0);
     function draw(top: number): void {
       const y = top + above;
       if (!day.shift) pen.fill(TINTS.dayOff, LEFT, top, WIDTH, height);
@@ -111,7 +118,8 @@ export function linesOfDay(pen: Pen, day: ReportDay, language: Language): TableL
         pen.put('cell', `${formatDate(day.date).slice(0, 5)} ${weekday}`, X.date, y);
         pen.put('cell', shiftText(day, language), X.shift, y);
       }
-      for (const { style, text, x } of pieces) pen.put(style, text, X.marks + x, y);
+      for (const [line, pieces] of lines.entries())
+        for (const { style, text, x } of pieces) pen.put(style, text, X.marks + x, y + line * LINE);
       if (index > 0) return;
       const minutes = FIGURE_NAMES.map((name) => FIGURES[name](day));
       putFigures(
