@@ -28,8 +28,11 @@ import { PeriodCard } from './PeriodCard';
 import { TotalRows } from './TotalRows';
 import { percentsIn, useFigures } from './use-figures';
 
+/** Few people have these, so they can share one column. */
+const FOLDED_FIGURES = ['holiday', 'breakShort', 'restShort', 'bankPaid', 'bankDeducted'];
+
 function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
-  const { t } = useTranslation('closings');
+  const { t } = useTranslation(['closings', 'timeline']);
   const openItem = useOpenItem();
   // An export also has rows that are not loaded yet, so the rates come from the pay rules too.
   const agreed = (usePayRules().data ?? [])
@@ -72,6 +75,7 @@ function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
       alignRight: true,
       // Excused hours change nobody's pay, so they go next after the empty columns.
       optional: key === 'excused' || (rare && !rows.some(({ totals }) => value(totals) !== null)),
+      foldsInto: FOLDED_FIGURES.includes(key) ? t('timeline:table.otherHours') : undefined,
       value: ({ totals }) => value(totals),
       render: ({ totals }) => <CellText tone={tone}>{value(totals)}</CellText>,
     })),

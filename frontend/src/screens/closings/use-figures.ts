@@ -46,12 +46,6 @@ export function useFigures(percents: number[]): Figure[] {
       rare: true,
     },
     {
-      key: 'holiday',
-      title: t('figures.holiday'),
-      value: ({ holidayMin }) => hoursOrNull(holidayMin),
-      rare: true,
-    },
-    {
       key: 'missing',
       title: t('figures.missing'),
       value: ({ hours }) => hoursOrNull(hours.missing),
@@ -68,6 +62,12 @@ export function useFigures(percents: number[]): Figure[] {
       title: t('figures.lostRest'),
       value: ({ lostRestDates }) => lostRestDates.length || null,
       tone: 'error',
+    },
+    {
+      key: 'holiday',
+      title: t('figures.holiday'),
+      value: ({ holidayMin }) => hoursOrNull(holidayMin),
+      rare: true,
     },
     {
       key: 'breakShort',
