@@ -1,6 +1,7 @@
 import {
   coversWeek,
   isAway,
+  type PlanWarning,
   type RotaCell,
   type RotaDay,
   type RotaPerson,
@@ -27,6 +28,12 @@ interface Props {
 
 /** "7h" and "7:30" fit a month's narrow cells. */
 const shortTime = (time: string): string => time.replace(/^0/, '').replace(':00', 'h');
+
+function cornerMarkOf(day: RotaDay, warnings: PlanWarning[]): keyof typeof MARKS | null {
+  if (warnings.some((warning) => !coversWeek(warning))) return 'warning';
+  if (day.leave) return day.leave === 'some_hours' ? day.leave : null;
+  return day.holiday && day.shift !== undefined ? 'holiday' : null;
+}
 
 // A month has 31 cells a row, so they share the row's theme and words.
 export const RotaRow = memo(function RotaRow({
@@ -77,9 +84,7 @@ export const RotaRow = memo(function RotaRow({
     const lines = shown && !icon ? [shown.start, shown.end] : [icon ? ' ' : '–'];
     const warned = warnings.length > 0;
     const usualGround = warned ? tones.warning.fill : ground;
-    const corner = warnings.some((warning) => !coversWeek(warning))
-      ? 'warning'
-      : day.leave === 'some_hours' && day.leave;
+    const corner = cornerMarkOf(day, warnings);
     return (
       <DayCell
         key={date}
