@@ -226,6 +226,8 @@ test('a holiday that is worked as planned is paid double, unless another day off
   await worker('Davi', { schedule: { worksHolidays: true } });
   const eva = await worker('Eva', { schedule: { worksHolidays: true } });
   await hr.api.waiveHolidayPay({ params: { id: eva.id, date: monday }, body: { waived: true } });
+  const fabio = await worker('Fábio', { rota: { [monday]: shift, [friday]: null } });
+  await hr.api.resetShift({ params: { id: fabio.id, date: friday } });
   await worker('Gil', { schedule: { regime: '12x36' } });
 
   const rows = (await rowsIn(await close(week))).filter(({ Event }) => Event !== 'Normal hours');
@@ -234,6 +236,7 @@ test('a holiday that is worked as planned is paid double, unless another day off
     'Ana: Holiday worked, to pay double 08:00',
     'Caio: Holiday worked, to pay double 08:00',
     'Davi: Holiday worked, to pay double 08:00',
+    'Fábio: Holiday worked, to pay double 08:00',
   ]);
   const [page] = pagesOf(await hr.api.printTimesheet({ params: { personId: ana.id }, query: week }));
   expect(page).toContain('Holiday worked, paid double 08:00');

@@ -24,7 +24,12 @@ test('a month of 12x36, a rotating cycle, a swap by keyboard, a vacation and a h
     body: { name: 'Shop', cycle: [shop, shop, shop, shop, null, null], worksHolidays: true, ...RULES },
   });
   const gil = await addEmployee({ name: 'Gil', scheduleId: guards.id, cycleStartsOn: december(1) });
-  const ivo = await addEmployee({ name: 'Ivo', scheduleId: guards.id, cycleStartsOn: december(2), hiredOn: december(1) });
+  const ivo = await addEmployee({
+    name: 'Ivo',
+    scheduleId: guards.id,
+    cycleStartsOn: december(2),
+    hiredOn: december(1),
+  });
   const lia = await addEmployee({ name: 'Lia', scheduleId: rotating.id, cycleStartsOn: december(1) });
   // Her days have no contract, so the arrow keys pass over her row.
   await addEmployee({ name: 'Hana', hiredOn: december(31), scheduleId: null });

@@ -18,23 +18,16 @@ import { findRecipients } from '../../repositories/day-notices.ts';
 import { lockPeople } from '../../repositories/people-bulk.ts';
 import { findRotaPeople } from '../../repositories/rota.ts';
 import { replaceShiftOverrides } from '../../repositories/shift-overrides.ts';
-import { setWaiver } from '../../repositories/waivers.ts';
 import { requireInScope, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import { requireOpenDays } from '../closings/guard.ts';
 import { type CalendarOf, calendarLoader } from '../timesheet/calendars.ts';
 import { byPerson } from '../timesheet/groups.ts';
+import { type ChangedDay, updateHolidayWaivers } from './holiday-waivers.ts';
 import { loadPlans, shiftOfPlan } from './plans.ts';
 
 /** With no `shift` at all, the date goes back to the person's schedule. */
 type Change = Omit<ShiftChange, 'shift'> & { shift?: CycleShift | null };
-
-interface ChangedDay {
-  personId: string;
-  date: string;
-  before: RotaShift | null;
-  after: RotaShift | null;
-}
 
 const peopleIn = (changes: Change[]): string[] => [...new Set(changes.map(({ personId }) => personId))];
 
@@ -77,27 +70,6 @@ async function tellOfChanges(context: Context, actor: Actor, days: ChangedDay[])
   );
 }
 
-const addedShifts = (days: ChangedDay[]): number =>
-  days.filter(({ after }) => after).length - days.filter(({ before }) => before).length;
-
-/**
- * Work on a holiday is paid double unless another day off is given, which a swap does. If the holiday falls on a rest
- * day, though, the other day only stands for the rest.
- */
-async function waiveSwappedHolidays(
-  { db }: Context,
-  days: ChangedDay[],
-  calendarOf: CalendarOf,
-): Promise<void> {
-  const daysOf = byPerson(days);
-  for (const day of days) {
-    const { holiday, scheduled, shift } = calendarOf(day.personId)(dayOfDate(day.date));
-    if (holiday === null || addedShifts([day]) === 0) continue;
-    const isSwapped = shift !== null && addedShifts(daysOf(day.personId)) <= 0;
-    await setWaiver(db, 'holiday_waiver', day, isSwapped && scheduled);
-  }
-}
-
 export function changeShifts(context: Context, actor: Actor, changes: Change[]): Promise<void> {
   return audited(context, actor, async (context, record) => {
     await requireChangeable(context, actor, changes);
@@ -128,7 +100,7 @@ export function changeShifts(context: Context, actor: Actor, changes: Change[]):
         after: { shift: day.after },
       });
     }
-    await waiveSwappedHolidays(context, days, after);
+    await updateHolidayWaivers(context.db, actor.companyId, days, after);
     await tellOfChanges(context, actor, days);
   });
 }

@@ -1,4 +1,10 @@
-import { type Closing, type ClosingPeriod, formatDateRange, OPEN_ITEM_KINDS, reopeningFields } from '@batente/domain';
+import {
+  type Closing,
+  type ClosingPeriod,
+  formatDateRange,
+  OPEN_ITEM_KINDS,
+  reopeningFields,
+} from '@batente/domain';
 import { Notice } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +39,9 @@ export function CloseDialog({ period, onClose }: { period: ClosingPeriod; onClos
       <QueryView query={counts}>
         {(found) => (
           <>
-            {found.absences > 0 && <Notice tone="warning">{t('close.absences', { count: found.absences })}</Notice>}
+            {found.absences > 0 && (
+              <Notice tone="warning">{t('close.absences', { count: found.absences })}</Notice>
+            )}
             {acceptOpenItems && (
               <>
                 <Text variant="bodyLarge">{t('close.openItems')}</Text>

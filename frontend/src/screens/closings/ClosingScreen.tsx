@@ -29,7 +29,7 @@ import { TotalRows } from './TotalRows';
 import { percentsIn, useFigures } from './use-figures';
 
 /** Few people have these, so they can share one column. */
-const FOLDED_FIGURES = ['holiday', 'breakShort', 'restShort', 'bankPaid', 'bankDeducted'];
+const FOLDED_FIGURES = ['holiday', 'waivedHolidays', 'breakShort', 'restShort', 'bankPaid', 'bankDeducted'];
 
 function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
   const { t } = useTranslation(['closings', 'timeline']);

@@ -70,6 +70,12 @@ export function useFigures(percents: number[]): Figure[] {
       rare: true,
     },
     {
+      key: 'waivedHolidays',
+      title: t('figures.waivedHolidays'),
+      value: ({ waivedHolidayDates }) => waivedHolidayDates.length || null,
+      rare: true,
+    },
+    {
       key: 'breakShort',
       title: t('figures.breakShort'),
       value: ({ hours }) => hoursOrNull(hours.breakShort),

@@ -7,7 +7,7 @@ import { dayOfDate } from '../time/calendar.ts';
 import { PLAN_WARNINGS } from './limits.ts';
 
 export const MAX_ROTA_PEOPLE = 500;
-const MAX_ROTA_DAYS = 42;
+export const MAX_ROTA_DAYS = 42;
 const MAX_SHIFT_CHANGES = 500;
 
 const rotaShift = z.object({
