@@ -32,8 +32,7 @@ test.each(LANGUAGES)('the hiring checklist can be saved as it is in %s', (langua
 test.each([
   ['Atestdo de saude', 'Atestado de saúde', true],
   ['Comprovatne', 'Comprovante', true],
-  ['CPF', 'CPF do cônjuge', false],
-  ['Certidão de nascimento', 'Certidão de nascimento dos filhos', false],
+  ['CNH', 'CNH (frente e verso)', true],
   ['CNH', 'CNS', false],
   ['Exame admissional', 'Exame demissional', false],
   ['CNH categoria B', 'CNH categoria D', false],

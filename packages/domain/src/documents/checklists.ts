@@ -32,9 +32,11 @@ function isTypo(a: string, b: string): boolean {
   return x.slice(1) === y || y.slice(1) === x || x.replace(/^(.)(.)/, '$2$1') === y;
 }
 
-/** Whether a new name only mends typos, as from "Atestdo" to "Atestado". "CPF do cônjuge" is not "CPF". */
+/** Whether a new name only adds or drops words at an end, or mends typos, as from "Atestdo" to "Atestado". */
 export function isRespelling(oldName: string, newName: string): boolean {
-  const [oldWords, newWords] = [foldForSearch(oldName).split(' '), foldForSearch(newName).split(' ')];
+  const [a, b] = [foldForSearch(oldName), foldForSearch(newName)];
+  if (` ${a} `.includes(` ${b} `) || ` ${b} `.includes(` ${a} `)) return true;
+  const [oldWords, newWords] = [a.split(' '), b.split(' ')];
   return (
     oldWords.length === newWords.length &&
     oldWords.every((word, index) => word === newWords[index] || isTypo(word, newWords[index] ?? ''))
