@@ -150,8 +150,8 @@ export function markDates<P extends DayPunch>(
     date.latest = mark.minute;
     if (!current || day > current.day) current = date;
   }
-  const standing = corrections.filter((correction) => !isReplacedByPunch(correction, dates));
-  return standing.length < corrections.length ? markDates(calendar, punches, standing, closedSpans) : dates;
+  const kept = corrections.filter((correction) => !isReplacedByPunch(correction, dates));
+  return kept.length < corrections.length ? markDates(calendar, punches, kept, closedSpans) : dates;
 }
 
 /**
