@@ -47,7 +47,7 @@ test('HR puts someone on 12x36 in a team, dismisses them and rehires them', asyn
   const ana = await addEmployee();
   const page = await open(hr, { path: '/schedules/new' });
   await field(page, 'Name').fill('Gate');
-  await button(page, 'More options').click();
+  await button(page, '12x36 and other options').click();
   await page.getByRole('radio', { name: '12x36' }).click();
   await button(page, 'Save').click();
   await expect(text(page, 'Day 1 of 2 · 07:00–19:00')).toBeVisible();

@@ -22,17 +22,16 @@ export function Outline({
         ]}
       >
         {children}
-        <Text
-          aria-hidden
-          variant="bodySmall"
-          numberOfLines={1}
-          style={[
-            styles.label,
-            { backgroundColor: colors.surface, color: error ? colors.error : colors.onSurfaceVariant },
-          ]}
-        >
-          {label}
-        </Text>
+        <View aria-hidden style={styles.label}>
+          <View style={[styles.notch, { backgroundColor: colors.surface }]} />
+          <Text
+            variant="bodySmall"
+            numberOfLines={1}
+            style={{ color: error ? colors.error : colors.onSurfaceVariant }}
+          >
+            {label}
+          </Text>
+        </View>
       </View>
       <FieldNote error={error} hint={hint} />
     </View>
@@ -46,7 +45,9 @@ const styles = StyleSheet.create({
     top: -9,
     left: 10,
     paddingHorizontal: 4,
-    borderRadius: 4,
+    maxWidth: '90%',
     pointerEvents: 'none',
   },
+  // It starts at the border, since the colour above that is a card's or the page's.
+  notch: { position: 'absolute', top: 7, right: 0, bottom: 0, left: 0 },
 });

@@ -11,7 +11,7 @@ import { ListPage } from '../lists/ListPage';
 import { SearchBar } from '../lists/SearchBar';
 import { Quiet } from '../Quiet';
 import { CheckIcon, textOfCell } from './cells';
-import { RowCount } from './RowCount';
+import { RowCount, totalOf } from './RowCount';
 import { SelectionBar } from './SelectionBar';
 import type { TablePageProps } from './table-page-props';
 import { useSelectAll } from './use-selection';
@@ -89,7 +89,7 @@ export function CardList<Item>(props: TablePageProps<Item>): ReactNode {
         {search && <SearchBar {...search} />}
         {filters ? <FilterRow belowSearch={Boolean(search)}>{filters}</FilterRow> : null}
         {props.children}
-        {!selecting && (actions || offersSelecting) ? (
+        {!selecting && (actions || offersSelecting || totalOf(list)) ? (
           <Row>
             <RowCount {...props} />
             <Row style={styles.listActions}>

@@ -44,7 +44,6 @@ export const employees = defineTexts(
     allSites: 'All sites',
     sitesHint: 'With none chosen, every site is allowed.',
     hiredOn: 'Hired on',
-    records: 'Records',
     saveAndInvite: 'Save and send invitation',
     invited: 'Invitation sent',
     face: {
@@ -119,7 +118,6 @@ export const employees = defineTexts(
     allSites: 'Todos os locais',
     sitesHint: 'Sem nenhum marcado, todos os locais valem.',
     hiredOn: 'Admissão',
-    records: 'Registros',
     saveAndInvite: 'Salvar e enviar convite',
     invited: 'Convite enviado',
     face: {
@@ -132,7 +130,7 @@ export const employees = defineTexts(
       blockedText: 'O rosto não conferiu três vezes seguidas. O bloqueio termina em {{date}}, às {{time}}.',
       unblock: 'Desbloquear',
       unblocked: 'Biometria desbloqueada',
-      enroll: 'Cadastrar biometria neste aparelho',
+      enroll: 'Cadastrar neste aparelho',
       enrollAgain: 'Cadastrar de novo neste aparelho',
       allowSelf: 'Permitir o cadastro no próprio aparelho',
       allowSelfHint: 'Vale para um cadastro.',

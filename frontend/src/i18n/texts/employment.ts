@@ -15,7 +15,7 @@ export const employment = defineTexts(
     employeeNumberHint: 'The one that payroll knows them by.',
     jobTitle: 'Job title',
     phone: 'Phone',
-    emailHint: 'Optional. Without one, they sign in with an activation code from HR.',
+    emailHint: 'Optional. Without one, they sign in with an activation code that you give them.',
     kind: 'Kind of contract',
     kinds: {
       regular: 'Regular',
@@ -91,7 +91,7 @@ export const employment = defineTexts(
     employeeNumberHint: 'A mesma usada na folha de pagamento.',
     jobTitle: 'Cargo',
     phone: 'Telefone',
-    emailHint: 'Opcional. Sem e-mail, a pessoa entra com um código de ativação fornecido pelo RH.',
+    emailHint: 'Opcional. Sem e-mail, a pessoa entra com um código de ativação que você entrega.',
     kind: 'Tipo de vínculo',
     kinds: { regular: 'Efetivo', apprentice: 'Aprendiz', intern: 'Estagiário', exempt: 'Isento de ponto' },
     exemptHint: 'Não apura atrasos, faltas nem horas extras, como em cargos de confiança.',

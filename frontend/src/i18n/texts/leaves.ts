@@ -96,7 +96,7 @@ export const leaves = defineTexts(
     count_other: '{{count, number}} afastamentos',
     empty: {
       title: 'Ninguém afastado nestas datas',
-      text: 'Aqui aparecem as férias, os atestados e as licenças lançados.',
+      text: 'Aqui aparecem férias, atestados e licenças.',
     },
     usualLength: 'Usar o prazo comum: {{length}}',
     overlap: 'Já há afastamento nestas datas',

@@ -12,6 +12,7 @@ export const schedules = defineTexts(
     },
     name: 'Name',
     hours: 'Working hours',
+    moreOptions: '12x36 and other options',
     preset: 'Kind of schedule',
     presets: { weekly: 'Weekly', '12x36': '12x36', rotating: 'Rotating cycle', flexible: 'Flexible' },
     presetHints: {
@@ -42,6 +43,7 @@ export const schedules = defineTexts(
     ownBreak: 'break {{time}}',
     perWeek: '{{hours}} a week',
     breakHint: 'For shifts of over 6 hours that have none of their own.',
+    plainBreakHint: 'For shifts of over 6 hours. It is deducted even when it is not punched.',
     preassigned: 'The break is pre-assigned',
     preassignedHint: 'It is deducted even when it is not punched.',
     worksHolidays: 'Works on holidays',
@@ -89,6 +91,7 @@ export const schedules = defineTexts(
     },
     name: 'Nome',
     hours: 'Horários',
+    moreOptions: '12x36 e outras opções',
     preset: 'Tipo de escala',
     presets: { weekly: 'Semanal', '12x36': '12x36', rotating: 'Revezamento', flexible: 'Flexível' },
     presetHints: {
@@ -120,6 +123,7 @@ export const schedules = defineTexts(
     ownBreak: 'intervalo de {{time}}',
     perWeek: '{{hours}} por semana',
     breakHint: 'Para jornadas de mais de 6 horas sem intervalo próprio.',
+    plainBreakHint: 'Para jornadas de mais de 6 horas. É descontado mesmo sem marcação.',
     preassigned: 'Intervalo pré-assinalado',
     preassignedHint: 'É descontado mesmo sem marcação.',
     worksHolidays: 'Trabalha em feriados',

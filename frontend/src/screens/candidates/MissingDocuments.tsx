@@ -42,7 +42,11 @@ export function MissingDocuments({ personId, checklistId }: Props): ReactNode {
       title={t('missing.title', { count: Object.values(gaps).flat().length })}
       action={
         requests.length > 0
-          ? { label: t('missing.open'), onPress: () => navigation.push('Documents', { personId }) }
+          ? {
+              kind: 'outlined',
+              label: t('missing.open'),
+              onPress: () => navigation.push('Documents', { personId }),
+            }
           : undefined
       }
     >

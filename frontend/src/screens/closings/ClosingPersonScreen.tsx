@@ -1,12 +1,11 @@
 import { formatDateRange, formatHours, LEAVE_NAMES } from '@batente/domain';
-import { Button, Icon, type IconName, type Tone } from '@batente/ui';
+import { Button, ButtonRow, Icon, type IconName, type Tone } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { Page } from '../../components/layouts/Page';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Row } from '../../components/layouts/Row';
 import { SectionHeading } from '../../components/layouts/SectionHeading';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ItemHeading } from '../../components/lists/ItemHeading';
@@ -75,7 +74,7 @@ export function ClosingPersonScreen({ navigation, route }: ScreenProps<'ClosingP
                   />
                 ))}
               </Card>
-              <Row>
+              <ButtonRow>
                 <TimesheetPdfButton personId={personId} from={from} to={to} />
                 <Button
                   kind="outlined"
@@ -93,7 +92,7 @@ export function ClosingPersonScreen({ navigation, route }: ScreenProps<'ClosingP
                     {t('bank:title')}
                   </Button>
                 )}
-              </Row>
+              </ButtonRow>
               <WaiverCards row={row} />
               {row.totals.absentDates.length > 0 && <SectionHeading>{t('figures.absences')}</SectionHeading>}
               {row.totals.absentDates.map((date) => (

@@ -15,7 +15,7 @@ import { AccessCard } from './AccessCard';
 import { ContractCard } from './ContractCard';
 import { EmployeeChips } from './EmployeeChips';
 import { FaceCard } from './FaceCard';
-import { RecordsCard } from './RecordsCard';
+import { RecordShortcuts } from './RecordShortcuts';
 import { TermRows } from './TermRows';
 
 function DetailsCard({ person }: { person: Person }): ReactNode {
@@ -57,7 +57,7 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactNode {
             <PageOpening heading={person.displayName} intro={person.email ?? undefined} />
             <EmployeeChips person={person} now={now} />
             <DetailsCard person={person} />
-            <RecordsCard person={person} />
+            <RecordShortcuts person={person} />
             {person.active && canClockIn(person) && <FaceCard person={person} now={now} />}
             {person.active && canClockIn(person) && <BadgeCard personId={person.id} />}
             {person.role !== 'candidate' && <ContractCard person={person} />}

@@ -1,9 +1,8 @@
 import { type BlockedPerson, formatMoment } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { ListPage } from '../../components/lists/ListPage';
 import { useUnblockFace } from '../../hooks/faces';
@@ -26,7 +25,7 @@ function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPe
         title={name}
         subtitle={t('blocked.until', { moment: formatMoment(timezone, blockedUntil) })}
       />
-      <Row>
+      <ButtonRow>
         <Button
           icon="lock-open-variant-outline"
           label={`${t('blocked.unblock')} ${name}`}
@@ -42,7 +41,7 @@ function BlockedCard({ person: { id, name, blockedUntil } }: { person: BlockedPe
         >
           {t('blocked.open')}
         </Button>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

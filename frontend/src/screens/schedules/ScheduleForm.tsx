@@ -96,7 +96,7 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
             onPress={() => setAskedForMore(true)}
             style={{ alignSelf: 'flex-start', marginLeft: -12 }}
           >
-            {t('common:moreOptions')}
+            {t('moreOptions')}
           </Button>
         )}
         <HoursInput
@@ -108,7 +108,12 @@ export function ScheduleForm({ schedule, save, onCorrectVersion }: Props): React
         />
       </Fieldset>
       <Fieldset legend={t('rules')}>
-        <NumberField control={control} name="breakMin" label={t('breakMin')} hint={t('breakHint')} />
+        <NumberField
+          control={control}
+          name="breakMin"
+          label={t('breakMin')}
+          hint={t(showsMore ? 'breakHint' : 'plainBreakHint')}
+        />
         {hours.regime !== 'flexible' && (
           <NumberField
             control={control}
