@@ -1,4 +1,4 @@
-import { addDays, formatHours } from '@batente/domain';
+import { addDays, formatBalance } from '@batente/domain';
 import fc from 'fast-check';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
@@ -169,7 +169,7 @@ test('the screen, the PDF, the payroll file and the ACJEF give the same totals',
         expect(sumByName(printed.map(([, name, value]) => [name, minutesIn(value)]))).toEqual(expected);
         expect(minutesIn(pages[index].match(/Night hours, reduced (\S+)/)?.[1])).toBe(hours.nightReduced);
         expect(pages[index].match(/Bank: balance (\S+)/)?.[1] ?? null).toBe(
-          bank && formatHours(bank.balanceMin),
+          bank && formatBalance(bank.balanceMin),
         );
 
         const rows = payroll.filter((row) => row.Name === name);

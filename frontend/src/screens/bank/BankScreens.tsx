@@ -1,4 +1,10 @@
-import { type BankStatement, type BankStatementEntry, formatDate, formatHours } from '@batente/domain';
+import {
+  type BankStatement,
+  type BankStatementEntry,
+  formatBalance,
+  formatDate,
+  formatHours,
+} from '@batente/domain';
 import { Button, ButtonRow } from '@batente/ui';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +20,6 @@ import { useBank, useDeleteBankEntry } from '../../hooks/bank';
 import { useMessages } from '../../hooks/messages';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
 import { useAccount } from '../../runtime/contexts';
-import { signedHours } from './hours-text';
 import { SignedHours } from './SignedHours';
 
 const FIRST_EXPIRIES = 3;
@@ -68,7 +73,7 @@ function EntryCard({
     if (
       await confirm({
         title: t('delete.title'),
-        text: `${name}: ${signedHours(minutes)}`,
+        text: `${name}: ${formatBalance(minutes)}`,
         confirmLabel: t('common:delete'),
         destructive: true,
       })
@@ -98,7 +103,7 @@ function EntryCard({
       )}
       <View style={styles.figures}>
         <SignedHours minutes={minutes} variant="titleMedium" />
-        <Quiet>{t('balanceAfter', { hours: signedHours(balanceMin) })}</Quiet>
+        <Quiet>{t('balanceAfter', { hours: formatBalance(balanceMin) })}</Quiet>
       </View>
     </Card>
   );

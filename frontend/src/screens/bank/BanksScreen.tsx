@@ -1,4 +1,4 @@
-import { type BankSummary, formatDate, formatHours } from '@batente/domain';
+import { type BankSummary, formatBalance, formatDate, formatHours } from '@batente/domain';
 import { Icon } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { TablePage } from '../../components/tables/TablePage';
 import { useBanks } from '../../hooks/bank';
 import { useSettled } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
-import { signedHours } from './hours-text';
 import { SignedHours } from './SignedHours';
 
 export function BanksScreen({ navigation }: ScreenProps<'Banks'>): ReactNode {
@@ -29,7 +28,7 @@ export function BanksScreen({ navigation }: ScreenProps<'Banks'>): ReactNode {
       title: t('balance'),
       width: 140,
       alignRight: true,
-      value: ({ balanceMin }) => signedHours(balanceMin),
+      value: ({ balanceMin }) => formatBalance(balanceMin),
       render: ({ balanceMin }) => <SignedHours minutes={balanceMin} variant="labelLarge" />,
     },
     {

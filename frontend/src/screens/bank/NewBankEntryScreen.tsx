@@ -1,4 +1,4 @@
-import { MANUAL_BANK_KINDS, newBankEntry } from '@batente/domain';
+import { formatBalance, MANUAL_BANK_KINDS, newBankEntry } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useAddBankEntry, useBank } from '../../hooks/bank';
 import { useMessages } from '../../hooks/messages';
 import { useToday } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
-import { parseHours, signedHours } from './hours-text';
+import { parseHours } from './hours-text';
 
 const SIDES = ['credit', 'debit'] as const;
 
@@ -51,7 +51,7 @@ export function NewBankEntryScreen({ navigation, route }: ScreenProps<'NewBankEn
   return (
     <Page
       heading={bank?.personName}
-      intro={bank && t('balanceAfter', { hours: signedHours(bank.balanceMin) })}
+      intro={bank && t('balanceAfter', { hours: formatBalance(bank.balanceMin) })}
     >
       <FormBody form={form}>
         <ChoiceField

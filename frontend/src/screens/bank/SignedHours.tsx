@@ -1,7 +1,7 @@
+import { formatBalance } from '@batente/domain';
 import { useTheme } from '@batente/ui';
 import type { ComponentProps, ReactNode } from 'react';
 import { Text } from 'react-native-paper';
-import { signedHours } from './hours-text';
 
 export function SignedHours({
   minutes,
@@ -10,7 +10,7 @@ export function SignedHours({
   const { ink } = useTheme().tones[minutes > 0 ? 'success' : minutes < 0 ? 'error' : 'neutral'];
   return (
     <Text variant={variant} style={{ color: ink, fontVariant: ['tabular-nums'] }}>
-      {signedHours(minutes)}
+      {formatBalance(minutes)}
     </Text>
   );
 }

@@ -1,10 +1,3 @@
-import { formatHours } from '@batente/domain';
-
-/** "+08:30", "-00:25" or "00:00" */
-export function signedHours(minutes: number): string {
-  return (minutes > 0 ? '+' : '') + formatHours(minutes);
-}
-
 /** The minutes in "8:30", "8h30", "8h 30min", "8h" or "8". NaN otherwise: "8,30" could mean two things. */
 export function parseHours(text: string): number {
   const [, hours, minutes = 0] =

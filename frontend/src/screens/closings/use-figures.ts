@@ -1,7 +1,6 @@
-import { formatHours, type PayrollTotals } from '@batente/domain';
+import { formatBalance, formatHours, type PayrollTotals } from '@batente/domain';
 import type { Tone } from '@batente/ui';
 import { useTranslation } from 'react-i18next';
-import { signedHours } from '../bank/hours-text';
 
 interface Figure {
   key: string;
@@ -90,7 +89,7 @@ export function useFigures(percents: number[]): Figure[] {
     {
       key: 'bank',
       title: t('figures.bank'),
-      value: ({ bank }) => bank && signedHours(bank.balanceMin),
+      value: ({ bank }) => bank && formatBalance(bank.balanceMin),
       rare: true,
     },
     {

@@ -87,6 +87,9 @@ export const REPORT_WORDS: Translated<typeof en> = { en, pt };
 export const formatHours = (minutes: number): string =>
   (minutes < 0 ? '-' : '') + timeOfMinutes(Math.abs(minutes));
 
+/** An hour bank's balance: "+08:30", "-00:25" or "00:00". */
+export const formatBalance = (minutes: number): string => (minutes > 0 ? '+' : '') + formatHours(minutes);
+
 // The letters are the ordinance's own, from "incluída", "desconsiderada" and "pré-assinalada".
 const MARK_LETTERS = { punched: '', added: 'i', disregarded: 'd', preassigned: 'p' };
 
@@ -150,13 +153,13 @@ export function totalLines(totals: ReportTotals, language: Language): TotalLine[
     const beforeAdjustments =
       bank.openingMin + hours.bankCredit - hours.bankDebit - bank.paidMin + bank.deductedMin;
     lines.push(
-      always(words.bankOpening, bank.openingMin),
+      [{ label: words.bankOpening, value: formatBalance(bank.openingMin) }],
       ifAny(words.bankCredit, hours.bankCredit),
       ifAny(words.bankDebit, hours.bankDebit),
       ifAny(words.bankAdjusted, bank.balanceMin - beforeAdjustments),
       ifAny(words.bankPaid, bank.paidMin),
       ifAny(words.bankDeducted, bank.deductedMin),
-      always(words.bankBalance, bank.balanceMin),
+      [{ label: words.bankBalance, value: formatBalance(bank.balanceMin) }],
     );
   }
   return lines.flat();
