@@ -29,7 +29,6 @@ function currentTerms(history: EmploymentPeriod[], today: string): Terms {
 
 export function personRevision(person: PersonRecord, today: string): string {
   const { role, name, email, pis, cpf, employeeNumber, jobTitle, phone, history } = person;
-  const terms = currentTerms(history, today);
   return revisionOf([
     role,
     name,
@@ -39,7 +38,7 @@ export function personRevision(person: PersonRecord, today: string): string {
     employeeNumber,
     jobTitle,
     phone,
-    { ...terms, timekeepingStartsOn: terms.timekeepingStartsOn ?? undefined },
+    currentTerms(history, today),
   ]);
 }
 
