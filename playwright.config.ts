@@ -6,7 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  workers: WORKERS,
+  // A browser test spends part of its time waiting, which leaves room for one more.
+  workers: WORKERS + 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
