@@ -65,7 +65,7 @@ test('a power cut is filled in for a site and undone as one, and the AFD never c
 
   const [{ id }] = (await hr.api.listCorrections({ query: {} })).items;
   const undone = await hr.api.annulCorrection({ params: { id }, body: { comment: 'Wrong day' } });
-  expect(undone).toMatchObject({ action: 'fill', peopleCount: 3, standingCount: 0 });
+  expect(undone).toMatchObject({ action: 'fill', peopleCount: 3, approvedCount: 0 });
   expect((await days()).map((day) => ({ ...day, justifications: [] }))).toEqual(daysBefore);
   const log = await hr.api.listAuditEntries({ query: { personId: people.Nothing.id, from: december(9) } });
   expect(log.items.map(({ action }) => action).sort()).toEqual(['correction.annulled', 'correction.created']);

@@ -66,7 +66,7 @@ export async function pageOfBatches(
       authorName: people.displayName,
       excuses: sql<boolean>`bool_or(${changes} @> '[{"type": "excuse"}]')`,
       peopleCount: count(),
-      standingCount: count(sql`case when ${state} = 'approved' then 1 end`),
+      approvedCount: count(sql`case when ${state} = 'approved' then 1 end`),
     })
     .from(justifications)
     .innerJoin(people, eq(people.id, justifications.authorId))

@@ -25,7 +25,7 @@ function matching(scope: Scope, { ids, kind, state, from, to }: Filter): SQL | u
     inScope(scope, leaves.companyId, leaves.personId),
     ids && hasId(ids),
     kind && eq(leaves.kind, kind),
-    state && (state === 'standing' ? isNull : isNotNull)(leaves.cancelledAt),
+    state && (state === 'active' ? isNull : isNotNull)(leaves.cancelledAt),
     from ? gte(leaves.to, from) : undefined,
     to ? lte(leaves.from, to) : undefined,
   );

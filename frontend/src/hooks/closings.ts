@@ -3,7 +3,7 @@ import {
   type ClosingPeriod,
   type ClosingRow,
   type RouteInput,
-  standingClosings,
+  activeClosings,
 } from '@batente/domain';
 import { useEffect } from 'react';
 import { usePersonRuntime } from '../runtime/contexts';
@@ -11,9 +11,9 @@ import { type List, type Mutation, type Query, useApiList, useApiMutation, useAp
 
 const PROGRESS_EVERY_MS = 1000;
 
-export function useStandingClosings(establishmentId?: string | null): Closing[] | undefined {
+export function useActiveClosings(establishmentId?: string | null): Closing[] | undefined {
   const closings = useApiList('listClosings', {}).data;
-  return closings && standingClosings(closings, establishmentId);
+  return closings && activeClosings(closings, establishmentId);
 }
 
 export function useClosingRows(query: RouteInput<'listClosingRows'>['query']): List<ClosingRow> {

@@ -6,7 +6,7 @@ import {
   type ClosingPeriod,
   type NewClosing,
   type Page,
-  standingClosings,
+  activeClosings,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
@@ -61,7 +61,7 @@ async function requireFreePeriod(
   companyId: string,
   { from, to, establishmentId }: ClosingPeriod,
 ): Promise<void> {
-  const others = standingClosings(await findClosings(db, companyId), establishmentId);
+  const others = activeClosings(await findClosings(db, companyId), establishmentId);
   if (others.some((other) => other.from <= to && other.to >= from)) throw new ApiError('closings_overlap');
   if (others.some(({ state }) => state === 'closing')) throw new ApiError('closing_under_way');
 }
@@ -143,7 +143,7 @@ export async function reopenClosing(
     const closing = orNotFound((await findClosings(db, actor.companyId, id))[0]);
     const { from, to, establishmentId, state } = closing;
     if (state === 'reopened') throw new ApiError('closing_reopened');
-    const others = standingClosings(await findClosings(db, actor.companyId), establishmentId);
+    const others = activeClosings(await findClosings(db, actor.companyId), establishmentId);
     if (others.some((other) => other.to > to) || (await isFollowedByClosing(db, closing)))
       throw new ApiError('closing_not_latest');
     await updateClosing(db, id, { state: 'reopened', reopenedAt: clock.now(), comment });

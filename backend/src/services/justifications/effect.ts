@@ -56,7 +56,7 @@ export async function findOverlaps(
   const scope = { ...actor.scope, personIds: [personId] };
   const { from, to } = wanted;
 
-  const leaves = (await findLeaves(db, scope, { state: 'standing', from, to })).map((leave): Overlap => ({
+  const leaves = (await findLeaves(db, scope, { state: 'active', from, to })).map((leave): Overlap => ({
     ...leave,
     source: 'leave',
     kind: seesAsSupervisor(actor, personId) ? kindForSupervisor(leave.kind) : leave.kind,

@@ -30,7 +30,7 @@ async function describeLeaves(context: Context, actor: Actor, rows: LeaveRow[]):
   if (!earliest) return [];
   const theirPeople = { ...actor.scope, personIds: rows.map(({ personId }) => personId) };
   const nearby = await findLeaves(context.db, theirPeople, {
-    state: 'standing',
+    state: 'active',
     from: sickDaysCountFrom(earliest),
   });
   const files = await describeUploads(

@@ -31,8 +31,8 @@ async function requireNoOverlap(
   exceptId?: string,
 ): Promise<void> {
   const { from, to } = wanted;
-  const standing = await findLeaves(db, { ...actor.scope, personIds }, { state: 'standing', from, to });
-  const overlapping = standing.filter((leave) => leave.id !== exceptId && timesOffOverlap(leave, wanted));
+  const active = await findLeaves(db, { ...actor.scope, personIds }, { state: 'active', from, to });
+  const overlapping = active.filter((leave) => leave.id !== exceptId && timesOffOverlap(leave, wanted));
   if (overlapping.length === 0) return;
   const paths = overlapping.slice(0, 20).map(({ personId }) => `personIds.${personIds.indexOf(personId)}`);
   const fields = exceptId ? ['from'] : ['from', ...paths];
@@ -128,14 +128,14 @@ export function cancelLeaves(context: Context, actor: Actor, ids: string[]): Pro
     await lockCompany(db, actor.companyId);
     const found = await findLeaves(db, actor.scope, { ids });
     if (found.length < new Set(ids).size) throw new ApiError('not_found');
-    const standing = found.filter((leave) => !leave.cancelledAt);
-    await requireOpenDays(db, actor.companyId, standing);
+    const active = found.filter((leave) => !leave.cancelledAt);
+    await requireOpenDays(db, actor.companyId, active);
     await updateLeaves(
       db,
-      standing.map(({ id }) => id),
+      active.map(({ id }) => id),
       { cancelledAt: clock.now() },
     );
-    for (const leave of standing)
+    for (const leave of active)
       record({ action: 'leave.cancelled', personId: leave.personId, before: periodOfLeave(leave) });
   });
 }

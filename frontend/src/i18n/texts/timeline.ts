@@ -94,7 +94,7 @@ export const timeline = defineTexts(
     table: {
       date: 'Date',
       otherHours: 'Other hours',
-      standing: 'Status',
+      status: 'Status',
       count_one: '1 day',
       count_other: '{{count}} days',
       mend: 'Correct',
@@ -225,7 +225,7 @@ export const timeline = defineTexts(
     table: {
       date: 'Data',
       otherHours: 'Outras horas',
-      standing: 'Situação',
+      status: 'Situação',
       count_one: '1 dia',
       count_other: '{{count}} dias',
       mend: 'Ajustar',

@@ -17,7 +17,7 @@ import { ItemHeading } from '../../components/lists/ItemHeading';
 import { CellButton, CellText } from '../../components/tables/cells';
 import type { Column } from '../../components/tables/columns';
 import { TablePage } from '../../components/tables/TablePage';
-import { useClosingRows, useStandingClosings } from '../../hooks/closings';
+import { useClosingRows, useActiveClosings } from '../../hooks/closings';
 import { useEstablishments, usePayRules } from '../../hooks/organization';
 import { useSettled, useToday } from '../../hooks/time';
 import type { ScreenProps } from '../../navigation/screen';
@@ -85,7 +85,7 @@ function useColumns(rows: ClosingRow[]): Column<ClosingRow>[] {
 export function ClosingScreen({ navigation, route }: ScreenProps<'Closing'>): ReactNode {
   const { t } = useTranslation('closings');
   const { cutOffDay = null } = useAccount().company;
-  const closed = useStandingClosings(route.params?.establishmentId) ?? [];
+  const closed = useActiveClosings(route.params?.establishmentId) ?? [];
   const lastEnded = periodAround(addDays(payrollPeriodOf(useToday(), cutOffDay).from, -1), cutOffDay, closed);
   const asked = route.params?.from ? route.params : { ...route.params, ...lastEnded };
   const period = closingPeriod.catch(lastEnded).parse(asked);

@@ -21,7 +21,7 @@ import { Row } from '../../components/layouts/Row';
 import { PeriodFilter } from '../../components/lists/PeriodFilter';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
-import { useClosingProgress, useStandingClosings } from '../../hooks/closings';
+import { useClosingProgress, useActiveClosings } from '../../hooks/closings';
 import { useEstablishments } from '../../hooks/organization';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
@@ -75,16 +75,16 @@ export function PeriodCard({ period, counts, onChange }: Props): ReactNode {
   const { from, to, establishmentId = null } = period;
   const ended = to < useToday();
   const [dialog, setDialog] = useState<'close' | 'reopen'>();
-  const standing = useStandingClosings(establishmentId);
-  const overlapping = standing?.filter((other) => other.from <= to && other.to >= from);
+  const closings = useActiveClosings(establishmentId);
+  const overlapping = closings?.filter((other) => other.from <= to && other.to >= from);
   const closing = overlapping?.find(
     (other) =>
       other.from === from && other.to === to && [null, establishmentId].includes(other.establishmentId),
   );
   const isOpen = overlapping?.length === 0;
-  const gap = isOpen && ended && gapBefore(period, standing ?? []);
+  const gap = isOpen && ended && gapBefore(period, closings ?? []);
   const turnTo = (date: string): void =>
-    onChange({ establishmentId, ...periodAround(date, cutOffDay, standing ?? []) });
+    onChange({ establishmentId, ...periodAround(date, cutOffDay, closings ?? []) });
 
   return (
     <Card style={styles.card}>
@@ -100,7 +100,7 @@ export function PeriodCard({ period, counts, onChange }: Props): ReactNode {
           </View>
           <IconButton icon="chevron-right" label={t('next')} onPress={() => turnTo(addDays(to, 1))} />
         </View>
-        <Row style={styles.standing}>
+        <Row style={styles.status}>
           {closing?.state === 'closed' && (
             <StatusChip tone="success" icon="lock-outline">
               {t('closedBy', {
@@ -169,6 +169,6 @@ const styles = StyleSheet.create({
   },
   shrink: { flexShrink: 1 },
   // It takes nearly all the spare room in a wide row, and the others fill their own lines in a narrow one.
-  standing: { flexGrow: 1000, flexShrink: 1, flexBasis: 260 },
+  status: { flexGrow: 1000, flexShrink: 1, flexBasis: 260 },
   actions: { flexGrow: 1, flexShrink: 1 },
 });

@@ -32,7 +32,7 @@ function UndoDialog({ batch, onClose }: { batch: CorrectionBatch; onClose(): voi
       onClose={onClose}
       action={{ label: t('batch.undo.action'), tone: 'error', busy: annul.isPending, onPress: form.submit }}
     >
-      <Quiet>{t('batch.undo.text', { count: batch.standingCount, date: formatDate(batch.date) })}</Quiet>
+      <Quiet>{t('batch.undo.text', { count: batch.approvedCount, date: formatDate(batch.date) })}</Quiet>
       <TextField
         control={form.control}
         name="comment"
@@ -79,7 +79,7 @@ export function CorrectionsScreen({ navigation }: ScreenProps<'Corrections'>): R
       key: 'state',
       title: t('state'),
       width: 124,
-      render: (batch) => (batch.standingCount > 0 ? <CellButton {...undoButton(batch)} /> : undone),
+      render: (batch) => (batch.approvedCount > 0 ? <CellButton {...undoButton(batch)} /> : undone),
     },
   ];
 
@@ -96,7 +96,7 @@ export function CorrectionsScreen({ navigation }: ScreenProps<'Corrections'>): R
             <Fact icon="account-multiple-outline">{t('peopleCount', { count: batch.peopleCount })}</Fact>
             <Fact icon="account-edit-outline">{batch.authorName}</Fact>
             <Row style={{ justifyContent: 'flex-end' }}>
-              {batch.standingCount > 0 ? <Button kind="outlined" {...undoButton(batch)} /> : undone}
+              {batch.approvedCount > 0 ? <Button kind="outlined" {...undoButton(batch)} /> : undone}
             </Row>
           </Card>
         )}

@@ -10,7 +10,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
 import { ItemHeading } from '../../components/lists/ItemHeading';
-import { useStandingClosings } from '../../hooks/closings';
+import { useActiveClosings } from '../../hooks/closings';
 import { usePendingJustificationCount } from '../../hooks/justifications';
 import { useToday } from '../../hooks/time';
 import { useScreenNavigation } from '../../navigation/screen';
@@ -62,7 +62,7 @@ export function ClosingShortcut({ recentDays }: { recentDays: AttendanceCounts[]
   const navigation = useScreenNavigation();
   const { cutOffDay = null } = useAccount().company;
   const { from, to } = payrollPeriodOf(addDays(payrollPeriodOf(useToday(), cutOffDay).from, -1), cutOffDay);
-  const isOpen = useStandingClosings()?.every((closing) => closing.to < to);
+  const isOpen = useActiveClosings()?.every((closing) => closing.to < to);
   if (!isOpen || !recentDays.some(({ date, present }) => date <= to && present > 0)) return null;
   return (
     <Shortcut

@@ -126,8 +126,8 @@ export function useTimesheetColumns(
       };
     }),
     {
-      key: 'standing',
-      title: t('table.standing'),
+      key: 'status',
+      title: t('table.status'),
       width: 142,
       grow: 6,
       value: (day) =>

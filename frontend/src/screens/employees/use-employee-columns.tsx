@@ -60,8 +60,8 @@ export function useEmployeeColumns(people: Person[], sortedBy: string, now: numb
     },
     { key: 'email', title: t('email'), width: 220, grow: 2, optional: true, value: (person) => person.email },
     {
-      key: 'standing',
-      title: t('list.standing'),
+      key: 'status',
+      title: t('list.status'),
       width: 160,
       grow: 1,
       render: (person) => <EmployeeChips person={person} now={now} />,

@@ -21,7 +21,7 @@ import { useLeaveWords } from './leave-words';
 import { useCancelling } from './use-cancelling';
 
 const DAYS_AHEAD = 60;
-const STATES = ['standing', 'cancelled'] as const;
+const STATES = ['active', 'cancelled'] as const;
 
 const PHASE_LOOKS = {
   coming: { tone: 'info', icon: 'calendar-clock-outline' },
@@ -57,7 +57,7 @@ export function LeavesScreen({ navigation, route: { params } }: ScreenProps<'Lea
   const today = useToday();
   const manages = useReach('leaves.manage') !== undefined;
   const [kind, setKind] = useState<LeaveKind>();
-  const [state = 'standing', setState] = useState<(typeof STATES)[number]>();
+  const [state = 'active', setState] = useState<(typeof STATES)[number]>();
   const personId = params?.personId;
   // One person's list is their whole history, and everyone's is who is away now or soon.
   const [allDates, setAllDates] = useState(Boolean(personId));
@@ -113,7 +113,7 @@ export function LeavesScreen({ navigation, route: { params } }: ScreenProps<'Lea
           ? { label: t('add'), onPress: () => navigation.navigate('NewLeave', { personId }) }
           : undefined
       }
-      selection={manages && state === 'standing' ? selection : undefined}
+      selection={manages && state === 'active' ? selection : undefined}
       selectionActions={
         <Button
           kind="text"

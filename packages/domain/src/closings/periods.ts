@@ -38,7 +38,7 @@ export function gapBefore({ from }: Period, closed: readonly Period[]): Period |
 }
 
 /** Those that were not reopened, of an establishment or of the whole company that it is part of. */
-export function standingClosings<Each extends Pick<Closing, 'state' | 'establishmentId'>>(
+export function activeClosings<Each extends Pick<Closing, 'state' | 'establishmentId'>>(
   closings: readonly Each[],
   establishmentId?: string | null,
 ): Each[] {

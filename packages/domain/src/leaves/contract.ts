@@ -78,7 +78,7 @@ const leaveQuery = pageQuery
   .extend({
     personId: id.optional(),
     kind: z.enum(LEAVE_KINDS).optional(),
-    state: z.enum(['standing', 'cancelled']).default('standing'),
+    state: z.enum(['active', 'cancelled']).default('active'),
     from: isoDate.optional(),
     to: isoDate.optional(),
   })

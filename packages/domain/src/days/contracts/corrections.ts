@@ -64,7 +64,7 @@ const batch = z.object({
   text: z.string(),
   peopleCount: z.number(),
   /** Those for whom it has not been annulled. */
-  standingCount: z.number(),
+  approvedCount: z.number(),
   authorName: z.string(),
   createdAt: z.string(),
 });
