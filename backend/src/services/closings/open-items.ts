@@ -18,7 +18,7 @@ import {
   findWaitingMinutes,
 } from '../../repositories/open-items.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
-import { type Employer, loadCalendars } from '../timesheet/calendars.ts';
+import { loadCalendars } from '../timesheet/calendars.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
 import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
 
@@ -31,18 +31,28 @@ export function findPeopleOfPeriod(
   return findEmployees(db, scope, 'name', belongsInClosing(period, company.timezone));
 }
 
-export type OpenItemsOf = (personId: string, days: AttendanceDay[]) => OpenItem[];
+export interface OpenItemFinder {
+  /**
+   * In date order, what needs attention in a person's days of the period, and in the earlier ones that gave their closed
+   * bank its balance.
+   */
+  itemsOf(personId: string, days: AttendanceDay[]): OpenItem[];
+  /** Their days are closed and no punch has joined them, so they need not be read. */
+  settledIds: Set<string>;
+}
 
-/**
- * Gives, in date order, what needs attention in a person's days of the period, and in the earlier ones that gave their
- * closed bank its balance.
- */
 export async function loadOpenItems(
   { db }: Context,
-  company: Employer,
+  { company, people }: TimesheetScope<Employee>,
   period: Period,
-): Promise<OpenItemsOf> {
-  const [pending, rejected, lateForBank] = await Promise.all([
+): Promise<OpenItemFinder> {
+  const [settledIds, pending, rejected, lateForBank] = await Promise.all([
+    findSettledPeople(
+      db,
+      company.id,
+      period,
+      people.map(({ id }) => id),
+    ),
     findPendingDates(db, company.id, period),
     findWaitingMinutes(db, company.id, period),
     findLateBankPunches(db, company.id, period),
@@ -58,7 +68,7 @@ export async function loadOpenItems(
     to: addDays(period.to, 1),
   });
 
-  return (personId, days) => {
+  function itemsOf(personId: string, days: AttendanceDay[]): OpenItem[] {
     const dateOf = ({ minute }: { minute: number }): string =>
       dateOfDay(dayByPlan(calendarOf(personId), minute));
     const undecided = [
@@ -82,31 +92,26 @@ export async function loadOpenItems(
       if (day === unscheduled) items.push({ kind: 'no_schedule', date });
     }
     return items;
-  };
+  }
+  return { itemsOf, settledIds };
 }
 
-/** Each person's open items, in the order of `people`. Closed days that no punch has joined are not read. */
+/** Each person's open items, in the order of `people`. */
 export async function* readOpenItems(
   context: Context,
   { company, people }: TimesheetScope<Employee>,
   period: Period,
-  openItemsOf: OpenItemsOf,
+  { itemsOf, settledIds }: OpenItemFinder,
 ): AsyncGenerator<{ person: Employee; items: OpenItem[]; days: AttendanceDay[] }> {
-  const settled = await findSettledPeople(
-    context.db,
-    company.id,
-    period,
-    people.map(({ id }) => id),
-  );
   const others = readAttendance(
     context,
-    { company, people: people.filter(({ id }) => !settled.has(id)) },
+    { company, people: people.filter(({ id }) => !settledIds.has(id)) },
     period,
   );
   for (const person of people) {
-    const read = settled.has(person.id) ? undefined : (await others.next()).value;
+    const read = settledIds.has(person.id) ? undefined : (await others.next()).value;
     const days = read?.days ?? [];
-    yield { person, items: openItemsOf(person.id, days), days };
+    yield { person, items: itemsOf(person.id, days), days };
   }
 }
 
@@ -115,10 +120,8 @@ export async function countOpenItems(
   actor: Actor,
   period: ClosingPeriod,
 ): Promise<OpenItemCounts> {
-  const [people, openItemsOf] = await Promise.all([
-    findPeopleOfPeriod(context, actor, period),
-    loadOpenItems(context, actor.company, period),
-  ]);
+  const scope = { company: actor.company, people: await findPeopleOfPeriod(context, actor, period) };
+  const finder = await loadOpenItems(context, scope, period);
   const counts = {
     incomplete: 0,
     pending_justification: 0,
@@ -127,8 +130,7 @@ export async function countOpenItems(
     late_punch: 0,
     absences: 0,
   };
-  const scope = { company: actor.company, people };
-  for await (const { items, days } of readOpenItems(context, scope, period, openItemsOf)) {
+  for await (const { items, days } of readOpenItems(context, scope, period, finder)) {
     for (const { kind } of items) counts[kind]++;
     counts.absences += days.filter(({ status, closed }) => status === 'absent' && !closed).length;
   }

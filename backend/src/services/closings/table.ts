@@ -4,7 +4,7 @@ import type { Employee } from '../../repositories/timesheet-facts.ts';
 import { narrowScope } from '../access.ts';
 import type { Period } from '../timesheet/groups.ts';
 import type { TimesheetScope } from '../timesheet/read.ts';
-import { findPeopleOfPeriod, loadOpenItems, type OpenItemsOf, readOpenItems } from './open-items.ts';
+import { findPeopleOfPeriod, loadOpenItems, type OpenItemFinder, readOpenItems } from './open-items.ts';
 import { readPayrollTotals } from './totals.ts';
 
 /**
@@ -15,7 +15,7 @@ async function* attentionFirst(
   context: Context,
   { company, people }: TimesheetScope<Employee>,
   period: Period,
-  openItemsOf: OpenItemsOf,
+  finder: OpenItemFinder,
   start: number,
 ): AsyncGenerator<{ person: Employee; next: number }> {
   let position = start;
@@ -25,7 +25,7 @@ async function* attentionFirst(
       context,
       { company, people: people.slice(position % people.length) },
       period,
-      openItemsOf,
+      finder,
     )) {
       position++;
       if (items.length > 0 === isFirstPass) yield { person, next: position };
@@ -43,10 +43,8 @@ export async function listClosingRows(
   if (position === undefined || shown === undefined)
     throw new ApiError('invalid_request', { cursor: 'invalid' });
   const scope = await narrowScope(context, actor, query.personId);
-  const [everyone, openItemsOf] = await Promise.all([
-    findPeopleOfPeriod(context, { company, scope }, query),
-    loadOpenItems(context, company, query),
-  ]);
+  const everyone = await findPeopleOfPeriod(context, { company, scope }, query);
+  const finder = await loadOpenItems(context, { company, people: everyone }, query);
 
   const people: Employee[] = [];
   let nextCursor: string | null = null;
@@ -54,7 +52,7 @@ export async function listClosingRows(
     context,
     { company, people: everyone },
     query,
-    openItemsOf,
+    finder,
     position,
   )) {
     const shownNow = shown + people.push(person);
@@ -72,7 +70,7 @@ export async function listClosingRows(
       from: query.from,
       to: query.to,
       totals,
-      openItems: openItemsOf(person.id, days),
+      openItems: finder.itemsOf(person.id, days),
       closed: days.some((day) => day.closed),
     });
   }
