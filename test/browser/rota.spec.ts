@@ -1,5 +1,5 @@
 import { addDays } from '@batente/domain';
-import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, openFromDrawer, PHONE, text } from '../support/chromium.ts';
 import { punchDates } from '../support/closings.ts';
 import { createCompany } from '../support/company.ts';
 import { december, moment } from '../support/days.ts';
@@ -101,7 +101,12 @@ test('on phones, a supervisor reminds someone overdue and changes their day, whi
   const page = await open(supervisor, { path: '/dashboard' });
   await button(page, /^1\s*Not in yet$/).click();
   await expect(button(page, '(11) 98765-4321')).toBeVisible();
+  await expect(button(page, 'Remind: Ana Souza')).toBeVisible();
+  await page.setViewportSize(DESKTOP);
+  await expect(rowOf(page, 'Ana Souza')).toContainText('(11) 98765-4321');
   await button(page, 'Remind: Ana Souza').click();
+  await expect(rowOf(page, 'Ana Souza')).toContainText('Reminded');
+  await page.setViewportSize(PHONE);
   await expect(text(page, 'Reminded')).toBeVisible();
 
   await button(page, 'Back').click();

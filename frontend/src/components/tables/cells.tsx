@@ -124,6 +124,7 @@ export const cellStyles = StyleSheet.create({
   },
   right: { justifyContent: 'flex-end' },
   fill: { flex: 1 },
+  chips: { flexShrink: 1, gap: 4, paddingVertical: 3 },
   text: {
     flexShrink: 1,
     marginVertical: 3,

@@ -34,6 +34,7 @@ export const dashboard = defineTexts(
       flagged_one: 'Flagged punch',
       flagged_other: 'Flagged punches',
     },
+    total: '{{count}} in all',
     openDay: 'Open the day of {{name}}',
     remind: {
       single: 'Remind',
@@ -106,6 +107,7 @@ export const dashboard = defineTexts(
       flagged_one: 'Marcação com alerta',
       flagged_other: 'Marcações com alerta',
     },
+    total: '{{count}} no total',
     openDay: 'Abrir o dia de {{name}}',
     remind: {
       single: 'Lembrar',

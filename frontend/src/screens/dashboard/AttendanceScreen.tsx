@@ -1,31 +1,41 @@
 import { type AttendanceEntry, attendanceFigure } from '@batente/domain';
-import { Icon } from '@batente/ui';
+import { Button, Icon } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layouts/Card';
+import { PageOpening } from '../../components/layouts/Page';
 import { Row } from '../../components/layouts/Row';
 import { DateBand } from '../../components/lists/DateBand';
 import { ItemHeading } from '../../components/lists/ItemHeading';
-import { ListPage } from '../../components/lists/ListPage';
+import { TablePage } from '../../components/tables/TablePage';
 import { useAttendanceList } from '../../hooks/attendance';
 import type { ScreenProps } from '../../navigation/screen';
 import { DayChips } from '../days/DayChips';
-import { ContactCard, RemindButton } from './ContactCard';
+import { ContactCard } from './ContactCard';
+import { useAttendanceColumns } from './use-attendance-columns';
+import { useRemind } from './use-remind';
 
 export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>): ReactNode {
   const { t } = useTranslation(['dashboard', 'timeline']);
   const figure = attendanceFigure.catch('present').parse(route.params.figure);
   const group = { teamId: route.params.teamId, siteId: route.params.siteId };
   const list = useAttendanceList(figure, group);
+  const canRemind = figure === 'notYetIn';
+  const columns = useAttendanceColumns(list.data ?? [], canRemind);
+  const remindAll = useRemind(group);
+  const title = t(`figures.${figure}_other`);
   const remindable = list.data?.filter(({ contact }) => contact?.reminder === 'possible') ?? [];
   const open = ({ personId, date }: AttendanceEntry): void => navigation.navigate('Day', { personId, date });
   const summaryOf = ({ times, shift }: AttendanceEntry): string | null =>
     times.join(' · ') || (shift && t('timeline:scheduled', shift));
 
   return (
-    <ListPage
-      heading={t(`figures.${figure}_other`)}
-      intro={t(`lists.${figure}`)}
+    <TablePage
+      label={title}
+      header={<PageOpening heading={title} intro={t(`lists.${figure}`)} />}
+      columns={columns}
+      countText={(count) => t('total', { count })}
+      onOpen={open}
       list={list}
       keyOf={({ personId, date }) => personId + date}
       renderItem={(entry, previous) => (
@@ -34,9 +44,8 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
           {entry.contact ? (
             <ContactCard
               entry={entry}
-              contact={entry.contact}
               subtitle={summaryOf(entry)}
-              canRemind={figure === 'notYetIn'}
+              canRemind={canRemind}
               onOpen={() => open(entry)}
             />
           ) : (
@@ -54,12 +63,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
         </>
       )}
       empty={{ icon: 'account-group-outline', title: t('lists.empty') }}
-    >
-      {figure === 'notYetIn' && remindable.length > 1 && (
-        <RemindButton request={group} kind="filled">
-          {t('remind.all')}
-        </RemindButton>
-      )}
-    </ListPage>
+      actions={canRemind && remindable.length > 1 && <Button {...remindAll}>{t('remind.all')}</Button>}
+    />
   );
 }

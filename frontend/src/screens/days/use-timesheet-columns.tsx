@@ -16,7 +16,7 @@ import { Text } from 'react-native-paper';
 import { Row } from '../../components/layouts/Row';
 import { PunchFlags } from '../../components/punches/PunchFlags';
 import { SyncChip } from '../../components/punches/SyncChip';
-import { CellButton, CellText } from '../../components/tables/cells';
+import { CellButton, cellStyles, CellText } from '../../components/tables/cells';
 import type { Column } from '../../components/tables/columns';
 import type { TimelineDay } from '../../hooks/days';
 import { useFormats } from '../../i18n/formats';
@@ -62,7 +62,7 @@ function StatusCell({ day }: { day: TimelineDay }): ReactNode {
   const request = openRequestOf(day);
   const flags = PUNCH_FLAGS.filter((flag) => day.marks.some(({ punch }) => punch?.flags.includes(flag)));
   return (
-    <Row style={styles.chips}>
+    <Row style={cellStyles.chips}>
       <DayChips day={day} holiday={day.holiday} withoutHours />
       <PunchFlags punch={{ flags, at: day.date }} />
       {request && <JustificationChip state={request} named />}
@@ -157,5 +157,4 @@ const styles = StyleSheet.create({
   times: { flexShrink: 1, rowGap: 0 },
   time: { flexDirection: 'row', alignItems: 'center' },
   struck: { textDecorationLine: 'line-through' },
-  chips: { flexShrink: 1, gap: 4, paddingVertical: 3 },
 });

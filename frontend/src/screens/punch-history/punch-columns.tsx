@@ -2,6 +2,7 @@ import { METHOD_NAMES, type Punch, wallClock } from '@batente/domain';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/layouts/Row';
 import { PunchFlags } from '../../components/punches/PunchFlags';
+import { cellStyles } from '../../components/tables/cells';
 import type { Column } from '../../components/tables/columns';
 import { useLanguage } from '../../i18n/formats';
 
@@ -45,7 +46,7 @@ export function usePunchColumns<Item extends ListedPunch>(
       grow: 4,
       value: ({ flags }) => flags.map((flag) => t(`clock:flags.${flag}`)).join(', ') || null,
       render: ({ flags, at }) => (
-        <Row style={{ gap: 4, paddingVertical: 3 }}>{at && <PunchFlags punch={{ flags, at }} />}</Row>
+        <Row style={cellStyles.chips}>{at && <PunchFlags punch={{ flags, at }} />}</Row>
       ),
     },
   };
