@@ -1,11 +1,10 @@
 import { type AttendanceEntry, formatPhone } from '@batente/domain';
-import { Button } from '@batente/ui';
+import { Button, ButtonRow } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Card } from '../../components/layouts/Card';
-import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
 import { useMessages } from '../../hooks/messages';
 import { Reminder } from './Reminder';
@@ -31,14 +30,14 @@ export function ContactCard({ entry, subtitle, canRemind, onOpen }: Props): Reac
       <ItemHeading title={name} subtitle={subtitle}>
         <IconButton icon="chevron-right" label={t('openDay', { name })} onPress={onOpen} />
       </ItemHeading>
-      <Row>
+      <ButtonRow>
         {phone && (
           <Button kind="outlined" icon="phone-outline" onPress={() => call(phone)}>
             {formatPhone(phone)}
           </Button>
         )}
         <Reminder entry={entry} canRemind={canRemind} />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

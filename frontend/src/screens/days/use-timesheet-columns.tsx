@@ -49,7 +49,7 @@ function Times({ day }: { day: TimelineDay }): ReactNode {
         </View>
       ))}
       {day.unlisted.map((punch) => (
-        <Row key={punch.id}>
+        <Row key={punch.id} style={cellStyles.chips}>
           <Text variant="bodyMedium">{wallClock(day.timezone, punch.at).time}</Text>
           <SyncChip punch={punch} />
         </Row>
