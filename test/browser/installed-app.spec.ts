@@ -60,22 +60,26 @@ test('an open page keeps to its own engine, offers a new version, and keeps the 
   await page.goto('/receipts');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
-  await page.context().route('**/punches/sync', (route) => route.abort());
+  // Sync is held up on the server, since Playwright may miss the requests of a page that has a service worker.
+  const ledgerLock = await server.context.pool.connect();
+  await ledgerLock.query('begin; select from nsr_counters for update');
   const punch = facePunch(new Date());
   await page.evaluate(
     ([key, entry]) => localStorage.setItem(key, entry),
     [`punch:${ana.id}:${punch.id}`, JSON.stringify({ format: 1, punch, state: 'pending' })],
   );
 
-  await rewrite('index.html', /<head>/, '<head><meta name="newer-version">');
-  await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, '$1newer');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(text(page, 'A new version is ready')).toBeVisible();
-  await button(page, 'Reload').click();
-  await expect(page.locator('meta[name=newer-version]')).toBeAttached();
-  await expect(text(page, 'pending sync')).toBeVisible();
-
-  await page.context().unrouteAll();
+  try {
+    await rewrite('index.html', /<head>/, '<head><meta name="newer-version">');
+    await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, '$1newer');
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(text(page, 'A new version is ready')).toBeVisible();
+    await button(page, 'Reload').click();
+    await expect(page.locator('meta[name=newer-version]')).toBeAttached();
+    await expect(text(page, 'pending sync')).toBeVisible();
+  } finally {
+    ledgerLock.release(true);
+  }
   await expect(text(page, 'NSR 1')).toBeVisible();
   expect(faults).toEqual([]);
   await page.context().close();
