@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, daysOf, week } from '../../../../test/support/computed-days.ts';
+import { at, daysOf, punchesOn, week } from '../../../../test/support/computed-days.ts';
 import { batchChanges } from './batch-changes.ts';
+
+const approved = (changes) => changes.map((change) => ({ ...change, reason: 'other', text: '' }));
+
+/** The corrections after one more fill of the 7th. */
+function withFill(given, now: number, hours?: string) {
+  const [fromTime, toTime] = hours?.split('–') ?? [];
+  const changes = batchChanges({ action: 'fill', fromTime, toTime }, daysOf({ ...given, now })[0], now);
+  return [...(given.corrections ?? []), ...approved(changes)];
+}
 
 const situation = fc.record({
   action: fc.constantFrom('fill', 'excuse'),
@@ -18,10 +27,7 @@ test('a whole-day correction never costs anyone hours, and a second one changes 
       const now = at(31, '12:00');
       const [before] = daysOf(given);
       const changes = batchChanges({ action }, before, now);
-      const [after] = daysOf({
-        ...given,
-        corrections: changes.map((change) => ({ ...change, reason: 'other', text: '' })),
-      });
+      const [after] = daysOf({ ...given, corrections: approved(changes) });
 
       expect(after.workedMin).toBeGreaterThanOrEqual(before.workedMin);
       expect(after.hours.missing).toBeLessThanOrEqual(action === 'excuse' ? 0 : before.hours.missing);
@@ -29,5 +35,50 @@ test('a whole-day correction never costs anyone hours, and a second one changes 
       expect(batchChanges({ action }, after, now)).toEqual([]);
     }),
     { numRuns: 2000 },
+  );
+});
+
+test.each([
+  ['08:00 13:30 14:30', undefined, '08:00 13:30 14:30 17:00'],
+  ['10:30 11:30 17:00', undefined, '08:00 10:30 11:30 17:00'],
+  ['13:30 14:30 17:00', '07:00–13:15', '08:00 13:30 14:30 17:00'],
+  ['08:00 13:30 14:30 17:00', '11:00–13:15', '08:00 13:30 14:30 17:00'],
+  ['08:00 10:00 10:15 17:00', '11:00–13:15', '08:00 10:00 10:15 12:00 13:00 17:00'],
+  ['08:00 15:00 15:15', undefined, '08:00 15:00 15:15 17:00'],
+])('a fill adds no second lunch: %s, filled for %s, counts %s', (times, hours, counted) => {
+  const punches = punchesOn(7, times);
+  const [day] = daysOf({ punches, corrections: withFill({ punches }, at(8, '09:00'), hours) });
+  expect(day.counted).toEqual(punchesOn(7, counted).map(({ minute }) => minute));
+});
+
+test('a day is the same whether its punches reach the server before its fills or after', () => {
+  const fills = fc.uniqueArray(
+    fc.record({
+      now: fc.integer({ min: at(7, '08:00'), max: at(8, '09:00') }),
+      hours: fc.constantFrom(undefined, '07:00–10:00', '11:30–13:30', '15:00–23:00'),
+    }),
+    { minLength: 1, maxLength: 2, selector: ({ now }) => now },
+  );
+  const offline = fc.array(fc.boolean(), { minLength: 5, maxLength: 5 });
+
+  fc.assert(
+    fc.property(situation, fills, offline, ({ hours, breakPreassigned, offsets }, fills, offline) => {
+      const schedule = week(hours, { breakPreassigned });
+      const punches = offsets.map((offset) => ({ minute: at(7, hours.slice(0, 5)) + offset }));
+      function countedWhenSynced(synced) {
+        let corrections = [];
+        for (const fill of fills.toSorted((a, b) => a.now - b.now)) {
+          const given = { schedule, corrections, punches: synced.filter(({ minute }) => minute <= fill.now) };
+          corrections = withFill(given, fill.now, fill.hours);
+          // A fill that finds nothing to add is not saved.
+          fc.pre(synced === punches || corrections.length > given.corrections.length);
+        }
+        return daysOf({ schedule, punches, corrections })[0].counted;
+      }
+
+      const online = punches.filter((_, index) => !offline[index]);
+      expect(countedWhenSynced(online)).toEqual(countedWhenSynced(punches));
+    }),
+    { numRuns: 1000 },
   );
 });

@@ -1,14 +1,11 @@
 import { ApiError, type ErrorCode } from '../catalogue.ts';
 import { addDays, type Instant } from '../time/calendar.ts';
-import { addedTime, type DayChange } from '../timesheet/corrections.ts';
+import { addedTimes, type DayChange } from '../timesheet/corrections.ts';
 import type { AttendanceDay } from '../timesheet/day.ts';
 import { type DayPunch, REPEAT_WINDOW_MIN } from '../timesheet/marks.ts';
 import { momentOnWorkDate, type ShiftCalendar } from '../timesheet/work-dates.ts';
 import { excusesWholeDays } from './approval.ts';
 import type { NewJustification } from './contracts/justifications.ts';
-
-/** How far a punch may be from the time that someone remembers for it. */
-const MAX_MISREMEMBERED_MIN = 30;
 
 const refusal = (code: ErrorCode, field: string): ApiError => new ApiError(code, { [field]: code });
 
@@ -55,10 +52,7 @@ export function requestedChanges(
   }
   if (request.addedTime) add(request.addedTime, 'addedTime');
   request.addedTimes?.forEach((time, index) => add(time, `addedTimes.${index}`));
-  for (const minute of added) {
-    const others = [...day.marks.map((mark) => mark.minute), ...added.filter((other) => other !== minute)];
-    changes.push(addedTime(date, minute, others, MAX_MISREMEMBERED_MIN));
-  }
+  changes.push(...addedTimes(date, added, day.marks));
 
   const to = request.endDate ?? date;
   if (fromTime || excusesWholeDays(request.reason, changes.length > 0 && to === date))

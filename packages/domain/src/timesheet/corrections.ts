@@ -1,11 +1,25 @@
 import type { JustificationReason } from '../days/approval.ts';
 import type { Instant, Minutes } from '../time/calendar.ts';
 import type { TimeOff } from './leave.ts';
+import type { Span, Spans } from './spans.ts';
+
+/** How far a punch may be from the time that someone remembers for it. */
+const MAX_MISREMEMBERED_MIN = 30;
 
 /** The words of the approved justification that a correction is part of. */
 export interface CorrectionCause {
   reason: JustificationReason;
   text: string;
+}
+
+/** HR's request to fill in a day's planned times, with what was known of the day then. */
+export interface Fill {
+  /** The hours that it is for. */
+  window: Span;
+  /** When it was saved. */
+  now: Instant;
+  timeOff: Spans;
+  punchCount: number;
 }
 
 /** One change to a person's days. A justification may hold several. None changes a stored punch. */
@@ -17,6 +31,7 @@ export type DayChange =
       date: string | null;
       /** A punch of its date that is nearer than this takes its place, as when an offline device syncs at last. */
       replacedWithinMin?: Minutes;
+      fill?: Fill;
     }
   | { type: 'disregard'; punchId: string; minute: Instant }
   | { type: 'move'; punchId: string; minute: Instant; date: string }
@@ -24,13 +39,16 @@ export type DayChange =
 
 export type Correction = DayChange & CorrectionCause;
 
-/** Only a punch that is nearer to the added time than to any of the day's `otherTimes` can replace it. */
-export function addedTime(
+/** Only a punch that is nearer to an added time than to any other time of the day can replace it. */
+export function addedTimes(
   date: string,
-  minute: Instant,
-  otherTimes: readonly Instant[],
-  maxDistanceMin: Minutes,
-): DayChange {
-  const halfways = otherTimes.map((other) => Math.ceil(Math.abs(other - minute) / 2));
-  return { type: 'add', minute, date, replacedWithinMin: Math.min(maxDistanceMin, ...halfways) };
+  minutes: readonly Instant[],
+  marks: readonly { minute: Instant }[],
+  maxDistanceMin: Minutes = MAX_MISREMEMBERED_MIN,
+): Extract<DayChange, { type: 'add' }>[] {
+  return minutes.map((minute) => {
+    const others = [...marks.map((mark) => mark.minute), ...minutes.filter((other) => other !== minute)];
+    const halfways = others.map((other) => Math.ceil(Math.abs(other - minute) / 2));
+    return { type: 'add', minute, date, replacedWithinMin: Math.min(maxDistanceMin, ...halfways) };
+  });
 }

@@ -3,6 +3,7 @@ import { preassignedBreak, spansBetween, usualBreak } from './breaks.ts';
 import type { WorkCalendar } from './calendars.ts';
 import type { Correction } from './corrections.ts';
 import type { AttendanceDay, DayStatus, ImportedTotals, TimesheetDay } from './day.ts';
+import { redoOutdatedFills } from './fills.ts';
 import { type Cover, NO_BASIS, NO_HOURS } from './hours.ts';
 import { LEAVE_EFFECTS, type LeavePeriod, spanOfTimeOff, type TimeOff } from './leave.ts';
 import { type ClosedSpan, type DayPunch, markDates } from './marks.ts';
@@ -83,8 +84,9 @@ export function daysWithStatuses<P extends DayPunch>(
   lastDay: number,
   now: Instant,
 ): TimesheetDay<P>[] {
-  const { calendar } = facts;
-  const markedDates = markDates(calendar, facts.punches, facts.corrections, facts.closedSpans);
+  const { calendar, punches, closedSpans } = facts;
+  const corrections = redoOutdatedFills(calendar, punches, facts.corrections, closedSpans);
+  const markedDates = markDates(calendar, punches, corrections, closedSpans);
   const totalsByDate = new Map(facts.importedTotals.map((totals) => [totals.date, totals]));
 
   const days: TimesheetDay<P>[] = [];
