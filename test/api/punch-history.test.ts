@@ -42,6 +42,7 @@ test('HR pages through punches by person, dates and flag', async () => {
   expect((await nsrs({ from: '2026-12-08', to: '2026-12-08' })).sort()).toEqual([2, 4, 5]);
   expect(await nsrs({ to: '2026-12-07' })).toEqual([1]);
   expect((await nsrs({ flag: 'any' })).sort()).toEqual([1, 2, 4, 5]);
+  expect((await nsrs({ flag: 'any_but_offline' })).sort()).toEqual([2, 5]);
   expect(await nsrs({ flag: 'outside_site', personId: bruno.id })).toEqual([5]);
   expect(await nsrs({ flag: 'mock_location' })).toEqual([]);
   const cursor = Buffer.from('["soon","x"]').toString('base64url');

@@ -126,13 +126,14 @@ test('a punch that is over 3 days late is kept and flagged, and HR finds it on t
   );
 
   const today = { from: '2026-12-07', to: '2026-12-07' };
-  for (const flag of ['any', 'late_sync']) {
+  for (const flag of ['any', 'any_but_offline', 'late_sync']) {
     expect((await hr.api.listPunches({ query: { ...today, flag } })).items).toMatchObject([
       { at: '2025-02-04T00:00:00.000Z', flags: ['offline', 'late_sync'] },
       { at: '2025-02-03T10:00:00.000Z' },
     ]);
   }
-  expect(await hr.api.getRecentAttendance({ query: {} })).toMatchObject({ flaggedPunches: 3 });
+  // The third punch was only offline, which the dashboard does not count.
+  expect(await hr.api.getRecentAttendance({ query: {} })).toMatchObject({ flaggedPunches: 2 });
 });
 
 test('each establishment has its own NSRs, seals, receipts and AFD, and a punch goes to the one of its date', async () => {

@@ -5,7 +5,7 @@ import { people } from '../db/schema/people.ts';
 import { punches } from '../db/schema/punches.ts';
 import { inGroupOn } from './employment.ts';
 import { belongsInClosing } from './open-items.ts';
-import { isFlaggedBetween } from './punches.ts';
+import { isFlaggedBetween, matchesFlagFilter } from './punches.ts';
 import { inScope, type Scope } from './scope.ts';
 
 /** For a query on `people`. It leaves out those who had left before the period, who in time outnumber the staff. */
@@ -20,6 +20,10 @@ export function inGroupDuring(
 export function countFlaggedPunches(db: Database, scope: Scope, since: Date, before: Date): Promise<number> {
   return db.$count(
     punches,
-    and(inScope(scope, punches.companyId, punches.personId), isFlaggedBetween(since, before)),
+    and(
+      inScope(scope, punches.companyId, punches.personId),
+      isFlaggedBetween(since, before),
+      matchesFlagFilter('any_but_offline'),
+    ),
   );
 }

@@ -35,6 +35,14 @@ export function isFlaggedBetween(since: Date | undefined, before: Date | undefin
   return since ? or(madeThen, arrivedLate) : madeThen;
 }
 
+/** Narrows flagged punches to those that a filter asks for. */
+export function matchesFlagFilter(flag: NonNullable<PunchQuery['flag']>): SQL | undefined {
+  if (flag === 'any') return undefined;
+  return flag === 'any_but_offline'
+    ? sql`${punches.flags} <> '{offline}'`
+    : arrayContains(punches.flags, [flag]);
+}
+
 export async function pageOfPunches(db: Database, scope: Scope, filter: PunchFilter): Promise<Page<Punch>> {
   const { since, before, flag } = filter;
   const paging = keyset([punches.at, punches.id], 'desc', filter);
@@ -46,7 +54,7 @@ export async function pageOfPunches(db: Database, scope: Scope, filter: PunchFil
       and(
         inScope(scope, punches.companyId, punches.personId),
         flag ? isFlaggedBetween(since, before) : isBetween(punches.at, since, before),
-        flag && flag !== 'any' ? arrayContains(punches.flags, [flag]) : undefined,
+        flag && matchesFlagFilter(flag),
         paging.after,
       ),
     )

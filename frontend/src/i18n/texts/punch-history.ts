@@ -18,7 +18,7 @@ export const punchHistory = defineTexts(
       site: 'Site',
       flags: 'Flags',
     },
-    filter: { title: 'Flag', all: 'All punches', any: 'Any flag' },
+    filter: { title: 'Flag', all: 'All punches', any: 'Any flag', any_but_offline: 'Any but offline' },
     punch: {
       title: 'Punch',
       flags: 'Flags',
@@ -161,7 +161,12 @@ export const punchHistory = defineTexts(
       site: 'Local',
       flags: 'Alertas',
     },
-    filter: { title: 'Alerta', all: 'Todas as marcações', any: 'Qualquer alerta' },
+    filter: {
+      title: 'Alerta',
+      all: 'Todas as marcações',
+      any: 'Qualquer alerta',
+      any_but_offline: 'Alertas, exceto offline',
+    },
     punch: {
       title: 'Marcação',
       flags: 'Alertas',

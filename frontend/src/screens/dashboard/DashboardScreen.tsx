@@ -79,7 +79,7 @@ function RecentFigures({ recent, group }: GroupProps & { recent: RecentAttendanc
           <Figure
             name="flagged"
             value={flaggedPunches}
-            onPress={() => navigation.navigate('PunchHistory', { flag: 'any', from, to })}
+            onPress={() => navigation.navigate('PunchHistory', { flag: 'any_but_offline', from, to })}
           />
         )}
       </Figures>

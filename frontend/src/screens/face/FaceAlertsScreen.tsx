@@ -56,7 +56,10 @@ function DoubtfulCard({ id, name, doubtfulPunches, punches }: FaceAlerts['doubtf
   const { t } = useTranslation('face');
   const navigation = useScreenNavigation();
   return (
-    <Card stripe="warning" onPress={() => navigation.popTo('PunchHistory', { personId: id, flag: 'any' })}>
+    <Card
+      stripe="warning"
+      onPress={() => navigation.popTo('PunchHistory', { personId: id, flag: 'any_but_offline' })}
+    >
       <ItemHeading
         tone="warning"
         title={name}

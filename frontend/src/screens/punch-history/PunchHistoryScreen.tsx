@@ -1,4 +1,4 @@
-import { id, isoDate, type Punch, wallClock } from '@batente/domain';
+import { FLAG_FILTERS, id, isoDate, type Punch, wallClock } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateBand } from '../../components/lists/DateBand';
@@ -9,7 +9,7 @@ import type { Column } from '../../components/tables/columns';
 import { TablePage } from '../../components/tables/TablePage';
 import { usePunches } from '../../hooks/punches';
 import type { ScreenProps } from '../../navigation/screen';
-import { FLAG_CHOICES, FlagFilter } from './FlagFilter';
+import { FlagFilter } from './FlagFilter';
 import { usePunchColumns } from './punch-columns';
 import { ReviewShortcuts } from './ReviewShortcuts';
 
@@ -27,7 +27,7 @@ export function PunchHistoryScreen({
 }: ScreenProps<'PunchHistory'>): ReactNode {
   const { t } = useTranslation('punchHistory');
   const personId = id.safeParse(params.personId).data;
-  const flag = FLAG_CHOICES.find((choice) => choice === params.flag);
+  const flag = FLAG_FILTERS.find((choice) => choice === params.flag);
   const period = periodIn([params.from, params.to]);
   const clearFilters = (): void =>
     navigation.setParams({ personId: undefined, flag: undefined, ...ALL_DATES });

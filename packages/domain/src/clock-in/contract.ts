@@ -25,6 +25,8 @@ export const PUNCH_FLAGS = [
   'accepted_by_hr',
 ] as const;
 export type PunchFlag = (typeof PUNCH_FLAGS)[number];
+/** `any_but_offline` leaves out the punches whose only flag is `offline`, which a weak signal makes by the hundred. */
+export const FLAG_FILTERS = ['any', 'any_but_offline', ...PUNCH_FLAGS] as const;
 
 export const MAX_PUNCHES_PER_SYNC = 500;
 /** New punches of one person in 24 hours, refused ones included. */
@@ -120,7 +122,7 @@ const punchQuery = pageQuery
     personId: id.optional(),
     from: isoDate.optional(),
     to: isoDate.optional(),
-    flag: z.enum([...PUNCH_FLAGS, 'any']).optional(),
+    flag: z.enum(FLAG_FILTERS).optional(),
   })
   .check(periodInOrder);
 export type PunchQuery = z.output<typeof punchQuery>;
