@@ -45,7 +45,13 @@ test.each([
   ['08:00 13:30 14:30 17:00', '11:00–13:15', '08:00 13:30 14:30 17:00'],
   ['08:00 10:00 10:15 17:00', '11:00–13:15', '08:00 10:00 10:15 12:00 13:00 17:00'],
   ['08:00 15:00 15:15', undefined, '08:00 15:00 15:15 17:00'],
-])('a fill adds no second lunch: %s, filled for %s, counts %s', (times, hours, counted) => {
+  ['08:00 11:20', undefined, '08:00 11:20 12:20 17:00'],
+  ['08:00 13:30', '13:45–18:00', '08:00 13:30 14:30 17:00'],
+  ['14:10 17:00', undefined, '08:00 13:10 14:10 17:00'],
+  ['09:30 17:00', undefined, '09:30 17:00'],
+  ['08:20', '07:00–09:00', '08:20'],
+  ['08:40 12:00 13:00', '07:00–09:00', '08:40 12:00 13:00'],
+])('a fill keeps to the person’s own times: %s, filled for %s, counts %s', (times, hours, counted) => {
   const punches = punchesOn(7, times);
   const [day] = daysOf({ punches, corrections: withFill({ punches }, at(8, '09:00'), hours) });
   expect(day.counted).toEqual(punchesOn(7, counted).map(({ minute }) => minute));

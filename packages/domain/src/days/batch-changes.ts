@@ -1,11 +1,12 @@
 import type { Instant } from '../time/calendar.ts';
 import { addedTimes, type DayChange } from '../timesheet/corrections.ts';
 import type { TimesheetDay } from '../timesheet/day.ts';
-import { filledTimes, workAgainstPlan } from '../timesheet/fills.ts';
+import { filledTimes } from '../timesheet/fills.ts';
 import { spanOfTimeOff } from '../timesheet/leave.ts';
 import { REPEAT_WINDOW_MIN } from '../timesheet/marks.ts';
 import type { PlannedShift } from '../timesheet/plan.ts';
 import { intersectSpans, lengthOfSpans, type Span, subtractSpans } from '../timesheet/spans.ts';
+import { workAgainstPlan } from '../timesheet/times-to-fill.ts';
 import type { NewBatch } from './contracts/corrections.ts';
 
 /** How far from the start of the excused hours someone who was sent home may really have left. */

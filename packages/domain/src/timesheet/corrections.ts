@@ -3,8 +3,8 @@ import type { Instant, Minutes } from '../time/calendar.ts';
 import type { TimeOff } from './leave.ts';
 import type { Span, Spans } from './spans.ts';
 
-/** How far a punch may be from the time that someone remembers for it. */
-const MAX_MISREMEMBERED_MIN = 30;
+/** How far a punch may be from the time that was planned or remembered for it. */
+export const SAME_TIME_WITHIN_MIN = 30;
 
 /** The words of the approved justification that a correction is part of. */
 export interface CorrectionCause {
@@ -44,7 +44,7 @@ export function addedTimes(
   date: string,
   minutes: readonly Instant[],
   marks: readonly { minute: Instant }[],
-  maxDistanceMin: Minutes = MAX_MISREMEMBERED_MIN,
+  maxDistanceMin: Minutes = SAME_TIME_WITHIN_MIN,
 ): Extract<DayChange, { type: 'add' }>[] {
   return minutes.map((minute) => {
     const others = [...marks.map((mark) => mark.minute), ...minutes.filter((other) => other !== minute)];
