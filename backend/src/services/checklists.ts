@@ -6,10 +6,8 @@ import {
   type ChecklistPeopleQuery,
   type ChecklistPerson,
   type ChecklistProgress,
-  isRespelling,
   matchChecklistItems,
   type Page,
-  requireRenameChoices,
 } from '@batente/domain';
 import type { Actor, Context } from '../context.ts';
 import { findProgress, pageOfAssignees } from '../repositories/checklist-grid.ts';
@@ -102,10 +100,8 @@ export function changeChecklist(
   return changingChecklist(context, actor, id, async (context, record, before) => {
     const { db } = context;
     requireRevision(before.revision, revision);
-    const stored = await findItems(db, [id]);
-    requireRenameChoices(items, stored, isRespelling);
     await updateChecklist(db, id, { name, forNewHires });
-    await replaceItems(db, id, matchChecklistItems(items, stored));
+    await replaceItems(db, id, matchChecklistItems(items, await findItems(db, [id])));
     await closeRequests(db, actor.companyId, id);
     await askForDocuments(context, before);
     const after = await readChecklist(context, actor, id);

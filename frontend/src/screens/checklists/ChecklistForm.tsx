@@ -3,7 +3,6 @@ import {
   type ChecklistFields,
   checklistFields,
   hiringChecklist,
-  isSameName,
   MAX_CHECKLIST_ITEMS,
   requireRenameChoices,
 } from '@batente/domain';
@@ -40,8 +39,7 @@ export function ChecklistForm({ checklist, save }: Props): ReactNode {
     checklistFields,
     checklist ?? { name: '', forNewHires: false, items: [BLANK_ITEM] },
     async (body) => {
-      // Stricter than the server, which would let "CPF" become "CPF do cônjuge".
-      requireRenameChoices(body.items, checklist?.items ?? [], isSameName);
+      requireRenameChoices(body.items, checklist?.items ?? []);
       const { id } = await save(body);
       showToast(t('common:saved'));
       navigation.popTo('Checklist', { id });

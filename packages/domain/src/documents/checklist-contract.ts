@@ -13,7 +13,7 @@ const itemFields = z.object({
   /** Given when the item exists already, so that it can be renamed. */
   id: id.optional(),
   docType: line(80),
-  /** For a renamed item that has files: true makes it another document, and false keeps them under the new name. */
+  /** Makes a renamed item another document, which everyone is asked for. Otherwise its files take the new name. */
   askAgain: z.boolean().optional(),
   required: z.boolean().default(true),
   validityDays: z

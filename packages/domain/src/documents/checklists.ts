@@ -23,38 +23,14 @@ export function matchChecklistItems(
 export const isSameName = (a: string, b: string): boolean =>
   foldForSearch(a.trim()) === foldForSearch(b.trim());
 
-/** One letter missing, or two swapped, in a word of five or more. "Admissional" and "demissional" are no such pair. */
-function isTypo(a: string, b: string): boolean {
-  if (!/^\p{L}{5,} \p{L}{5,}$/u.test(`${a} ${b}`)) return false;
-  let start = 0;
-  while (start < a.length && a[start] === b[start]) start++;
-  const [x, y] = [a.slice(start), b.slice(start)];
-  return x.slice(1) === y || y.slice(1) === x || x.replace(/^(.)(.)/, '$2$1') === y;
-}
-
-/** Whether a new name only adds or drops words at an end, or mends typos, as from "Atestdo" to "Atestado". */
-export function isRespelling(oldName: string, newName: string): boolean {
-  const [a, b] = [foldForSearch(oldName), foldForSearch(newName)];
-  if (` ${a} `.includes(` ${b} `) || ` ${b} `.includes(` ${a} `)) return true;
-  const [oldWords, newWords] = [a.split(' '), b.split(' ')];
-  return (
-    oldWords.length === newWords.length &&
-    oldWords.every((word, index) => word === newWords[index] || isTypo(word, newWords[index] ?? ''))
-  );
-}
-
 /**
- * Refuses a renamed item that has files and no `askAgain`, unless `isSameDocument` holds for its two names.
- * Otherwise renaming "CNH" to "Proof of address" would turn every accepted licence into one.
+ * For the form: refuses a renamed item that has files and no `askAgain`. Otherwise renaming "CNH" to
+ * "Proof of address" would turn every accepted licence into one.
  */
-export function requireRenameChoices(
-  items: ChecklistItemFields[],
-  stored: Checklist['items'],
-  isSameDocument: (oldName: string, newName: string) => boolean,
-): void {
+export function requireRenameChoices(items: ChecklistItemFields[], stored: Checklist['items']): void {
   const undecided = items.flatMap(({ id, docType, askAgain }, index) => {
     const old = stored.find((item) => item.id === id);
-    const needsChoice = askAgain == null && old?.hasFiles && !isSameDocument(old.docType, docType);
+    const needsChoice = askAgain == null && old?.hasFiles && !isSameName(old.docType, docType);
     return needsChoice ? [[`items.${index}.docType`, 'rename_choice_needed']] : [];
   });
   if (undecided.length > 0) throw new ApiError('invalid_request', Object.fromEntries(undecided));
