@@ -93,3 +93,14 @@ test('the Timeline and the ACJEF agree on every day', async () => {
     { numRuns: 6, endOnFailure: true },
   );
 });
+
+test('a day left at noon lacks 4 hours in the Timeline, the ACJEF and Closing', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  await punchDates(server, ana, { [december(7)]: '08:00 12:00' });
+  const query = { from: december(7), to: december(7) };
+  expect(await dayOf(ana, 7)).toMatchObject({ hours: { missing: 240 }, alerts: ['left_early'] });
+  const record = linesOf(await hr.api.exportAcjef({ query })).find((line) => line[9] === '3');
+  expect(record?.slice(82, 86)).toBe('0400');
+  expect((await hr.api.listClosingRows({ query })).items[0].totals.hours.missing).toBe(240);
+});

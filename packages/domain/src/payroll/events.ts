@@ -2,7 +2,7 @@ import type { PayrollTotals } from '../closings/contract.ts';
 import type { Language, Translated } from '../language.ts';
 import { LEAVE_NAMES } from '../leaves/names.ts';
 import type { Minutes } from '../time/calendar.ts';
-import { LEAVE_EFFECTS, type LeaveKind } from '../timesheet/leave.ts';
+import { LEAVE_EFFECTS, type LeaveKind, suspendsContract } from '../timesheet/leave.ts';
 
 const EVENT_NAMES = {
   normal: { en: 'Normal hours', pt: 'Horas normais' },
@@ -81,9 +81,12 @@ export function payrollEntries({
   ].filter(({ minutes, dates }) => minutes > 0 || dates.length > 0);
 }
 
-/** A monthly wage already covers normal hours, and payroll programs take leave through screens of their own. */
-export const changesPay = (event: string): boolean =>
-  !['normal', 'leave', 'leave_hours'].includes(partsOf(event)[0]);
+/** A monthly wage already covers normal hours, and payroll programs take days of leave through screens of their own. */
+export function changesPay(event: string): boolean {
+  const [kind, detail] = partsOf(event);
+  if (kind === 'leave_hours') return suspendsContract(detail as LeaveKind);
+  return kind !== 'normal' && kind !== 'leave';
+}
 
 export function compareEvents(a: string, b: string): number {
   const rank = (event: string): number => Object.keys(EVENT_NAMES).indexOf(partsOf(event)[0]);

@@ -76,7 +76,8 @@ test('a whole absence is deducted as a day and not again as hours', () => {
 
 test('what would leave pay out of a Domínio file, or give it to the wrong person, is found', () => {
   const codes = { 'overtime:50': 'HE', 'overtime:100': '12345', missing: '40', absence: '040' };
-  const events = ['normal', 'night', 'leave:sick', ...Object.keys(codes)].map((event) => ({
+  const uncoded = ['normal', 'night', 'leave:sick', 'leave_hours:medical_visit', 'leave_hours:unpaid'];
+  const events = [...uncoded, ...Object.keys(codes)].map((event) => ({
     event,
     days: Number(event === 'absence'),
   }));
@@ -87,6 +88,7 @@ test('what would leave pay out of a Domínio file, or give it to the wrong perso
   ).toEqual({
     branch: 'dominio_code_missing',
     night: 'dominio_code_missing',
+    'leave_hours:unpaid': 'dominio_code_missing',
     'overtime:50': 'dominio_code_invalid',
     'overtime:100': 'dominio_code_invalid',
     missing: 'dominio_code_mixed',

@@ -47,6 +47,8 @@ export interface LeavePeriod extends TimeOff {
   kind: LeaveKind;
 }
 
+export const suspendsContract = (kind: LeaveKind): boolean => LEAVE_EFFECTS[kind] === 'suspended';
+
 /** The stretch that time off covers on one work date. A whole date's reaches past any shift that the date can have. */
 export function spanOfTimeOff(
   { fromTime, toTime }: TimeOff,

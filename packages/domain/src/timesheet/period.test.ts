@@ -151,6 +151,25 @@ describe('totals', () => {
     expect(timesheetTotals(daysOf(given, 13)).lostRestDates).toEqual([date(13)]);
     expect(timesheetTotals(daysOf({ ...given, kind: 'intern' }, 13)).lostRestDates).toEqual([]);
   });
+
+  test.each(['unpaid', 'social_security'])(
+    'lose no weekly rest on a Sunday that %s leave does not pay',
+    (kind) => {
+      expect(timesheetTotals(daysOf({ leaves: [leave(kind, 8, 20)] }, 7, 13))).toMatchObject({
+        absentDates: [date(7)],
+        lostRestDates: [],
+        leave: [{ dates: expect.arrayContaining([date(13)]) }],
+      });
+    },
+  );
+
+  test('deduct an afternoon, not the whole day, from someone absent after a morning of unpaid leave', () => {
+    expect(timesheetTotals(daysOf({ leaves: [leave('unpaid', 7, 7, '08:00–12:00')] }))).toMatchObject({
+      absentDates: [],
+      hours: { missing: 240 },
+      leave: [{ minutes: 240 }],
+    });
+  });
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { preassignedBreak } from './breaks.ts';
 import type { DayHours } from './contract.ts';
 import type { ImportedTotals, TimesheetDay } from './day.ts';
 import { computeHours, type Cover, NO_BASIS, NO_HOURS, REST_BETWEEN_SHIFTS_MIN } from './hours.ts';
+import { suspendsContract } from './leave.ts';
 import type { DayPunch } from './marks.ts';
 import { coversOn, daysWithStatuses, type TimesheetFacts } from './statuses.ts';
 import { isWholeAbsence } from './totals.ts';
@@ -16,7 +17,16 @@ function hoursOfImported({ hours, missingMin }: ImportedTotals, excused: boolean
   return { ...NO_HOURS, ...hours, expected, [excused ? 'excused' : 'missing']: missingMin };
 }
 
-/** That of the day before. Monday's matters to Wednesday only if its shift of 24 hours ended on Tuesday evening. */
+/** A Sunday that is not paid anyway, as in unpaid leave, has no rest pay to lose. */
+function hasRestPay({ plan, leave }: TimesheetDay): boolean {
+  const isUnpaid = leave.some(({ kind, fromTime }) => suspendsContract(kind) && fromTime === null);
+  return plan.employed && plan.kind !== 'intern' && !isUnpaid;
+}
+
+/**
+ * When the previous work ended, for the rest between shifts. That is yesterday's last mark or, if yesterday had none,
+ * the last of the day before: Monday's shift of 24 hours may end on Tuesday evening.
+ */
 function lastMarkBefore(days: TimesheetDay[], index: number): Instant | undefined {
   const restFrom = (days[index]?.counted[0] ?? Infinity) - REST_BETWEEN_SHIFTS_MIN;
   return days[index - 1]?.counted.at(-1) ?? days[index - 2]?.counted.findLast((minute) => minute > restFrom);
@@ -56,7 +66,7 @@ export function computeTimesheet<P extends DayPunch>(
 
     absentThisWeek ||= isWholeAbsence(day);
     if (weekdayOf(day.day) === 0) {
-      day.losesWeeklyRest = absentThisWeek && plan.employed && plan.kind !== 'intern';
+      day.losesWeeklyRest = absentThisWeek && hasRestPay(day);
       absentThisWeek = false;
     }
   });

@@ -3,7 +3,7 @@ import { plannedMinutes } from './breaks.ts';
 import type { DayHours } from './contract.ts';
 import type { TimesheetDay } from './day.ts';
 import { NO_HOURS } from './hours.ts';
-import { LEAVE_EFFECTS, type LeaveKind, type LeavePeriod, spanOfTimeOff } from './leave.ts';
+import { type LeaveKind, type LeavePeriod, spanOfTimeOff, suspendsContract } from './leave.ts';
 import { addOvertime } from './overtime.ts';
 import { intersectSpans, lengthOfSpans } from './spans.ts';
 
@@ -30,11 +30,13 @@ export const unexcusedLateMin = (day: Pick<TimesheetDay, 'excused' | 'lateMin'>)
 export const endedIncomplete = (day: Pick<TimesheetDay, 'incomplete' | 'ended'>): boolean =>
   day.incomplete && day.ended;
 
-/** All of a working day is to be deducted: an absence, or a day of disciplinary suspension. */
-export function isWholeAbsence({ ended, counted, workedMin, hours }: TimesheetDay): boolean {
-  return (
-    ended && counted.length === 0 && workedMin === 0 && hours.missing > 0 && hours.missing === hours.expected
-  );
+/**
+ * All of a working day is to be deducted: an absence, or a day of disciplinary suspension. A day with some hours of
+ * unpaid leave is not, since payroll deducts those hours as leave.
+ */
+export function isWholeAbsence({ ended, counted, workedMin, hours, leave }: TimesheetDay): boolean {
+  if (!ended || counted.length > 0 || workedMin > 0 || hours.missing === 0) return false;
+  return hours.missing === hours.expected && !leave.some(({ kind }) => suspendsContract(kind));
 }
 
 export function sumHours(all: readonly DayHours[]): DayHours {
@@ -58,7 +60,7 @@ export function sumHours(all: readonly DayHours[]): DayHours {
 /** A note for 09:00–14:00 takes 4 hours of an office day, since the break was not to be worked. */
 function minutesTaken({ plan, hours, basis }: TimesheetDay, kind: LeaveKind, leave: LeavePeriod[]): Minutes {
   if (!plan.shift) return 0;
-  if (LEAVE_EFFECTS[kind] === 'suspended') return plannedMinutes(plan.shift) - hours.expected;
+  if (suspendsContract(kind)) return plannedMinutes(plan.shift) - hours.expected;
   const covered = leave.map((period) => spanOfTimeOff(period, plan));
   return lengthOfSpans(intersectSpans([...basis.excused, ...basis.missing], covered));
 }
