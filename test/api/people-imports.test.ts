@@ -192,6 +192,14 @@ test('a row that dismisses the last HR manager is a bad row, and the others are 
   expect(await importLines(hr, ...lines)).toMatchObject(outcome);
 });
 
+test('a row that rehires a former HR manager gives them the access of an employee', async () => {
+  const { hr, addPerson } = await createEmptyCompany(server);
+  const { id } = await addPerson({ role: 'hr', cpf: CPF_A, hiredOn: '2020-03-02' });
+  await hr.api.terminatePerson({ params: { id }, body: { lastDay: '2021-03-01' } });
+  await importLines(hr, 'cpf;admissão;cargo', `${CPF_A};02/03/2026;Caixa`);
+  expect(await hr.api.getPerson({ params: { id } })).toMatchObject({ active: true, role: 'employee' });
+});
+
 test("a rotating schedule needs each person's place in its cycle", async () => {
   const { hr } = await createEmptyCompany(server);
   const cycle = [{ start: '07:00', end: '19:00' }, null];

@@ -99,7 +99,9 @@ function personAfter(
   if (before) person = editPerson(rules, before, changes);
   else if (name) person = draftPerson(rules, { ...changes, name, role: 'employee' });
   else throw new RowProblem('cell_missing', 'name');
-  return lastDay ? withHistory(person, withLastDay(person.history, lastDay), rules.today) : person;
+  if (lastDay) person = withHistory(person, withLastDay(person.history, lastDay), rules.today);
+  // Neither the file nor its preview shows roles, so a former HR manager must not get HR's access back through it.
+  return before && !before.active && person.active ? editPerson(rules, person, { role: 'employee' }) : person;
 }
 
 function problemIn(error: unknown): RowProblem {
