@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 import { MAX_PUNCHES_PER_DAY, MAX_PUNCHES_PER_SYNC } from '@batente/domain';
 import { expect, onTestFinished, test } from 'vitest';
+import { endAllSessions } from '../../backend/src/repositories/installation.ts';
 import { pendingCount, startSharedClock, strandedCount } from '../../companion/src/clock/shared-clock.ts';
 import { createVisitSteps } from '../../companion/src/clock/visit.ts';
 import { EMPLOYEE_FACE, STRANGER_FACE } from '../../dev/standins/world.ts';
 import { useServer } from '../api/use-server.ts';
 import { createFakeStorage } from '../fakes/storage.ts';
-import { createCompany } from '../support/company.ts';
+import { actingAs, createCompany } from '../support/company.ts';
 import { createLine } from '../support/line.ts';
 import { eventually } from '../support/server.ts';
 import { badgeOf, pairSharedClock } from '../support/shared-clock.ts';
@@ -195,4 +196,15 @@ test('a revoked clock hands in its queue, and then holds nothing of anyone', asy
     { personName: 'Bruno Lima', error: 'companion_revoked' },
   ]);
   expect([...disk.items.keys()]).toEqual(['device-clock']);
+});
+
+test('HR can accept the badge punches that a clock took while the server was being restored', async () => {
+  const { hr, brunos, line, start } = await createTablet();
+  const tablet = await start();
+  line.state = 'down';
+  await endAllSessions(server.context.db, server.clock.now());
+  await tablet.identify(brunos);
+  await tablet.reconnect(() => tablet.store.getState().released);
+  const { api } = await actingAs(server, hr.id);
+  expect((await api.listRejectedPunches({ query: {} })).items).toMatchObject([{ state: 'waiting' }]);
 });

@@ -20,14 +20,16 @@ function refusalOfBadge(
   punch: DevicePunch & SentPunch,
   badges: BadgeRow[],
   delivery: Delivery,
+  deviceRevokedAt: Date | null,
 ): ErrorCode | null {
   if (!punch.qrCode) return punch.method === 'badge' ? 'badge_invalid' : null;
   const shown = badgeDigest(punch.qrCode);
   const badge = badges.find(({ digest, personId }) => digest === shown && personId === punch.personId);
   if (!badge) return 'badge_invalid';
-  return badge.revokedAt && badge.revokedAt.getTime() <= trueMomentOf(punch, delivery)
-    ? 'badge_revoked'
-    : null;
+  const revokedAt = badge.revokedAt?.getTime();
+  // A restore revokes all devices and badges at once. The device's refusal then applies, which HR can overrule.
+  if (revokedAt === undefined || revokedAt === deviceRevokedAt?.getTime()) return null;
+  return revokedAt <= trueMomentOf(punch, delivery) ? 'badge_revoked' : null;
 }
 
 const madeAt = (punch: SentPunch): number => ('at' in punch ? Date.parse(punch.at) : 0);
@@ -42,7 +44,7 @@ export async function syncSharedClock(
   const device = await findDevice(context.db, companionId);
   if (!device) throw new ApiError('companion_revoked');
   if (!device.everSharedClock) throw new ApiError('shared_clock_off');
-  const { companyId, siteId } = device;
+  const { companyId, siteId, revokedAt } = device;
   const refusal = device.revokedAt
     ? 'companion_revoked'
     : device.sharedClock
@@ -74,7 +76,7 @@ export async function syncSharedClock(
       punches: [{ ...punch, deviceId: companionId, collector: 'shared_clock' }],
       sharedClock: {
         siteId,
-        badgeRefusal: refusalOfBadge(punch, badges, delivery),
+        badgeRefusal: refusalOfBadge(punch, badges, delivery, revokedAt),
         holdsFace: person.consentAt !== null && person.consentAt.getTime() <= trueMomentOf(punch, delivery),
       },
     });
