@@ -44,6 +44,11 @@ test('a social name is shown everywhere but in legal records, and either name fi
   expect(lists.map(({ items: [first] }) => first.personName ?? first.name)).toEqual(
     Array(5).fill('Bruna Prado'),
   );
+  await sync(server, sol, [facePunch('2026-12-03T08:00:00-03:00', { offline: true })]);
+  const summary = await hr.api.summarizeExport({
+    query: { kind: 'afdt', from: '2026-12-03', to: '2026-12-03' },
+  });
+  expect(summary.items[0].incompleteDays).toMatchObject([{ name: 'Bruna Prado' }]);
   for (const search of ['zeca', 'bruna', '']) {
     const [first] = (await hr.api.listPeople({ query: { search } })).items;
     expect(first).toMatchObject({ name: 'Zeca Prado', displayName: 'Bruna Prado' });

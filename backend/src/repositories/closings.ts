@@ -28,7 +28,7 @@ export function findClosings(
   id?: string,
 ): Promise<(ClosingRecord & { authorName: string })[]> {
   return db
-    .select({ ...getTableColumns(closings), authorName: people.name })
+    .select({ ...getTableColumns(closings), authorName: people.displayName })
     .from(closings)
     .innerJoin(people, eq(people.id, closings.authorId))
     .where(and(eq(closings.companyId, companyId), id ? eq(closings.id, id) : undefined))

@@ -46,7 +46,7 @@ async function summarizeDays(context: Context, heading: FileHeading): Promise<Ex
     for (const day of days) {
       for (const mark of day.marks) if (mark.punch) summary.punches++;
       if (endedIncomplete(day) && summary.incompleteCount++ < MAX_INCOMPLETE_DAYS_LISTED)
-        summary.incompleteDays.push({ personId: person.id, name: person.name, date: day.date });
+        summary.incompleteDays.push({ personId: person.id, name: person.displayName, date: day.date });
     }
   }
   return summary;
