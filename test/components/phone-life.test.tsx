@@ -72,13 +72,16 @@ test('the device check names a camera that gives no frame, and goes on to the en
   });
   const start = await screen.findByRole('button', { name: 'Start the check' });
 
-  const later = jest.spyOn(globalThis, 'setTimeout');
-  // The press itself lasts as long as the check.
-  fireEvent.press(start);
-  await waitFor(() => expect(takePhoto).toHaveBeenCalled());
-  const [giveUp] = later.mock.calls.findLast(([, ms]) => ms === 15_000)!;
-  later.mockRestore();
-  giveUp();
+  // Skips the camera's 15 seconds. Testing Library would take a Jest spy on `setTimeout` for fake timers.
+  const { setTimeout } = globalThis;
+  globalThis.setTimeout = (run, ms, ...rest) => setTimeout(run, ms === 15_000 ? 0 : ms, ...rest);
+  try {
+    // The press itself lasts as long as the check.
+    fireEvent.press(start);
+    await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+  } finally {
+    globalThis.setTimeout = setTimeout;
+  }
   await screen.findByText(/^The camera gave no picture/);
   await screen.findByText('Share the result');
 });
