@@ -132,6 +132,9 @@ test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
     onTestFinished(async () => void (await Promise.all([rm(folder, { recursive: true }), elsewhere.drop()])));
     const [run, file] = [promisify(execFile), join(folder, 'batente.dump')];
     await run('pg_dump', ['--format=custom', `--file=${file}`, settings.DATABASE_URL]);
+    const env = { ...process.env, ...settings, DATABASE_URL: elsewhere.url };
+    const endSessions = () => run('npm', ['run', 'end-sessions'], { env, cwd: projectPath() });
+    await expect(endSessions()).rejects.toThrow('Restore the backup into it first');
     await run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${elsewhere.url}`, file]);
 
     const restored = installation.spawn({ DATABASE_URL: elsewhere.url, PORT: await freePort() });
@@ -153,8 +156,7 @@ test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
       companyId: company.company.id,
       sessionEpoch: 1,
     });
-    const env = { ...process.env, ...settings, DATABASE_URL: elsewhere.url };
-    await run('npm', ['run', 'end-sessions'], { env, cwd: projectPath() });
+    expect((await endSessions()).stderr).not.toContain('error handlers');
     for (const api of [asAna, asHr, apiAt(restored.url, () => laterToken)])
       await expect(api.getAccount({})).rejects.toMatchObject({ status: 401 });
     await restored.stop();

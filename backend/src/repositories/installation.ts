@@ -18,6 +18,13 @@ export async function keepFirstSecretCheck(db: Database, secretCheck: string): P
   return onlyRow(await db.select().from(installation)).secretCheck;
 }
 
+export async function hasBatenteTables(db: Database): Promise<boolean> {
+  const { rows } = await db.execute<{ found: boolean }>(
+    sql`select to_regclass('punches') is not null as found`,
+  );
+  return onlyRow(rows).found;
+}
+
 export async function endAllSessions(db: Database, now: Date): Promise<void> {
   // Adding 1 to each epoch is not enough: a token issued after the backup was taken may carry that very epoch.
   const unusedEpoch = Math.floor((now.getTime() - Date.UTC(2026, 0)) / 1000);
