@@ -31,7 +31,7 @@ import { requireRevision, revisionOf } from './revisions.ts';
 import type { Period } from './timesheet/groups.ts';
 import { requireClosed } from './timesheet-reports/read.ts';
 
-const MAX_NAMED = 5;
+const MAX_NAMES_SHOWN = 5;
 const numberOrder = new Intl.Collator('en', { numeric: true });
 
 interface Payroll extends Period {
@@ -117,7 +117,7 @@ function summaryOf({ from, to, people }: Payroll): PayrollSummary {
     ],
     unnumbered: {
       count: unnumbered.length,
-      firstNames: unnumbered.slice(0, MAX_NAMED).map(({ name }) => name),
+      firstNames: unnumbered.slice(0, MAX_NAMES_SHOWN).map(({ name }) => name),
     },
   };
 }

@@ -85,7 +85,7 @@ export async function readClockSetup(context: Context, actor: Actor): Promise<Cl
     pageOfPunches(db, personScope(actor.companyId, actor.id), { limit: 20 }),
   ]);
   return {
-    // Read last, because the phone takes every recent punch to be in its day already.
+    // Read after the recent punches, because the phone assumes that `days` includes all of them.
     days: await readClockDays(context, actor.company, actor),
     sites: allowedSites(sites, termsOn(history, today).siteIds),
     faceGate: faceGateOf(actor),

@@ -48,7 +48,7 @@ function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
   const firstDaysAway = terms
     .filter(({ employed }, index) => !employed && terms[index - 1]?.employed)
     .map(({ effectiveOn }) => effectiveOn);
-  // HR may record a closed period's last date as a last day afterwards. The next period then pays.
+  // A dismissal can be dated on a period's last date after it closed. The balance is then paid in the next period.
   return firstDaysAway
     .filter((date) => date > closedThrough)
     .map((date) => (addDays(date, -1) === closedThrough ? date : addDays(date, -1)));
@@ -60,7 +60,7 @@ function returnDaysIn(terms: PlanTerms[]): string[] {
   return terms.filter((_, index) => isIn[index] && !isIn[index - 1]).map(({ effectiveOn }) => effectiveOn);
 }
 
-/** Reads all that some people's banks depend on, but for the days from `givenFrom` on, which the caller has anyway. */
+/** Reads what these people's banks depend on, except the days from `givenFrom` on. The caller passes those in. */
 export async function loadBankLedgers(
   context: Pick<Context, 'db' | 'clock'>,
   company: Employer,

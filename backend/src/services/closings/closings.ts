@@ -119,7 +119,7 @@ export async function closePeriod(
   return readClosing(context, actor, id);
 }
 
-/** A period that was closed after a later one takes over its people's banks when the later one is reopened. */
+/** If April was closed before March, April settled the banks of both. When April is reopened, March must settle its own. */
 async function settleBanksAgain(context: Context, { company }: Actor): Promise<void> {
   for (const { closingId, to, personIds } of await findUnsettledBanks(context.db, company.id)) {
     const ledgerOf = await loadBankLedgers(context, company, personIds, { from: to, to }, addDays(to, 1));

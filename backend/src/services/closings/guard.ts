@@ -22,9 +22,9 @@ import { findEmploymentHistories } from '../../repositories/employment.ts';
 import { findPersonIds } from '../../repositories/people-bulk.ts';
 import { type CalendarOf, loadCalendars } from '../timesheet/calendars.ts';
 
-/** A change that is refused is mostly refused for the first people, so the others need not be compared. */
+/** People are checked in batches, so that a refusal usually comes before everyone's plans are compared. */
 const PEOPLE_PER_CHECK = 200;
-/** How far before a closed period the days that its banks took in are watched: the longest term of a bank. */
+/** A closing also locks the earlier days that it settled in an hour bank, up to the longest term of a bank. */
 const BANK_DAYS = 366;
 
 async function requireUnlocked(db: Database, companyId: string, ranges: DateRange[]): Promise<void> {

@@ -38,7 +38,7 @@ export function mailInvitations(
   return queueLetters(context, letters);
 }
 
-function obstacleFor({ person: { role, active } }: StoredProfile): SkippedAddress['reason'] | null {
+function skipReasonOf({ person: { role, active } }: StoredProfile): SkippedAddress['reason'] | null {
   if (role === 'candidate') return active ? null : 'archived';
   return active ? 'staff' : null;
 }
@@ -70,7 +70,7 @@ export function inviteCandidates(
       })),
     );
     const known = await findProfiles(db, companyId, { addresses: invitees.map(({ email }) => email) });
-    const eligibleIds = known.filter((stored) => !obstacleFor(stored)).map(({ person }) => person.id);
+    const eligibleIds = known.filter((stored) => !skipReasonOf(stored)).map(({ person }) => person.id);
     const started = new Set(await startApplications(db, opening.id, eligibleIds, 'invited', now));
     await applyStageEffects(context, companyId, [...started]);
     await mailInvitations(
@@ -88,7 +88,7 @@ export function inviteCandidates(
       if (started.has(personId)) {
         outcome.invited.push({ ...invitee, personId });
         record({ action: 'candidate.invited', personId, subject: opening.title });
-      } else outcome.skipped.push({ text: invitee.email, reason: obstacleFor(stored) ?? 'candidate' });
+      } else outcome.skipped.push({ text: invitee.email, reason: skipReasonOf(stored) ?? 'candidate' });
     }
     return { ...outcome, skipped: [...outcome.skipped, ...skipped] };
   });

@@ -24,7 +24,7 @@ import { audited } from '../audit.ts';
 import { timeAt } from '../days/time-at.ts';
 import { readTimesheet } from '../timesheet/read.ts';
 import { annulDecisions, mailOutcome, requireChangeableDays } from './decide.ts';
-import { barredPersonId, describeChanges } from './read.ts';
+import { ownIdToExclude, describeChanges } from './read.ts';
 
 interface PersonDay {
   person: Employee;
@@ -49,8 +49,8 @@ async function chosenPeople(context: Context, actor: Actor, batch: NewBatch): Pr
   const scope = personIds ? { ...actor.scope, personIds } : actor.scope;
   if (personIds && (await countStaff(db, scope)) < new Set(personIds).size) throw new ApiError('not_found');
   if (siteId) orNotFound((await findSites(db, actor.companyId)).find(({ id }) => id === siteId));
-  const barred = await barredPersonId(context, actor);
-  return (await findBatchPeople(db, scope, batch)).filter(({ id }) => id !== barred);
+  const excludedId = await ownIdToExclude(context, actor);
+  return (await findBatchPeople(db, scope, batch)).filter(({ id }) => id !== excludedId);
 }
 
 /** Stores a batch, and returns each chosen person's day from before it, with what it changes there. */
@@ -130,15 +130,22 @@ export function applyBatch(context: Context, actor: Actor, batch: NewBatch): Pro
   return audited(context, actor, async (context, record) => {
     // If two corrections are sent at once, the second must see what the first one changed.
     await lockCompany(context.db, actor.companyId);
-    const mended = (await saveBatch(context, actor, id, batch)).filter(({ changes }) => changes.length > 0);
-    if (mended.length === 0) throw new ApiError('nothing_to_correct');
+    const corrected = (await saveBatch(context, actor, id, batch)).filter(
+      ({ changes }) => changes.length > 0,
+    );
+    if (corrected.length === 0) throw new ApiError('nothing_to_correct');
 
-    for (const { person, day, changes } of mended) {
+    for (const { person, day, changes } of corrected) {
       const after = { ...describeChanges(changes, day.plan.zone), comment: text };
       record({ action: 'correction.created', personId: person.id, subject: date, after });
     }
-    const told = mended.map(({ person, changes }) => ({ personId: person.id, date, endDate: date, changes }));
-    await mailOutcome(context, told, 'corrected');
+    const notices = corrected.map(({ person, changes }) => ({
+      personId: person.id,
+      date,
+      endDate: date,
+      changes,
+    }));
+    await mailOutcome(context, notices, 'corrected');
     return readBatch(context, actor, id);
   });
 }

@@ -20,8 +20,8 @@ import { timeAt } from '../days/time-at.ts';
 import { type CalendarOf, loadCalendars } from '../timesheet/calendars.ts';
 import { describeUploads } from '../uploads.ts';
 
-/** Nobody decides their own justifications, but for a company's only HR manager, who has nobody to ask. */
-export async function barredPersonId({ db }: Context, actor: Actor): Promise<string | undefined> {
+/** Nobody decides their own justifications, except a company's only HR manager, who has nobody to ask. */
+export async function ownIdToExclude({ db }: Context, actor: Actor): Promise<string | undefined> {
   const isOnlyHr = actor.scope.reach === 'company' && (await findActiveHr(db, actor.companyId)).length === 1;
   return isOnlyHr ? undefined : actor.id;
 }
@@ -59,12 +59,13 @@ export async function describeJustifications(
     context,
     rows.flatMap((row) => row.attachments),
   );
-  const barred = rows.some(({ personId }) => personId === actor.id) && (await barredPersonId(context, actor));
+  const excludedId =
+    rows.some(({ personId }) => personId === actor.id) && (await ownIdToExclude(context, actor));
 
   return rows.map((row) => {
     const { personId, state, changes, annulledAt } = row;
     const asSupervisor = seesAsSupervisor(actor, personId);
-    const mayJudge = actor.scope.reach !== 'self' && personId !== barred;
+    const mayJudge = actor.scope.reach !== 'self' && personId !== excludedId;
     // What HR wrote on it may speak of health.
     const commentBy = (writerId: string | null, comment: string): string =>
       asSupervisor && writerId !== actor.id ? '' : comment;
@@ -116,13 +117,13 @@ export async function listJustifications(
   const isQueue = query.state === 'pending' && !query.personId && actor.scope.reach !== 'self';
   const page = await pageOfJustifications(context.db, await narrowScope(context, actor, query.personId), {
     ...query,
-    exceptPersonId: isQueue ? await barredPersonId(context, actor) : undefined,
+    exceptPersonId: isQueue ? await ownIdToExclude(context, actor) : undefined,
   });
   return { ...page, items: await describeJustifications(context, actor, page.items) };
 }
 
 export async function countPending(context: Context, actor: Actor): Promise<{ count: number }> {
-  const exceptPersonId = await barredPersonId(context, actor);
+  const exceptPersonId = await ownIdToExclude(context, actor);
   return { count: await countJustifications(context.db, actor.scope, { state: 'pending', exceptPersonId }) };
 }
 

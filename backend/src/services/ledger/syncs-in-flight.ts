@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 
-// Sending a receipt costs many times what storing its punch does, and nobody stands waiting for it.
-// The count is the process's own, like the event loop that the two compete for.
+// Receipts wait while punches are being synced, since mailing one costs far more than storing its punch.
+// Each process counts its own syncs, because what the two compete for is its event loop.
 
 const MAX_WAIT_MS = 1000;
 

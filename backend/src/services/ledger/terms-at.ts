@@ -36,7 +36,8 @@ export function allowedSitesAt(owner: PunchOwner, facts: BatchFacts, moment: num
   const addedBy = moment < facts.company.createdAt ? Infinity : moment;
   const sites = facts.sites.filter((site) => (site.createdAt ?? 0) <= addedBy && !wasDeletedBy(site, moment));
   const allowed = allowedSites(sites, termsAt(owner, facts, moment).siteIds);
-  // Deleting a site takes it out of people's terms for the whole of that day, so it counts for all until then.
+  // Terms are dated by the day, so a site deleted at noon is already gone from them that morning. In its last 24 hours
+  // it is therefore allowed for everyone.
   const justDeleted = sites.filter((site) => wasDeletedBy(site, moment + DAY_MS));
   return [...new Set([...allowed, ...justDeleted])].map((site) => siteAsOf(site, moment));
 }

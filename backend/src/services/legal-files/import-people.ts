@@ -4,7 +4,7 @@ import { workerColumn, workerIn, type WorkerNumbers } from '@batente/domain/lega
 import type { Newcomer, NumberedPerson } from '../../repositories/legal-files.ts';
 
 /** How many people, and how many recorders, one file may name. It bounds the memory that reading takes. */
-export const MAX_NAMED = 50_000;
+export const MAX_PEOPLE_OR_RECORDERS = 50_000;
 
 export interface ImportedPerson extends WorkerNumbers {
   id: string;
@@ -37,8 +37,8 @@ export class ImportPeople {
     if (seen) return seen;
     const numbers = workerIn(column);
     if (!numbers) return null;
-    if (this.workers.size >= MAX_NAMED) throw new ApiError('import_file_too_varied');
-    const worker = this.workers.get(workerColumn(numbers)) ?? this.meet(numbers);
+    if (this.workers.size >= MAX_PEOPLE_OR_RECORDERS) throw new ApiError('import_file_too_varied');
+    const worker = this.workers.get(workerColumn(numbers)) ?? this.matchOrDraft(numbers);
     this.workers.set(workerColumn(numbers), worker).set(column, worker);
     return worker;
   }
@@ -51,7 +51,8 @@ export class ImportPeople {
     if (worker && name) worker.name = structuredClone(name.replace(/ +/g, ' '));
   }
 
-  strangerIds(): string[] {
+  /** Those whose records are dropped: the company has no such employee, and the file adds none. */
+  unmatchedIds(): string[] {
     return this.withStatus('unknown', 'candidate').map((worker) => worker.id);
   }
 
@@ -69,7 +70,7 @@ export class ImportPeople {
     return [...new Set(this.workers.values())].filter((worker) => statuses.includes(worker.status));
   }
 
-  private meet(numbers: WorkerNumbers): ImportedPerson {
+  private matchOrDraft(numbers: WorkerNumbers): ImportedPerson {
     const person = this.people.get(workerColumn(numbers));
     // V8 holds a new UUID as a chain of concatenated parts. Copying flattens it, which makes writing each
     // record faster.

@@ -12,7 +12,7 @@ import {
 import { type Entry, type Listener, recorderOf, type Source } from '@batente/domain/legal-files';
 import type { Removal } from '../../repositories/import-removals.ts';
 import type { StagedFile, StagedRecord } from '../../repositories/import-staging.ts';
-import { MAX_NAMED, type ImportPeople, type ImportedPerson } from './import-people.ts';
+import { MAX_PEOPLE_OR_RECORDERS, type ImportPeople, type ImportedPerson } from './import-people.ts';
 
 /** Counts every remark about a line, and keeps the first ones. */
 class Remarks<Code> {
@@ -132,7 +132,7 @@ export class RecordCollector implements Listener, StagedFile {
   private sourceNamed(name: string, recorder: string | null, recorderNumber: string): number {
     const seen = this.sourceByName.get(name);
     if (seen !== undefined) return seen;
-    if (this.sources.length >= MAX_NAMED) throw new ApiError('import_file_too_varied');
+    if (this.sources.length >= MAX_PEOPLE_OR_RECORDERS) throw new ApiError('import_file_too_varied');
     this.sourceByName.set(structuredClone(name), this.sources.length);
     return this.sources.push(structuredClone({ recorder, recorderNumber })) - 1;
   }

@@ -25,7 +25,7 @@ interface StagedImport {
 }
 
 /** Reading a whole piece in one go would keep punches waiting. */
-const SHORT_STRETCHES = /.{1,16000}/gs;
+const TEXT_SLICES = /.{1,16000}/gs;
 
 const sumOf = (counted: { count: number }[]): number => counted.reduce((sum, { count }) => sum + count, 0);
 const dateOrNull = (day: number): string | null => (Number.isFinite(day) ? dateOfDay(day) : null);
@@ -55,12 +55,12 @@ export async function stageImport(
   await createStaging(client);
   for (let position = 0; position < job.pieceCount; position++) {
     const text = await textOfPiece(db, job.id, position);
-    await mapYielding(text.match(SHORT_STRETCHES) ?? [], (stretch) => reader.push(stretch));
+    await mapYielding(text.match(TEXT_SLICES) ?? [], (slice) => reader.push(slice));
     if (position === job.pieceCount - 1) reader.end();
     await stage(client, collector.takeRecords());
   }
 
-  errors.addRemoved(await removeRecordsOf(client, importPeople.strangerIds()), 'unknown_pis');
+  errors.addRemoved(await removeRecordsOf(client, importPeople.unmatchedIds()), 'unknown_pis');
   const duplicates = await removeDuplicates(client, company.id, collector);
   for (const removal of duplicates) warnings.addRemoved(removal, 'different_duplicate');
 

@@ -61,7 +61,7 @@ function requireKnownIds(rules: PeopleRules, history: EmploymentPeriod[], change
   if (changes.siteIds?.some((id) => !rules.siteIds.has(id))) throw new ApiError('unknown_site');
 }
 
-/** A first schedule or first sites also cover the person's earlier days, but for those that are closed. */
+/** A first schedule or first sites also cover the person's earlier days, except closed ones. */
 function firstOpenDate({ closedThrough }: PeopleRules, history: EmploymentPeriod[]): string {
   const hiredOn = history[0]?.hiredOn;
   return closedThrough && hiredOn && hiredOn <= closedThrough ? addDays(closedThrough, 1) : SINCE_ALWAYS;

@@ -20,7 +20,7 @@ import { cancelTermination, rehirePerson, terminatePerson, undoTermsChange } fro
 import { changePerson, changeTerms } from './people.ts';
 import { loadPlanTerms } from './plan-terms.ts';
 
-function make(context: Context, actor: Actor, call: DatedCall): Promise<unknown> {
+function applyCall(context: Context, actor: Actor, call: DatedCall): Promise<unknown> {
   switch (call.route) {
     case 'updatePerson':
       return changePerson(context, actor, call.params.id, call.body);
@@ -82,7 +82,7 @@ export async function measureImpact(context: Context, actor: Actor, call: DatedC
   const [before, after] = await withoutSaving(context, async (context) => {
     await lockCompany(context.db, actor.companyId);
     const workBefore = await loadPlannedWork(context.db, actor.companyId, personIds, today);
-    await make(context, actor, call);
+    await applyCall(context, actor, call);
     return [workBefore, await loadPlannedWork(context.db, actor.companyId, personIds, today)];
   });
 

@@ -132,7 +132,7 @@ export function submitProfile(context: Context, actor: Actor): Promise<Profile> 
   });
 }
 
-/** The answers stay as a draft, and the result goes until they are submitted again. */
+/** The answers stay as a draft, and there is no result until they are submitted again. */
 export function reopenQuestionnaire(context: Context, actor: Actor, personId: string): Promise<void> {
   return changingProfile(context, actor, personId, async (context, stored, record) => {
     if (!stored.saved?.completedAt) return;

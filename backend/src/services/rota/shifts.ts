@@ -61,9 +61,9 @@ async function requireChangeable(context: Context, actor: Actor, changes: Change
 
 /** Each person gets one mail. It names past days too, since a new plan for one changes what they are paid. */
 async function tellOfChanges(context: Context, actor: Actor, days: ChangedDay[]): Promise<void> {
-  const told = days.filter(({ personId }) => personId !== actor.id);
-  const daysOf = byPerson(told.sort((a, b) => a.date.localeCompare(b.date)));
-  const recipients = await findRecipients(context.db, peopleIn(told));
+  const othersDays = days.filter(({ personId }) => personId !== actor.id);
+  const daysOf = byPerson(othersDays.sort((a, b) => a.date.localeCompare(b.date)));
+  const recipients = await findRecipients(context.db, peopleIn(othersDays));
   await queueLetters(
     context,
     [...recipients.values()].map((to) => changedShiftsLetter(to, daysOf(to.id), context.settings.PUBLIC_URL)),

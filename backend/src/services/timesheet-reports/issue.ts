@@ -61,7 +61,7 @@ export async function queueAnnouncement({ db }: Context, announcement: Announcem
   await insertJobs(db, 'announceTimesheets', [{ payload: announcement, priority: 0 }]);
 }
 
-/** Tells everyone once, but for those whose timesheet is the one that they answered before a reopening. */
+/** Tells everyone once, except those whose timesheet is the one that they answered before a reopening. */
 export async function announceTimesheets(
   context: Context,
   { companyId, closingId }: Announcement,

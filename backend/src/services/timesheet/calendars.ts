@@ -10,7 +10,7 @@ import { loadInGroups, type Period } from './groups.ts';
 
 export type { Employer };
 
-/** A calendar is right on any date, but for overrides, which it has only within the period that it was loaded for. */
+/** A calendar answers for any date, but has the rota's overrides only for the period that it was loaded for. */
 export type CalendarOf = (personId: string) => WorkCalendar;
 
 export type CalendarMaker = (facts?: PersonPlanFacts) => WorkCalendar;

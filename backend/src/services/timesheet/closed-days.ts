@@ -30,14 +30,15 @@ function punchesOf<P extends DayPunch>(...days: TimesheetDay<P>[]): P[] {
   return punches;
 }
 
-function reachOf(days: TimesheetDay[], calendar: WorkCalendar): Pick<ClosedPunches, 'since' | 'until'> {
+/** The minutes in which a punch that arrives later would belong to these days. */
+function punchWindowOf(days: TimesheetDay[], calendar: WorkCalendar): Pick<ClosedPunches, 'since' | 'until'> {
   const firstDay = Math.min(...days.map(({ day }) => day));
   const nextDay = firstDay + days.length;
   const minutes = days.flatMap(({ marks }) => marks.map(({ minute }) => minute));
   const lastWorked = days.findLast(({ counted }) => counted.length > 0);
   const latest = Math.max(...minutes);
   let until = Math.max(firstMinuteOf(calendar, nextDay), latest + 1);
-  // An entry with no exit takes one well into the next date.
+  // If the last entry has no exit, a punch well into the next date could still be that exit.
   while (lastWorked && dayOfNextPunch(calendar, { ...lastWorked, latest }, until) < nextDay) until++;
   return { since: Math.min(firstMinuteOf(calendar, firstDay), ...minutes), until };
 }
@@ -56,7 +57,7 @@ export async function packDays(
       first: minutes[0] ?? null,
       last: minutes.at(-1) ?? null,
       total: minutes.length,
-      ...reachOf(days, calendar),
+      ...punchWindowOf(days, calendar),
     },
   };
 }

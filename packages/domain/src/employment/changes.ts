@@ -95,7 +95,7 @@ export function withReactivation(history: EmploymentPeriod[], today: string): Em
   return lastDay && lastDay < today ? withRehiring(history, today) : withDeactivated(history, today, false);
 }
 
-/** It holds from today on, also over a rehiring that is still ahead. */
+/** Deactivates or reactivates from today on. A rehiring that is planned for later does not undo it. */
 export function withDeactivated(
   history: EmploymentPeriod[],
   today: string,

@@ -105,7 +105,7 @@ export const AFDT = {
     /** Entry, exit or disregarded. */
     direction: oneOf('E', 'S', 'D'),
     pair: count(2),
-    /** Original, typed in or preset. */
+    /** Original, typed in or pre-assigned. */
     origin: oneOf('O', 'I', 'P'),
     reason: text(100),
   }),

@@ -68,7 +68,7 @@ function mark(values: Read<typeof AFDT.mark>): Entry | LineError | null {
   const reason = values.reason ?? '';
   if (at === null) return 'bad_date';
   if (!worker || !direction || !origin) return 'bad_field';
-  // A preset break comes from the schedule, and a typed time that was set aside never counted.
+  // A pre-assigned break comes from the schedule, and a typed time that was set aside never counted.
   if (origin === 'P' || (origin === 'I' && direction === 'D')) return null;
   const setAside = reason === REPEAT_REASON ? 'repeated' : 'disregarded';
   const type = origin === 'I' ? 'added' : direction === 'D' ? setAside : 'counted';

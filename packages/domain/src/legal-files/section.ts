@@ -60,7 +60,7 @@ export class Section {
     if (this.waiting.size === LOOK_AHEAD) this.settle();
   }
 
-  /** Says which of the three files this was, if anything told. */
+  /** Says which of the three files this was, if any line showed it. */
   close(trailer?: { number: number; line: string }): LegalFileKind | null {
     const { kind } = this.habits ?? this.settle();
     if (!trailer && this.soundRecords > 0) this.listener.warning(this.lastLine, 'no_trailer');

@@ -15,7 +15,7 @@ interface TreatedMark {
   /** Entry, exit or disregarded. */
   direction: 'E' | 'S' | 'D';
   pair: number;
-  /** Original, typed in or preset. */
+  /** Original, typed in or pre-assigned. */
   origin: 'O' | 'I' | 'P';
   reason: string;
 }
@@ -34,20 +34,20 @@ function reasonIn({ reason, text }: CorrectionCause): string {
   return (reason !== 'medical' && text) || REASON_NAMES[reason];
 }
 
-/** A preset break is two marks that neither a punch nor an approval made. */
-function marksWithPresetBreak(day: TreatedDay): TreatedDay['marks'] {
-  const preset = day.basis.preassignedBreak;
-  if (!preset) return day.marks;
+/** A pre-assigned break is two marks that neither a punch nor an approval made. */
+function marksWithPreassignedBreak(day: TreatedDay): TreatedDay['marks'] {
+  const preassigned = day.basis.preassignedBreak;
+  if (!preassigned) return day.marks;
   const times: TreatedDay['marks'] = [
-    { minute: preset.start, kind: 'exit', punch: null, cause: null, moved: false },
-    { minute: preset.end, kind: 'entry', punch: null, cause: null, moved: false },
+    { minute: preassigned.start, kind: 'exit', punch: null, cause: null, moved: false },
+    { minute: preassigned.end, kind: 'entry', punch: null, cause: null, moved: false },
   ];
   return [...day.marks, ...times].sort((a, b) => a.minute - b.minute);
 }
 
 export function treatedMarks(day: TreatedDay): TreatedMark[] {
   let pair = 0;
-  return marksWithPresetBreak(day).map(({ minute, kind, punch, cause }) => {
+  return marksWithPreassignedBreak(day).map(({ minute, kind, punch, cause }) => {
     if (kind === 'entry') pair++;
     const direction = DIRECTIONS[kind];
     return {

@@ -83,7 +83,7 @@ export function hoursInAcjef(columns: string): ImportedTotals['hours'] {
   return { normal, overtime, nightReduced, nightClock: Math.round(nightReduced / NIGHT_FACTOR) };
 }
 
-/** Another system's figures go out as they came in, but for missed hours that were excused since. */
+/** Another system's figures go out as they came in, except for missed hours that were excused since. */
 function withImportedFigures(record: ShiftRecord, { importedTotals }: TimesheetDay): ShiftRecord {
   if (!importedTotals) return record;
   const { lineNumber, worker, scheduleCode, missingMin, ...imported } = ACJEF.shift.read(

@@ -35,7 +35,7 @@ const DIGITS_ONLY = {
 } as const;
 
 /** Reads the zone's clock, because Hermes cannot be relied on to name its offset. Midnight may read as 24. */
-function askOffset(timeZone: string, minute: Instant): number {
+function offsetFromIntl(timeZone: string, minute: Instant): number {
   const clock = zoneClocks.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...DIGITS_ONLY, timeZone });
   zoneClocks.set(timeZone, clock);
   const utc = new Date(minute * MINUTE_MS);
@@ -48,7 +48,7 @@ function offsetAtUtcMidnight(zone: string, day: number): number {
   let offsets = midnightOffsets.get(zone);
   if (!offsets) midnightOffsets.set(zone, (offsets = new Map<number, number>()));
   let offset = offsets.get(day);
-  if (offset === undefined) offsets.set(day, (offset = askOffset(zone, day * DAY_MINUTES)));
+  if (offset === undefined) offsets.set(day, (offset = offsetFromIntl(zone, day * DAY_MINUTES)));
   return offset;
 }
 
@@ -56,7 +56,7 @@ function offsetAtUtcMidnight(zone: string, day: number): number {
 export function zoneOffset(zone: string, minute: Instant): number {
   const day = Math.floor(minute / DAY_MINUTES);
   const offset = offsetAtUtcMidnight(zone, day);
-  return offset === offsetAtUtcMidnight(zone, day + 1) ? offset : askOffset(zone, minute);
+  return offset === offsetAtUtcMidnight(zone, day + 1) ? offset : offsetFromIntl(zone, minute);
 }
 
 /** What a wall clock in the zone reads at a moment, as a minute. */

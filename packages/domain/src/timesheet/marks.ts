@@ -37,7 +37,7 @@ export interface MarkedDate<P extends DayPunch = DayPunch> {
   latest: Instant | null;
 }
 
-/** From the first punch of a closed period to its last. What lies between stays there, or it could be paid twice. */
+/** A closed period's first and last punch. No punch between them may move to an open date, or it could be paid twice. */
 export interface ClosedSpan {
   firstDay: number;
   lastDay: number;

@@ -26,8 +26,8 @@ export function firstMinuteOf(calendar: ShiftCalendar, day: number): Instant {
 }
 
 /**
- * The work date of a punch that continues none: that of the shift which it falls in or precedes by up to 3 hours, else
- * of one that ended within 4 hours, else its calendar date.
+ * The work date of a punch that does not continue an earlier one's. It is the date of the shift that the punch falls in
+ * or precedes by up to 3 hours, else of a shift that ended within 4 hours, else the calendar date.
  */
 export function dayByPlan(calendar: ShiftCalendar, minute: Instant): number {
   let day = Math.floor(minute / DAY_MINUTES) + 1;

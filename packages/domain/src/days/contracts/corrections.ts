@@ -32,7 +32,7 @@ export const newBatch = z
     personIds: manyIds.optional(),
     date: isoDate,
     action: z.enum(BATCH_ACTIONS),
-    /** Only what falls in these hours is mended. */
+    /** Only what falls in these hours is corrected. */
     fromTime: clearable(clockTime),
     toTime: clearable(clockTime),
     text: line(200),
