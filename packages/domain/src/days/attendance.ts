@@ -99,7 +99,7 @@ export const NOTICE_GRACE_MIN = 10 * 60;
 
 /** What a person should have been told about a day by the minute `now`. */
 export function noticesDue(day: AttendanceDay, now: Instant): DayNotice[] {
-  if (day.status === 'justified' || day.importedTotals) return [];
+  if (day.status === 'justified' || day.importedTotals || day.plan.kind === 'exempt') return [];
   const settled = now >= day.plan.endsAt + NOTICE_GRACE_MIN;
   const candidates: DayNotice[] = settled ? ['late', 'absent', 'incomplete'] : ['late'];
   return candidates.filter((notice) => COUNTS_AS[notice](day, now));

@@ -207,6 +207,11 @@ test('lateness is noticed at once, and a missing punch after offline phones have
   ]);
 });
 
+test('someone who is exempt from time-keeping is not asked for a missing punch', () => {
+  const now = at(9, '12:00');
+  expect(noticesDue(dayOn(7, '08:25', { now, kind: 'exempt' }), now)).toEqual([]);
+});
+
 test.each([
   ['', '07:50', { kind: 'entry', minute: at(11, '08:00') }],
   ['08:00 08:01', '11:00', { kind: 'breakStart', minute: null }],
