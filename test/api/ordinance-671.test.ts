@@ -9,6 +9,7 @@ import { AFTER_PERIOD, closePeriod, PERIOD, punchDates, workPeriod } from '../su
 import { createCompany, createEmptyCompany, facePunch, sync, weekdays } from '../support/company.ts';
 import { december, moment, punchAt } from '../support/days.ts';
 import { addBranch, BRANCH, HR_CPF, start671, tamper, verifyWholeLedger } from '../support/ledger.ts';
+import { importLines } from '../support/people-files.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer({ variables: OPERATOR_SETTINGS });
@@ -62,6 +63,18 @@ test('the record starts only with an address and everyone’s CPF, and until the
   for (const answer of await Promise.all([start671(hr, company), start671(hr, company)]))
     expect(answer).toMatchObject({ started: { date: december(7), nsr: 2 }, missing: [] });
   expect(await kinds()).toBe('7 2 I I I');
+});
+
+test('a staff of several hundred is recorded with consecutive NSRs and sound seals', async () => {
+  const { company, hr, jose } = await bakery();
+  const cpfs = new Set<string>();
+  while (cpfs.size < 520) cpfs.add(generateCpf());
+  await importLines(hr, 'Nome;CPF', ...[...cpfs].map((cpf) => `Ana Souza;${cpf}`));
+  await punchAt(server, jose, 7, '08:00');
+  await start671(hr, company);
+  // The first punch, the employer and 522 people come before it.
+  expect(await punchAt(server, jose, 7, '12:00')).toMatchObject([{ nsr: 525 }]);
+  expect(await verifyWholeLedger(hr)).toMatchObject({ soundUpTo: 525, fault: null });
 });
 
 test('changes to the employer and employees take NSRs between the punches, in both AFDs', async () => {

@@ -1,6 +1,6 @@
 import { minuteOf } from '@batente/domain';
 import type { LedgerChange, LedgerEvent } from '@batente/domain/legal-files';
-import { and, between, desc, eq, like, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, isNull, like, sql } from 'drizzle-orm';
 import { type Database, onlyRow } from '../db/connection.ts';
 import { isAmong } from '../db/expressions.ts';
 import { auditEntries } from '../db/schema/audit.ts';
@@ -75,10 +75,10 @@ export function findStaffWithEstablishments(
   db: Database,
   companyId: string,
   date: string,
-  personIds?: string[],
+  { personIds, withoutCpf }: { personIds?: string[]; withoutCpf?: boolean },
 ): Promise<StaffMember[]> {
   const { id, role, name, displayName, cpf, pis } = people;
-  const isAsked: SQL | undefined = personIds && isAmong(id, personIds);
+  const isAsked = and(personIds && isAmong(id, personIds), withoutCpf ? isNull(cpf) : undefined);
   return db
     .select({ id, role, name, displayName, cpf, pis, establishmentId: employmentTerms.establishmentId })
     .from(people)
@@ -132,15 +132,23 @@ export async function takeNsrs(
   return { nsr: lastNsr - count, seal: lastSeal };
 }
 
+/** Changes of one moment, with consecutive NSRs and a seal for each. */
+interface NewEvents extends Pick<EventRow, 'at' | 'offsetMin'> {
+  firstNsr: number;
+  changes: LedgerChange[];
+  seals: string[];
+}
+
 export async function insertEvents(
   db: Database,
-  chain: Chain,
-  rows: Omit<EventRow, keyof Chain>[],
+  { companyId, establishmentId }: Chain,
+  { firstNsr, at, offsetMin, changes, seals }: NewEvents,
 ): Promise<void> {
   await db.execute(sql`
     insert into ledger_events (company_id, establishment_id, nsr, at, offset_min, change, seal)
-    select ${chain.companyId}, ${chain.establishmentId}, * from json_to_recordset(${JSON.stringify(rows)})
-      as event (nsr int, at timestamptz, "offsetMin" int, change jsonb, seal text)`);
+    select ${companyId}, ${establishmentId}, ${firstNsr} + position - 1, ${at.toISOString()}, ${offsetMin}, change, seal
+    from rows from (jsonb_array_elements(${JSON.stringify(changes)}), unnest(${sql.param(seals)}::text[]))
+      with ordinality as event (change, seal, position)`);
 }
 
 /** In NSR order. */

@@ -13,10 +13,10 @@ async function recordOutage({ db, clock }: Context, outageMs: number): Promise<v
   const now = clock.now();
   for (const chain of await findRecordedEmployers(db)) {
     await lockLedgerIn(db, chain.companyId);
-    await appendEvents(db, chain, [
-      { at: new Date(now.getTime() - outageMs), change: { type: 'service', available: false } },
-      { at: now, change: { type: 'service', available: true } },
+    await appendEvents(db, chain, new Date(now.getTime() - outageMs), [
+      { type: 'service', available: false },
     ]);
+    await appendEvents(db, chain, now, [{ type: 'service', available: true }]);
   }
 }
 

@@ -2,6 +2,7 @@ import { minuteOf, wallClock, zoneOffset } from '@batente/domain';
 import { type LedgerChange, lineOfEvent } from '@batente/domain/legal-files';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
+import { batchesOf, mapYielding } from '../../event-loop.ts';
 import { findCompany } from '../../repositories/companies.ts';
 import { findEstablishments } from '../../repositories/establishments.ts';
 import type { Chain } from '../../repositories/ledger-audit.ts';
@@ -33,17 +34,24 @@ interface Touched {
 export async function appendEvents(
   db: Database,
   chain: Chain,
-  dated: { at: Date; change: LedgerChange }[],
+  at: Date,
+  changes: LedgerChange[],
 ): Promise<void> {
-  const { timezone } = await findCompany(db, chain.companyId);
-  const end = await takeNsrs(db, chain, dated.length);
-  const rows = dated.map(({ at, change }, index) => {
-    const [nsr, minute] = [end.nsr + index + 1, minuteOf(at)];
-    const offset = zoneOffset(timezone, minute);
-    const seal = sealOf(lineOfEvent({ ...change, nsr, at: { minute, offset } }), end.seal);
-    return { nsr, at, offsetMin: offset, change, seal };
-  });
-  await insertEvents(db, chain, rows);
+  const minute = minuteOf(at);
+  const offset = zoneOffset((await findCompany(db, chain.companyId)).timezone, minute);
+  const end = await takeNsrs(db, chain, changes.length);
+  let firstNsr = end.nsr + 1;
+  let inserting: Promise<void> | undefined;
+  // Punches are waiting, so each batch is sealed while PostgreSQL stores the one before.
+  for (const batch of batchesOf(changes)) {
+    const sealing = mapYielding(batch, (change, index) =>
+      sealOf(lineOfEvent({ nsr: firstNsr + index, at: { minute, offset }, ...change }), end.seal),
+    );
+    const [seals] = await Promise.all([sealing, inserting]);
+    inserting = insertEvents(db, chain, { firstNsr, at, offsetMin: offset, changes: batch, seals });
+    firstNsr += batch.length;
+  }
+  await inserting;
 }
 
 /** The ordinance knows people by CPF alone: someone with none waits for it, and a new one is an exclusion and an inclusion. */
@@ -70,7 +78,7 @@ async function findUnrecordedChanges(
   const employers = await findRecordedEmployers(db, companyId);
   const today = wallClock((await findCompany(db, companyId)).timezone, clock.now()).date;
   const employees = await findRecordedEmployees(db, companyId, personIds);
-  const posted = await findStaffWithEstablishments(db, companyId, today, personIds);
+  const posted = await findStaffWithEstablishments(db, companyId, today, { personIds });
   for (const { id, legalName, cnpj, address } of await findEstablishments(db, companyId)) {
     const isHere = ({ establishmentId }: { establishmentId: string }): boolean => establishmentId === id;
     const last = employers.find(isHere)?.change;
@@ -114,10 +122,6 @@ export async function recordChanges(
     const authored = author
       ? changes.map((change) => ({ ...change, authorCpf: author.cpf }))
       : await withLastAuthors(db, changes);
-    await appendEvents(
-      db,
-      { companyId, establishmentId },
-      authored.map((change) => ({ at, change })),
-    );
+    await appendEvents(db, { companyId, establishmentId }, at, authored);
   }
 }

@@ -22,8 +22,10 @@ export async function readRecord671(context: Context, actor: Actor, id: string):
   const first = await findFirstEvent(db, id);
   // Records name the manager who made each change, wherever that manager works.
   const withoutCpf = (
-    await findStaffWithEstablishments(db, actor.companyId, todayAt(context, actor.company))
-  ).filter(({ cpf, role, establishmentId }) => !cpf && (role === 'hr' || establishmentId === id));
+    await findStaffWithEstablishments(db, actor.companyId, todayAt(context, actor.company), {
+      withoutCpf: true,
+    })
+  ).filter(({ role, establishmentId }) => role === 'hr' || establishmentId === id);
   const developer = developerOf(settings);
   const supplied = {
     address: establishment.address,

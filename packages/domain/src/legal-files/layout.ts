@@ -59,7 +59,8 @@ const LINE_END = '\r\n';
 export function lineOf<Values>(layout: Layout<Values>, values: NoInfer<Values>): string {
   const bytes = new Uint8Array(layout.length).fill(BLANK);
   layout.write(bytes, 0, values);
-  return String.fromCharCode(...bytes);
+  // Spreading a typed array would take longer than writing the line.
+  return Reflect.apply(String.fromCharCode, null, bytes) as string;
 }
 
 /** Collects records as the bytes of a file, to be taken piece by piece. */

@@ -39,10 +39,21 @@ export function lineOfEvent(event: LedgerEvent): string {
       event: event.available ? SERVICE_AVAILABLE : SERVICE_UNAVAILABLE,
     });
   const responsible = (event.authorCpf ?? '').padStart(event.type === 'employer' ? 14 : 11, '0');
-  const shared = { nsr, at, responsible, crc: '' };
+  if (event.type === 'employer') {
+    const employer = { ...employerColumns(event), cei: '', workplace: event.address };
+    return withCrc(lineOf(AFD_671.employer, { nsr, at, ...employer, responsible, crc: '' }));
+  }
+  const { operation, name, cpf } = event;
   return withCrc(
-    event.type === 'employer'
-      ? lineOf(AFD_671.employer, { ...shared, ...employerColumns(event), cei: '', workplace: event.address })
-      : lineOf(AFD_671.employee, { ...event, ...shared, worker: `0${event.cpf}`, otherId: '' }),
+    lineOf(AFD_671.employee, {
+      nsr,
+      at,
+      operation,
+      worker: `0${cpf}`,
+      name,
+      otherId: '',
+      responsible,
+      crc: '',
+    }),
   );
 }
