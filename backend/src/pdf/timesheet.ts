@@ -9,7 +9,7 @@ import {
   type TimesheetReport,
   totalLines,
 } from '@batente/domain';
-import { yieldToRequests } from '../event-loop.ts';
+import { mapYielding, yieldToRequests } from '../event-loop.ts';
 import { INKS, openSheet } from './sheet.ts';
 import { createPen, LEFT, LINE, type Pen, WIDTH } from './timesheet-pen.ts';
 import { BAND_HEIGHT, drawTableHead, drawTableTotal, linesOfDay } from './timesheet-table.ts';
@@ -98,7 +98,7 @@ function drawSignatures(pen: Pen, { answer }: PrintedTimesheet, language: Langua
   if (answer) pen.put('strong', `${answers[answer.state]} ${formatDate(answer.date)}.`, LEFT, y - LINE - 2);
 }
 
-function drawTimesheet(pen: Pen, report: PrintedTimesheet, printing: Printing): void {
+async function drawTimesheet(pen: Pen, report: PrintedTimesheet, printing: Printing): Promise<void> {
   const { language } = printing;
   let y = startPage(pen, report, printing);
   if (report.timekeepingStartsOn) {
@@ -114,17 +114,18 @@ function drawTimesheet(pen: Pen, report: PrintedTimesheet, printing: Printing): 
   }
 
   const tableLines = [
-    ...report.days.flatMap((day) => linesOfDay(pen, day, language)),
+    ...(await mapYielding(report.days, (day) => linesOfDay(pen, day, language))).flat(),
     { height: BAND_HEIGHT, draw: (top: number) => drawTableTotal(pen, report.totals, language, top) },
   ];
-  tableLines.forEach(({ height, draw }, index) => {
+  for (const [index, { height, draw }] of tableLines.entries()) {
+    await yieldToRequests();
     if (makeRoom(height) || index === 0) {
       drawTableHead(pen, language, y);
       y += BAND_HEIGHT;
     }
     draw(y);
     y += height;
-  });
+  }
 
   const totals = totalLines(report.totals, language);
   const rowCount = Math.ceil(totals.length / TOTAL_COLUMNS);
@@ -157,9 +158,8 @@ export async function* printTimesheets(
       sheet.flushPages();
       sheet.addPage();
       yield sheet.read() as Buffer;
-      await yieldToRequests();
     }
-    drawTimesheet(pen, report, printing);
+    await drawTimesheet(pen, report, printing);
   }
   if (count === 0) pen.put('period', words.nobody, LEFT, TOP);
   sheet.end();

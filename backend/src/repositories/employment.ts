@@ -11,6 +11,14 @@ export function termsInForceOn(date: string | SQLWrapper): SQL {
   return sql`${employmentTerms.effectiveOn} <= ${date} and ${employmentTerms.until} > ${date}`;
 }
 
+/** Selects the rows of `employment_terms` that cover any date of a period. */
+export function termsInForceDuring({ from, to }: { from?: string; to?: string }): SQL | undefined {
+  return and(
+    from ? gt(employmentTerms.until, from) : undefined,
+    to ? lte(employmentTerms.effectiveOn, to) : undefined,
+  );
+}
+
 export interface TermsFilter {
   teamIds?: string[];
   siteId?: string;
@@ -79,8 +87,7 @@ export async function findEmploymentHistories(
       and(
         eq(employmentTerms.companyId, companyId),
         personIds && isAmong(employmentTerms.personId, personIds),
-        from ? gt(employmentTerms.until, from) : undefined,
-        to ? lte(employmentTerms.effectiveOn, to) : undefined,
+        termsInForceDuring({ from, to }),
       ),
     )
     .orderBy(employmentTerms.effectiveOn);

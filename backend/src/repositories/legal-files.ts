@@ -1,9 +1,34 @@
-import { firstPeriod } from '@batente/domain';
-import { eq, sql } from 'drizzle-orm';
+import { type ExportPeriod, firstPeriod } from '@batente/domain';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { isAmong } from '../db/expressions.ts';
+import { employmentTerms } from '../db/schema/employment.ts';
 import { people } from '../db/schema/people.ts';
-import { replaceEmploymentHistories } from './employment.ts';
+import { replaceEmploymentHistories, termsInForceDuring } from './employment.ts';
+import { belongsInClosing } from './open-items.ts';
 import type { PersonRow } from './people.ts';
+
+/** For a query on `people`: those whom a period's closing would have, if they were in an establishment on any of its dates. */
+export function belongsInFile(establishmentId: string, period: ExportPeriod, zone: string): SQL | undefined {
+  const wasThere = sql`exists (select from ${employmentTerms}
+    where person_id = ${people.id} and establishment_id = ${establishmentId} and ${termsInForceDuring(period)})`;
+  return and(wasThere, belongsInClosing(period, zone));
+}
+
+/** The terms under which some people spent part of a period in other establishments. `until` is not included. */
+export function findTermsElsewhere(
+  db: Database,
+  establishmentId: string,
+  personIds: string[],
+  period: ExportPeriod,
+): Promise<{ personId: string; effectiveOn: string; until: string }[]> {
+  const { personId, effectiveOn, until } = employmentTerms;
+  const isElsewhere = ne(employmentTerms.establishmentId, establishmentId);
+  return db
+    .select({ personId, effectiveOn, until })
+    .from(employmentTerms)
+    .where(and(isAmong(personId, personIds), isElsewhere, termsInForceDuring(period)));
+}
 
 export type NumberedPerson = Pick<PersonRow, 'id' | 'role' | 'pis' | 'cpf'>;
 

@@ -1,14 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
-import { termsOn } from '@batente/domain';
 import { legalFileName, writeAcjef, writeAej, writeAfdt } from '@batente/domain/legal-files';
 import type { Context } from '../../context.ts';
-import { findEmploymentHistories } from '../../repositories/employment.ts';
 import { findImportedRecorders } from '../../repositories/ledger-records.ts';
-import { belongsInClosing } from '../../repositories/open-items.ts';
+import { belongsInFile, findTermsElsewhere } from '../../repositories/legal-files.ts';
 import { companyScope } from '../../repositories/scope.ts';
 import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { readPayrollTotals } from '../closings/totals.ts';
 import { streamCalendars } from '../timesheet/calendars.ts';
+import { byPerson } from '../timesheet/groups.ts';
 import { readMarks, readTimesheet, type TimesheetScope } from '../timesheet/read.ts';
 import type { FileHeading, LegalFile } from './heading.ts';
 
@@ -24,22 +23,25 @@ export async function establishmentScope(
   context: Context,
   { company, establishmentId, from, to }: FileHeading,
 ): Promise<EstablishmentScope> {
+  const period = { from, to };
   const people = await findEmployees(
     context.db,
     companyScope(company.id),
     'pis',
-    belongsInClosing({ from, to }, company.timezone),
+    belongsInFile(establishmentId, period, company.timezone),
   );
-  const histories = await findEmploymentHistories(context.db, company.id, { from, to });
-  const isHere = (terms: { establishmentId: string }): boolean => terms.establishmentId === establishmentId;
+  const personIds = people.map(({ id }) => id);
+  const elsewhereOf = byPerson(await findTermsElsewhere(context.db, establishmentId, personIds, period));
   return {
     company,
-    people: people.filter(({ id }) => histories.get(id)?.some(isHere)),
+    people,
     async *daysHere(items) {
       for await (const item of items) {
-        const history = histories.get(item.person.id) ?? [];
-        if (history.every(isHere)) yield item;
-        else yield { ...item, days: item.days.filter(({ date }) => isHere(termsOn(history, date))) };
+        const elsewhere = elsewhereOf(item.person.id);
+        const days = item.days.filter(
+          ({ date }) => !elsewhere.some(({ effectiveOn, until }) => effectiveOn <= date && date < until),
+        );
+        yield { ...item, days };
       }
     },
   };
