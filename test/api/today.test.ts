@@ -12,7 +12,8 @@ const STATES = ['atWork', 'onBreak', 'left', 'notYetIn', 'notYetDue', 'missed', 
 /** The states that anyone is in at a time of the 7th. */
 async function statesAt({ api }, time: string, query = {}) {
   server.clock.set(moment(7, time));
-  const today = await api.getTodaysAttendance({ query });
+  const { today } = await api.getRecentAttendance({ query });
+  expect(await api.getTodaysAttendance({ query })).toEqual(today);
   return STATES.flatMap((state) => Array(today[state]).fill(state));
 }
 

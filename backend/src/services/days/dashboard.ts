@@ -9,6 +9,7 @@ import {
   type RecentAttendance,
   startOfDate,
   type TodaysAttendance,
+  type TodayState,
   todayStateOf,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
@@ -30,14 +31,30 @@ export function lastDays(context: Context, company: CompanyRow, count: number): 
   return { from: addDays(today, 1 - count), to: today };
 }
 
-/** The figures of each date of a period. Empty while nobody can clock in. */
+interface Counts {
+  /** Of each date of the period. Empty while nobody can clock in. */
+  byDate: AttendanceCounts[];
+  /** Of the day that each person is on, if the period ends today. */
+  current: Record<TodayState | 'late', number>;
+}
+
 export async function countAttendance(
   context: Context,
   scope: TimesheetScope<{ id: string }>,
   period: Period,
-): Promise<AttendanceCounts[]> {
+): Promise<Counts> {
   const now = minuteOf(context.clock.now());
   const byDate: AttendanceCounts[] = [];
+  const current = {
+    atWork: 0,
+    onBreak: 0,
+    left: 0,
+    notYetIn: 0,
+    notYetDue: 0,
+    missed: 0,
+    onLeave: 0,
+    late: 0,
+  };
   for await (const { days } of readAttendance(context, scope, period)) {
     days.forEach((day, index) => {
       const counts = (byDate[index] ??= {
@@ -54,8 +71,41 @@ export async function countAttendance(
       if (COUNTS_AS.absent(day, now)) counts.absent++;
       if (COUNTS_AS.incomplete(day, now)) counts.incomplete++;
     });
+    const day = orNotFound(currentDay(days.slice(-CURRENT_DAYS), now));
+    const state = todayStateOf(day, now);
+    if (state) current[state]++;
+    if (COUNTS_AS.late(day, now)) current.late++;
   }
-  return byDate;
+  return { byDate, current };
+}
+
+/** The figures of the last days and of this moment, from one reading of everyone's days. */
+export async function readRecentAttendance(
+  context: Context,
+  actor: Actor,
+  group: DashboardGroup,
+  dayCount = RECENT_DAYS,
+): Promise<RecentAttendance> {
+  const { db } = context;
+  const { company } = actor;
+  const { from, to } = lastDays(context, company, dayCount);
+  const startOf = (date: string): Date => startOfDate(company.timezone, date);
+  const people = await findEmployeeIds(db, actor.scope, inGroupDuring({ from, to }, company.timezone, group));
+  const scope =
+    (group.teamId ?? group.siteId) ? { ...actor.scope, personIds: people.map(({ id }) => id) } : actor.scope;
+  const [{ byDate, current }, flaggedPunches, sites, schedules] = await Promise.all([
+    countAttendance(context, { company, people }, { from, to }),
+    countFlaggedPunches(db, scope, startOf(from), startOf(addDays(to, 1))),
+    findSites(db, company.id),
+    findSchedules(db, company.id),
+  ]);
+  const setUp = {
+    sites: sites.length > 0,
+    schedules: schedules.some(({ archived }) => !archived),
+    employees: people.length > 0,
+  };
+  const today = { ...current, present: current.atWork + current.onBreak, date: to, setUp };
+  return { from, to, flaggedPunches, days: byDate, today };
 }
 
 export async function readTodaysAttendance(
@@ -63,56 +113,5 @@ export async function readTodaysAttendance(
   actor: Actor,
   group: DashboardGroup,
 ): Promise<TodaysAttendance> {
-  const { company } = actor;
-  const now = minuteOf(context.clock.now());
-  const period = lastDays(context, company, CURRENT_DAYS);
-  const [sites, schedules, people] = await Promise.all([
-    findSites(context.db, company.id),
-    findSchedules(context.db, company.id),
-    findEmployeeIds(context.db, actor.scope, inGroupDuring(period, company.timezone, group)),
-  ]);
-  const counts = {
-    atWork: 0,
-    onBreak: 0,
-    left: 0,
-    notYetIn: 0,
-    notYetDue: 0,
-    missed: 0,
-    onLeave: 0,
-    late: 0,
-  };
-  for await (const { days } of readAttendance(context, { company, people }, period)) {
-    const day = orNotFound(currentDay(days, now));
-    const state = todayStateOf(day, now);
-    if (state) counts[state]++;
-    if (COUNTS_AS.late(day, now)) counts.late++;
-  }
-  const setUp = {
-    sites: sites.length > 0,
-    schedules: schedules.some(({ archived }) => !archived),
-    employees: people.length > 0,
-  };
-  return { ...counts, present: counts.atWork + counts.onBreak, date: period.to, setUp };
-}
-
-export async function readRecentAttendance(
-  context: Context,
-  actor: Actor,
-  group: DashboardGroup,
-): Promise<RecentAttendance> {
-  const { company } = actor;
-  const { from, to } = lastDays(context, company, RECENT_DAYS);
-  const startOf = (date: string): Date => startOfDate(company.timezone, date);
-  const people = await findEmployeeIds(
-    context.db,
-    actor.scope,
-    inGroupDuring({ from, to }, company.timezone, group),
-  );
-  const scope =
-    (group.teamId ?? group.siteId) ? { ...actor.scope, personIds: people.map(({ id }) => id) } : actor.scope;
-  const [days, flaggedPunches] = await Promise.all([
-    countAttendance(context, { company, people }, { from, to }),
-    countFlaggedPunches(context.db, scope, startOf(from), startOf(addDays(to, 1))),
-  ]);
-  return { from, to, flaggedPunches, days };
+  return (await readRecentAttendance(context, actor, group, CURRENT_DAYS)).today;
 }

@@ -85,11 +85,12 @@ async function summariseYesterday(context: Context, company: CompanyRow): Promis
     return;
 
   const date = addDays(today, -1);
-  const [[counts], pending, managers] = await Promise.all([
+  const [{ byDate }, pending, managers] = await Promise.all([
     countAttendance(context, await wholeCompany(context, company), { from: date, to: date }),
     countJustifications(context.db, companyScope(company.id), { state: 'pending' }),
     findActiveHr(context.db, company.id),
   ]);
+  const [counts] = byDate;
   if (!counts || counts.present + counts.absent === 0) return;
   await sendOnce(
     context,

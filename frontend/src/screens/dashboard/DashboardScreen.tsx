@@ -14,7 +14,7 @@ import { ListPage } from '../../components/lists/ListPage';
 import { PunchCard } from '../../components/punches/PunchCard';
 import { useReach } from '../../hooks/account';
 import type { Loadable } from '../../hooks/api';
-import { useRecentAttendance, useTodaysAttendance, useTodaysPunches } from '../../hooks/attendance';
+import { useRecentAttendance, useTodaysPunches } from '../../hooks/attendance';
 import { useToday } from '../../hooks/time';
 import { useFormats } from '../../i18n/formats';
 import { type ScreenProps, useScreenNavigation } from '../../navigation/screen';
@@ -134,8 +134,8 @@ function WithTodaysPunches({ date, children }: { date: string; children: ReactNo
 
 export function DashboardScreen({ navigation, route: { params } }: ScreenProps<'Dashboard'>): ReactNode {
   const group = { teamId: params?.teamId, siteId: params?.siteId };
-  const today = useTodaysAttendance(group);
   const recent = useRecentAttendance(group);
+  const today = { ...recent, data: recent.data?.today };
   const heading = useFormats().dayHeading(useToday());
   const overview = <Overview today={today} recent={recent} group={group} onGroup={navigation.setParams} />;
 

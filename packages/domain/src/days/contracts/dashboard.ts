@@ -47,6 +47,7 @@ const recentAttendance = z.object({
   to: z.string(),
   flaggedPunches: z.number(),
   days: z.array(attendanceCounts),
+  today: todaysAttendance,
 });
 export type RecentAttendance = z.output<typeof recentAttendance>;
 
@@ -92,7 +93,7 @@ export const dashboardRoutes = defineRoutes({
     method: 'GET',
     path: '/dashboard/recent',
     access: 'dashboard.read',
-    summary: 'The figures of each of the last 14 days',
+    summary: "The figures of each of the last 14 days, together with today's",
     query: dashboardGroup,
     response: recentAttendance,
   },
