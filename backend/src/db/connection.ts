@@ -23,6 +23,8 @@ export function connect(
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     fallback_application_name: 'batente',
+    // PostgreSQL would compile a query on a large company's people, which takes longer than running it.
+    onConnect: (client) => client.query('set jit = off'),
     ...options,
   });
   // A connection can break while idle or while lent out. Either would end the process if nobody listened.

@@ -33,7 +33,6 @@ export interface StagedFile {
 export async function createStaging(client: pg.PoolClient): Promise<void> {
   await client.query(`
     set local work_mem = '64MB';
-    set local jit = off;
     create temporary table staged (
       line int, minute int, day int, source int, nsr int, person_id uuid, type text collate "C", zone text,
       counted bool, details jsonb

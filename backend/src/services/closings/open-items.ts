@@ -17,7 +17,7 @@ import {
   findSettledPeople,
   findWaitingMinutes,
 } from '../../repositories/open-items.ts';
-import { type Employee, findEmployees } from '../../repositories/timesheet-facts.ts';
+import { type Employee, findEmployeeIds, findEmployees } from '../../repositories/timesheet-facts.ts';
 import { loadCalendars } from '../timesheet/calendars.ts';
 import { byPerson, type Period } from '../timesheet/groups.ts';
 import { readAttendance, type TimesheetScope } from '../timesheet/read.ts';
@@ -43,7 +43,7 @@ export interface OpenItemFinder {
 
 export async function loadOpenItems(
   { db }: Context,
-  { company, people }: TimesheetScope<Employee>,
+  { company, people }: TimesheetScope<{ id: string }>,
   period: Period,
 ): Promise<OpenItemFinder> {
   const [settledIds, pending, rejected, lateForBank] = await Promise.all([
@@ -97,12 +97,12 @@ export async function loadOpenItems(
 }
 
 /** Each person's open items, in the order of `people`. */
-export async function* readOpenItems(
+export async function* readOpenItems<Person extends { id: string }>(
   context: Context,
-  { company, people }: TimesheetScope<Employee>,
+  { company, people }: TimesheetScope<Person>,
   period: Period,
   { itemsOf, settledIds }: OpenItemFinder,
-): AsyncGenerator<{ person: Employee; items: OpenItem[]; days: AttendanceDay[] }> {
+): AsyncGenerator<{ person: Person; items: OpenItem[]; days: AttendanceDay[] }> {
   const others = readAttendance(
     context,
     { company, people: people.filter(({ id }) => !settledIds.has(id)) },
@@ -120,7 +120,9 @@ export async function countOpenItems(
   actor: Actor,
   period: ClosingPeriod,
 ): Promise<OpenItemCounts> {
-  const scope = { company: actor.company, people: await findPeopleOfPeriod(context, actor, period) };
+  const { company } = actor;
+  const people = await findEmployeeIds(context.db, actor.scope, belongsInClosing(period, company.timezone));
+  const scope = { company, people };
   const finder = await loadOpenItems(context, scope, period);
   const counts = {
     incomplete: 0,

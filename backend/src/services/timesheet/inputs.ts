@@ -53,10 +53,11 @@ export function factsLoader<Field extends PunchField>(
         ...totals,
         hours: hoursInAcjef(totals.acjefColumns),
       }));
-      const closedPeriods = row.closedPeriods.map(({ from, to, ...period }) => ({
-        ...period,
-        firstDay: dayOfDate(from),
-        lastDay: dayOfDate(to),
+      const closedPeriods = row.closedPeriods.map((period) => ({
+        closingId: period.closingId,
+        firstDay: dayOfDate(period.from),
+        lastDay: dayOfDate(period.to),
+        punches: period.punches,
       }));
       factsById.set(id, {
         calendar,

@@ -32,13 +32,13 @@ export function coversOn({ corrections, leaves }: TimesheetFacts, plan: DatePlan
     const effect = LEAVE_EFFECTS[leave.kind];
     // With no bank to take it from, a day off that HR granted is simply paid.
     covers.push({
-      ...spanOfTimeOff(leave, plan),
       effect: effect === 'bank' && !usesBank(plan) ? 'paid' : effect,
+      ...spanOfTimeOff(leave, plan),
     });
   }
   for (const excuse of corrections) {
     if (excuse.type === 'excuse' && includesDate(excuse, plan.date))
-      covers.push({ ...spanOfTimeOff(excuse, plan), effect: 'paid' });
+      covers.push({ effect: 'paid', ...spanOfTimeOff(excuse, plan) });
   }
   return covers;
 }
