@@ -259,6 +259,8 @@ test('the list is searched by person and type together, and pages by name', asyn
   expect(await find('nr-35  joao')).toEqual(['JC']);
   expect(await find('nr')).toEqual(['AC', 'JC']);
   expect(await find('%')).toEqual([]);
+  await askFor(hr, await addCandidate({ name: 'Tito' }), items);
+  expect(await find('tit')).toEqual(['AT', 'JT', 'TT', 'TC']);
 });
 
 test('the person is mailed once before each expiry, however many servers look', async () => {

@@ -70,27 +70,28 @@ export function statusOn(today: string): { state: SQL<DocumentRequest['state']>;
 }
 
 /** Stricter than a search of people, so that the type "RG" does not also find all that Sérgio has. */
-function hasNameStarting(companyId: string, word: string): SQL {
-  return sql`${requests.personId} in (
-    select id from people where company_id = ${companyId} and strpos(' ' || sort_name, ${` ${foldForSearch(word)}`}) > 0)`;
+function peopleWithNameStarting(companyId: string, word: string): SQL {
+  return sql`select id from people where company_id = ${companyId} and strpos(' ' || sort_name, ${` ${foldForSearch(word)}`}) > 0`;
 }
 
-/** Every word is in the person's name or in the document's type. Types are few, so they are looked up first. */
+/** The word is in the person's name or in the document's type. Types are few, so they are looked up first. */
+async function matchesWord(db: Database, companyId: string, word: string): Promise<SQL | undefined> {
+  const named = peopleWithNameStarting(companyId, word);
+  const items = await db
+    .select({ id: checklistItems.id, isAlsoName: sql<boolean>`exists (${named})` })
+    .from(checklistItems)
+    .innerJoin(checklists, eq(checklists.id, checklistItems.checklistId))
+    .where(and(eq(checklists.companyId, companyId), matchesSearch(checklistItems.searchText, word)));
+  if (!items[0]) return matchesSearch(people.searchText, word);
+  const itemIds = items.map(({ id }) => id);
+  const isOfType = inArray(requests.itemId, itemIds);
+  // The `or` keeps PostgreSQL from using the index by type, so it is added only when it can find more.
+  return items[0].isAlsoName ? or(isOfType, sql`${requests.personId} in (${named})`) : isOfType;
+}
+
 async function matchesWords(db: Database, companyId: string, search = ''): Promise<SQL | undefined> {
   const conditions = [];
-  for (const word of new Set(search.match(/\S+/g))) {
-    const items = await db
-      .select({ id: checklistItems.id })
-      .from(checklistItems)
-      .innerJoin(checklists, eq(checklists.id, checklistItems.checklistId))
-      .where(and(eq(checklists.companyId, companyId), matchesSearch(checklistItems.searchText, word)));
-    const itemIds = items.map((item) => item.id);
-    conditions.push(
-      itemIds.length > 0
-        ? or(inArray(requests.itemId, itemIds), hasNameStarting(companyId, word))
-        : matchesSearch(people.searchText, word),
-    );
-  }
+  for (const word of new Set(search.match(/\S+/g))) conditions.push(await matchesWord(db, companyId, word));
   return and(...conditions);
 }
 
