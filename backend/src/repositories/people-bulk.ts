@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { isAmong } from '../db/expressions.ts';
 import { people } from '../db/schema/people.ts';
@@ -25,6 +25,27 @@ export type PersonDetails = Pick<PersonRow, keyof typeof DETAILS>;
 
 export async function findPersonIds(db: Database, companyId: string): Promise<string[]> {
   const rows = await db.select({ id: people.id }).from(people).where(eq(people.companyId, companyId));
+  return rows.map(({ id }) => id);
+}
+
+type Identifier = 'cpf' | 'pis' | 'email' | 'employeeNumber';
+
+/** The ids of those who have any of these. Employee numbers are compared without their leading zeros. */
+export async function findIdsByIdentifiers(
+  db: Database,
+  companyId: string,
+  wanted: Partial<Record<Identifier, string>>[],
+): Promise<string[]> {
+  const listOf = (field: Identifier): SQL =>
+    sql`${sql.param(wanted.flatMap((each) => each[field] ?? []))}::text[]`;
+  const hasAny = or(
+    ...(['cpf', 'pis', 'email'] as const).map((field) => sql`${people[field]} = any(${listOf(field)})`),
+    sql`ltrim(employee_number, '0') in (select ltrim(unnest(${listOf('employeeNumber')}), '0'))`,
+  );
+  const rows = await db
+    .select({ id: people.id })
+    .from(people)
+    .where(and(eq(people.companyId, companyId), hasAny));
   return rows.map(({ id }) => id);
 }
 

@@ -8,24 +8,43 @@ import {
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { type ReceiveFile, wholeFile } from '../../files.ts';
+import { lockCompany } from '../../repositories/companies.ts';
+import { findIdsByIdentifiers } from '../../repositories/people-bulk.ts';
 import * as imports from '../../repositories/people-imports.ts';
+import { findActiveHr } from '../../repositories/people.ts';
 import { readSpreadsheet } from '../../spreadsheets/read.ts';
 import { createWorkLimit } from '../../work-limit.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited } from '../audit.ts';
 import type { PersonRecord } from '../people/edit.ts';
 import { invitePeople, loadPeopleRules, lockPersonRecords, savePeople } from '../people/save.ts';
+import { RowProblem, type RowValues } from './cells.ts';
 import { withoutClosedRows } from './closed-rows.ts';
 import { loadDirectory } from './directory.ts';
-import { changesOf, type CompanyPeople, type ImportPlan, planImport, type RowEdit } from './plan.ts';
+import {
+  changesOf,
+  type CompanyPeople,
+  type ImportPlan,
+  parseRows,
+  planImport,
+  type RowEdit,
+} from './plan.ts';
 import { findPeopleTable, guessMapping, type Mapping, type PeopleTable } from './table.ts';
 
 const MAX_PEOPLE_LISTED = 1000;
 const SAMPLES_PER_COLUMN = 2;
 const NO_DETAILS = { columns: [], otherSheets: [], additions: [], updates: [] };
 
-// A preview holds the whole file and all the company's people.
+// A preview holds the whole file and the people in it.
 const previewing = createWorkLimit({ total: 2, perCaller: 1, maxWaitMs: 8000 });
+
+async function lockPeopleOf(context: Context, companyId: string, rows: RowValues[]): Promise<PersonRecord[]> {
+  // Locked before the search, so that nobody gets one of the file's numbers after it.
+  await lockCompany(context.db, companyId);
+  const managers = await findActiveHr(context.db, companyId);
+  const named = await findIdsByIdentifiers(context.db, companyId, rows);
+  return lockPersonRecords(context, companyId, [...managers.map(({ id }) => id), ...named]);
+}
 
 async function loadPlan(
   context: Context,
@@ -34,14 +53,17 @@ async function loadPlan(
   mapping: Mapping,
   chosenStart?: string | null,
 ): Promise<{ company: CompanyPeople; plan: ImportPlan }> {
+  const today = todayAt(context, actor.company);
+  const rows = await parseRows(table, mapping, today);
+  const readable = rows.flatMap(({ values }) => (values instanceof RowProblem ? [] : values));
   const company = {
-    people: await lockPersonRecords(context, actor.companyId),
+    people: await lockPeopleOf(context, actor.companyId, readable),
     rules: await loadPeopleRules(context, actor),
     directory: await loadDirectory(context.db, actor.companyId),
     // Nobody could clock in for the part of today that has passed.
-    timekeepingStartsOn: chosenStart ?? addDays(todayAt(context, actor.company), 1),
+    timekeepingStartsOn: chosenStart ?? addDays(today, 1),
   };
-  const plan = await planImport(company, table, mapping);
+  const plan = await planImport(company, rows, mapping);
   return { company, plan: await withoutClosedRows(context.db, company.rules, plan) };
 }
 

@@ -8,7 +8,7 @@ import {
   type PersonChanges,
   withLastDay,
 } from '@batente/domain';
-import { yieldToRequests } from '../../event-loop.ts';
+import { mapYielding, yieldToRequests } from '../../event-loop.ts';
 import { draftPerson, editPerson, type PeopleRules, type PersonRecord, withHistory } from '../people/edit.ts';
 import { type PersonEdit, staysInHr } from '../people/save.ts';
 import { createRowReader, RowProblem, type RowValues } from './cells.ts';
@@ -25,6 +25,7 @@ import type { Mapping, NamedColumn, PeopleTable } from './table.ts';
 export interface CompanyPeople {
   rules: PeopleRules;
   directory: Directory;
+  /** Its active HR managers, and all who share a number or an e-mail with a row. */
   people: PersonRecord[];
   /** For those whom the file adds, rehires or gives a first schedule. */
   timekeepingStartsOn: string;
@@ -38,6 +39,12 @@ export interface ImportPlan {
   edits: RowEdit[];
   errors: PeopleRowError[];
   unchanged: number;
+}
+
+interface ParsedRow {
+  row: number;
+  cells: string[];
+  values: RowValues | RowProblem;
 }
 
 const HAS_LEFT = /^(inativ|demitid|desligad|rescindid|inactive|terminated|dismissed|(nao|no|n|false|falso)$)/;
@@ -131,14 +138,24 @@ export function changesOf(
   return { row, name: (before ?? after).name, changes };
 }
 
+export function parseRows(table: PeopleTable, mapping: Mapping, today: string): Promise<ParsedRow[]> {
+  const readRow = createRowReader(table, mapping, today);
+  return mapYielding(table.rows, ({ number: row, cells }) => {
+    try {
+      return { row, cells, values: readRow(cells) };
+    } catch (error) {
+      return { row, cells, values: problemIn(error) };
+    }
+  });
+}
+
 /** What a table would do to the company's people. The preview shows it and the commit saves it. */
 export async function planImport(
   company: CompanyPeople,
-  table: PeopleTable,
+  rows: ParsedRow[],
   mapping: Mapping,
 ): Promise<ImportPlan> {
   const { today } = company.rules;
-  const readRow = createRowReader(table, mapping, today);
   const matcher = createMatcher(company.people);
   const plan: ImportPlan = { edits: [], errors: [], unchanged: 0 };
   let managersLeft = company.people.filter(staysInHr).length;
@@ -158,10 +175,11 @@ export async function planImport(
     else plan.edits.push({ row, before, after });
   }
 
-  for (const { number: row, cells } of table.rows) {
+  for (const { row, cells, values } of rows) {
     await yieldToRequests();
     try {
-      planRow(row, readRow(cells));
+      if (values instanceof RowProblem) throw values;
+      planRow(row, values);
     } catch (error) {
       const { code, field } = problemIn(error);
       const [name, value] = ['name' as const, field].map(
