@@ -26,6 +26,11 @@ const DATES = /\d{4}-\d\d-\d\d/g;
 /** A field with no label of its own still reads as words: "lastSeenOn" is "last seen on". */
 const spelledOut = (name: string): string => name.replace(/[A-Z]/g, ' $&').replaceAll('_', ' ').toLowerCase();
 
+const FIELD_ORDER = Object.keys(auditFields);
+const placeOf = (field: string): number =>
+  field in auditFields ? FIELD_ORDER.indexOf(field) : FIELD_ORDER.length;
+const byFieldOrder = (a: string, b: string): number => placeOf(a) - placeOf(b);
+
 export function describeEntry(entry: AuditEntry, language: Language, zone: string): EntryInWords {
   const texts = audit[language];
   const wordFor = (words: Record<string, Translated>, name: string): string =>
@@ -35,6 +40,7 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
     const { start, end, id: _id, ...others } = fields;
     const details = Object.entries(others)
       .filter(([, value]) => value != null)
+      .sort(([a], [b]) => byFieldOrder(a, b))
       .map(([field, value]) => `${wordFor(auditFields, field)}: ${valueText(field, value)}`);
     return [start && `${start}–${end}`, details.length > 0 && `(${details.join(', ')})`]
       .filter(Boolean)
@@ -57,7 +63,7 @@ export function describeEntry(entry: AuditEntry, language: Language, zone: strin
   const fields = Object.entries({ ...before, ...after }).flatMap(([field, value]) =>
     id.safeParse([value].flat()[0]).success ? [] : field,
   );
-  const changes = fields.sort().flatMap((field) => {
+  const changes = fields.sort(byFieldOrder).flatMap((field) => {
     const sides = [before, after].flatMap((side) => (side ? valueText(field, side[field]) : []));
     const change = sides.slice(sides[0] === texts.nothing ? 1 : 0).join(' → ');
     return change ? { field: wordFor(auditFields, field), change } : [];
