@@ -38,6 +38,9 @@ test('HR starts the 671 record and exports signed files, and a worker gets a sig
   const { hr, addEmployee } = await createCompany(server);
   const jose = await addEmployee(JOSE);
   const page = await open(hr, { path: '/files' });
+  await page.getByRole('radio', { name: /^Everything for an inspector/ }).click();
+  await expect(text(page, 'The 671 record has not started')).toBeVisible();
+  await expect(page.getByRole('radiogroup', { name: 'Layout' })).toBeHidden();
   await button(page, 'Set up ordinance 671').click();
   await expect(text(page, '2 items are missing')).toBeVisible();
   await expect(button(page, 'Helena Prado')).toBeVisible();

@@ -23,16 +23,18 @@ export const legalFiles = defineTexts(
     export: {
       heading: 'Export',
       intro: 'Time-record files for payroll and labour inspection.',
-      period: '1. Period',
-      layout: '2. Layout',
+      period: 'Period',
+      layout: 'Layout',
       replaced:
         'Ordinance 671 has replaced 1510, and is what inspectors ask for. Some payroll programs still read these files.',
       notStarted: 'The 671 record has not started, so the AFD lacks the employer’s and employees’ records.',
       unsigned: 'The server has no valid certificate, so the files come unsigned.',
       signed: 'Each file comes in a ZIP with its digital signature.',
+      before671:
+        'The AFD, AFDT and ACJEF follow ordinance 1510. Ordinance 671 has replaced it, and is what inspectors ask for.',
       setUp: 'Set up ordinance 671',
       requirements: 'Ordinance 671’s requirements',
-      kind: '3. File',
+      kind: 'File',
       inspection: 'Export for an inspector',
       action: 'Export {{kind}}',
       counting: 'Counting the punches…',
@@ -139,17 +141,19 @@ export const legalFiles = defineTexts(
     export: {
       heading: 'Exportar',
       intro: 'Arquivos de ponto para a folha e a fiscalização.',
-      period: '1. Período',
-      layout: '2. Leiaute',
+      period: 'Período',
+      layout: 'Leiaute',
       replaced:
         'A Portaria 671 substituiu a 1510 e é a que a fiscalização pede. Alguns sistemas de folha ainda leem estes arquivos.',
       notStarted:
         'O registro da 671 não foi iniciado, então o AFD sai sem os registros do empregador e dos funcionários.',
       unsigned: 'O servidor não tem certificado válido, então os arquivos saem sem assinatura.',
       signed: 'Cada arquivo vem em um ZIP com a assinatura digital.',
+      before671:
+        'O AFD, o AFDT e o ACJEF seguem a Portaria 1510. A Portaria 671 a substituiu e é a que a fiscalização pede.',
       setUp: 'Configurar a Portaria 671',
       requirements: 'Exigências da Portaria 671',
-      kind: '3. Arquivo',
+      kind: 'Arquivo',
       inspection: 'Exportar para a fiscalização',
       action: 'Exportar {{kind}}',
       counting: 'Contando as marcações…',
