@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { layout, useIsDesktop, useTheme } from './theme';
+import { useFocusAfterBusy } from './use-focus-after-busy';
 
 interface Props {
   children: string;
@@ -49,6 +50,7 @@ export function Button({
   const ink = disabled ? colors.onSurfaceDisabled : kind === 'filled' ? colors.onPrimary : accent;
   return (
     <TouchableRipple
+      ref={useFocusAfterBusy(busy)}
       role="button"
       aria-label={label ?? children}
       aria-busy={busy}
