@@ -10,6 +10,7 @@ import { useSignOut } from '../hooks/account';
 import { useAccount } from '../runtime/contexts';
 import { CountBadge } from './CountBadge';
 import { DrawerGroup, DrawerItem } from './DrawerItem';
+import { FocusTrap } from './FocusTrap';
 import { useOpenScreens } from './open-screens';
 
 const FOLDING_GROUPS = [
@@ -87,7 +88,7 @@ export function DrawerContent({
 
   // A closed drawer is only slid aside, where a keyboard or a screen reader would still reach it.
   if (!isShown) return null;
-  return (
+  const drawer = (
     <ScrollView
       role="navigation"
       contentContainerStyle={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom + 8 }]}
@@ -111,6 +112,7 @@ export function DrawerContent({
       <DrawerItem role="button" icon="logout" label={t('signOut')} onPress={signOut} />
     </ScrollView>
   );
+  return isDesktop ? drawer : <FocusTrap>{drawer}</FocusTrap>;
 }
 
 const styles = StyleSheet.create({

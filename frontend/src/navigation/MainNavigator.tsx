@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/layouts/CrashBoundary';
 import { useAccount } from '../runtime/contexts';
 import { DrawerContent } from './DrawerContent';
@@ -54,6 +55,7 @@ function ScreenStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
 }
 
 export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const isDesktop = useIsDesktop();
   const home = HOME_SCREENS[useAccount().person.role];
@@ -77,6 +79,7 @@ export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): Re
           drawerType: isDesktop ? 'permanent' : 'front',
           drawerStyle: { width: 288, backgroundColor: colors.frame, borderRightWidth: 0 },
           overlayColor: colors.backdrop,
+          overlayAccessibilityLabel: t('closeMenu'),
         }}
       >
         <Drawer.Screen name="Main">{() => <ScreenStack firstScreen={firstScreen ?? home} />}</Drawer.Screen>

@@ -28,6 +28,7 @@ export const common = defineTexts(
         '{{count}} punches are still on this device. They are sent as soon as the app is open with a connection.',
     },
     menu: 'Open menu',
+    closeMenu: 'Close menu',
     accountMenu: 'My account',
     management: 'Management',
     drawerGroups: {
@@ -118,6 +119,7 @@ export const common = defineTexts(
         '{{count}} marcações ainda estão neste aparelho. Elas serão enviadas assim que o aplicativo estiver aberto e com conexão.',
     },
     menu: 'Abrir menu',
+    closeMenu: 'Fechar menu',
     accountMenu: 'Minha conta',
     management: 'Gestão',
     drawerGroups: {

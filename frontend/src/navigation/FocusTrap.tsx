@@ -1,0 +1,2 @@
+// Only a browser needs it.
+export { Fragment as FocusTrap } from 'react';
