@@ -10,6 +10,7 @@ export function CountBadge({ useCount }: { useCount(): number | undefined }): Re
   return (
     <Text
       variant="labelSmall"
+      maxFontSizeMultiplier={1.2}
       style={[styles.badge, { backgroundColor: colors.error, color: colors.onError }]}
     >
       {count > 99 ? '99+' : count}

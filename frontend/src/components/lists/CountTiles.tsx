@@ -21,7 +21,7 @@ export function CountTiles<Choice extends string>({
 }: Props<Choice>): ReactNode {
   const { colors, tones } = useTheme();
   const language = useLanguage();
-  const flexBasis = useIsDesktop() ? 120 : '30%';
+  const flexBasis = useIsDesktop() ? 110 : '30%';
   return (
     <View role="radiogroup" aria-label={label} style={styles.tiles}>
       {tiles.map((tile) => {

@@ -26,7 +26,7 @@ export function BanksScreen({ navigation }: ScreenProps<'Banks'>): ReactNode {
     {
       key: 'balance',
       title: t('balance'),
-      width: 140,
+      width: 120,
       alignRight: true,
       value: ({ balanceMin }) => formatBalance(balanceMin),
       render: ({ balanceMin }) => <SignedHours minutes={balanceMin} variant="labelLarge" />,
@@ -34,7 +34,7 @@ export function BanksScreen({ navigation }: ScreenProps<'Banks'>): ReactNode {
     {
       key: 'expiresOn',
       title: t('nextExpiry'),
-      width: 200,
+      width: 180,
       alignRight: true,
       value: ({ expiring: [next] }) => (next ? { date: next.date } : null),
     },

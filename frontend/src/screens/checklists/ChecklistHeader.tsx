@@ -83,7 +83,7 @@ export function ChecklistHeader({ checklist }: { checklist: Checklist }): ReactN
 }
 
 const styles = StyleSheet.create({
-  opening: { flexGrow: 100, flexShrink: 1, flexBasis: 280, flexDirection: 'row', alignItems: 'center' },
+  opening: { flexGrow: 100, flexShrink: 1, flexBasis: 340, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
   button: { flexGrow: 1 },
 });

@@ -39,7 +39,7 @@ function Verdict({ punch, receipt }: { punch: OwnPunch; receipt?: Receipt }): Re
         {t(title)}
       </Text>
       <Text variant="displaySmall">{time}</Text>
-      <Quiet>{longDate(date)}</Quiet>
+      <Quiet centered>{longDate(date)}</Quiet>
       <Row style={styles.chips}>
         <SyncChip punch={punch} />
         {receipt && <PunchFlags punch={receipt} />}

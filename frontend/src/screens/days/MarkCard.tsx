@@ -1,6 +1,7 @@
 import type { DayMark } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { ItemHeading } from '../../components/lists/ItemHeading';
@@ -26,7 +27,10 @@ export function MarkCard({ mark, personId }: { mark: DayMark; personId: string }
       style={{ paddingVertical: 10 }}
       onPress={punch && screen ? () => navigation.navigate(screen, { id: punch.id }) : undefined}
     >
-      <ItemHeading title={time} subtitle={subtitle} {...lookOf(mark)}>
+      <Row>
+        <View style={{ flexGrow: 1, flexBasis: 140 }}>
+          <ItemHeading title={time} subtitle={subtitle} {...lookOf(mark)} />
+        </View>
         {punch ? (
           <SyncChip punch={{ ...punch, state: 'synced' }} />
         ) : (
@@ -34,7 +38,7 @@ export function MarkCard({ mark, personId }: { mark: DayMark; personId: string }
             {t('marks.added')}
           </StatusChip>
         )}
-      </ItemHeading>
+      </Row>
       {punch && (punch.flags.length > 0 || mark.moved) && (
         <Row>
           {mark.moved && (

@@ -10,7 +10,7 @@ export function PeriodTotals({ days }: { days: DayRecord[] }): ReactNode {
   const { t } = useTranslation('timeline');
   const { colors } = useTheme();
   const { duration } = useFormats();
-  const cell = { flexGrow: 1, flexBasis: useIsDesktop() ? 'auto' : '45%' } as const;
+  const cell = { flexGrow: 1, flexBasis: useIsDesktop() ? '30%' : '45%' } as const;
   const { workedMin, lateMin, absences, incomplete } = periodTotals(days);
   const hours = sumHours(days.map((day) => day.hours));
   const extras = [

@@ -15,7 +15,7 @@ export function useRequestColumns(): Column<DocumentRequest>[] {
       grow: 2,
       value: (row) => row.personName,
     },
-    { key: 'docType', title: t('one'), width: 250, grow: 2, value: (row) => row.docType },
+    { key: 'docType', title: t('one'), width: 220, grow: 2, value: (row) => row.docType },
     {
       key: 'state',
       title: t('status'),

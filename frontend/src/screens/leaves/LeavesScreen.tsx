@@ -75,15 +75,15 @@ export function LeavesScreen({ navigation, route: { params } }: ScreenProps<'Lea
       : navigation.navigate('Day', { personId: leave.personId, date: leave.from });
 
   const columns: Column<Leave>[] = [
-    { key: 'person', title: t('person'), width: 170, grow: 2, value: (leave) => leave.personName },
-    { key: 'kind', title: t('kind'), width: 150, grow: 1, value: (leave) => kindName(leave.kind) },
+    { key: 'person', title: t('person'), width: 164, grow: 2, value: (leave) => leave.personName },
+    { key: 'kind', title: t('kind'), width: 142, grow: 1, value: (leave) => kindName(leave.kind) },
     { key: 'from', title: t('from'), width: 104, value: (leave) => ({ date: leave.from }) },
     { key: 'to', title: t('to'), width: 104, value: (leave) => ({ date: leave.to }) },
     { key: 'length', title: t('length'), width: 108, optional: true, value: length },
     {
       key: 'state',
       title: t('state'),
-      width: 130,
+      width: 144,
       grow: 4,
       value: (leave) => t(`phases.${phaseOf(leave, today)}`),
       render: (leave) => <LeaveChips leave={leave} today={today} />,

@@ -81,7 +81,14 @@ export function MyShiftsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  day: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8, borderTopWidth: 1 },
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+  },
   date: { minWidth: 84 },
-  plan: { flex: 1, rowGap: 2 },
+  plan: { flexGrow: 1, flexBasis: 150, rowGap: 2 },
 });
