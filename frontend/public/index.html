@@ -25,12 +25,20 @@
       #root:empty {
         background: #0077b6 url('/icon-192.png') center / 144px no-repeat;
       }
-      [tabindex]:focus-visible:not(input, textarea),
+      [tabindex]:focus-visible:not(input, textarea, [role='document']),
       button:focus-visible,
       a:focus-visible {
         outline: 2px solid #17232b;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #fff;
+      }
+      /* A ring around a dialog's text would look like a field, so the whole dialog gets it. */
+      [aria-modal] :has(> [role='document']:focus-visible) {
+        outline: 2px solid #fff;
+        outline-offset: 2px;
+      }
+      [role='document'] {
+        outline: none;
       }
     </style>
   </head>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMessages } from '../../hooks/messages';
+import type { Question } from '../../stores/messages';
 import { SubmitButton } from './SubmitButton';
 import type { Form } from './use-form';
 
@@ -14,17 +15,15 @@ interface Props<Input extends FieldValues, Output> {
 }
 
 /** Asks whether what was typed may be lost. */
-export function useDiscardQuestion(): () => Promise<boolean> {
+export function useDiscardQuestion(): Question {
   const { t } = useTranslation();
-  const { confirm } = useMessages();
-  return () =>
-    confirm({
-      title: t('discard.title'),
-      text: t('discard.text'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    });
+  return {
+    title: t('discard.title'),
+    text: t('discard.text'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.cancel'),
+    destructive: true,
+  };
 }
 
 /** The fields and button of a form inside a `Page`. Leaving it with unsaved changes asks first. */
@@ -35,11 +34,12 @@ export function FormBody<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mayDiscard = useDiscardQuestion();
+  const { confirm } = useMessages();
+  const discardQuestion = useDiscardQuestion();
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
 
   usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data }) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
+    if (await confirm(discardQuestion)) navigation.dispatch(data.action);
   });
 
   return (

@@ -1,5 +1,5 @@
 import { fonts, Icon, useTheme } from '@batente/ui';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../IconButton';
@@ -8,16 +8,19 @@ export function SearchBar({
   label,
   value,
   onChange,
+  ref,
 }: {
   label: string;
   value: string;
   onChange(text: string): void;
+  ref?: Ref<TextInput>;
 }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View style={styles.bar}>
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
-import { Dialog } from './Dialog';
+import { QuestionDialog } from './QuestionDialog';
 import { Toast } from './Toast';
 
 export function MessageHost(): ReactNode {
@@ -10,20 +9,7 @@ export function MessageHost(): ReactNode {
   return (
     <>
       <Toast />
-      {question && (
-        <Dialog
-          title={question.title}
-          closeLabel={question.cancelLabel}
-          onClose={() => question.answer(false)}
-          action={{
-            label: question.confirmLabel,
-            tone: question.destructive ? 'error' : undefined,
-            onPress: () => question.answer(true),
-          }}
-        >
-          <Text variant="bodyLarge">{question.text}</Text>
-        </Dialog>
-      )}
+      {question && <QuestionDialog question={question} onAnswer={question.answer} />}
     </>
   );
 }

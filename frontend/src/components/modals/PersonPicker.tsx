@@ -1,7 +1,8 @@
 import { foldForSearch, type PeopleQuery, type Person } from '@batente/domain';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useIsDesktop } from '@batente/ui';
+import { type ComponentProps, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import type { List } from '../../hooks/api';
 import { useTeamMembers } from '../../hooks/organization';
@@ -36,9 +37,12 @@ function PickerDialog<Chosen extends Choice>({
   ...dialog
 }: DialogContent<Chosen>): ReactNode {
   const { t } = useTranslation();
+  const searchBox = useRef<TextInput>(null);
+  // A phone's keyboard would cover the list.
+  const onShow = useIsDesktop() ? () => searchBox.current?.focus() : undefined;
   return (
-    <Dialog title={t('personPicker.title')} {...dialog}>
-      <SearchBar {...search} />
+    <Dialog title={t('personPicker.title')} onShow={onShow} {...dialog}>
+      <SearchBar ref={searchBox} {...search} />
       <QueryView query={people}>
         {(items) => (
           <View>

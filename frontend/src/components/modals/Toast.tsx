@@ -12,7 +12,8 @@ const SHOWN_MS = { success: 3000, error: 7000 };
 // Nothing can be drawn over a modal from outside it, so each dialog mounts a toast too and the topmost one shows.
 const useLayers = create<string[]>(() => []);
 
-export function Toast(): ReactNode {
+/** `overHeader` keeps it clear of a tall dialog's title. */
+export function Toast({ overHeader }: { overHeader?: boolean }): ReactNode {
   const { colors, tones } = useTheme();
   const { top } = useSafeAreaInsets();
   const { messages } = useAppRuntime();
@@ -33,7 +34,7 @@ export function Toast(): ReactNode {
 
   if (!toast || !isTopmost) return null;
   return (
-    <View style={[styles.area, { top: top + HEADER_HEIGHT + 8 }]}>
+    <View style={[styles.area, { top: top + (overHeader ? 4 : HEADER_HEIGHT + 8) }]}>
       <View
         role="alert"
         aria-live="polite"

@@ -57,13 +57,13 @@ export const justifications = defineTexts(
     openDay: 'Open day',
     approve: {
       action: 'Approve',
-      title: 'Approve for {{name}}?',
+      title: 'Approve {{name}}’s justification?',
       hint: 'Optional. The employee reads it.',
       done: 'Justification approved',
     },
     reject: {
       action: 'Reject',
-      title: 'Reject for {{name}}?',
+      title: 'Reject {{name}}’s justification?',
       effect: 'The day stays as it is, and the employee can send another justification.',
       hint: 'Required. The employee reads it.',
       done: 'Justification rejected',
@@ -175,13 +175,13 @@ export const justifications = defineTexts(
     openDay: 'Ver o dia',
     approve: {
       action: 'Aprovar',
-      title: 'Aprovar para {{name}}?',
+      title: 'Aprovar a justificativa de {{name}}?',
       hint: 'Opcional. O funcionário vai ler.',
       done: 'Justificativa aprovada',
     },
     reject: {
       action: 'Rejeitar',
-      title: 'Rejeitar para {{name}}?',
+      title: 'Rejeitar a justificativa de {{name}}?',
       effect: 'O dia fica como está, e o funcionário pode enviar outra justificativa.',
       hint: 'Obrigatório. O funcionário vai ler.',
       done: 'Justificativa rejeitada',

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { TextField } from '../../components/forms/fields';
+import { FormDialog } from '../../components/forms/FormDialog';
 import { useForm } from '../../components/forms/use-form';
 import { QueryView } from '../../components/layouts/QueryView';
 import { Row } from '../../components/layouts/Row';
@@ -68,13 +69,15 @@ export function ReopenDialog({ closing, onClose }: { closing: Closing; onClose()
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={t('reopen.title', { dates: formatDateRange(closing.from, closing.to) })}
       onClose={onClose}
-      action={{ label: t('reopen.action'), busy: reopen.isPending, onPress: form.submit }}
+      form={form}
+      submitLabel={t('reopen.action')}
+      focusOn="comment"
     >
       <Quiet>{t('reopen.effect')}</Quiet>
       <TextField control={form.control} name="comment" label={t('reopen.reason')} multiline />
-    </Dialog>
+    </FormDialog>
   );
 }

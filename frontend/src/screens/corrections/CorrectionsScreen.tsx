@@ -3,11 +3,11 @@ import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/fields';
+import { FormDialog } from '../../components/forms/FormDialog';
 import { useForm } from '../../components/forms/use-form';
 import { Card } from '../../components/layouts/Card';
 import { Row } from '../../components/layouts/Row';
 import { Fact } from '../../components/lists/Fact';
-import { Dialog } from '../../components/modals/Dialog';
 import { Quiet } from '../../components/Quiet';
 import { StatusChip } from '../../components/StatusChip';
 import { CellButton } from '../../components/tables/cells';
@@ -27,10 +27,13 @@ function UndoDialog({ batch, onClose }: { batch: CorrectionBatch; onClose(): voi
     onClose();
   });
   return (
-    <Dialog
+    <FormDialog
       title={t('batch.undo.title')}
       onClose={onClose}
-      action={{ label: t('batch.undo.action'), tone: 'error', busy: annul.isPending, onPress: form.submit }}
+      form={form}
+      submitLabel={t('batch.undo.action')}
+      tone="error"
+      focusOn="comment"
     >
       <Quiet>{t('batch.undo.text', { count: batch.approvedCount, date: formatDate(batch.date) })}</Quiet>
       <TextField
@@ -40,7 +43,7 @@ function UndoDialog({ batch, onClose }: { batch: CorrectionBatch; onClose(): voi
         hint={t('annul.hint')}
         multiline
       />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -3,9 +3,9 @@ import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/fields';
+import { FormDialog } from '../../components/forms/FormDialog';
 import { useForm } from '../../components/forms/use-form';
 import { Row } from '../../components/layouts/Row';
-import { Dialog } from '../../components/modals/Dialog';
 import { Quiet } from '../../components/Quiet';
 import { useAcceptDocument, useRejectDocument } from '../../hooks/documents';
 import { useMessages } from '../../hooks/messages';
@@ -19,16 +19,19 @@ interface RejectProps {
 
 function RejectDialog({ document: { personName, archived }, reject, onClose }: RejectProps): ReactNode {
   const { t } = useTranslation('documents');
-  const { control, submit, formState } = useForm(documentRejection, { comment: '' }, reject);
+  const form = useForm(documentRejection, { comment: '' }, reject);
   return (
-    <Dialog
+    <FormDialog
       title={t('review.rejectTitle')}
       onClose={onClose}
-      action={{ label: t('review.reject'), tone: 'error', busy: formState.isSubmitting, onPress: submit }}
+      form={form}
+      submitLabel={t('review.reject')}
+      tone="error"
+      focusOn="comment"
     >
       <Quiet>{t(archived ? 'review.rejectArchivedText' : 'review.rejectText', { name: personName })}</Quiet>
-      <TextField control={control} name="comment" label={t('reason')} multiline autoFocus />
-    </Dialog>
+      <TextField control={form.control} name="comment" label={t('reason')} multiline />
+    </FormDialog>
   );
 }
 

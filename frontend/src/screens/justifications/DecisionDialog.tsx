@@ -2,9 +2,9 @@ import { annulmentFields, approvalFields, type Justification, rejectionFields } 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/fields';
+import { FormDialog } from '../../components/forms/FormDialog';
 import { useForm } from '../../components/forms/use-form';
 import { QueryView } from '../../components/layouts/QueryView';
-import { Dialog } from '../../components/modals/Dialog';
 import { Quiet } from '../../components/Quiet';
 import { type Decision, useDecideJustification, useJustificationEffect } from '../../hooks/justifications';
 import { useMessages } from '../../hooks/messages';
@@ -42,15 +42,13 @@ export function DecisionDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={t(`${decision}.title`, { name: personName })}
       onClose={onClose}
-      action={{
-        label: t(`${decision}.action`),
-        tone: decision === 'approve' ? 'success' : 'error',
-        busy: decide.isPending,
-        onPress: form.submit,
-      }}
+      form={form}
+      submitLabel={t(`${decision}.action`)}
+      tone={decision === 'approve' ? 'success' : 'error'}
+      focusOn={decision === 'reject' ? 'comment' : undefined}
     >
       {children}
       {decision === 'reject' ? <Quiet>{t('reject.effect')}</Quiet> : <Effect id={id} />}
@@ -61,6 +59,6 @@ export function DecisionDialog({
         hint={t(`${decision}.hint`)}
         multiline
       />
-    </Dialog>
+    </FormDialog>
   );
 }

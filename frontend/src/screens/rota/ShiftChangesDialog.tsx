@@ -1,5 +1,4 @@
 import type { ShiftChange } from '@batente/domain';
-import { Notice } from '@batente/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,9 +40,12 @@ export function ShiftChangesDialog({ changes, submitLabel, children, ...dialog }
   const warning = changes && warningFor(changes);
   const label = warning ? t('dated:impact.confirm') : submitLabel;
   return (
-    <Dialog {...dialog} action={{ label, busy: saving.isPending, onPress: () => saving.mutate() }}>
-      {warning && <Notice tone="warning">{warning}</Notice>}
-      {saving.error && <Notice tone="error">{describe(saving.error)}</Notice>}
+    <Dialog
+      {...dialog}
+      warning={warning}
+      error={saving.error && describe(saving.error)}
+      action={{ label, busy: saving.isPending, onPress: () => saving.mutate() }}
+    >
       {children}
     </Dialog>
   );

@@ -3,9 +3,9 @@ import { Button } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/fields';
+import { FormDialog } from '../../components/forms/FormDialog';
 import { useForm } from '../../components/forms/use-form';
 import { Card } from '../../components/layouts/Card';
-import { Dialog } from '../../components/modals/Dialog';
 import { Quiet } from '../../components/Quiet';
 import { useMessages } from '../../hooks/messages';
 import { useAnswerTimesheet } from '../../hooks/timesheets';
@@ -28,6 +28,10 @@ export function AnswerCard({ closingId, hash, state }: ClosedTimesheet): ReactNo
       { onSuccess: () => showToast(t('answer.agreementSent')) },
     );
 
+  function startDispute(): void {
+    form.reset();
+    setDisputing(true);
+  }
   return (
     <Card title={t('answer.title')}>
       <Quiet>{t(`answer.texts.${state}`)}</Quiet>
@@ -37,15 +41,17 @@ export function AnswerCard({ closingId, hash, state }: ClosedTimesheet): ReactNo
         </Button>
       )}
       {state !== 'disputed' && (
-        <Button kind="outlined" tone="error" onPress={() => setDisputing(true)}>
+        <Button kind="outlined" tone="error" onPress={startDispute}>
           {t('answer.dispute')}
         </Button>
       )}
       {disputing && (
-        <Dialog
+        <FormDialog
           title={t('answer.dispute')}
           onClose={() => setDisputing(false)}
-          action={{ label: t('answer.send'), busy: answer.isPending, onPress: form.submit }}
+          form={form}
+          submitLabel={t('answer.send')}
+          focusOn="comment"
         >
           <TextField
             control={form.control}
@@ -54,7 +60,7 @@ export function AnswerCard({ closingId, hash, state }: ClosedTimesheet): ReactNo
             hint={t('answer.commentHint')}
             multiline
           />
-        </Dialog>
+        </FormDialog>
       )}
     </Card>
   );
