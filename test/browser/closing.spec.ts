@@ -2,6 +2,7 @@ import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromiu
 import { AFTER_PERIOD, PERIOD, punchDates, workPeriod } from '../support/closings.ts';
 import { createCompany } from '../support/company.ts';
 import { december } from '../support/days.ts';
+import { inspectDialog } from '../support/inspect-screen.ts';
 import { expect, test } from './fixtures.ts';
 
 test('HR sets a cut-off, waives a lost rest, closes over an open item and reopens for a late punch', async ({
@@ -22,6 +23,8 @@ test('HR sets a cut-off, waives a lost rest, closes over an open item and reopen
   await field(page, 'Last day of each period').selectOption('20');
   await button(page, 'Save').click();
   await expect(text(page, '21/11/2026 – 20/12/2026')).toBeVisible();
+  await openFromDrawer(page, 'Dashboard');
+  await button(page, /The last period is still open.*21\/11\/2026 – 20\/12\/2026/).click();
   await expect(page.getByRole('row')).toContainText([
     'Employee',
     /Zeca Lima.*14\/12/,
@@ -38,6 +41,7 @@ test('HR sets a cut-off, waives a lost rest, closes over an open item and reopen
 
   await button(page, 'Close period').click();
   await expect(page.getByRole('dialog')).toContainText('1 incomplete day');
+  await inspectDialog(page);
   await button(page, 'Close anyway').click();
   await expect(text(page, 'Closed on 23/12/2026 by Helena Prado')).toBeVisible();
 
@@ -45,7 +49,14 @@ test('HR sets a cut-off, waives a lost rest, closes over an open item and reopen
   await page.reload();
   await expect(text(page, '1 day with a punch after closing')).toBeVisible();
   await button(page, 'Reopen').click();
+  await expect(field(page, 'Reason')).toBeFocused();
   await field(page, 'Reason').fill('Zeca’s phone was offline');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeVisible();
+  await inspectDialog(page);
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Reason')).toHaveValue('Zeca’s phone was offline');
+  await inspectDialog(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Reopen' }).click();
   await expect(page.getByRole('row', { name: /Zeca Lima/ })).toContainText(/161:00.*01:00/);
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { seedDemoCompany } from '../../dev/seed/index.ts';
 import { button, DESKTOP, openDevice, PHONE, signIn } from '../support/chromium.ts';
 import { allowFounder } from '../support/company.ts';
-import { inspectScreen } from '../support/inspect-screen.ts';
+import { inspectDialog, inspectScreen } from '../support/inspect-screen.ts';
 import { pairTourDevices, screenPatterns, screenTour } from '../support/screen-tour.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { storeSession } from '../support/stored-session.ts';
@@ -12,6 +12,15 @@ const DEVICES = {
   'a dark phone in Portuguese': { viewport: PHONE, colorScheme: 'dark', locale: 'pt-BR' },
   'a light desktop in English': { viewport: DESKTOP, colorScheme: 'light' },
 } as const;
+
+/** Buttons of Punch History, and the role of what each opens. */
+const OPENERS = [
+  [/^(Flag|Alerta):/, 'dialog'],
+  [/^(Person|Pessoa):/, 'dialog'],
+  [/^(Period|Período):/, 'dialog'],
+  [/^(My account|Minha conta)$/, 'menu'],
+  [/^(Open menu|Abrir menu)$/, 'navigation'],
+] as const;
 
 /** Changes the address as the browser's Back button does, which is several times quicker than loading the app again. */
 async function navigateInApp(page: Page, path: string) {
@@ -67,6 +76,20 @@ for (const [device, options] of Object.entries(DEVICES)) {
           await (index === 0 ? page.goto(`/${path}`) : navigateInApp(page, `/${path}`));
           await inspectScreen(page);
           expect(decodeURIComponent(new URL(page.url()).pathname)).toBe(`/${path}`);
+        }
+      });
+    }
+
+    // Once is enough, and only a phone's drawer opens and closes. The closing's journey has light dialogs.
+    if (options.viewport === PHONE) {
+      test('menus and pickers are accessible, and Escape gives the focus back', async () => {
+        await storeSession(page, tour.hr.who.token());
+        await page.goto('/punches');
+        for (const [name, role] of OPENERS) {
+          await button(page, name).press('Enter');
+          await inspectDialog(page, role);
+          await page.keyboard.press('Escape');
+          await expect(button(page, name)).toBeFocused();
         }
       });
     }

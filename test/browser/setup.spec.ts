@@ -7,17 +7,19 @@ test('HR adds a schedule and an employee and enrols their face, and the employee
   open,
 }) => {
   const { hr } = await createEmptyCompany(server);
-  const page = await open(hr, { path: '/schedules' });
-  await button(page, 'Add schedule').click();
+  const page = await open(hr, { path: '/employees' });
+  await expect(button(page, /^Add a site/)).toBeVisible();
+  await button(page, /^Add a schedule/).click();
   await field(page, 'Name').fill('Night');
   await field(page, 'Monday: Start').fill('22:00');
   await field(page, 'Monday: End').fill('06:00');
   await button(page, 'Copy Monday through Friday').click();
   await button(page, 'Save').click();
+  await button(page, /^Add a schedule\s*Done/).click();
   await expect(text(page, 'Mon, Tue, Wed, Thu, Fri · 22:00–06:00')).toBeVisible();
 
   const email = uniqueEmail();
-  await openFromDrawer(page, 'Employees');
+  await button(page, 'Back').click();
   await button(page, 'Add employee').click();
   await field(page, 'Full name').fill('José da Conceição');
   await field(page, 'E-mail').fill(hr.email);

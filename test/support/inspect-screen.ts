@@ -1,21 +1,21 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 const DEVELOPER_WORDS =
   /\b(undefined|null|NaN|[a-z]+_[a-z]+|[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4})\b|^[a-z]+[.:][a-z][\w.]+(?<!jpg|pdf|csv)$|\{\{|ran into a problem|teve um problema|could not be loaded|possível carregar/m;
 
 /** Runs in the page. */
-async function seriousViolations() {
-  const { violations } = await globalThis.axe.run({ resultTypes: ['violations'], selectors: false });
+async function seriousViolations(area: Element) {
+  const { violations } = await globalThis.axe.run(area, { resultTypes: ['violations'], selectors: false });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
 /** Runs in the page. */
-function smallTargets() {
+function smallTargets(area: Element) {
   return [
-    ...document.querySelectorAll(
+    ...area.querySelectorAll(
       'button, select, input, [role=link], [role=radio], [role=checkbox], [role=switch]',
     ),
   ]
@@ -31,8 +31,8 @@ function smallTargets() {
 }
 
 /** Runs in the page. */
-function rowsOnlyForAMouse() {
-  return [...document.querySelectorAll('[role=row]')]
+function rowsOnlyForAMouse(area: Element) {
+  return [...area.querySelectorAll('[role=row]')]
     .filter((row) => getComputedStyle(row).cursor === 'pointer' && !row.querySelector('[tabindex="0"]'))
     .map((row) => `Opens only by mouse: ${row.textContent}`);
 }
@@ -45,22 +45,41 @@ async function expectArrowKeysInTable(page: Page) {
   await expect.soft(rows.nth(1).locator(':focus'), `the arrow keys at ${page.url()}`).toBeAttached();
 }
 
-/** Checks the screen that is showing with axe, for small targets, for a developer's words, and by keyboard. */
-export async function inspectScreen(page: Page) {
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: /^(Loading|Carregando)$/ })).toHaveCount(0);
+/** Checks a part of the page with axe, for small targets and for a developer's words. */
+async function inspectArea(area: Locator) {
+  const page = area.page();
+  await expect(area.getByRole('progressbar', { name: /^(Loading|Carregando)$/ })).toHaveCount(0);
   if (await page.evaluate('!globalThis.axe')) await page.evaluate(axe.source);
+  const element = await area.elementHandle();
   // A field's label fades into place, and is too faint until it has.
   await expect.soft
     .poll(
       async () => [
-        ...(await page.evaluate(seriousViolations)),
-        ...(await page.evaluate(smallTargets)),
-        ...(await page.evaluate(rowsOnlyForAMouse)),
-        ...((await page.locator('body').innerText()).match(DEVELOPER_WORDS)?.slice(0, 1) ?? []),
+        ...(await element.evaluate(seriousViolations)),
+        ...(await element.evaluate(smallTargets)),
+        ...(await element.evaluate(rowsOnlyForAMouse)),
+        ...((await element.innerText()).match(DEVELOPER_WORDS)?.slice(0, 1) ?? []),
       ],
       { message: page.url(), timeout: 10_000 },
     )
     .toEqual([]);
+}
+
+/** Checks the screen that is showing, and its table by keyboard. */
+export async function inspectScreen(page: Page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await inspectArea(page.locator('html'));
   await expectArrowKeysInTable(page);
+}
+
+/** Checks the topmost dialog or menu, and that it has taken the focus and keeps it. */
+export async function inspectDialog(page: Page, role: 'dialog' | 'menu' | 'navigation' = 'dialog') {
+  const dialog = page.getByRole(role).last();
+  const focused = dialog.locator(':focus:not([aria-hidden])');
+  await expect(focused).toBeVisible();
+  await inspectArea(dialog);
+  for (const key of ['Shift+Tab', 'Tab']) {
+    await page.keyboard.press(key);
+    await expect(focused).toBeAttached();
+  }
 }
