@@ -1,5 +1,6 @@
 import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
+import type { Page } from '@playwright/test';
 import { projectPath } from '../../scripts/expo.ts';
 import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany, facePunch } from '../support/company.ts';
@@ -27,7 +28,17 @@ test.afterAll(async () => {
 async function rewrite(name: string, from: RegExp, to: string) {
   const path = join(project, 'dist/web', name);
   await writeFile(path, (await readFile(path, 'utf8')).replace(from, to));
-  await rm(`${path}.gz`);
+  await rm(`${path}.gz`, { force: true });
+}
+
+/** Puts a new version on the server, and has the open page find it and reload. */
+async function upgrade(page: Page, version: string) {
+  await rewrite('index.html', /<head>/, `<head><meta name="${version}">`);
+  await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, `$1${version}`);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(text(page, 'A new version is ready')).toBeVisible();
+  await button(page, 'Reload').click();
+  await expect(page.locator(`meta[name=${version}]`)).toBeAttached();
 }
 
 test('Sign-in needs under 1 MB of compressed JavaScript, and no engine', async ({ browser }) => {
@@ -57,8 +68,9 @@ test('an open page keeps to its own engine, offers a new version, and keeps the 
   await page.goto('/');
   await signIn(page, server, ana.email);
   expect((await engineStarted).url()).toMatch(/\/vendor\/face\/[0-9a-f]{16}\/engine\.js$/);
-  await page.goto('/receipts');
+  // A page that is loading at the moment when the worker takes over is left without it.
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.goto('/receipts');
 
   // Sync is held up on the server, since Playwright may miss the requests of a page that has a service worker.
   const ledgerLock = await server.context.pool.connect();
@@ -70,17 +82,20 @@ test('an open page keeps to its own engine, offers a new version, and keeps the 
   );
 
   try {
-    await rewrite('index.html', /<head>/, '<head><meta name="newer-version">');
-    await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, '$1newer');
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await expect(text(page, 'A new version is ready')).toBeVisible();
-    await button(page, 'Reload').click();
-    await expect(page.locator('meta[name=newer-version]')).toBeAttached();
+    await upgrade(page, 'second');
     await expect(text(page, 'pending sync')).toBeVisible();
   } finally {
     ledgerLock.release(true);
   }
   await expect(text(page, 'NSR 1')).toBeVisible();
+
+  await test.step('the offer also comes after a forced reload', async () => {
+    const devTools = await page.context().newCDPSession(page);
+    await Promise.all([page.waitForEvent('load'), devTools.send('Page.reload', { ignoreCache: true })]);
+    await expect(text(page, 'NSR 1')).toBeVisible();
+    expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();
+    await upgrade(page, 'third');
+  });
   expect(faults).toEqual([]);
   await page.context().close();
 });

@@ -21,7 +21,16 @@ export function installForOfflineUse(workerUrl: string): Promise<() => void> {
     setInterval(() => register(workerUrl), UPDATE_CHECK_MS);
 
     // The app's worker also covers the companion's address, until the companion's own takes over.
-    let isInstalled = navigator.serviceWorker.controller?.scriptURL === location.origin + workerUrl;
+    const isOurs = (worker: ServiceWorker | null): boolean =>
+      worker?.scriptURL === location.origin + workerUrl;
+    let isInstalled = isOurs(navigator.serviceWorker.controller);
+    // After a forced reload the worker is installed, but does not control the page.
+    void navigator.serviceWorker.getRegistration().then(
+      (registration) => {
+        isInstalled ||= registration?.active?.state === 'activated' && isOurs(registration.active);
+      },
+      () => undefined,
+    );
     navigator.serviceWorker.addEventListener('controllerchange', () => {
       if (isInstalled) resolve(() => location.reload());
       isInstalled = true;
