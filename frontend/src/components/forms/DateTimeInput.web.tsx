@@ -11,6 +11,7 @@ export function DateTimeInput({
   value,
   onChange,
   spokenLabel,
+  focusRef,
   ...outline
 }: DateTimeInputProps): ReactNode {
   function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
@@ -20,6 +21,7 @@ export function DateTimeInput({
   return (
     <Outline {...outline}>
       <input
+        ref={focusRef}
         type={mode}
         aria-label={spokenLabel ?? outline.label}
         aria-invalid={Boolean(outline.error)}
@@ -27,7 +29,7 @@ export function DateTimeInput({
         value={value === UNFINISHED ? '' : value}
         onChange={report}
         onBlur={report}
-        style={useBrowserInputStyle()}
+        style={useBrowserInputStyle(outline.error)}
       />
     </Outline>
   );

@@ -7,10 +7,10 @@ import type { SelectProps } from './control-props';
 import { Outline } from './Outline';
 
 /** The browser's own select, since the phone's dropdown ignores keyboards and screen readers on the web. */
-export function Select({ value, onChange, options, ...outline }: SelectProps): ReactNode {
+export function Select({ value, onChange, options, focusRef, ...outline }: SelectProps): ReactNode {
   const { t } = useTranslation();
   const style = {
-    ...useBrowserInputStyle(),
+    ...useBrowserInputStyle(outline.error),
     appearance: 'none',
     padding: '0 36px 0 15px',
     textOverflow: 'ellipsis',
@@ -18,6 +18,7 @@ export function Select({ value, onChange, options, ...outline }: SelectProps): R
   return (
     <Outline {...outline}>
       <select
+        ref={focusRef}
         aria-label={outline.label}
         aria-invalid={Boolean(outline.error)}
         value={value}

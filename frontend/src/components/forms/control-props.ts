@@ -1,3 +1,4 @@
+import type { RefCallBack } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** What every input takes, on every platform. */
@@ -7,6 +8,8 @@ export interface ControlProps<Value> {
   onChange(value: NoInfer<Value>): void;
   error?: string;
   hint?: string;
+  /** Lets a form bring the input into view when it has an error. */
+  focusRef?: RefCallBack;
   style?: StyleProp<ViewStyle>;
 }
 
