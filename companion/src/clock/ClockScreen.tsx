@@ -90,6 +90,7 @@ export function ClockScreen({ services, token, clock, site, notice, children }: 
           contentContainerStyle={[
             styles.body,
             landscape && styles.sideBySide,
+            landscape && !large && styles.fromTop,
             large && { gap: landscape ? 48 : 24 },
           ]}
         >
@@ -125,6 +126,8 @@ export function ClockScreen({ services, token, clock, site, notice, children }: 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: layout.gap },
   sideBySide: { flexDirection: 'row' },
+  // On a phone on its side the words may scroll, and a centred camera would be cut off.
+  fromTop: { alignItems: 'flex-start' },
   column: { gap: 12, width: '100%', maxWidth: 520 },
   foot: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
