@@ -1,4 +1,5 @@
 import { type DayRecord, formatDate } from '@batente/domain';
+import { FieldNote } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,10 +26,10 @@ export function JustifyDialog({ day, firstValues, onClose }: Props): ReactNode {
       onClose={onClose}
       form={justify.form}
       submitLabel={justify.submitLabel}
-      error={Object.keys(errors).some((name) => name !== 'root') ? t('common:fixFields') : null}
     >
       <Quiet>{[day.personName, ...day.marks.map(({ time }) => time)].join(' · ')}</Quiet>
       <JustifyFields {...justify} />
+      {Object.keys(errors).some((name) => name !== 'root') && <FieldNote error={t('common:fixFields')} />}
     </FormDialog>
   );
 }
