@@ -61,11 +61,13 @@ function TodayFigures({ today, group }: GroupProps & { today: TodaysAttendance }
 }
 
 function RecentFigures({ recent, group }: GroupProps & { recent: RecentAttendance }): ReactNode {
+  const { t } = useTranslation('dashboard');
   const navigation = useScreenNavigation();
   const { from, to, days, flaggedPunches } = recent;
   const isWholeCompany = useIsWholeCompany(group);
   return (
     <>
+      <SectionHeading>{t('recent')}</SectionHeading>
       <Figures>
         {RECENT_FIGURES.map((figure) => (
           <Figure
@@ -90,42 +92,50 @@ function RecentFigures({ recent, group }: GroupProps & { recent: RecentAttendanc
 
 interface OverviewProps extends GroupProps {
   today: Loadable<TodaysAttendance>;
-  recent: Loadable<RecentAttendance>;
+  recent: RecentAttendance | undefined;
   onGroup(group: DashboardGroup): void;
 }
 
 function Overview({ today, recent, group, onGroup }: OverviewProps): ReactNode {
-  const { t } = useTranslation('dashboard');
   const isWholeCompany = useIsWholeCompany(group);
   return (
     <>
       <GroupFilter value={group} onChange={onGroup} />
       <QueryView query={today}>{(data) => <TodayFigures today={data} group={group} />}</QueryView>
       <JustificationsShortcut />
-      {isWholeCompany ? (
-        <ClosingShortcut recentDays={recent.data?.days ?? []} />
-      ) : (
-        <RotaShortcut group={group} />
-      )}
-      <SectionHeading>{t('recent')}</SectionHeading>
-      <QueryView query={recent}>{(data) => <RecentFigures recent={data} group={group} />}</QueryView>
+      {isWholeCompany ? <ClosingShortcut recentDays={recent?.days ?? []} /> : <RotaShortcut group={group} />}
+      {recent && <RecentFigures recent={recent} group={group} />}
     </>
   );
 }
 
-function WithTodaysPunches({ date, children }: { date: string; children: ReactNode }): ReactNode {
+function CompanyPage({ today, children }: Pick<OverviewProps, 'today'> & { children: ReactNode }): ReactNode {
   const { t } = useTranslation('dashboard');
   const navigation = useScreenNavigation();
+  const expectedDate = useToday();
+  const { date = expectedDate, setUp } = today.data ?? {};
+  const heading = useFormats().dayHeading(date);
+  const punches = useTodaysPunches(date);
+
+  // A large company's figures come last, and until then a punch shows that it has employees.
+  const hasEmployees = setUp?.employees ?? Boolean(punches.data?.length);
+  if (!hasEmployees)
+    return (
+      <Page>
+        <QueryView query={today}>{(data) => <SetUpSteps done={data.setUp} />}</QueryView>
+      </Page>
+    );
   return (
     <ListPage
-      heading={useFormats().dayHeading(date)}
-      list={useTodaysPunches(date)}
+      heading={heading}
+      list={punches}
       keyOf={(punch) => punch.id}
       renderItem={(punch) => (
         <PunchCard punch={punch} onPress={() => navigation.navigate('PunchDetail', { id: punch.id })} />
       )}
       empty={{ icon: 'clock-outline', title: t('noPunches') }}
     >
+      {setUp && !(setUp.sites && setUp.schedules) && <SetUpSteps done={setUp} />}
       {children}
       <SectionHeading>{t('todaysPunches')}</SectionHeading>
     </ListPage>
@@ -137,20 +147,10 @@ export function DashboardScreen({ navigation, route: { params } }: ScreenProps<'
   const recent = useRecentAttendance(group);
   const today = { ...recent, data: recent.data?.today };
   const heading = useFormats().dayHeading(useToday());
-  const overview = <Overview today={today} recent={recent} group={group} onGroup={navigation.setParams} />;
+  const overview = (
+    <Overview today={today} recent={recent.data} group={group} onGroup={navigation.setParams} />
+  );
 
   if (!useIsWholeCompany(group)) return <Page heading={heading}>{overview}</Page>;
-  if (!today.data?.setUp.employees)
-    return (
-      <Page>
-        <QueryView query={today}>{({ setUp }) => <SetUpSteps done={setUp} />}</QueryView>
-      </Page>
-    );
-  const { date, setUp } = today.data;
-  return (
-    <WithTodaysPunches date={date}>
-      {!(setUp.sites && setUp.schedules) && <SetUpSteps done={setUp} />}
-      {overview}
-    </WithTodaysPunches>
-  );
+  return <CompanyPage today={today}>{overview}</CompanyPage>;
 }
