@@ -44,6 +44,8 @@ test('on a phone, people are selected and put in a team', async ({ server, open 
   for (const name of [/^Ana/, /^Caio/]) await page.getByRole('checkbox', { name }).check();
   await button(page, 'Other changes').click();
   await field(page, 'What to change').selectOption('Team');
+  await inDialog(page, 'Save').click();
+  await expect(text(page, 'Fill in this field.')).toBeVisible();
   await field(page, 'Team').selectOption(team.name);
   await inDialog(page, /^(Save|Apply)$/).click();
   await expect(text(page, 'None selected')).toBeVisible();

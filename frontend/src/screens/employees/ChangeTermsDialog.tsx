@@ -1,7 +1,7 @@
 import { addDays, isoDate, selectionChanges } from '@batente/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { DatedChangeDialog } from '../../components/dated/DatedChangeDialog';
 import { DateField } from '../../components/forms/fields';
 import { Select } from '../../components/forms/Select';
@@ -22,10 +22,19 @@ import {
 } from './TermFields';
 import { useTermChoices } from './use-term-choices';
 
-// A start that is left empty would count every day since each person's hiring.
-const selectionFields = selectionChanges
-  .omit({ personIds: true })
-  .extend({ timekeepingStartsOn: isoDate.optional() });
+// An empty choice means "none", which must not be what saving does by default.
+const NOT_CHOSEN = 'not-chosen';
+const chosenId = z
+  .custom<string | null | undefined>((value) => value !== NOT_CHOSEN, 'required')
+  .pipe(selectionChanges.shape.scheduleId)
+  .optional();
+
+const selectionFields = selectionChanges.omit({ personIds: true }).extend({
+  scheduleId: chosenId,
+  teamId: chosenId,
+  // A start that is left empty would count every day since each person's hiring.
+  timekeepingStartsOn: isoDate.optional(),
+});
 type Values = z.input<typeof selectionFields>;
 type Subject = Exclude<keyof Values, 'effectiveOn' | 'cycleStartsOn'>;
 
@@ -34,9 +43,9 @@ const NAMED_TERMS = ['siteIds', 'teamId', 'establishmentId', 'payRulesId'] as co
 function openingValues(companyId: string, today: string): Record<Subject, Values> {
   const effectiveOn = today;
   return {
-    scheduleId: { scheduleId: '', cycleStartsOn: '', effectiveOn },
+    scheduleId: { scheduleId: NOT_CHOSEN, cycleStartsOn: '', effectiveOn },
     siteIds: { siteIds: [], effectiveOn },
-    teamId: { teamId: '', effectiveOn },
+    teamId: { teamId: NOT_CHOSEN, effectiveOn },
     establishmentId: { establishmentId: companyId, effectiveOn },
     payRulesId: { payRulesId: companyId, effectiveOn },
     kind: { kind: 'regular', effectiveOn },
