@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, type Path, useFormState } from 'react-hook-form';
+import { useMessages } from '../../hooks/messages';
 import { Dialog, type DialogProps } from '../modals/Dialog';
-import { QuestionDialog } from '../modals/QuestionDialog';
 import { useDiscardQuestion } from './FormBody';
 import type { Form } from './use-form';
 
@@ -26,25 +26,21 @@ export function FormDialog<Input extends FieldValues, Output>({
   children,
   ...dialog
 }: FormDialogProps<Input, Output>): ReactNode {
+  const { confirm } = useMessages();
   const discardQuestion = useDiscardQuestion();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [asking, setAsking] = useState(false);
 
+  async function close(): Promise<void> {
+    if (!isDirty || (await confirm(discardQuestion))) onClose();
+  }
   return (
     <Dialog
       {...dialog}
       action={{ label: submitLabel, tone, busy: isSubmitting, onPress: form.submit }}
       onShow={() => focusOn && form.setFocus(focusOn)}
-      onClose={() => (isDirty ? setAsking(true) : onClose())}
+      onClose={close}
     >
       {children}
-      {/* Not through `confirm`, since iOS shows a second modal only from inside the first. */}
-      {asking && (
-        <QuestionDialog
-          question={discardQuestion}
-          onAnswer={(discard) => (discard ? onClose() : setAsking(false))}
-        />
-      )}
     </Dialog>
   );
 }

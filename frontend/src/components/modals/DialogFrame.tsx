@@ -31,8 +31,8 @@ function DoubleTapCover(): ReactNode {
   return covering && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.cover]} />;
 }
 
-/** Shown for as long as it is mounted. React Native's own modal traps the focus and answers Escape and Back. */
-export function Dialog({
+/** React Native's own modal traps the focus and answers Escape and Back. */
+export function DialogFrame({
   title,
   onClose,
   closeLabel,

@@ -1,16 +1,17 @@
 import { Icon, layout, useTheme } from '@batente/ui';
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
 import { HEADER_HEIGHT } from '../layouts/Page';
+import { createTopmostHook } from './layers';
 
 const SHOWN_MS = { success: 3000, error: 7000 };
 
 // Nothing can be drawn over a modal from outside it, so each dialog mounts a toast too and the topmost one shows.
-const useLayers = create<string[]>(() => []);
+const useIsTopmost = createTopmostHook();
 
 /** `overHeader` keeps it clear of a tall dialog's title. */
 export function Toast({ overHeader }: { overHeader?: boolean }): ReactNode {
@@ -18,13 +19,7 @@ export function Toast({ overHeader }: { overHeader?: boolean }): ReactNode {
   const { top } = useSafeAreaInsets();
   const { messages } = useAppRuntime();
   const toast = useStore(messages, (state) => state.toast);
-  const layer = useId();
-  const isTopmost = useLayers((layers) => layers.at(-1) === layer);
-
-  useEffect(() => {
-    useLayers.setState((layers) => [...layers, layer], true);
-    return () => useLayers.setState((layers) => layers.filter((each) => each !== layer), true);
-  }, [layer]);
+  const isTopmost = useIsTopmost();
 
   useEffect(() => {
     if (!toast) return;
