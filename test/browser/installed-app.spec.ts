@@ -35,8 +35,11 @@ async function rewrite(name: string, from: RegExp, to: string) {
 async function upgrade(page: Page, version: string) {
   await rewrite('index.html', /<head>/, `<head><meta name="${version}">`);
   await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, `$1${version}`);
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(text(page, 'A new version is ready')).toBeVisible();
+  // The browser merges a check with one that is under way, which may have found the old version.
+  await expect(async () => {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(text(page, 'A new version is ready')).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
   await button(page, 'Reload').click();
   await expect(page.locator(`meta[name=${version}]`)).toBeAttached();
 }
