@@ -144,6 +144,27 @@ test('a badge works only for its owner, until it is revoked or they leave', asyn
   expect(await hr.api.getSharedClockStatus({ params: bruno })).toMatchObject({ badgeIssuedAt: null });
 });
 
+test('HR can accept what an offline clock took after a deactivation revoked the badge, but no failed proof', async () => {
+  const { hr, clock, ana, bruno, anas, brunos, stored } = await createSite();
+  await hr.api.deactivatePerson({ params: ana });
+  await hr.api.terminatePerson({ params: bruno, body: { lastDay: '2026-11-30' } });
+  await hr.api.cancelTermination({ params: bruno });
+  server.clock.advance(10 * MINUTE_MS);
+
+  const punches = [clockPunch(minutesAgo(4), ana, anas), clockPunch(minutesAgo(3), bruno, brunos)];
+  const strangersFace = { ...clockPunch(minutesAgo(2), ana), qrCode: anas, matchScore: 0.3 };
+  const results = await clock.sync(...punches, strangersFace, clockPunch(minutesAgo(1), ana, brunos));
+  await hr.api.acceptRejectedPunches({ body: { punches } });
+  expect(results.map(({ error }) => error)).toEqual([
+    'person_inactive',
+    'badge_revoked',
+    'face_mismatch',
+    'badge_invalid',
+  ]);
+  expect(await stored()).toMatchObject([{ personId: ana.id }, { personId: bruno.id }]);
+  expect((await hr.api.listRejectedPunches({ query: { state: 'waiting' } })).items).toEqual([]);
+});
+
 test('a device cannot punch for, or block, someone of another site or company', async () => {
   const { addEmployee, addBranch, clock, ana } = await createSite();
   const other = await createCompany(server);

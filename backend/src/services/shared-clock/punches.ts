@@ -27,7 +27,7 @@ function refusalOfBadge(
   const badge = badges.find(({ digest, personId }) => digest === shown && personId === punch.personId);
   if (!badge) return 'badge_invalid';
   const revokedAt = badge.revokedAt?.getTime();
-  // A restore revokes all devices and badges at once. The device's refusal then applies, which HR can overrule.
+  // A restore revokes all devices and badges at once. The badge was not lost, so the device's refusal applies.
   if (revokedAt === undefined || revokedAt === deviceRevokedAt?.getTime()) return null;
   return revokedAt <= trueMomentOf(punch, delivery) ? 'badge_revoked' : null;
 }

@@ -9,10 +9,11 @@ import { type Delivery, timeOfPunch, type TimeSpan, wasMadeDuring } from './punc
 
 const IMPRECISE_ACCURACY_M = 100;
 
-/** The punch's proof was good, but its owner or device had lost the right to send it. */
+/** The punch's proof was good, but its owner, badge or device had lost the right to send it. */
 const ACCEPTABLE_REFUSALS: string[] = [
   'person_inactive',
   'session_ended',
+  'badge_revoked',
   'companion_revoked',
   'shared_clock_off',
   'person_not_at_site',
@@ -80,11 +81,12 @@ export function refusalOf(punch: DevicePunch, context: PunchContext): ErrorCode 
   const byFace = punch.method === 'face';
   // A failed proof comes first, so that it never hides behind a reason that HR can overrule.
   if (!byFace && punch.method !== (sharedClock ? 'badge' : 'qr')) return 'method_not_allowed';
-  if (sharedClock?.badgeRefusal) return sharedClock.badgeRefusal;
+  if (sharedClock?.badgeRefusal === 'badge_invalid') return sharedClock.badgeRefusal;
   if (byFace && !punch.livenessPassed) return 'liveness_failed';
   if (byFace && (punch.matchScore ?? 0) < MATCH_THRESHOLD) return 'face_mismatch';
 
   if (!context.person.active) return 'person_inactive';
+  if (sharedClock?.badgeRefusal) return sharedClock.badgeRefusal;
   if (context.senderRefusal) return context.senderRefusal;
   if (!canClockIn(context.person)) return 'cannot_clock_in';
   if (sharedClock && !context.allowedSites.some(({ id }) => id === sharedClock.siteId))
