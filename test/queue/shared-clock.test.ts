@@ -90,6 +90,15 @@ test('a number alone makes no punch, and a badge shown twice in a minute asks fi
   expect(await tablet.prove(again.visitor)).toMatchObject({ stage: 'saved' });
 });
 
+test('a badge that returns within a minute asks first, however many punches synced in between', async () => {
+  const { ana, anas, brunos, start } = await createTablet();
+  const tablet = await start();
+  await tablet.identify(brunos);
+  for (let made = 0; made < 12; made++) await tablet.record(ana.id, { method: 'badge', qrCode: anas });
+  await tablet.queue.sync();
+  expect(await tablet.identify(brunos)).toMatchObject({ stage: 'repeat' });
+});
+
 test('a badge with another’s face blocks at the third try, offline too, until HR lifts it', async () => {
   const { hr, ana, anas, line, start, stored } = await createTablet();
   const tablet = await start();

@@ -59,21 +59,22 @@ export function createVisitSteps(
     return isBlocked(gate.store.getState().gate, serverNow);
   }
 
-  const hasJustPunched = ({ id }: RosterEntry): boolean =>
-    clock.queue.store
-      .getState()
-      .entries.some(
-        ({ punch, state }) =>
-          punch.personId === id &&
-          state !== 'failed' &&
-          Math.abs(Date.now() - Date.parse(punch.at)) < REPEAT_MS,
-      );
+  // The queue keeps only its last few synced punches, and a rush makes more than that in a minute.
+  const lastPunchOf = new Map<string, QueuedPunch>();
 
-  const save = ({ person, badge }: Visitor, proof: Proof): Promise<Visit> =>
-    clock.record(person.id, { ...proof, qrCode: badge }).then(
-      (punch) => ({ stage: 'saved', firstName: person.firstName, punch }),
-      () => problem('notSaved'),
-    );
+  function hasJustPunched({ id }: RosterEntry): boolean {
+    const { entries } = clock.queue.store.getState();
+    const last = lastPunchOf.get(id) ?? entries.findLast(({ punch }) => punch.personId === id)?.punch;
+    if (!last || Math.abs(Date.now() - Date.parse(last.at)) >= REPEAT_MS) return false;
+    return !entries.some(({ punch, state }) => punch.id === last.id && state === 'failed');
+  }
+
+  async function save({ person, badge }: Visitor, proof: Proof): Promise<Visit> {
+    const punch = await clock.record(person.id, { ...proof, qrCode: badge }).catch(() => null);
+    if (!punch) return problem('notSaved');
+    lastPunchOf.set(person.id, punch);
+    return { stage: 'saved', firstName: person.firstName, punch };
+  }
 
   const byBadge = async (visitor: Visitor): Promise<Visit> =>
     visitor.badge
