@@ -200,6 +200,26 @@ test('an AFDT mends the punches that its AFD brought, by person and minute', asy
   expect(await dayOf(jose, 7)).toMatchObject({ workedMin: 480, incomplete: false });
 });
 
+test('an overlapping AFDT does not bring back the corrections that HR annulled', async () => {
+  const { hr, jose } = await companyOfJose();
+  const marks = [
+    mark('07 08:00', 'E01O'),
+    mark('07 15:20', 'D00O', 'Engano'),
+    mark('07 18:20', 'S01I', 'Esqueceu'),
+  ];
+  await importFile(hr, clockFile(treated(...marks)));
+  const { rows: imported } = await pool.query('select id from justifications where person_id = $1', [
+    jose.id,
+  ]);
+  for (const params of imported)
+    await hr.api.annulJustification({ params, body: { comment: 'Saiu às 15:20' } });
+  const { workedMin } = await dayOf(jose, 7);
+
+  const longer = clockFile(treated(...marks, mark('08 08:00', 'E01O')));
+  expect(await importFile(hr, longer)).toMatchObject({ rows: 1, corrections: 0 });
+  expect(await dayOf(jose, 7)).toMatchObject({ workedMin });
+});
+
 test('an ACJEF’s totals show only on days with no punches', async () => {
   const { hr, jose } = await companyOfJose();
   await importFile(hr, CLOCK_FILE);

@@ -4,6 +4,7 @@ import { onlyRow } from '../db/connection.ts';
 import {
   inTheSameMinute,
   IS_DISREGARDED,
+  isDisregardedBy,
   MOMENT,
   type StagedFile,
   type StagedRecord,
@@ -82,6 +83,9 @@ const SAME_PUNCH = `
 const SAME_MINUTE_STORED = `${matching('punch', SAME_PUNCH)}
   and minute between ${storedMinute('min')} - ${ZONE_SPREAD_MIN} and ${storedMinute('max')} + ${ZONE_SPREAD_MIN}`;
 
+/** An imported correction that HR has annulled is known too, or an overlapping file would bring it back. */
+const KNOWN_CORRECTION = `(state = 'approved' or imported)`;
+
 const OTHER_DUPLICATES = {
   disregarded: [
     // A file may list 08:00 twice, once counted and once disregarded. Importing the second would disregard the first.
@@ -92,7 +96,7 @@ const OTHER_DUPLICATES = {
     repeating(`type = 'disregarded'`, 'person_id, minute', 'minute'),
     matching(
       'disregarded',
-      `select false from punches where ${inTheSameMinute('at')} having bool_and(${IS_DISREGARDED})`,
+      `select false from punches where ${inTheSameMinute('at')} having bool_and(${isDisregardedBy(KNOWN_CORRECTION)})`,
     ),
   ],
   added: [
@@ -100,7 +104,7 @@ const OTHER_DUPLICATES = {
     matching('added', `select false from punches where ${inTheSameMinute('at')} and not ${IS_DISREGARDED}`),
     matching(
       'added',
-      `select false from justifications where person_id = staged.person_id and state = 'approved'
+      `select false from justifications where person_id = staged.person_id and ${KNOWN_CORRECTION}
          and changes @> jsonb_build_array(jsonb_build_object('type', 'add', 'minute', staged.minute))`,
     ),
   ],

@@ -55,10 +55,12 @@ export const MOMENT = 'to_timestamp(staged.minute * 60::float8)';
 export const inTheSameMinute = (column: string): string =>
   `person_id = staged.person_id and ${column} >= ${MOMENT} and ${column} < to_timestamp((staged.minute + 1) * 60::float8)`;
 
-export const IS_DISREGARDED = `exists (
+export const isDisregardedBy = (condition: string): string => `exists (
   select from justifications
-  where person_id = punches.person_id and state = 'approved'
+  where person_id = punches.person_id and ${condition}
     and changes @> jsonb_build_array(jsonb_build_object('type', 'disregard', 'punchId', punches.id)))`;
+
+export const IS_DISREGARDED = isDisregardedBy(`state = 'approved'`);
 
 export async function countStaged(
   client: pg.PoolClient,
