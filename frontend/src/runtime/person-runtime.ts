@@ -13,7 +13,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand/vanilla';
 import { loadProfileDraft, type ProfileDraft } from '../stores/profile-draft';
-import { forgetReads, keepReads, restoreReads } from '../stores/read-cache';
+import { keepReads, restoreReads } from '../stores/read-cache';
 import { type AppRuntime, describeError } from './app-runtime';
 import { eraseOnLostRights, eraseSession } from './erasure';
 import { type Connection, createPersonApi } from './person-api';
@@ -68,10 +68,11 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
     loadProfileDraft({ storage, api, queries, personId, onReadyToSend, onRefused }),
     restoreReads(storage, queries, personId),
   ]);
+  const reads = keepReads(storage, queries, personId);
   const queue = createPunchQueue({
     storage: createPunchStorage(storage, personId),
     api,
-    makeRoom: () => forgetReads(storage),
+    makeRoom: reads.makeRoom,
     onReadyToSend,
     onAnswered: announce,
   });
@@ -105,7 +106,7 @@ export async function startPerson(app: AppRuntime, personId: string): Promise<Pe
   const stops = [
     loop.stop,
     () => foreground.remove(),
-    keepReads(storage, queries, personId),
+    reads.stop,
     eraseOnLostRights(services, queries, connection),
     () => queries.clear(),
     connection.subscribe((now, before) => {

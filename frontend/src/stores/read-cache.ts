@@ -52,9 +52,19 @@ export async function restoreReads(
   }
 }
 
-/** Keeps the latest answers on the device, for when the server cannot be reached. Returns how to stop. */
-export function keepReads(storage: KeyValueStorage, queries: QueryClient, personId: string): () => void {
+interface KeptReads {
+  /** Gives their room to a punch that did not fit, and keeps what still fits a moment later. */
+  makeRoom(): Promise<void>;
+  stop(): void;
+}
+
+/** Keeps the latest answers on the device, for when the server cannot be reached. */
+export function keepReads(storage: KeyValueStorage, queries: QueryClient, personId: string): KeptReads {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
+
+  const store = (reads: CachedRead[]): Promise<void> =>
+    storage.setItem(KEY, JSON.stringify({ format: FORMAT, personId, reads }));
 
   function write(): void {
     timer = undefined;
@@ -65,18 +75,26 @@ export function keepReads(storage: KeyValueStorage, queries: QueryClient, person
       ...read,
       state: { ...read.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
     }));
-    void storage
-      .setItem(KEY, JSON.stringify({ format: FORMAT, personId, reads: withinBudget(reads) }))
+    const needed = reads.filter(({ queryKey }) => isNeededToClockIn(queryKey));
+    void store(withinBudget(reads))
+      .catch(() => (stopped ? undefined : store(needed)))
       .catch(ignoreError);
   }
 
+  function writeSoon(): void {
+    if (!stopped) timer ??= setTimeout(write, WRITE_DELAY_MS);
+  }
+
   const unsubscribe = queries.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && ['success', 'setState'].includes(event.action.type))
-      timer ??= setTimeout(write, WRITE_DELAY_MS);
+    if (event.type === 'updated' && ['success', 'setState'].includes(event.action.type)) writeSoon();
   });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
+  return {
+    makeRoom: () => forgetReads(storage).then(writeSoon),
+    stop() {
+      stopped = true;
+      unsubscribe();
+      clearTimeout(timer);
+    },
   };
 }
 
