@@ -80,6 +80,24 @@ test.each([
   expect((await (await actingAs(server, ana.id)).api.getAccount({})).person.id).toBe(ana.id);
 });
 
+test.each([
+  ['has left', 2, undefined, 'employee'],
+  ['has left', 2, 'hr', 'hr'],
+  ['is still at work', 11, undefined, 'hr'],
+])(
+  'rehiring an HR manager who %s (day %i), with the role %s, makes them %s',
+  async (_state, day, role, expected) => {
+    const { hr, addEmployee } = await createCompany(server);
+    const ana = await addEmployee({ role: 'hr' });
+    server.clock.set(moment(10, '09:00'));
+    await hr.api.terminatePerson({ params: ana, body: { lastDay: december(day) } });
+    expect(await hr.api.rehirePerson({ params: ana, body: { hiredOn: december(14), role } })).toMatchObject({
+      active: true,
+      role: expected,
+    });
+  },
+);
+
 test("a person's dated changes each hold until the next change of the same term, and can be undone", async () => {
   const { hr, schedule, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
@@ -105,6 +123,20 @@ test("a person's dated changes each hold until the next change of the same term,
     { scheduleId: schedule.id },
     { effectiveOn: december(9), scheduleId: late.id, teamId: null },
   ]);
+});
+
+test('undoing a transfer does not put someone back in a site or team that was deleted since', async () => {
+  const { hr, site, addEmployee } = await createCompany(server);
+  const shop = await hr.api.createSite({ body: { ...site, name: 'Loja' } });
+  const team = await hr.api.createTeam({ body: { name: 'Loja' } });
+  const ana = await addEmployee({ siteIds: [shop.id], teamId: team.id });
+  await hr.api.updatePerson({ params: ana, body: { siteIds: [site.id], teamId: null } });
+  server.clock.set(moment(7, '09:00'));
+  await hr.api.deleteSite({ params: shop });
+  await hr.api.deleteTeam({ params: team });
+
+  await hr.api.undoTermsChange({ params: { id: ana.id, date: december(1) } });
+  expect(await hr.api.getPerson({ params: ana })).toMatchObject({ siteIds: [], teamId: null });
 });
 
 test('a new company zone leaves past days as they were, unless it is dated back', async () => {

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  defaultRehiringRole,
   type EmploymentPeriod,
   type EmploymentTerms,
   MINUTE_MS,
@@ -9,21 +10,26 @@ import {
   withoutTermsChange,
   withRehiring,
   withTermsFrom,
-  withTimekeepingStart,
 } from '@batente/domain';
 import { type Actor, type Context, inTransaction } from '../../context.ts';
 import { mapYielding } from '../../event-loop.ts';
+import { lockCompany } from '../../repositories/companies.ts';
 import { findActivePastLastDay } from '../../repositories/employment.ts';
 import { orNotFound, todayAt } from '../access.ts';
 import { audited, type RecordChange } from '../audit.ts';
 import { announceNewSchedules } from '../rota/announcements.ts';
-import { withActive, withHistory } from './edit.ts';
+import { editPerson, type PeopleRules, type PersonRecord, withActive, withHistory } from './edit.ts';
 import { updatePersonRecord } from './people.ts';
 import { readPerson } from './read.ts';
-import { lockPersonRecords, type PersonEdit, savePeople } from './save.ts';
+import { loadPeopleRules, lockPersonRecords, type PersonEdit, savePeople } from './save.ts';
 
 /** A night shift that starts on the last day ends on the next, and its exit must still be punched. */
 const LAST_SHIFT_MS = 12 * 60 * MINUTE_MS;
+
+function historyOf({ role, history }: PersonRecord): EmploymentPeriod[] {
+  if (role === 'candidate') throw new ApiError('not_hired');
+  return history;
+}
 
 function changeHistory(
   context: Context,
@@ -31,10 +37,9 @@ function changeHistory(
   id: string,
   change: (history: EmploymentPeriod[]) => EmploymentPeriod[],
 ): Promise<PersonEdit[]> {
-  return updatePersonRecord(context, actor, id, (person, today) => {
-    if (person.role === 'candidate') throw new ApiError('not_hired');
-    return withHistory(person, change(person.history), today);
-  });
+  return updatePersonRecord(context, actor, id, (person, today) =>
+    withHistory(person, change(historyOf(person)), today),
+  );
 }
 
 export async function terminatePerson(
@@ -55,19 +60,34 @@ export async function rehirePerson(
   context: Context,
   actor: Actor,
   id: string,
-  { hiredOn, timekeepingStartsOn = null }: Rehiring,
+  { hiredOn, timekeepingStartsOn = null, role }: Rehiring,
 ): Promise<Person> {
-  await changeHistory(context, actor, id, (history) =>
-    withTimekeepingStart(withRehiring(history, hiredOn), timekeepingStartsOn),
+  const rules = await loadPeopleRules(context, actor);
+  await updatePersonRecord(context, actor, id, (person, today) =>
+    editPerson(rules, withHistory(person, withRehiring(historyOf(person), hiredOn), today), {
+      timekeepingStartsOn,
+      role: role ?? defaultRehiringRole(person),
+    }),
   );
   return readPerson(context, actor, id);
 }
 
+/** Terms that hold again after an undo may name a site or a team that has been deleted since. */
+function withoutDeleted(rules: PeopleRules, history: EmploymentPeriod[]): EmploymentPeriod[] {
+  return withTermsFrom(history, rules.today, ({ siteIds, teamId }) => ({
+    siteIds: siteIds.filter((id) => rules.siteIds.has(id)),
+    teamId: teamId && rules.teamIds.has(teamId) ? teamId : null,
+  }));
+}
+
 export function undoTermsChange(context: Context, actor: Actor, id: string, date: string): Promise<void> {
   return inTransaction(context, async (context) => {
-    const edits = await changeHistory(context, actor, id, (history) =>
-      withoutTermsChange(history, orNotFound(history.find(({ effectiveOn }) => effectiveOn === date))),
-    );
+    await lockCompany(context.db, actor.companyId);
+    const rules = await loadPeopleRules(context, actor);
+    const edits = await changeHistory(context, actor, id, (history) => {
+      const period = orNotFound(history.find(({ effectiveOn }) => effectiveOn === date));
+      return withoutDeleted(rules, withoutTermsChange(history, period));
+    });
     await announceNewSchedules(context, actor, edits, date);
   });
 }

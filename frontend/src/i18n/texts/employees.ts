@@ -72,6 +72,9 @@ export const employees = defineTexts(
       deactivateQuestion:
         'They can no longer sign in or clock in, and their face template is erased. Their punches are kept.',
       reactivate: 'Reactivate',
+      reactivateTitle: 'Reactivate {{name}}?',
+      reactivateHrQuestion:
+        'They come back as an HR manager, with access to everyone’s records. To prevent that, change their role first.',
       reactivated: 'Reactivated',
     },
   },
@@ -147,6 +150,9 @@ export const employees = defineTexts(
       deactivateQuestion:
         'A pessoa não poderá mais entrar nem bater ponto, e a biometria facial será apagada. As marcações ficam guardadas.',
       reactivate: 'Reativar',
+      reactivateTitle: 'Reativar {{name}}?',
+      reactivateHrQuestion:
+        'A pessoa volta como gestor de RH, com acesso aos dados de todos. Para evitar isso, altere antes o perfil de acesso.',
       reactivated: 'Reativado',
     },
   },

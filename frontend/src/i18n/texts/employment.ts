@@ -56,6 +56,9 @@ export const employment = defineTexts(
       cancel: 'Take back',
       cancelTitle: 'Take back the dismissal?',
       cancelText: 'The contract goes on as if it had never ended.',
+      cancelHrText:
+        'The contract goes on as if it had never ended, and so does their access as an HR manager.',
+      hrLastDayHint: 'Today or a later date gives them an HR manager’s access again, until then.',
       leaves: 'Leaves on {{date}}',
       left: 'Left on {{date}}',
     },
@@ -128,6 +131,9 @@ export const employment = defineTexts(
       cancel: 'Reverter',
       cancelTitle: 'Reverter o desligamento?',
       cancelText: 'O contrato continua como se nunca tivesse terminado.',
+      cancelHrText:
+        'O contrato continua como se nunca tivesse terminado, assim como o acesso de gestor de RH.',
+      hrLastDayHint: 'Com a data de hoje ou uma futura, a pessoa volta a ter acesso de gestor de RH até lá.',
       leaves: 'Desligamento em {{date}}',
       left: 'Desligado em {{date}}',
     },

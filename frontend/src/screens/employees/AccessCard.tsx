@@ -41,6 +41,16 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
     if (await confirm({ ...question, destructive: true })) deactivate.mutate(input);
   }
 
+  async function askToReactivate(): Promise<void> {
+    const question = {
+      title: t('access.reactivateTitle', { name }),
+      text: t('access.reactivateHrQuestion'),
+      confirmLabel: t('access.reactivate'),
+    };
+    if (person.role !== 'hr' || (await confirm(question)))
+      reactivate.mutate(input, thenSay(t('access.reactivated')));
+  }
+
   return (
     <Card title={t('access.title')}>
       <ButtonRow>
@@ -71,11 +81,7 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
         )}
         {/* Someone who was dismissed comes back by being rehired. */}
         {!active && !person.lastDay && (
-          <Button
-            icon="account-check-outline"
-            busy={reactivate.isPending}
-            onPress={() => reactivate.mutate(input, thenSay(t('access.reactivated')))}
-          >
+          <Button icon="account-check-outline" busy={reactivate.isPending} onPress={askToReactivate}>
             {t('access.reactivate')}
           </Button>
         )}

@@ -82,7 +82,7 @@ export function ContractCard({ person }: { person: Person }): ReactNode {
   const close = (): void => setDialog(undefined);
   const cancelQuestion = {
     title: t('dismiss.cancelTitle'),
-    text: t('dismiss.cancelText'),
+    text: t(person.role === 'hr' ? 'dismiss.cancelHrText' : 'dismiss.cancelText'),
     confirmLabel: t('dismiss.cancel'),
   };
 

@@ -1,4 +1,4 @@
-import { addDays, type Person, rehiring, termination } from '@batente/domain';
+import { addDays, defaultRehiringRole, type Person, rehiring, termination } from '@batente/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DatedChangeDialog } from '../../components/dated/DatedChangeDialog';
@@ -8,6 +8,7 @@ import { Quiet } from '../../components/Quiet';
 import { useRehirePerson, useTerminatePerson } from '../../hooks/employment';
 import { useImpactWarning } from '../../hooks/impact';
 import { useToday } from '../../hooks/time';
+import { RoleField } from './RoleField';
 import { TimekeepingStartField } from './TermFields';
 
 interface Props {
@@ -15,7 +16,8 @@ interface Props {
   onClose(): void;
 }
 
-export function DismissDialog({ person: { id, displayName: name, lastDay }, onClose }: Props): ReactNode {
+export function DismissDialog({ person, onClose }: Props): ReactNode {
+  const { id, displayName: name, lastDay } = person;
   const { t } = useTranslation(['employment', 'common']);
   const today = useToday();
   const terminate = useTerminatePerson();
@@ -35,18 +37,25 @@ export function DismissDialog({ person: { id, displayName: name, lastDay }, onCl
       onClose={onClose}
     >
       <Quiet>{t('dismiss.text')}</Quiet>
-      <DateField control={form.control} name="lastDay" label={t('dismiss.lastDay')} />
+      <DateField
+        control={form.control}
+        name="lastDay"
+        label={t('dismiss.lastDay')}
+        hint={person.role === 'hr' && lastDay && !person.active ? t('dismiss.hrLastDayHint') : undefined}
+      />
     </DatedChangeDialog>
   );
 }
 
-export function RehireDialog({ person: { id, displayName: name, lastDay }, onClose }: Props): ReactNode {
+export function RehireDialog({ person, onClose }: Props): ReactNode {
+  const { id, displayName: name, lastDay } = person;
   const { t } = useTranslation('employment');
   const today = useToday();
   const rehire = useRehirePerson();
   const { warning, maySave } = useImpactWarning();
   const hiredOn = lastDay && lastDay >= today ? addDays(lastDay, 1) : today;
-  const form = useForm(rehiring, { hiredOn, timekeepingStartsOn: addDays(today, 1) }, async (body) => {
+  const proposed = { hiredOn, timekeepingStartsOn: addDays(today, 1), role: defaultRehiringRole(person) };
+  const form = useForm(rehiring, proposed, async (body) => {
     const input = { params: { id }, body };
     if (!(await maySave({ route: 'rehirePerson', ...input }))) return;
     await rehire.mutateAsync(input);
@@ -63,6 +72,7 @@ export function RehireDialog({ person: { id, displayName: name, lastDay }, onClo
       <Quiet>{t('rehire.text')}</Quiet>
       <DateField control={form.control} name="hiredOn" label={t('rehire.hiredOn')} />
       <TimekeepingStartField control={form.control} />
+      {person.role === 'hr' && <RoleField control={form.control} name="role" />}
     </DatedChangeDialog>
   );
 }

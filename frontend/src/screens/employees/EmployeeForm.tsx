@@ -6,14 +6,13 @@ import {
   type Person,
   personChanges,
   revision,
-  STAFF,
 } from '@batente/domain';
 import { Button } from '@batente/ui';
 import { hashKey } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, DateField, TextField } from '../../components/forms/fields';
+import { DateField, TextField } from '../../components/forms/fields';
 import { FormBody } from '../../components/forms/FormBody';
 import { masks } from '../../components/forms/masks';
 import { useForm } from '../../components/forms/use-form';
@@ -24,6 +23,7 @@ import { usePeople } from '../../hooks/people';
 import { useToday } from '../../hooks/time';
 import { useAccount } from '../../runtime/contexts';
 import { OwnEmailCode } from './OwnEmailCode';
+import { RoleField } from './RoleField';
 import { TakenBy } from './TakenBy';
 import {
   KindField,
@@ -64,7 +64,7 @@ interface Props {
 }
 
 export function EmployeeForm({ person, proposedScheduleId, submitLabel, onSave }: Props): ReactNode {
-  const { t } = useTranslation(['employees', 'employment', 'dated', 'identity', 'common']);
+  const { t } = useTranslation(['employees', 'employment', 'dated', 'identity']);
   const today = useToday();
   const { company } = useAccount();
   const confirmImpact = useConfirmImpact();
@@ -159,12 +159,7 @@ export function EmployeeForm({ person, proposedScheduleId, submitLabel, onSave }
           hint={t('pisHint')}
         />
         <TextField control={control} name="cpf" label="CPF" mask={masks.cpf} inputMode="numeric" />
-        <ChoiceField
-          control={control}
-          name="role"
-          label={t('role')}
-          options={STAFF.map((value) => ({ value, label: t(`common:roles.${value}`) }))}
-        />
+        <RoleField control={control} name="role" />
       </Fieldset>
       <Fieldset legend={t('work')}>
         <ScheduleFields control={control} current={person} />

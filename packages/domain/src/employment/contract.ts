@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { companyChanges } from '../accounts/contract.ts';
 import { defineErrors } from '../api/errors.ts';
 import { id, idParams, isoDate, page } from '../api/fields.ts';
+import { STAFF } from '../api/permissions.ts';
 import { defineRoutes } from '../api/route.ts';
 import { payRulesFields } from '../organization/pay-rules.ts';
-import { person, personChanges, termChanges } from '../people/contract.ts';
+import { type Person, person, personChanges, termChanges } from '../people/contract.ts';
 import { scheduleFields } from '../schedules/contract.ts';
 
 const MAX_PEOPLE_CHANGED = 20_000;
@@ -30,8 +31,16 @@ export const selectionChanges = termChanges.extend({
 export type SelectionChanges = z.output<typeof selectionChanges>;
 
 export const termination = z.object({ lastDay: isoDate });
-export const rehiring = termChanges.pick({ timekeepingStartsOn: true }).extend({ hiredOn: isoDate });
+export const rehiring = termChanges.pick({ timekeepingStartsOn: true }).extend({
+  hiredOn: isoDate,
+  role: z.enum(STAFF).optional(),
+});
 export type Rehiring = z.output<typeof rehiring>;
+
+/** An HR manager who has left gets that access back only if HR chooses it. */
+export const defaultRehiringRole = ({ role, active }: Pick<Person, 'role' | 'active'>): Rehiring['role'] =>
+  role === 'hr' && active ? 'hr' : 'employee';
+
 const idAndDate = z.object({ id, date: isoDate });
 
 /** A call that can reach into the past, with the input that it would be sent. */
@@ -102,7 +111,8 @@ export const employmentRoutes = defineRoutes({
     method: 'POST',
     path: '/people/:id/rehire',
     access: 'people.manage',
-    summary: 'Begin another contract. Earlier ones stand',
+    summary:
+      'Begin another contract. Earlier ones stand, and someone who has left is an employee unless `role` is given',
     params: idParams,
     body: rehiring,
     response: person,
