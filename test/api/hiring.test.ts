@@ -238,6 +238,19 @@ test("rehiring through an application leaves the first contract's days as they w
   expect(await names({})).toEqual(['Bia Reis']);
 });
 
+test("an ex-employee who starts earlier than planned has the opening's terms from their first day", async () => {
+  const world = await setUp();
+  const { hr, site } = world;
+  const { former } = await addFormerEmployee(server, world);
+  const evenings = await hr.api.createSchedule({ body: weekdays('14:00', '22:00') });
+  const { params } = await invite(server, hr, 'Baker', former.email);
+  await hr.api.hireApplicant({ params, body: { hiredOn: '2026-12-28', scheduleId: evenings.id } });
+  await hr.api.updatePerson({ params: former, body: { hiredOn: '2026-12-21' } });
+  expect((await hr.api.listTerms({ params: former })).items.slice(1)).toMatchObject([
+    { effectiveOn: '2026-12-21', scheduleId: evenings.id, siteIds: [site.id] },
+  ]);
+});
+
 test('an ex-employee who applies owes nothing from their old checklists, and reactivating them ends the process', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee();

@@ -5,6 +5,8 @@ import { SITE_CENTRE } from '../../dev/standins/world.ts';
 import { fileOf } from '../support/client.ts';
 import { AFTER_PERIOD, closePeriod } from '../support/closings.ts';
 import { createCompany, createEmptyCompany, uniqueEmail, weekdays } from '../support/company.ts';
+import { december, moment } from '../support/days.ts';
+import { addFormerEmployee } from '../support/hiring.ts';
 import { importLines, previewLines } from '../support/people-files.ts';
 import { useServer } from './use-server.ts';
 
@@ -183,6 +185,13 @@ test('a manager with no CPF yet is matched by e-mail, and a spreadsheet cannot c
   ]);
 });
 
+test("a row that borrows a manager's e-mail does not take over their record", async () => {
+  const { hr } = await createEmptyCompany(server);
+  const lines = ['nome;cpf;email', `João Lima;${CPF_A};${hr.email}`, `Helena M. Prado;${CPF_B};${hr.email}`];
+  expect(await importLines(hr, ...lines)).toMatchObject({ errors: [{ row: 2, code: 'email_taken' }] });
+  expect(await hr.api.getPerson({ params: hr })).toMatchObject({ name: 'Helena M. Prado', cpf: CPF_B });
+});
+
 test('a row that dismisses the last HR manager is a bad row, and the others are saved', async () => {
   const { hr, addPerson } = await createEmptyCompany(server);
   const colleague = await addPerson({ role: 'hr' });
@@ -198,6 +207,55 @@ test('a row that rehires a former HR manager gives them the access of an employe
   await hr.api.terminatePerson({ params: { id }, body: { lastDay: '2021-03-01' } });
   await importLines(hr, 'cpf;admissão;cargo', `${CPF_A};02/03/2026;Caixa`);
   expect(await hr.api.getPerson({ params: { id } })).toMatchObject({ active: true, role: 'employee' });
+});
+
+test.each([
+  ['has begun', 16],
+  ['is ahead', 3],
+])("a row's terms start with the new contract that %s", async (_when, today) => {
+  server.clock.set(moment(today, '09:00'));
+  const { hr, schedule, addEmployee } = await createCompany(server);
+  const ana = await addEmployee({ cpf: CPF_A });
+  const evenings = await hr.api.createSchedule({ body: { ...weekdays('14:00', '22:00'), name: 'Tarde' } });
+  await hr.api.terminatePerson({ params: ana, body: { lastDay: december(8) } });
+
+  const lines = ['cpf;admissão;escala', `${CPF_A};14/12/2026;Tarde`];
+  expect((await previewLines(hr, ...lines)).updates[0].changes.at(-1)).toMatchObject({ after: 'Tarde' });
+  await importLines(hr, ...lines);
+  expect((await hr.api.listTerms({ params: ana })).items).toMatchObject([
+    { scheduleId: schedule.id },
+    { effectiveOn: december(14), scheduleId: evenings.id },
+  ]);
+  expect(await previewLines(hr, ...lines)).toMatchObject({ unchanged: 1 });
+});
+
+test('a row that rehires someone who was only deactivated makes no absences', async () => {
+  server.clock.set(moment(3, '09:00'));
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee({ cpf: CPF_A });
+  await hr.api.deactivatePerson({ params: ana });
+  server.clock.set(moment(16, '09:00'));
+  await importLines(hr, 'cpf;admissão', `${CPF_A};14/12/2026`);
+  const query = { personId: ana.id, from: december(3), to: december(16) };
+  expect((await hr.api.listDays({ query })).items.filter(({ status }) => status === 'absent')).toEqual([]);
+  expect(await hr.api.getPerson({ params: ana })).toMatchObject({ timekeepingStartsOn: december(17) });
+});
+
+test('a first schedule does not reach back into an earlier contract', async () => {
+  const company = await createCompany(server);
+  const { hr, schedule } = company;
+  const { former, firstContractDays } = await addFormerEmployee(server, company, { scheduleId: null });
+  await hr.api.rehirePerson({ params: former, body: { hiredOn: december(14) } });
+  const before = await firstContractDays();
+  expect(await importLines(hr, 'pis;escala', `${former.pis};${schedule.name}`)).toMatchObject({ updated: 1 });
+  expect(await firstContractDays()).toEqual(before);
+});
+
+test('a cycle start beside a weekly schedule changes nothing when the file is sent again', async () => {
+  const { hr, schedule } = await createCompany(server);
+  const lines = ['nome;cpf;escala;início do ciclo', `Ana;${CPF_A};${schedule.name};02/01/2027`];
+  expect(await importLines(hr, ...lines)).toMatchObject({ added: 1 });
+  expect(await importLines(hr, ...lines)).toMatchObject({ updated: 0, unchanged: 1 });
 });
 
 test("a rotating schedule needs each person's place in its cycle", async () => {

@@ -1,10 +1,12 @@
 import {
+  type EmploymentPeriod,
   establishmentName,
   foldForSearch,
   formatCnpj,
   formatCpf,
   formatPhone,
   formatPis,
+  latestContractDate,
   type PeopleColumn,
   termsOn,
 } from '@batente/domain';
@@ -64,10 +66,16 @@ export async function loadDirectory(db: Database, companyId: string): Promise<Di
   return { idsNamed, nameOf: (id) => names.get(id ?? '') ?? null };
 }
 
-/** A person as a row: today's terms, and the latest contract. */
+/** The first day of a rehiring that is still ahead. */
+export function plannedRehiringOf(history: EmploymentPeriod[], today: string): string | undefined {
+  const beginsOn = latestContractDate(history);
+  return beginsOn > today ? beginsOn : undefined;
+}
+
+/** A person as a row: the latest contract, with today's terms or those that it will begin with. */
 export function storedValues(person: PersonRecord, { nameOf }: Directory, today: string): StoredValues {
   const { name, cpf, pis, employeeNumber, jobTitle, email, phone, history } = person;
-  const terms = history.length > 0 ? termsOn(history, today) : undefined;
+  const terms = history.length > 0 ? termsOn(history, plannedRehiringOf(history, today) ?? today) : undefined;
   return {
     ...{ name, cpf, pis, employeeNumber, jobTitle, email, phone },
     hiredOn: history.at(-1)?.hiredOn ?? null,

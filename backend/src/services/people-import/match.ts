@@ -58,6 +58,13 @@ export function createMatcher(people: PersonRecord[]): Matcher {
   return { find, claim };
 }
 
+/** "Helena Prado" is short for "Helena Maria Prado", and for itself. */
+function isShortFor(short: string, full: string): boolean {
+  const [first, ...others] = foldForSearch(short).split(' ');
+  const words = foldForSearch(full).split(' ');
+  return first === words[0] && others.every((word) => words.includes(word));
+}
+
 /** A reused or mistyped number must not hand one person's punches to another, so a doubtful match needs the name too. */
 function isSamePerson(person: PersonRecord, matchedBy: UniqueField, values: RowValues): boolean {
   const hasSameName = foldForSearch(values.name ?? '') === foldForSearch(person.name);
@@ -70,7 +77,7 @@ function isSamePerson(person: PersonRecord, matchedBy: UniqueField, values: RowV
     case 'employeeNumber':
       return hasSameName || !(values.name || contradicts('cpf') || contradicts('pis'));
     case 'email':
-      // Only an HR manager can have neither number.
-      return !person.cpf && !person.pis;
+      // Only an HR manager can have neither number, and lists often give HR's address to those who have none.
+      return !person.cpf && !person.pis && (!values.name || isShortFor(person.name, values.name));
   }
 }

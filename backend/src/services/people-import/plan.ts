@@ -2,20 +2,31 @@ import {
   ApiError,
   defaultTimekeepingStart,
   foldForSearch,
+  latestTerms,
+  maySignIn,
   type PeopleRowChanges,
   type PeopleRowError,
   peopleColumn,
   type PersonChanges,
+  withHiringDate,
   withLastDay,
 } from '@batente/domain';
 import { mapYielding, yieldToRequests } from '../../event-loop.ts';
-import { draftPerson, editPerson, type PeopleRules, type PersonRecord, withHistory } from '../people/edit.ts';
+import {
+  draftPerson,
+  editPerson,
+  firstOpenDate,
+  type PeopleRules,
+  type PersonRecord,
+  withHistory,
+} from '../people/edit.ts';
 import { type PersonEdit, staysInHr } from '../people/save.ts';
 import { createRowReader, RowProblem, type RowValues } from './cells.ts';
 import {
   type Directory,
   EXPORTED_COLUMNS,
   formatValue,
+  plannedRehiringOf,
   type StoredValues,
   storedValues,
 } from './directory.ts';
@@ -76,15 +87,31 @@ function newValues(values: RowValues, stored: StoredValues): RowValues {
   return Object.fromEntries(fields.map((field) => [field, values[field]]));
 }
 
-function personAfter(
-  { rules, directory, timekeepingStartsOn }: CompanyPeople,
+/** When a row's terms and its time-keeping start. The terms of someone who is rehired start with the new contract. */
+function startDatesOf(
+  { rules, timekeepingStartsOn: firstDate }: CompanyPeople,
   before: PersonRecord | null,
-  values: RowValues,
-): PersonRecord {
+  changes: PersonChanges,
+): Pick<PersonChanges, 'effectiveOn' | 'timekeepingStartsOn'> {
+  if (!before) return { timekeepingStartsOn: firstDate };
+  const { today, closedThrough } = rules;
+  const history = changes.hiredOn ? withHiringDate(before.history, changes.hiredOn) : before.history;
+  const effectiveOn = plannedRehiringOf(history, today);
+  if (changes.hiredOn && !before.active && maySignIn(history, today))
+    return { effectiveOn: effectiveOn ?? firstOpenDate(rules, history), timekeepingStartsOn: firstDate };
+  const facts = { ...before, ...latestTerms(before.history) };
+  return {
+    effectiveOn,
+    timekeepingStartsOn: defaultTimekeepingStart(facts, changes, { firstDate, closedThrough }),
+  };
+}
+
+function personAfter(company: CompanyPeople, before: PersonRecord | null, values: RowValues): PersonRecord {
+  const { rules, directory } = company;
   const { name, cpf, pis, employeeNumber, jobTitle, email, phone, hiredOn, lastDay } = values;
   const idOf = (field: NamedColumn): string | undefined =>
     values[field] && idNamed(directory, field, values[field]);
-  const changes: PersonChanges = {
+  const fields: PersonChanges = {
     ...{ name, cpf, pis, employeeNumber, jobTitle, email, phone, hiredOn },
     scheduleId: idOf('schedule'),
     cycleStartsOn: values.cycleStartsOn,
@@ -92,15 +119,7 @@ function personAfter(
     establishmentId: idOf('establishment'),
     siteIds: values.sites ? siteIdsIn(directory, values.sites) : undefined,
   };
-  const contract = before?.history.at(-1);
-  changes.timekeepingStartsOn = defaultTimekeepingStart(
-    before && contract ? { ...before, ...contract } : undefined,
-    changes,
-    {
-      firstDate: timekeepingStartsOn,
-      closedThrough: rules.closedThrough,
-    },
-  );
+  const changes = { ...fields, ...startDatesOf(company, before, fields) };
 
   let person: PersonRecord;
   if (before) person = editPerson(rules, before, changes);

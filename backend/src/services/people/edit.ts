@@ -7,6 +7,7 @@ import {
   type EmploymentPeriod,
   firstPeriod,
   type Language,
+  latestContractDate,
   latestTerms,
   maySignIn,
   type NewPerson,
@@ -61,10 +62,12 @@ function requireKnownIds(rules: PeopleRules, history: EmploymentPeriod[], change
   if (changes.siteIds?.some((id) => !rules.siteIds.has(id))) throw new ApiError('unknown_site');
 }
 
-/** A first schedule or first sites also cover the person's earlier days, except closed ones. */
-function firstOpenDate({ closedThrough }: PeopleRules, history: EmploymentPeriod[]): string {
-  const hiredOn = history[0]?.hiredOn;
-  return closedThrough && hiredOn && hiredOn <= closedThrough ? addDays(closedThrough, 1) : SINCE_ALWAYS;
+/** A first schedule or first sites also cover the latest contract's earlier days, except closed ones. */
+export function firstOpenDate({ closedThrough, today }: PeopleRules, history: EmploymentPeriod[]): string {
+  const { hiredOn } = latestTerms(history);
+  if (closedThrough && hiredOn && hiredOn <= closedThrough) return addDays(closedThrough, 1);
+  const beganOn = latestContractDate(history);
+  return beganOn < today ? beganOn : today;
 }
 
 function withSchedule(
@@ -78,11 +81,14 @@ function withSchedule(
     (isFirst ? firstOpenDate(rules, history) : (changes.scheduleEffectiveOn ?? rules.today));
   const inForce = termsOn(history, date);
   const { scheduleId = inForce.scheduleId } = changes;
+  const versions = rules.schedules.get(scheduleId ?? '')?.versions;
   if (scheduleId === inForce.scheduleId)
-    return withTerms(history, date, { cycleStartsOn: changes.cycleStartsOn ?? undefined });
+    return !scheduleId || versions?.every(({ weekly }) => weekly)
+      ? history
+      : withTerms(history, date, { cycleStartsOn: changes.cycleStartsOn ?? undefined });
 
   const startsOn = date === SINCE_ALWAYS ? (inForce.hiredOn ?? rules.today) : date;
-  const cycle = scheduleId && rules.schedules.get(scheduleId)?.versions.findLast(({ weekly }) => !weekly);
+  const cycle = versions?.findLast(({ weekly }) => !weekly);
   // Someone who worked here before time-keeping started may be on any day of the cycle.
   if (cycle && !changes.cycleStartsOn && timekeepingStartAfter(inForce, startsOn))
     throw new ApiError('cycle_start_required');

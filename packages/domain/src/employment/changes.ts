@@ -1,7 +1,7 @@
 import { ApiError } from '../catalogue.ts';
 import { addDays } from '../time/calendar.ts';
 import { SINCE_ALWAYS, withChange, withoutChange } from '../time/dated.ts';
-import { type EmploymentPeriod, type EmploymentTerms, latestTerms, type TermName } from './terms.ts';
+import { type EmploymentPeriod, type EmploymentTerms, latestTerms, type TermName, termsOn } from './terms.ts';
 
 const CONTRACT: TermName[] = ['hiredOn', 'lastDay', 'timekeepingStartsOn'];
 const SCHEDULE: TermName[] = ['scheduleId', 'cycleStartsOn'];
@@ -20,7 +20,8 @@ export function contractsOf<Period extends { changed: string[] }>(history: Perio
   return history.filter(({ changed }, index) => index === 0 || changed.includes('hiredOn'));
 }
 
-const latestContractDate = (history: EmploymentPeriod[]): string =>
+/** When the latest contract's terms begin. For a first contract that is `SINCE_ALWAYS`. */
+export const latestContractDate = (history: EmploymentPeriod[]): string =>
   contractsOf(history).at(-1)?.effectiveOn ?? SINCE_ALWAYS;
 
 /** Ends the latest contract on any date, past or ahead. Null takes the end back. */
@@ -86,7 +87,12 @@ export function withHiringDate(history: EmploymentPeriod[], hiredOn: string): Em
   if (beganOn === SINCE_ALWAYS) return withTerms(history, SINCE_ALWAYS, { hiredOn });
   const beforeRehiring = withoutChange<EmploymentTerms>(history, beganOn, CONTRACT);
   if (!contractEndBefore(beforeRehiring, hiredOn)) throw new ApiError('contracts_overlap');
-  return withTerms(beforeRehiring, hiredOn, { hiredOn, lastDay, timekeepingStartsOn, deactivated: false });
+  // A contract that begins earlier takes along the terms that it began with.
+  const { effectiveOn, changed, ...terms } = termsOn(history, hiredOn < beganOn ? beganOn : hiredOn);
+  const cleared = history
+    .filter((period) => hiredOn < period.effectiveOn && period.effectiveOn <= beganOn)
+    .reduce(withoutTermsChange, beforeRehiring);
+  return withTerms(cleared, hiredOn, { ...terms, hiredOn, lastDay, timekeepingStartsOn, deactivated: false });
 }
 
 /** Lets someone back in from today. If their contract has ended, that is a new one. */
