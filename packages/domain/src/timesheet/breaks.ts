@@ -6,10 +6,14 @@ import {
   intersectSpans,
   lastMinutesOf,
   lengthOfSpans,
+  NO_SPANS,
   type Span,
   type Spans,
   subtractSpans,
 } from './spans.ts';
+
+/** How far from the middle of the shift a break that was not punched may be. */
+export const MAX_BREAK_MOVE_MIN = 90;
 
 /** With `from` 0, the spans from each entry to its exit. With 1, the pauses from each exit to the next entry. */
 export function spansBetween(counted: readonly Instant[], from: 0 | 1): Spans {
@@ -57,6 +61,18 @@ function withBreakIn(spans: Spans, planned: Spans, shift: PlannedShift, take = f
   return leftMin > 0 ? subtractSpans(planned, take(intersectSpans(spans, planned), leftMin)) : planned;
 }
 
+/** Where a break that time off covers was taken instead: 12:00–13:00, after a note for 07:00–12:00 and before work. */
+function gapsNearBreak(shift: PlannedShift, worked: Spans, timeOff: Spans): Spans {
+  const usual = usualBreak(shift);
+  if (intersectSpans([usual], timeOff).length === 0) return NO_SPANS;
+  const gaps = subtractSpans([shift], [...worked, ...timeOff]).filter(
+    ({ start, end }) => shift.start < start && end < shift.end,
+  );
+  return intersectSpans(gaps, [
+    { start: usual.start - MAX_BREAK_MOVE_MIN, end: usual.end + MAX_BREAK_MOVE_MIN },
+  ]);
+}
+
 /**
  * The shift less its break. The break is judged by its length and not its hour, so it goes where the person really
  * paused, and only what is left of it falls on time that was worked.
@@ -73,6 +89,7 @@ export function plannedWork(shift: PlannedShift, worked: Spans, allPauses: Spans
     shift,
   );
   if (lengthOfSpans(planned) === plannedMinutes(shift)) return planned;
+  planned = withBreakIn(gapsNearBreak(shift, worked, timeOff), planned, shift);
   planned = withBreakIn(allPauses, planned, shift);
   planned = withBreakIn(subtractSpans([usual], worked), planned, shift);
 

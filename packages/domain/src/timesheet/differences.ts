@@ -6,6 +6,7 @@ import {
   intersectSpans,
   lastMinutesOf,
   lengthOfSpans,
+  mergeSpans,
   NO_SPANS,
   type Spans,
   subtractSpans,
@@ -71,7 +72,13 @@ function againstShift(plan: DatePlan, shift: PlannedShift, attendance: Attendanc
   short = subtractSpans(short, forgivenLateness);
 
   if (netsTheDay(plan)) [short, extra] = offset(short, extra);
-  if (flexible) [covered, extra] = offset(covered, extra);
+  if (flexible) {
+    [covered, extra] = offset(covered, extra);
+    // Time off counts wherever work would, so also outside the usual hours.
+    const outside = firstMinutesOf(subtractSpans(timeOff, [shift, ...worked]), lengthOfSpans(short));
+    [short] = offset(short, outside);
+    covered = mergeSpans([...covered, ...outside]);
+  }
   if (settledUntil < shift.end) short = intersectSpans(short, [{ start: shift.start, end: settledUntil }]);
 
   const tolerate = netsTheDay(plan) ? smallBalance : smallDifferences;
