@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, daysOf, punchesOn, week } from '../../../../test/support/computed-days.ts';
+import { at, daysOf, leave, punchesOn, week } from '../../../../test/support/computed-days.ts';
 import { batchChanges } from './batch-changes.ts';
 
 const approved = (changes) => changes.map((change) => ({ ...change, reason: 'other', text: '' }));
@@ -56,6 +56,43 @@ test.each([
   const [day] = daysOf({ punches, corrections: withFill({ punches }, at(8, '09:00'), hours) });
   expect(day.counted).toEqual(punchesOn(7, counted).map(({ minute }) => minute));
 });
+
+test.each([
+  ['', '08:00–10:00', '10:00 17:00'],
+  ['08:00 12:00 13:00', '15:00–17:00', '08:00 12:00 13:00 15:00'],
+  ['08:00', '10:00–17:00', '08:00 10:00'],
+  ['08:00', '13:00–17:00', '08:00 12:00'],
+  ['12:00 13:00 17:00', '09:00–11:00', '08:00 09:00 11:00 12:00 13:00 17:00'],
+])('hours of leave are not filled in as work: "%s", away %s, counts %s', (times, hours, counted) => {
+  const given = { punches: punchesOn(7, times), leaves: [leave('unpaid', 7, 7, hours)] };
+  const [day] = daysOf({ ...given, corrections: withFill(given, at(8, '09:00')) });
+  expect(day.counted).toEqual(punchesOn(7, counted).map(({ minute }) => minute));
+});
+
+test.each([
+  ['13:00 17:00 18:00 22:00', 480],
+  ['05:00 09:00 10:00 13:30', 450],
+  ['13:00 17:00', 480],
+])('a flexible day at other hours gets no second shift: %s, filled, is %i minutes', (times, workedMin) => {
+  const given = { punches: punchesOn(7, times), schedule: week(undefined, { regime: 'flexible' }) };
+  expect(daysOf({ ...given, corrections: withFill(given, at(8, '09:00')) })).toMatchObject([{ workedMin }]);
+});
+
+test.each([
+  ['', '17:00', '08:00 12:00 13:00 17:00'],
+  ['', '14:05 15:05 17:00', '08:00 14:05 15:05 17:00'],
+  ['13:00', '16:58', '08:00 12:00 13:00 16:58'],
+  ['13:00', '14:02 17:00', '08:00 13:00 14:02 17:00'],
+  ['12:00 13:00', '15:00 17:00', '08:00 12:00 13:00 15:00 17:00'],
+])(
+  'a fill at 14:00 gets its break once the day shows it: "%s", then %s, counts %s',
+  (times, later, counted) => {
+    const schedule = week(undefined, { breakPreassigned: false });
+    const corrections = withFill({ schedule, punches: punchesOn(7, times) }, at(7, '14:00'), '07:00–13:00');
+    const [day] = daysOf({ schedule, corrections, punches: punchesOn(7, `${times} ${later}`) });
+    expect(day.counted).toEqual(punchesOn(7, counted).map(({ minute }) => minute));
+  },
+);
 
 test('a day is the same whether its punches reach the server before its fills or after', () => {
   const fills = fc.uniqueArray(

@@ -37,6 +37,8 @@ export type DayChange =
   | { type: 'move'; punchId: string; minute: Instant; date: string }
   | ({ type: 'excuse' } & TimeOff);
 
+export type AddedTime = Extract<DayChange, { type: 'add' }>;
+
 export type Correction = DayChange & CorrectionCause;
 
 /** Only a punch that is nearer to an added time than to any other time of the day can replace it. */
@@ -45,7 +47,7 @@ export function addedTimes(
   minutes: readonly Instant[],
   marks: readonly { minute: Instant }[],
   maxDistanceMin: Minutes = SAME_TIME_WITHIN_MIN,
-): Extract<DayChange, { type: 'add' }>[] {
+): AddedTime[] {
   return minutes.map((minute) => {
     const others = [...marks.map((mark) => mark.minute), ...minutes.filter((other) => other !== minute)];
     const halfways = others.map((other) => Math.ceil(Math.abs(other - minute) / 2));

@@ -1,24 +1,28 @@
 import type { Instant, Minutes } from '../time/calendar.ts';
-import { plannedWork, preassignedBreak, spansBetween, usualBreak } from './breaks.ts';
+import { MAX_BREAK_MOVE_MIN, plannedWork, preassignedBreak, spansBetween, usualBreak } from './breaks.ts';
 import { type Fill, SAME_TIME_WITHIN_MIN } from './corrections.ts';
+import { netsTheDay } from './differences.ts';
 import { REPEAT_WINDOW_MIN, type TimeMark } from './marks.ts';
 import type { DatePlan, PlannedShift } from './plan.ts';
 import { lengthOfSpans, type Span, type Spans, subtractSpans } from './spans.ts';
 
-/** How far from the middle of the shift a break may be filled in. */
-const MAX_BREAK_MOVE_MIN = 90;
+/** Every subset of them is tried, so a day that time off cuts into many pieces must not give more. */
+const MAX_FILLED_TIMES = 8;
 
 interface PlannedTime {
   minute: Instant;
   isEntry: boolean;
 }
 
-function plannedTimes({ start, end }: PlannedShift, pause: Span | null): PlannedTime[] {
-  const minutes = pause ? [start, pause.start, pause.end, end] : [start, end];
-  return minutes.map((minute, index) => ({ minute, isEntry: index % 2 === 0 }));
+/** Someone with leave from 15:00 was to go at 15:00. */
+function plannedTimes(shift: PlannedShift, pause: Span | null, timeOff: Spans): PlannedTime[] {
+  return subtractSpans([shift], pause ? [pause, ...timeOff] : timeOff).flatMap(({ start, end }) => [
+    { minute: start, isEntry: true },
+    { minute: end, isEntry: false },
+  ]);
 }
 
-const isCounted = ({ kind }: TimeMark): boolean => kind === 'entry' || kind === 'exit';
+export const isCounted = ({ kind }: TimeMark): boolean => kind === 'entry' || kind === 'exit';
 const isInside = ({ start, end }: Span, minute: Instant): boolean => start < minute && minute < end;
 
 /**
@@ -68,7 +72,7 @@ function splitsPair(counted: readonly Instant[], times: readonly Instant[]): boo
 function possibleFills(
   shift: PlannedShift,
   marks: readonly TimeMark[],
-  { window, now }: Fill,
+  { window, now, timeOff }: Fill,
 ): PlannedTime[][] {
   const isFree = (minute: Instant): boolean => {
     // An entry at 08:20 is the one that was planned for 08:00.
@@ -78,7 +82,8 @@ function possibleFills(
   const isUsable = ({ minute }: PlannedTime): boolean =>
     window.start <= minute && minute <= Math.min(window.end, now) && isFree(minute);
   return [null, ...possibleBreaks(shift, marks.filter(isCounted))]
-    .flatMap((pause) => subsetsOf(plannedTimes(shift, pause).filter(isUsable)))
+    .map((pause) => plannedTimes(shift, pause, timeOff).filter(isUsable))
+    .flatMap((times) => subsetsOf(times.slice(0, MAX_FILLED_TIMES)))
     .sort((a, b) => a.length - b.length);
 }
 
@@ -91,25 +96,35 @@ export function timesToFill(plan: DatePlan, allMarks: readonly TimeMark[], fill:
   if (!shift) return [];
   const marks = allMarks.filter(({ kind }) => kind !== 'disregarded');
   const counted = marks.filter(isCounted).map(({ minute }) => minute);
-  const measure = (times: Instant[]): Record<'worked' | 'short' | 'distance', Minutes> => {
+  const measure = (times: Instant[]): Record<'worked' | 'short' | 'distance' | 'imbalance', Minutes> => {
     const { work, owed } = workAgainstPlan(plan, shift, times, fill);
     const short = lengthOfSpans(subtractSpans(owed, work));
-    return { worked: lengthOfSpans(work), short, distance: short + lengthOfSpans(subtractSpans(work, owed)) };
+    const extra = lengthOfSpans(subtractSpans(work, owed));
+    return {
+      worked: lengthOfSpans(work),
+      short,
+      distance: short + extra,
+      imbalance: Math.abs(extra - short),
+    };
   };
   const punched = measure(counted);
   // A break is put into time that was punched as work only if HR named the hours in which nobody could punch.
   const mayCutWork = fill.window.start > shift.start || fill.window.end < shift.end;
 
-  let best = { minutes: [] as Instant[], distance: Infinity };
+  let best = { minutes: [] as Instant[], distance: Infinity, worked: 0 };
   for (const added of possibleFills(shift, marks, fill)) {
     const minutes = added.map(({ minute }) => minute);
     const times = [...counted, ...minutes].sort((a, b) => a - b);
     if (times.length % 2 === 1 && fill.now >= shift.end) continue;
     if (added.some(({ minute, isEntry }) => isEntry !== (times.indexOf(minute) % 2 === 0))) continue;
-    const { worked, short, distance } = measure(times);
+    const { worked, short, distance, imbalance } = measure(times);
+    // Where only the day's length counts, 13:00–22:00 is a whole day and lacks no morning.
+    if (netsTheDay(plan) && imbalance > punched.imbalance) continue;
     const cutsWork = worked < punched.worked || short > punched.short || splitsPair(counted, times);
     if (distance > punched.distance || (cutsWork && !mayCutWork)) continue;
-    if (distance < best.distance) best = { minutes, distance };
+    // Before leave from 13:00, an exit at 12:00 and one at 13:00 both fit the plan, but the second skips the break.
+    const keepsBreak = fill.timeOff.length > 0 && distance === best.distance && worked < best.worked;
+    if (distance < best.distance || keepsBreak) best = { minutes, distance, worked };
   }
   return best.minutes;
 }
