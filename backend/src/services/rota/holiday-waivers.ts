@@ -40,11 +40,17 @@ export async function updateHolidayWaivers(
   calendarOf: CalendarOf,
 ): Promise<void> {
   const daysOf = byPerson(days);
+  // Swapping back only returns a rest day, which makes up for nothing.
+  function givesDayOff({ personId, date }: ChangedDay): boolean {
+    const { holiday, scheduled, shift } = calendarOf(personId)(dayOfDate(date));
+    return holiday === null && scheduled && shift === null;
+  }
   for (const day of days.filter((each) => addedShifts([each]) !== 0)) {
     const { holiday, scheduled, shift } = calendarOf(day.personId)(dayOfDate(day.date));
     const worksScheduledDay = scheduled && shift !== null;
     const isSwap = addedShifts(daysOf(day.personId)) <= 0;
-    if (holiday !== null) await setWaiver(db, 'holiday_waiver', day, worksScheduledDay && isSwap);
+    const isMadeUpFor = worksScheduledDay && isSwap && daysOf(day.personId).some(givesDayOff);
+    if (holiday !== null) await setWaiver(db, 'holiday_waiver', day, isMadeUpFor);
     else if (worksScheduledDay && !isSwap) await restoreHolidayPay(db, companyId, day);
   }
 }
