@@ -143,6 +143,14 @@ test('the days before the first month cost no weekly rest, and an absence at a m
   ]);
 });
 
+test('trying the clock before the first day of the contract deducts nothing', async () => {
+  const { addEmployee, close, payrollOf } = await bakery();
+  // The form proposes tomorrow as the start, also for someone who is hired for next week.
+  const ana = await addEmployee({ hiredOn: '2027-07-26', timekeepingStartsOn: '2027-07-20' });
+  await work(ana, { from: '2027-07-26', to: JULY.to }, { '2027-07-22': '10:00 10:05' });
+  expect(await payrollOf(await close(JULY))).toEqual(['Normal hours 40:05']);
+});
+
 test('the earlier days that gave a closed bank its balance are locked with it', async () => {
   const { hr, addEmployee, withBank, close, reopen } = await bakery();
   const [ana, bia] = [await addEmployee(withBank), await addEmployee()];
@@ -229,6 +237,15 @@ test('a holiday that is worked as planned is paid double, unless another day off
   const fabio = await worker('Fábio', { rota: { [monday]: shift, [friday]: null } });
   await hr.api.resetShift({ params: { id: fabio.id, date: friday } });
   await worker('Gil', { schedule: { regime: '12x36' } });
+  const hugo = await worker('Hugo', {
+    schedule: { worksHolidays: true },
+    rota: { [monday]: null, [week.to]: shift },
+  });
+  const swapBack = [
+    { personId: hugo.id, date: monday, shift },
+    { personId: hugo.id, date: week.to, shift: null },
+  ];
+  await hr.api.changeShifts({ body: { changes: swapBack } });
 
   const rows = (await rowsIn(await close(week))).filter(({ Event }) => Event !== 'Normal hours');
   expect(rows.map(({ Name, Event, Quantity }) => `${Name}: ${Event} ${Quantity}`)).toEqual([
@@ -237,6 +254,7 @@ test('a holiday that is worked as planned is paid double, unless another day off
     'Caio: Holiday worked, to pay double 08:00',
     'Davi: Holiday worked, to pay double 08:00',
     'Fábio: Holiday worked, to pay double 08:00',
+    'Hugo: Holiday worked, to pay double 08:00',
   ]);
   const [page] = pagesOf(await hr.api.printTimesheet({ params: { personId: ana.id }, query: week }));
   expect(page).toContain('Holiday worked, paid double 08:00');

@@ -17,6 +17,10 @@ export interface CompanyHistory extends CompanyZones {
 /** As much of a period of employment as planning reads. */
 export type PlannedPeriod = Omit<EmploymentPeriod, 'changed' | 'establishmentId' | 'teamId'>;
 
+/** Someone who is added today and hired for next week keeps time from then, although the form proposed tomorrow. */
+const startOfTimekeeping = ({ hiredOn, timekeepingStartsOn }: PlannedPeriod): string | null =>
+  hiredOn && timekeepingStartsOn && timekeepingStartsOn < hiredOn ? hiredOn : timekeepingStartsOn;
+
 /** Merges a person's employment with what their schedules, their pay rules and the company's zone said on each date. */
 export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): PlanTerms[] {
   return history.flatMap((period, index) => {
@@ -27,9 +31,10 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
     const firstCycle = schedules?.find(({ weekly }) => !weekly);
     const cycleStartsOn =
       period.cycleStartsOn ?? (firstCycle ? defaultCycleStart(firstCycle, firstCycle.effectiveOn) : null);
+    const start = startOfTimekeeping(period);
     const laterDates = [
       period.hiredOn,
-      period.timekeepingStartsOn,
+      start,
       period.lastDay && addDays(period.lastDay, 1),
       ...[...(schedules ?? []), ...(payRules ?? [])].map(({ effectiveOn }) => effectiveOn),
       ...company.formerZones.map((zone) => zone.until),
@@ -37,7 +42,7 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
 
     return [period.effectiveOn, ...new Set(laterDates.sort())].map((effectiveOn) => {
       const schedule = schedules ? versionOn(schedules, effectiveOn) : null;
-      const timekeepingStartsOn = timekeepingStartAfter(period, effectiveOn);
+      const timekeepingStartsOn = timekeepingStartAfter({ timekeepingStartsOn: start }, effectiveOn);
       return {
         effectiveOn,
         employed: !timekeepingStartsOn && isEmployedOn(period, effectiveOn),
