@@ -1,7 +1,14 @@
 import { hash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { expect, test } from 'vitest';
-import { factsOf, ZONE } from '../../../../test/support/computed-days.ts';
+import {
+  date,
+  daysOf,
+  disregarded,
+  factsOf,
+  punchesOn,
+  ZONE,
+} from '../../../../test/support/computed-days.ts';
 import { sealedText } from '../clock-in/seal.ts';
 import { dayOfDate, minuteOf } from '../time/calendar.ts';
 import { toWallMinute } from '../time/zones.ts';
@@ -87,4 +94,19 @@ test('the AEJ has the known bytes', async () => {
   expect(await sha256Of(writeAej(heading, contents))).toBe(
     '21f6a6b250a6d1e1dfec43a5c897c634c10312f818d6966c701483b3827b2780',
   );
+});
+
+test('a day whose only punch was disregarded is an absence in the AEJ, as it is for payroll', async () => {
+  const given = { punches: punchesOn(7, '08:00'), corrections: [disregarded(7, '08:00')] };
+  const { calendar } = factsOf(given);
+  const pieces = writeAej(
+    { ...heading, from: date(7), to: date(7) },
+    {
+      people: [jose],
+      importedRecorders: [],
+      calendars: [calendar],
+      workforce: [{ calendar, days: daysOf(given) }],
+    },
+  );
+  expect(String(Buffer.concat(await Readable.from(pieces).toArray()))).toContain('07|1|2|2026-12-07||');
 });

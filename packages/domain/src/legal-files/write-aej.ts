@@ -5,6 +5,7 @@ import type { WorkCalendar } from '../timesheet/calendars.ts';
 import { nightWork, reduceNight } from '../timesheet/night.ts';
 import type { DatePlan, PlannedShift } from '../timesheet/plan.ts';
 import { lengthOfSpans, subtractSpans } from '../timesheet/spans.ts';
+import { isUnjustifiedAbsence } from '../timesheet/totals.ts';
 import { spellMoment, toLatin1, zonedMinute } from './fields.ts';
 import { type Heading671, idKindOf, inpiNumberOf } from './heading.ts';
 import { Sheet } from './layout.ts';
@@ -81,7 +82,7 @@ function isWeeklyRest(
 function absencesOf(day: TreatedDay, { calendar, ledger }: PersonDays): Values<'absence'>[] {
   const absences: Values<'absence'>[] = [];
   if (isWeeklyRest(day, calendar)) absences.push({ kind: WEEKLY_REST });
-  if (day.status === 'absent' && day.hours.missing > 0) absences.push({ kind: UNJUSTIFIED_ABSENCE });
+  if (isUnjustifiedAbsence(day)) absences.push({ kind: UNJUSTIFIED_ABSENCE });
   for (const { date, minutes } of ledger?.entries ?? []) {
     if (date === day.date && minutes !== 0)
       absences.push({ kind: HOUR_BANK, minutes: Math.abs(minutes), movement: minutes > 0 ? CREDIT : DEBIT });

@@ -5,7 +5,7 @@ import { dayHours } from '../timesheet/contract.ts';
 import type { TimesheetDay } from '../timesheet/day.ts';
 import { LEAVE_KINDS } from '../timesheet/leave.ts';
 import type { TimeMark } from '../timesheet/marks.ts';
-import { endedIncomplete, isWholeAbsence } from '../timesheet/totals.ts';
+import { endedIncomplete, isUnjustifiedAbsence } from '../timesheet/totals.ts';
 
 const reportMark = z.object({
   time: z.string(),
@@ -88,7 +88,7 @@ function toReportDay(day: TimesheetDay, { lostRestDates }: ReportTotals): Report
   ];
   const remarks: Record<ReportDay['remarks'][number], boolean> = {
     rest: regime !== null && !shift && !holiday && leave.length === 0,
-    absent: isWholeAbsence(day) && leave.length === 0,
+    absent: isUnjustifiedAbsence(day),
     incomplete: endedIncomplete(day),
     excused: hours.excused > 0 && leave.length === 0,
     imported: day.importedTotals !== null,

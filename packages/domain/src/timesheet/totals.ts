@@ -39,6 +39,9 @@ export function isWholeAbsence({ ended, counted, workedMin, hours, leave }: Time
   return hours.missing === hours.expected && !leave.some(({ kind }) => suspendsContract(kind));
 }
 
+export const isUnjustifiedAbsence = (day: TimesheetDay): boolean =>
+  isWholeAbsence(day) && day.leave.length === 0;
+
 export function sumHours(all: readonly DayHours[]): DayHours {
   const sum: DayHours = { ...NO_HOURS, overtime: [] };
   for (const hours of all) {
