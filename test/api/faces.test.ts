@@ -73,6 +73,7 @@ test('mismatches count once each, across devices, and a match starts the count a
 test('a block refuses only the face punches made during it, and HR is told once', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
+  server.clock.advance(60 * MINUTE_MS);
   const attempts = [22, 21, 20].map((minutes) => mismatch(minutesAgo(minutes)));
   await report(ana, attempts);
   await report(ana, [...attempts, mismatch()]);
@@ -89,6 +90,15 @@ test('a block refuses only the face punches made during it, and HR is told once'
   expect(
     server.mailbox.sent.filter(({ to, subject }) => to === hr.email && subject.includes('blocked')),
   ).toHaveLength(1);
+});
+
+test('mismatches from before a new enrolment do not block it when an offline device reports them', async () => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
+  const attempts = [mismatch(), mismatch(), mismatch()];
+  server.clock.advance(10 * MINUTE_MS);
+  await hr.api.enrollFace({ params: ana, body: enrollment });
+  expect(await report(ana, attempts)).toEqual({ mismatches: 0, blockedUntil: null });
 });
 
 test('a block lasts 12 hours by the server, whatever the phone’s clock says', async () => {

@@ -115,7 +115,8 @@ export function countFaceAttempts(
   // An attempt dated after its report was made before the clock was put back, and must not block for longer.
   const momentOf = (at: string): Date => new Date(now - Math.max(Date.parse(sentAt) - Date.parse(at), 0));
   return inTransaction(context, async (context) => {
-    const before = faceGateOf(await lockPerson(context.db, actor.id));
+    const person = await lockPerson(context.db, actor.id);
+    const before = faceGateOf(person);
     const uncounted = await insertAttempts(
       context.db,
       actor.id,
@@ -124,8 +125,9 @@ export function countFaceAttempts(
 
     let gate = before;
     for (const { id, at, matched } of attempts) {
-      if (!uncounted.delete(id)) continue;
       const startedAt = momentOf(at);
+      const wasAgainstOldTemplate = person.faceEnrolledAt !== null && startedAt < person.faceEnrolledAt;
+      if (!uncounted.delete(id) || wasAgainstOldTemplate) continue;
       const next = afterAttempt(gate, { at: startedAt.toISOString(), matched });
       if (next.blockedUntil && next !== gate) {
         await insertBlock(context.db, { personId: actor.id, startedAt, endsAt: new Date(next.blockedUntil) });
