@@ -3,6 +3,7 @@ import { findInRoster, MINUTE_MS, packedVector } from '@batente/domain';
 import { expect, test } from 'vitest';
 import { EMPLOYEE_FACE, SITE_CENTRE } from '../../dev/standins/world.ts';
 import { createCompany, sync } from '../support/company.ts';
+import { december, moment } from '../support/days.ts';
 import { pairCompanion } from '../support/qr.ts';
 import { badgeOf, clockPunch, pairSharedClock } from '../support/shared-clock.ts';
 import { useServer } from './use-server.ts';
@@ -184,6 +185,25 @@ test('a device cannot punch for, or block, someone of another site or company', 
     { error: 'invalid_punch' },
     { nsr: 1 },
   ]);
+});
+
+test('a night worker who moves to another site can still clock out of their last shift at the old one', async () => {
+  server.clock.set(moment(7, '12:00'));
+  const { hr, site, addEmployee, addBranch, clock, stored } = await createSite();
+  const guard = await addEmployee({ siteIds: [site.id] });
+  await hr.api.changeTerms({
+    body: { personIds: [guard.id], siteIds: [(await addBranch()).id], effectiveOn: december(8) },
+  });
+  const isOnRoster = async () => (await clock.checkIn()).roster!.people.some(({ id }) => id === guard.id);
+
+  server.clock.set(moment(8, '06:00'));
+  expect(await isOnRoster()).toBe(true);
+  await clock.sync(clockPunch(now(), guard));
+  expect(await stored()).toMatchObject([{ personId: guard.id, siteId: site.id, flags: [] }]);
+
+  server.clock.set(moment(8, '12:01'));
+  expect(await isOnRoster()).toBe(false);
+  expect(await clock.sync(clockPunch(now(), guard))).toMatchObject([{ error: 'person_not_at_site' }]);
 });
 
 test('a device that only shows codes gets no people and sends no punches', async () => {

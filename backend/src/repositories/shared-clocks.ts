@@ -19,13 +19,15 @@ import { employmentTerms } from '../db/schema/employment.ts';
 import { faceTemplates } from '../db/schema/faces.ts';
 import { people } from '../db/schema/people.ts';
 import { companions } from '../db/schema/qr.ts';
-import { termsInForceOn } from './employment.ts';
+import { termsInForceDuring } from './employment.ts';
 
-/** Some of a company's people: those named, those allowed at a site on a date, or both. */
+type Dates = Record<'from' | 'to', string>;
+
+/** Some of a company's people: those named, those allowed at a site on any of some dates, or both. */
 export interface PeopleChoice {
   companyId: string;
   personIds?: string[];
-  site?: { id: string; date: string };
+  site?: { id: string } & Dates;
 }
 
 interface RosterRow {
@@ -39,10 +41,10 @@ interface RosterRow {
 }
 
 /** Someone with no sites chosen is allowed all of them. */
-function isAllowedAt(personId: SQLWrapper | string, siteId: SQLWrapper | string, date: string): SQL {
+function isAllowedAt(personId: SQLWrapper | string, siteId: SQLWrapper | string, dates: Dates): SQL {
   const { siteIds } = employmentTerms;
   return sql`exists (select from ${employmentTerms} where ${employmentTerms.personId} = ${personId}
-    and ${termsInForceOn(date)} and (${siteIds} = '{}' or ${siteId} = any(${siteIds})))`;
+    and ${termsInForceDuring(dates)} and (${siteIds} = '{}' or ${siteId} = any(${siteIds})))`;
 }
 
 function canClockInAmong({ companyId, personIds, site }: PeopleChoice): SQL | undefined {
@@ -52,7 +54,7 @@ function canClockInAmong({ companyId, personIds, site }: PeopleChoice): SQL | un
     ne(people.role, 'candidate'),
     or(isNotNull(people.pis), isNotNull(people.cpf)),
     personIds && isAmong(people.id, personIds),
-    site && isAllowedAt(people.id, site.id, site.date),
+    site && isAllowedAt(people.id, site.id, site),
   );
 }
 
@@ -145,7 +147,8 @@ export async function hasSharedClockFor(
     eq(companions.sharedClock, true),
     isNull(companions.revokedAt),
   );
-  return (await db.$count(companions, and(isInService, isAllowedAt(personId, companions.siteId, date)))) > 0;
+  const isTheirs = isAllowedAt(personId, companions.siteId, { from: date, to: date });
+  return (await db.$count(companions, and(isInService, isTheirs))) > 0;
 }
 
 /** Revoked or not. */

@@ -30,12 +30,19 @@ export function termsAt(
   return { zone: workZoneOn(company, version, date), establishmentId, siteIds };
 }
 
-/** The sites that a person was allowed at a moment, as they were then. */
-export function allowedSitesAt(owner: PunchOwner, facts: BatchFacts, moment: number): Site[] {
+/** The sites that a person was allowed at a moment, or `graceMs` before it, as they were at that moment. */
+export function allowedSitesAt(
+  owner: PunchOwner,
+  facts: BatchFacts,
+  moment: number,
+  graceMs: number,
+): Site[] {
   // A time from before the company was set up is wrong, and cannot tell which sites had been added.
   const addedBy = moment < facts.company.createdAt ? Infinity : moment;
   const sites = facts.sites.filter((site) => (site.createdAt ?? 0) <= addedBy && !wasDeletedBy(site, moment));
-  const allowed = allowedSites(sites, termsAt(owner, facts, moment).siteIds);
+  const allowed = [...new Set([moment, moment - graceMs])].flatMap((each) =>
+    allowedSites(sites, termsAt(owner, facts, each).siteIds),
+  );
   // Terms are dated by the day, so a site deleted at noon is already gone from them that morning. In its last 24 hours
   // it is therefore allowed for everyone.
   const justDeleted = sites.filter((site) => wasDeletedBy(site, moment + DAY_MS));

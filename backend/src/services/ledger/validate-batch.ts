@@ -4,6 +4,7 @@ import {
   type DevicePunch,
   type ErrorCode,
   judgePunch,
+  LAST_SHIFT_MS,
   type PunchContext,
   refusalOf,
   type SharedClockFacts,
@@ -80,7 +81,12 @@ function circumstancesOf(
     everEnrolled: owner.everEnrolled,
     erasures: owner.erasures,
     blocks: owner.blocks,
-    allowedSites: allowedSitesAt(owner, facts, trueMomentOf(punch, submission)),
+    allowedSites: allowedSitesAt(
+      owner,
+      facts,
+      trueMomentOf(punch, submission),
+      sharedClock ? LAST_SHIFT_MS : 0,
+    ),
     sentAt,
     receivedAt,
   };

@@ -3,7 +3,7 @@ import {
   defaultRehiringRole,
   type EmploymentPeriod,
   type EmploymentTerms,
-  MINUTE_MS,
+  LAST_SHIFT_MS,
   type Person,
   type Rehiring,
   withLastDay,
@@ -22,9 +22,6 @@ import { editPerson, type PeopleRules, type PersonRecord, withActive, withHistor
 import { updatePersonRecord } from './people.ts';
 import { readPerson } from './read.ts';
 import { loadPeopleRules, lockPersonRecords, type PersonEdit, savePeople } from './save.ts';
-
-/** A night shift that starts on the last day ends on the next, and its exit must still be punched. */
-const LAST_SHIFT_MS = 12 * 60 * MINUTE_MS;
 
 function historyOf({ role, history }: PersonRecord): EmploymentPeriod[] {
   if (role === 'candidate') throw new ApiError('not_hired');

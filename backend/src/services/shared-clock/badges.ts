@@ -39,7 +39,8 @@ async function holdersOf(
   const { id } = orNotFound(
     (await findSites(context.db, companyId)).find((site) => site.id === order.siteId),
   );
-  const everyone = await findRoster(context.db, { companyId, site: { id, date: todayAt(context, company) } });
+  const today = todayAt(context, company);
+  const everyone = await findRoster(context.db, { companyId, site: { id, from: today, to: today } });
   return order.onlyMissing ? everyone.filter((person) => !person.badgeDigest) : everyone;
 }
 

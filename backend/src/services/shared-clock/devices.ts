@@ -7,8 +7,10 @@ import {
   cpfKey,
   type FaceGate,
   type FaceVector,
+  LAST_SHIFT_MS,
   packedVector,
   type RosterEntry,
+  wallClock,
 } from '@batente/domain';
 import type { Actor, Context } from '../../context.ts';
 import { yieldToRequests } from '../../event-loop.ts';
@@ -40,7 +42,8 @@ function peopleAt(
   context: Context,
   place: { companyId: string; siteId: string; timezone: string },
 ): PeopleChoice {
-  return { companyId: place.companyId, site: { id: place.siteId, date: todayAt(context, place) } };
+  const from = wallClock(place.timezone, context.clock.now().getTime() - LAST_SHIFT_MS).date;
+  return { companyId: place.companyId, site: { id: place.siteId, from, to: todayAt(context, place) } };
 }
 
 async function rosterFor(

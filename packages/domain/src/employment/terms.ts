@@ -1,5 +1,9 @@
+import { MINUTE_MS } from '../time/calendar.ts';
 import { type Dated, firstVersion, versionOn } from '../time/dated.ts';
 import type { EmployeeKind } from '../timesheet/plan.ts';
+
+/** A night shift that starts on the last day of a contract, or at a site, ends on the next. Its exit must still be punched. */
+export const LAST_SHIFT_MS = 12 * 60 * MINUTE_MS;
 
 /** All that can differ in a person's employment from one date to another. */
 export interface EmploymentTerms {
