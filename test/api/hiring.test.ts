@@ -251,6 +251,21 @@ test("an ex-employee who starts earlier than planned has the opening's terms fro
   ]);
 });
 
+test("an offer's mail asks an ex-employee for what has expired, and not for what is still valid", async () => {
+  const { hr, checklist, move, addEmployee } = await setUp();
+  const ana = await addEmployee();
+  await hr.api.assignChecklist({ params: checklist, body: { personIds: [ana.id] } });
+  await server.takeMail(ana.email, /asks you for documents/);
+  const [rg, aso] = await documentsOf(ana);
+  await sendDocument(ana, rg);
+  await sendDocument(ana, aso, { expiresOn: '2026-01-31' });
+  await hr.api.deactivatePerson({ params: ana });
+
+  await move((await invite(server, hr, 'Baker', ana.email)).params, 'offer');
+  const { text } = await server.takeMail(ana.email, /asks you for documents/);
+  expect(text.match(/• \w+/g)).toEqual(['• ASO', '• CNH']);
+});
+
 test('an ex-employee who applies owes nothing from their old checklists, and reactivating them ends the process', async () => {
   const { hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee();

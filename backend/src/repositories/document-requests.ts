@@ -49,22 +49,30 @@ const askedFor = (checklistId: string, personIds?: string[]): SQL => sql`
   from checklist_assignments join checklist_items as item using (checklist_id)
   where checklist_id = ${checklistId} and not item.archived and ${among(personIds)}`;
 
-/** Makes the requests that a checklist asks for and that are missing, and brings archived ones back. */
+/**
+ * Makes the requests that a checklist asks for and that are missing, and brings archived ones back.
+ * Answers with those of them that need a file.
+ */
 export async function openRequests(
   db: Database,
   companyId: string,
   checklistId: string,
+  today: string,
   personIds?: string[],
 ): Promise<Addressee[]> {
   await db.execute(sql`
     update document_requests set archived = false
     where company_id = ${companyId} and archived and ${among(personIds)}
+      and state <> 'pending' and (valid_through is null or valid_through >= ${today})
       and (person_id, item_id) in (select person_id, item.id ${askedFor(checklistId, personIds)})`);
   return changeAndGroupByPerson(
     db,
     sql`insert into document_requests (company_id, person_id, item_id)
-        select ${companyId}, person_id, item.id ${askedFor(checklistId, personIds)} order by person_id, position
-        on conflict (person_id, item_id) do nothing`,
+        select ${companyId}, person_id, item.id ${askedFor(checklistId, personIds)}
+          and not exists (select from document_requests as request
+            where request.person_id = checklist_assignments.person_id and item_id = item.id and not request.archived)
+        order by person_id, position
+        on conflict (person_id, item_id) do update set archived = false`,
   );
 }
 

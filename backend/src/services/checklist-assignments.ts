@@ -4,6 +4,7 @@ import { queueLetters } from '../mail/outbox.ts';
 import { deleteAssignments, insertAssignments, updateAssignments } from '../repositories/checklists.ts';
 import { findCompany } from '../repositories/companies.ts';
 import { closeRequests, openRequests } from '../repositories/document-requests.ts';
+import { todayAt } from './access.ts';
 
 // Callers hold the checklist's lock.
 
@@ -18,11 +19,11 @@ export async function askForDocuments(
   { id, companyId }: ChecklistKey,
   personIds?: string[],
 ): Promise<void> {
-  const addressees = await openRequests(context.db, companyId, id, personIds);
-  const { legalName } = await findCompany(context.db, companyId);
+  const company = await findCompany(context.db, companyId);
+  const addressees = await openRequests(context.db, companyId, id, todayAt(context, company), personIds);
   await queueLetters(
     context,
-    addressees.map((to) => documentsRequestedLetter(to, legalName, context.settings.PUBLIC_URL)),
+    addressees.map((to) => documentsRequestedLetter(to, company.legalName, context.settings.PUBLIC_URL)),
   );
 }
 
