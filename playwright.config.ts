@@ -6,8 +6,7 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  // A browser test spends part of its time waiting, which leaves room for one more.
-  workers: WORKERS + 1,
+  workers: WORKERS,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -43,7 +43,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
     let faults: string[];
 
     test.beforeAll(async () => {
-      server = await startTestServer({ webApp: 'dev/app' });
+      server = await startTestServer({ webApp: 'dev/app', fewConnections: true });
       await seedDemoCompany(server.context);
       tour = await screenTour(server);
     });

@@ -27,7 +27,7 @@ async function letMidnightPass() {
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, provide) => {
-      const server = await startTestServer({ webApp: 'dev/app' });
+      const server = await startTestServer({ webApp: 'dev/app', fewConnections: true });
       await provide(server);
       await server.stop();
     },

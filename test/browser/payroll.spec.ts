@@ -19,7 +19,7 @@ async function download(page: Page, name: string) {
 test('HR takes the demo company from an open period to a payroll file, and an employee answers on a phone', async ({
   browser,
 }) => {
-  const server = await startTestServer({ webApp: 'dev/app' });
+  const server = await startTestServer({ webApp: 'dev/app', fewConnections: true });
   const { page: desk, faults } = await openDevice(browser, server.url, { viewport: DESKTOP });
   const { page: phone, faults: phoneFaults } = await openDevice(browser, server.url);
   const [employee, hr] = TEST_LOGINS;

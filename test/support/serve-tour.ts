@@ -3,7 +3,7 @@ import { seedDemoCompany } from '../../dev/seed/index.ts';
 import { pairTourDevices, screenTour } from './screen-tour.ts';
 import { startTestServer } from './server.ts';
 
-const server = await startTestServer();
+const server = await startTestServer({ fewConnections: true });
 process.once('disconnect', () => void server.stop());
 await seedDemoCompany(server.context);
 const tour = await screenTour(server);

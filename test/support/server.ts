@@ -46,15 +46,24 @@ interface ServerOptions {
   variables?: Record<string, string>;
   /** The name of a database to start from. */
   template?: string;
+  /** For servers that run side by side under screens, each of which would take ten of PostgreSQL's connections at once. */
+  fewConnections?: boolean;
 }
 
 /** The real server in this process, on a throwaway database, with a mailbox and a clock that the test controls. */
-export async function startTestServer({ webApp, devPanel, variables, template }: ServerOptions = {}) {
+export async function startTestServer({
+  webApp,
+  devPanel,
+  variables,
+  template,
+  fewConnections,
+}: ServerOptions = {}) {
   const database = await createThrowawayDatabase(template);
   const settings = devSettings({ DATABASE_URL: database.url, ...ONE_MAIL_SENDER, ...variables });
   const mailbox = createMailbox();
   const clock = createTestClock();
   const { http, context } = await buildServer({ settings, mailer: mailbox, clock });
+  if (fewConnections) context.pool.options.max = 5;
   if (devPanel) servePanelRoutes({ http, context }, mailbox);
   if (webApp)
     await serveWebApps(http, {
