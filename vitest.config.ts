@@ -5,7 +5,7 @@ import { WORKERS } from './test/support/workers.js';
 export default defineConfig({
   test: {
     include: ['{backend,frontend,packages,test}/**/*.test.ts'],
-    globalSetup: 'test/support/template-database.ts',
+    globalSetup: ['test/support/template-database.ts', 'test/support/bundled-server.ts'],
     setupFiles: ['test/support/seed-properties.ts'],
     maxWorkers: WORKERS,
     sequence: { sequencer: SlowFilesFirst },

@@ -12,8 +12,13 @@ const START_ARGUMENTS: string[] = startCommand.split(' ');
 /** The same Node options, with another entry. */
 export const startArgumentsFor = (entry: string) => START_ARGUMENTS.with(-1, entry);
 
+const { SERVER_BUNDLE } = process.env;
+const SERVER_ARGUMENTS = SERVER_BUNDLE
+  ? [...START_ARGUMENTS.slice(0, START_ARGUMENTS.indexOf('--import')), SERVER_BUNDLE]
+  : START_ARGUMENTS;
+
 /** Runs what `npm start` runs, with these settings and no others. */
-export function spawnServer(settings: Record<string, string | undefined>, nodeArguments = START_ARGUMENTS) {
+export function spawnServer(settings: Record<string, string | undefined>, nodeArguments = SERVER_ARGUMENTS) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: projectPath(),
     env: { PATH: process.env.PATH, ...START_ENVIRONMENT, ...settings },
