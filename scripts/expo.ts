@@ -16,8 +16,8 @@ export function runExpo(project: string, args: string[]): ChildProcess {
 /** Exports a project into its `dist/<platform>`, and returns that folder. */
 export async function exportApp(project: string, platform: 'web' | 'android' | 'ios'): Promise<string> {
   const folder = join(project, 'dist', platform);
-  // Metro would use only one core of two.
-  const workers = String(Math.min(availableParallelism(), 8));
+  // Each worker spends seconds on warming up, so one for every core gains little. Metro would use only one of two.
+  const workers = String(Math.min(Math.max(2, Math.floor(availableParallelism() / 2)), 8));
   // Hermes ships no compiler for Linux on Arm.
   const plainJavaScript = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const [exitCode] = await once(
