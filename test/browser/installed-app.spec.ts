@@ -31,12 +31,21 @@ async function rewrite(name: string, from: RegExp, to: string) {
   await rm(`${path}.gz`, { force: true });
 }
 
+/** A new worker may wait for the old one to go idle and stop, which Chromium does not let it do under a debugger. */
+async function stopReplacedWorker(page: Page) {
+  if (!(await page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))) return;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('ServiceWorker.enable');
+  await devTools.send('ServiceWorker.stopAllWorkers');
+}
+
 /** Puts a new version on the server, and has the open page find it and reload. */
 async function upgrade(page: Page, version: string) {
   await rewrite('index.html', /<head>/, `<head><meta name="${version}">`);
   await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, `$1${version}`);
   // The browser merges a check with one that is under way, which may have found the old version.
   await expect(async () => {
+    await stopReplacedWorker(page);
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(text(page, 'A new version is ready')).toBeVisible({ timeout: 5000 });
   }).toPass({ timeout: 30_000 });
