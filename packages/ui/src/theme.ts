@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme as usePaperTheme } from 'react-native-paper';
+// Importing MD3LightTheme or MD3DarkTheme would bring all of Paper into the bundle.
+import { DefaultTheme, type MD3Theme, useTheme as usePaperTheme } from 'react-native-paper';
 
 export const fonts = { regular: 'Nunito_400Regular', semibold: 'Nunito_600SemiBold', bold: 'Nunito_700Bold' };
 
@@ -71,18 +72,19 @@ function familyOf(variant: string): string {
   return /^(display|headline|title)/.test(variant) ? fonts.bold : fonts.regular;
 }
 
-function createTheme(base: MD3Theme, palette: Palette): Theme {
+function createTheme(palette: Palette): Theme {
   const { frame, primary, onPrimary, page, card, text, outline, rule, tones } = palette;
-  const typeScale = Object.entries(base.fonts).map(([variant, font]) => [
+  const typeScale = Object.entries(DefaultTheme.fonts).map(([variant, font]) => [
     variant,
     { ...font, fontFamily: familyOf(variant), fontWeight: 'normal', letterSpacing: 0 },
   ]);
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette === dark,
     tones,
     fonts: Object.fromEntries(typeScale),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       frame,
       onFrame: '#FFFFFF',
       primary,
@@ -127,7 +129,7 @@ function createTheme(base: MD3Theme, palette: Palette): Theme {
   };
 }
 
-export const themes = { light: createTheme(MD3LightTheme, light), dark: createTheme(MD3DarkTheme, dark) };
+export const themes = { light: createTheme(light), dark: createTheme(dark) };
 
 export function useTheme(): Theme {
   return usePaperTheme<Theme>();
