@@ -13,6 +13,8 @@ const projectFor = (platform) => ({
 
 export default {
   projects: ['android', 'ios'].map(projectFor),
+  globalSetup: './test/components/start-tour.js',
+  globalTeardown: './test/components/stop-tour.js',
   // A second worker for a platform would compile the same files at the same time as the first.
   maxWorkers: Math.min(WORKERS, 2),
   testTimeout: 180_000,

@@ -1,9 +1,8 @@
-import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { ApiError, type Call, createApi, routeUrl } from '@batente/domain';
-import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { App as Companion } from '../../companion/src/App';
 import { namespaces } from '../../frontend/src/i18n/namespaces';
@@ -16,21 +15,11 @@ const { crashed, loadFailed, loading, offline } = namespaces.common.en;
 const failuresShown = () =>
   [crashed.title, loadFailed, offline].filter((text) => screen.queryAllByText(text).length);
 
-let serverProcess: ChildProcess;
-let tour: {
+const tour: {
   url: string;
   visits: { role: string; path: string; token: string }[];
   devices: Record<string, string>;
-};
-
-beforeAll(async () => {
-  serverProcess = fork('test/support/serve-tour.ts', { execArgv: ['--import', 'tsx'] });
-  [tour] = await Promise.race([once(serverProcess, 'message'), once(serverProcess, 'exit')]);
-});
-afterAll(async () => {
-  serverProcess.disconnect();
-  await once(serverProcess, 'exit');
-});
+} = JSON.parse(process.env.SCREEN_TOUR!);
 
 /** Through Node's own client, since jest-expo replaces `fetch`. */
 async function callServer(token: string | null, { route, params, query = {}, body }: Call) {
