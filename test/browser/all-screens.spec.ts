@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedDemoCompany } from '../../dev/seed/index.ts';
-import { button, DESKTOP, openDevice, PHONE, signIn } from '../support/chromium.ts';
+import { button, DESKTOP, navigateInApp, openDevice, PHONE, signIn } from '../support/chromium.ts';
 import { allowFounder } from '../support/company.ts';
 import { inspectDialog, inspectScreen } from '../support/inspect-screen.ts';
 import { pairTourDevices, screenPatterns, screenTour } from '../support/screen-tour.ts';
@@ -22,32 +22,30 @@ const OPENERS = [
   [/^(Open menu|Abrir menu)$/, 'navigation'],
 ] as const;
 
-/** Changes the address as the browser's Back button does, which is several times quicker than loading the app again. */
-async function navigateInApp(page: Page, path: string) {
-  const leftHeading = await page.getByRole('heading').first().elementHandle();
-  await page.evaluate((address) => {
-    history.replaceState(null, '', address);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-  await leftHeading.waitForElementState('hidden');
-}
+// In one worker, so that they share the demo company. That is the longest job of a run, so this file sorts first.
+test.describe.configure({ mode: 'default' });
+
+let server: TestServer;
+let tour: Awaited<ReturnType<typeof screenTour>>;
+
+test.beforeAll(async () => {
+  server = await startTestServer({ webApp: 'dev/app', fewConnections: true });
+  await seedDemoCompany(server.context);
+  tour = await screenTour(server);
+});
+test.afterAll(() => server.stop());
+
+test('the tour visits every screen', () => {
+  const visited = Object.values(tour).flatMap(({ paths }) => paths);
+  const isVisited = (pattern: string) =>
+    visited.some((path) => new RegExp(`^${pattern.replace(/:\w+/g, '[^/]+')}$`).test(path));
+  expect(screenPatterns().filter((pattern) => !isVisited(pattern))).toEqual([]);
+});
 
 for (const [device, options] of Object.entries(DEVICES)) {
   test.describe(`on ${device}`, () => {
-    // In one worker, so that they share the demo company.
-    test.describe.configure({ mode: 'default' });
-
-    let server: TestServer;
-    let tour: Awaited<ReturnType<typeof screenTour>>;
     let page: Page;
     let faults: string[];
-
-    test.beforeAll(async () => {
-      server = await startTestServer({ webApp: 'dev/app', fewConnections: true });
-      await seedDemoCompany(server.context);
-      tour = await screenTour(server);
-    });
-    test.afterAll(() => server.stop());
 
     test.beforeEach(async ({ browser }) => {
       ({ page, faults } = await openDevice(browser, server.url, {
@@ -61,20 +59,13 @@ for (const [device, options] of Object.entries(DEVICES)) {
       expect(faults).toEqual([]);
     });
 
-    test('the tour visits every screen', () => {
-      const visited = Object.values(tour).flatMap(({ paths }) => paths);
-      const isVisited = (pattern: string) =>
-        visited.some((path) => new RegExp(`^${pattern.replace(/:\w+/g, '[^/]+')}$`).test(path));
-      expect(screenPatterns().filter((pattern) => !isVisited(pattern))).toEqual([]);
-    });
-
     for (const role of ['hr', 'supervisor', 'employee', 'candidate']) {
       test(`the ${role}'s screens are accessible and finished`, async () => {
         test.slow();
         await storeSession(page, tour[role].who.token());
         for (const [index, path] of tour[role].paths.entries()) {
           await (index === 0 ? page.goto(`/${path}`) : navigateInApp(page, `/${path}`));
-          await inspectScreen(page);
+          await inspectScreen(page, { withDrawer: index === 0 });
           expect(decodeURIComponent(new URL(page.url()).pathname)).toBe(`/${path}`);
         }
       });
@@ -94,14 +85,12 @@ for (const [device, options] of Object.entries(DEVICES)) {
       });
     }
 
-    test('the screens outside the drawer are accessible and finished', async () => {
+    test('Sign-in, company set-up, the companion and the shared clock are accessible and finished', async () => {
       await page.goto('/sign-in');
       await inspectScreen(page);
       await signIn(page, server, allowFounder(server));
       await inspectScreen(page);
-    });
 
-    test('the companion and the shared clock are accessible and finished', async () => {
       const tokens = await pairTourDevices(server, tour);
       await page.goto('/companion');
       await inspectScreen(page);

@@ -5,54 +5,51 @@ import { expect, test } from './fixtures.ts';
 
 const punchesOf = async (member: Member) => (await member.api.listPunches({ query: {} })).items;
 
-test('a punch syncs while the device wrongly says that it is offline', async ({ server, open }) => {
+test('each punch is recorded once, whatever fails on the way', async ({ server, open }) => {
   const ana = await (await createCompany(server)).addEmployee();
   const page = await open(ana);
   await expect(button(page, 'Clock')).toBeEnabled();
-  await page.evaluate(() => {
-    Object.defineProperty(navigator, 'onLine', { value: false });
-    dispatchEvent(new Event('offline'));
+
+  await test.step('a lost answer stays pending and ends as one punch with one receipt', async () => {
+    await page.route('**/punches/sync', (route) => route.fetch().then(() => route.abort()));
+    await queuePunch(page);
+    await expect.poll(() => punchesOf(ana)).toHaveLength(1);
+    await page.unrouteAll({ behavior: 'wait' });
+
+    await expect(text(page, 'NSR 1')).toBeVisible();
+    await server.mailSettled();
+    expect(await punchesOf(ana)).toHaveLength(1);
+    expect(
+      server.mailbox.sent.filter(({ to, subject }) => to === ana.email && subject.includes('NSR')),
+    ).toHaveLength(1);
   });
-  await button(page, 'Clock').click();
-  await expect(text(page, 'NSR 1')).toBeVisible();
-  expect(await punchesOf(ana)).toMatchObject([{ offline: false }]);
-});
 
-test('a lost answer stays pending and ends as one punch with one receipt', async ({ server, open }) => {
-  const ana = await (await createCompany(server)).addEmployee();
-  const page = await open(ana);
-  await page.route('**/punches/sync', (route) => route.fetch().then(() => route.abort()));
-  await queuePunch(page);
-  await expect.poll(() => punchesOf(ana)).toHaveLength(1);
-  await page.unrouteAll({ behavior: 'wait' });
-
-  await expect(text(page, 'NSR 1')).toBeVisible();
-  await server.mailSettled();
-  expect(await punchesOf(ana)).toHaveLength(1);
-  expect(
-    server.mailbox.sent.filter(({ to, subject }) => to === ana.email && subject.includes('NSR')),
-  ).toHaveLength(1);
-});
-
-test('with storage full, the screen says "not saved" unless the server took the punch', async ({
-  server,
-  open,
-}) => {
-  const ana = await (await createCompany(server)).addEmployee();
-  const page = await open(ana);
-  await cutApi(page);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
+  await test.step('a punch syncs while the device wrongly says that it is offline', async () => {
+    await page.evaluate(() => {
+      Object.defineProperty(navigator, 'onLine', { value: false });
+      dispatchEvent(new Event('offline'));
+    });
+    await button(page, 'Clock').click();
+    await expect(text(page, 'NSR 2')).toBeVisible();
+    expect(await punchesOf(ana)).toMatchObject([{ nsr: 2, offline: false }, { nsr: 1 }]);
+    await button(page, 'Done').click();
   });
-  await button(page, 'Clock').click();
-  await expect(text(page, 'The punch was not saved')).toBeVisible();
 
-  await page.unrouteAll();
-  await button(page, 'Try again').click();
-  await expect(text(page, 'NSR 1')).toBeVisible();
-  expect(await punchesOf(ana)).toHaveLength(1);
+  await test.step('with storage full, the screen says "not saved" unless the server took the punch', async () => {
+    await cutApi(page);
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+    await button(page, 'Clock').click();
+    await expect(text(page, 'The punch was not saved')).toBeVisible();
+
+    await page.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(text(page, 'NSR 3')).toBeVisible();
+    expect(await punchesOf(ana)).toHaveLength(3);
+  });
 });
 
 test('when location never answers, the punch is saved at once and sent with no location', async ({
@@ -226,8 +223,12 @@ test('on a shared phone, a queued punch is handed in as its owner’s, and the n
   await expect(text(page, 'NSR 2')).toBeVisible();
 });
 
-test('an expired sign-in does not stop a punch', async ({ server, open }) => {
-  const ana = await (await createCompany(server)).addEmployee();
+test('an expired sign-in does not stop a punch, and a lost phone forgets the face template', async ({
+  server,
+  open,
+}) => {
+  const { hr, addEmployee } = await createCompany(server);
+  const ana = await addEmployee();
   const page = await open(ana);
   await expect(button(page, 'Clock')).toBeEnabled();
   server.clock.advance(31 * 86_400_000);
@@ -235,6 +236,13 @@ test('an expired sign-in does not stop a punch', async ({ server, open }) => {
   await button(page, 'Sign in again').click();
   await signIn(page, server, ana.email);
   await expect(text(page, 'NSR 1')).toBeVisible();
+
+  const storedOnDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  await expect.poll(storedOnDevice).toContain('face-template');
+  await hr.api.signOutEverywhere({ params: ana });
+  await page.reload();
+  await expect(field(page, 'E-mail')).toBeVisible();
+  await expect.poll(storedOnDevice).not.toMatch(/face-template|"token"|Ana Souza/);
 });
 
 test('mismatches count through airplane mode and restarts, an empty frame does not, and HR unblocks', async ({
@@ -262,17 +270,4 @@ test('mismatches count through airplane mode and restarts, an empty frame does n
   await page.goto('/clock');
   await button(page, 'Clock').click();
   await expect(text(page, 'NSR 1')).toBeVisible();
-});
-
-test('a lost phone is signed out and forgets the face template', async ({ server, open }) => {
-  const { hr, addEmployee } = await createCompany(server);
-  const ana = await addEmployee();
-  const page = await open(ana);
-  const storedOnDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(storedOnDevice).toContain('face-template');
-
-  await hr.api.signOutEverywhere({ params: ana });
-  await page.reload();
-  await expect(field(page, 'E-mail')).toBeVisible();
-  await expect.poll(storedOnDevice).not.toMatch(/face-template|"token"|Ana Souza/);
 });

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, navigateInApp, openFromDrawer, text } from '../support/chromium.ts';
 import { createCompany, createEmptyCompany } from '../support/company.ts';
 import { DAY_CASES, dayOf, december, moment, playCase, punchAt } from '../support/days.ts';
-import { chooseFile, executableBytes, hugePhotoBytes, MB, pdfBytes, plainPhoto } from '../support/uploads.ts';
+import { chooseFile } from '../support/file-dialogs.ts';
+import { executableBytes, hugePhotoBytes, MB, pdfBytes, plainPhoto } from '../support/uploads.ts';
 import { expect, test } from './fixtures.ts';
 
 const rowOf = (page: Page, day: number) => button(page, new RegExp(`day, ${day} December 2026`));
@@ -20,7 +21,7 @@ test('acceptance check 7: lateness', async ({ server, open }) => {
   await button(page, 'Clock').click();
   await expect(text(page, 'NSR 1')).toBeVisible();
 
-  await page.goto('/timeline');
+  await navigateInApp(page, '/timeline');
   await expect(rowOf(page, 7)).toHaveAccessibleName(/late 15 min.*08:25/);
   expect(await dayOf(ana, 7)).toMatchObject({ status: 'late', lateMin: 15 });
 
@@ -39,7 +40,7 @@ test('acceptance check 8: justified absence', async ({ server, open }) => {
   await rowOf(page, 7).click();
   await field(page, 'Reason').selectOption('Medical');
   await field(page, 'What happened').fill('Fever all day');
-  await chooseFile(page, 'atestado.jpg', 'image/jpeg', await plainPhoto().jpeg().toBuffer());
+  await chooseFile(page, 'atestado.jpg', await plainPhoto().jpeg().toBuffer());
   await button(page, 'Submit justification').click();
   await expect(text(page, /^pending$/)).toBeVisible();
   await button(page, 'Back').click();
@@ -93,18 +94,18 @@ test('refused attachments leave the form as it was, and a 15 MB photo goes throu
   const ana = await (await createCompany(server)).addEmployee();
   const page = await open(ana, { path: `/timeline/${ana.id}/${december(7)}` });
   await field(page, 'What happened').fill('Fever all day');
-  await chooseFile(page, 'one.pdf', 'application/pdf', pdfBytes());
+  await chooseFile(page, 'one.pdf', pdfBytes());
 
-  await chooseFile(page, 'large.pdf', 'application/pdf', pdfBytes(11 * MB));
+  await chooseFile(page, 'large.pdf', pdfBytes(11 * MB));
   await expect(text(page, 'This file is 11 MB, and the limit is 10 MB')).toBeVisible();
-  await chooseFile(page, 'program.pdf', 'application/pdf', executableBytes());
+  await chooseFile(page, 'program.pdf', executableBytes());
   await expect(text(page, 'This file is not a photo or a PDF')).toBeVisible();
 
   const photo = await hugePhotoBytes();
   expect(photo.length).toBeGreaterThan(15 * MB);
-  await chooseFile(page, 'two.jpg', 'image/jpeg', photo);
+  await chooseFile(page, 'two.jpg', photo);
   await expect(button(page, 'Remove two.jpg')).toBeVisible();
-  await chooseFile(page, 'three.pdf', 'application/pdf', pdfBytes());
+  await chooseFile(page, 'three.pdf', pdfBytes());
   await expect(button(page, 'Remove three.pdf')).toBeVisible();
   await button(page, 'Choose a file').click();
   await expect(text(page, 'You can attach at most 3 files')).toBeVisible();

@@ -2,14 +2,15 @@ import { drawDocument } from '../../dev/seed/draw-document.ts';
 import { button, DESKTOP, field, setScene, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { askFor, documentsOf, sendDocument } from '../support/documents.ts';
-import { chooseFile, pdfBytes } from '../support/uploads.ts';
+import { chooseFile } from '../support/file-dialogs.ts';
+import { pdfBytes } from '../support/uploads.ts';
 import { expect, test } from './fixtures.ts';
 
 const FIELDS = { number: '48213907', issuedOn: '2026-12-01', expiresOn: '2027-11-20' };
 const ocrText = 'Nº 48213907\nData de emissão: 01/12/2026\nValidade: 20/11/2027';
 const photo = await drawDocument('Atestado de saúde', 'Ana Souza', FIELDS);
 
-const choosePhoto = (page) => chooseFile(page, 'atestado.jpg', 'image/jpeg', photo);
+const choosePhoto = (page) => chooseFile(page, 'atestado.jpg', photo);
 const removeFile = (page) => button(page, /^Remove atestado/).click();
 const count = (page, name) => page.getByRole('radio', { name, exact: true });
 
@@ -68,7 +69,7 @@ test('unreadable files leave the fields blank, and neither a suggestion nor a fa
   for (const garbled of ['', '~~ l1|I 9/?4 §§ ;;']) {
     await setScene(page, { ocrText: garbled });
     await removeFile(page);
-    await chooseFile(page, 'atestado.pdf', 'application/pdf', pdfBytes());
+    await chooseFile(page, 'atestado.pdf', pdfBytes());
     await expect(text(page, 'We could not read this PDF')).toBeVisible();
     await expect.poll(values).toEqual(['', '', '']);
     await removeFile(page);
@@ -160,10 +161,10 @@ test('from the grid, HR files both sides of a card, corrects it, undoes the acce
   const page = await open(hr, { path: `/checklists/${checklist.id}`, viewport: DESKTOP, scene });
   await button(page, 'RG of Ana Souza: pending').click();
   await button(page, 'Attach a file').click();
-  await chooseFile(page, 'front.jpg', 'image/jpeg', photo);
+  await chooseFile(page, 'front.jpg', photo);
   await expect(text(page, 'We could not read this photo')).toBeVisible();
   await setScene(page, { ocrText: '12.345.678-9\nExpedição: 05/06/2018' });
-  await chooseFile(page, 'back.jpg', 'image/jpeg', photo);
+  await chooseFile(page, 'back.jpg', photo);
   await expect(field(page, 'Document number')).toHaveValue('12.345.678-9');
   await button(page, 'Confirm and send').click();
   await expect(text(page, 'Accepted by Helena Prado')).toBeVisible();

@@ -1,4 +1,4 @@
-import { button, field, openFromDrawer, text } from '../support/chromium.ts';
+import { button, field, navigateInApp, openFromDrawer, text } from '../support/chromium.ts';
 import { createCompany, weekdays } from '../support/company.ts';
 import { dayOf, december, moment } from '../support/days.ts';
 import { expect, test } from './fixtures.ts';
@@ -60,7 +60,7 @@ test('HR puts someone on 12x36 in a team, dismisses them and rehires them', asyn
   await page.getByRole('dialog').getByText('Ana Souza').click();
   await expect(button(page, 'Remove Ana Souza')).toBeVisible();
 
-  await page.goto(`/employees/${ana.id}/edit`);
+  await navigateInApp(page, `/employees/${ana.id}/edit`);
   await field(page, 'Schedule').selectOption({ label: 'Gate' });
   await expect(field(page, 'Establishment')).toBeHidden();
   await field(page, 'First day of the cycle').fill(december(13));

@@ -1,8 +1,9 @@
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
 import { button, DESKTOP, field, openFromDrawer, setScene, signIn, text } from '../support/chromium.ts';
 import { createCompany, uniqueEmail, weekdays } from '../support/company.ts';
+import { chooseFile } from '../support/file-dialogs.ts';
 import { addFormerEmployee, applicationsOf, invite } from '../support/hiring.ts';
-import { chooseFile, plainPhoto } from '../support/uploads.ts';
+import { plainPhoto } from '../support/uploads.ts';
 import { expect, test } from './fixtures.ts';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -45,10 +46,10 @@ test('an ex-employee applies for two openings, sends both sides of a card, is hi
   await openFromDrawer(phone, 'My Documents');
   await button(phone, /^RG.*pending/).click();
   await setScene(phone, { ocrText: 'CARTEIRA DE IDENTIDADE' });
-  await chooseFile(phone, 'front.jpg', 'image/jpeg', await plainPhoto().jpeg().toBuffer());
+  await chooseFile(phone, 'front.jpg', await plainPhoto().jpeg().toBuffer());
   await expect(text(phone, 'We could not read this photo')).toBeVisible();
   await setScene(phone, { ocrText: '12.345.678-9' });
-  await chooseFile(phone, 'back.jpg', 'image/jpeg', await plainPhoto().jpeg().toBuffer());
+  await chooseFile(phone, 'back.jpg', await plainPhoto().jpeg().toBuffer());
   await expect(field(phone, 'Document number')).toHaveValue('12.345.678-9');
   await button(phone, 'Confirm and send').click();
   await expect(button(phone, /^RG.*submitted/)).toBeVisible();

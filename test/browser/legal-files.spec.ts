@@ -1,17 +1,13 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { resumeImports } from '../../backend/src/services/legal-files/import-work.ts';
 import { button, field, openFromDrawer, text } from '../support/chromium.ts';
 import { afd, clockFile, JOSE, STRANGER_PIS, textOfLines } from '../support/clock-files.ts';
 import { allowFounder, createCompany, facePunch, sync } from '../support/company.ts';
+import { chooseFile, download } from '../support/file-dialogs.ts';
 import { expect, test } from './fixtures.ts';
 
-async function chooseFile(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file to import').click();
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
-}
-
+const importFile = (page: Page, name: string, bytes: Buffer) =>
+  chooseFile(page, name, bytes, 'Choose a file to import');
 const figure = (page: Page, label: string, value: number) => text(page, new RegExp(`^${label}${value}$`));
 const punchesAt = (...times: string[]) =>
   times.map((time) => facePunch(`2026-12-${time}-03:00`, { offline: true }));
@@ -29,10 +25,7 @@ test('acceptance check 9: AFD round trip', async ({ server, open }) => {
   const source = await open(hr);
   await openFromDrawer(source, 'Files');
   await expect(text(source, 'This file holds 5 punches.')).toBeVisible();
-  const [download] = await Promise.all([
-    source.waitForEvent('download'),
-    button(source, 'Export AFD').click(),
-  ]);
+  const exported = await download(source, 'Export AFD');
 
   const page = await open({ email: allowFounder(server) });
   await field(page, 'Legal name').fill('Mercado Novo Ltda');
@@ -40,7 +33,7 @@ test('acceptance check 9: AFD round trip', async ({ server, open }) => {
   await button(page, 'Create company').click();
   await expect(text(page, 'Add your first employee')).toBeVisible();
   await openFromDrawer(page, 'Files');
-  await chooseFile(page, download.suggestedFilename(), readFileSync(await download.path()));
+  await importFile(page, exported.name, exported.bytes);
   await expect(figure(page, 'Punches to add', 5)).toBeVisible();
   await expect(figure(page, 'Lines with errors', 0)).toBeVisible();
 
@@ -61,7 +54,7 @@ test('Files names what is wrong with a file, and the days to justify before an e
   const page = await open(hr);
   await openFromDrawer(page, 'Files');
 
-  await chooseFile(page, 'espelho.pdf', Buffer.from('%PDF-1.7\n'.padEnd(5_000_000)));
+  await importFile(page, 'espelho.pdf', Buffer.from('%PDF-1.7\n'.padEnd(5_000_000)));
   await expect(text(page, 'This is a PDF.')).toBeVisible();
   const lines = [
     afd.header(),
@@ -69,7 +62,7 @@ test('Files names what is wrong with a file, and the days to justify before an e
     afd.punch(2, '08 08:00', '0'),
     afd.punch(3, '08 08:00', `0${STRANGER_PIS}`),
   ];
-  await chooseFile(page, 'relogio.txt', Buffer.from(textOfLines(lines), 'latin1'));
+  await importFile(page, 'relogio.txt', Buffer.from(textOfLines(lines), 'latin1'));
   await expect(figure(page, 'Duplicates skipped', 1)).toBeVisible();
   await expect(text(page, /^Line 3The line is too short/)).toBeVisible();
   await expect(text(page, /^Line 4Unknown PIS/)).toBeVisible();

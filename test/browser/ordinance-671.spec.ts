@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { loadSigner } from '../../backend/src/signing/certificate.ts';
 import { devSettings, OPERATOR_SETTINGS } from '../../dev/server/settings.ts';
@@ -7,6 +5,7 @@ import { createCertificates } from '../support/certificates.ts';
 import { button, field, text } from '../support/chromium.ts';
 import { JOSE } from '../support/clock-files.ts';
 import { createCompany, facePunch, sync } from '../support/company.ts';
+import { download } from '../support/file-dialogs.ts';
 import { HR_CPF } from '../support/ledger.ts';
 import { test as base, expect } from './fixtures.ts';
 
@@ -24,11 +23,6 @@ const test = base.extend<{ certificates: ReturnType<typeof createCertificates> }
     certificates.remove();
   },
 });
-
-async function download(page: Page, label: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
-  return readFileSync(await file.path());
-}
 
 test('HR starts the 671 record and exports signed files, and a worker gets a signed receipt', async ({
   server,
@@ -59,10 +53,10 @@ test('HR starts the 671 record and exports signed files, and a worker gets a sig
   await button(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'Ordinance 671 (current)' })).toBeChecked();
   await page.getByRole('radio', { name: /^Everything for an inspector/ }).click();
-  const [afd, signature] = Object.values(unzipSync(await download(page, 'Export for an inspector')));
+  const [afd, signature] = Object.values(unzipSync((await download(page, 'Export for an inspector')).bytes));
   expect(certificates.opensslAccepts(afd, signature)).toBe(true);
 
   const [link] = (await server.takeMail(jose.email, /NSR 4/)).text.match(/http\S+/);
   const receipt = await download(await open(jose, { path: link }), 'Download PDF');
-  expect(certificates.checkPdf(receipt)).toEqual({ pdfsig: true, openssl: true });
+  expect(certificates.checkPdf(receipt.bytes)).toEqual({ pdfsig: true, openssl: true });
 });

@@ -1,20 +1,23 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { findActiveAccountHolders } from '../../backend/src/repositories/people.ts';
 import { todayAt } from '../../backend/src/services/access.ts';
 import { seedDemoCompany } from '../../dev/seed/index.ts';
 import { TEST_LOGINS } from '../../dev/standins/world.ts';
-import { button, DESKTOP, field, openDevice, openFromDrawer, signIn, text } from '../support/chromium.ts';
+import {
+  button,
+  DESKTOP,
+  field,
+  navigateInApp,
+  openDevice,
+  openFromDrawer,
+  signIn,
+  text,
+} from '../support/chromium.ts';
 import { actingAs } from '../support/company.ts';
+import { download } from '../support/file-dialogs.ts';
 import { startTestServer } from '../support/server.ts';
 import { pagesOf, rowsOf } from '../support/timesheets.ts';
 import { expect, test } from './fixtures.ts';
-
-async function download(page: Page, name: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-  return { bytes: await readFile(await file.path()) };
-}
 
 test('HR takes the demo company from an open period to a payroll file, and an employee answers on a phone', async ({
   browser,
@@ -84,7 +87,7 @@ test('HR takes the demo company from an open period to a payroll file, and an em
 
     const lastDay = todayAt(server.context, manager.company!);
     await api.terminatePerson({ params: leaver, body: { lastDay } });
-    await desk.goto(`/employees/${leaver.id}`);
+    await navigateInApp(desk, `/employees/${leaver.id}`);
     expect(Object.keys(unzipSync((await download(desk, 'Download the ZIP')).bytes))).toContain(
       'timesheets.pdf',
     );

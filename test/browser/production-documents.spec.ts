@@ -2,8 +2,9 @@ import { drawDocument } from '../../dev/seed/draw-document.ts';
 import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { askFor, documentsOf } from '../support/documents.ts';
+import { chooseFile } from '../support/file-dialogs.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
-import { chooseFile, plainPhoto } from '../support/uploads.ts';
+import { plainPhoto } from '../support/uploads.ts';
 import { expect, test } from './fixtures.ts';
 
 const READING = { timeout: 60_000 };
@@ -26,7 +27,7 @@ test('on the production build, the real engine fills the expiry date while the p
   await page.goto(`/my-documents/${params.id}`);
   await signIn(page, server, caio.email);
 
-  await chooseFile(page, 'wall.jpg', 'image/jpeg', await plainPhoto().jpeg().toBuffer());
+  await chooseFile(page, 'wall.jpg', await plainPhoto().jpeg().toBuffer());
   await expect(text(page, 'We could not read this photo')).toBeVisible(READING);
   for (const name of ['Document number', 'Issue date', 'Expiry date'])
     await expect(field(page, name)).toHaveValue('');
@@ -37,7 +38,7 @@ test('on the production build, the real engine fills the expiry date while the p
   await printer.setContent('<h1>Carteira de Trabalho Digital</h1><p>CPF<br>529.982.247-25');
   const pdf = await printer.pdf();
   await printer.close();
-  await chooseFile(page, 'ctps.pdf', 'application/pdf', pdf);
+  await chooseFile(page, 'ctps.pdf', pdf);
   await expect(field(page, 'Document number')).toHaveValue('529.982.247-25', READING);
   await button(page, 'Remove ctps.pdf').click();
 
@@ -50,7 +51,7 @@ test('on the production build, the real engine fills the expiry date while the p
     issuedOn,
     expiresOn,
   });
-  await chooseFile(page, 'atestado.jpg', 'image/jpeg', photo);
+  await chooseFile(page, 'atestado.jpg', photo);
   await field(page, 'Document number').fill('AB-77');
   await expect(text(page, 'Reading the photo')).toBeVisible();
   release();

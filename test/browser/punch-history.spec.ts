@@ -1,5 +1,5 @@
 import { TWO_KM_AWAY } from '../../dev/standins/world.ts';
-import { button, openFromDrawer, text } from '../support/chromium.ts';
+import { button, navigateInApp, openFromDrawer, text } from '../support/chromium.ts';
 import { createCompany, sync } from '../support/company.ts';
 import { blockFace, tamper } from '../support/ledger.ts';
 import { facePunch } from '../support/punches.ts';
@@ -43,8 +43,11 @@ test('HR narrows the history to a flagged punch, and reads its detail and receip
   await expect(text(page, 'SHA-256')).toBeVisible();
 });
 
-test('HR sees the punch that a block refused, and lifts the block', async ({ server, open }) => {
-  const { hr, addEmployee } = await createCompany(server);
+test('HR sees the punch that a block refused, lifts the block and verifies the records', async ({
+  server,
+  open,
+}) => {
+  const { company, hr, addEmployee } = await createCompany(server);
   const ana = await addEmployee();
   await blockFace(ana, server.clock.now());
   await sync(server, ana, [facePunch(server.clock.now())]);
@@ -58,33 +61,25 @@ test('HR sees the punch that a block refused, and lifts the block', async ({ ser
   await button(page, /1\s*Blocked people/).click();
   await button(page, 'Unblock Ana Souza').click();
   await expect(text(page, 'Nobody is blocked')).toBeVisible();
-  expect(await sync(server, ana, [facePunch(server.clock.now())])).toMatchObject([{ nsr: 1 }]);
-});
+  const punches = [1, 2, 3].map(() => facePunch(server.clock.now()));
+  expect(await sync(server, ana, punches)).toMatchObject([{ nsr: 1 }, { nsr: 2 }, { nsr: 3 }]);
 
-test('verification passes, gives no verdict offline, and names a punch that was changed', async ({
-  server,
-  open,
-}) => {
-  const { company, hr, addEmployee } = await createCompany(server);
-  await sync(
-    server,
-    await addEmployee(),
-    [1, 2, 3].map(() => facePunch(server.clock.now())),
-  );
-  const page = await open(hr, { path: '/punches/verify' });
-  await button(page, 'Verify now').click();
-  await expect(text(page, 'All 3 records are in sequence')).toBeVisible();
+  await test.step('verification passes, gives no verdict offline, and names a punch that was changed', async () => {
+    await navigateInApp(page, '/punches/verify');
+    await button(page, 'Verify now').click();
+    await expect(text(page, 'All 3 records are in sequence')).toBeVisible();
 
-  await page.context().setOffline(true);
-  await button(page, 'Verify again').click();
-  await expect(text(page, 'The server cannot be reached')).toBeVisible();
-  await expect(text(page, 'The records are intact')).toBeHidden();
+    await page.context().setOffline(true);
+    await button(page, 'Verify again').click();
+    await expect(text(page, 'The server cannot be reached')).toBeVisible();
+    await expect(text(page, 'The records are intact')).toBeHidden();
 
-  await page.context().setOffline(false);
-  const change = "update punches set at = at - interval '1 hour' where company_id = $1 and nsr = 2";
-  await tamper(server.context.pool, change, [company.id]);
-  await button(page, 'Try again').click();
-  await expect(text(page, 'The first problem is at NSR 2')).toBeVisible();
-  await button(page, 'Open the punch').click();
-  await expect(text(page, 'Sync delay')).toBeVisible();
+    await page.context().setOffline(false);
+    const change = "update punches set at = at - interval '1 hour' where company_id = $1 and nsr = 2";
+    await tamper(server.context.pool, change, [company.id]);
+    await button(page, 'Try again').click();
+    await expect(text(page, 'The first problem is at NSR 2')).toBeVisible();
+    await button(page, 'Open the punch').click();
+    await expect(text(page, 'Sync delay')).toBeVisible();
+  });
 });

@@ -5,34 +5,38 @@ import { blockFace } from '../support/ledger.ts';
 import { pairCompanion } from '../support/qr.ts';
 import { expect, test } from './fixtures.ts';
 
-for (const ending of ['HR ends the session', 'the person signed out first']) {
-  test(`a dismissed worker’s queued punch reaches HR, who accepts it, when ${ending}`, async ({
-    server,
-    open,
-  }) => {
-    const { hr, addEmployee } = await createCompany(server);
-    const ana = await addEmployee();
-    const phone = await open(ana);
+test('dismissed workers’ queued punches reach HR, who accepts them, also from someone who had signed out', async ({
+  server,
+  open,
+}) => {
+  const { hr, addEmployee } = await createCompany(server);
+  const [signedIn, signedOut] = [await addEmployee(), await addEmployee({ name: 'Bruno Lima' })];
+  for (const worker of [signedIn, signedOut]) {
+    const phone = await open(worker);
     await cutApi(phone);
     await queuePunch(phone);
-    if (ending !== 'HR ends the session') await signOutAnyway(phone);
-    await hr.api.deactivatePerson({ params: ana });
-    await hr.api.signOutEverywhere({ params: ana });
+    if (worker === signedOut) await signOutAnyway(phone);
+    await hr.api.deactivatePerson({ params: worker });
+    await hr.api.signOutEverywhere({ params: worker });
     await phone.unrouteAll();
     await phone.reload();
     await expect(field(phone, 'E-mail')).toBeVisible();
     await expect(text(phone, /^failed$/)).toBeVisible();
     await expect(text(phone, 'will count if it is accepted')).toBeVisible();
+  }
 
-    const [link] = (await server.takeMail(hr.email, /Rejected punches/)).text.match(/http\S+/);
-    const desk = await open(hr, { path: link, viewport: DESKTOP });
-    await desk.getByRole('checkbox').first().click();
-    await button(desk, 'Accept').click();
-    await desk.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
-    await expect(text(desk, 'No rejected punches')).toBeVisible();
-    expect((await hr.api.listPunches({ query: {} })).items).toMatchObject([{ personId: ana.id, nsr: 1 }]);
-  });
-}
+  const [link] = (await server.takeMail(hr.email, /Rejected punches/)).text.match(/http\S+/);
+  const desk = await open(hr, { path: link, viewport: DESKTOP });
+  await expect(text(desk, 'Bruno Lima')).toBeVisible();
+  await desk.getByRole('checkbox').first().click();
+  await button(desk, 'Accept').click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+  await expect(text(desk, 'No rejected punches')).toBeVisible();
+  expect((await hr.api.listPunches({ query: {} })).items).toMatchObject([
+    { personId: signedOut.id },
+    { personId: signedIn.id },
+  ]);
+});
 
 test('a device that missed a withdrawal of consent is refused, erases its template and offers QR', async ({
   server,

@@ -1,5 +1,5 @@
 import { addDays } from '@batente/domain';
-import { button, DESKTOP, field, openFromDrawer, PHONE, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, navigateInApp, openFromDrawer, PHONE, text } from '../support/chromium.ts';
 import { punchDates } from '../support/closings.ts';
 import { createCompany } from '../support/company.ts';
 import { december, moment } from '../support/days.ts';
@@ -71,7 +71,7 @@ test('a month of 12x36, a rotating cycle, a swap by keyboard, a vacation and a h
   const wholeDays = [1, 3, 4, 27, 28, 31].map((day) => [december(day), '09:00 18:00']);
   await punchDates(server, lia, { ...Object.fromEntries(wholeDays), [december(2)]: '14:00 18:00' });
 
-  await page.goto(`/timeline/${lia.id}/${december(2)}`);
+  await navigateInApp(page, `/timeline/${lia.id}/${december(2)}`);
   await button(page, 'Record leave').click();
   await field(page, 'Kind').selectOption('Medical visit');
   await page.getByRole('switch', { name: 'Only some hours of one day' }).click();

@@ -1,4 +1,4 @@
-import { button, field, openFromDrawer, setScene, text } from '../support/chromium.ts';
+import { button, field, openFromDrawer, setScene, signIn, text } from '../support/chromium.ts';
 import { createCompany, createEmptyCompany, uniqueEmail } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -20,6 +20,18 @@ test('HR adds a schedule and an employee and enrols their face, and the employee
 
   const email = uniqueEmail();
   await button(page, 'Back').click();
+
+  await test.step('leaving a form with unsaved changes asks first', async () => {
+    await button(page, 'Add employee').click();
+    await field(page, 'Full name').fill('Ana');
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Full name')).toHaveValue('Ana');
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await expect(text(page, 'Add your first employee')).toBeVisible();
+  });
+
   await button(page, 'Add employee').click();
   await field(page, 'Full name').fill('José da Conceição');
   await field(page, 'E-mail').fill(hr.email);
@@ -41,21 +53,11 @@ test('HR adds a schedule and an employee and enrols their face, and the employee
   expect(daysSoFar[0]).toMatchObject({ hasSchedule: true, employed: false, status: 'off' });
 
   const [link] = (await server.takeMail(email, /invited you/)).text.match(/http\S+/);
-  await expect(field(await open(null, { path: link }), 'E-mail')).toHaveValue(email);
-  const phone = await open({ email }, { path: link });
+  const phone = await open(null, { path: link });
+  await expect(field(phone, 'E-mail')).toHaveValue(email);
+  await signIn(phone, server, email);
   await button(phone, 'Clock').click();
   await expect(text(phone, '120.34567.89-9')).toBeVisible();
-});
-
-test('leaving a form with unsaved changes asks first', async ({ server, open }) => {
-  const page = await open((await createEmptyCompany(server)).hr, { path: '/employees/new' });
-  await field(page, 'Full name').fill('Ana');
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
-  await expect(field(page, 'Full name')).toHaveValue('Ana');
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
-  await expect(text(page, 'Add your first employee')).toBeVisible();
 });
 
 test('HR finds, edits and deactivates an employee', async ({ server, open }) => {

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromium.ts';
 import { fileOf } from '../support/client.ts';
 import { createEmptyCompany } from '../support/company.ts';
+import { download } from '../support/file-dialogs.ts';
 import { inventedRows, previewThroughScreen } from '../support/people-files.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -11,10 +11,6 @@ test('an empty company imports 120 people, and one with no e-mail signs in with 
 }) => {
   const { hr } = await createEmptyCompany(server);
   const page = await open({ email: hr.email }, { viewport: DESKTOP });
-  const download = async (name: string) => {
-    const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-    return readFileSync(await file.path());
-  };
   await openFromDrawer(page, 'Employees');
   const [header, ...people] = inventedRows(120);
   await previewThroughScreen(page, [header.with(1, 'Documento'), ...people, ['Zeca Errado', '9,88E+10']]);
@@ -24,12 +20,12 @@ test('an empty company imports 120 people, and one with no e-mail signs in with 
   await expect(text(page, 'Row 122 · Zeca Errado')).toBeVisible();
   await button(page, 'Import 120 people').click();
   await expect(text(page, '120 people have no e-mail')).toBeVisible();
-  expect((await download('Print activation codes')).toString('latin1')).toContain('/Count 12');
+  expect((await download(page, 'Print activation codes')).bytes.toString('latin1')).toContain('/Count 12');
 
   await button(page, 'See employees').click();
   await expect(text(page, /^121 /)).toBeVisible();
   await button(page, 'Export').click();
-  const exported = fileOf('employees.xlsx', await download('Excel (.xlsx)'));
+  const exported = fileOf('employees.xlsx', (await download(page, 'Excel (.xlsx)')).bytes);
   expect(await hr.api.previewPeopleImport({ body: exported })).toMatchObject({ unchanged: 121, errors: [] });
 
   await text(page, 'Antônio Araújo').click();

@@ -128,3 +128,13 @@ export async function openFromDrawer(page: Page, item: string) {
   while (!(await link.isVisible()) && (await foldedGroup.isVisible())) await foldedGroup.click();
   await link.click();
 }
+
+/** Changes the address as the browser's Back button does, which is several times quicker than loading the app again. */
+export async function navigateInApp(page: Page, path: string) {
+  const leftHeading = await page.getByRole('heading').first().elementHandle();
+  await page.evaluate((address) => {
+    history.replaceState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await leftHeading.waitForElementState('hidden');
+}

@@ -5,11 +5,20 @@ const DEVELOPER_WORDS =
   /\b(undefined|null|NaN|[a-z]+_[a-z]+|[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4})\b|^[a-z]+[.:][a-z][\w.]+(?<!jpg|pdf|csv)$|\{\{|ran into a problem|teve um problema|could not be loaded|possível carregar/m;
 
 /** Runs in the page. */
-async function seriousViolations(area: Element) {
-  const { violations } = await globalThis.axe.run(area, { resultTypes: ['violations'], selectors: false });
+async function seriousViolations(area: Element, leftOut: string[]) {
+  const { violations } = await globalThis.axe.run(
+    { include: [area], exclude: leftOut },
+    // The rule on regions is slow, and what it finds is never serious.
+    {
+      resultTypes: ['violations'],
+      selectors: false,
+      elementRef: true,
+      rules: { region: { enabled: false } },
+    },
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+    .map(({ id, nodes: [node] }) => `${id}: ${node.element.cloneNode().outerHTML} ${node.failureSummary}`);
 }
 
 /** Runs in the page. */
@@ -46,16 +55,17 @@ async function expectArrowKeysInTable(page: Page) {
 }
 
 /** Checks a part of the page with axe, for small targets and for a developer's words. */
-async function inspectArea(area: Locator) {
+async function inspectArea(area: Locator, leftOut: string[] = []) {
   const page = area.page();
   await expect(area.getByRole('progressbar', { name: /^(Loading|Carregando)$/ })).toHaveCount(0);
-  if (await page.evaluate('!globalThis.axe')) await page.evaluate(axe.source);
+  if (await page.evaluate('!globalThis.axe'))
+    await page.evaluate(`${axe.source}; axe.configure({ noHtml: true })`);
   const element = await area.elementHandle();
   // A field's label fades into place, and is too faint until it has.
   await expect.soft
     .poll(
       async () => [
-        ...(await element.evaluate(seriousViolations)),
+        ...(await element.evaluate(seriousViolations, leftOut)),
         ...(await element.evaluate(smallTargets)),
         ...(await element.evaluate(rowsOnlyForAMouse)),
         ...((await element.innerText()).match(DEVELOPER_WORDS)?.slice(0, 1) ?? []),
@@ -65,10 +75,10 @@ async function inspectArea(area: Locator) {
     .toEqual([]);
 }
 
-/** Checks the screen that is showing, and its table by keyboard. */
-export async function inspectScreen(page: Page) {
+/** Checks the screen that is showing, and its table by keyboard. The drawer is the same beside each of a person's screens. */
+export async function inspectScreen(page: Page, { withDrawer = true } = {}) {
   await expect(page.getByRole('heading').first()).toBeVisible();
-  await inspectArea(page.locator('html'));
+  await inspectArea(page.locator('html'), withDrawer ? [] : ['[role=navigation]']);
   await expectArrowKeysInTable(page);
 }
 

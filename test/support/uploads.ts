@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { connect } from 'node:net';
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { fileOf } from './client.ts';
 import type { Member } from './company.ts';
@@ -63,10 +62,3 @@ export function stallJson(serverUrl: string, token: string, path: string, sent: 
 /** Asks for a file and never reads it. */
 export const stallDownload = (serverUrl: string, token: string, path: string) =>
   rawRequest(serverUrl, token, `GET /api${path}`, ['\r\n']);
-
-/** Picks a file in the `UploadPicker` that is showing. */
-export async function chooseFile(page: Page, name: string, mimeType: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^(Choose a file|Escolher arquivo)$/ }).click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
