@@ -2,7 +2,6 @@ import { analyse } from 'chardet';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import readExcelFile from 'read-excel-file/node';
 
 export interface SheetRow {
   /** As a spreadsheet program shows it. */
@@ -88,6 +87,8 @@ function repacked(bytes: Buffer): Buffer {
 /** The content decides the format, whatever the file's name says. */
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   if (bytes.toString('latin1', 0, 4) !== 'PK\u0003\u0004') return [readCsv(bytes)];
+  // Each file is read by a new process, and loading this library takes longer than reading most CSVs.
+  const { default: readExcelFile } = await import('read-excel-file/node');
   return (await readExcelFile(repacked(bytes))).map(({ sheet, data }) => sheetOf(sheet, data));
 }
 
