@@ -44,13 +44,13 @@ async function createCallers() {
   return { company, own, other, owner, employee, candidate };
 }
 
-/** Reads that have nothing to prepare change nothing, so they share one company. */
+/** Reads change nothing, so they share one company. */
 const readers = await createCallers();
 
 /** The callers, and a function that makes the row's call as one of them. */
 async function prepare(route: Route, row: AccessRow) {
   const { company, own, other, owner, employee, candidate } =
-    route.method === 'GET' && !row.input ? readers : await createCallers();
+    route.method === 'GET' && !row.ownCompany ? readers : await createCallers();
   const { hr } = company;
   const input = await row.input?.({ ...company, ...own, server, owner });
 

@@ -68,12 +68,17 @@ test('none of them passes for an id, so a route that takes only ids needs no req
   expect(Object.values(AWKWARD).filter((text) => id.safeParse(text).success)).toEqual([]);
 });
 
-test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
+async function createWorld() {
   const company = await createCompany(server);
   const { team, supervisor } = await addTeam(company);
-  const owner = await company.addEmployee({ teamId: team.id });
-  const validInput = await rows[name]?.input?.({ ...company, server, owner, team, supervisor });
-  const tokens = [company.hr.token(), owner.token(), server.context.tokens.forCompanion(randomUUID())];
+  return { ...company, server, team, supervisor, owner: await company.addEmployee({ teamId: team.id }) };
+}
+const worldOfReads = await createWorld();
+
+test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
+  const world = route.method === 'GET' && !rows[name].ownCompany ? worldOfReads : await createWorld();
+  const validInput = await rows[name].input?.(world);
+  const tokens = [world.hr.token(), world.owner.token(), server.context.tokens.forCompanion(randomUUID())];
 
   /** As the first caller whom the route admits. */
   async function statusOf(input: object, [token, ...others] = tokens) {

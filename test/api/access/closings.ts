@@ -27,7 +27,7 @@ export const rows: AccessRows = {
   },
   countOpenItems: { statuses: ANY_HR, input: () => ({ query: november }) },
   closePeriod: { statuses: ANY_HR, input: afterNovember },
-  getClosing: { statuses: ITS_HR, input: closing },
+  getClosing: { statuses: ITS_HR, ownCompany: true, input: closing },
   reopenClosing: {
     statuses: ITS_HR,
     input: async (world) => ({ ...(await closing(world)), body: { comment: 'Atestado' } }),

@@ -32,6 +32,7 @@ export const rows: AccessRows = {
   rejectJustification: { statuses: ITS_HR, supervisors: [404, 'ok'], input: pendingJustification },
   annulJustification: { statuses: ITS_HR, supervisors: [404, 'ok'], input: approvedJustification },
   getJustificationEffect: {
+    ownCompany: true,
     statuses: ITS_HR,
     supervisors: [404, 'ok'],
     input: async (world) => ({ params: (await pendingJustification(world)).params }),

@@ -11,6 +11,7 @@ async function refusedPunch({ server, hr, owner }: World) {
 export const rows: AccessRows = {
   listBlockedPeople: {
     statuses: ANY_HR,
+    ownCompany: true,
     input: ({ server, owner }) => blockFace(owner, server.clock.now()).then(() => ({})),
   },
   listRejectedPunches: {

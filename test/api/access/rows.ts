@@ -20,7 +20,9 @@ export interface AccessRow {
   supervisors?: [Status, Status];
   /** It is not a GET, yet has nothing to put in the audit log. */
   changesNothing?: true;
-  /** Makes whatever the call needs, in a company of its own, and returns its params, query and body. */
+  /** It is a GET, yet its input would spoil the company that reads share. */
+  ownCompany?: true;
+  /** Makes whatever the call needs, and returns its params, query and body. */
   input?(world: World): object | Promise<object>;
 }
 

@@ -3,7 +3,8 @@ import { type AccessRows, ANY_HR, ITS_HR, type World } from './rows.ts';
 
 async function closing({ server, hr, owner }: World) {
   server.clock.set(AFTER_PERIOD);
-  return { params: { id: (await closePeriod(hr)).id, personId: owner.id } };
+  const [earlier] = (await hr.api.listClosings({})).items;
+  return { params: { id: (earlier ?? (await closePeriod(hr))).id, personId: owner.id } };
 }
 const ofOwner = async (world: World) => ({ query: { personId: (await closing(world)).params.personId } });
 const withOwner = async (world: World) => ({
@@ -19,6 +20,7 @@ export const rows: AccessRows = {
   },
   downloadLeavingFile: {
     statuses: ITS_HR,
+    ownCompany: true,
     async input({ hr, owner }) {
       await hr.api.terminatePerson({ params: owner, body: { lastDay: '2026-11-30' } });
       return { params: { id: owner.id } };
