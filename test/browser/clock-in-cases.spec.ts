@@ -161,7 +161,7 @@ test('a phone that says 08:00 at 08:40 is corrected online, and flagged offline'
     ]);
 });
 
-test('when the secure store is unreadable, signing in again brings back the template and sends the queue', async ({
+test('a secure store that cannot be read loses neither the template nor the queue', async ({
   server,
   open,
 }) => {
@@ -169,37 +169,34 @@ test('when the secure store is unreadable, signing in again brings back the temp
   const page = await open(ana);
   await cutApi(page);
   await queuePunch(page);
-  await queuePunch(page);
-  await page.addInitScript(
-    () => (SubtleCrypto.prototype.decrypt = () => Promise.reject(new Error('Unreadable'))),
-  );
-  await page.reload();
-  await page.unrouteAll();
 
-  await signIn(page, server, ana.email);
-  await expect.poll(() => punchesOf(ana)).toHaveLength(2);
-  await button(page, 'Clock').click();
-  await expect(text(page, 'NSR 3')).toBeVisible();
-});
-
-test('a template that fails to be read once, offline, is still there at the next start', async ({
-  server,
-  open,
-}) => {
-  const page = await open(await (await createCompany(server)).addEmployee());
-  await cutApi(page);
-  await page.addInitScript(() => {
-    const { get } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function (key) {
-      if (key === 'face-template' && !sessionStorage.mended) throw new Error('Unreadable');
-      return get.call(this, key);
-    };
+  await test.step('after one failed read, offline, the template is there at the next start', async () => {
+    await page.addInitScript(() => {
+      const { get } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.get = function (key) {
+        if (key === 'face-template' && !sessionStorage.mended) throw new Error('Unreadable');
+        return get.call(this, key);
+      };
+    });
+    await page.reload();
+    await expect(text(page, 'Connect to the internet once')).toBeVisible();
+    await page.evaluate(() => (sessionStorage.mended = true));
+    await page.reload();
+    await queuePunch(page);
   });
-  await page.reload();
-  await expect(text(page, 'Connect to the internet once')).toBeVisible();
-  await page.evaluate(() => (sessionStorage.mended = true));
-  await page.reload();
-  await queuePunch(page);
+
+  await test.step('when it stays unreadable, signing in again brings back the template and sends the queue', async () => {
+    await page.addInitScript(
+      () => (SubtleCrypto.prototype.decrypt = () => Promise.reject(new Error('Unreadable'))),
+    );
+    await page.reload();
+    await page.unrouteAll();
+
+    await signIn(page, server, ana.email);
+    await expect.poll(() => punchesOf(ana)).toHaveLength(2);
+    await button(page, 'Clock').click();
+    await expect(text(page, 'NSR 3')).toBeVisible();
+  });
 });
 
 test('on a shared phone, a queued punch is handed in as its owner’s, and the next person never sees it', async ({

@@ -27,6 +27,7 @@ test("the production app scans a picture of the real companion's code", async ({
     const { page: tablet, faults: tabletFaults } = await openDevice(browser, server.url, {
       viewport: { width: 1024, height: 768 },
       colorScheme: 'dark',
+      serviceWorkers: 'block',
     });
     const offer = await hr.api.offerPairing({ params: { id: site.id } });
     await tablet.goto(offer.companionUrl);

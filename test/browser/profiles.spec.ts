@@ -1,7 +1,7 @@
 import { STATEMENTS } from '@batente/domain';
 import type { Page } from '@playwright/test';
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
-import { button, DESKTOP, field, openFromDrawer, signIn, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, navigateInApp, openFromDrawer, signIn, text } from '../support/chromium.ts';
 import { createCompany, uniqueEmail } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -177,7 +177,10 @@ test('a reload keeps a half-typed job and skill, and a hiring drops a half-typed
   await expect(field(page, 'CPF')).toHaveValue('111.444.777-35');
 });
 
-test('HR compares candidates, archives one and erases them', async ({ server, open }) => {
+test('HR compares candidates, archives and erases one, and the comparison goes on without them', async ({
+  server,
+  open,
+}) => {
   const { hr, addCandidate } = await createCompany(server);
   for (const [name, answers] of [
     ['Bia Reis', ANSWERS],
@@ -194,6 +197,7 @@ test('HR compares candidates, archives one and erases them', async ({ server, op
   await expect(
     page.getByRole('img', { name: /Bia Reis: Openness 75.*Davi Melo: Openness 50/ }),
   ).toBeVisible();
+  const comparison = new URL(page.url()).pathname;
 
   await button(page, 'Davi Melo').click();
   await expect(text(page, 'Read this result with care')).toBeVisible();
@@ -204,6 +208,9 @@ test('HR compares candidates, archives one and erases them', async ({ server, op
   await confirm(page, 'Erase data');
   await expect(text(page, 'Bia Reis')).toBeVisible();
   await expect(text(page, 'Davi Melo')).toBeHidden();
+  await navigateInApp(page, comparison);
+  await expect(page.getByRole('img', { name: /Openness 75/ }).first()).toBeVisible();
+  await expect(text(page, 'was erased, so they are left out')).toBeVisible();
   expect((await hr.api.listCandidates({ query: { state: 'archived' } })).items).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { button, field, openFromDrawer, setScene, signIn, text } from '../support/chromium.ts';
+import { button, field, navigateInApp, openFromDrawer, setScene, signIn, text } from '../support/chromium.ts';
 import { createCompany, createEmptyCompany, uniqueEmail } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -60,7 +60,10 @@ test('HR adds a schedule and an employee and enrols their face, and the employee
   await expect(text(phone, '120.34567.89-9')).toBeVisible();
 });
 
-test('HR finds, edits and deactivates an employee', async ({ server, open }) => {
+test('HR finds, edits and deactivates an employee, and reads the list with the server unreachable', async ({
+  server,
+  open,
+}) => {
   const { hr, schedule, addEmployee } = await createCompany(server);
   await addEmployee();
   const joao = await addEmployee({ name: 'João Araújo' });
@@ -80,6 +83,20 @@ test('HR finds, edits and deactivates an employee', async ({ server, open }) => 
     active: false,
     cpf: '11144477735',
     scheduleId: schedule.id,
+  });
+
+  await test.step('a list shows what it last read, and an unread one offers a retry', async () => {
+    await navigateInApp(page, '/employees');
+    await page.waitForFunction(() => localStorage.getItem('cached-reads')?.includes('Ana Souza'));
+    await page.route('**/api/**', (route) => route.abort());
+    await page.reload();
+    await expect(text(page, 'Offline. Showing what is saved')).toBeVisible();
+    await expect(text(page, 'Ana Souza')).toBeVisible();
+
+    await openFromDrawer(page, 'Holidays');
+    await expect(button(page, 'Try again')).toBeVisible();
+    await page.unrouteAll();
+    await expect(text(page, 'Tiradentes')).toBeVisible();
   });
 });
 
@@ -139,23 +156,4 @@ test('settings hold: the language on the device and in mail, and the two switche
     .toMatchObject({ person: { notifyEmail: false, language: 'pt' }, company: { allowNoLocation: false } });
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Configurações' })).toBeVisible();
-});
-
-test('with the server unreachable, a list shows what it last read and an unread one offers a retry', async ({
-  server,
-  open,
-}) => {
-  const { hr, addEmployee } = await createCompany(server);
-  await addEmployee();
-  const page = await open(hr, { path: '/employees' });
-  await page.waitForFunction(() => localStorage.getItem('cached-reads')?.includes('Ana Souza'));
-  await page.route('**/api/**', (route) => route.abort());
-  await page.reload();
-  await expect(text(page, 'Offline. Showing what is saved')).toBeVisible();
-  await expect(text(page, 'Ana Souza')).toBeVisible();
-
-  await openFromDrawer(page, 'Holidays');
-  await expect(button(page, 'Try again')).toBeVisible();
-  await page.unrouteAll();
-  await expect(text(page, 'Tiradentes')).toBeVisible();
 });

@@ -60,7 +60,12 @@ test('a companion is paired, rotates its code, shows none offline and returns to
   await button(desk, 'Pair a device').click();
   const path = await text(desk, /\/companion$/).innerText();
 
-  const tablet = await open(null, { path, deviceTime: '2020-01-01T00:00:00Z', timezoneId: 'Asia/Tokyo' });
+  const tablet = await open(null, {
+    path,
+    deviceTime: '2020-01-01T00:00:00Z',
+    timezoneId: 'Asia/Tokyo',
+    serviceWorkers: 'block',
+  });
   await field(tablet, 'Pairing code').fill('22222 22222');
   await button(tablet, 'Pair').click();
   await expect(text(tablet, 'This code is wrong, used or expired')).toBeVisible();

@@ -26,6 +26,7 @@ test('the web camera is never left on, keeps its focus, and is given up on when 
 }) => {
   const server = await startProduction();
   const { page, faults } = await openDevice(browser, server.url, {
+    serviceWorkers: 'block',
     permissions: ['camera', 'geolocation'],
     geolocation: { latitude: ON_SITE.lat, longitude: ON_SITE.lng },
   });

@@ -2,6 +2,8 @@ import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
+// React notes a stack for each element, and Jest would have it keep 100 frames.
+Error.stackTraceLimit = 10;
 
 // These draw or measure through native code, which Jest does not have.
 jest.mock(

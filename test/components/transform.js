@@ -20,7 +20,7 @@ function createTransformer({ platform }) {
         supported: { 'dynamic-import': false },
         define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
         tsconfigRaw: { compilerOptions: { alwaysStrict: true, useDefineForClassFields: false } },
-        sourcemap: true,
+        sourcemap: !path.includes('node_modules'),
         sourcefile: path,
       });
     },
