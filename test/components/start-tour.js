@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import process from 'node:process';
 
 /** Starts one server with the demo company for both platforms. */
 export default async function startTour() {
