@@ -1,7 +1,7 @@
 import { ApiError, type ErrorCode } from '@batente/domain';
 import { createWorkLimit } from '../work-limit.ts';
 import { runInOwnProcess } from './own-process.ts';
-import type { Sheet } from './parse.ts';
+import type { Sheet } from './sheet.ts';
 
 const LIMITS = { heapMb: 256, outputMb: 32 };
 

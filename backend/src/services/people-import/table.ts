@@ -9,7 +9,7 @@ import {
   peopleColumn,
   pis,
 } from '@batente/domain';
-import type { Sheet, SheetRow } from '../../spreadsheets/parse.ts';
+import type { Sheet, SheetRow } from '../../spreadsheets/sheet.ts';
 
 /** The part of a file that lists people. */
 export interface PeopleTable {
