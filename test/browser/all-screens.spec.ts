@@ -65,7 +65,8 @@ for (const [device, options] of Object.entries(DEVICES)) {
         await storeSession(page, tour[role].who.token());
         for (const [index, path] of tour[role].paths.entries()) {
           await (index === 0 ? page.goto(`/${path}`) : navigateInApp(page, `/${path}`));
-          await inspectScreen(page, { withDrawer: index === 0 });
+          // Beside Justifications, HR's drawer has an open group with a count.
+          await inspectScreen(page, { withDrawer: index === 0 || path === 'justifications' });
           expect(decodeURIComponent(new URL(page.url()).pathname)).toBe(`/${path}`);
         }
       });

@@ -209,8 +209,8 @@ test('HR compares candidates, archives and erases one, and the comparison goes o
   await expect(text(page, 'Bia Reis')).toBeVisible();
   await expect(text(page, 'Davi Melo')).toBeHidden();
   await navigateInApp(page, comparison);
-  await expect(page.getByRole('img', { name: /Openness 75/ }).first()).toBeVisible();
   await expect(text(page, 'was erased, so they are left out')).toBeVisible();
+  await expect(page.getByRole('img', { name: /Openness 75/ }).first()).toBeVisible();
   expect((await hr.api.listCandidates({ query: { state: 'archived' } })).items).toEqual([]);
 });
 

@@ -11,6 +11,7 @@ test('dismissed workers’ queued punches reach HR, who accepts them, also from 
 }) => {
   const { hr, addEmployee } = await createCompany(server);
   const [signedIn, signedOut] = [await addEmployee(), await addEmployee({ name: 'Bruno Lima' })];
+  let link;
   for (const worker of [signedIn, signedOut]) {
     const phone = await open(worker);
     await cutApi(phone);
@@ -23,9 +24,11 @@ test('dismissed workers’ queued punches reach HR, who accepts them, also from 
     await expect(field(phone, 'E-mail')).toBeVisible();
     await expect(text(phone, /^failed$/)).toBeVisible();
     await expect(text(phone, 'will count if it is accepted')).toBeVisible();
+    [link] = (await server.takeMail(hr.email, new RegExp(`Rejected punches from ${worker.name}`))).text.match(
+      /http\S+/,
+    );
   }
 
-  const [link] = (await server.takeMail(hr.email, /Rejected punches/)).text.match(/http\S+/);
   const desk = await open(hr, { path: link, viewport: DESKTOP });
   await expect(text(desk, 'Bruno Lima')).toBeVisible();
   await desk.getByRole('checkbox').first().click();
@@ -33,8 +36,8 @@ test('dismissed workers’ queued punches reach HR, who accepts them, also from 
   await desk.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
   await expect(text(desk, 'No rejected punches')).toBeVisible();
   expect((await hr.api.listPunches({ query: {} })).items).toMatchObject([
-    { personId: signedOut.id },
-    { personId: signedIn.id },
+    { personId: signedOut.id, nsr: expect.any(Number) },
+    { personId: signedIn.id, nsr: expect.any(Number) },
   ]);
 });
 

@@ -75,7 +75,7 @@ async function inspectArea(area: Locator, leftOut: string[] = []) {
     .toEqual([]);
 }
 
-/** Checks the screen that is showing, and its table by keyboard. The drawer is the same beside each of a person's screens. */
+/** Checks the screen that is showing, and its table by keyboard. A tour need not check the drawer each time. */
 export async function inspectScreen(page: Page, { withDrawer = true } = {}) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await inspectArea(page.locator('html'), withDrawer ? [] : ['[role=navigation]']);
