@@ -1,4 +1,4 @@
-import { button, field, setScene, signIn, text } from '../support/chromium.ts';
+import { button, field, setScene, signIn, storedOn, text } from '../support/chromium.ts';
 import { cutApi, queuePunch, signOutAnyway } from '../support/clock-screen.ts';
 import { createCompany, type Member } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
@@ -234,12 +234,11 @@ test('an expired sign-in does not stop a punch, and a lost phone forgets the fac
   await signIn(page, server, ana.email);
   await expect(text(page, 'NSR 1')).toBeVisible();
 
-  const storedOnDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(storedOnDevice).toContain('face-template');
+  await expect.poll(() => storedOn(page)).toContain('face-template');
   await hr.api.signOutEverywhere({ params: ana });
   await page.reload();
   await expect(field(page, 'E-mail')).toBeVisible();
-  await expect.poll(storedOnDevice).not.toMatch(/face-template|"token"|Ana Souza/);
+  await expect.poll(() => storedOn(page)).not.toMatch(/face-template|"token"|Ana Souza/);
 });
 
 test('mismatches count through airplane mode and restarts, an empty frame does not, and HR unblocks', async ({

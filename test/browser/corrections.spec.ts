@@ -1,4 +1,4 @@
-import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, openFromDrawer, storedOn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { dayOf, december, moment, punchAt } from '../support/days.ts';
 import { inDialog, rowOf } from '../support/tables.ts';
@@ -111,11 +111,10 @@ test('a supervisor approves on a phone, whose storage has nothing medical and fo
   await inDialog(page, /Ana Souza/).click();
   await expect(button(page, /Wednesday, 9 December 2026 On leave/)).toBeVisible();
 
-  const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(stored).toContain('Moving house');
-  expect(await stored()).not.toMatch(/dengue|medical|\bsick\b/i);
+  await expect.poll(() => storedOn(page)).toContain('Moving house');
+  expect(await storedOn(page)).not.toMatch(/dengue|medical|\bsick\b/i);
 
   await company.hr.api.updatePerson({ params: ana, body: { teamId: null } });
   await page.goto('/my-shifts');
-  await expect.poll(stored).not.toContain('Ana Souza');
+  await expect.poll(() => storedOn(page)).not.toContain('Ana Souza');
 });

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { button, DESKTOP, field, openFromDrawer, setScene, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, openFromDrawer, setScene, storedOn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
 import { december, moment, punchAt } from '../support/days.ts';
 import { expect, test } from './fixtures.ts';
-
-const storedOn = async (page: Page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 /** The next write to the address reaches the server, and its answer does not come back. */
 async function loseNextAnswer(page: Page, address: string) {

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { ON_SITE } from '../../dev/standins/world.ts';
 import { button, field, openDevice, signIn, text } from '../support/chromium.ts';
 import { createCompany } from '../support/company.ts';
+import { download } from '../support/file-dialogs.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { expect, test } from './fixtures.ts';
 
@@ -73,11 +73,7 @@ test('the device check tries the real camera and engines, and its report holds n
   server.clock.reset();
   await expect(page.locator('video')).toHaveCount(0);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Share the result').click(),
-  ]);
-  const report = await readFile(await download.path(), 'utf8');
+  const report = (await download(page, 'Share the result')).bytes.toString();
   expect(report.trim().split('\n').slice(2)).toEqual(
     [
       /^Camera: .* [\d.]+ frames a second/,

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { EMPLOYEE_FACE } from '../../dev/standins/world.ts';
 import { button, DESKTOP, field, navigateInApp, openFromDrawer, signIn, text } from '../support/chromium.ts';
 import { createCompany, uniqueEmail } from '../support/company.ts';
+import { download } from '../support/file-dialogs.ts';
 import { expect, test } from './fixtures.ts';
 
 const ANSWERS = STATEMENTS.map(({ reversed }) => (reversed ? 2 : 4));
@@ -114,11 +115,7 @@ test('from an invitation, through a reload and a lost connection, to the hire an
     await field(desk, 'New note').fill('Starts on Monday.');
     await button(desk, 'Add note').click();
     await expect(button(desk, 'Delete note')).toBeVisible();
-    const [download] = await Promise.all([
-      desk.waitForEvent('download'),
-      button(desk, 'Download PDF').click(),
-    ]);
-    expect(download.suggestedFilename()).toBe('profile-linh-b-nguyen-b.pdf');
+    expect((await download(desk, 'Download PDF')).name).toBe('profile-linh-b-nguyen-b.pdf');
 
     await button(desk, 'Hire').click();
     await expect(field(desk, 'CPF')).toHaveValue('529.982.247-25');
@@ -217,11 +214,7 @@ test('HR compares candidates, archives and erases one, and the comparison goes o
 test('a candidate downloads their data and erases it', async ({ server, open }) => {
   const { hr, addCandidate } = await createCompany(server);
   const page = await open(await addCandidate());
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download my data').click(),
-  ]);
-  expect(download.suggestedFilename()).toMatch(/^batente-my-data-.*\.zip$/);
+  expect((await download(page, 'Download my data')).name).toMatch(/^batente-my-data-.*\.zip$/);
   await button(page, 'Erase my data').click();
   await confirm(page, 'Erase');
   await expect(text(page, 'Your data was erased')).toBeVisible();

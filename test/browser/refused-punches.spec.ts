@@ -1,4 +1,4 @@
-import { button, DESKTOP, field, text } from '../support/chromium.ts';
+import { button, DESKTOP, field, storedOn, text } from '../support/chromium.ts';
 import { cutApi, queuePunch, signOutAnyway } from '../support/clock-screen.ts';
 import { createCompany } from '../support/company.ts';
 import { blockFace } from '../support/ledger.ts';
@@ -36,8 +36,8 @@ test('dismissed workers’ queued punches reach HR, who accepts them, also from 
   await desk.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
   await expect(text(desk, 'No rejected punches')).toBeVisible();
   expect((await hr.api.listPunches({ query: {} })).items).toMatchObject([
-    { personId: signedOut.id, nsr: expect.any(Number) },
-    { personId: signedIn.id, nsr: expect.any(Number) },
+    { personId: signedOut.id, nsr: 2 },
+    { personId: signedIn.id, nsr: 1 },
   ]);
 });
 
@@ -54,8 +54,7 @@ test('a device that missed a withdrawal of consent is refused, erases its templa
   await page.unrouteAll();
   await expect(text(page, 'The server rejected this punch')).toBeVisible();
   await expect(button(page, 'Scan QR')).toBeVisible();
-  const storedOnDevice = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(storedOnDevice).not.toContain('face-template');
+  await expect.poll(() => storedOn(page)).not.toContain('face-template');
 });
 
 test('the blocked screen offers QR and another check, and the camera then waits for a tap', async ({

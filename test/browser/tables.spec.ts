@@ -2,6 +2,7 @@ import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromiu
 import { punchDates } from '../support/closings.ts';
 import { createCompany } from '../support/company.ts';
 import { december, moment } from '../support/days.ts';
+import { download } from '../support/file-dialogs.ts';
 import { inDialog, rowOf } from '../support/tables.ts';
 import { addTeam } from '../support/teams.ts';
 import { expect, test } from './fixtures.ts';
@@ -28,9 +29,7 @@ test('people with no schedule are pointed out, and get one as a selection', asyn
   await openFromDrawer(page, 'Audit Log');
   await expect(rowOf(page, 'Changed an employee')).toHaveCount(2);
   await button(page, 'Export').click();
-  const download = page.waitForEvent('download');
-  await inDialog(page, 'CSV').click();
-  const file = Buffer.concat(await (await (await download).createReadStream()).toArray()).toString();
+  const file = (await download(page, 'CSV')).bytes.toString();
   expect(file).toMatch(/Helena Prado,Changed an employee,Bia,.*Schedule: 08:00 to 17:00/);
 });
 

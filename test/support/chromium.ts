@@ -92,6 +92,10 @@ export async function openDevice(
   return { page: await context.newPage(), faults };
 }
 
+/** All that a device has stored, as text. */
+export const storedOn = async (page: Page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
 /** Changes what the dev app's stand-ins see. */
 export const setScene = (page: Page, scene: Partial<Scene>) =>
   page.evaluate((changes) => globalThis.setScene(changes), scene);
