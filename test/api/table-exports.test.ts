@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parserFor } from '../../backend/src/spreadsheets/parse.ts';
+import { parseSpreadsheet } from '../../backend/src/spreadsheets/parse.ts';
 import { createEmptyCompany } from '../support/company.ts';
 import { useServer } from './use-server.ts';
 
@@ -13,9 +13,7 @@ const exportRows = (rows, format = 'xlsx') =>
 test.each([2, 2000])('a table of %i rows comes back whole', async (count) => {
   const rows = Array.from({ length: count }, (_, index) => ['=Conceição', { date: '2026-12-07' }, index]);
   const { name, bytes } = await exportRows(rows);
-  const buffer = Buffer.from(bytes);
-  const parse = await parserFor(buffer);
-  const [sheet] = await parse(buffer);
+  const [sheet] = await parseSpreadsheet(Buffer.from(bytes));
   expect(name).toBe('Horas.xlsx');
   expect(sheet.rows.slice(1).map(({ cells }) => cells)).toEqual(
     rows.map((_, index) => ['=Conceição', '2026-12-07', String(index)]),

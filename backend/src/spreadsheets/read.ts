@@ -1,19 +1,28 @@
 import { ApiError, type ErrorCode } from '@batente/domain';
 import { createWorkLimit } from '../work-limit.ts';
 import { runInOwnProcess } from './own-process.ts';
+import { isXlsx, parseSpreadsheet } from './parse.ts';
 import type { Sheet } from './sheet.ts';
 
 const LIMITS = { heapMb: 256, outputMb: 32 };
 
+// Starting a process takes far longer than reading a small company's CSV.
+const MAX_CSV_BYTES_IN_THIS_PROCESS = 4 * 1024;
+
 const reading = createWorkLimit({ total: 1, perCaller: 1, maxWaitMs: 8000 });
 
-/**
- * Reads an XLSX or a CSV. That is done in another process, with limits on its memory and time, because a file of
- * 2 kB with one cell in the far corner asks for billions of cells.
- */
-export async function readSpreadsheet(callerId: string, bytes: Buffer): Promise<Sheet[]> {
+/** Memory and time are limited there, because an XLSX of 2 kB with one cell in the far corner asks for billions of cells. */
+async function parseInOwnProcess(callerId: string, bytes: Buffer): Promise<Sheet[] | ErrorCode> {
   const output = await reading(callerId, () => runInOwnProcess(['parse-process.ts'], bytes, LIMITS));
-  const answer: Sheet[] | ErrorCode = JSON.parse(output.toString());
+  return JSON.parse(output.toString());
+}
+
+/** Reads an XLSX or a CSV. */
+export async function readSpreadsheet(callerId: string, bytes: Buffer): Promise<Sheet[]> {
+  const answer =
+    isXlsx(bytes) || bytes.length > MAX_CSV_BYTES_IN_THIS_PROCESS
+      ? await parseInOwnProcess(callerId, bytes)
+      : await parseSpreadsheet(bytes);
   if (typeof answer === 'string') throw new ApiError(answer);
   return answer;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parserFor } from '../../spreadsheets/parse.ts';
+import { parseSpreadsheet } from '../../spreadsheets/parse.ts';
 import { createRowReader } from './cells.ts';
 import { toIsoDate } from './dates.ts';
 import { findPeopleTable, guessMapping } from './table.ts';
@@ -10,9 +10,7 @@ const CPF = '11144477735';
 
 /** Each row's values, or its error's code. */
 async function read(content: string | Buffer) {
-  const buffer = Buffer.from(content);
-  const parse = await parserFor(buffer);
-  const table = findPeopleTable(await parse(buffer));
+  const table = findPeopleTable(await parseSpreadsheet(Buffer.from(content)));
   const readRow = createRowReader(
     table,
     guessMapping(table, () => false),
