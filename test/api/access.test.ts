@@ -2,13 +2,12 @@ import { isPermission, reachOf, type Route, routes } from '@batente/domain';
 import { expect, test } from 'vitest';
 import { send } from '../support/client.ts';
 import { createCompany, type Member } from '../support/company.ts';
-import { addTeam } from '../support/teams.ts';
-import type { AccessRow, AccessRows } from './access/rows.ts';
+import type { AccessRow } from './access/rows.ts';
+import { createWorlds, rows } from './access/worlds.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
-const tables = import.meta.glob(['./access/*.ts', '!./access/rows.ts'], { eager: true, import: 'rows' });
-const rows: AccessRows = Object.assign({}, ...Object.values(tables));
+const worldFor = await createWorlds(server);
 const otherCompany = await createCompany(server);
 
 test('every route that the server serves has a row', async () => {
@@ -32,30 +31,14 @@ function mustBeAudited({ method, access }: Route, input: object | undefined, own
   );
 }
 
-/** A company with one of each caller. */
-async function createCallers() {
-  const company = await createCompany(server);
-  const [own, other] = await Promise.all([addTeam(company), addTeam(company, 'Entregas')]);
-  const [owner, employee, candidate] = await Promise.all([
-    company.addEmployee({ teamId: own.team.id }),
-    company.addEmployee(),
-    company.addCandidate(),
-  ]);
-  return { company, own, other, owner, employee, candidate };
-}
-
-/** Reads change nothing, so they share one company. */
-const readers = await createCallers();
-
 /** The callers, and a function that makes the row's call as one of them. */
 async function prepare(route: Route, row: AccessRow) {
-  const { company, own, other, owner, employee, candidate } =
-    route.method === 'GET' && !row.ownCompany ? readers : await createCallers();
-  const { hr } = company;
-  const input = await row.input?.({ ...company, ...own, server, owner });
+  const world = await worldFor(route, row);
+  const { hr, supervisor, otherSupervisor, owner, employee, candidate } = world;
+  const input = await row.input?.(world);
 
   async function statusFor(caller: Member | null) {
-    const manages = caller === hr || caller === own.supervisor;
+    const manages = caller === hr || caller === supervisor;
     const entriesBefore = manages && (await countAuditEntries(caller));
     const response = await send(server.url, caller?.token() ?? null, { route, ...input });
     const answer = await response.text();
@@ -73,7 +56,7 @@ async function prepare(route: Route, row: AccessRow) {
     for (const caller of callers) statuses.push(await statusFor(caller));
     return statuses;
   }
-  return { hr, employee, candidate, supervisors: [other.supervisor, own.supervisor], statusesFor };
+  return { hr, employee, candidate, supervisors: [otherSupervisor, supervisor], statusesFor };
 }
 
 test.each(Object.entries(rows))('%s admits only who it should, and logs its changes', async (name, row) => {

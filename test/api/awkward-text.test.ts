@@ -3,15 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { id, line, routes } from '@batente/domain';
 import { expect, test } from 'vitest';
 import { send } from '../support/client.ts';
-import { createCompany } from '../support/company.ts';
 import { type InputField, inputFieldsOf, withValueAt } from '../support/input-fields.ts';
-import { addTeam } from '../support/teams.ts';
-import type { AccessRows } from './access/rows.ts';
+import { createWorlds, rows } from './access/worlds.ts';
 import { useServer } from './use-server.ts';
 
 const server = await useServer();
-const tables = import.meta.glob(['./access/*.ts', '!./access/rows.ts'], { eager: true, import: 'rows' });
-const rows: AccessRows = Object.assign({}, ...Object.values(tables));
+const worldFor = await createWorlds(server);
 
 /** Normalising has to swap every accent of the first half with every accent of the second. */
 const pileOfAccents = (half: number) => '\u0301'.repeat(half) + '\u0316'.repeat(half);
@@ -68,15 +65,8 @@ test('none of them passes for an id, so a route that takes only ids needs no req
   expect(Object.values(AWKWARD).filter((text) => id.safeParse(text).success)).toEqual([]);
 });
 
-async function createWorld() {
-  const company = await createCompany(server);
-  const { team, supervisor } = await addTeam(company);
-  return { ...company, server, team, supervisor, owner: await company.addEmployee({ teamId: team.id }) };
-}
-const worldOfReads = await createWorld();
-
 test.each(routesWithText)('$name never fails on awkward text', async ({ name, route, paths }) => {
-  const world = route.method === 'GET' && !rows[name].ownCompany ? worldOfReads : await createWorld();
+  const world = await worldFor(route, rows[name]);
   const validInput = await rows[name].input?.(world);
   const tokens = [world.hr.token(), world.owner.token(), server.context.tokens.forCompanion(randomUUID())];
 

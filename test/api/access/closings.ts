@@ -26,10 +26,11 @@ export const rows: AccessRows = {
     input: ({ owner }) => ({ query: { ...november, personId: owner.id } }),
   },
   countOpenItems: { statuses: ANY_HR, input: () => ({ query: november }) },
-  closePeriod: { statuses: ANY_HR, input: afterNovember },
+  closePeriod: { statuses: ANY_HR, ownCompany: true, input: afterNovember },
   getClosing: { statuses: ITS_HR, ownCompany: true, input: closing },
   reopenClosing: {
     statuses: ITS_HR,
+    ownCompany: true,
     input: async (world) => ({ ...(await closing(world)), body: { comment: 'Atestado' } }),
   },
   waiveLostRest: {
@@ -43,9 +44,10 @@ export const rows: AccessRows = {
 
   listBanks: { statuses: ANY_HR },
   getBank: { statuses: ITS_HR, input: ({ owner }) => ({ params: { personId: owner.id } }) },
-  addBankEntry: { statuses: ITS_HR, input: bankOfOwner },
+  addBankEntry: { statuses: ITS_HR, ownCompany: true, input: bankOfOwner },
   deleteBankEntry: {
     statuses: ITS_HR,
+    ownCompany: true,
     async input(world) {
       const { id } = await world.hr.api.addBankEntry(await bankOfOwner(world));
       return { params: { personId: world.owner.id, id } };

@@ -27,7 +27,7 @@ export const rows: AccessRows = {
   updatePreferences: { statuses: ANY_MEMBER, input: () => ({ body: { notifyEmail: true } }) },
   createCompany: { statuses: [401, 403, 403, 409, 409], input: () => ({ body: COMPANY }) },
   getCompany: { statuses: ANY_MEMBER },
-  updateCompany: { statuses: ANY_HR, input: () => ({ body: { allowNoLocation: true } }) },
+  updateCompany: { statuses: ANY_HR, ownCompany: true, input: () => ({ body: { allowNoLocation: true } }) },
 
   listPeople: { statuses: ANY_HR },
   getPerson: { statuses: ITS_HR, input: owner },
@@ -49,15 +49,24 @@ export const rows: AccessRows = {
 
   listSites: { statuses: ANY_HR },
   createSite: { statuses: ANY_HR, input: () => ({ body: siteFields }) },
-  updateSite: { statuses: ITS_HR, input: ({ site }) => ({ params: { id: site.id }, body: siteFields }) },
-  deleteSite: { statuses: ITS_HR, input: ({ site }) => ({ params: { id: site.id } }) },
+  updateSite: {
+    statuses: ITS_HR,
+    ownCompany: true,
+    input: ({ site }) => ({ params: { id: site.id }, body: siteFields }),
+  },
+  deleteSite: { statuses: ITS_HR, ownCompany: true, input: ({ site }) => ({ params: { id: site.id } }) },
   listSchedules: { statuses: ANY_HR },
   createSchedule: { statuses: ANY_HR, input: () => ({ body: weekdays() }) },
   updateSchedule: {
     statuses: ITS_HR,
+    ownCompany: true,
     input: ({ schedule }) => ({ params: { id: schedule.id }, body: weekdays('09:00') }),
   },
-  deleteSchedule: { statuses: ITS_HR, input: ({ schedule }) => ({ params: { id: schedule.id } }) },
+  deleteSchedule: {
+    statuses: ITS_HR,
+    ownCompany: true,
+    input: ({ schedule }) => ({ params: { id: schedule.id } }),
+  },
 
   enrollFace: {
     statuses: ITS_HR,

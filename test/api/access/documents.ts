@@ -27,7 +27,7 @@ export const rows: AccessRows = {
   listChecklistPeople: { statuses: ITS_HR, input: checklist() },
   getChecklistProgress: { statuses: ITS_HR, input: checklist() },
   remindOfChecklist: { statuses: ITS_HR, input: checklist({}) },
-  assignChecklist: { statuses: ITS_HR, input: checklist({ allEmployees: true }) },
+  assignChecklist: { statuses: ITS_HR, ownCompany: true, input: checklist({ allEmployees: true }) },
   unassignChecklist: { statuses: ITS_HR, input: checklist() },
 
   listDocuments: { statuses: ITS_HR, input: submitted() },

@@ -23,6 +23,7 @@ export const rows: AccessRows = {
   getRecord671: { statuses: ITS_HR, input: ({ company }) => ({ params: company }) },
   startRecord671: {
     statuses: ITS_HR,
+    ownCompany: true,
     async input({ server, hr }) {
       Object.assign(server.context.settings, OPERATOR_SETTINGS);
       await hr.api.updatePerson({ params: hr, body: { cpf: HR_CPF } });

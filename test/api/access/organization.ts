@@ -42,6 +42,7 @@ export const rows: AccessRows = {
   },
   deleteScheduleVersion: {
     statuses: ITS_HR,
+    ownCompany: true,
     async input({ hr, schedule: { id } }) {
       await hr.api.updateSchedule({ params: { id }, body: { ...weekdays('07:00'), effectiveOn: DATE } });
       return { params: { id, date: DATE } };
@@ -73,6 +74,7 @@ export const rows: AccessRows = {
   deletePayRules: { statuses: ITS_HR, input: ownPayRules },
   deletePayRulesVersion: {
     statuses: ITS_HR,
+    ownCompany: true,
     async input({ hr, company: { id } }) {
       await hr.api.updatePayRules({
         params: { id },

@@ -20,7 +20,7 @@ export interface AccessRow {
   supervisors?: [Status, Status];
   /** It is not a GET, yet has nothing to put in the audit log. */
   changesNothing?: true;
-  /** It is a GET, yet its input would spoil the company that reads share. */
+  /** Its input or its call would spoil the company that the other rows share. */
   ownCompany?: true;
   /** Makes whatever the call needs, and returns its params, query and body. */
   input?(world: World): object | Promise<object>;

@@ -27,6 +27,7 @@ export const rows: AccessRows = {
   agreeToSharedClocks: {
     // The other company's HR has no template.
     statuses: [401, 'ok', 403, 404, 'ok'],
+    ownCompany: true,
     async input({ hr }) {
       await hr.api.updatePerson({ params: { id: hr.id }, body: { cpf: '11144477735' } });
       await hr.api.enrollFace({ params: { id: hr.id }, body: { vector: EMPLOYEE_FACE, consent: true } });

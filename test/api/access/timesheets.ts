@@ -33,6 +33,7 @@ export const rows: AccessRows = {
   // Everyone answers only for themselves, so the owner's hash is of no use to a colleague or to HR.
   answerTimesheet: {
     statuses: [401, 409, 403, 404, 404],
+    ownCompany: true,
     changesNothing: true,
     async input(world) {
       const { params } = await closing(world);
@@ -40,8 +41,8 @@ export const rows: AccessRows = {
       return { params, body: { hash, answer: 'agreed' } };
     },
   },
-  remindOfTimesheets: { statuses: ITS_HR, input: withOwner },
-  recordPaperSignatures: { statuses: ITS_HR, input: withOwner },
+  remindOfTimesheets: { statuses: ITS_HR, ownCompany: true, input: withOwner },
+  recordPaperSignatures: { statuses: ITS_HR, ownCompany: true, input: withOwner },
 
   getPayrollSettings: { statuses: ANY_HR },
   savePayrollSettings: {
