@@ -13,7 +13,7 @@ export function drawDocument(
     issuedOn && `Data de emissão: ${formatDate(issuedOn)}`,
     expiresOn && `Validade: ${formatDate(expiresOn)}`,
   ].filter(Boolean);
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1280" height="960" font-family="sans-serif">
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="540" viewBox="0 0 1280 960" font-family="sans-serif">
     <rect width="1280" height="960" fill="#c9c2b6"/>
     <rect x="50" y="90" width="1180" height="780" rx="20" fill="#f7f8f1"/>
     <text x="100" y="200" font-size="40" font-weight="bold" fill="#1d4a35">${title}</text>
