@@ -1,7 +1,7 @@
-import { Icon, useTheme } from '@batente/ui';
+import { Icon, Spinner, useTheme } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import QRCode from 'react-native-qrcode-svg';
 import { useTexts } from './texts';
 import type { CodeState } from './use-rotating-code';
@@ -24,7 +24,7 @@ export function CodeTile({ state }: { state: CodeState }): ReactNode {
         </View>
       );
     }
-    if (state.status !== 'offline') return <ActivityIndicator aria-label={words.fetching} size={48} />;
+    if (state.status !== 'offline') return <Spinner label={words.fetching} large />;
     return (
       <View role="alert" style={styles.offline}>
         <Icon name="cloud-off-outline" size={side / 4} color={tones.warning.ink} />

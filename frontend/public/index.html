@@ -40,6 +40,12 @@
       [role='document'] {
         outline: none;
       }
+      /* The drawer and the ripples take no notice of this preference by themselves. */
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>

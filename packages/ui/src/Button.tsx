@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { layout, useIsDesktop, useTheme } from './theme';
 import { useFocusAfterBusy } from './use-focus-after-busy';
 
@@ -73,11 +74,7 @@ export function Button({
           large && styles.large,
         ]}
       >
-        {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={ink} />
-        ) : (
-          icon && <Icon name={icon} size={large ? 24 : 20} color={ink} />
-        )}
+        {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={large ? 24 : 20} color={ink} />}
         <Text variant={large ? 'titleLarge' : 'titleSmall'} style={[styles.label, { color: ink }]}>
           {children}
         </Text>

@@ -3,6 +3,7 @@ export { FieldNote } from './FieldNote';
 export { Icon, type IconName } from './Icon';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
+export { Spinner } from './Spinner';
 export { TextInput, type TextInputProps } from './TextInput';
 export { fonts, layout, type Tone, useIsDesktop, useTheme } from './theme';
 export { ThemeProvider } from './ThemeProvider';

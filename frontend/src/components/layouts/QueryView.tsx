@@ -1,14 +1,14 @@
 import { ApiError } from '@batente/domain';
+import { Spinner } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import type { Loadable } from '../../hooks/api';
 import { useMessages } from '../../hooks/messages';
 import { EmptyState } from './EmptyState';
 
 export function Loading(): ReactNode {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} size={36} style={{ paddingVertical: 56 }} />;
+  return <Spinner label={t('loading')} large style={{ paddingVertical: 56 }} />;
 }
 
 /** A read's loading and failed states. Data that is already there stays on screen when a refresh fails. */

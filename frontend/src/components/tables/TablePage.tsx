@@ -1,9 +1,8 @@
 import type { DownloadedFile, SpreadsheetFormat } from '@batente/domain';
-import { Button, layout } from '@batente/ui';
+import { Button, layout, Spinner } from '@batente/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePersonRuntime } from '../../runtime/contexts';
 import { EmptyState } from '../layouts/EmptyState';
@@ -77,11 +76,7 @@ function WideList<Item>(props: TablePageProps<Item>): ReactNode {
           items={items}
           total={totalOf(list)}
           sorting={props.sorting ?? ownSorting}
-          footer={
-            list.loadMore && list.isFetching ? (
-              <ActivityIndicator aria-hidden size={20} style={styles.loadingMore} />
-            ) : null
-          }
+          footer={list.loadMore && list.isFetching ? <Spinner style={styles.loadingMore} /> : null}
           onEndReached={list.loadMore}
           onSelectAll={selectAll}
         />

@@ -1,9 +1,9 @@
 import { MAX_UPLOAD_BYTES } from '@batente/domain';
-import { Button, FieldNote, type IconName } from '@batente/ui';
+import { Button, FieldNote, type IconName, Spinner } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import type { FileSource, UploadTray } from '../../stores/upload-tray';
 import { Row } from '../layouts/Row';
 import { Quiet } from '../Quiet';
@@ -35,7 +35,7 @@ export function UploadPicker({ tray, label, error }: Props): ReactNode {
       ))}
       {tray.preparing && (
         <Row>
-          <ActivityIndicator aria-hidden size={18} />
+          <Spinner />
           <Quiet>{t('preparing')}</Quiet>
         </Row>
       )}

@@ -1,8 +1,8 @@
-import { Button, type IconName, layout, Notice, type Tone } from '@batente/ui';
+import { Button, type IconName, layout, Notice, Spinner, type Tone } from '@batente/ui';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Divider, Text } from 'react-native-paper';
+import { Divider, Text } from 'react-native-paper';
 import { Card } from '../../components/layouts/Card';
 import { Page } from '../../components/layouts/Page';
 import { Row } from '../../components/layouts/Row';
@@ -81,9 +81,7 @@ export function DeviceCheckScreen(): ReactNode {
                   {finding && (
                     <StatusChip {...LOOKS[finding.verdict]}>{t(`verdicts.${finding.verdict}`)}</StatusChip>
                   )}
-                  {!finding && stage === 'running' && (
-                    <ActivityIndicator aria-label={t('run.running')} size={18} />
-                  )}
+                  {!finding && stage === 'running' && <Spinner label={t('run.running')} />}
                 </Row>
                 {finding && <Quiet>{sentenceOf(finding)}</Quiet>}
                 {name === 'camera' && cameraRef && (

@@ -8,12 +8,11 @@ import {
   MAX_DOCUMENT_PAGES,
   type SuggestedFields,
 } from '@batente/domain';
-import { Notice } from '@batente/ui';
+import { Notice, Spinner } from '@batente/ui';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { z } from 'zod';
 import { ToggleField, useField } from '../../components/forms/fields';
 import { FormBody } from '../../components/forms/FormBody';
@@ -44,7 +43,7 @@ function ReadingNote({ reading }: { reading: Reading | null }): ReactNode {
     return <Notice tone={reading === 'read' ? 'info' : 'neutral'}>{t(`send.${reading}`)}</Notice>;
   return (
     <View role="status" style={{ flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 }}>
-      <ActivityIndicator aria-hidden size={20} />
+      <Spinner />
       <Quiet>{t('send.reading')}</Quiet>
     </View>
   );

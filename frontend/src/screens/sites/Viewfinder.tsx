@@ -1,10 +1,10 @@
 import type { QrScannerProps } from '@batente/camera';
 import { errorText, type QrRefusal } from '@batente/domain';
-import { layout, Notice, useTheme } from '@batente/ui';
+import { layout, Notice, Spinner, useTheme } from '@batente/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 import { Quiet } from '../../components/Quiet';
 import { useFaceReadiness } from '../../hooks/faces';
@@ -40,7 +40,7 @@ export function Viewfinder({ status, ...scanner }: Props): ReactNode {
           style={[StyleSheet.absoluteFill, styles.overlay, checking && { backgroundColor: colors.backdrop }]}
         >
           {checking ? (
-            <ActivityIndicator size={48} color={colors.onFrame} />
+            <Spinner large color={colors.onFrame} />
           ) : (
             <Svg viewBox="0 0 100 100" width="100%" height="100%">
               <Path
