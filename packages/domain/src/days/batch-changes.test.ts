@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { at, daysOf, leave, punchesOn, week } from '../../../../test/support/computed-days.ts';
+import { timeOfMinutes } from '../time/calendar.ts';
+import { lengthOfSpans } from '../timesheet/spans.ts';
 import { batchChanges } from './batch-changes.ts';
 
 const approved = (changes) => changes.map((change) => ({ ...change, reason: 'other', text: '' }));
@@ -76,6 +78,34 @@ test.each([
 ])('a flexible day at other hours gets no second shift: %s, filled, is %i minutes', (times, workedMin) => {
   const given = { punches: punchesOn(7, times), schedule: week(undefined, { regime: 'flexible' }) };
   expect(daysOf({ ...given, corrections: withFill(given, at(8, '09:00')) })).toMatchObject([{ workedMin }]);
+});
+
+test('with hours of leave too, a fill never moves a flexible day further from its length', () => {
+  const halfHours = (min, max) => fc.integer({ min: min * 2, max: max * 2 }).map((count) => count * 30);
+  const day = fc.record({
+    breakPreassigned: fc.boolean(),
+    minutes: fc
+      .uniqueArray(halfHours(5, 22), { minLength: 2, maxLength: 4 })
+      .filter(({ length }) => length !== 3),
+    away: halfHours(5, 18),
+    awayMin: halfHours(1, 5),
+  });
+  const offBy = ([{ basis }]) => lengthOfSpans(basis.missing) + lengthOfSpans(basis.overtime);
+  fc.assert(
+    fc.property(day, ({ breakPreassigned, minutes, away, awayMin }) => {
+      const given = {
+        schedule: week(undefined, { regime: 'flexible', breakPreassigned }),
+        punches: minutes.map((minute) => ({ minute: at(7, '00:00') + minute })),
+        leaves: [leave('medical_visit', 7, 7, `${timeOfMinutes(away)}–${timeOfMinutes(away + awayMin)}`)],
+      };
+      const before = daysOf(given);
+      fc.pre(!before[0].alerts.includes('punch_during_leave'));
+      const filled = daysOf({ ...given, corrections: withFill(given, at(8, '09:00')) });
+      expect(offBy(filled)).toBeLessThanOrEqual(offBy(before));
+      if (offBy(before) === 0) expect(filled[0].counted).toHaveLength(minutes.length);
+    }),
+    { numRuns: 500 },
+  );
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import type { Instant, Minutes } from '../time/calendar.ts';
 import { MAX_BREAK_MOVE_MIN, plannedWork, preassignedBreak, spansBetween, usualBreak } from './breaks.ts';
 import { type Fill, SAME_TIME_WITHIN_MIN } from './corrections.ts';
-import { netsTheDay } from './differences.ts';
+import { differencesFromPlan, netsTheDay } from './differences.ts';
 import { REPEAT_WINDOW_MIN, type TimeMark } from './marks.ts';
 import type { DatePlan, PlannedShift } from './plan.ts';
 import { lengthOfSpans, type Span, type Spans, subtractSpans } from './spans.ts';
@@ -48,12 +48,19 @@ export function workAgainstPlan(
   shift: PlannedShift,
   counted: readonly Instant[],
   { now, timeOff }: Pick<Fill, 'now' | 'timeOff'>,
-): { work: Spans; owed: Spans } {
+): { work: Spans; pauses: Spans; owed: Spans } {
   const pairs = spansBetween(counted.length % 2 === 1 && now < shift.end ? [...counted, now] : counted, 0);
   const deducted = preassignedBreak(plan, counted);
   const work = deducted ? subtractSpans(pairs, [deducted]) : pairs;
   const pauses = spansBetween(now < shift.end ? [...counted, now] : counted, 1);
-  return { work, owed: subtractSpans(plannedWork(shift, work, pauses, timeOff), timeOff) };
+  return { work, pauses, owed: subtractSpans(plannedWork(shift, work, pauses, timeOff), timeOff) };
+}
+
+/** How far a day's work and time off are from its length, before any tolerance. */
+function imbalanceOf(plan: DatePlan, worked: Spans, pauses: Spans, timeOff: Spans): Minutes {
+  const attendance = { worked, pauses, timeOff, arrival: undefined, settledUntil: Infinity };
+  const { missing, overtime, toleratedExtraMin } = differencesFromPlan(plan, attendance);
+  return lengthOfSpans(missing) + lengthOfSpans(overtime) + toleratedExtraMin;
 }
 
 const subsetsOf = <Item>(items: Item[]): Item[][] =>
@@ -97,17 +104,19 @@ export function timesToFill(plan: DatePlan, allMarks: readonly TimeMark[], fill:
   const marks = allMarks.filter(({ kind }) => kind !== 'disregarded');
   const counted = marks.filter(isCounted).map(({ minute }) => minute);
   const measure = (times: Instant[]): Record<'worked' | 'short' | 'distance' | 'imbalance', Minutes> => {
-    const { work, owed } = workAgainstPlan(plan, shift, times, fill);
+    const { work, pauses, owed } = workAgainstPlan(plan, shift, times, fill);
     const short = lengthOfSpans(subtractSpans(owed, work));
     const extra = lengthOfSpans(subtractSpans(work, owed));
     return {
       worked: lengthOfSpans(work),
       short,
       distance: short + extra,
-      imbalance: Math.abs(extra - short),
+      // Where only the day's length counts, 13:00–22:00 is a whole day and lacks no morning.
+      imbalance: netsTheDay(plan) ? imbalanceOf(plan, work, pauses, fill.timeOff) : 0,
     };
   };
   const punched = measure(counted);
+  if (netsTheDay(plan) && counted.length % 2 === 0 && punched.imbalance === 0) return [];
   // A break is put into time that was punched as work only if HR named the hours in which nobody could punch.
   const mayCutWork = fill.window.start > shift.start || fill.window.end < shift.end;
 
@@ -118,8 +127,7 @@ export function timesToFill(plan: DatePlan, allMarks: readonly TimeMark[], fill:
     if (times.length % 2 === 1 && fill.now >= shift.end) continue;
     if (added.some(({ minute, isEntry }) => isEntry !== (times.indexOf(minute) % 2 === 0))) continue;
     const { worked, short, distance, imbalance } = measure(times);
-    // Where only the day's length counts, 13:00–22:00 is a whole day and lacks no morning.
-    if (netsTheDay(plan) && imbalance > punched.imbalance) continue;
+    if (imbalance > punched.imbalance) continue;
     const cutsWork = worked < punched.worked || short > punched.short || splitsPair(counted, times);
     if (distance > punched.distance || (cutsWork && !mayCutWork)) continue;
     // Before leave from 13:00, an exit at 12:00 and one at 13:00 both fit the plan, but the second skips the break.
