@@ -82,6 +82,22 @@ test('a debt of an earlier contract takes none of the overtime of the next', asy
   ]);
 });
 
+test('a contract that follows on the very next day starts with an empty bank', async () => {
+  const { hr, addEmployee, withBank } = await bakery();
+  const [owed, owing] = [await addEmployee(withBank), await addEmployee(withBank)];
+  await punchDates(server, owed, { '2027-07-01': '08:00 18:00' });
+  await punchDates(server, owing, { '2027-07-01': '08:00 12:00' });
+  server.clock.set('2027-07-02T07:00-03:00');
+  async function entriesAfterRehiring(person) {
+    await hr.api.terminatePerson({ params: person, body: { lastDay: '2027-07-01' } });
+    await hr.api.rehirePerson({ params: person, body: { hiredOn: '2027-07-02' } });
+    const { entries } = await hr.api.getBank({ params: { personId: person.id }, query: {} });
+    return entries.map(({ date, kind, balanceMin }) => `${date} ${kind} ${balanceMin}`);
+  }
+  expect(await entriesAfterRehiring(owed)).toEqual(['2027-07-01 overtime 60', '2027-07-01 leaving 0']);
+  expect(await entriesAfterRehiring(owing)).toEqual(['2027-07-01 missing -240', '2027-07-02 written_off 0']);
+});
+
 test('someone transferred is paid once, by the establishment of the last date, and their bank goes with them', async () => {
   const { hr, company, addEmployee, withBank, close, reopen, rowsIn, payrollOf } = await bakery();
   const branch = await hr.api.createEstablishment({

@@ -46,7 +46,7 @@ const latestOf = (...dates: string[]): string => dates.reduce((a, b) => (a > b ?
 /** The last day of each contract, or before a deactivation, that no closing has settled. */
 function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
   const firstDaysAway = terms
-    .filter(({ employed }, index) => !employed && terms[index - 1]?.employed)
+    .filter(({ employed, rehired }, index) => (!employed || rehired) && terms[index - 1]?.employed)
     .map(({ effectiveOn }) => effectiveOn);
   // A dismissal can be dated on a period's last date after it closed. The balance is then paid in the next period.
   return firstDaysAway
@@ -57,7 +57,9 @@ function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
 /** The first day of each contract, or after a deactivation. */
 function returnDaysIn(terms: PlanTerms[]): string[] {
   const isIn = terms.map(isEmployedOrStarting);
-  return terms.filter((_, index) => isIn[index] && !isIn[index - 1]).map(({ effectiveOn }) => effectiveOn);
+  return terms
+    .filter(({ rehired }, index) => isIn[index] && (rehired || !isIn[index - 1]))
+    .map(({ effectiveOn }) => effectiveOn);
 }
 
 /** Reads what these people's banks depend on, except the days from `givenFrom` on. The caller passes those in. */

@@ -46,6 +46,7 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
       return {
         effectiveOn,
         employed: !timekeepingStartsOn && isEmployedOn(period, effectiveOn),
+        rehired: Boolean(history[index - 1]?.lastDay) && effectiveOn === period.hiredOn,
         timekeepingStartsOn,
         kind: period.kind,
         zone: workZoneOn(company, schedule, effectiveOn),

@@ -20,6 +20,8 @@ export interface PlanTerms {
   effectiveOn: string;
   /** False before hiring, before time-keeping starts and between contracts. */
   employed: boolean;
+  /** Another contract begins on `effectiveOn`, which may be the day after the last one ended. */
+  rehired?: boolean;
   /** Only on the dates before it. */
   timekeepingStartsOn?: string;
   kind: EmployeeKind;
