@@ -8,7 +8,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/layouts/CrashBoundary';
 import { useAccount } from '../runtime/contexts';
@@ -54,7 +54,12 @@ function ScreenStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
   );
 }
 
-export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): ReactNode {
+// Memoised, or each new read of the account would draw the drawer and the header again.
+export const MainNavigator = memo(function MainNavigator({
+  firstScreen,
+}: {
+  firstScreen?: ScreenName;
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isDesktop = useIsDesktop();
@@ -86,4 +91,4 @@ export function MainNavigator({ firstScreen }: { firstScreen?: ScreenName }): Re
       </Drawer.Navigator>
     </NavigationContainer>
   );
-}
+});
