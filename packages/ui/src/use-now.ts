@@ -4,12 +4,12 @@ import { useEffect, useState } from 'react';
 export function useNow(stepMs: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
+    const untilNextStep = (): number => stepMs - (Date.now() % stepMs);
+    let timer = setTimeout(tick, untilNextStep());
     function tick(): void {
       setNow(Date.now());
-      timer = setTimeout(tick, stepMs - (Date.now() % stepMs));
+      timer = setTimeout(tick, untilNextStep());
     }
-    tick();
     return () => clearTimeout(timer);
   }, [stepMs]);
   return now;
