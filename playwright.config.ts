@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium.ts';
 import { WORKERS } from './test/support/workers.js';
 
+// Without this, V8 parses the app's whole script a second time at each load, for the first stack that DevTools notes.
+const args = ['--js-flags=--no-enable-lazy-source-positions'];
+
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
@@ -10,5 +13,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { launchOptions: launchOptions({ args }), actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });
