@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { analyse } from 'chardet';
 import { parse as parseCsv } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
@@ -23,7 +24,10 @@ function separatorOf(text: string): string {
 }
 
 export async function parseCsvFile(bytes: Buffer): Promise<Sheet[]> {
-  const encoding = analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name;
+  // The guess goes by language, and would take Portuguese with up to three accents in UTF-8 for ISO-8859-1.
+  const encoding = isUtf8(bytes)
+    ? 'UTF-8'
+    : analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name;
   const text = iconv.decode(bytes, encoding ?? 'UTF-8');
   // eslint-disable-next-line no-control-regex
   if (/^(%PDF|\s*<)|[\u0001-\u0008]/.test(text.slice(0, 2000))) throw new Error('Not a table of text.');

@@ -52,6 +52,11 @@ test.each(['JOÃO', 'IRMÃ DULCE', 'ÂNGELA', 'Mª José', 'Nguyễn Văn', 'Žo
   },
 );
 
+test.each(['utf8', 'latin1'])('a list with one accent reads in %s', async (encoding) => {
+  for (const name of ['João de Souza da Costa dos Santos', 'Maria José'])
+    expect(await read(Buffer.from(`cpf;nome\n${CPF};${name}`, encoding))).toMatchObject([{ name }]);
+});
+
 test('a curly apostrophe survives Windows-1252', async () => {
   expect(await read(Buffer.from(`nome;cpf\nJoão D\x92Ávila;${CPF}`, 'latin1'))).toMatchObject([
     { name: 'João D’Ávila' },
