@@ -74,8 +74,10 @@ for (const [device, options] of Object.entries(DEVICES)) {
 
     // Once is enough, and only a phone's drawer opens and closes. The closing's journey has light dialogs.
     if (options.viewport === PHONE) {
-      test('menus and pickers are accessible, and Escape gives the focus back', async () => {
+      test('menus and pickers are accessible, Escape gives the focus back, and motion can be reduced', async () => {
         await storeSession(page, tour.hr.who.token());
+        // The other tests ask for reduced motion.
+        await page.emulateMedia({ reducedMotion: 'no-preference' });
         await page.goto('/punches');
         for (const [name, role] of OPENERS) {
           await button(page, name).press('Enter');
@@ -83,6 +85,15 @@ for (const [device, options] of Object.entries(DEVICES)) {
           await page.keyboard.press('Escape');
           await expect(button(page, name)).toBeFocused();
         }
+
+        const sliding = () =>
+          page
+            .locator('[style*="transition: transform"]')
+            .first()
+            .evaluate((drawer) => getComputedStyle(drawer).transitionDuration);
+        expect(await sliding()).not.toBe('0s');
+        await page.emulateMedia({ reducedMotion: 'reduce' });
+        expect(await sliding()).toBe('0s');
       });
     }
 

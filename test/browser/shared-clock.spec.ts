@@ -3,7 +3,9 @@ import { expect as baseExpect, type Page, test } from '@playwright/test';
 import sharp from 'sharp';
 import { button, DESKTOP, field, signIn, text } from '../support/chromium.ts';
 import { openDeviceFilming, photoOf, sampleClips, slidesOf } from '../support/faces.ts';
-import { importThroughScreen, inventedRows } from '../support/people-files.ts';
+import { download } from '../support/file-dialogs.ts';
+import { inventedRows } from '../support/people-files.ts';
+import { importThroughScreen } from '../support/people-import-screen.ts';
 import { startProduction } from '../support/production.ts';
 import { hasSamples, NO_SAMPLES } from '../support/samples.ts';
 
@@ -12,21 +14,10 @@ const expect = baseExpect.configure({ timeout: 40_000 });
 const TABLET = { width: 1024, height: 768 };
 
 /** The first card of a printed sheet, held a little askew before a camera. */
-async function pictureOfBadge(pdfPath: string) {
-  const card = execFileSync('pdftoppm', [
-    '-png',
-    '-r',
-    '144',
-    '-x',
-    '110',
-    '-y',
-    '76',
-    '-W',
-    '486',
-    '-H',
-    '306',
-    pdfPath,
-  ]);
+async function pictureOfBadge(pdf: Buffer) {
+  const card = execFileSync('pdftoppm', '-png -r 144 -x 110 -y 76 -W 486 -H 306 -'.split(' '), {
+    input: pdf,
+  });
   const askew = await sharp(card).rotate(8, { background: '#888' }).toBuffer();
   return photoOf(
     await sharp(askew).resize(480, 480, { fit: 'contain', background: '#888' }).blur(0.6).jpeg().toBuffer(),
@@ -108,11 +99,7 @@ test('of 120 imported people, two with no e-mail clock in on a shared clock, als
     });
 
     await desk.goto(`/employees/${byBadge.id}`);
-    const [download] = await Promise.all([
-      desk.waitForEvent('download'),
-      button(desk, 'Print badge').click(),
-    ]);
-    const badge = await pictureOfBadge(await download.path());
+    const badge = await pictureOfBadge((await download(desk, 'Print badge')).bytes);
     await expect(text(tablet, 'Show your badge to the camera')).toBeVisible();
     await expect
       .poll(() => tablet.evaluate(() => navigator.serviceWorker.controller?.state))

@@ -2,7 +2,8 @@ import { button, DESKTOP, field, openFromDrawer, text } from '../support/chromiu
 import { fileOf } from '../support/client.ts';
 import { createEmptyCompany } from '../support/company.ts';
 import { download } from '../support/file-dialogs.ts';
-import { inventedRows, previewThroughScreen } from '../support/people-files.ts';
+import { inventedRows } from '../support/people-files.ts';
+import { previewThroughScreen } from '../support/people-import-screen.ts';
 import { expect, test } from './fixtures.ts';
 
 test('an empty company imports 120 people, and one with no e-mail signs in with a code', async ({

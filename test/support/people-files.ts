@@ -1,5 +1,4 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
-import type { Page } from '@playwright/test';
 import { fileOf } from './client.ts';
 import type { Member } from './company.ts';
 
@@ -52,23 +51,4 @@ export const previewLines = (hr: Pick<Member, 'api'>, ...lines: string[]) =>
 export async function importLines(hr: Pick<Member, 'api'>, ...lines: string[]) {
   const { id } = await previewLines(hr, ...lines);
   return hr.api.commitPeopleImport({ params: { id }, query: {} });
-}
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-
-/** From Employees to the file's preview. */
-export async function previewThroughScreen(page: Page, rows: string[][]) {
-  await press(page, 'Import a spreadsheet');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, 'Choose a spreadsheet'),
-  ]);
-  const buffer = Buffer.from(rows.map((cells) => cells.join(';')).join('\r\n'), 'latin1');
-  await chooser.setFiles({ name: 'funcionários.csv', mimeType: 'text/csv', buffer });
-}
-
-export async function importThroughScreen(page: Page, rows: string[][]) {
-  await previewThroughScreen(page, rows);
-  await press(page, `Import ${rows.length - 1} people`);
-  await page.getByText('Imported', { exact: true }).waitFor();
 }
