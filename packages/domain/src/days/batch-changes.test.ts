@@ -80,6 +80,19 @@ test.each([
   expect(daysOf({ ...given, corrections: withFill(given, at(8, '09:00')) })).toMatchObject([{ workedMin }]);
 });
 
+test.each([
+  ['09:00 14:00 19:00', '05:30–09:00', true, '09:00 13:00 14:00 19:00'],
+  ['06:00 11:30 17:30', '14:30–16:30', false, '06:00 11:30 16:30 17:30'],
+])(
+  'a flexible day with leave gets the time that it lacks: %s, away %s',
+  (times, hours, breakPreassigned, counted) => {
+    const schedule = week(undefined, { regime: 'flexible', breakPreassigned });
+    const given = { schedule, punches: punchesOn(7, times), leaves: [leave('medical_visit', 7, 7, hours)] };
+    const [day] = daysOf({ ...given, corrections: withFill(given, at(8, '09:00')) });
+    expect(day.counted).toEqual(punchesOn(7, counted).map(({ minute }) => minute));
+  },
+);
+
 test('with hours of leave too, a fill never moves a flexible day further from its length', () => {
   const halfHours = (min, max) => fc.integer({ min: min * 2, max: max * 2 }).map((count) => count * 30);
   const day = fc.record({

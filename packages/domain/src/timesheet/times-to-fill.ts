@@ -56,9 +56,16 @@ export function workAgainstPlan(
   return { work, pauses, owed: subtractSpans(plannedWork(shift, work, pauses, timeOff), timeOff) };
 }
 
-/** How far a day's work and time off are from its length, before any tolerance. */
-function imbalanceOf(plan: DatePlan, worked: Spans, pauses: Spans, timeOff: Spans): Minutes {
-  const attendance = { worked, pauses, timeOff, arrival: undefined, settledUntil: Infinity };
+/** The day's missing time and overtime before tolerance. On a flexible day, time off outside the shift counts too. */
+function offLength(plan: DatePlan, shift: PlannedShift, counted: readonly Instant[], fill: Fill): Minutes {
+  const { work, pauses } = workAgainstPlan(plan, shift, counted, fill);
+  const attendance = {
+    worked: work,
+    pauses,
+    timeOff: fill.timeOff,
+    arrival: undefined,
+    settledUntil: Infinity,
+  };
   const { missing, overtime, toleratedExtraMin } = differencesFromPlan(plan, attendance);
   return lengthOfSpans(missing) + lengthOfSpans(overtime) + toleratedExtraMin;
 }
@@ -104,19 +111,21 @@ export function timesToFill(plan: DatePlan, allMarks: readonly TimeMark[], fill:
   const marks = allMarks.filter(({ kind }) => kind !== 'disregarded');
   const counted = marks.filter(isCounted).map(({ minute }) => minute);
   const measure = (times: Instant[]): Record<'worked' | 'short' | 'distance' | 'imbalance', Minutes> => {
-    const { work, pauses, owed } = workAgainstPlan(plan, shift, times, fill);
+    const { work, owed } = workAgainstPlan(plan, shift, times, fill);
     const short = lengthOfSpans(subtractSpans(owed, work));
     const extra = lengthOfSpans(subtractSpans(work, owed));
     return {
       worked: lengthOfSpans(work),
       short,
       distance: short + extra,
-      // Where only the day's length counts, 13:00–22:00 is a whole day and lacks no morning.
-      imbalance: netsTheDay(plan) ? imbalanceOf(plan, work, pauses, fill.timeOff) : 0,
+      imbalance: Math.abs(extra - short),
     };
   };
   const punched = measure(counted);
-  if (netsTheDay(plan) && counted.length % 2 === 0 && punched.imbalance === 0) return [];
+  // Punches that pair up already give the day a length, which a fill may only bring nearer to the plan's.
+  const maxOffLength =
+    netsTheDay(plan) && counted.length % 2 === 0 ? offLength(plan, shift, counted, fill) : null;
+  if (maxOffLength === 0) return [];
   // A break is put into time that was punched as work only if HR named the hours in which nobody could punch.
   const mayCutWork = fill.window.start > shift.start || fill.window.end < shift.end;
 
@@ -127,7 +136,9 @@ export function timesToFill(plan: DatePlan, allMarks: readonly TimeMark[], fill:
     if (times.length % 2 === 1 && fill.now >= shift.end) continue;
     if (added.some(({ minute, isEntry }) => isEntry !== (times.indexOf(minute) % 2 === 0))) continue;
     const { worked, short, distance, imbalance } = measure(times);
-    if (imbalance > punched.imbalance) continue;
+    // Where only the day's length counts, 13:00–22:00 is a whole day and lacks no morning.
+    if (netsTheDay(plan) && imbalance > punched.imbalance) continue;
+    if (maxOffLength !== null && offLength(plan, shift, times, fill) > maxOffLength) continue;
     const cutsWork = worked < punched.worked || short > punched.short || splitsPair(counted, times);
     if (distance > punched.distance || (cutsWork && !mayCutWork)) continue;
     // Before leave from 13:00, an exit at 12:00 and one at 13:00 both fit the plan, but the second skips the break.
