@@ -25,9 +25,11 @@ function separatorOf(text: string): string {
 
 export async function parseCsvFile(bytes: Buffer): Promise<Sheet[]> {
   // The guess goes by language, and would take Portuguese with up to three accents in UTF-8 for ISO-8859-1.
-  const encoding = isUtf8(bytes)
-    ? 'UTF-8'
-    : analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name;
+  // Only UTF-16 has zero bytes.
+  const encoding =
+    isUtf8(bytes) && !bytes.includes(0)
+      ? 'UTF-8'
+      : analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name;
   const text = iconv.decode(bytes, encoding ?? 'UTF-8');
   // eslint-disable-next-line no-control-regex
   if (/^(%PDF|\s*<)|[\u0001-\u0008]/.test(text.slice(0, 2000))) throw new Error('Not a table of text.');

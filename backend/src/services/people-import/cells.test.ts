@@ -57,6 +57,12 @@ test.each(['utf8', 'latin1'])('a list with one accent reads in %s', async (encod
     expect(await read(Buffer.from(`cpf;nome\n${CPF};${name}`, encoding))).toMatchObject([{ name }]);
 });
 
+test('UTF-16 with no accent and no byte order mark reads', async () => {
+  expect(await read(Buffer.from(`nome;cpf\nAna;${CPF}`, 'utf16le'))).toMatchObject([
+    { name: 'Ana', cpf: CPF },
+  ]);
+});
+
 test('a curly apostrophe survives Windows-1252', async () => {
   expect(await read(Buffer.from(`nome;cpf\nJoão D\x92Ávila;${CPF}`, 'latin1'))).toMatchObject([
     { name: 'João D’Ávila' },
