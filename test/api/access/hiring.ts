@@ -15,9 +15,10 @@ const application =
 export const rows: AccessRows = {
   listOpenings: { statuses: ANY_HR },
   listListedOpenings: { statuses: ANY_MEMBER },
-  createOpening: { statuses: ANY_HR, input: () => ({ body: { title: randomUUID() } }) },
+  createOpening: { statuses: ANY_HR, ownCompany: true, input: () => ({ body: { title: randomUUID() } }) },
   updateOpening: {
     statuses: ITS_HR,
+    ownCompany: true,
     input: async (world) => ({ ...(await opening(world)), body: { title: 'Baker', places: 2 } }),
   },
   deleteOpening: { statuses: ITS_HR, input: opening },
