@@ -98,6 +98,36 @@ test('a contract that follows on the very next day starts with an empty bank', a
   expect(await entriesAfterRehiring(owing)).toEqual(['2027-07-01 missing -240', '2027-07-02 written_off 0']);
 });
 
+test.each(['before', 'after'])(
+  'a rehiring on the day after a period, entered %s it closed, keeps the new contract’s hours',
+  async (when) => {
+    const { hr, addEmployee, withBank, close } = await bakery();
+    const ana = await addEmployee(withBank);
+    const adjust = (date, minutes) =>
+      hr.api.addBankEntry({
+        params: { personId: ana.id },
+        body: { date, kind: 'adjustment', minutes, reason: 'Inventário' },
+      });
+    async function rehire() {
+      await hr.api.terminatePerson({ params: ana, body: { lastDay: JULY.to } });
+      await hr.api.rehirePerson({ params: ana, body: { hiredOn: AUGUST.from } });
+    }
+    await work(ana, JULY);
+    server.clock.set('2027-08-01T12:00-03:00');
+    await adjust(JULY.to, 300);
+    if (when === 'before') await rehire();
+    await close(JULY);
+    if (when === 'after') await rehire();
+    await adjust(AUGUST.from, 60);
+    const { entries } = await hr.api.getBank({ params: { personId: ana.id }, query: {} });
+    expect(entries.map(({ kind, balanceMin }) => `${kind} ${balanceMin}`)).toEqual([
+      'adjustment 300',
+      'leaving 0',
+      'adjustment 60',
+    ]);
+  },
+);
+
 test('someone transferred is paid once, by the establishment of the last date, and their bank goes with them', async () => {
   const { hr, company, addEmployee, withBank, close, reopen, rowsIn, payrollOf } = await bakery();
   const branch = await hr.api.createEstablishment({

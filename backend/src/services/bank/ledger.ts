@@ -43,15 +43,11 @@ const sumOfEntries = (entries: BankEntry[]): number => entries.reduce((sum, { mi
 
 const latestOf = (...dates: string[]): string => dates.reduce((a, b) => (a > b ? a : b));
 
-/** The last day of each contract, or before a deactivation, that no closing has settled. */
-function unsettledLastDays(terms: PlanTerms[], closedThrough = ''): string[] {
-  const firstDaysAway = terms
+/** The last day of each contract, or before a deactivation. */
+function lastDaysIn(terms: PlanTerms[]): string[] {
+  return terms
     .filter(({ employed, rehired }, index) => (!employed || rehired) && terms[index - 1]?.employed)
-    .map(({ effectiveOn }) => effectiveOn);
-  // A dismissal can be dated on a period's last date after it closed. The balance is then paid in the next period.
-  return firstDaysAway
-    .filter((date) => date > closedThrough)
-    .map((date) => (addDays(date, -1) === closedThrough ? date : addDays(date, -1)));
+    .map(({ effectiveOn }) => addDays(effectiveOn, -1));
 }
 
 /** The first day of each contract, or after a deactivation. */
@@ -123,13 +119,16 @@ export async function loadBankLedgers(
       ...[...(earlier.get(id) ?? []), ...bankEntriesOf(days)].filter(({ date }) => date >= since),
       ...entered.filter(({ kind }) => kind !== 'opening'),
     ];
-    const lastDays = unsettledLastDays(termsOf(id), latest?.through);
-    const returnDays = returnDaysIn(termsOf(id)).filter(isOpen);
+    const lastDays = lastDaysIn(termsOf(id));
+    const dates = {
+      until: to,
+      lastDays: lastDays.filter(isOpen),
+      // A dismissal can be dated on a period's last date after it closed. The balance is then paid in the next period.
+      lateSettlementOn: latest && lastDays.includes(latest.through) ? addDays(latest.through, 1) : undefined,
+      returnDays: returnDaysIn(termsOf(id)).filter(isOpen),
+    };
     const unsettled = isOpen(to)
-      ? {
-          since,
-          ...settleBank(latest?.bank.state ?? EMPTY_BANK, movements, { until: to, lastDays, returnDays }),
-        }
+      ? { since, ...settleBank(latest?.bank.state ?? EMPTY_BANK, movements, dates) }
       : null;
 
     const all = [...settlements.flatMap(({ bank }) => bank.entries), ...(unsettled?.entries ?? [])];

@@ -46,7 +46,8 @@ export function planTermsOf(history: PlannedPeriod[], company: CompanyHistory): 
       return {
         effectiveOn,
         employed: !timekeepingStartsOn && isEmployedOn(period, effectiveOn),
-        rehired: Boolean(history[index - 1]?.lastDay) && effectiveOn === period.hiredOn,
+        rehired:
+          effectiveOn === period.hiredOn && index > 0 && history[index - 1]?.hiredOn !== period.hiredOn,
         timekeepingStartsOn,
         kind: period.kind,
         zone: workZoneOn(company, schedule, effectiveOn),

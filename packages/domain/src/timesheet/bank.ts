@@ -70,6 +70,14 @@ export function bankEntriesOf(days: readonly TimesheetDay[]): BankEntry[] {
   return entries;
 }
 
+interface BankDates {
+  until: string;
+  lastDays: readonly string[];
+  /** For a last day that is already closed. It is paid before this date's entries, which may be a new contract's. */
+  lateSettlementOn?: string;
+  returnDays?: readonly string[];
+}
+
 /**
  * Plays entries onto a bank up to the end of `until`. A debit spends the oldest credit first, and a credit first pays
  * off any debt. Answers with the entries in date order, among them the payments at expiry and on each of `lastDays`.
@@ -78,11 +86,7 @@ export function bankEntriesOf(days: readonly TimesheetDay[]): BankEntry[] {
 export function settleBank<E extends BankEntry>(
   opening: BankState,
   movements: readonly E[],
-  {
-    until,
-    lastDays,
-    returnDays = [],
-  }: { until: string; lastDays: readonly string[]; returnDays?: readonly string[] },
+  { until, lastDays, lateSettlementOn, returnDays = [] }: BankDates,
 ): { entries: (E | BankEntry)[]; state: BankState } {
   const entries: (E | BankEntry)[] = [];
   let credits = opening.credits.map((credit) => ({ ...credit }));
@@ -122,10 +126,15 @@ export function settleBank<E extends BankEntry>(
     debtMin = 0;
   }
 
+  const settleOn = (date: string): { date: string; apply(): void } => ({
+    date,
+    apply: () => pay(date, 'leaving', credits),
+  });
   const events = [
+    ...(lateSettlementOn ? [settleOn(lateSettlementOn)] : []),
     ...returnDays.map((date) => ({ date, apply: () => writeOff(date) })),
     ...movements.map((entry) => ({ date: entry.date, apply: () => post(entry) })),
-    ...lastDays.map((date) => ({ date, apply: () => pay(date, 'leaving', credits) })),
+    ...lastDays.map(settleOn),
   ]
     .filter(({ date }) => date <= until)
     .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
