@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
+import { generatePis } from '@brazilian-utils/brazilian-utils/generate-pis';
 import { expect, test } from 'vitest';
 import { recordDueChanges } from '../../backend/src/services/legal-files/record-671.ts';
 import { OPERATOR_SETTINGS } from '../../dev/server/settings.ts';
@@ -168,6 +169,28 @@ test('the AFD has no gap, imports into a fresh company, and its own bytes give a
   );
   expect(firstBrokenNsr(linesOf(await afd671(days(7))))).toBe(late.nsr);
 });
+
+test.each(['1510', '671'])(
+  'the company’s own %s AFD adds nothing after a number is corrected',
+  async (layout) => {
+    const { company, hr, jose, addEmployee } = await bakery();
+    await start671(hr, company);
+    await punchAt(server, jose, 7, '08:00');
+    await hr.api.updatePerson({ params: jose, body: { pis: generatePis(), cpf: generateCpf() } });
+    await punchAt(server, jose, 7, '12:00');
+    const { name, bytes } = await hr.api.exportAfd({ query: { ...days(7), layout } });
+    const nothingNew = { rows: 0, skipped: 2, people: [], errors: [] };
+    expect(await importFile(hr, fileOf(name, bytes))).toMatchObject(nothingNew);
+
+    // The numbers were a colleague's, whose own punch of that minute is on another clock.
+    const colleague = await addEmployee({ ...JOSE, name: 'José Filho' });
+    expect(await importFile(hr, fileOf(name, bytes))).toMatchObject(nothingNew);
+    expect(await importFile(hr, clockFile([afd.header(), afd.punch(90, '07 08:00')]))).toMatchObject({
+      rows: 1,
+    });
+    expect((await colleague.api.listPunches({ query: {} })).items).toMatchObject([{ nsr: 90 }]);
+  },
+);
 
 test.each([
   ['changed', `update ledger_events set change = change || '{"name": "Outro"}' where nsr = 3`, 'altered', 3],

@@ -37,6 +37,30 @@ export function removeRecordsOf(client: pg.PoolClient, personIds: string[]): Pro
   return remove(client, 'select ctid, true from staged where person_id = any($1::uuid[])', [personIds]);
 }
 
+/** `holderId` once had the number by which the file names `namedId`. */
+export interface FormerHolder {
+  namedId: string;
+  holderId: string;
+}
+
+/** The company's own AFD names each punch by the number that it was sealed under, which may have been corrected. */
+export function removePunchesOfFormerHolders(
+  client: pg.PoolClient,
+  holders: FormerHolder[],
+): Promise<Removal> {
+  return remove(
+    client,
+    `select staged.ctid, false
+     from staged join json_to_recordset($1) as former ("namedId" uuid, "holderId" uuid) on person_id = "namedId",
+       lateral (
+         select from punches
+         where person_id = "holderId" and at >= ${MOMENT} and at < ${MOMENT} + interval '1 minute'
+           and nsr = staged.nsr and method <> 'import' limit 1
+       ) as sealed`,
+    [JSON.stringify(holders)],
+  );
+}
+
 /**
  * Stored rows are looked up one staged record at a time, and only by columns of the index that is meant.
  * A join of the planner's choosing can be quadratic when its statistics lag behind an import.

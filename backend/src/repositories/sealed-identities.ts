@@ -1,5 +1,6 @@
 import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
+import { people } from '../db/schema/people.ts';
 import { punches, sealedIdentities } from '../db/schema/punches.ts';
 
 export type SealedIdentity = typeof sealedIdentities.$inferSelect;
@@ -19,6 +20,23 @@ export function identityOfPunch(): SQL<PunchIdentity | null> {
     select json_build_object('personName', person_name, 'pis', pis, 'cpf', cpf, 'employerName', employer_name,
       'cnpj', cnpj, 'address', address, 'recorderNumber', recorder_number)
     from ${sealedIdentities} where ${covers} order by ${desc(fromNsr)} limit 1)`;
+}
+
+export type FormerNumbers = Pick<SealedIdentity, 'personId' | 'pis' | 'cpf'>;
+
+/** The numbers that punches were sealed under, where their person's PIS or CPF has changed since. */
+export function findFormerNumbers(db: Database, companyId: string): Promise<FormerNumbers[]> {
+  const { personId, pis, cpf } = sealedIdentities;
+  return db
+    .selectDistinct({ personId, pis, cpf })
+    .from(sealedIdentities)
+    .innerJoin(people, eq(people.id, personId))
+    .where(
+      and(
+        eq(people.companyId, companyId),
+        sql`(${pis}, ${cpf}) is distinct from (${people.pis}, ${people.cpf})`,
+      ),
+    );
 }
 
 /** Finds the PIS and CPF that any punch of an establishment was sealed under. */

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, dateOfDay, describeWorkerNumber, type WorkCalendar } from '@batente/domain';
 import { workerColumn, workerIn, type WorkerNumbers } from '@batente/domain/legal-files';
+import type { FormerHolder } from '../../repositories/import-removals.ts';
 import type { Newcomer, NumberedPerson } from '../../repositories/legal-files.ts';
+import type { FormerNumbers } from '../../repositories/sealed-identities.ts';
 
 /** How many people, and how many recorders, one file may name. It bounds the memory that reading takes. */
 export const MAX_PEOPLE_OR_RECORDERS = 50_000;
@@ -15,6 +17,12 @@ export interface ImportedPerson extends WorkerNumbers {
   firstDay: number;
 }
 
+/** Each way in which a file may name someone. */
+const columnsOf = ({ pis, cpf }: WorkerNumbers): string[] => [
+  ...(pis ? [workerColumn({ pis, cpf: null })] : []),
+  ...(cpf ? [workerColumn({ pis: null, cpf })] : []),
+];
+
 /** The people whom a file names: the company's own, and those whom it would add. */
 export class ImportPeople {
   private readonly people = new Map<string, NumberedPerson>();
@@ -25,10 +33,7 @@ export class ImportPeople {
     private readonly calendarOf: (personId: string) => WorkCalendar,
     private readonly movingIn: boolean,
   ) {
-    for (const person of people) {
-      if (person.pis) this.people.set(workerColumn(person), person);
-      if (person.cpf) this.people.set(workerColumn({ pis: null, cpf: person.cpf }), person);
-    }
+    for (const person of people) for (const column of columnsOf(person)) this.people.set(column, person);
   }
 
   /** Null when the column holds no valid PIS or CPF. */
@@ -54,6 +59,16 @@ export class ImportPeople {
   /** Those whose records are dropped: the company has no such employee, and the file adds none. */
   unmatchedIds(): string[] {
     return this.withStatus('unknown', 'candidate').map((worker) => worker.id);
+  }
+
+  /** Those who once had a number that the file uses, and that is now nobody's or someone else's. */
+  formerHolders(formerNumbers: FormerNumbers[]): FormerHolder[] {
+    return formerNumbers.flatMap(({ personId: holderId, ...numbers }) =>
+      columnsOf(numbers).flatMap((column) => {
+        const namedId = this.workers.get(column)?.id;
+        return namedId && namedId !== holderId ? [{ namedId, holderId }] : [];
+      }),
+    );
   }
 
   newcomers(): Newcomer[] {

@@ -5,10 +5,15 @@ import { databaseOn } from '../../db/connection.ts';
 import { mapYielding } from '../../event-loop.ts';
 import type { CompanyRow } from '../../repositories/companies.ts';
 import { findEstablishments } from '../../repositories/establishments.ts';
-import { removeDuplicates, removeRecordsOf } from '../../repositories/import-removals.ts';
+import {
+  removeDuplicates,
+  removePunchesOfFormerHolders,
+  removeRecordsOf,
+} from '../../repositories/import-removals.ts';
 import { countStaged, createStaging, stage, type StagedRecord } from '../../repositories/import-staging.ts';
 import type { ImportRow } from '../../repositories/imports.ts';
 import { findNumberedPeople, type Newcomer } from '../../repositories/legal-files.ts';
+import { findFormerNumbers } from '../../repositories/sealed-identities.ts';
 import { loadCalendars } from '../timesheet/calendars.ts';
 import { RecordCollector } from './record-collector.ts';
 import { textOfPiece } from './pieces.ts';
@@ -60,6 +65,8 @@ export async function stageImport(
     await stage(client, collector.takeRecords());
   }
 
+  const formerHolders = importPeople.formerHolders(await findFormerNumbers(db, company.id));
+  const renumbered = await removePunchesOfFormerHolders(client, formerHolders);
   errors.addRemoved(await removeRecordsOf(client, importPeople.unmatchedIds()), 'unknown_pis');
   const duplicates = await removeDuplicates(client, company.id, collector);
   for (const removal of duplicates) warnings.addRemoved(removal, 'different_duplicate');
@@ -85,7 +92,7 @@ export async function stageImport(
       rows: countOf('punch'),
       corrections: countOf('added') + countOf('disregarded'),
       days: countOf('totals'),
-      skipped: sumOf(duplicates),
+      skipped: sumOf([renumbered, ...duplicates]),
       peopleCount: newcomers.length,
       errorCount: errors.count,
       warningCount: warnings.count,
