@@ -78,6 +78,16 @@ test('work before the start is paid, and a trial punch is neither late nor an op
   expect(await closePeriod(hr, { acceptOpenItems: false })).toMatchObject({ openItemCount: 0 });
 });
 
+test('a forgotten exit before the start is an open item, since the afternoon would go unpaid', async () => {
+  const { hr, addEmployee } = await movingIn();
+  const ana = await addEmployee({ hiredOn: december(17), timekeepingStartsOn: december(21) });
+  server.clock.set(AFTER_PERIOD);
+  await punchDates(server, ana, { [december(17)]: '08:00 12:00 13:00' });
+
+  expect(await dayOf(ana, 17)).toMatchObject({ workedMin: 240, incomplete: true });
+  expect(await closePeriod(hr)).toMatchObject({ openItemCount: 1 });
+});
+
 test.each([
   ['a real hiring date', {}, [15, 16, 17, 18]],
   ['a first schedule', { scheduleId: null }, [17, 18]],

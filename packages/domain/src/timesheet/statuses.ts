@@ -120,7 +120,7 @@ export function daysWithStatuses<P extends DayPunch>(
         importedTotals?.workedMin ??
         lengthOfSpans(spansBetween(counted, 0)) - (deducted ? deducted.end - deducted.start : 0),
       // Before time-keeping starts, a lone punch is someone trying the clock.
-      incomplete: openEntry !== undefined && !(ended && plan.timekeepingStartsOn),
+      incomplete: openEntry !== undefined && !(ended && plan.timekeepingStartsOn && counted.length === 1),
       ended,
       employed,
       excused: false,
