@@ -39,6 +39,14 @@ test('on a phone, people are selected and put in a team', async ({ server, open 
   for (const name of ['Ana', 'Bia', 'Caio']) await company.addEmployee({ name });
   const page = await open(company.hr, { path: '/employees' });
 
+  await test.step('after a search, the keyboard meets the cards in the order that they are shown', async () => {
+    const cards = page.getByRole('main').getByRole('button', { name: /Ana|Bia|Caio/ });
+    await page.getByRole('searchbox').fill('caio');
+    await expect(cards).toHaveText([/Caio/]);
+    await page.getByRole('searchbox').clear();
+    await expect(cards).toHaveText([/Ana/, /Bia/, /Caio/]);
+  });
+
   await button(page, 'Select').click();
   for (const name of [/^Ana/, /^Caio/]) await page.getByRole('checkbox', { name }).check();
   await button(page, 'Other changes').click();

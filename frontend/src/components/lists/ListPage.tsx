@@ -1,7 +1,6 @@
 import { layout, useIsDesktop } from '@batente/ui';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { List } from '../../hooks/api';
@@ -9,6 +8,7 @@ import { EmptyState, type EmptyStateProps } from '../layouts/EmptyState';
 import { column, type OpeningProps, PageOpening } from '../layouts/Page';
 import { Loading, QueryView } from '../layouts/QueryView';
 import { type AddAction, AddButton, FloatingAddButton } from './AddButton';
+import { LongList } from './LongList';
 
 export interface ListPageProps<Item> extends OpeningProps {
   list: Omit<List<Item>, 'readAll'>;
@@ -30,19 +30,15 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
   const { list, keyOf, renderItem, empty, heading, intro, children } = props;
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
-  const view = useRef<FlashListRef<Item>>(null);
-  const firstVisible = useRef(0);
+  const isFocused = useIsFocused();
   const items = list.data ?? [];
   const add = shownAddAction(props);
   const floatingAdd = !isDesktop && add;
   const opening = <PageOpening heading={heading} intro={intro} />;
 
-  // On the web a hidden FlashList measures its rows as empty and draws every one of them.
-  if (!useIsFocused()) return null;
   return (
     <View role="main" style={styles.fill}>
-      <FlashList
-        ref={view}
+      <LongList
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => (
@@ -71,13 +67,8 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactNode {
             {list.loadMore && list.isFetching && <Loading />}
           </View>
         }
-        onEndReached={list.loadMore}
+        onEndReached={isFocused ? list.loadMore : undefined}
         onEndReachedThreshold={2}
-        onScroll={() => (firstVisible.current = view.current?.getFirstVisibleIndex() ?? 0)}
-        initialScrollIndex={
-          firstVisible.current > 0 && firstVisible.current < items.length ? firstVisible.current : undefined
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
       {floatingAdd && <FloatingAddButton {...floatingAdd} />}
