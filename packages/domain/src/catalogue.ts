@@ -107,7 +107,9 @@ export class ApiError extends Error {
 
   constructor(code: ErrorCode, fields?: Record<string, string>) {
     const { en, status = 400, field } = errors[code];
-    const causes = Object.entries(fields ?? {}).map(([path, cause]) => `${path}: ${errorText(cause, 'en')}`);
+    const causes = Object.entries(fields ?? {})
+      .filter(([, cause]) => cause !== code)
+      .map(([path, cause]) => `${path}: ${errorText(cause, 'en')}`);
     super([en, ...causes].join(' '));
     this.code = code;
     this.status = status;
