@@ -21,7 +21,7 @@ const APPS = ['frontend', 'companion', 'backend'].flatMap((app) => [`**/${app}/*
 const HTTP = ['**/http/**', '**/controllers/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/public', '**/vendor', '**/.expo', '**/.cache', 'test-results']),
+  globalIgnores(['**/dist', '**/public', '**/assets/vendor', '**/.expo', '**/.cache', 'test-results']),
   js.configs.recommended,
   tseslint.configs.strict,
   {
