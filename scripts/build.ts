@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import { exportApp, projectPath } from './expo.ts';
 import { packEnginePages, pinEngines } from './vendor/engines.ts';
@@ -21,7 +22,7 @@ async function precompress(folder: string): Promise<void> {
 }
 
 /** `base` is the address that the folder is served at. */
-async function addServiceWorker(folder: string, base: string): Promise<void> {
+async function addServiceWorker(folder: string, base: string, importScripts: string[] = []): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: folder,
     swDest: join(folder, 'sw.js'),
@@ -31,6 +32,7 @@ async function addServiceWorker(folder: string, base: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 30e6,
     navigateFallback: `${base}index.html`,
     navigateFallbackDenylist: base === '/' ? [/^\/(api|companion)\b/] : [],
+    importScripts,
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     skipWaiting: true,
@@ -44,7 +46,12 @@ const targets: Record<string, () => Promise<void>> = {
     await vendorInto(projectPath('frontend'));
     const folder = await exportApp(projectPath('frontend'), 'web');
     await pinEngines(folder);
-    await addServiceWorker(folder, '/');
+    await build({
+      entryPoints: [projectPath('frontend/src/reload-first-release.ts')],
+      bundle: true,
+      outdir: folder,
+    });
+    await addServiceWorker(folder, '/', ['reload-first-release.js']);
     await precompress(folder);
   },
   async companion() {
@@ -64,8 +71,8 @@ const targets: Record<string, () => Promise<void>> = {
 };
 
 for (const name of process.argv.slice(2)) {
-  const build = targets[name];
-  if (!build) throw new Error(`"${name}" is not one of ${Object.keys(targets).join(', ')}.`);
+  const buildTarget = targets[name];
+  if (!buildTarget) throw new Error(`"${name}" is not one of ${Object.keys(targets).join(', ')}.`);
   console.log(`Building ${name}…`);
-  await build();
+  await buildTarget();
 }
