@@ -9,15 +9,19 @@ declare const self: {
   clients: { matchAll(): Promise<{ url: string; navigate(url: string): Promise<unknown> }[]> };
 };
 
-let replacesFirstRelease = false;
+// An empty cache, since the browser may stop the worker between the two events.
+const RELOAD_MARK = 'replaces-first-release';
 
 self.addEventListener('install', (event) => {
   // Only 1.0.0 stored its engine under this name.
   const stored = caches.match('/vendor/face/engine.js', { ignoreSearch: true });
-  event.waitUntil(stored.then((engine) => (replacesFirstRelease = Boolean(engine))));
+  event.waitUntil(stored.then((engine) => engine && caches.open(RELOAD_MARK)));
 });
 
-self.addEventListener('activate', async () => {
-  if (!replacesFirstRelease) return;
+async function reloadIfMarked(): Promise<void> {
+  if (!(await caches.delete(RELOAD_MARK))) return;
+  // Not awaited, because a page's request waits for the activation to end.
   for (const page of await self.clients.matchAll()) void page.navigate(page.url);
-});
+}
+
+self.addEventListener('activate', (event) => event.waitUntil(reloadIfMarked()));
