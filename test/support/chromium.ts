@@ -35,15 +35,21 @@ function chromiumPath() {
   return path;
 }
 
-/** `cameraClip` is a .y4m or .mjpeg file that plays as the camera. */
-export function launchOptions({ cameraClip, args = [] }: { cameraClip?: string; args?: string[] } = {}) {
+interface Launch {
+  /** A .y4m or .mjpeg file that plays as the camera. */
+  cameraClip?: string;
+  args?: string[];
+  disabledFeatures?: string[];
+}
+
+export function launchOptions({ cameraClip, args = [], disabledFeatures = [] }: Launch = {}) {
   return {
     executablePath: chromiumPath(),
     // The browser's own date and time inputs follow its language, not the page's.
     env: { ...process.env, LANGUAGE: 'en_GB' },
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      `--disable-features=${DISABLED_FEATURES}`,
+      `--disable-features=${[...DISABLED_FEATURES, ...disabledFeatures]}`,
       '--use-fake-device-for-media-stream',
       ...(cameraClip ? [`--use-file-for-fake-video-capture=${cameraClip}`] : []),
       ...args,
@@ -51,8 +57,7 @@ export function launchOptions({ cameraClip, args = [] }: { cameraClip?: string; 
   };
 }
 
-export const launchChromium = (options?: Parameters<typeof launchOptions>[0]) =>
-  chromium.launch(launchOptions(options));
+export const launchChromium = (options?: Launch) => chromium.launch(launchOptions(options));
 
 export interface DeviceOptions extends BrowserContextOptions {
   scene?: Partial<Scene>;
