@@ -11,6 +11,8 @@ export default defineConfig({
     sequence: { sequencer: SlowFilesFirst },
     // Importing the server again for each file would take a third of the run.
     isolate: false,
+    // Later runs compile only the files that changed.
+    experimental: { fsModuleCache: true },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

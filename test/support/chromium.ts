@@ -78,7 +78,8 @@ export async function openDevice(
     ...options,
   });
   const faults: string[] = [];
-  context.on('request', (request) => {
+  // No other host resolves, so each request to one fails.
+  context.on('requestfailed', (request) => {
     if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(serverUrl))
       faults.push(`Request to another host: ${request.url()}`);
   });
