@@ -1,4 +1,4 @@
-import { button, field, setScene, signIn, storedOn, text } from '../support/chromium.ts';
+import { button, field, openFromDrawer, setScene, signIn, storedOn, text } from '../support/chromium.ts';
 import { cutApi, queuePunch, signOutAnyway } from '../support/clock-screen.ts';
 import { createCompany, type Member } from '../support/company.ts';
 import { expect, test } from './fixtures.ts';
@@ -33,6 +33,16 @@ test('each punch is recorded once, whatever fails on the way', async ({ server, 
     await expect(text(page, 'NSR 2')).toBeVisible();
     expect(await punchesOf(ana)).toMatchObject([{ nsr: 2, offline: false }, { nsr: 1 }]);
     await button(page, 'Done').click();
+  });
+
+  await test.step('Receipts says so when it could not read the server’s punches', async () => {
+    await page.route('**/api/punches?*', (route) =>
+      route.fulfill({ status: 500, json: { code: 'server_error' } }),
+    );
+    await openFromDrawer(page, 'Receipts');
+    await expect(text(page, 'Only the punches on this device')).toBeVisible();
+    await page.unrouteAll();
+    await openFromDrawer(page, 'Clock');
   });
 
   await test.step('with storage full, the screen says "not saved" unless the server took the punch', async () => {
