@@ -78,8 +78,7 @@ export async function openDevice(
     ...options,
   });
   const faults: string[] = [];
-  // No other host resolves, so each request to one fails.
-  context.on('requestfailed', (request) => {
+  context.on('request', (request) => {
     if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(serverUrl))
       faults.push(`Request to another host: ${request.url()}`);
   });
