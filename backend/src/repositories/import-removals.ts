@@ -54,8 +54,7 @@ export function removePunchesOfFormerHolders(
      from staged join json_to_recordset($1) as former ("namedId" uuid, "holderId" uuid) on person_id = "namedId",
        lateral (
          select from punches
-         where person_id = "holderId" and at >= ${MOMENT} and at < ${MOMENT} + interval '1 minute'
-           and nsr = staged.nsr and method <> 'import' limit 1
+         where ${inTheSameMinute('at', '"holderId"')} and nsr = staged.nsr and method <> 'import' limit 1
        ) as sealed`,
     [JSON.stringify(holders)],
   );

@@ -52,8 +52,8 @@ export async function stage(client: pg.PoolClient, records: StagedRecord[]): Pro
 
 export const MOMENT = 'to_timestamp(staged.minute * 60::float8)';
 
-export const inTheSameMinute = (column: string): string =>
-  `person_id = staged.person_id and ${column} >= ${MOMENT} and ${column} < to_timestamp((staged.minute + 1) * 60::float8)`;
+export const inTheSameMinute = (column: string, personId = 'staged.person_id'): string =>
+  `person_id = ${personId} and ${column} >= ${MOMENT} and ${column} < to_timestamp((staged.minute + 1) * 60::float8)`;
 
 export const isDisregardedBy = (condition: string): string => `exists (
   select from justifications
