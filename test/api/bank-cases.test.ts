@@ -7,6 +7,11 @@ import { AUGUST, JULY, useBakery } from './use-bakery.ts';
 
 const { server, work, bakery } = await useBakery();
 
+const entriesOf = async (hr, { id }) =>
+  (await hr.api.getBank({ params: { personId: id }, query: {} })).entries;
+const balancesOf = async (hr, person) =>
+  (await entriesOf(hr, person)).map(({ kind, balanceMin }) => `${kind} ${balanceMin}`);
+
 test('a credit that expires is paid in that month, and the rest in the month of the last day', async () => {
   const { hr, addEmployee, withBank, close, payrollOf } = await bakery();
   const ana = await addEmployee({ ...withBank, hiredOn: '2027-07-05' });
@@ -41,12 +46,7 @@ test('a debt of an earlier contract takes none of the overtime of the next', asy
     params: { personId: ana.id },
     body: { date: '2027-08-30', kind: 'adjustment', minutes: 60, reason: 'Treinamento' },
   });
-  const { entries } = await hr.api.getBank({ params: { personId: ana.id }, query: {} });
-  expect(entries.map(({ kind, balanceMin }) => `${kind} ${balanceMin}`)).toEqual([
-    'missing -240',
-    'written_off 0',
-    'adjustment 60',
-  ]);
+  expect(await balancesOf(hr, ana)).toEqual(['missing -240', 'written_off 0', 'adjustment 60']);
 });
 
 test('a contract that follows on the very next day starts with an empty bank', async () => {
@@ -58,7 +58,7 @@ test('a contract that follows on the very next day starts with an empty bank', a
   async function entriesAfterRehiring(person) {
     await hr.api.terminatePerson({ params: person, body: { lastDay: '2027-07-01' } });
     await hr.api.rehirePerson({ params: person, body: { hiredOn: '2027-07-02' } });
-    const { entries } = await hr.api.getBank({ params: { personId: person.id }, query: {} });
+    const entries = await entriesOf(hr, person);
     return entries.map(({ date, kind, balanceMin }) => `${date} ${kind} ${balanceMin}`);
   }
   expect(await entriesAfterRehiring(owed)).toEqual(['2027-07-01 overtime 60', '2027-07-01 leaving 0']);
@@ -86,12 +86,7 @@ test.each(['before', 'after'])(
     await close(JULY);
     if (when === 'after') await rehire();
     await adjust(AUGUST.from, 60);
-    const { entries } = await hr.api.getBank({ params: { personId: ana.id }, query: {} });
-    expect(entries.map(({ kind, balanceMin }) => `${kind} ${balanceMin}`)).toEqual([
-      'adjustment 300',
-      'leaving 0',
-      'adjustment 60',
-    ]);
+    expect(await balancesOf(hr, ana)).toEqual(['adjustment 300', 'leaving 0', 'adjustment 60']);
   },
 );
 
