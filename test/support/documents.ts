@@ -23,3 +23,7 @@ export async function sendDocument(member: Member, { id }: { id: string }, ocrFi
   const upload = await uploadPdf(member);
   return member.api.submitDocument({ params: { id }, body: { uploadId: upload.id, ocrFields } });
 }
+
+/** The types of document that a person is still asked for. */
+export const askedOf = async (person) =>
+  (await documentsOf(person)).filter(({ archived }) => !archived).map(({ docType }) => docType);
